@@ -1,0 +1,71 @@
+import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.*', 'e2e/**', 'jest/**'];
+
+/** Each of these packages is imported in one file only. */
+const ADAPTERS = {
+  'expo-asset': 'src/lib/audio/recordings.ts',
+  'expo-keep-awake': 'src/lib/keepAwake.ts',
+  'expo-sqlite': 'src/lib/storage/database.ts',
+  'react-native-audio-api': 'src/lib/audio/guitar.ts',
+  'react-native-draggable-flatlist': 'src/components/DragList.tsx',
+  'react-native-haptic-feedback': 'src/lib/haptics.ts',
+  'react-native-modal': 'src/components/Sheet.tsx',
+};
+
+const oneWay = (regex) => ({
+  regex,
+  message: 'Imports run one way: navigation, screens, components, lib.',
+});
+const pure = (regex) => ({
+  regex,
+  message: 'The music module imports nothing from outside itself.',
+});
+
+/** Later entries win, so each folder follows the one that holds it. */
+const FORBIDDEN = {
+  'src/navigation/**': [],
+  'src/screens/**': [{ ...oneWay('/navigation/'), allowTypeImports: true }],
+  'src/components/**': [oneWay('/(navigation|screens)/')],
+  'src/lib/**': [oneWay('/(navigation|screens|components)/')],
+  'src/lib/music/*': [pure('^(?!\\./)')],
+  'src/lib/music/*/*': [pure('^(?!\\.)|^\\.\\./\\.\\.')],
+};
+
+function importRules(files, patterns, ownPackage) {
+  const paths = Object.entries(ADAPTERS)
+    .filter(([name]) => name !== ownPackage)
+    .map(([name, file]) => ({ name, message: `Use it through ${file}.` }));
+  return {
+    files: [files],
+    ignores: TESTS,
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths, patterns }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['dist', '.expo', 'android', 'ios', 'test-results']),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  { rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }] } },
+  { files: ['App.tsx', 'src/**'], ...reactHooks.configs.flat.recommended },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  Object.entries(FORBIDDEN).map(([files, patterns]) => importRules(files, patterns)),
+  Object.entries(ADAPTERS).map(([name, file]) =>
+    importRules(file, FORBIDDEN[`src/${file.split('/')[1]}/**`], name),
+  ),
+);

@@ -1,0 +1,20 @@
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/*.test.tsx', '<rootDir>/src/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/jest/setup.ts'],
+  testTimeout: 60_000,
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation))',
+  ],
+  moduleNameMapper: {
+    '^expo-sqlite$': '<rootDir>/jest/sqlite.ts',
+    '^react-native-audio-api$': '<rootDir>/jest/audio.ts',
+    // gesture-handler's mocks only cover its src/, which is also what Metro bundles.
+    '^react-native-(gesture-handler|draggable-flatlist)$':
+      '<rootDir>/node_modules/react-native-$1/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+};

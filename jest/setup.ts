@@ -1,0 +1,21 @@
+import fc from 'fast-check';
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+fc.configureGlobal({ seed: 20270105 });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-haptic-feedback', () => ({
+  trigger: jest.fn(),
+  getSystemHapticStatus: jest.fn(async () => ({ ringerMode: 'normal' })),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock('expo-asset', () => ({
+  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///note.mp3' }) }) },
+}));
