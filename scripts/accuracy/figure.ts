@@ -1,0 +1,20 @@
+export type Figure = { label: string; value: number; target: number; text: string };
+
+const percent = (share: number): string => `${Number((100 * share).toFixed(1))}%`;
+
+/** The share of `items` that pass. */
+export function share<T>(
+  label: string,
+  target: number,
+  items: T[],
+  passes: (item: T) => boolean,
+): Figure {
+  const count = items.filter(passes).length;
+  const value = count / items.length;
+  return {
+    label,
+    value,
+    target,
+    text: `${percent(value)} (${count} of ${items.length}), target ${percent(target)}`,
+  };
+}

@@ -1,0 +1,58 @@
+import { findVoicings, fingerShape, formatShape } from '../../src/lib/music';
+import { chord, readTable, shape, STANDARD } from './cases';
+import { publishedChords } from './chordsDb';
+import { share, type Figure } from './figure';
+
+function taughtFirst(file: string, target: number): Figure {
+  return share(
+    `Taught shape is voicing 1, ${file}`,
+    target,
+    readTable(`cases/${file}`),
+    ([name, shapes]) => {
+      const [first] = findVoicings(chord(name), STANDARD);
+      return shapes.split(' ').includes(formatShape(first.frets));
+    },
+  );
+}
+
+export function voicingFigures(): Figure[] {
+  // For each chord, where each of its published shapes stands in our list.
+  const places = publishedChords.map((published) => {
+    const ours = findVoicings(published.chord, STANDARD).map(({ frets }) => frets.join());
+    return published.shapes.map(({ frets }) => ours.indexOf(frets.join()));
+  });
+  return [
+    taughtFirst('first-voicings.tsv', 0.95),
+    taughtFirst('other-first-voicings.tsv', 0.85),
+    taughtFirst('held-out-first-voicings.tsv', 0.85),
+    share('chords-db chords with a shape in our top 3', 0.85, places, (own) =>
+      own.some((place) => place >= 0 && place < 3),
+    ),
+    share('chords-db shapes in our 60', 0.85, places.flat(), (place) => place >= 0),
+  ];
+}
+
+export function fingerFigures(): Figure[] {
+  const published = publishedChords.flatMap(({ shapes }) => shapes);
+  return [
+    share(
+      'Taught fingering, fingerings.tsv',
+      0.98,
+      readTable('cases/fingerings.tsv'),
+      ([frets, fingers]) =>
+        fingers.split(' ').includes(formatShape(fingerShape(shape(frets))?.fingers ?? [])),
+    ),
+    share(
+      'chords-db fingerings matched exactly',
+      0.9,
+      published,
+      ({ frets, fingers }) => fingerShape(frets)?.fingers.join() === fingers.join(),
+    ),
+    share(
+      'chords-db shapes called playable',
+      1,
+      published,
+      ({ frets }) => fingerShape(frets) !== null,
+    ),
+  ];
+}

@@ -1,0 +1,177 @@
+import type { Barre, Finger, Frets, Voicing } from './types';
+
+/** What makes one fingering harder than another, in tenths of a point of a voicing's score. */
+const EFFORT = {
+  /** Each fret by which two used fingers are further apart than their numbers. */
+  stretch: 13,
+  littleFinger: 7,
+  /** The middle and ring fingers part less easily than the others. */
+  middleRingSpread: 6,
+  /** The ring finger on the top string, where the little finger falls more naturally. */
+  ringOnTop: 2,
+  ringOnTopAfterIndex: 8,
+  /** In the open position, each fret by which a finger on a bass string is above its own. */
+  offHome: 1,
+  /** In the open position, on a treble string. */
+  middleOnThirdFret: 6,
+  middleBarre: 16,
+  ringBarre: 15,
+  littleBarre: 22,
+  /** Each string beyond two under the little finger. */
+  wideLittleBarre: 14,
+  /** A ring barre two frets above the index, while the middle finger reaches over to the bass. */
+  farRingBarre: 15,
+  /** A barre that must bend to let a string on its treble side ring. */
+  barreBesideOpen: 10,
+  barreBesideLower: 5,
+  barreOverMute: 10,
+  /** A barre under other fingers, in a compact shape that four fingertips could play. */
+  needlessBarre: 15,
+};
+
+const [INDEX, MIDDLE, RING, LITTLE] = [1, 2, 3, 4];
+
+export type Fingering = Pick<Voicing, 'fingers' | 'barres'> & { effort: number };
+
+/** The fretted strings by fret, then string. Sorted by hand, as this is the hottest path. */
+function frettedStrings(frets: Frets): number[] {
+  const strings: number[] = [];
+  for (let string = 0; string < frets.length; string++) {
+    const fret = frets[string];
+    if (!fret) continue;
+    let at = strings.length;
+    for (; at > 0 && frets[strings[at - 1]]! > fret; at--) strings[at] = strings[at - 1];
+    strings[at] = string;
+  }
+  return strings;
+}
+
+/** Infinite over an open or lower note, and over a muted string for any finger but the index. */
+function barreEffort(
+  frets: Frets,
+  finger: number,
+  from: number,
+  to: number,
+  isCompact: boolean,
+): number {
+  const fret = frets[from]!;
+  let effort = 0;
+  let isUnderFingers = false;
+  for (let string = from + 1; string < to; string++) {
+    const under = frets[string];
+    if (under === null ? finger !== INDEX : under < fret) return Infinity;
+    if (under === null) effort += EFFORT.barreOverMute;
+    if (under !== fret) isUnderFingers = true;
+  }
+  if (isUnderFingers && isCompact) effort += EFFORT.needlessBarre;
+
+  let lowestBeside = fret;
+  for (let string = to + 1; string < frets.length; string++) {
+    lowestBeside = Math.min(lowestBeside, frets[string] ?? fret);
+  }
+  if (lowestBeside < fret)
+    effort += lowestBeside ? EFFORT.barreBesideLower : EFFORT.barreBesideOpen;
+
+  if (finger === LITTLE)
+    return effort + EFFORT.littleBarre + (to - from - 1) * EFFORT.wideLittleBarre;
+  return effort + (finger === RING ? EFFORT.ringBarre : finger === MIDDLE ? EFFORT.middleBarre : 0);
+}
+
+function readFingering(
+  frets: Frets,
+  strings: number[],
+  chosen: number[],
+  effort: number,
+): Fingering {
+  const fingers = frets.slice() as Voicing['fingers'];
+  const barres: Barre[] = [];
+  for (let first = 0, last = 0; last < strings.length; last++) {
+    fingers[strings[last]] = chosen[last] as Finger;
+    if (chosen[last + 1] === chosen[last]) continue;
+    const fromString = strings[first];
+    if (last > first)
+      barres.push({ fret: frets[fromString]!, fromString, toString: strings[last] });
+    first = last + 1;
+  }
+  return { fingers, barres, effort };
+}
+
+/**
+ * Tries every fingering in which a higher finger is never on a lower fret: each finger takes the
+ * next note, or bars the next few. Ties go to the lowest fingers.
+ */
+export function easiestFingering(frets: Frets): Fingering | null {
+  const strings = frettedStrings(frets);
+  const count = strings.length;
+  const lowFret = frets[strings[0]] ?? 0;
+  const highFret = frets[strings[count - 1]] ?? 0;
+  const isCompact = count <= 4 && highFret - lowFret <= 1;
+  const isOpenPosition = highFret <= 3 && frets.includes(0);
+  const trial = strings.slice();
+  let chosen = trial;
+  let leastEffort = Infinity;
+
+  function fingertipEffort(finger: number, lastFinger: number, note: number): number {
+    const string = strings[note];
+    const fret = frets[string]!;
+    const gap = note === 0 ? 0 : fret - frets[strings[note - 1]]!;
+    let effort = finger === LITTLE ? EFFORT.littleFinger : 0;
+    if (gap > finger - lastFinger) effort += (gap - finger + lastFinger) * EFFORT.stretch;
+    if (finger === RING && string === frets.length - 1) {
+      effort += lastFinger === INDEX ? EFFORT.ringOnTopAfterIndex : EFFORT.ringOnTop;
+    }
+    if (!isOpenPosition) {
+      if (finger === RING && lastFinger === MIDDLE && gap === 1) effort += EFFORT.middleRingSpread;
+    } else if (string < frets.length - 3) {
+      if (fret > finger) effort += (fret - finger) * EFFORT.offHome;
+    } else if (finger === MIDDLE && fret === 3) {
+      effort += EFFORT.middleOnThirdFret;
+    }
+    return effort;
+  }
+
+  // Each fret still to be played needs a finger of its own, which bounds the choice here.
+  function place(first: number, lastFinger: number, spent: number, fretsLeft: number): void {
+    if (first === count) {
+      leastEffort = spent;
+      chosen = trial.slice();
+      return;
+    }
+    const from = strings[first];
+    const fret = frets[from]!;
+    const highestFinger = LITTLE + 1 - fretsLeft;
+    let end = first;
+    while (end + 1 < count && frets[strings[end + 1]] === fret) end++;
+
+    for (let finger = lastFinger + 1; finger <= highestFinger; finger++) {
+      const effort = spent + fingertipEffort(finger, lastFinger, first);
+      const shortest = finger === highestFinger ? end : first;
+      for (let last = end; last >= shortest && effort < leastEffort; last--) {
+        let total = effort;
+        if (last > first) {
+          total += barreEffort(frets, finger, from, strings[last], isCompact);
+          if (finger === RING && fret > lowFret + 1) {
+            const middle = strings[first - 1];
+            if (frets[middle] === fret && middle < strings[0]) total += EFFORT.farRingBarre;
+          }
+        }
+        if (total >= leastEffort) continue;
+        for (let note = first; note <= last; note++) trial[note] = finger;
+        place(last + 1, finger, total, last === end ? fretsLeft - 1 : fretsLeft);
+      }
+    }
+  }
+
+  let distinctFrets = 0;
+  for (let note = 0; note < count; note++) {
+    if (note === 0 || frets[strings[note]] !== frets[strings[note - 1]]) distinctFrets++;
+  }
+  place(0, 0, 0, distinctFrets);
+  return leastEffort === Infinity ? null : readFingering(frets, strings, chosen, leastEffort);
+}
+
+/** `xx0211` is fingered `xx0211`, with an index barre. Null when no hand can play the shape. */
+export function fingerShape(frets: Frets): Pick<Voicing, 'fingers' | 'barres'> | null {
+  const fingering = easiestFingering(frets);
+  return fingering && { fingers: fingering.fingers, barres: fingering.barres };
+}

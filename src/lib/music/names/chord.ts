@@ -1,0 +1,68 @@
+import {
+  degreeInterval,
+  degreeNumber,
+  notePitchClass,
+  pitchClass,
+  plainDegree,
+  plainNoteName,
+  spellDegree,
+} from '../notes';
+import type { ChordSpec, Tone } from '../types';
+import type { Formula, Need } from './formula';
+
+/** The chord's name for a pitch: its own tone, its slash bass, or else the plainest spelling. */
+export function toneAt(chord: ChordSpec, pitch: number): Tone {
+  const wanted = pitchClass(pitch);
+  const own = chord.tones.find((tone) => tone.pitchClass === wanted);
+  if (own) return own;
+  if (chord.bassTone?.pitchClass === wanted) return chord.bassTone;
+  const degree = plainDegree(wanted - chord.root);
+  const note = spellDegree(chord.tones[0].note, degree);
+  const isAwkward = /Cb|Fb|B#|E#|.../.test(note);
+  return { degree, note: isAwkward ? plainNoteName(wanted) : note, pitchClass: wanted };
+}
+
+/** Spells a formula on a root: `'Eb'` and `'m7'` give Eb Gb Bb Db. */
+export function spellChord(rootNote: string, quality: string, formula: Formula): ChordSpec {
+  const root = notePitchClass(rootNote);
+  const chord: ChordSpec = {
+    root,
+    quality,
+    intervals: [],
+    required: [],
+    optional: [],
+    implied: [],
+    anyOf: [],
+    tones: [],
+    bass: null,
+    bassTone: null,
+    display: rootNote + quality,
+  };
+
+  // Two degrees can be one pitch (b5 and #11). The required one names it.
+  const byInterval = new Map<number, [string, Need]>();
+  for (const [degree, need] of formula) {
+    const interval = degreeInterval(degree);
+    if (byInterval.get(interval)?.[1] !== 'required') byInterval.set(interval, [degree, need]);
+  }
+  const ascending = [...byInterval].sort(
+    ([one, [oneDegree]], [other, [otherDegree]]) =>
+      degreeNumber(oneDegree) - degreeNumber(otherDegree) || one - other,
+  );
+  for (const [interval, [degree, need]] of ascending) {
+    const note = spellDegree(rootNote, degree);
+    chord.tones.push({ degree, note, pitchClass: pitchClass(root + interval) });
+    chord.intervals.push(interval);
+    chord[need].push(interval);
+    if (need === 'implied' || need === 'anyOf') chord.optional.push(interval);
+  }
+  // C7b9alt states its alteration, so it needs no second one.
+  if (chord.anyOf.length < 4) chord.anyOf = [];
+  return chord;
+}
+
+export function withBass(chord: ChordSpec, note: string): ChordSpec {
+  const bass = notePitchClass(note);
+  const bassTone = { ...toneAt(chord, bass), note };
+  return { ...chord, bass, bassTone, display: `${chord.display}/${note}` };
+}

@@ -1,0 +1,128 @@
+import fc from 'fast-check';
+import { chord, readTable } from '../../../../scripts/accuracy/cases';
+import { parseChord } from './parseChord';
+
+const degrees = (name) =>
+  chord(name)
+    .tones.map((tone) => tone.degree)
+    .join(' ');
+const requiredDegrees = (name) => {
+  const { tones, intervals, required } = chord(name);
+  return tones
+    .filter((_, at) => required.includes(intervals[at]))
+    .map((tone) => tone.degree)
+    .join(' ');
+};
+
+test.each(readTable('cases/typed-names.tsv'))('%j is %s', (typed, notes, bass) => {
+  const result = parseChord(typed);
+  expect(result.ok ? result.chord.tones.map((tone) => tone.note).join(' ') : 'error').toBe(notes);
+  expect(result.chord?.bassTone?.note ?? '').toBe(bass);
+});
+
+test.each([
+  ['C', '1 3 5', '1 3'],
+  ['C5', '1 5', '1 5'],
+  ['C(no3)', '1 5', '1 5'],
+  ['C-5', '1 3 b5', '1 3 b5'],
+  ['C+7', '1 3 #5 b7', '1 3 #5 b7'],
+  ['C7+', '1 3 #5 b7', '1 3 #5 b7'],
+  ['C^', '1 3 5 7', '1 3 7'],
+  ['Cmadd9', '1 b3 5 9', '1 b3 9'],
+  ['CMadd9', '1 3 5 9', '1 3 9'],
+  ['C(9)', '1 3 5 9', '1 3 9'],
+  ['C2', '1 3 5 9', '1 3 9'],
+  ['C9', '1 3 5 b7 9', '3 b7 9'],
+  ['C11', '1 3 5 b7 9 11', 'b7 11'],
+  ['Cm11', '1 b3 5 b7 9 11', 'b3 b7 11'],
+  ['C13', '1 3 5 b7 9 11 13', '3 b7 13'],
+  ['C13(b9,#11)', '1 3 5 b7 b9 #11 13', '3 b7 b9 #11 13'],
+  ['C13sus', '1 4 5 b7 9 13', '4 b7 13'],
+  ['Csus7', '1 4 5 b7', '1 4 b7'],
+  ['C7add3sus', '1 3 4 5 b7', '1 3 4 b7'],
+  ['Cm/maj7', '1 b3 5 7', '1 b3 7'],
+  ['Cm7/b5', '1 b3 b5 b7', '1 b3 b5 b7'],
+  ['Cminomit5', '1 b3', '1 b3'],
+  ['C7(no3,5)', '1 b7', '1 b7'],
+  ['C7alt', '1 3 b5 #5 b7 b9 #9', '1 3 b7'],
+])('%s has %s and needs %s', (name, all, required) => {
+  expect(degrees(name)).toBe(all);
+  expect(requiredDegrees(name)).toBe(required);
+});
+
+test('an alt chord needs one alteration, unless it names its own', () => {
+  expect(chord('C7alt').anyOf).toEqual([6, 8, 1, 3]);
+  expect(chord('C7#9alt').anyOf).toEqual([]);
+});
+
+test.each([
+  ['Ｆ＃ｍ７', 'F#m7'],
+  ['\ufeffB♭\ufe0f\u00a0m7\u200b\r\n', 'Bbm7'],
+  ['B ♭ 7', 'Bb7'],
+  ['EBMIN7', 'Ebmin7'],
+  ['c7 b9', 'C7b9'],
+  ['C7[♯9]', 'C7(#9)'],
+  ['C˚⁷', 'C°7'],
+  ['c△7', 'CΔ7'],
+  ['A—7 / g', 'A-7/G'],
+  ['C  m a j 7 # 1 1        ', 'Cmaj7#11'],
+])('%j reads as %s', (typed, clean) => {
+  expect(chord(typed)).toEqual(chord(clean));
+});
+
+test.each([
+  ['Hm7', "Unknown root 'H'"],
+  ['Cmj9x', "Unknown quality 'mj9x'"],
+  ['C/H', "Unknown bass note 'H'"],
+  ['C/9', "Unknown bass note '9'"],
+  ['C/E/G', "Unknown bass note 'E'"],
+  ['C bass', "Unknown quality 'bass'"],
+  ['C7b9)', "')' has no opening bracket"],
+  ['Em A7', "'Em' and 'A7' are two chords"],
+  ['g bm', 'two chords'],
+  ['A5 B5', 'two chords'],
+  ['C G Am F', 'one chord at a time'],
+  ['C4', "Unexpected '4'"],
+  ['Cmm7', "Unexpected 'm'"],
+  ['C7maj7', "'maj7' contradicts"],
+  ['Cmsus4', "'sus4' contradicts"],
+  ['C9b9', "'b9' contradicts"],
+  ['Cdim#5', "'#5' contradicts"],
+  ['C7b9b9', "'b9' is there twice"],
+  ['Cadd', "'add' needs a degree"],
+  ['Cno7', "Only 3 or 5 can follow 'no'"],
+  ['Cno3no5', 'Only the root is left'],
+  ['C7(b5,#5,b9,#9,b13)', 'at most 16 characters'],
+])('%s is refused with "%s"', (name, message) => {
+  expect(parseChord(name).error).toContain(message);
+});
+
+test('the limit is checked before anything else', () => {
+  expect(parseChord('H'.repeat(1e6)).error).toContain('at most 16 characters');
+});
+
+const PIECES = [
+  ...'ACGbBMmo#♭°ø^+-/(),. 2345679',
+  'maj',
+  'sus',
+  'add',
+  'no',
+  'alt',
+  'dim',
+  '11',
+  '13',
+];
+const nameLike = fc
+  .array(fc.constantFrom(...PIECES), { maxLength: 5 })
+  .map((pieces) => `C${pieces.join('')}`);
+
+test('no text makes it throw, and what it reads prints as a name for the same chord', () => {
+  const check = (text) => {
+    const result = parseChord(text);
+    if (result.ok) expect(parseChord(result.chord.display)).toEqual(result);
+    else expect(result.error).toMatch(/\w/);
+  };
+  fc.assert(fc.property(fc.oneof(fc.string({ unit: 'binary' }), nameLike, nameLike), check), {
+    numRuns: 20000,
+  });
+});

@@ -1,0 +1,66 @@
+const LETTERS = 'CDEFGAB';
+const MAJOR_SCALE = [0, 2, 4, 5, 7, 9, 11];
+const PLAIN_NAMES = ['C', 'C#', 'D', 'Eb', 'E', 'F', 'F#', 'G', 'Ab', 'A', 'Bb', 'B'];
+
+export function pitchClass(semitones: number): number {
+  return ((semitones % 12) + 12) % 12;
+}
+
+function shiftOf(accidentals: string): number {
+  return accidentals[0] === 'b' ? -accidentals.length : accidentals.length;
+}
+
+/** `'Eb'` is 3. */
+export function notePitchClass(note: string): number {
+  return pitchClass(MAJOR_SCALE[LETTERS.indexOf(note[0])] + shiftOf(note.slice(1)));
+}
+
+/** `'b13'` is 13. */
+export function degreeNumber(degree: string): number {
+  return Number(degree.replace(/\D/g, ''));
+}
+
+/** `'b13'` is 8: semitones above the root, within the octave. */
+export function degreeInterval(degree: string): number {
+  const natural = MAJOR_SCALE[(degreeNumber(degree) - 1) % 7];
+  return pitchClass(natural + shiftOf(degree.replace(/\d/g, '')));
+}
+
+/** `spellDegree('C', 'bb7')` is `'Bbb'`. */
+export function spellDegree(root: string, degree: string): string {
+  const letter = LETTERS[(LETTERS.indexOf(root[0]) + degreeNumber(degree) - 1) % 7];
+  const target = notePitchClass(root) + degreeInterval(degree);
+  const shift = pitchClass(target - notePitchClass(letter) + 6) - 6;
+  return letter + (shift < 0 ? 'b' : '#').repeat(Math.abs(shift));
+}
+
+const PLAIN_DEGREES = ['1', 'b2', '2', 'b3', '3', '4', '#4', '5', 'b6', '6', 'b7', '7'];
+
+/** The usual degree of an interval that no chord tone has named: 6 is `'#4'`. */
+export function plainDegree(interval: number): string {
+  return PLAIN_DEGREES[pitchClass(interval)];
+}
+
+/** The usual name of a note outside any chord: 70 is `'Bb'`. */
+export function plainNoteName(pitch: number): string {
+  return PLAIN_NAMES[pitchClass(pitch)];
+}
+
+export function octaveOf(pitch: number): number {
+  return Math.floor(pitch / 12) - 1;
+}
+
+/** MIDI 40 is `'E2'`. */
+export function pitchName(pitch: number): string {
+  return plainNoteName(pitch) + String(octaveOf(pitch));
+}
+
+/** A set of pitch classes as twelve bits, which keeps the searches fast without a JIT. */
+export function pitchMask(semitones: readonly number[], root = 0): number {
+  return semitones.reduce((mask, above) => mask | (1 << ((root + above) % 12)), 0);
+}
+
+export const MASK_SIZE = new Uint8Array(1 << 12);
+for (let mask = 1; mask < MASK_SIZE.length; mask++) {
+  MASK_SIZE[mask] = MASK_SIZE[mask >> 1] + (mask & 1);
+}

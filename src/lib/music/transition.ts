@@ -1,0 +1,87 @@
+import type { Barre, Finger, Voicing } from './types';
+
+export type FingerMove = {
+  finger: Finger;
+  fromString: number;
+  fromFret: number;
+  toString: number;
+  toFret: number;
+};
+
+export type Transition = {
+  held: Finger[];
+  moved: FingerMove[];
+  lifted: Finger[];
+  placed: Finger[];
+  cost: number;
+};
+
+const FINGERS: Finger[] = [1, 2, 3, 4];
+const MUTE_CHANGE_COST = 2;
+const SHIFT_COST_PER_FRET = 3 / 12;
+
+/** Where a finger lies. A fingertip is a barre over one string. */
+export function gripOf({ fingers, frets }: Voicing, finger: Finger): Barre | null {
+  const fromString = fingers.indexOf(finger);
+  if (fromString < 0) return null;
+  return { fret: frets[fromString]!, fromString, toString: fingers.lastIndexOf(finger) };
+}
+
+/** Voices are paired by string, so a voice moves as many semitones as its string moves frets. */
+export function transitionCost(from: Voicing, to: Voicing): number {
+  let cost = 0;
+  for (let string = 0; string < from.frets.length; string++) {
+    const before = from.frets[string];
+    const after = to.frets[string];
+    if (before === after) continue;
+    if (before === null || after === null) cost += MUTE_CHANGE_COST;
+    else cost += before > after ? before - after : after - before;
+  }
+  return cost + Math.abs(from.baseFret - to.baseFret) * SHIFT_COST_PER_FRET;
+}
+
+/** C (x32010) to Am (x02210) holds fingers 1 and 2, and moves finger 3. Any tuning gives the same. */
+export function describeTransition(
+  from: Voicing,
+  to: Voicing,
+  _pitches: readonly number[],
+): Transition {
+  const transition: Transition = {
+    held: [],
+    moved: [],
+    lifted: [],
+    placed: [],
+    cost: transitionCost(from, to),
+  };
+  for (const finger of FINGERS) {
+    const before = gripOf(from, finger);
+    const after = gripOf(to, finger);
+    if (!before || !after) {
+      if (before) transition.lifted.push(finger);
+      if (after) transition.placed.push(finger);
+    } else if (
+      before.fret === after.fret &&
+      before.fromString <= after.toString &&
+      after.fromString <= before.toString
+    ) {
+      transition.held.push(finger);
+    } else {
+      transition.moved.push({
+        finger,
+        fromString: before.fromString,
+        fromFret: before.fret,
+        toString: after.fromString,
+        toFret: after.fret,
+      });
+    }
+  }
+  return transition;
+}
+
+/** "2 held, 1 moved", with lifted and placed fingers when there are any. */
+export function countLine({ held, moved, lifted, placed }: Transition): string {
+  const parts = [`${held.length} held`, `${moved.length} moved`];
+  if (lifted.length > 0) parts.push(`${lifted.length} lifted`);
+  if (placed.length > 0) parts.push(`${placed.length} placed`);
+  return parts.join(', ');
+}
