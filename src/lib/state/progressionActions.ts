@@ -1,0 +1,151 @@
+import type { AppData } from '../model/appData';
+import { newId } from '../model/names';
+import {
+  firstVoicing,
+  isInTuning,
+  MAX_STEPS,
+  smoothSteps,
+  UNTITLED,
+  type Progression,
+  type Step,
+} from '../model/progressions';
+import type { ChordSpec, HandLimits, Voicing } from '../music';
+import { currentTuning, edit, useData } from './data';
+
+export const UNDO_MS = 5000;
+
+const purgeTimers = new Map<string, ReturnType<typeof setTimeout>>();
+
+function patched(
+  data: AppData,
+  id: string,
+  change: Partial<Progression>,
+): Pick<AppData, 'progressions'> {
+  return {
+    progressions: data.progressions.map((own) => (own.id === id ? { ...own, ...change } : own)),
+  };
+}
+
+/** Does nothing unless the progression exists and its steps are loaded. */
+function editSteps(
+  id: string,
+  change: (steps: Step[], progression: Progression) => Step[],
+  details: Partial<Progression> = {},
+): Promise<boolean> {
+  return edit((data) => {
+    const progression = data.progressions.find((own) => own.id === id);
+    const before = data.steps[id];
+    if (!progression || !before) return {};
+    const steps = change(before, progression);
+    if (steps === before) return {};
+    return {
+      ...patched(data, id, { ...details, stepCount: steps.length, updatedAt: Date.now() }),
+      steps: { ...data.steps, [id]: steps },
+    };
+  });
+}
+
+/** The saved neck length and stretch. The Chords tab's fret range does not bind a progression. */
+function handLimits(): HandLimits {
+  const { maxFret, maxStretch } = useData.getState().settings;
+  return { maxFret, maxStretch };
+}
+
+export function createProgression(): Progression {
+  const { id: tuningId, pitches } = currentTuning(useData.getState());
+  const id = newId();
+  const times = { createdAt: Date.now(), updatedAt: Date.now(), deletedAt: null };
+  const progression = { id, name: UNTITLED, tuningId, pitches, stepCount: 0, ...times };
+  void edit((data) => ({
+    progressions: [...data.progressions, progression],
+    steps: { ...data.steps, [id]: [] },
+  }));
+  return progression;
+}
+
+export function renameProgression(id: string, name: string): Promise<boolean> {
+  return edit((data) =>
+    patched(data, id, { name: name.trim() || UNTITLED, updatedAt: Date.now() }),
+  );
+}
+
+export function deleteProgression(id: string): Promise<boolean> {
+  const purge = (): void =>
+    void edit(({ progressions }) => ({
+      progressions: progressions.filter((own) => own.id !== id),
+    }));
+  clearTimeout(purgeTimers.get(id));
+  purgeTimers.set(id, setTimeout(purge, UNDO_MS));
+  return edit((data) => patched(data, id, { deletedAt: Date.now() }));
+}
+
+export function undoDelete(id: string): Promise<boolean> {
+  clearTimeout(purgeTimers.get(id));
+  return edit((data) => patched(data, id, { deletedAt: null }));
+}
+
+/**
+ * Appends a chord, or returns why it cannot. `shown` is a voicing in the current tuning, which a
+ * progression in another tuning cannot use.
+ */
+export function addStep(
+  id: string,
+  chord: ChordSpec,
+  shown?: { voicing: Voicing; pinned: boolean },
+): string | null {
+  const data = useData.getState();
+  if ((data.steps[id]?.length ?? 0) >= MAX_STEPS)
+    return `A progression can have at most ${MAX_STEPS} chords`;
+  void editSteps(id, (steps, progression) => {
+    const choice =
+      shown && isInTuning(progression, currentTuning(data).pitches)
+        ? shown
+        : { voicing: firstVoicing(chord, progression.pitches, handLimits()), pinned: false };
+    return [...steps, { id: newId(), chordName: chord.display, ...choice }];
+  });
+  return null;
+}
+
+export function changeStep(
+  id: string,
+  stepId: string,
+  change: Partial<Pick<Step, 'voicing' | 'pinned'>>,
+): Promise<boolean> {
+  return editSteps(id, (steps) =>
+    steps.map((step) => (step.id === stepId ? { ...step, ...change } : step)),
+  );
+}
+
+export function removeStep(id: string, stepId: string): Promise<boolean> {
+  return editSteps(id, (steps) => steps.filter((step) => step.id !== stepId));
+}
+
+export function moveStep(id: string, from: number, to: number): Promise<boolean> {
+  return editSteps(id, (steps) => {
+    if (from === to || !steps[from] || !steps[to]) return steps;
+    const moved = steps.filter((_, position) => position !== from);
+    moved.splice(to, 0, steps[from]);
+    return moved;
+  });
+}
+
+/** Returns how many steps got a new voicing. */
+export function optimizeProgression(id: string): number {
+  let changed = 0;
+  void editSteps(id, (steps, { pitches }) => {
+    const smooth = smoothSteps(steps, pitches, handLimits());
+    changed = smooth.filter((step, position) => step !== steps[position]).length;
+    return changed > 0 ? smooth : steps;
+  });
+  return changed;
+}
+
+/** Moves a progression to the current tuning. The pins go, since their frets no longer fit. */
+export function revoiceProgression(id: string): Promise<boolean> {
+  const { id: tuningId, pitches } = currentTuning(useData.getState());
+  const unvoiced = (step: Step): Step => ({ ...step, voicing: null, pinned: false });
+  return editSteps(id, (steps) => smoothSteps(steps.map(unvoiced), pitches, handLimits()), {
+    tuningId,
+    pitches,
+  });
+}
