@@ -1,0 +1,44 @@
+import { useEffect, type ReactElement } from 'react';
+import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { Banner } from './src/components/Banner';
+import { Toast } from './src/components/Toast';
+import { openData, useData } from './src/lib/state/data';
+import { color, size } from './src/lib/theme';
+import { RootNavigator } from './src/navigation/RootNavigator';
+
+const STORAGE_FAULTS = {
+  unreadable:
+    "Your saved data couldn't be opened, so changes won't be kept. Restart the app to try again.",
+  newer:
+    "Your saved data is from a newer version, so changes won't be kept. Update the app to open it.",
+};
+
+export function App(): ReactElement {
+  const status = useData((data) => data.status);
+  useEffect(() => void openData(), []);
+
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <StatusBar barStyle="light-content" />
+      <SafeAreaProvider>
+        <KeyboardAvoidingView behavior="padding" style={styles.app}>
+          <SafeAreaView edges={['top']} style={styles.window}>
+            {(status === 'unreadable' || status === 'newer') && (
+              <Banner message={STORAGE_FAULTS[status]} />
+            )}
+            {/* Waiting for the settings keeps a left-handed player from seeing the wrong board. */}
+            {status !== 'opening' && <RootNavigator />}
+          </SafeAreaView>
+        </KeyboardAvoidingView>
+        <Toast />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: color.ground },
+  app: { flex: 1, width: '100%', maxWidth: size.maxWidth, alignSelf: 'center', overflow: 'hidden' },
+});

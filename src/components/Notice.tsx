@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../lib/theme';
+import { Text } from './Text';
+
+type Props = { title: string; detail: string; children?: ReactNode };
+
+/** Stands where there is nothing to show yet, and says what to do next. */
+export function Notice({ title, detail, children }: Props): ReactElement {
+  return (
+    <View style={styles.notice}>
+      <Text variant="title" style={styles.centred}>
+        {title}
+      </Text>
+      <Text tone="faded" style={styles.centred}>
+        {detail}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.m,
+    padding: space.l,
+  },
+  centred: { textAlign: 'center' },
+});

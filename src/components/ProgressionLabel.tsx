@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { countChords, type Progression } from '../lib/model/progressions';
+import { RowLabel } from './Row';
+
+const EDITED = new Intl.DateTimeFormat(undefined, {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+});
+
+export function ProgressionLabel({ progression }: { progression: Progression }): ReactElement {
+  const { name, stepCount, updatedAt } = progression;
+  return (
+    <RowLabel label={name} detail={`${countChords(stepCount)} · ${EDITED.format(updatedAt)}`} />
+  );
+}

@@ -1,0 +1,73 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { color, space } from '../lib/theme';
+import { Stepper } from './Stepper';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type LabelProps = { label: string; detail?: string };
+
+export function RowLabel({ label, detail }: LabelProps): ReactElement {
+  return (
+    <View style={styles.label}>
+      <Text>{label}</Text>
+      {detail !== undefined && (
+        <Text variant="caption" tone="faded">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** One line of a list or form, over a hairline. */
+export function Row({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+export function StepperRow({
+  detail,
+  ...stepper
+}: LabelProps & ComponentProps<typeof Stepper>): ReactElement {
+  return (
+    <Row>
+      <RowLabel label={stepper.label} detail={detail} />
+      <Stepper {...stepper} />
+    </Row>
+  );
+}
+
+type SwitchProps = LabelProps & { value: boolean; onChange: (value: boolean) => void };
+
+/** The whole row is the switch, since a switch alone is too small a target. */
+export function SwitchRow({ value, onChange, ...label }: SwitchProps): ReactElement {
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <RowLabel {...label} />
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={[styles.thumb, value && styles.thumbOn]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    borderBottomWidth: 1,
+    borderColor: color.hairline,
+  },
+  label: { flex: 1, gap: 2, paddingVertical: space.s },
+  track: { width: 48, padding: 3, borderRadius: 14, borderWidth: 1, borderColor: color.outline },
+  trackOn: { alignItems: 'flex-end', backgroundColor: color.abalone, borderColor: color.abalone },
+  thumb: { width: 20, height: 20, borderRadius: 10, backgroundColor: color.faded },
+  thumbOn: { backgroundColor: color.ground },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { color, MAX_CONTROL_TEXT_SCALE, space } from '../lib/theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props<T> = {
+  label: string;
+  options: readonly T[];
+  value: T;
+  onChange: (value: T) => void;
+  describe?: (value: T) => string;
+};
+
+const capitalised = (value: unknown): string =>
+  String(value).replace(/^./, (first) => first.toUpperCase());
+
+export function Segmented<T>({
+  label,
+  options,
+  value,
+  onChange,
+  describe = capitalised,
+}: Props<T>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Touchable
+          key={describe(option)}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          style={[styles.option, option === value && styles.chosen]}
+        >
+          <Text
+            variant="action"
+            tone={option === value ? 'abalone' : 'faded'}
+            maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+          >
+            {describe(option)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexShrink: 0, minWidth: 0 },
+  option: {
+    flexGrow: 1,
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 2,
+    borderColor: color.hairline,
+  },
+  chosen: { borderColor: color.abalone },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { color, size, space } from '../lib/theme';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { Toast } from './Toast';
+
+// The modal always listens for Android's back button, which react-native-web logs as an error.
+if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove: () => {} });
+
+type Props = { title: string; visible: boolean; onClose: () => void; children: ReactNode };
+
+/** A bottom sheet. Content that can grow long brings its own scroll view. */
+export function Sheet({ title, visible, onClose, children }: Props): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible={visible}
+      onModalWillShow={Keyboard.dismiss}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      animationInTiming={220}
+      animationOutTiming={180}
+      backdropTransitionOutTiming={1}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <View style={[styles.sheet, { paddingBottom: bottom + space.l }]}>
+        <View style={styles.header}>
+          <Text role="heading" variant="title" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton label="Close" icon="close" onPress={onClose} />
+        </View>
+        {children}
+      </View>
+      {/* A modal covers the app's own toast. */}
+      {visible && <Toast />}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0, justifyContent: 'flex-end' },
+  sheet: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.maxWidth,
+    maxHeight: '85%',
+    gap: space.s,
+    paddingTop: space.s,
+    paddingHorizontal: space.l,
+    borderTopWidth: 1,
+    borderColor: color.outline,
+    backgroundColor: color.raised,
+  },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+});

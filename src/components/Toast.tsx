@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToast } from '../lib/state/toast';
+import { color, size, space } from '../lib/theme';
+import { Text } from './Text';
+
+/** At the top, where neither the keyboard nor a sheet can cover it. */
+export function Toast(): ReactElement | null {
+  const message = useToast((state) => state.message);
+  const { top } = useSafeAreaInsets();
+  if (!message) return null;
+  return (
+    <View testID="toast" style={[styles.toast, { top: top + space.s }]}>
+      <Text variant="action" tone="ground" numberOfLines={3}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '92%',
+    paddingVertical: space.m,
+    paddingHorizontal: space.l,
+    borderRadius: size.radius,
+    backgroundColor: color.pearl,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,127 @@
+import type { ReactElement } from 'react';
+import { G, Path, Rect } from 'react-native-svg';
+import type { Barre } from '../../lib/music';
+import { color } from '../../lib/theme';
+import { BoardText } from './BoardText';
+import type { Geometry } from './geometry';
+import type { Mark } from './marks';
+import { crossPath, tonePath } from './paths';
+
+type Drawn = { geometry: Geometry; radius: number };
+
+/** The outline of a finger that lies on one fret, over one string or several. */
+export function fingerBox(
+  { x, y }: Geometry,
+  { fret, fromString, toString }: Barre,
+  radius: number,
+): Record<'x' | 'y' | 'width' | 'height' | 'rx', number> {
+  return {
+    x: x(fret) - radius,
+    y: y(toString) - radius,
+    width: 2 * radius,
+    height: y(fromString) - y(toString) + 2 * radius,
+    rx: radius,
+  };
+}
+
+function Barres({ geometry, radius, barres = [] }: Drawn & { barres?: Barre[] }): ReactElement {
+  return (
+    <>
+      {barres
+        .filter(({ fret }) => geometry.shows(fret))
+        .map((barre, slot) => (
+          <Rect
+            key={slot}
+            testID="barre"
+            {...fingerBox(geometry, barre, radius)}
+            fill={color.barre}
+          />
+        ))}
+    </>
+  );
+}
+
+function Dot({ geometry, radius, mark }: Drawn & { mark: Mark }): ReactElement {
+  const { string, fret, label, isRoot, isBass } = mark;
+  const y = geometry.y(string);
+  if (fret === null) {
+    return (
+      <Path
+        testID={`muted-${string}`}
+        d={crossPath(geometry.x(0), y, 5.5)}
+        stroke={color.faded}
+        strokeWidth={1.8}
+        strokeLinecap="round"
+      />
+    );
+  }
+  // A finger outside the window leaves its fret number by the nut.
+  if (!geometry.shows(fret)) {
+    return (
+      <BoardText x={geometry.x(0)} y={y} size={12} fill={color.faded}>{`fr ${fret}`}</BoardText>
+    );
+  }
+  const x = geometry.x(fret);
+  const tint = isRoot ? color.abalone : color.pearl;
+  const isOpen = fret === 0;
+  return (
+    <G testID={`dot-${string}`}>
+      {isBass && (
+        <Path
+          d={tonePath(x, y, radius + 3, isRoot)}
+          fill={color.ground}
+          stroke={color.violet}
+          strokeWidth={2}
+        />
+      )}
+      <Path
+        d={tonePath(x, y, isOpen ? radius - 1.5 : radius, isRoot)}
+        fill={isOpen ? color.ground : tint}
+        stroke={isOpen ? tint : color.ground}
+        strokeWidth={1.5}
+      />
+      <BoardText
+        x={x}
+        y={y}
+        size={radius * (label.length > 2 ? 0.78 : 1)}
+        fill={isOpen ? tint : color.ground}
+        bold
+      >
+        {label}
+      </BoardText>
+    </G>
+  );
+}
+
+type Props = Drawn & { marks: Mark[]; barres?: Barre[] };
+
+/** A shape with labelled dots. */
+export function Dots({ marks, barres, ...drawn }: Props): ReactElement {
+  return (
+    <>
+      <Barres {...drawn} barres={barres} />
+      {marks.map((mark) => (
+        <Dot key={mark.string} {...drawn} mark={mark} />
+      ))}
+    </>
+  );
+}
+
+/** A shape too small for labels. */
+export function SmallDots({ marks, barres, geometry, radius }: Props): ReactElement {
+  const paths = { root: '', other: '', outline: '' };
+  for (const { string, fret, isRoot } of marks) {
+    const [x, y] = [geometry.x(fret ?? 0), geometry.y(string)];
+    if (fret === null) paths.outline += crossPath(x, y, radius * 0.55);
+    else if (fret === 0) paths.outline += tonePath(x, y, radius * 0.72, isRoot);
+    else paths[isRoot ? 'root' : 'other'] += tonePath(x, y, radius, isRoot);
+  }
+  return (
+    <>
+      <Barres geometry={geometry} radius={radius} barres={barres} />
+      <Path d={paths.outline} fill="none" stroke={color.pearl} strokeWidth={1} />
+      <Path d={paths.other} fill={color.pearl} />
+      <Path d={paths.root} fill={color.abalone} />
+    </>
+  );
+}

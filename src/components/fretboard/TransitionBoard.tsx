@@ -1,0 +1,151 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { G, Path, Rect } from 'react-native-svg';
+import { gripOf, type Finger, type Transition, type Voicing } from '../../lib/music';
+import { color, space } from '../../lib/theme';
+import { SwipeToPage, type Paging } from '../Pager';
+import { Board, dotRadius } from './Board';
+import { BoardText } from './BoardText';
+import { fingerBox } from './Dots';
+import { neckGeometry, windowFor, type Geometry } from './geometry';
+import { arrowPath, circlePath, crossPath } from './paths';
+import { useBoardSize } from './useBoardSize';
+
+const MIN_FRETS = 5;
+
+const LOOKS = {
+  held: { fill: color.abalone, stroke: color.ground, label: color.ground, badge: '' },
+  left: { fill: color.ground, stroke: color.violet, label: color.violet, badge: '' },
+  lifted: { fill: color.ground, stroke: color.violet, label: color.violet, badge: '–' },
+  arrived: { fill: color.pearl, stroke: color.ground, label: color.ground, badge: '' },
+  placed: { fill: color.pearl, stroke: color.ground, label: color.ground, badge: '+' },
+};
+
+type FingerProps = {
+  geometry: Geometry;
+  voicing: Voicing;
+  finger: Finger;
+  role: keyof typeof LOOKS;
+  other?: Voicing;
+};
+
+function FingerMark({ geometry, voicing, finger, role, other }: FingerProps): ReactElement {
+  const grip = gripOf(voicing, finger)!;
+  const look = LOOKS[role];
+  const radius = dotRadius(geometry) - 2;
+  const [x, y] = [geometry.x(grip.fret), geometry.y(grip.fromString)];
+  // Where the next chord puts a finger on the same spot, the old one peeps out from behind it.
+  const isCovered = other?.frets[grip.fromString] === grip.fret;
+  const [labelX, labelY] = isCovered ? [x - radius - 7, y + radius - 3] : [x, y];
+  return (
+    <G testID={`${role}-${finger}`}>
+      {role === 'held' && (
+        <Rect
+          {...fingerBox(geometry, grip, radius + 3.5)}
+          fill={color.ground}
+          stroke={color.abalone}
+          strokeWidth={1.5}
+        />
+      )}
+      <Rect
+        {...fingerBox(geometry, grip, isCovered ? radius + 3.5 : radius)}
+        fill={look.fill}
+        stroke={look.stroke}
+        strokeWidth={1.5}
+        strokeDasharray={role === 'lifted' ? '3 3' : undefined}
+      />
+      <BoardText x={labelX} y={labelY} size={isCovered ? 11 : radius + 1} fill={look.label} bold>
+        {look.badge + finger}
+      </BoardText>
+    </G>
+  );
+}
+
+function nutMarks({ x, y, wireX, firstFret }: Geometry, { frets }: Voicing, shift: number): string {
+  const centre = x(0) + shift * Math.sign(wireX(firstFret) - x(0));
+  return frets
+    .map((fret, string) =>
+      fret === null
+        ? crossPath(centre, y(string), 4.5)
+        : fret === 0
+          ? circlePath(centre, y(string), 5.5)
+          : '',
+    )
+    .join('');
+}
+
+type Props = {
+  from: Voicing;
+  to: Voicing;
+  transition: Transition;
+  description: string;
+  leftHanded: boolean;
+  reservedHeight: number;
+  paging: Paging;
+};
+
+/** Two chords overlaid, the first in violet. The window widens until both are in view. */
+export function TransitionBoard({
+  from,
+  to,
+  transition,
+  description,
+  leftHanded,
+  reservedHeight,
+  paging,
+}: Props): ReactElement {
+  const strings = from.frets.length;
+  const { width, gutter, stringGap } = useBoardSize(strings, reservedHeight);
+  const window = windowFor([...from.frets, ...to.frets], MIN_FRETS, Infinity);
+  const geometry = neckGeometry({ width, gutter, strings, stringGap, leftHanded, ...window });
+  const { held, moved, lifted, placed } = transition;
+  const movers = moved.map(({ finger }) => finger);
+  const spot = (string: number, fret: number): { x: number; y: number } => ({
+    x: geometry.x(fret),
+    y: geometry.y(string),
+  });
+  const arrows = moved
+    .map((move) =>
+      arrowPath(
+        spot(move.fromString, move.fromFret),
+        spot(move.toString, move.toFret),
+        dotRadius(geometry),
+      ),
+    )
+    .join('');
+  const draw = (
+    role: FingerProps['role'],
+    fingers: Finger[],
+    voicing: Voicing,
+    other?: Voicing,
+  ): ReactElement[] =>
+    fingers.map((finger) => (
+      <FingerMark key={finger} {...{ geometry, voicing, finger, role, other }} />
+    ));
+
+  return (
+    <View style={{ marginHorizontal: -space.l }}>
+      <SwipeToPage paging={paging}>
+        <Board geometry={geometry} description={description}>
+          <Path
+            d={nutMarks(geometry, from, -10)}
+            fill="none"
+            stroke={color.violet}
+            strokeWidth={1.5}
+          />
+          <Path d={nutMarks(geometry, to, 8)} fill="none" stroke={color.pearl} strokeWidth={1.5} />
+          {draw('lifted', lifted, from, to)}
+          {draw('left', movers, from, to)}
+          {draw('held', held, to)}
+          {draw('arrived', movers, to)}
+          {draw('placed', placed, to)}
+          <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+            {/* The dark casing keeps an arrow clear where it crosses a barre. */}
+            <Path d={arrows} stroke={color.ground} strokeWidth={4.5} />
+            <Path testID="arrows" d={arrows} stroke={color.violet} strokeWidth={2} />
+          </G>
+        </Board>
+      </SwipeToPage>
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { color } from './theme';
+
+function luminance(hex) {
+  const [red, green, blue] = hex
+    .match(/\w\w/g)
+    .map((pair) => ((parseInt(pair, 16) / 255 + 0.055) / 1.055) ** 2.4);
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+const contrast = (light, dark) =>
+  (luminance(color[light]) + 0.05) / (luminance(color[dark]) + 0.05);
+
+test.each(['pearl', 'faded', 'abalone', 'violet', 'coral'])(
+  '%s text meets WCAG AA on every ground',
+  (tone) => {
+    for (const ground of ['ground', 'raised', 'ebony', 'abaloneWash'])
+      expect(contrast(tone, ground)).toBeGreaterThanOrEqual(4.5);
+  },
+);
+
+test.each([
+  ['outline', 'raised'],
+  ['ghost', 'ebony'],
+  ['ghostBass', 'ebony'],
+])('%s marks meet WCAG AA on %s', (mark, ground) => {
+  expect(contrast(mark, ground)).toBeGreaterThanOrEqual(3);
+});

@@ -1,0 +1,54 @@
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
+
+export const color = {
+  ground: '#070d0c',
+  raised: '#111b1a',
+  hairline: '#263432',
+  outline: '#5d716d',
+  pearl: '#f1f0e8',
+  faded: '#9db0ac',
+  abalone: '#5fe0c5',
+  abaloneWash: '#12332d',
+  violet: '#c3a9ff',
+  coral: '#ff9b8c',
+  ebony: '#1a2120',
+  inlay: '#233331',
+  fretWire: '#66726f',
+  string: '#aab3ae',
+  barre: '#b4c2be',
+  ghost: '#5f7470',
+  ghostBass: '#7f6fab',
+} as const;
+
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
+
+export const size = {
+  touch: 44,
+  radius: 4,
+  /** A wider browser window centres the app. */
+  maxWidth: 480,
+} as const;
+
+export const opacity = { pressed: 0.55, disabled: 0.35 } as const;
+
+export const type = {
+  chord: { fontSize: 32, fontWeight: '300' },
+  title: { fontSize: 22, fontWeight: '300' },
+  body: { fontSize: 16 },
+  action: { fontSize: 15, fontWeight: '500' },
+  caption: { fontSize: 13 },
+  section: { fontSize: 12, fontWeight: '500', letterSpacing: 1.4, textTransform: 'uppercase' },
+} as const satisfies Record<string, TextStyle>;
+
+/** How far text follows the phone's text size where it sits in a row of controls. */
+export const MAX_CONTROL_TEXT_SCALE = 1.3;
+
+/** Svg text in a browser would otherwise be set in a serif. */
+export const boardFont = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, sans-serif' });
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  stack: { gap: space.s },
+});

@@ -1,0 +1,19 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type RootRoutes = { Tabs: undefined; Settings: undefined; TuningEditor: undefined };
+export type TabRoutes = { Chords: undefined; Progressions: undefined; Identify: undefined };
+export type ProgressionRoutes = { ProgressionList: undefined; ProgressionEditor: { id: string } };
+
+export type RootScreen<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;
+
+export type TabScreen<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  RootScreen<'Tabs'>
+>;
+
+export type ProgressionScreen<Name extends keyof ProgressionRoutes> = CompositeScreenProps<
+  StackScreenProps<ProgressionRoutes, Name>,
+  TabScreen<'Progressions'>
+>;

@@ -1,0 +1,121 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { ChordField } from '../../components/ChordField';
+import { Fretboard } from '../../components/fretboard/Fretboard';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { Segmented } from '../../components/Segmented';
+import { Text } from '../../components/Text';
+import { VoicingPager } from '../../components/VoicingPager';
+import { LABEL_MODES } from '../../lib/model/settings';
+import { spellTuning } from '../../lib/model/tunings';
+import { findVoicings, formatShape, type ChordSpec } from '../../lib/music';
+import { currentTuning, useData } from '../../lib/state/data';
+import { lookUp, useFilters, useLookup } from '../../lib/state/lookup';
+import { layout, space } from '../../lib/theme';
+import type { TabScreen } from '../../navigation/routes';
+import { AddToProgression } from './AddToProgression';
+import { Filter } from './Filter';
+import { NoVoicing } from './NoVoicing';
+import { PlayButtons } from './PlayButtons';
+
+/** Everything on the screen but the strings. */
+const RESERVED_HEIGHT = 520;
+
+/** "C E G B", then any slash bass. */
+function spellOut({ tones, bassTone }: ChordSpec): string {
+  return tones.map((tone) => tone.note).join('  ') + (bassTone ? `  over ${bassTone.note}` : '');
+}
+
+export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement {
+  const { text, error, chord, shape, showGhosts, labelMode: chosenLabels } = useLookup();
+  const settings = useData((data) => data.settings);
+  const { name: tuningName, pitches } = useData(currentTuning);
+  const filters = useFilters();
+  const labelMode = chosenLabels ?? settings.labelMode;
+
+  const voicings = useMemo(
+    () => (chord ? findVoicings(chord, pitches, filters) : []),
+    [chord, pitches, filters],
+  );
+  const openStrings = useMemo(() => ({ frets: pitches.map(() => 0) }), [pitches]);
+  const index = shape
+    ? Math.max(
+        0,
+        voicings.findIndex(({ frets }) => formatShape(frets) === shape),
+      )
+    : 0;
+  const voicing = voicings.at(index);
+  const paging = {
+    index,
+    count: voicings.length,
+    onChange: (page: number) => useLookup.setState({ shape: formatShape(voicings[page].frets) }),
+  };
+
+  return (
+    <Screen
+      header={<Header title="Chords" onSettings={() => navigation.navigate('Settings')} />}
+      footer={<PlayButtons voicing={voicing} pitches={pitches} />}
+    >
+      <ChordField
+        label="Chord name"
+        variant="chord"
+        value={text}
+        onChangeText={(typed) => lookUp(typed)}
+        error={error}
+        hint={chord ? spellOut(chord) : 'Type a chord, e.g. Cmaj7'}
+      >
+        {text !== '' && (
+          <IconButton label="Clear name" icon="close" tone="faded" onPress={() => lookUp('')} />
+        )}
+        <Filter />
+      </ChordField>
+      <Fretboard
+        pitches={pitches}
+        leftHanded={settings.leftHanded}
+        maxFret={settings.maxFret}
+        shape={chord ? (voicing ?? null) : openStrings}
+        chord={chord}
+        labelMode={chord ? labelMode : 'notes'}
+        showGhosts={showGhosts}
+        reservedHeight={RESERVED_HEIGHT}
+        paging={paging}
+      />
+      <View style={styles.controls}>
+        {!chord && (
+          <Text
+            tone="faded"
+            style={styles.tuning}
+          >{`${tuningName} · ${spellTuning(pitches)}`}</Text>
+        )}
+        {chord && voicing && (
+          <VoicingPager chord={chord} voicing={voicing} pitches={pitches} paging={paging} />
+        )}
+        {chord && !voicing && <NoVoicing chord={chord} pitches={pitches} />}
+        <Segmented
+          label="Dot labels"
+          options={LABEL_MODES}
+          value={labelMode}
+          onChange={(mode) => useLookup.setState({ labelMode: mode })}
+        />
+        <View style={layout.row}>
+          <Button
+            label="Ghost map"
+            role="switch"
+            aria-checked={showGhosts}
+            variant={showGhosts ? 'active' : 'outlined'}
+            onPress={() => useLookup.setState({ showGhosts: !showGhosts })}
+            style={layout.fill}
+          />
+          <AddToProgression chord={chord} voicing={voicing} pinned={index > 0} />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexGrow: 1, justifyContent: 'space-between', gap: space.s },
+  tuning: { paddingVertical: space.l, textAlign: 'center' },
+});

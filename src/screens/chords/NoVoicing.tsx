@@ -1,0 +1,45 @@
+import { useMemo, type ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { RANGES } from '../../lib/model/settings';
+import { relaxLimits, type ChordSpec, type HandLimits } from '../../lib/music';
+import { useData } from '../../lib/state/data';
+import { useFilters, useLookup, WHOLE_NECK } from '../../lib/state/lookup';
+import { changeSettings } from '../../lib/state/settingsActions';
+
+const LIMITS = { maxFret: RANGES.maxFret.max, maxStretch: RANGES.maxStretch.max };
+
+function relaxTo(limits: HandLimits): void {
+  useLookup.setState(WHOLE_NECK);
+  void changeSettings(limits);
+}
+
+export function NoVoicing({
+  chord,
+  pitches,
+}: {
+  chord: ChordSpec;
+  pitches: readonly number[];
+}): ReactElement {
+  const neckLength = useData((data) => data.settings.maxFret);
+  const { minFret, maxFret, maxStretch, rootInBass } = useFilters();
+  const relaxed = useMemo(
+    () => relaxLimits(chord, pitches, { maxFret: neckLength, maxStretch }, LIMITS),
+    [chord, pitches, neckLength, maxStretch],
+  );
+  if (!relaxed) {
+    return (
+      <Banner
+        message={`${chord.display} has no playable voicing in this tuning, whatever the filters. Try it with fewer tones.`}
+      />
+    );
+  }
+  const bassRule = rootInBass && chord.bass === null ? ' with the root in the bass' : '';
+  return (
+    <Banner
+      message={`No voicing within frets ${minFret}–${maxFret} and span ${maxStretch}${bassRule}`}
+    >
+      <Button label="Relax filters" onPress={() => relaxTo(relaxed)} />
+    </Banner>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { arpeggio, strum } from '../../lib/audio/patterns';
+import { playBar } from '../../lib/audio/player';
+import { soundingPitches, type Voicing } from '../../lib/music';
+import { useData } from '../../lib/state/data';
+import { layout } from '../../lib/theme';
+
+type Props = { voicing: Voicing | undefined; pitches: readonly number[] };
+
+export function PlayButtons({ voicing, pitches }: Props): ReactElement {
+  const { strumMs, arpMs } = useData((data) => data.settings);
+  const notes = soundingPitches(voicing?.frets ?? [], pitches);
+  const shared = { disabled: !voicing, style: layout.fill };
+  return (
+    <>
+      <Button
+        label="Play Strum"
+        icon="play"
+        variant="filled"
+        onPress={() => playBar(strum(notes, strumMs))}
+        {...shared}
+      />
+      <Button
+        label="Play Arpeggio"
+        icon="arpeggio"
+        onPress={() => playBar(arpeggio(notes, arpMs))}
+        {...shared}
+      />
+    </>
+  );
+}

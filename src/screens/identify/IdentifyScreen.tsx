@@ -1,0 +1,98 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Fretboard } from '../../components/fretboard/Fretboard';
+import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { tapFeedback } from '../../lib/haptics';
+import { RANGES } from '../../lib/model/settings';
+import {
+  formatShape,
+  identifyShape,
+  plainNoteName,
+  soundingPitches,
+  type Frets,
+} from '../../lib/music';
+import { currentTuning, useData } from '../../lib/state/data';
+import { lookUp } from '../../lib/state/lookup';
+import { layout } from '../../lib/theme';
+import type { TabScreen } from '../../navigation/routes';
+import { MatchRow } from './MatchRow';
+
+/** Counted from the highest string, so that a shape stays put when a seventh string is added. */
+const UNTOUCHED: Frets = Array(7).fill(null);
+
+export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElement {
+  const leftHanded = useData((data) => data.settings.leftHanded);
+  const { pitches } = useData(currentTuning);
+  const [tapped, setTapped] = useState(UNTOUCHED);
+  const unused = UNTOUCHED.length - pitches.length;
+  const frets = useMemo(() => tapped.slice(unused), [tapped, unused]);
+  const matches = useMemo(() => identifyShape(frets, pitches), [frets, pitches]);
+  const notes = [...new Set(soundingPitches(frets, pitches).map(plainNoteName))];
+  const best = matches.at(0);
+
+  const toggle = useCallback(
+    (string: number, fret: number) => {
+      tapFeedback();
+      setTapped((before) =>
+        before.map((own, at) => (at !== string + unused ? own : own === fret ? null : fret)),
+      );
+    },
+    [unused],
+  );
+
+  function openInChords(): void {
+    if (best) lookUp(best.display, formatShape(frets));
+    navigation.navigate('Chords');
+  }
+
+  // The title repeats the best name, because a small phone shows the list only after a scroll.
+  return (
+    <Screen
+      header={
+        <Header
+          title={best ? `Identify · ${best.display}` : 'Identify'}
+          onSettings={() => navigation.navigate('Settings')}
+        />
+      }
+      footer={
+        <>
+          <Button
+            label="Clear"
+            disabled={notes.length === 0}
+            onPress={() => setTapped(UNTOUCHED)}
+            style={layout.grow}
+          />
+          <Button
+            label="Open in Chords"
+            variant="filled"
+            disabled={!best}
+            onPress={openInChords}
+            style={layout.grow}
+          />
+        </>
+      }
+    >
+      <Fretboard
+        pitches={pitches}
+        leftHanded={leftHanded}
+        maxFret={RANGES.maxFret.max}
+        shape={{ frets }}
+        chord={best?.chord ?? null}
+        labelMode="notes"
+        onPressFret={toggle}
+      />
+      {notes.length < 2 && (
+        <Notice
+          title="Add more notes"
+          detail="Tap a fret to place a finger, or beside the nut for an open string."
+        />
+      )}
+      {notes.length >= 2 && !best && <Notice title="No named chord" detail={notes.join('  ')} />}
+      {matches.map((match) => (
+        <MatchRow key={match.rank} match={match} sounding={soundingPitches(frets, pitches)} />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { pitchClass, toneAt, type IdentifyMatch } from '../../lib/music';
+import { space } from '../../lib/theme';
+
+/** A name, the degrees that the shape sounds of it, and what keeps it from being exact. */
+export function MatchRow({
+  match,
+  sounding,
+}: {
+  match: IdentifyMatch;
+  sounding: number[];
+}): ReactElement {
+  const { chord, display, rank, missing, extra } = match;
+  const played = sounding.map(pitchClass);
+  const degrees = chord.tones
+    .filter((tone) => played.includes(tone.pitchClass))
+    .map((tone) => tone.degree);
+  const notesOf = (pitches: number[]): string =>
+    pitches.map((pitch) => toneAt(chord, pitch).note).join(' ');
+  const faults = [
+    missing.length > 0 && `missing ${notesOf(missing)}`,
+    extra.length > 0 && `extra ${notesOf(extra)}`,
+  ].filter(Boolean);
+
+  return (
+    <Row>
+      <Text
+        testID="match"
+        variant={rank === 1 ? 'chord' : 'title'}
+        tone={faults.length > 0 ? 'faded' : rank === 1 ? 'abalone' : 'pearl'}
+        style={styles.name}
+      >
+        {display}
+      </Text>
+      <View style={styles.detail}>
+        <Text tone={faults.length > 0 ? 'faded' : 'pearl'}>{degrees.join('  ')}</Text>
+        {faults.length > 0 && (
+          <Text variant="caption" tone="faded">
+            {faults.join(', ')}
+          </Text>
+        )}
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexShrink: 0, maxWidth: '70%' },
+  detail: { flexShrink: 1, alignItems: 'flex-end', paddingVertical: space.xs },
+});

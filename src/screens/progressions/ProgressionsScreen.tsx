@@ -1,0 +1,87 @@
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
+import { Footer } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { listed } from '../../lib/model/progressions';
+import { loadSteps, useData } from '../../lib/state/data';
+import {
+  createProgression,
+  deleteProgression,
+  undoDelete,
+} from '../../lib/state/progressionActions';
+import { color, layout, space } from '../../lib/theme';
+import type { ProgressionScreen } from '../../navigation/routes';
+import { ProgressionRow } from './ProgressionRow';
+
+export function ProgressionsScreen({
+  navigation,
+}: ProgressionScreen<'ProgressionList'>): ReactElement {
+  const progressions = useData((data) => data.progressions);
+  const rows = useMemo(() => listed(progressions), [progressions]);
+  const undoable = progressions.filter(({ deletedAt }) => deletedAt !== null);
+  const open = useCallback(
+    async (id: string) => {
+      if (await loadSteps(id)) navigation.navigate('ProgressionEditor', { id });
+    },
+    [navigation],
+  );
+
+  return (
+    <View style={layout.fill}>
+      <Header title="Progressions" onSettings={() => navigation.navigate('Settings')} />
+      {rows.length === 0 ? (
+        <Notice
+          title="No progressions yet"
+          detail="Enter a song's chords and get shapes that flow from one to the next."
+        />
+      ) : (
+        <FlatList
+          data={rows}
+          renderItem={({ item }) => (
+            <ProgressionRow progression={item} onOpen={open} onDelete={deleteProgression} />
+          )}
+          windowSize={5}
+          indicatorStyle="white"
+          ListFooterComponent={
+            <Text variant="caption" tone="faded" style={styles.tip}>
+              Swipe a row left to delete it.
+            </Text>
+          }
+        />
+      )}
+      {undoable.map(({ id, name }) => (
+        <View key={id} role="alert" style={[layout.row, styles.undo]}>
+          <Text numberOfLines={1} style={layout.fill}>{`Deleted ${name}`}</Text>
+          <Button
+            label="Undo"
+            aria-label={`Undo deleting ${name}`}
+            variant="plain"
+            onPress={() => undoDelete(id)}
+          />
+        </View>
+      ))}
+      <Footer>
+        <Button
+          label="Create"
+          icon="plus"
+          variant="filled"
+          onPress={() => open(createProgression().id)}
+          style={layout.fill}
+        />
+      </Footer>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tip: { padding: space.l },
+  undo: {
+    marginTop: 1,
+    paddingLeft: space.l,
+    paddingRight: space.s,
+    backgroundColor: color.raised,
+  },
+});

@@ -1,0 +1,121 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Header } from '../../components/Header';
+import { StepperRow, SwitchRow } from '../../components/Row';
+import { PushedScreen } from '../../components/Screen';
+import { Segmented } from '../../components/Segmented';
+import { Text } from '../../components/Text';
+import { LABEL_MODES, RANGES, STRING_COUNTS } from '../../lib/model/settings';
+import { useData } from '../../lib/state/data';
+import { changeSettings, clearAllData } from '../../lib/state/settingsActions';
+import { showToast } from '../../lib/state/toast';
+import { space } from '../../lib/theme';
+import type { RootScreen } from '../../navigation/routes';
+import { TuningList } from './TuningList';
+
+function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="section" tone="faded">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+async function clearEverything(): Promise<void> {
+  if (await clearAllData()) showToast('All data cleared');
+}
+
+export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactElement {
+  const settings = useData((data) => data.settings);
+  const [isClearing, setIsClearing] = useState(false);
+  const speed = (key: 'strumMs' | 'arpMs', label: string): ReactElement => (
+    <StepperRow
+      label={label}
+      detail="Time between strings"
+      value={settings[key]}
+      text={`${settings[key]} ms`}
+      range={RANGES[key]}
+      onChange={(ms) => changeSettings({ [key]: ms })}
+    />
+  );
+
+  return (
+    <PushedScreen header={<Header title="Settings" onBack={navigation.goBack} />}>
+      <Section title="Guitar">
+        <SwitchRow
+          label="Left-handed"
+          value={settings.leftHanded}
+          onChange={(leftHanded) => changeSettings({ leftHanded })}
+        />
+        <Segmented
+          label="String count"
+          options={STRING_COUNTS}
+          describe={(count) => `${count} strings`}
+          value={settings.stringCount}
+          onChange={(stringCount) => changeSettings({ stringCount })}
+        />
+      </Section>
+      <Section title="Tuning">
+        <TuningList />
+        <Button
+          label="New tuning"
+          icon="plus"
+          onPress={() => navigation.navigate('TuningEditor')}
+          style={styles.spaced}
+        />
+      </Section>
+      <Section title="Default labels">
+        <Segmented
+          label="Default labels"
+          options={LABEL_MODES}
+          value={settings.labelMode}
+          onChange={(labelMode) => changeSettings({ labelMode })}
+        />
+      </Section>
+      <Section title="Sound and touch">
+        {speed('strumMs', 'Strum speed')}
+        {speed('arpMs', 'Arpeggio speed')}
+        <SwitchRow
+          label="Haptics"
+          value={settings.haptics}
+          onChange={(haptics) => changeSettings({ haptics })}
+        />
+      </Section>
+      <Section title="Your data">
+        <Text variant="caption" tone="faded" style={styles.spaced}>
+          Everything stays on this device.
+        </Text>
+        <Button
+          label="Clear all data"
+          variant="danger"
+          onPress={() => setIsClearing(true)}
+          style={styles.spaced}
+        />
+      </Section>
+      <Section title="Credit">
+        <Text variant="caption" tone="faded" style={styles.spaced}>
+          The guitar recordings come from tonejs-instruments by Nicholaus Brosowsky, under CC BY 3.0
+          (creativecommons.org/licenses/by/3.0). They were trimmed for this app.
+        </Text>
+      </Section>
+      <ConfirmSheet
+        title="Clear all data?"
+        message="This deletes your progressions and tunings and restores the default settings. It cannot be undone."
+        action="Delete everything"
+        visible={isClearing}
+        onConfirm={clearEverything}
+        onClose={() => setIsClearing(false)}
+      />
+    </PushedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingVertical: space.m },
+  spaced: { marginTop: space.m },
+});

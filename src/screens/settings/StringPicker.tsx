@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Stepper, STEPPER_WIDTH } from '../../components/Stepper';
+import { Text } from '../../components/Text';
+import { stringName } from '../../lib/model/tunings';
+import { octaveOf, plainNoteName } from '../../lib/music';
+import { color, layout, space } from '../../lib/theme';
+
+/** Octaves 1 to 5, which hold every valid pitch. */
+const NOTES = { min: 24, max: 83 };
+const OCTAVES = { ...NOTES, step: 12 };
+
+export function PickerHeadings(): ReactElement {
+  return (
+    <View aria-hidden style={styles.headings}>
+      {['Note', 'Octave'].map((heading) => (
+        <Text key={heading} variant="section" tone="faded" style={styles.heading}>
+          {heading}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+type Props = {
+  string: number;
+  stringCount: number;
+  pitch: number;
+  fault: string | null;
+  onChange: (pitch: number) => void;
+};
+
+export function StringPicker({ string, stringCount, pitch, fault, onChange }: Props): ReactElement {
+  const name = stringName(string, stringCount);
+  return (
+    <View style={styles.string}>
+      <View style={styles.pickers}>
+        <Text variant="caption" tone="faded" style={layout.fill}>
+          {name}
+        </Text>
+        <Stepper
+          label={`${name} note`}
+          value={pitch}
+          text={plainNoteName(pitch)}
+          range={NOTES}
+          onChange={onChange}
+        />
+        <Stepper
+          label={`${name} octave`}
+          value={pitch}
+          text={String(octaveOf(pitch))}
+          range={OCTAVES}
+          onChange={onChange}
+        />
+      </View>
+      {fault && (
+        <Text role="alert" variant="caption" tone="coral">
+          {fault}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  string: { paddingVertical: space.xs, borderBottomWidth: 1, borderColor: color.hairline },
+  headings: { flexDirection: 'row', justifyContent: 'flex-end' },
+  heading: { width: STEPPER_WIDTH, textAlign: 'center' },
+  pickers: { flexDirection: 'row', alignItems: 'center' },
+});
