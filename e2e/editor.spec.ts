@@ -1,0 +1,128 @@
+import { shape } from '../scripts/accuracy/cases';
+import { centreOf, expect, test } from './support/app';
+
+/** The transition cost as the docs state it, summed over the cards. */
+function movement(cards) {
+  const shapes = cards.map((card) => shape(card.split(', ')[1]));
+  const base = (frets) => (frets.some(Boolean) ? Math.min(...frets.filter(Boolean)) : 0);
+  return shapes.slice(1).reduce((sum, to, step) => {
+    const from = shapes[step];
+    const strings = to.map((fret, string) =>
+      (fret === null) !== (from[string] === null) ? 2 : Math.abs(fret - from[string]),
+    );
+    return (
+      sum + strings.reduce((one, other) => one + other) + (3 * Math.abs(base(to) - base(from))) / 12
+    );
+  }, 0);
+}
+
+const names = async (app) => (await app.cards()).map((card) => card.split(/\. |, /)[1]);
+
+test('check 7: Optimize smooths C Am F G, and the Transition view lists held and moved fingers', async ({
+  app,
+}) => {
+  await app.createProgression('Song', ['C', 'Am', 'F', 'G']);
+  const before = await app.cards();
+  expect(before).toEqual(['1. C, x32010', '2. Am, x02210', '3. F, 133211', '4. G, 320003']);
+  await app.part('card').first().tap();
+  await app.option('Transition view').tap();
+  await expect(app.text('2 held, 1 moved')).toBeVisible();
+  await expect(app.text('Hold fingers 1, 2 · Move finger 3')).toBeVisible();
+  for (const mark of ['held-1', 'held-2', 'left-3', 'arrived-3', 'arrows'])
+    await expect(app.part(mark)).toBeVisible();
+
+  await app.optimize();
+  expect(movement(await app.cards())).toBeLessThan(movement(before));
+  await expect(app.page.getByText(/^\d held, \d moved/)).toBeVisible();
+  await app.tap('Optimize voicings');
+  await expect(app.page.getByText('Nothing changed')).toBeVisible();
+});
+
+test('check 8: a step overridden to voicing 5 is still voicing 5 after Optimize', async ({
+  app,
+}) => {
+  await app.createProgression('Song', ['C', 'Am', 'F', 'G']);
+  await app.part('card').nth(1).tap();
+  await app.tap('Next voicing', 4);
+  const pinned = (await app.cards())[1];
+  expect(pinned).toMatch(/pinned$/);
+  await app.optimize();
+  await expect(app.part('page')).toHaveText('5 / 60');
+
+  await app.relaunch();
+  await app.openProgression('Song');
+  expect((await app.cards())[1]).toBe(pinned);
+  await app.part('card').nth(1).tap();
+  await app.tap('Unpin Am');
+  await app.optimize();
+  await expect(app.part('page')).not.toHaveText('5 / 60');
+});
+
+test('cards can be dragged into order and removed, and it is all saved', async ({ app }) => {
+  await app.createProgression('Song', ['C', 'Am', 'F', 'G']);
+  await app.drag(app.part('drag-handle').first(), 180);
+  await expect.poll(() => names(app)).toEqual(['Am', 'F', 'C', 'G']);
+  await app.drag(app.part('drag-handle').last(), -90);
+  await expect.poll(() => names(app)).toEqual(['Am', 'F', 'G', 'C']);
+  await app.part('drag-handle').nth(1).tap();
+  await app.tap('Remove F');
+  await app.relaunch();
+  await app.openProgression('Song');
+  expect(await names(app)).toEqual(['Am', 'G', 'C']);
+});
+
+test('shapes far apart both stay in view, and mirror for the left hand', async ({ app, page }) => {
+  await app.createProgression('Song', ['C', 'C']);
+  while (Math.max(...(await app.frets())) < 12) await app.tap('Next voicing');
+  await app.option('Transition view').tap();
+  const marks = [app.part('left-1'), app.part('arrived-1'), app.part('arrows')];
+  for (const mark of marks) await expect(mark).toBeInViewport({ ratio: 1 });
+  const right = await Promise.all(marks.map(centreOf));
+  await app.inSettings(() => app.toggle('Left-handed').tap());
+  const left = await Promise.all(marks.map(centreOf));
+  left.forEach(({ x }, mark) =>
+    expect(x).toBeCloseTo(page.viewportSize().width - right[mark].x, 0),
+  );
+});
+
+test('a chord with no voicing stays, marked, and the Transition view bridges it', async ({
+  app,
+}) => {
+  await app.createProgression('Song', ['C', 'C13b9#9#11b5#5', 'Am']);
+  await app.optimize();
+  await expect(app.text('No voicing')).toBeVisible();
+  await app.option('Transition view').tap();
+  await expect(app.text('C to Am')).toBeVisible();
+});
+
+test('a bad name or a 65th chord is refused, and the text is kept', async ({ app }) => {
+  await app.createProgression('Long', Array(16).fill(['C', 'Am', 'F', 'G']).flat());
+  await app.tap('Add chord');
+  for (const [name, message] of [
+    ['Hm7', "Unknown root 'H': use A to G"],
+    ['D', 'A progression can have at most 64 chords'],
+  ]) {
+    await app.addChords([name]);
+    await expect(app.page.getByRole('alert')).toHaveText(message);
+    await expect(app.field('Chord to add')).toHaveValue(name);
+    await expect(app.field('Chord to add')).toBeFocused();
+  }
+  await expect(app.page.getByRole('button', { name: /^64\. G/ })).toBeInViewport({ ratio: 0.9 });
+  await app.relaunch();
+  await app.tab('Progressions');
+  await expect(app.row('Long')).toContainText('64 chords');
+});
+
+test('a name past 60 characters is refused, and an empty one is Untitled', async ({ app }) => {
+  await app.createProgression('🎸'.repeat(60), []);
+  await app.field('Progression name').fill('🎸'.repeat(61));
+  await expect(app.page.getByRole('alert')).toHaveText(
+    'A name can have at most 60 characters. This has 61.',
+  );
+  await app.relaunch();
+  await app.openProgression('🎸');
+  await expect(app.field('Progression name')).toHaveValue('🎸'.repeat(60));
+  await app.field('Progression name').fill('  ');
+  await app.tap('Back');
+  await expect(app.row('Untitled')).toBeVisible();
+});

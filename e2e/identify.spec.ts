@@ -1,0 +1,50 @@
+import { centreOf, expect, test } from './support/app';
+
+test.beforeEach(({ app }) => app.tab('Identify'));
+
+test('check 9: x-0-2-2-1-0 is Am, and opens in Chords', async ({ app }) => {
+  await expect(app.text('Add more notes')).toBeVisible();
+  await app.tapShape('x-0-2-2-1-0');
+  await expect(app.part('match').first()).toHaveText('Am');
+  await expect(app.text('1 b3 5')).toBeVisible();
+  await expect(app.text('missing G')).toBeVisible();
+  await app.tap('Open in Chords');
+  await expect(app.field('Chord name')).toHaveValue('Am');
+});
+
+test('a string holds one dot, and the nut cycles it through open and muted', async ({ app }) => {
+  const lowString = [];
+  for (const place of ['fret 3', 'fret 5', 'fret 5', 'fret 2', 'nut', 'nut', 'nut']) {
+    await app.tap(`String 6, ${place}`);
+    lowString.push((await app.frets())[0]);
+  }
+  expect(lowString).toEqual([3, 5, null, 2, 0, null, 0]);
+  await expect(app.text('Add more notes')).toBeVisible();
+});
+
+test('a cluster lists its notes, and Clear empties the board', async ({ app }) => {
+  await app.tapShape('7-3-x-6-3-x');
+  await app.tap('String 4, fret 1');
+  await app.tap('String 1, nut');
+  await expect(app.text('No named chord')).toBeVisible();
+  await expect(app.text('B C Eb C# D E')).toBeVisible();
+  await app.tap('Clear');
+  expect(await app.frets()).toEqual(Array(6).fill(null));
+});
+
+test('fret 24 is in reach and 44 pt wide on the smallest phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(app.board().getByTestId('fret-number')).toHaveCount(6);
+  const { x, y } = await centreOf(page.getByRole('slider'));
+  await page.touchscreen.tap(x + 135, y);
+  await app.tapShape('x-x-x-24-24-24');
+  await expect(app.part('match').first()).toHaveText('Em/G');
+  const { width, height } = await app.button('String 1, fret 24').boundingBox();
+  expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+});
+
+test('it follows the tuning', async ({ app }) => {
+  await app.tapShape('0-0-0-x-x-x');
+  await app.inSettings(() => app.option('Drop D').tap());
+  await expect(app.part('match').first()).toHaveText('D5');
+});

@@ -1,0 +1,109 @@
+import { expect, test } from './support/app';
+
+async function saveSongs(app, ...names) {
+  for (const name of names) {
+    await app.createProgression(name, ['C', 'G']);
+    await app.tap('Back');
+    await expect(app.field('Progression name')).toHaveCount(0);
+  }
+}
+
+async function relaunchToList(app) {
+  await app.relaunch();
+  await app.tab('Progressions');
+}
+
+test('check 1: a fresh install has no progressions', async ({ app }) => {
+  await app.tab('Progressions');
+  await expect(app.text('No progressions yet')).toBeVisible();
+  await expect(app.button('Create')).toBeVisible();
+});
+
+test('check 12: a progression survives a relaunch, and a swipe deletes it for good', async ({
+  app,
+}) => {
+  await saveSongs(app, `Rock 'n' "roll"; -- 🎸`);
+  await relaunchToList(app);
+  await expect(app.row(`Rock 'n' "roll"; -- 🎸`)).toContainText('2 chords');
+  await app.drag(app.row('Rock'), -180);
+  await expect(app.text('Undo')).toBeVisible();
+  await expect(app.text('No progressions yet')).toBeVisible();
+  await expect(app.text('Undo')).toBeHidden();
+  await relaunchToList(app);
+  await expect(app.text('No progressions yet')).toBeVisible();
+});
+
+test('closing the app inside the Undo window keeps the delete', async ({ app }) => {
+  await saveSongs(app, 'One', 'Two');
+  await app.drag(app.row('One'), -180);
+  await expect(app.text('Undo')).toBeVisible();
+  await relaunchToList(app);
+  await expect(app.row(/./)).toHaveText([/^Two/]);
+});
+
+test('after two quick deletes, one Undo brings back just its own', async ({ app }) => {
+  await saveSongs(app, 'One', 'Two');
+  await app.drag(app.row('One'), -180);
+  await app.drag(app.row('Two'), -180);
+  await app.tap('Undo deleting One');
+  await expect(app.row(/./)).toHaveText([/^One/]);
+  await expect(app.text('Undo')).toBeHidden();
+  await relaunchToList(app);
+  await expect(app.row(/./)).toHaveText([/^One/]);
+  await app.openProgression('One');
+  expect(await app.cards()).toHaveLength(2);
+});
+
+test('a short swipe neither deletes nor opens a row', async ({ app }) => {
+  await saveSongs(app, 'One');
+  await app.drag(app.row('One'), -40);
+  await app.page.waitForTimeout(500);
+  await expect(app.row('One')).toBeVisible();
+  await expect(app.field('Progression name')).toHaveCount(0);
+});
+
+test('Add to progression stores the voicing on screen, pinned only if paged to', async ({
+  app,
+}) => {
+  await app.type('C');
+  await app.tap('Add to progression');
+  await app.tap('New progression');
+  await expect(app.text('Added C to Untitled')).toBeVisible();
+
+  await app.relaunch();
+  await app.type('G');
+  await app.tap('Next voicing');
+  const shape = (await app.frets()).map((fret) => fret ?? 'x').join('');
+  await app.tap('Add to progression');
+  await app.row('Untitled').tap();
+  await app.openProgression('Untitled');
+  expect(await app.cards()).toEqual(['1. C, x32010', `2. G, ${shape}, pinned`]);
+});
+
+test('a progression outlives its tuning, and can be re-voiced for the current one', async ({
+  app,
+}) => {
+  await app.inSettings(async () => {
+    await app.tap('New tuning');
+    await app.field('Tuning name').fill('Low');
+    await app.tap('Decrease String 6 note', 2);
+    await app.tap('Save tuning');
+    await expect(app.field('Tuning name')).toHaveCount(0);
+  });
+  await app.createProgression('Song', ['D']);
+  await app.tap('Pin D');
+  await expect(app.button('Re-voice for current tuning')).toHaveCount(0);
+  await app.inSettings(async () => {
+    await app.tap('Delete Low');
+    await app.tap('Delete tuning');
+    await expect(app.option('Standard')).toBeChecked();
+  });
+
+  await app.relaunch();
+  await app.openProgression('Song');
+  expect(await app.cards()).toEqual(['1. D, 000232, pinned']);
+  expect((await app.dotLabels())[0]).toBe('D');
+  await app.tap('Re-voice for current tuning');
+  await expect.poll(app.cards).toEqual(['1. D, xx0232']);
+  await expect(app.button('Re-voice for current tuning')).toHaveCount(0);
+});

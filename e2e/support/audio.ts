@@ -1,0 +1,87 @@
+/** Notes each source that is started on the page's real audio graph. */
+export function listen(page) {
+  return page.evaluate(() => {
+    window.sources = [];
+    const { start, stop } = AudioBufferSourceNode.prototype;
+    AudioBufferSourceNode.prototype.start = function (when, offset, duration) {
+      if (this.context instanceof AudioContext)
+        window.sources.push(Object.assign(this, { when, offset }));
+      start.call(this, when, offset, duration);
+    };
+    AudioBufferSourceNode.prototype.stop = function (when) {
+      this.end = when;
+      stop.call(this, when);
+    };
+  });
+}
+
+export const startedCount = (page) => page.evaluate(() => window.sources.length);
+
+/** How many seconds more anything will sound. */
+export const secondsLeft = (page) =>
+  page.evaluate(() =>
+    Math.max(...window.sources.map(({ end, context }) => end - context.currentTime)),
+  );
+
+/** Renders each started source offline, and measures its MIDI pitch and when it is first audible. */
+export function heardNotes(page) {
+  return page.evaluate(async () => {
+    const RATE = 96000;
+
+    // The YIN method: the first lag at which the wave nearly repeats.
+    function period(wave) {
+      const difference = [1];
+      for (let lag = 1, total = 0; lag < RATE / 35; lag++) {
+        let sum = 0;
+        for (let at = RATE / 10; at < RATE / 4; at += 4) sum += (wave[at] - wave[at + lag]) ** 2;
+        total += sum;
+        difference.push((sum * lag) / total);
+        const [before, dip, after] = difference.slice(-3);
+        if (dip < 0.05 && after > dip)
+          return lag - 1 + (before - after) / (2 * (before - 2 * dip + after));
+      }
+      return NaN;
+    }
+
+    const notes = [];
+    for (const { buffer, playbackRate, when, offset } of window.sources) {
+      const offline = new OfflineAudioContext(1, RATE / 2, RATE);
+      const source = new AudioBufferSourceNode(offline, {
+        buffer,
+        playbackRate: playbackRate.value,
+      });
+      source.connect(offline.destination);
+      source.start(0, offset);
+      const wave = (await offline.startRendering()).getChannelData(0);
+      notes.push({
+        pitch: 69 + 12 * Math.log2(RATE / period(wave) / 440),
+        onsetMs:
+          1000 *
+          (when -
+            window.sources[0].when +
+            wave.findIndex((level) => Math.abs(level) > 0.01) / RATE),
+      });
+    }
+    return notes;
+  });
+}
+
+/** Makes the app build its graph in an offline context, for `renderedPeak`. */
+export function goOffline(page) {
+  return page.evaluate(() => {
+    window.AudioContext = class extends OfflineAudioContext {
+      constructor() {
+        super(1, 4 * 44100, 44100);
+        window.offline = this;
+      }
+      async resume() {}
+    };
+  });
+}
+
+export function renderedPeak(page) {
+  return page.evaluate(async () => {
+    const wave = (await window.offline.startRendering()).getChannelData(0);
+    return wave.reduce((peak, level) => Math.max(peak, Math.abs(level)), 0);
+  });
+}
