@@ -17,24 +17,21 @@ const renderBin = (): ReactElement => (
   </View>
 );
 
-type Props = {
-  progression: Progression;
-  onOpen: (id: string) => void;
-  onDelete: (id: string) => void;
-};
+type Props = { progression: Progression; canSwipe: boolean; onOpen: (id: string) => void; onDelete: (id: string) => void };
 
-export const ProgressionRow = memo(function ProgressionRow({
-  progression,
-  onOpen,
-  onDelete,
-}: Props): ReactElement {
+export const ProgressionRow = memo(function ProgressionRow({ progression, canSwipe, onOpen, onDelete }: Props): ReactElement {
   const remove = (): void => onDelete(progression.id);
+  const content = (
+    <View testID="progression" style={styles.content}>
+      <Row>
+        <ProgressionLabel progression={progression} />
+        <Icon name="right" tone="faded" size={18} />
+      </Row>
+    </View>
+  );
+  if (!canSwipe) return content;
   return (
-    <Swipeable
-      renderRightActions={renderBin}
-      rightThreshold={DELETE_DISTANCE}
-      onSwipeableWillOpen={remove}
-    >
+    <Swipeable renderRightActions={renderBin} rightThreshold={DELETE_DISTANCE} onSwipeableWillOpen={remove}>
       {/* Unlike a Pressable, this gives way to the swipe. */}
       <RectButton
         accessible
@@ -44,19 +41,17 @@ export const ProgressionRow = memo(function ProgressionRow({
         onPress={() => onOpen(progression.id)}
         underlayColor={color.pearl}
         rippleColor={color.outline}
-        style={styles.row}
+        style={styles.button}
       >
-        <Row>
-          <ProgressionLabel progression={progression} />
-          <Icon name="right" tone="faded" size={18} />
-        </Row>
+        {content}
       </RectButton>
     </Swipeable>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.l, backgroundColor: color.ground },
+  content: { paddingHorizontal: space.l },
+  button: { backgroundColor: color.ground },
   bin: {
     flex: 1,
     alignItems: 'flex-end',

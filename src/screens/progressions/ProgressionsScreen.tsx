@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
@@ -22,6 +22,8 @@ export function ProgressionsScreen({
   const progressions = useData((data) => data.progressions);
   const rows = useMemo(() => listed(progressions), [progressions]);
   const undoable = progressions.filter(({ deletedAt }) => deletedAt !== null);
+  // Setting up each row's gestures takes longer than drawing it, so the list is drawn first.
+  const canSwipe = useDeferredValue(true, false);
   const open = useCallback(
     async (id: string) => {
       if (await loadSteps(id)) navigation.navigate('ProgressionEditor', { id });
@@ -40,8 +42,9 @@ export function ProgressionsScreen({
       ) : (
         <FlatList
           data={rows}
+          extraData={canSwipe}
           renderItem={({ item }) => (
-            <ProgressionRow progression={item} onOpen={open} onDelete={deleteProgression} />
+            <ProgressionRow progression={item} canSwipe={canSwipe} onOpen={open} onDelete={deleteProgression} />
           )}
           windowSize={5}
           indicatorStyle="white"
