@@ -27,7 +27,13 @@ export function Sheet({ title, visible, onClose, children }: Props): ReactElemen
       statusBarTranslucent
       style={styles.modal}
     >
-      <View style={[styles.sheet, { paddingBottom: bottom + space.l }]}>
+      {/* A closing sheet takes no taps, so a double tap cannot act twice. */}
+      <View
+        style={[
+          styles.sheet,
+          { paddingBottom: bottom + space.l, pointerEvents: visible ? 'auto' : 'none' },
+        ]}
+      >
         <View style={styles.header}>
           <Text role="heading" variant="title" style={styles.title}>
             {title}

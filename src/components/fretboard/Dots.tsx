@@ -99,7 +99,7 @@ type Props = Drawn & { marks: Mark[]; barres?: Barre[] };
 export function Dots({ marks, barres, ...drawn }: Props): ReactElement {
   return (
     <>
-      <Barres {...drawn} barres={barres} />
+      <Barres geometry={drawn.geometry} radius={drawn.radius - 2} barres={barres} />
       {marks.map((mark) => (
         <Dot key={mark.string} {...drawn} mark={mark} />
       ))}

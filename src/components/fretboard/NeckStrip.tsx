@@ -60,7 +60,7 @@ export function NeckStrip({
     <GestureDetector gesture={touch} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Whole neck"
         aria-valuemin={1}
         aria-valuemax={lastFret - fretCount + 1}

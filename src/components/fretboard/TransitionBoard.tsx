@@ -61,8 +61,8 @@ function FingerMark({ geometry, voicing, finger, role, other }: FingerProps): Re
   );
 }
 
-function nutMarks({ x, y, wireX, firstFret }: Geometry, { frets }: Voicing, shift: number): string {
-  const centre = x(0) + shift * Math.sign(wireX(firstFret) - x(0));
+function nutMarks({ x, y, toBridge }: Geometry, { frets }: Voicing, shift: number): string {
+  const centre = x(0) + shift * toBridge;
   return frets
     .map((fret, string) =>
       fret === null
@@ -110,6 +110,7 @@ export function TransitionBoard({
         spot(move.fromString, move.fromFret),
         spot(move.toString, move.toFret),
         dotRadius(geometry),
+        geometry.toBridge,
       ),
     )
     .join('');

@@ -13,6 +13,8 @@ export type Geometry = NeckLayout & {
   /** Of the wood. Fret numbers go below it. */
   height: number;
   fretWidth: number;
+  /** The sign of a step along x from the nut toward the bridge. */
+  toBridge: 1 | -1;
   /** The frets in view, from the nut's side. */
   frets: number[];
   /** Where a finger on this fret goes. Fret 0 is the gutter. */
@@ -36,6 +38,7 @@ export function neckGeometry(layout: NeckLayout): Geometry {
     ...layout,
     height: strings * stringGap,
     fretWidth,
+    toBridge: leftHanded ? -1 : 1,
     frets: Array.from({ length: fretCount }, (_, index) => firstFret + index),
     x: (fret) => (fret === 0 ? mirrored(gutter / 2) : wireX(fret - 0.5)),
     wireX,

@@ -27,10 +27,10 @@ export function crossPath(x: number, y: number, half: number): string {
 type Point = { x: number; y: number };
 
 /** A bowed arrow, so that it does not lie along a string, stopping `clear` short of each end. */
-export function arrowPath(from: Point, to: Point, clear: number): string {
+export function arrowPath(from: Point, to: Point, clear: number, toBridge: number): string {
   const bend = Math.min(0.3, 26 / Math.hypot(to.x - from.x, to.y - from.y));
   // It bows toward the top of the board either way, so a mirrored arrow is a true mirror image.
-  const side = Math.sign(to.x - from.x) || 0;
+  const side = Math.sign(to.x - from.x) || toBridge;
   const control = {
     x: (from.x + to.x) / 2 + (to.y - from.y) * bend * side,
     y: (from.y + to.y) / 2 - (to.x - from.x) * bend * side,

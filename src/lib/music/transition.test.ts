@@ -2,13 +2,11 @@ import { shape, STANDARD } from '../../../scripts/accuracy/cases';
 import { countLine, describeTransition, fingerShape } from '.';
 
 function change(...shapes) {
-  const [from, to] = shapes
-    .map(shape)
-    .map((frets) => ({
-      frets,
-      ...fingerShape(frets),
-      baseFret: Math.min(...frets.filter(Boolean)),
-    }));
+  const [from, to] = shapes.map(shape).map((frets) => ({
+    frets,
+    ...fingerShape(frets),
+    baseFret: Math.min(...frets.filter(Boolean)),
+  }));
   return describeTransition(from, to, STANDARD);
 }
 

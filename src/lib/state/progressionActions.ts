@@ -12,7 +12,7 @@ import {
 import type { ChordSpec, HandLimits, Voicing } from '../music';
 import { currentTuning, edit, useData } from './data';
 
-export const UNDO_MS = 5000;
+const UNDO_MS = 5000;
 
 const purgeTimers = new Map<string, ReturnType<typeof setTimeout>>();
 

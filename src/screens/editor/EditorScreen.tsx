@@ -20,7 +20,7 @@ import { Transport } from './Transport';
 const VIEWS = ['Voicing', 'Transition view'] as const;
 
 /** Everything on the screen but the strings. */
-const RESERVED_HEIGHT = 584;
+const RESERVED_HEIGHT = 548;
 
 type Props = {
   progression: Progression;
@@ -85,7 +85,12 @@ function Editor({ progression, steps, ...header }: Props): ReactElement {
               <StepActions id={progression.id} step={step} />
             </View>
             {view === 'Voicing' ? (
-              <StepBoard progression={progression} step={step} reservedHeight={RESERVED_HEIGHT} />
+              <StepBoard
+                id={progression.id}
+                pitches={progression.pitches}
+                step={step}
+                reservedHeight={RESERVED_HEIGHT}
+              />
             ) : (
               <TransitionView
                 pitches={progression.pitches}
@@ -120,6 +125,7 @@ export function EditorScreen({
   if (!progression || !steps) return null;
   return (
     <Editor
+      key={id}
       progression={progression}
       steps={steps}
       onBack={navigation.goBack}

@@ -1,10 +1,10 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/Button';
 import { Fretboard } from '../../components/fretboard/Fretboard';
 import { VoicingPager } from '../../components/VoicingPager';
-import { chordOf, type Progression, type Step } from '../../lib/model/progressions';
+import { chordOf, type Step } from '../../lib/model/progressions';
 import { findVoicings } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { changeStep, removeStep } from '../../lib/state/progressionActions';
@@ -30,11 +30,12 @@ export function StepActions({ id, step }: { id: string; step: Step }): ReactElem
   );
 }
 
-type Props = { progression: Progression; step: Step; reservedHeight: number };
+type Props = { id: string; pitches: readonly number[]; step: Step; reservedHeight: number };
 
 /** A step on the full fretboard. Paging to another voicing overrides the step and pins it. */
-export function StepBoard({
-  progression: { id, pitches },
+export const StepBoard = memo(function StepBoard({
+  id,
+  pitches,
   step,
   reservedHeight,
 }: Props): ReactElement {
@@ -66,4 +67,4 @@ export function StepBoard({
       {!voicing && <Banner message={`${chordName} has no voicing, so it is silent. ${advice}`} />}
     </View>
   );
-}
+});

@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
   selected: { borderColor: color.abalone },
   sounding: { borderColor: color.abalone, backgroundColor: color.abaloneWash },
   dragged: { borderColor: color.pearl },
-  name: { flex: 1, lineHeight: 14, paddingVertical: 1 },
+  name: { flex: 1, minWidth: 0, lineHeight: 14, paddingVertical: 1 },
   pin: { position: 'absolute', bottom: 2, left: 2 },
   diagram: { height: DIAGRAM.height + 2 },
 });

@@ -12,6 +12,7 @@ import {
   plainNoteName,
   soundingPitches,
   type Frets,
+  type IdentifyMatch,
 } from '../../lib/music';
 import { currentTuning, useData } from '../../lib/state/data';
 import { lookUp } from '../../lib/state/lookup';
@@ -22,6 +23,12 @@ import { MatchRow } from './MatchRow';
 /** Counted from the highest string, so that a shape stays put when a seventh string is added. */
 const UNTOUCHED: Frets = Array(7).fill(null);
 
+/** Repeats the best name, because a small phone shows the list only after a scroll. */
+function titleFor(best: IdentifyMatch | undefined): string {
+  if (!best) return 'Identify';
+  return `Identify · ${best.missing.length + best.extra.length > 0 ? 'near ' : ''}${best.display}`;
+}
+
 export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElement {
   const leftHanded = useData((data) => data.settings.leftHanded);
   const { pitches } = useData(currentTuning);
@@ -29,7 +36,8 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
   const unused = UNTOUCHED.length - pitches.length;
   const frets = useMemo(() => tapped.slice(unused), [tapped, unused]);
   const matches = useMemo(() => identifyShape(frets, pitches), [frets, pitches]);
-  const notes = [...new Set(soundingPitches(frets, pitches).map(plainNoteName))];
+  const sounding = soundingPitches(frets, pitches);
+  const notes = [...new Set(sounding.map(plainNoteName))];
   const best = matches.at(0);
 
   const toggle = useCallback(
@@ -47,15 +55,9 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
     navigation.navigate('Chords');
   }
 
-  // The title repeats the best name, because a small phone shows the list only after a scroll.
   return (
     <Screen
-      header={
-        <Header
-          title={best ? `Identify · ${best.display}` : 'Identify'}
-          onSettings={() => navigation.navigate('Settings')}
-        />
-      }
+      header={<Header title={titleFor(best)} onSettings={() => navigation.navigate('Settings')} />}
       footer={
         <>
           <Button
@@ -91,7 +93,7 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
       )}
       {notes.length >= 2 && !best && <Notice title="No named chord" detail={notes.join('  ')} />}
       {matches.map((match) => (
-        <MatchRow key={match.rank} match={match} sounding={soundingPitches(frets, pitches)} />
+        <MatchRow key={match.rank} match={match} sounding={sounding} />
       ))}
     </Screen>
   );

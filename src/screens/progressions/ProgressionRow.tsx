@@ -17,9 +17,19 @@ const renderBin = (): ReactElement => (
   </View>
 );
 
-type Props = { progression: Progression; canSwipe: boolean; onOpen: (id: string) => void; onDelete: (id: string) => void };
+type Props = {
+  progression: Progression;
+  canSwipe: boolean;
+  onOpen: (id: string) => void;
+  onDelete: (id: string) => void;
+};
 
-export const ProgressionRow = memo(function ProgressionRow({ progression, canSwipe, onOpen, onDelete }: Props): ReactElement {
+export const ProgressionRow = memo(function ProgressionRow({
+  progression,
+  canSwipe,
+  onOpen,
+  onDelete,
+}: Props): ReactElement {
   const remove = (): void => onDelete(progression.id);
   const content = (
     <View testID="progression" style={styles.content}>
@@ -31,7 +41,11 @@ export const ProgressionRow = memo(function ProgressionRow({ progression, canSwi
   );
   if (!canSwipe) return content;
   return (
-    <Swipeable renderRightActions={renderBin} rightThreshold={DELETE_DISTANCE} onSwipeableWillOpen={remove}>
+    <Swipeable
+      renderRightActions={renderBin}
+      rightThreshold={DELETE_DISTANCE}
+      onSwipeableWillOpen={remove}
+    >
       {/* Unlike a Pressable, this gives way to the swipe. */}
       <RectButton
         accessible

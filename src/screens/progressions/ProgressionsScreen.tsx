@@ -44,7 +44,12 @@ export function ProgressionsScreen({
           data={rows}
           extraData={canSwipe}
           renderItem={({ item }) => (
-            <ProgressionRow progression={item} canSwipe={canSwipe} onOpen={open} onDelete={deleteProgression} />
+            <ProgressionRow
+              progression={item}
+              canSwipe={canSwipe}
+              onOpen={open}
+              onDelete={deleteProgression}
+            />
           )}
           windowSize={5}
           indicatorStyle="white"

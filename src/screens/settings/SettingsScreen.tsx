@@ -99,8 +99,9 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactEle
       </Section>
       <Section title="Credit">
         <Text variant="caption" tone="faded" style={styles.spaced}>
-          The guitar recordings come from tonejs-instruments by Nicholaus Brosowsky, under CC BY 3.0
-          (creativecommons.org/licenses/by/3.0). They were trimmed for this app.
+          The guitar was recorded at the University of Iowa and edited by Nicholaus P. Brosowsky for
+          tonejs-instruments. The recordings are used under CC BY 3.0
+          (creativecommons.org/licenses/by/3.0), and were trimmed for this app.
         </Text>
       </Section>
       <ConfirmSheet

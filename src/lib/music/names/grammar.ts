@@ -24,7 +24,7 @@ const ALTERATION = /^(#4|b5|#5|b6|b9|#9|#11|b13)$/;
 const misplaced = (token: Token): string => `Unexpected '${token.text}'`;
 
 function suspensions({ text }: Token): Modifier[] {
-  return [...(text.slice('sus'.length) || '4')].map((degree) => ({ kind: 'sus', degree, text }));
+  return [...(text.replace(/\D/g, '') || '4')].map((degree) => ({ kind: 'sus', degree, text }));
 }
 
 function readModifiers(tokens: Token[]): Modifier[] | string {

@@ -10,6 +10,11 @@ const LOOK_ALIKES: [RegExp, string][] = [
   [/[⁄∕\\]/g, '/'],
   [/[[{]/g, '('],
   [/[\]}]/g, ')'],
+  // Cyrillic letters that cannot be told from note names.
+  [/[Аа]/g, 'A'],
+  [/В/g, 'B'],
+  [/[Сс]/g, 'C'],
+  [/[Ее]/g, 'E'],
 ];
 
 /** Counts the characters that a reader would, so spaces cost nothing. */

@@ -35,7 +35,7 @@ const WORDS: [TokenKind, RegExp][] = [
   ['halfDim', /^ø/],
   ['aug', /^(augmented|aug|\+)/i],
   ['dominant', /^dom(?=\d)/i],
-  ['sus', /^sus(24|2|4)?/i],
+  ['sus', /^sus(24|[24]|\([24]\))?/i],
   ['add', /^add/i],
   ['alt', /^(altered|alt)/i],
   ['separator', /^[(),/.]/],
@@ -66,7 +66,7 @@ export function tokenize(quality: string): Token[] | null {
     const token = nextToken(rest, afterNumber);
     if (!token) return null;
     tokens.push(token);
-    afterNumber ||= token.kind === 'degree';
+    afterNumber ||= /\d/.test(token.text);
     rest = rest.slice(token.text.length);
   }
   return tokens;

@@ -57,7 +57,7 @@ function muteCost(isMuted: boolean[], kind: Kind): number {
 }
 
 // Six constant tables at most, each built when first needed.
-export const muteTrees: Record<string, number[]> = {};
+const muteTrees: Record<string, number[]> = {};
 
 function buildMuteTree(strings: number, kind: Kind): number[] {
   const tree = new Array<number>(2 << strings).fill(0);
