@@ -131,3 +131,10 @@ test('a chord that no setting can voice says so', async ({ app }) => {
   await expect(app.page.getByText('no playable voicing in this tuning')).toBeVisible();
   await expect(app.button('Relax filters')).toHaveCount(0);
 });
+
+test('a tap outside a sheet closes it', async ({ app, page }) => {
+  await app.tap('Filter');
+  await app.tap('Increase Lowest fret');
+  await page.touchscreen.tap(100, 100);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, size, space } from '../lib/theme';
@@ -19,7 +19,10 @@ export function Sheet({ title, visible, onClose, children }: Props): ReactElemen
     <Modal
       isVisible={visible}
       onModalWillShow={Keyboard.dismiss}
-      onBackdropPress={onClose}
+      // The built-in backdrop reads `element.ref`, which React 19 logs as an error in a browser.
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      }
       onBackButtonPress={onClose}
       animationInTiming={220}
       animationOutTiming={180}
@@ -49,6 +52,7 @@ export function Sheet({ title, visible, onClose, children }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: 'black' },
   modal: { margin: 0, justifyContent: 'flex-end' },
   sheet: {
     alignSelf: 'center',
