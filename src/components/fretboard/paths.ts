@@ -26,9 +26,12 @@ export function crossPath(x: number, y: number, half: number): string {
 
 type Point = { x: number; y: number };
 
+/** How far the control point of an arrow lies off the straight line. */
+const BOW = 30;
+
 /** A bowed arrow, so that it does not lie along a string, stopping `clear` short of each end. */
 export function arrowPath(from: Point, to: Point, clear: number, toBridge: number): string {
-  const bend = Math.min(0.3, 26 / Math.hypot(to.x - from.x, to.y - from.y));
+  const bend = BOW / Math.hypot(to.x - from.x, to.y - from.y);
   // It bows toward the top of the board either way, so a mirrored arrow is a true mirror image.
   const side = Math.sign(to.x - from.x) || toBridge;
   const control = {

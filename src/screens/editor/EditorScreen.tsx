@@ -20,7 +20,7 @@ import { Transport } from './Transport';
 const VIEWS = ['Voicing', 'Transition view'] as const;
 
 /** Everything on the screen but the strings. */
-const RESERVED_HEIGHT = 548;
+const RESERVED_HEIGHT = 570;
 
 type Props = {
   progression: Progression;
