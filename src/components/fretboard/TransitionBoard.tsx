@@ -36,7 +36,9 @@ function FingerMark({ geometry, voicing, finger, role, other }: FingerProps): Re
   const [x, y] = [geometry.x(grip.fret), geometry.y(grip.fromString)];
   // Where the next chord puts a finger on the same spot, the old one peeps out from behind it.
   const isCovered = other?.frets[grip.fromString] === grip.fret;
-  const [labelX, labelY] = isCovered ? [x - geometry.toBridge * (radius + 8), y - radius + 4] : [x, y];
+  const [labelX, labelY] = isCovered
+    ? [x - geometry.toBridge * (radius + 8), y - radius + 4]
+    : [x, y];
   return (
     <G testID={`${role}-${finger}`}>
       {role === 'held' && (
