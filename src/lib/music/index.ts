@@ -5,7 +5,7 @@ export { octaveOf, pitchClass, pitchName, plainNoteName } from './notes';
 export { bassString, formatShape, soundingPitches } from './shapes';
 export type * from './types';
 export { bestVoicings, DEFAULT_FILTERS, findVoicings } from './voicings/findVoicings';
-export { identifyShape, type IdentifyMatch } from './identify';
+export { identifyShape, type IdentifyMatch } from './identify/identifyShape';
 export { optimizeVoicings } from './optimize';
 export { countLine, describeTransition, gripOf, type Transition } from './transition';
 export { relaxLimits, type HandLimits } from './voicings/relax';

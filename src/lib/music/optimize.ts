@@ -71,9 +71,9 @@ export function optimizeVoicings(
 
   let paths: Path[] = [];
   choices.forEach((voicings, step) => {
+    if (voicings.length === 0) return;
     const costs = shapeCosts(steps[step].chord, voicings, pitches);
-    if (voicings.length > 0)
-      paths = voicings.map((voicing, at) => extend(paths, voicing, costs[at]));
+    paths = voicings.map((voicing, at) => extend(paths, voicing, costs[at]));
   });
 
   const chosen: Voicing[] = [];

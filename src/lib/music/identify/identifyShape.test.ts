@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { readTable, shape, STANDARD } from '../../../scripts/accuracy/cases';
-import { identifyShape, parseChord } from '.';
+import { readTable, shape, STANDARD } from '../../../../scripts/accuracy/cases';
+import { identifyShape, parseChord } from '..';
 
 const names = (frets) => identifyShape(shape(frets), STANDARD).map((match) => match.display);
 
