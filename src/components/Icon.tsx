@@ -1,9 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { color } from '../lib/theme';
-
-const ring = (x: number, y: number, r: number): string =>
-  `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
+import { circlePath } from './fretboard/paths';
 
 function cog(): string {
   const corners = Array.from({ length: 32 }, (_, corner) => {
@@ -11,15 +9,15 @@ function cog(): string {
     const radius = corner % 4 < 2 ? 9.8 : 7.2;
     return `${(12 + radius * Math.cos(angle)).toFixed(1)} ${(12 + radius * Math.sin(angle)).toFixed(1)}`;
   });
-  return `M${corners.join('L')}Z${ring(12, 12, 3)}`;
+  return `M${corners.join('L')}Z${circlePath(12, 12, 3)}`;
 }
 
 const PATHS = {
-  chords: `M3 5v14M3 6h18M3 12h8M16 12h5M3 18h18M8 6v12M19 6v12${ring(13.5, 12, 2.5)}`,
-  progressions: `${ring(4.5, 16, 2.5)}${ring(12, 8, 2.5)}${ring(19.5, 14, 2.5)}M6.3 14.1l4-4.2M14 9.6l3.5 2.8`,
-  identify: `${ring(10.5, 10.5, 6.5)}${ring(10.5, 10.5, 1.5)}M15.5 15.5L21 21`,
+  chords: `M3 5v14M3 6h18M3 12h8M16 12h5M3 18h18M8 6v12M19 6v12${circlePath(13.5, 12, 2.5)}`,
+  progressions: `${circlePath(4.5, 16, 2.5)}${circlePath(12, 8, 2.5)}${circlePath(19.5, 14, 2.5)}M6.3 14.1l4-4.2M14 9.6l3.5 2.8`,
+  identify: `${circlePath(10.5, 10.5, 6.5)}${circlePath(10.5, 10.5, 1.5)}M15.5 15.5L21 21`,
   settings: cog(),
-  filter: `M3 8h10M17 8h4M3 16h4M11 16h10${ring(15, 8, 2)}${ring(9, 16, 2)}`,
+  filter: `M3 8h10M17 8h4M3 16h4M11 16h10${circlePath(15, 8, 2)}${circlePath(9, 16, 2)}`,
   left: 'M15 5l-7 7 7 7',
   right: 'M9 5l7 7-7 7',
   plus: 'M12 5v14M5 12h14',
@@ -28,7 +26,7 @@ const PATHS = {
   check: 'M5 12.5l4.5 4.5L19 7.5',
   play: 'M7 4.5v15L19.5 12z',
   stop: 'M6 6h12v12H6z',
-  arpeggio: `${ring(4.5, 17, 2)}${ring(12, 7, 2)}${ring(19.5, 17, 2)}M6.5 14l3.5-4.5M14 9.5l3.5 4.5`,
+  arpeggio: `${circlePath(4.5, 17, 2)}${circlePath(12, 7, 2)}${circlePath(19.5, 17, 2)}M6.5 14l3.5-4.5M14 9.5l3.5 4.5`,
   pin: 'M8 3h8M9.5 3v6L6 14h12l-3.5-5V3M12 14v7',
   trash: 'M4 7h16M9 7V4h6v3M6 7l1 13h10l1-13',
   grip: 'M5 9h14M5 15h14',

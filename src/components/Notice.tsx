@@ -1,12 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../lib/theme';
 import { Text } from './Text';
 
-type Props = { title: string; detail: string; children?: ReactNode };
+type Props = { title: string; detail: string };
 
 /** Stands where there is nothing to show yet, and says what to do next. */
-export function Notice({ title, detail, children }: Props): ReactElement {
+export function Notice({ title, detail }: Props): ReactElement {
   return (
     <View style={styles.notice}>
       <Text variant="title" style={styles.centred}>
@@ -15,7 +15,6 @@ export function Notice({ title, detail, children }: Props): ReactElement {
       <Text tone="faded" style={styles.centred}>
         {detail}
       </Text>
-      {children}
     </View>
   );
 }

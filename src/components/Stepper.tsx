@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clamp, type Range } from '../lib/model/settings';
+import { isWithin, type Range } from '../lib/model/settings';
 import { MAX_CONTROL_TEXT_SCALE, size } from '../lib/theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -27,7 +27,7 @@ export function Stepper({
 }: Props): ReactElement {
   const [held, setHeld] = useState(0);
   const next = (direction: number): number => value + direction * (range.step ?? 1);
-  const canStep = (direction: number): boolean => clamp(next(direction), range) === next(direction);
+  const canStep = (direction: number): boolean => isWithin(next(direction), range);
   const repeat = useEffectEvent(() => (canStep(held) ? onChange(next(held)) : setHeld(0)));
 
   useEffect(() => {

@@ -21,3 +21,7 @@ export const EMPTY_DATA: AppData = {
   steps: {},
   clearings: 0,
 };
+
+export function findProgression({ progressions }: AppData, id: string): Progression | undefined {
+  return progressions.find((progression) => progression.id === id);
+}

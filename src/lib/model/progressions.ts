@@ -42,8 +42,8 @@ export function isInTuning(progression: Progression, pitches: readonly number[])
 }
 
 /** Null only if the stored name was damaged. */
-export function chordOf(step: Pick<Step, 'chordName'>): ChordSpec | null {
-  const parsed = parseChord(step.chordName);
+export function chordOf(chordName: string): ChordSpec | null {
+  const parsed = parseChord(chordName);
   return parsed.ok ? parsed.chord : null;
 }
 
@@ -62,7 +62,7 @@ export function smoothSteps(
   filters: Partial<Filters>,
 ): Step[] {
   const solvable = steps.flatMap((step) => {
-    const chord = chordOf(step);
+    const chord = chordOf(step.chordName);
     return chord ? [{ step, chord, pinned: (step.pinned && step.voicing) || undefined }] : [];
   });
   const voicings = optimizeVoicings(solvable, pitches, filters);

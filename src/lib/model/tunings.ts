@@ -33,9 +33,14 @@ export const BUILT_IN_TUNINGS: Tuning[] = [
   makeTuning('standard-7', '7-string Standard', [35, 40, 45, 50, 55, 59, 64], true),
 ];
 
-/** The built-in tunings, then the user's. The first is the Standard. */
+/** The built-in tunings, then the user's. */
+export function allTunings(own: Tuning[]): Tuning[] {
+  return [...BUILT_IN_TUNINGS, ...own];
+}
+
+/** The first is the Standard. */
 export function tuningsFor(stringCount: number, own: Tuning[]): Tuning[] {
-  return [...BUILT_IN_TUNINGS, ...own].filter((tuning) => tuning.stringCount === stringCount);
+  return allTunings(own).filter((tuning) => tuning.stringCount === stringCount);
 }
 
 /** Falls back to the Standard, so that the tuning always has the right number of strings. */
@@ -60,9 +65,7 @@ export function stringName(string: number, stringCount: number): string {
 export function tuningNameFault(name: string, own: Tuning[]): string | null {
   const wanted = name.trim().toLowerCase();
   if (!wanted) return 'Give the tuning a name.';
-  const isTaken = [...BUILT_IN_TUNINGS, ...own].some(
-    (tuning) => tuning.name.toLowerCase() === wanted,
-  );
+  const isTaken = allTunings(own).some((tuning) => tuning.name.toLowerCase() === wanted);
   return isTaken ? 'Another tuning has this name.' : nameLengthFault(name, MAX_NAME_LENGTH);
 }
 

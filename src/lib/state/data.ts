@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { EMPTY_DATA, type AppData } from '../model/appData';
+import { EMPTY_DATA, findProgression, type AppData } from '../model/appData';
 import { chosenTuning, type Tuning } from '../model/tunings';
 import { openStorage, type Storage, type StorageFault } from '../storage';
 import { showToast } from './toast';
@@ -35,9 +35,9 @@ export async function edit(change: (data: AppData) => Partial<AppData>): Promise
 
 /** Resolves to whether the progression's steps are now in the store. */
 export async function loadSteps(id: string): Promise<boolean> {
-  const { progressions, steps } = useData.getState();
-  if (steps[id]) return true;
-  const progression = progressions.find((own) => own.id === id);
+  const current = useData.getState();
+  if (current.steps[id]) return true;
+  const progression = findProgression(current, id);
   if (!progression || !storage) return false;
   try {
     const loaded = await storage.loadSteps(progression);

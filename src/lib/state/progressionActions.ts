@@ -1,4 +1,4 @@
-import type { AppData } from '../model/appData';
+import { findProgression, type AppData } from '../model/appData';
 import { newId } from '../model/names';
 import {
   firstVoicing,
@@ -33,7 +33,7 @@ function editSteps(
   details: Partial<Progression> = {},
 ): Promise<boolean> {
   return edit((data) => {
-    const progression = data.progressions.find((own) => own.id === id);
+    const progression = findProgression(data, id);
     const before = data.steps[id];
     if (!progression || !before) return {};
     const steps = change(before, progression);

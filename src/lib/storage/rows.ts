@@ -15,7 +15,7 @@ import {
   type Settings,
 } from '../model/settings';
 import {
-  BUILT_IN_TUNINGS,
+  allTunings,
   makeTuning,
   pitchFaults,
   spellTuning,
@@ -111,7 +111,7 @@ function tuningOf({ tuningId, stringCount }: Row, own: Tuning[]): Tuning {
     oneOf(stringCount, STRING_COUNTS) ?? DEFAULT_SETTINGS.stringCount,
     own,
   );
-  return [...BUILT_IN_TUNINGS, ...own].find((tuning) => tuning.id === tuningId) ?? fitting[0];
+  return allTunings(own).find((tuning) => tuning.id === tuningId) ?? fitting[0];
 }
 
 export function toProgression(row: Row, own: Tuning[]): Progression {
@@ -133,6 +133,6 @@ export function toStep(row: Row, pitches: readonly number[]): Step {
   if (row.voicing === null) return { ...step, voicing: null };
   const voicing = json(row.voicing);
   if (isVoicing(voicing, pitches.length)) return { ...step, voicing, pinned: row.pinned === 1 };
-  const chord = chordOf(step);
+  const chord = chordOf(step.chordName);
   return { ...step, voicing: chord && firstVoicing(chord, pitches) };
 }

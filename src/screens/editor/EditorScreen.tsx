@@ -5,6 +5,7 @@ import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
+import { findProgression } from '../../lib/model/appData';
 import type { Progression, Step } from '../../lib/model/progressions';
 import { useData } from '../../lib/state/data';
 import { layout } from '../../lib/theme';
@@ -113,7 +114,7 @@ export function EditorScreen({
   route,
 }: ProgressionScreen<'ProgressionEditor'>): ReactElement | null {
   const { id } = route.params;
-  const progression = useData((data) => data.progressions.find((own) => own.id === id));
+  const progression = useData((data) => findProgression(data, id));
   const steps = useData((data) => data.steps[id]);
 
   // "Clear all data" can remove the progression while its editor is open behind Settings.

@@ -41,7 +41,7 @@ export const StepBoard = memo(function StepBoard({
 }: Props): ReactElement {
   const { leftHanded, labelMode, maxFret, maxStretch } = useData((data) => data.settings);
   const { chordName, voicing } = step;
-  const chord = useMemo(() => chordOf({ chordName }), [chordName]);
+  const chord = useMemo(() => chordOf(chordName), [chordName]);
   const voicings = useMemo(
     () => (chord ? findVoicings(chord, pitches, { maxFret, maxStretch }) : []),
     [chord, pitches, maxFret, maxStretch],

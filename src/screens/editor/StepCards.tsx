@@ -42,7 +42,7 @@ const StepCard = memo(function StepCard({
 }: CardProps): ReactElement {
   const leftHanded = useData((data) => data.settings.leftHanded);
   const { chordName, voicing, pinned } = step;
-  const chord = useMemo(() => chordOf({ chordName }), [chordName]);
+  const chord = useMemo(() => chordOf(chordName), [chordName]);
   const facts = [
     `${position + 1}. ${chordName}`,
     voicing ? formatShape(voicing.frets) : 'no voicing',

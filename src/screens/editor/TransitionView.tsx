@@ -9,7 +9,7 @@ import { countLine, describeTransition, type Finger, type Transition } from '../
 import { useData } from '../../lib/state/data';
 import { space } from '../../lib/theme';
 
-/** "Hold 1, 2 · Move 3" */
+/** "Hold fingers 1, 2 · Move finger 3" */
 function fingerList({ held, moved, lifted, placed }: Transition): string {
   const groups: [string, Finger[]][] = [
     ['Hold', held],

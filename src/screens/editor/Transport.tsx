@@ -5,6 +5,7 @@ import { Stepper } from '../../components/Stepper';
 import { chordBar, type Bar } from '../../lib/audio/patterns';
 import { play, stopPlayback } from '../../lib/audio/player';
 import { keepAwake } from '../../lib/keepAwake';
+import { findProgression } from '../../lib/model/appData';
 import { RANGES } from '../../lib/model/settings';
 import { soundingPitches } from '../../lib/music';
 import { useData } from '../../lib/state/data';
@@ -13,8 +14,9 @@ import { layout } from '../../lib/theme';
 
 /** Reads the store afresh, so that edits and tempo changes are heard while it plays. */
 function barOf(id: string, position: number): Bar | null {
-  const { progressions, steps, settings } = useData.getState();
-  const progression = progressions.find((own) => own.id === id);
+  const data = useData.getState();
+  const { steps, settings } = data;
+  const progression = findProgression(data, id);
   const step = steps[id]?.[position];
   if (!progression || !step) return null;
   return chordBar(
