@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from './src/components/Banner';
+import { Shield } from './src/components/Shield';
 import { Toast } from './src/components/Toast';
 import { openData, useData } from './src/lib/state/data';
 import { color, size } from './src/lib/theme';
@@ -17,6 +18,7 @@ const STORAGE_FAULTS = {
 
 export function App(): ReactElement {
   const status = useData((data) => data.status);
+  const isUnsaved = useData((data) => data.isUnsaved);
   useEffect(() => void openData(), []);
 
   return (
@@ -28,11 +30,13 @@ export function App(): ReactElement {
             {(status === 'unreadable' || status === 'newer') && (
               <Banner message={STORAGE_FAULTS[status]} />
             )}
+            {isUnsaved && <Banner message="Couldn't save your last change. Trying again…" />}
             {/* Waiting for the settings keeps a left-handed player from seeing the wrong board. */}
-            {status !== 'opening' && <RootNavigator />}
+            {status !== 'closed' && status !== 'opening' && <RootNavigator />}
           </SafeAreaView>
         </KeyboardAvoidingView>
         <Toast />
+        <Shield />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

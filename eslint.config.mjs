@@ -11,7 +11,6 @@ const ADAPTERS = {
   'expo-keep-awake': 'src/lib/keepAwake.ts',
   'expo-sqlite': 'src/lib/storage/database.ts',
   'react-native-audio-api': 'src/lib/audio/guitar.ts',
-  'react-native-draggable-flatlist': 'src/components/DragList.tsx',
   'react-native-haptic-feedback': 'src/lib/haptics.ts',
   'react-native-modal': 'src/components/Sheet.tsx',
 };

@@ -1,7 +1,7 @@
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver.js',
-  testMatch: ['<rootDir>/*.test.tsx', '<rootDir>/src/**/*.test.{ts,tsx}'],
+  testMatch: ['<rootDir>/*.test.tsx', '<rootDir>/{src,plugins}/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest/setup.ts'],
   testTimeout: 60_000,
@@ -12,8 +12,7 @@ module.exports = {
     '^expo-sqlite$': '<rootDir>/jest/sqlite.ts',
     '^react-native-audio-api$': '<rootDir>/jest/audio.ts',
     // gesture-handler's mocks only cover its src/, which is also what Metro bundles.
-    '^react-native-(gesture-handler|draggable-flatlist)$':
-      '<rootDir>/node_modules/react-native-$1/src',
+    '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },

@@ -8,7 +8,7 @@ export default defineConfig({
     { name: 'bench', testMatch: '*.bench.ts' },
   ],
   fullyParallel: true,
-  workers: 2,
+  workers: process.env.CI ? 2 : 4,
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

@@ -16,6 +16,7 @@ function movement(cards) {
   }, 0);
 }
 
+const HOLD_MS = 500;
 const names = async (app) => (await app.cards()).map((card) => card.split(/\. |, /)[1]);
 
 test('check 7: Optimize smooths C Am F G, and the Transition view lists held and moved fingers', async ({
@@ -60,11 +61,11 @@ test('check 8: a step overridden to voicing 5 is still voicing 5 after Optimize'
 
 test('cards can be dragged into order and removed, and it is all saved', async ({ app }) => {
   await app.createProgression('Song', ['C', 'Am', 'F', 'G']);
-  await app.drag(app.part('drag-handle').first(), 180);
+  await app.drag(app.part('card').first(), 180, HOLD_MS);
   await expect.poll(() => names(app)).toEqual(['Am', 'F', 'C', 'G']);
-  await app.drag(app.part('drag-handle').last(), -90);
+  await app.drag(app.part('card').last(), -90, HOLD_MS);
   await expect.poll(() => names(app)).toEqual(['Am', 'F', 'G', 'C']);
-  await app.part('drag-handle').nth(1).tap();
+  await app.part('card').nth(1).tap();
   await app.tap('Remove F');
   await app.relaunch();
   await app.openProgression('Song');
@@ -99,7 +100,7 @@ test('a bad name or a 65th chord is refused, and the text is kept', async ({ app
   await app.createProgression('Long', Array(16).fill(['C', 'Am', 'F', 'G']).flat());
   await app.tap('Add chord');
   for (const [name, message] of [
-    ['Hm7', "Unknown root 'H': use A to G"],
+    ['Xm7', "Unknown root 'X': use A to G"],
     ['D', 'A progression can have at most 64 chords'],
   ]) {
     await app.addChords([name]);
@@ -125,4 +126,64 @@ test('a name past 60 characters is refused, and an empty one is Untitled', async
   await app.field('Progression name').fill('  ');
   await app.tap('Back');
   await expect(app.row('Untitled')).toBeVisible();
+});
+
+test('in a long song a swipe scrolls, and a drag lands where it was dropped', async ({
+  app,
+  page,
+}) => {
+  const song = ['', 'm', '7'].flatMap((quality) => [...'ABCDEFG'].map((root) => root + quality));
+  const card = (label) => page.getByRole('button', { name: new RegExp(`^${label},`) });
+  await app.createProgression('Song', song);
+  await app.relaunch();
+  await app.openProgression('Song');
+  await card('2. B').tap();
+  for (const from of ['4. D', '7. G', '10. Cm']) await app.drag(card(from), -270);
+  await expect(card('11. Dm')).toBeInViewport();
+  await expect(app.button('Remove B')).toBeVisible();
+  await app.drag(card('11. Dm'), 90, HOLD_MS);
+  await expect(card('12. Dm')).toBeVisible();
+  await expect(card('11. Em')).toBeVisible();
+  await app.drag(card('11. Em'), 150);
+  await expect(app.button('Remove Dm')).toBeVisible();
+});
+
+test('a double tap on the bin removes one chord, and Undo puts it back', async ({ app }) => {
+  await app.createProgression('Song', ['C', 'Am', 'F']);
+  await app.part('card').nth(1).tap();
+  await app.doubleTap(app.button('Remove Am'));
+  expect(await names(app)).toEqual(['C', 'F']);
+  await app.tap('Undo');
+  expect(await names(app)).toEqual(['C', 'Am', 'F']);
+});
+
+test('the large Add chord button adds what is typed', async ({ app }) => {
+  await app.createProgression('Song', ['C']);
+  await app.tap('Add chord');
+  await app.field('Chord to add').fill('Dsus4');
+  await app.tap('Add chord');
+  expect(await names(app)).toEqual(['C', 'Dsus4']);
+});
+
+test('a barre that must go is drawn and named, and Optimize blames pins', async ({ app }) => {
+  await app.createProgression('Song', ['F', 'C']);
+  await app.tap('Next voicing', 5);
+  await app.part('card').first().tap();
+  await app.tap('Pin F');
+  await app.optimize();
+  await expect(app.page.getByText('unpin a chord')).toBeVisible();
+  await app.part('card').last().tap();
+  await app.tap('Previous voicing', 5);
+  await app.option('Transition view').tap();
+  await expect(app.page.getByText('Release the barre of finger 1')).toBeVisible();
+  const height = async (mark) => (await app.part(mark).boundingBox()).height;
+  expect(await height('left-1')).toBeGreaterThan(4 * (await height('arrived-1')));
+});
+
+test('a card held at the edge scrolls the row, and goes as far as the end', async ({ app }) => {
+  await app.createProgression('Song', ['E7', ...Array(23).fill('C')]);
+  await app.relaunch();
+  await app.openProgression('Song');
+  await app.drag(app.part('card').first(), 310, HOLD_MS, 9000);
+  await expect(app.page.getByRole('button', { name: /^24\. E7/ })).toBeInViewport();
 });

@@ -60,6 +60,48 @@ test('a short swipe neither deletes nor opens a row', async ({ app }) => {
   await app.page.waitForTimeout(500);
   await expect(app.row('One')).toBeVisible();
   await expect(app.field('Progression name')).toHaveCount(0);
+  // The same gesture, made longer, is enough: so the short one did reach the row.
+  await app.drag(app.row('One'), -180);
+  await expect(app.text('Undo')).toBeVisible();
+});
+
+test('Create then Back leaves nothing', async ({ app }) => {
+  await app.tab('Progressions');
+  await app.tap('Create');
+  await app.tap('Back');
+  await expect(app.text('No progressions yet')).toBeVisible();
+});
+
+for (const gapMs of [150, 330]) {
+  test(`a second tap on Add to progression after ${gapMs} ms does nothing`, async ({ app }) => {
+    await saveSongs(app, 'One', 'Two', 'Three');
+    await app.tab('Chords');
+    await app.type('D');
+    await app.doubleTap(app.button('Add to progression'), gapMs);
+    await expect(app.page.getByRole('dialog').getByText(/^2 chords/)).toHaveCount(3);
+  });
+}
+
+test('Add to progression stores only what is on screen, or says so first', async ({ app }) => {
+  await saveSongs(app, 'Song');
+  await app.tab('Chords');
+  for (const name of ['Amx', 'C13b9#9#11b5#5']) {
+    await app.type('Am');
+    await app.type(name);
+    await expect(app.button('Add to progression')).toBeDisabled();
+  }
+  await app.type('Am');
+  await app.tap('Filter');
+  await app.tap('Increase Lowest fret', 5);
+  await app.closeSheet();
+  await app.tap('Add to progression');
+  await app.row('Song').tap();
+  await app.inSettings(() => app.option('Drop D').tap());
+  await app.tap('Add to progression');
+  await expect(app.row('Song')).toContainText('in E A D G B E, so it gets x02210 instead');
+  await app.row('Song').tap();
+  await app.openProgression('Song');
+  expect((await app.cards()).slice(2)).toEqual(['3. Am, 577555, pinned', '4. Am, x02210']);
 });
 
 test('Add to progression stores the voicing on screen, pinned only if paged to', async ({

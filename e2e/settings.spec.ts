@@ -130,3 +130,33 @@ test('a format 1 database opens', async ({ app }) => {
   await app.openProgression('Evening song');
   expect((await app.cards())[1]).toBe('2. Am, 577555, pinned');
 });
+
+test('a double tap on Discard or Delete tuning presses nothing beneath', async ({ app }) => {
+  const choices = () => app.page.locator('#root').ariaSnapshot();
+  await app.tap('Settings');
+  const before = await choices();
+  await app.tap('New tuning');
+  await app.field('Tuning name').fill('Mine');
+  await app.tap('Back');
+  await app.doubleTap(app.button('Discard'), 300);
+  expect(await choices()).toBe(before);
+  await app.tap('New tuning');
+  await app.field('Tuning name').fill('Mine');
+  await app.tap('Save tuning');
+  await app.tap('Delete Mine');
+  await app.doubleTap(app.button('Delete tuning'), 300);
+  expect(await choices()).toBe(before);
+});
+
+test('Clear all data replaces a database that cannot be opened', async ({ app }) => {
+  await launchWith(app, Buffer.from('not a database'.repeat(500)));
+  await expect(app.page.getByText("couldn't be opened")).toBeVisible();
+  await app.inSettings(async () => {
+    await app.tap('Clear all data');
+    await app.tap('Delete everything');
+    await expect(app.text('All data cleared')).toBeVisible();
+  });
+  await app.createProgression('Kept', ['C']);
+  await app.relaunch();
+  await app.openProgression('Kept');
+});

@@ -1,23 +1,43 @@
 // A stand-in for react-native-audio-api whose clock is Date.now. The browser tests use the real one.
 
-export const speaker = { calls: [], sources: [], decodeFails: false };
+export const speaker = {
+  routeListeners: [],
+
+  reset() {
+    Object.assign(this, { calls: [], sources: [], contexts: [], decodeFails: false });
+  },
+};
+speaker.reset();
 
 export const AudioManager = {
   setAudioSessionOptions: ({ iosCategory }) => speaker.calls.push(iosCategory),
+  addSystemEventListener: (name, listener) =>
+    name === 'routeChange' && speaker.routeListeners.push(listener),
 };
 
 export class AudioContext {
+  /** Android: once the stream is lost and cannot be reopened, every resume is refused. */
+  isDead = false;
+  /** iOS: an interruption stops the clock, while the context still says that it is running. */
+  frozenAt = null;
+  isClosed = false;
+
   constructor() {
     speaker.calls.push('context');
+    speaker.contexts.push(this);
   }
 
   get currentTime() {
-    return Date.now() / 1000;
+    return this.frozenAt ?? Date.now() / 1000;
   }
 
-  resume = async () => {};
+  async resume() {
+    if (this.isDead || this.isClosed) throw new Error('Failed to resume audio context.');
+  }
+
   suspend = async () => {};
-  createGain = () => ({ gain: { setTargetAtTime() {} }, connect() {} });
+  close = async () => void (this.isClosed = true);
+  createGain = () => ({ gain: { setTargetAtTime() {} }, connect() {}, disconnect() {} });
 
   async decodeAudioData() {
     if (speaker.decodeFails) throw new Error('Failed to decode audio data.');

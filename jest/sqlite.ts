@@ -10,6 +10,8 @@ export const disk = {
   statements: [],
   /** Makes a statement throw when it returns true. */
   fails: () => false,
+  /** Those still open. */
+  connections: [],
 
   async reset(bytes) {
     const { Database } = await engine;
@@ -17,6 +19,7 @@ export const disk = {
     this.database = new Database(bytes && Uint8Array.from(bytes));
     this.statements = [];
     this.fails = () => false;
+    this.connections = [];
   },
 
   rows(sql, values = []) {
@@ -41,13 +44,26 @@ async function run(sql, values) {
   return disk.rows(sql, values);
 }
 
-export async function openDatabaseAsync() {
+export async function deleteDatabaseAsync() {
+  if (disk.connections.length > 0 || disk.fails('delete'))
+    throw new Error('Unable to delete the database');
+  await disk.reset();
+}
+
+export async function openDatabaseAsync(_name, { useNewConnection } = {}) {
+  // On Android a second open shares the first's handle, and loses it when the first is collected.
+  const isDoomed = !useNewConnection && disk.connections.length > 0;
+  const connection = {};
+  disk.connections.push(connection);
   // Each new connection starts like this on a phone.
   disk.database.exec('PRAGMA foreign_keys = OFF');
   return {
     execAsync: run,
-    runAsync: run,
+    runAsync: isDoomed ? () => Promise.reject(new Error('Access to closed resource')) : run,
     getAllAsync: run,
+    async closeAsync() {
+      disk.connections = disk.connections.filter((own) => own !== connection);
+    },
     async withTransactionAsync(task) {
       try {
         await run('BEGIN');

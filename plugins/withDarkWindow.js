@@ -1,4 +1,4 @@
-const { AndroidConfig, withAndroidStyles } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidStyles, withMainApplication } = require('expo/config-plugins');
 
 const { assignStylesValue, getAppThemeGroup } = AndroidConfig.Styles;
 
@@ -8,7 +8,7 @@ const ITEMS = [
 ];
 
 /** Without this, a phone in light mode shows white behind the app and under its buttons. */
-module.exports = function withDarkWindow(config) {
+function withDarkStyles(config) {
   return withAndroidStyles(config, (mod) => {
     for (const item of ITEMS) {
       mod.modResults = assignStylesValue(mod.modResults, {
@@ -19,4 +19,19 @@ module.exports = function withDarkWindow(config) {
     }
     return mod;
   });
-};
+}
+
+const NIGHT_MODE =
+  'androidx.appcompat.app.AppCompatDelegate.setDefaultNightMode(androidx.appcompat.app.AppCompatDelegate.MODE_NIGHT_YES)';
+
+/** Android 8 and 9 colour the navigation bar by the night mode in force when the window is made. */
+function withNightMode(config) {
+  return withMainApplication(config, (mod) => {
+    const { contents } = mod.modResults;
+    if (!contents.includes(NIGHT_MODE))
+      mod.modResults.contents = contents.replace('super.onCreate()', `$&\n    ${NIGHT_MODE}`);
+    return mod;
+  });
+}
+
+module.exports = (config) => withNightMode(withDarkStyles(config));

@@ -11,6 +11,7 @@
         height: 100%;
         margin: 0;
         overflow: hidden;
+        overscroll-behavior: none;
         background: #070d0c;
         color-scheme: dark;
       }

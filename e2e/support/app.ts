@@ -57,21 +57,31 @@ export class App {
   }
 
   /** A real touch that moves in steps, which Playwright's own API lacks. */
-  async drag(locator, dx) {
+  async drag(locator, dx, holdMs = 0, restMs = 120) {
+    await locator.tap({ trial: true });
     const { x, y } = await centreOf(locator);
     const session = await this.page.context().newCDPSession(this.page);
     const touch = (type, touchPoints) =>
       session.send('Input.dispatchTouchEvent', { type, touchPoints });
     await touch('touchStart', [{ x, y }]);
-    await this.page.waitForTimeout(150);
+    await this.page.waitForTimeout(holdMs);
     for (let step = 1; step <= 12; step++) {
       await touch('touchMove', [{ x: x + (dx * step) / 12, y }]);
       await this.page.waitForTimeout(16);
     }
     // Lifting at speed would start a fling, and the browser would spend the next tap stopping it.
-    await this.page.waitForTimeout(120);
+    await this.page.waitForTimeout(restMs);
     await touch('touchEnd', []);
     await session.detach();
+  }
+
+  async doubleTap(locator, gapMs = 200) {
+    await locator.tap({ trial: true });
+    const { x, y } = await centreOf(locator);
+    await this.page.touchscreen.tap(x, y);
+    await this.page.waitForTimeout(gapMs);
+    await this.page.touchscreen.tap(x, y);
+    await this.page.waitForTimeout(600);
   }
 
   /** The frets that the board reads out, lowest string first. */

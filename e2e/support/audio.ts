@@ -75,6 +75,10 @@ export function goOffline(page) {
         window.offline = this;
       }
       async resume() {}
+      // Barely moving, since the app gives up on a clock that has stalled.
+      get currentTime() {
+        return performance.now() / 1e7;
+      }
     };
   });
 }

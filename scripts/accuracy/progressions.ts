@@ -32,7 +32,7 @@ const transposed = (names: string, semitones: number): string =>
 function movement(voicings: Voicing[]): number {
   return voicings
     .slice(1)
-    .reduce((sum, to, from) => sum + describeTransition(voicings[from], to, STANDARD).cost, 0);
+    .reduce((sum, to, from) => sum + describeTransition(voicings[from], to).cost, 0);
 }
 
 export function progressionFigures(): Figure[] {

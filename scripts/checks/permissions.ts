@@ -26,9 +26,12 @@ export function checkAndroidPermissions(): string {
 }
 
 export function checkIosPermissions(): string {
-  assert.doesNotMatch(
-    readFileSync('ios/GuitarChordFinder/Info.plist', 'utf8'),
-    /UsageDescription|UIBackgroundModes/,
+  // The purpose string is for Apple's upload check, which sees the audio library's recording code.
+  assert.deepEqual(
+    readFileSync('ios/GuitarChordFinder/Info.plist', 'utf8').match(
+      /\w+UsageDescription|UIBackgroundModes/g,
+    ),
+    ['NSMicrophoneUsageDescription'],
   );
   assert.doesNotMatch(
     readFileSync('ios/GuitarChordFinder/GuitarChordFinder.entitlements', 'utf8'),

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { color, space } from '../lib/theme';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 /** A standing message, with the button that deals with it. */
 export function Banner({
@@ -13,9 +13,9 @@ export function Banner({
 }): ReactElement {
   return (
     <View style={styles.banner}>
-      <Text variant="caption" aria-live="polite">
+      <LiveText role="alert" variant="caption">
         {message}
-      </Text>
+      </LiveText>
       {children}
     </View>
   );

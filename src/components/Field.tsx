@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { color, MAX_CONTROL_TEXT_SCALE, size, space, type } from '../lib/theme';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 type Props = TextInputProps & {
   label: string;
@@ -45,15 +45,16 @@ export function Field({
         {children}
       </View>
       <View style={styles.message}>
-        <Text
+        <LiveText
           role={error ? 'alert' : undefined}
           variant="caption"
           tone={error ? 'coral' : 'faded'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.15}
+          spoken={error ?? ''}
         >
-          {error ?? hint}
-        </Text>
+          {error ?? hint ?? ''}
+        </LiveText>
       </View>
     </View>
   );

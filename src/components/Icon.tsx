@@ -29,7 +29,6 @@ const PATHS = {
   arpeggio: `${circlePath(4.5, 17, 2)}${circlePath(12, 7, 2)}${circlePath(19.5, 17, 2)}M6.5 14l3.5-4.5M14 9.5l3.5 4.5`,
   pin: 'M8 3h8M9.5 3v6L6 14h12l-3.5-5V3M12 14v7',
   trash: 'M4 7h16M9 7V4h6v3M6 7l1 13h10l1-13',
-  grip: 'M5 9h14M5 15h14',
 };
 
 export type IconName = keyof typeof PATHS;

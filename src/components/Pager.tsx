@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { tapFeedback } from '../lib/haptics';
 import { MAX_CONTROL_TEXT_SCALE } from '../lib/theme';
 import { IconButton } from './Button';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 const SWIPE_DISTANCE = 40;
@@ -26,26 +27,29 @@ export function Pager({ paging, noun, caption }: Props): ReactElement {
       <IconButton
         label={`Previous ${noun}`}
         icon="left"
+        repeats
         disabled={index <= 0}
         onPress={() => turn(paging, -1)}
         style={styles.arrow}
       />
-      <View aria-live="polite" style={styles.middle}>
+      <View style={styles.middle}>
         <Text testID="page" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE} style={styles.count}>
           {`${index < 0 ? '–' : index + 1} / ${count}`}
         </Text>
-        <Text
+        <LiveText
+          spoken={`${index + 1} of ${count}, ${caption}`}
           variant="caption"
           tone="faded"
           maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
           style={styles.count}
         >
           {caption}
-        </Text>
+        </LiveText>
       </View>
       <IconButton
         label={`Next ${noun}`}
         icon="right"
+        repeats
         disabled={index >= count - 1}
         onPress={() => turn(paging, 1)}
         style={styles.arrow}

@@ -10,9 +10,18 @@ const EDITED = new Intl.DateTimeFormat(undefined, {
   minute: '2-digit',
 });
 
-export function ProgressionLabel({ progression }: { progression: Progression }): ReactElement {
+export function ProgressionLabel({
+  progression,
+  remark,
+}: {
+  progression: Progression;
+  remark?: string;
+}): ReactElement {
   const { name, stepCount, updatedAt } = progression;
   return (
-    <RowLabel label={name} detail={`${countChords(stepCount)} · ${EDITED.format(updatedAt)}`} />
+    <RowLabel
+      label={name}
+      detail={`${countChords(stepCount)} · ${remark ?? EDITED.format(updatedAt)}`}
+    />
   );
 }

@@ -44,6 +44,7 @@ export function SwitchRow({ value, onChange, ...label }: SwitchProps): ReactElem
   return (
     <Touchable
       role="switch"
+      repeats
       aria-checked={value}
       onPress={() => onChange(!value)}
       style={styles.row}

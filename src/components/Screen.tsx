@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { color, space } from '../lib/theme';
 
-type Props = { header: ReactNode; children: ReactNode; footer?: ReactNode };
+type Props = { header: ReactNode; children: ReactNode; notice?: ReactNode; footer?: ReactNode };
 
 /** A scrolling page, with its main actions fixed in reach of a thumb. */
-export function Screen({ header, children, footer }: Props): ReactElement {
+export function Screen({ header, children, notice, footer }: Props): ReactElement {
   return (
     <View style={styles.screen}>
       {header}
@@ -17,6 +17,7 @@ export function Screen({ header, children, footer }: Props): ReactElement {
       >
         {children}
       </ScrollView>
+      {notice}
       {footer && <Footer>{footer}</Footer>}
     </View>
   );

@@ -28,6 +28,7 @@ export function Segmented<T>({
         <Touchable
           key={describe(option)}
           role="radio"
+          repeats
           aria-checked={option === value}
           onPress={() => onChange(option)}
           style={[styles.option, option === value && styles.chosen]}

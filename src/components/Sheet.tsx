@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShield } from '../lib/state/shield';
 import { color, size, space } from '../lib/theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -15,13 +16,20 @@ type Props = { title: string; visible: boolean; onClose: () => void; children: R
 /** A bottom sheet. Content that can grow long brings its own scroll view. */
 export function Sheet({ title, visible, onClose, children }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  // A modal lies above the app's shield, so the whole sheet waits for that to drop.
+  const takesTaps = useShield(({ over }) => !over) && visible;
   return (
     <Modal
       isVisible={visible}
       onModalWillShow={Keyboard.dismiss}
       // The built-in backdrop reads `element.ref`, which React 19 logs as an error in a browser.
       customBackdrop={
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => takesTaps && onClose()}
+          style={styles.backdrop}
+        />
       }
       onBackButtonPress={onClose}
       animationInTiming={220}
@@ -30,11 +38,10 @@ export function Sheet({ title, visible, onClose, children }: Props): ReactElemen
       statusBarTranslucent
       style={styles.modal}
     >
-      {/* A closing sheet takes no taps, so a double tap cannot act twice. */}
       <View
         style={[
           styles.sheet,
-          { paddingBottom: bottom + space.l, pointerEvents: visible ? 'auto' : 'none' },
+          { paddingBottom: bottom + space.l, pointerEvents: takesTaps ? 'auto' : 'none' },
         ]}
       >
         <View style={styles.header}>

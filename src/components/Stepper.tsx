@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { isWithin, type Range } from '../lib/model/settings';
 import { MAX_CONTROL_TEXT_SCALE, size } from '../lib/theme';
 import { IconButton } from './Button';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 const REPEAT_MS = 60;
 const VALUE_WIDTH = 28;
@@ -41,6 +41,7 @@ export function Stepper({
       label={`${direction < 0 ? 'Decrease' : 'Increase'} ${label}`}
       icon={direction < 0 ? 'minus' : 'plus'}
       tone="abalone"
+      repeats
       disabled={!canStep(direction)}
       onPress={() => onChange(next(direction))}
       onLongPress={() => setHeld(direction)}
@@ -51,13 +52,12 @@ export function Stepper({
   return (
     <View role="group" aria-label={label} style={styles.stepper}>
       {button(-1)}
-      <Text
-        aria-live="polite"
+      <LiveText
         maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
         style={[styles.value, text.length > 3 && styles.wide]}
       >
         {text}
-      </Text>
+      </LiveText>
       {button(1)}
     </View>
   );

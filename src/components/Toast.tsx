@@ -11,7 +11,7 @@ export function Toast(): ReactElement | null {
   const { top } = useSafeAreaInsets();
   if (!message) return null;
   return (
-    <View testID="toast" style={[styles.toast, { top: top + space.s }]}>
+    <View testID="toast" role="status" style={[styles.toast, { top: top + space.s }]}>
       <Text variant="action" tone="ground" numberOfLines={3}>
         {message}
       </Text>

@@ -2,12 +2,19 @@ import type { ReactElement } from 'react';
 import { formatShape, soundingPitches, toneAt, type ChordSpec, type Voicing } from '../lib/music';
 import { Pager, type Paging } from './Pager';
 
-type Props = { chord: ChordSpec; voicing: Voicing; pitches: readonly number[]; paging: Paging };
+type Props = {
+  chord: ChordSpec;
+  voicing: Voicing;
+  pitches: readonly number[];
+  paging: Paging;
+  remark?: string;
+};
 
 /** "3 / 27" over the chord's name, its shape and, for an inversion, its bass. */
-export function VoicingPager({ chord, voicing, pitches, paging }: Props): ReactElement {
+export function VoicingPager({ chord, voicing, pitches, paging, remark }: Props): ReactElement {
   const bass = toneAt(chord, Math.min(...soundingPitches(voicing.frets, pitches)));
   const parts = [chord.display, formatShape(voicing.frets)];
   if (bass.pitchClass !== (chord.bass ?? chord.root)) parts.push(`${bass.note} in bass`);
+  if (remark) parts.push(remark);
   return <Pager paging={paging} noun="voicing" caption={parts.join(' · ')} />;
 }

@@ -60,7 +60,7 @@ export function Fretboard(props: Props): ReactElement {
       <SwipeToPage paging={props.paging}>
         <Board
           geometry={geometry}
-          description={`${chord?.display ?? 'Fretboard'}. ${describeMarks(marks, labelMode)}`}
+          description={`${chord?.display ?? 'Fretboard'}. ${describeMarks(marks)}`}
         >
           {ghostChord && (
             <GhostMap geometry={geometry} chord={ghostChord} pitches={pitches} radius={5.5} />

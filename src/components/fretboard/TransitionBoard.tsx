@@ -106,7 +106,12 @@ export function TransitionBoard({
     x: geometry.x(fret),
     y: geometry.y(string),
   });
+  // A fingertip that becomes a barre is drawn on top of it, where it can still be seen.
+  const grown = moved
+    .filter(({ reshape }) => reshape === 'flatten' || reshape === 'extend')
+    .map(({ finger }) => finger);
   const arrows = moved
+    .filter(({ reshape }) => !reshape)
     .map((move) =>
       arrowPath(
         spot(move.fromString, move.fromFret),
@@ -138,9 +143,15 @@ export function TransitionBoard({
           />
           <Path d={nutMarks(geometry, to, 8)} fill="none" stroke={color.pearl} strokeWidth={1.5} />
           {draw('lifted', lifted, from, to)}
-          {draw('left', movers, from, to)}
+          {draw(
+            'left',
+            movers.filter((finger) => !grown.includes(finger)),
+            from,
+            to,
+          )}
           {draw('held', held, to)}
           {draw('arrived', movers, to)}
+          {draw('left', grown, from)}
           {draw('placed', placed, to)}
           <G fill="none" strokeLinecap="round" strokeLinejoin="round">
             {/* The dark casing keeps an arrow clear where it crosses a barre. */}

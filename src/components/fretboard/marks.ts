@@ -3,7 +3,8 @@ import { stringName } from '../../lib/model/tunings';
 import {
   bassString,
   pitchClass,
-  plainNoteName,
+  soundingPitches,
+  spellTogether,
   toneAt,
   type Barre,
   type ChordSpec,
@@ -19,6 +20,8 @@ export type Mark = {
   string: number;
   fret: number | null;
   label: string;
+  /** What the label is, since a note's name stands in for a degree or finger that is unknown. */
+  mode: LabelMode;
   isRoot: boolean;
   isBass: boolean;
 };
@@ -30,14 +33,19 @@ export function markShape(
   mode: LabelMode,
 ): Mark[] {
   const bass = chord ? bassString(shape.frets, pitches) : -1;
+  const sounding = soundingPitches(shape.frets, pitches);
+  const plainNotes = spellTogether(sounding);
   return shape.frets.map((fret, string) => {
     const pitch = pitches[string] + (fret ?? 0);
     const tone = chord && toneAt(chord, pitch);
-    const labels = { notes: tone?.note, degrees: tone?.degree, fingers: shape.fingers?.[string] };
+    const note = tone?.note ?? plainNotes[sounding.indexOf(pitch)] ?? '';
+    const label =
+      { notes: note, degrees: tone?.degree, fingers: shape.fingers?.[string] }[mode] ?? null;
     return {
       string,
       fret,
-      label: String(labels[mode] ?? plainNoteName(pitch)),
+      label: String(label ?? note),
+      mode: label === null ? 'notes' : mode,
       isRoot: pitchClass(pitch) === chord?.root,
       isBass: string === bass,
     };
@@ -45,8 +53,8 @@ export function markShape(
 }
 
 /** The shape in words, for screen readers. */
-export function describeMarks(marks: Mark[], mode: LabelMode): string {
-  const phrases = marks.map(({ string, fret, label }) => {
+export function describeMarks(marks: Mark[]): string {
+  const phrases = marks.map(({ string, fret, label, mode }) => {
     const name = stringName(string, marks.length);
     if (fret === null) return `${name} muted`;
     const spoken = label.replace(/b/g, ' flat ').replace(/#/g, ' sharp ');

@@ -19,7 +19,8 @@ type Sample = { pitch: number; buffer: AudioBuffer; onset: number };
 /** One play's notes, on the audio clock. */
 export type Take = {
   now: () => number;
-  pluck: (note: Note, barStart: number) => void;
+  /** Returns a function that takes the note back, if it has not yet sounded. */
+  pluck: (note: Note, barStart: number) => () => void;
   damp: () => void;
 };
 
@@ -70,6 +71,11 @@ function createTake(audio: AudioContext, all: Sample[]): Take {
       source.stop(end);
       // On a phone each source holds its own copy of the recording, so finished ones are let go.
       ringing = [...ringing.filter((note) => note.end > audio.currentTime), { source, end }];
+      return () => {
+        string.disconnect();
+        source.stop(0);
+        ringing = ringing.filter((note) => note.source !== source);
+      };
     },
     damp() {
       const now = audio.currentTime;
@@ -79,8 +85,7 @@ function createTake(audio: AudioContext, all: Sample[]): Take {
   };
 }
 
-/** Starts the audio and decodes the recordings on first use. After a failure it tries afresh. */
-export async function startTake(): Promise<Take> {
+async function startOnContext(): Promise<Take> {
   if (!context) {
     // The ambient category obeys the iOS silent switch, and must be set before the context exists.
     AudioManager.setAudioSessionOptions({
@@ -90,12 +95,35 @@ export async function startTake(): Promise<Take> {
     });
     context = new AudioContext();
   }
-  samples ??= decodeSamples(context).catch((error: unknown) => {
-    samples = undefined;
+  const audio = context;
+  try {
+    const [decoded] = await Promise.all([(samples ??= decodeSamples(audio)), audio.resume()]);
+    return createTake(audio, decoded);
+  } catch (error) {
+    if (context === audio) discardAudio();
     throw error;
+  }
+}
+
+/**
+ * Starts the audio and decodes the recordings on first use. A context whose Android stream has died
+ * can never resume, so a failure is tried once more on a new one.
+ */
+export function startTake(): Promise<Take> {
+  return startOnContext().catch(startOnContext);
+}
+
+/** Gives up on the context, so that the next take makes another. */
+export function discardAudio(): void {
+  context?.close().catch(() => {});
+  context = samples = undefined;
+}
+
+/** Only iOS reports this. Other changes of route, such as our own choice of category, are harmless. */
+export function onHeadphonesLost(listener: () => void): void {
+  AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
+    if (reason === 'OldDeviceUnavailable') listener();
   });
-  const [decoded] = await Promise.all([samples, context.resume()]);
-  return createTake(context, decoded);
 }
 
 /** Lets go of the speaker, which would otherwise drain the battery in the background. */

@@ -1,25 +1,30 @@
 import Haptics from 'react-native-haptic-feedback';
 import { speaker } from '../../../jest/audio';
 import { useToast } from '../state/toast';
+import { discardAudio } from './guitar';
 import { arpeggio, chordBar, strum } from './patterns';
 import { play, playBar, stopPlayback } from './player';
 
 const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 const onsets = () =>
-  speaker.sources.map(({ at }) => Math.round((at - speaker.sources[0].at) * 1000));
+  speaker.sources
+    .filter(({ at, end }) => end > at)
+    .map(({ at }) => Math.round((at - speaker.sources[0].at) * 1000));
+const cueOf = (bars, index = 0) =>
+  bars[index] ? { id: index, bar: bars[index], next: () => cueOf(bars, index + 1) } : null;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: 0 });
-  speaker.sources = [];
+  discardAudio();
+  speaker.reset();
   useToast.setState({ message: null });
 });
 afterEach(stopPlayback);
 
-// First, because the recordings are decoded only once.
 test('a failure shows a toast, and the next play tries again', async () => {
   speaker.decodeFails = true;
   const onEnd = jest.fn();
-  await play({ barAt: () => strum([40], 30), onEnd });
+  await play({ first: () => cueOf([strum([40], 30)]), onEnd });
   expect(useToast.getState().message).toBe('Audio unavailable');
   expect(onEnd).toHaveBeenCalledTimes(1);
 
@@ -66,8 +71,8 @@ test('bars are scheduled a little ahead, four beats apart, and reported as they 
   const bars = [[40], [], [45]].map((pitches) => chordBar(pitches, 30, 120));
   const heard = [];
   play({
-    barAt: (index) => bars[index] ?? null,
-    onBar: (index) => heard.push(index),
+    first: () => cueOf(bars),
+    onCue: (index) => heard.push(index),
     onEnd: () => heard.push('end'),
   });
   await wait(2200);
@@ -77,4 +82,47 @@ test('bars are scheduled a little ahead, four beats apart, and reported as they 
     [0, 4000],
     [0, 1, 2, 'end'],
   ]);
+});
+
+test('an edit replaces a bar that is booked but has not begun', async () => {
+  const bars = [[40], [45], [50]].map((pitches) => chordBar(pitches, 30, 120));
+  play({ first: () => cueOf(bars) });
+  await wait(1800);
+  expect(onsets()).toEqual([0, 2000]);
+  bars[1] = chordBar([], 30, 120);
+  await wait(4000);
+  expect(onsets()).toEqual([0, 4000]);
+});
+
+test('a dead Android stream is replaced, and the same press sounds', async () => {
+  playBar(strum([40], 30));
+  await wait(100);
+  speaker.contexts[0].isDead = true;
+  playBar(strum([45], 30));
+  await wait(0);
+  expect(speaker.contexts.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+  expect([speaker.sources.length, useToast.getState().message]).toEqual([2, null]);
+});
+
+test('a call that freezes the clock ends playback, and the next play has a new context', async () => {
+  const onEnd = jest.fn();
+  play({ first: () => cueOf([strum([40], 30, 60)]), onEnd });
+  await wait(100);
+  speaker.contexts[0].frozenAt = 0.1;
+  await wait(2000);
+  expect(onEnd).toHaveBeenCalledTimes(1);
+  playBar(strum([45], 30));
+  await wait(0);
+  expect(speaker.contexts).toHaveLength(2);
+});
+
+test('unplugged headphones end playback, and other changes of route do not', async () => {
+  const onEnd = jest.fn();
+  const route = (reason) => speaker.routeListeners.forEach((listener) => listener({ reason }));
+  play({ first: () => cueOf([strum([40], 30)]), onEnd });
+  await wait(100);
+  ['CategoryChange', 'NewDeviceAvailable'].forEach(route);
+  expect(onEnd).not.toHaveBeenCalled();
+  route('OldDeviceUnavailable');
+  expect(onEnd).toHaveBeenCalledTimes(1);
 });

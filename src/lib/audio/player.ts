@@ -1,19 +1,19 @@
 import { AppState } from 'react-native';
 import { isRingerSilenced } from '../haptics';
 import { showToast } from '../state/toast';
-import { restAudio, startTake, type Take } from './guitar';
+import { discardAudio, onHeadphonesLost, restAudio, startTake, type Take } from './guitar';
 import type { Bar } from './patterns';
+import { createSchedule, type Cue } from './schedule';
 
-/** Time to build the first notes before they are due. */
-const LEAD_SECONDS = 0.05;
-/** Bars go onto the audio clock this far ahead, so that a busy screen cannot make them late. */
-const LOOKAHEAD_SECONDS = 1;
 const TICK_MS = 40;
+/** A call or an alarm freezes the audio clock on iOS. Slow outputs take up to a second to start it. */
+const STALLED_TICKS = 1500 / TICK_MS;
 
 export type Performance = {
-  /** Asked shortly before each bar is due. Null ends the performance. */
-  barAt: (index: number) => Bar | null;
-  onBar?: (index: number) => void;
+  /** Null if there is nothing to play. */
+  first: () => Cue | null;
+  /** Called as each cue begins to sound. */
+  onCue?: (id: string) => void;
   /** Called once, however it ends. */
   onEnd?: () => void;
 };
@@ -31,25 +31,19 @@ export function stopPlayback(): void {
 
 async function perform(playback: Playback): Promise<void> {
   if (await isRingerSilenced()) return showToast('Your phone is on silent');
-  const take = await startTake();
-  const { barAt, onBar } = playback.performance;
-  playback.take = take;
+  const take = (playback.take = await startTake());
+  const { first, onCue } = playback.performance;
+  const advance = createSchedule(take, first, onCue);
 
-  const starts: number[] = [];
-  let nextStart = take.now() + LEAD_SECONDS;
-  let begun = 0;
-  while (current === playback) {
-    const now = take.now();
-    const bar = nextStart < now + LOOKAHEAD_SECONDS && barAt(starts.length);
-    if (bar) {
-      const start = Math.max(nextStart, now);
-      bar.notes.forEach((note) => take.pluck(note, start));
-      starts.push(start);
-      nextStart = start + bar.seconds;
-    }
-    if (now >= nextStart) return;
-    if (starts[begun] <= now) onBar?.(begun++);
+  let stillTicks = 0;
+  while (current === playback && advance()) {
+    const before = take.now();
     await new Promise((resolve) => setTimeout(resolve, TICK_MS));
+    stillTicks = take.now() === before ? stillTicks + 1 : 0;
+    if (current === playback && stillTicks > STALLED_TICKS) {
+      stopPlayback();
+      discardAudio();
+    }
   }
 }
 
@@ -62,8 +56,10 @@ export async function play(performance: Performance): Promise<void> {
 }
 
 export function playBar(bar: Bar): Promise<void> {
-  return play({ barAt: (index) => (index === 0 ? bar : null) });
+  return play({ first: () => ({ id: '', bar, next: () => null }) });
 }
+
+onHeadphonesLost(stopPlayback);
 
 AppState.addEventListener('change', (state) => {
   if (state !== 'background') return;

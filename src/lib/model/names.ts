@@ -1,6 +1,21 @@
+/** Joiners and variation selectors are not here, because emoji and some scripts need them. */
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const JOINERS = /\u200c|\u200d|\ufe0e|\ufe0f/g;
+
+/** A name as it is kept: composed, with single plain spaces, and empty if it shows nothing. */
+export function tidyName(typed: string): string {
+  const name = typed.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+  return name.replace(JOINERS, '').trim() ? name : '';
+}
+
+/** Equal for names that a reader would call the same. */
+export function nameKey(name: string): string {
+  return tidyName(name.replace(JOINERS, '').normalize('NFKC')).toLowerCase();
+}
+
 /** A message if a name is too long. An emoji counts as one character, not as its two halves. */
 export function nameLengthFault(name: string, limit: number): string | null {
-  const { length } = [...name.trim()];
+  const { length } = [...tidyName(name)];
   return length > limit ? `A name can have at most ${limit} characters. This has ${length}.` : null;
 }
 

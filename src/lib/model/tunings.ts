@@ -1,5 +1,5 @@
-import { pitchName, plainNoteName } from '../music';
-import { nameLengthFault } from './names';
+import { octaveOf, pitchName, spellTogether } from '../music';
+import { nameKey, nameLengthFault } from './names';
 import { isWithin, type Settings, type StringCount } from './settings';
 
 export type Tuning = {
@@ -54,7 +54,7 @@ export function chosenTuning(
 
 /** "E A D G B E" */
 export function spellTuning(pitches: readonly number[]): string {
-  return pitches.map(plainNoteName).join(' ');
+  return spellTogether(pitches).join(' ');
 }
 
 /** Guitarists count strings from the highest, so index 0 of six is "String 6". */
@@ -63,16 +63,16 @@ export function stringName(string: number, stringCount: number): string {
 }
 
 export function tuningNameFault(name: string, own: Tuning[]): string | null {
-  const wanted = name.trim().toLowerCase();
+  const wanted = nameKey(name);
   if (!wanted) return 'Give the tuning a name.';
-  const isTaken = allTunings(own).some((tuning) => tuning.name.toLowerCase() === wanted);
+  const isTaken = allTunings(own).some((tuning) => nameKey(tuning.name) === wanted);
   return isTaken ? 'Another tuning has this name.' : nameLengthFault(name, MAX_NAME_LENGTH);
 }
 
 /** For each string, what is wrong with its pitch, or null. */
 export function pitchFaults(pitches: readonly number[]): (string | null)[] {
   const describe = (string: number): string =>
-    `${stringName(string, pitches.length)} (${pitchName(pitches[string])})`;
+    `${stringName(string, pitches.length)} (${spellTogether(pitches)[string]}${octaveOf(pitches[string])})`;
   return pitches.map((pitch, string) => {
     if (!isWithin(pitch, PITCH_RANGE)) {
       return `${describe(string)} must be from ${pitchName(PITCH_RANGE.min)} to ${pitchName(PITCH_RANGE.max)}.`;

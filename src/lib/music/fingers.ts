@@ -29,6 +29,14 @@ const EFFORT = {
   needlessBarre: 15,
 };
 
+/**
+ * The effort of a grip that no teacher would show. It outweighs any other, so such a grip is chosen
+ * only for a shape that has no better one.
+ */
+export const UNTAUGHT = 10_000;
+/** The strings above the bass strings, which alone the ring and little fingers may barre. */
+const UPPER_STRINGS = 4;
+
 const [INDEX, MIDDLE, RING, LITTLE] = [1, 2, 3, 4];
 
 export type Fingering = Pick<Voicing, 'fingers' | 'barres'> & { effort: number };
@@ -57,20 +65,27 @@ function barreEffort(
   const fret = frets[from]!;
   let effort = 0;
   let isUnderFingers = false;
+  let isOverMute = false;
   for (let string = from + 1; string < to; string++) {
     const under = frets[string];
     if (under === null ? finger !== INDEX : under < fret) return Infinity;
-    if (under === null) effort += EFFORT.barreOverMute;
-    if (under !== fret) isUnderFingers = true;
+    if (under === null) {
+      effort += EFFORT.barreOverMute;
+      isOverMute = true;
+    } else if (under !== fret) isUnderFingers = true;
   }
-  if (isUnderFingers && isCompact) effort += EFFORT.needlessBarre;
+  if ((isUnderFingers || isOverMute) && isCompact) effort += EFFORT.needlessBarre;
 
   let lowestBeside = fret;
   for (let string = to + 1; string < frets.length; string++) {
     lowestBeside = Math.min(lowestBeside, frets[string] ?? fret);
   }
-  if (lowestBeside < fret)
+  if (lowestBeside < fret) {
+    // Other fingers pin a barre flat, so it cannot bend clear of the next string.
+    if (isUnderFingers) return UNTAUGHT;
     effort += lowestBeside ? EFFORT.barreBesideLower : EFFORT.barreBesideOpen;
+  }
+  if (finger >= RING && from < frets.length - UPPER_STRINGS) return UNTAUGHT;
 
   if (finger === LITTLE)
     return effort + EFFORT.littleBarre + (to - from - 1) * EFFORT.wideLittleBarre;
@@ -98,9 +113,10 @@ function readFingering(
 
 /**
  * Tries every fingering in which a higher finger is never on a lower fret: each finger takes the
- * next note, or bars the next few. Ties go to the lowest fingers.
+ * next note, or bars the next few. Ties go to the lowest fingers. Null if none takes less effort
+ * than the limit.
  */
-export function easiestFingering(frets: Frets): Fingering | null {
+export function easiestFingering(frets: Frets, effortLimit: number): Fingering | null {
   const strings = frettedStrings(frets);
   const count = strings.length;
   const lowFret = frets[strings[0]] ?? 0;
@@ -109,12 +125,18 @@ export function easiestFingering(frets: Frets): Fingering | null {
   const isOpenPosition = highFret <= 3 && frets.includes(0);
   const trial = strings.slice();
   let chosen = trial;
-  let leastEffort = Infinity;
+  let leastEffort = effortLimit;
 
   function fingertipEffort(finger: number, lastFinger: number, note: number): number {
     const string = strings[note];
     const fret = frets[string]!;
     const gap = note === 0 ? 0 : fret - frets[strings[note - 1]]!;
+    if (gap >= 3 && lastFinger >= MIDDLE && finger === lastFinger + 1) return UNTAUGHT;
+    // Two fingertips standing in for the ends of a barre leave the other fingers no reach.
+    const isAfterSplitBarre =
+      note === 2 && trial[0] !== lastFinger && frets[strings[1]] === lowFret;
+    if (isAfterSplitBarre && gap >= 2 && strings[1] - strings[0] >= 3 && string < strings[1])
+      return UNTAUGHT;
     let effort = finger === LITTLE ? EFFORT.littleFinger : 0;
     if (gap > finger - lastFinger) effort += (gap - finger + lastFinger) * EFFORT.stretch;
     if (finger === RING && string === frets.length - 1) {
@@ -167,11 +189,11 @@ export function easiestFingering(frets: Frets): Fingering | null {
     if (note === 0 || frets[strings[note]] !== frets[strings[note - 1]]) distinctFrets++;
   }
   place(0, 0, 0, distinctFrets);
-  return leastEffort === Infinity ? null : readFingering(frets, strings, chosen, leastEffort);
+  return leastEffort === effortLimit ? null : readFingering(frets, strings, chosen, leastEffort);
 }
 
 /** `xx0211` is fingered `xx0211`, with an index barre. Null when no hand can play the shape. */
 export function fingerShape(frets: Frets): Pick<Voicing, 'fingers' | 'barres'> | null {
-  const fingering = easiestFingering(frets);
+  const fingering = easiestFingering(frets, Infinity);
   return fingering && { fingers: fingering.fingers, barres: fingering.barres };
 }

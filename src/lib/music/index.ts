@@ -1,11 +1,11 @@
 export { fingerShape } from './fingers';
-export { toneAt } from './names/chord';
+export { soundsChord, toneAt, withPlainNotes } from './names/chord';
 export { parseChord } from './names/parseChord';
-export { octaveOf, pitchClass, pitchName, plainNoteName } from './notes';
-export { bassString, formatShape, soundingPitches } from './shapes';
+export { octaveOf, pitchClass, pitchName, spellTogether } from './notes';
+export { bassString, formatShape, isSameShape, soundingPitches, voicingOf } from './shapes';
 export type * from './types';
 export { bestVoicings, DEFAULT_FILTERS, findVoicings } from './voicings/findVoicings';
 export { identifyShape, type IdentifyMatch } from './identify/identifyShape';
 export { optimizeVoicings } from './optimize';
-export { countLine, describeTransition, gripOf, type Transition } from './transition';
+export { countLine, describeTransition, fingerLine, gripOf, type Transition } from './transition';
 export { relaxLimits, type HandLimits } from './voicings/relax';

@@ -46,6 +46,26 @@ export function plainNoteName(pitch: number): string {
   return PLAIN_NAMES[pitchClass(pitch)];
 }
 
+const FLAT_NAMES = ['C', 'Db', 'D', 'Eb', 'E', 'F', 'Gb', 'G', 'Ab', 'A', 'Bb', 'B'];
+const SHARP_NAMES = ['C', 'C#', 'D', 'D#', 'E', 'F', 'F#', 'G', 'G#', 'A', 'A#', 'B'];
+
+/** Steps from C round the circle of fifths: `'D'` is 2 and `'Bb'` is -2. */
+export function fifthsFromC(note: string): number {
+  return 'FCGDAEB'.indexOf(note[0]) - 1 + 7 * shiftOf(note.slice(1));
+}
+
+/** Names notes all with flats or all with sharps, whichever keeps them nearer to one key. */
+export function spellTogether(pitches: readonly number[]): string[] {
+  const [flats, sharps] = [FLAT_NAMES, SHARP_NAMES].map((names) => {
+    const notes = pitches.map((pitch) => names[pitchClass(pitch)]);
+    const fifths = notes.map(fifthsFromC);
+    return { notes, spread: Math.max(...fifths) - Math.min(...fifths) };
+  });
+  // A lone note, or its octaves, has no key to be near.
+  if (flats.spread === 0) return pitches.map(plainNoteName);
+  return sharps.spread < flats.spread ? sharps.notes : flats.notes;
+}
+
 export function octaveOf(pitch: number): number {
   return Math.floor(pitch / 12) - 1;
 }

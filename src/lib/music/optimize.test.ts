@@ -7,7 +7,7 @@ const stepsOf = (names) => names.split(' ').map((name) => ({ chord: chord(name) 
 
 function totalCost(path, costOf) {
   return path.reduce((sum, voicing, step) => {
-    const move = step === 0 ? 0 : describeTransition(path[step - 1], voicing, STANDARD).cost;
+    const move = step === 0 ? 0 : describeTransition(path[step - 1], voicing).cost;
     return sum + move + costOf[step].get(voicing.frets.join());
   }, 0);
 }

@@ -1,4 +1,5 @@
-import type { Frets } from './types';
+import { fingerShape } from './fingers';
+import type { Frets, Voicing } from './types';
 
 /** The MIDI pitches of a shape, in string order. */
 export function soundingPitches(frets: Frets, pitches: readonly number[]): number[] {
@@ -15,4 +16,18 @@ export function bassString(frets: Frets, pitches: readonly number[]): number {
 export function formatShape(frets: Frets): string {
   const separator = frets.some((fret) => fret !== null && fret > 9) ? '-' : '';
   return frets.map((fret) => fret ?? 'x').join(separator);
+}
+
+export function isSameShape(one: Frets | undefined, other: Frets | undefined): boolean {
+  return one?.join() === other?.join();
+}
+
+/** A shape that no search found, such as one tapped in. If no hand can play it, it has no fingers. */
+export function voicingOf(frets: Frets): Voicing {
+  const fretted = frets.filter((fret): fret is number => !!fret);
+  const grip = fingerShape(frets) ?? {
+    fingers: frets.map((fret) => (fret === 0 ? 0 : null)),
+    barres: [],
+  };
+  return { frets, ...grip, baseFret: fretted.length > 0 ? Math.min(...fretted) : 0, score: 0 };
 }

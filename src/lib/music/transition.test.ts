@@ -1,5 +1,5 @@
-import { shape, STANDARD } from '../../../scripts/accuracy/cases';
-import { countLine, describeTransition, fingerShape } from '.';
+import { shape } from '../../../scripts/accuracy/cases';
+import { countLine, describeTransition, fingerLine, fingerShape } from '.';
 
 function change(...shapes) {
   const [from, to] = shapes.map(shape).map((frets) => ({
@@ -7,7 +7,7 @@ function change(...shapes) {
     ...fingerShape(frets),
     baseFret: Math.min(...frets.filter(Boolean)),
   }));
-  return describeTransition(from, to, STANDARD);
+  return describeTransition(from, to);
 }
 
 test('C to Am holds two fingers and moves one', () => {
@@ -27,9 +27,22 @@ test('lifted and placed fingers are named when there are any', () => {
   expect(countLine(change('x32310', 'x32010'))).toBe('3 held, 0 moved, 1 lifted');
 });
 
-test('a barre is held if it stays on a string that it covered', () => {
-  expect(change('x32010', '133211').held).toEqual([1, 3]);
-  expect(change('133211', '355433').held).toEqual([]);
+test.each([
+  [
+    '133211',
+    'x32010',
+    'Hold finger 3 · Release the barre of finger 1 · Move finger 2 · Lift finger 4',
+  ],
+  ['x02220', '244222', 'Flatten finger 1 · Move finger 3 · Lift finger 2 · Place finger 4'],
+  [
+    '133211',
+    'xx3211',
+    'Hold finger 2 · Shorten the barre of finger 1 · Move finger 3 · Lift finger 4',
+  ],
+  ['133211', '133111', 'Hold fingers 1, 3, 4 · Lift finger 2'],
+  ['133211', '355433', 'Move fingers 1, 2, 3, 4'],
+])('from %s to %s, a finger is held only if it stays as it is', (from, to, words) => {
+  expect(fingerLine(change(from, to))).toBe(words);
 });
 
 test('the cost counts semitones, mute changes and the shift of position', () => {

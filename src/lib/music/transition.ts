@@ -1,11 +1,15 @@
 import type { Barre, Finger, Voicing } from './types';
 
+export type Reshape = 'flatten' | 'extend' | 'release' | 'shorten';
+
 export type FingerMove = {
   finger: Finger;
   fromString: number;
   fromFret: number;
   toString: number;
   toFret: number;
+  /** Set when the finger stays at its fret, but must cover more strings or fewer. */
+  reshape?: Reshape;
 };
 
 export type Transition = {
@@ -40,12 +44,22 @@ export function transitionCost(from: Voicing, to: Voicing): number {
   return cost + Math.abs(from.baseFret - to.baseFret) * SHIFT_COST_PER_FRET;
 }
 
-/** C (x32010) to Am (x02210) holds fingers 1 and 2, and moves finger 3. Any tuning gives the same. */
-export function describeTransition(
-  from: Voicing,
-  to: Voicing,
-  _pitches: readonly number[],
-): Transition {
+function covers(outer: Barre, inner: Barre): boolean {
+  return (
+    outer.fret === inner.fret &&
+    outer.fromString <= inner.fromString &&
+    outer.toString >= inner.toString
+  );
+}
+
+function reshapeOf(before: Barre, after: Barre): Reshape | undefined {
+  if (covers(after, before)) return before.fromString === before.toString ? 'flatten' : 'extend';
+  if (covers(before, after)) return after.fromString === after.toString ? 'release' : 'shorten';
+  return undefined;
+}
+
+/** C (x32010) to Am (x02210) holds fingers 1 and 2, and moves finger 3. */
+export function describeTransition(from: Voicing, to: Voicing): Transition {
   const transition: Transition = {
     held: [],
     moved: [],
@@ -59,11 +73,7 @@ export function describeTransition(
     if (!before || !after) {
       if (before) transition.lifted.push(finger);
       if (after) transition.placed.push(finger);
-    } else if (
-      before.fret === after.fret &&
-      before.fromString <= after.toString &&
-      after.fromString <= before.toString
-    ) {
+    } else if (covers(before, after) && covers(after, before)) {
       transition.held.push(finger);
     } else {
       transition.moved.push({
@@ -72,6 +82,7 @@ export function describeTransition(
         fromFret: before.fret,
         toString: after.fromString,
         toFret: after.fret,
+        reshape: reshapeOf(before, after),
       });
     }
   }
@@ -84,4 +95,29 @@ export function countLine({ held, moved, lifted, placed }: Transition): string {
   if (lifted.length > 0) parts.push(`${lifted.length} lifted`);
   if (placed.length > 0) parts.push(`${placed.length} placed`);
   return parts.join(', ');
+}
+
+const RESHAPE_WORDS: Record<Reshape, (finger: Finger) => string> = {
+  flatten: (finger) => `Flatten finger ${finger}`,
+  extend: (finger) => `Extend the barre of finger ${finger}`,
+  release: (finger) => `Release the barre of finger ${finger}`,
+  shorten: (finger) => `Shorten the barre of finger ${finger}`,
+};
+
+/** "Hold fingers 1, 2 · Move finger 3" */
+export function fingerLine({ held, moved, lifted, placed }: Transition): string {
+  const phrase = (verb: string, fingers: Finger[]): string[] =>
+    fingers.length > 0
+      ? [`${verb} finger${fingers.length > 1 ? 's' : ''} ${fingers.join(', ')}`]
+      : [];
+  return [
+    ...phrase('Hold', held),
+    ...moved.flatMap(({ finger, reshape }) => (reshape ? RESHAPE_WORDS[reshape](finger) : [])),
+    ...phrase(
+      'Move',
+      moved.flatMap(({ finger, reshape }) => (reshape ? [] : finger)),
+    ),
+    ...phrase('Lift', lifted),
+    ...phrase('Place', placed),
+  ].join(' · ');
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { RANGES, type LabelMode } from '../model/settings';
-import { parseChord, type ChordSpec, type Filters } from '../music';
+import { parseChord, type ChordSpec, type Filters, type Frets } from '../music';
 import { useData } from './data';
 
 /** The Chords tab, which lasts until the app closes. */
@@ -10,8 +10,10 @@ type Lookup = {
   error: string | null;
   /** The last name that parsed, so that a typing slip leaves the board alone. */
   chord: ChordSpec | null;
-  /** The voicing paged to, as `formatShape` writes it. Null for voicing 1. */
-  shape: string | null;
+  /** The voicing paged to. It is kept with its name, so that it returns once a slip is deleted. */
+  page: { name: string; frets: Frets } | null;
+  /** A shape brought from Identify, which is listed whatever the search finds. */
+  own: { name: string; frets: Frets; pitches: readonly number[] } | null;
   /** Null follows the default in Settings. */
   labelMode: LabelMode | null;
   showGhosts: boolean;
@@ -26,17 +28,23 @@ export const useLookup = create<Lookup>(() => ({
   text: '',
   error: null,
   chord: null,
-  shape: null,
+  page: null,
+  own: null,
   labelMode: null,
   showGhosts: true,
   ...WHOLE_NECK,
 }));
 
-export function lookUp(text: string, shape: string | null = null): void {
+export function lookUp(text: string): void {
   const parsed = parseChord(text);
-  if (parsed.ok) useLookup.setState({ text, error: null, chord: parsed.chord, shape });
+  if (parsed.ok) useLookup.setState({ text, error: null, chord: parsed.chord });
   else if (text.trim()) useLookup.setState({ text, error: parsed.error });
-  else useLookup.setState({ text, error: null, chord: null, shape: null });
+  else useLookup.setState({ text, error: null, chord: null, page: null, own: null });
+}
+
+export function lookUpShape(name: string, frets: Frets, pitches: readonly number[]): void {
+  lookUp(name);
+  useLookup.setState({ page: { name, frets }, own: { name, frets, pitches } });
 }
 
 /** The Filter sheet's values, with the fret range cut to the saved neck length. */

@@ -1,18 +1,18 @@
 import { findProgression, type AppData } from '../model/appData';
-import { newId } from '../model/names';
+import { newId, tidyName } from '../model/names';
 import {
   firstVoicing,
-  isInTuning,
   MAX_STEPS,
+  revoiceSteps,
   smoothSteps,
   UNTITLED,
   type Progression,
   type Step,
 } from '../model/progressions';
-import type { ChordSpec, HandLimits, Voicing } from '../music';
+import { isSameShape, type ChordSpec, type HandLimits, type Voicing } from '../music';
 import { currentTuning, edit, useData } from './data';
 
-const UNDO_MS = 5000;
+export const UNDO_MS = 5000;
 
 const purgeTimers = new Map<string, ReturnType<typeof setTimeout>>();
 
@@ -22,7 +22,9 @@ function patched(
   change: Partial<Progression>,
 ): Pick<AppData, 'progressions'> {
   return {
-    progressions: data.progressions.map((own) => (own.id === id ? { ...own, ...change } : own)),
+    progressions: data.progressions.map((own) =>
+      own.id === id ? { ...own, isDraft: undefined, ...change } : own,
+    ),
   };
 }
 
@@ -46,7 +48,7 @@ function editSteps(
 }
 
 /** The saved neck length and stretch. The Chords tab's fret range does not bind a progression. */
-function handLimits(): HandLimits {
+export function handLimits(): HandLimits {
   const { maxFret, maxStretch } = useData.getState().settings;
   return { maxFret, maxStretch };
 }
@@ -55,17 +57,32 @@ export function createProgression(): Progression {
   const { id: tuningId, pitches } = currentTuning(useData.getState());
   const id = newId();
   const times = { createdAt: Date.now(), updatedAt: Date.now(), deletedAt: null };
-  const progression = { id, name: UNTITLED, tuningId, pitches, stepCount: 0, ...times };
-  void edit((data) => ({
+  const progression = {
+    id,
+    name: UNTITLED,
+    tuningId,
+    pitches,
+    stepCount: 0,
+    isDraft: true,
+    ...times,
+  };
+  useData.setState((data) => ({
     progressions: [...data.progressions, progression],
     steps: { ...data.steps, [id]: [] },
   }));
   return progression;
 }
 
+/** Forgets a progression that was created and never edited. */
+export function discardDraft(id: string): Promise<boolean> {
+  return edit(({ progressions }) => ({
+    progressions: progressions.filter((own) => own.id !== id || !own.isDraft),
+  }));
+}
+
 export function renameProgression(id: string, name: string): Promise<boolean> {
   return edit((data) =>
-    patched(data, id, { name: name.trim() || UNTITLED, updatedAt: Date.now() }),
+    patched(data, id, { name: tidyName(name) || UNTITLED, updatedAt: Date.now() }),
   );
 }
 
@@ -84,24 +101,15 @@ export function undoDelete(id: string): Promise<boolean> {
   return edit((data) => patched(data, id, { deletedAt: null }));
 }
 
-/**
- * Appends a chord, or returns why it cannot. `shown` is a voicing in the current tuning, which a
- * progression in another tuning cannot use.
- */
-export function addStep(
-  id: string,
-  chord: ChordSpec,
-  shown?: { voicing: Voicing; pinned: boolean },
-): string | null {
-  const data = useData.getState();
-  if ((data.steps[id]?.length ?? 0) >= MAX_STEPS)
+/** Appends a chord, or returns why it cannot. A `chosen` shape is pinned unless it is voicing 1. */
+export function addStep(id: string, chord: ChordSpec, chosen?: Voicing): string | null {
+  if ((useData.getState().steps[id]?.length ?? 0) >= MAX_STEPS)
     return `A progression can have at most ${MAX_STEPS} chords`;
-  void editSteps(id, (steps, progression) => {
-    const choice =
-      shown && isInTuning(progression, currentTuning(data).pitches)
-        ? shown
-        : { voicing: firstVoicing(chord, progression.pitches, handLimits()), pinned: false };
-    return [...steps, { id: newId(), chordName: chord.display, ...choice }];
+  void editSteps(id, (steps, { pitches }) => {
+    const first = firstVoicing(chord, pitches, handLimits());
+    const voicing = chosen ?? first;
+    const pinned = !isSameShape(voicing?.frets, first?.frets);
+    return [...steps, { id: newId(), chordName: chord.display, voicing, pinned }];
   });
   return null;
 }
@@ -120,6 +128,14 @@ export function removeStep(id: string, stepId: string): Promise<boolean> {
   return editSteps(id, (steps) => steps.filter((step) => step.id !== stepId));
 }
 
+export function restoreStep(id: string, step: Step, position: number): Promise<boolean> {
+  return editSteps(id, (steps) =>
+    steps.length < MAX_STEPS
+      ? [...steps.slice(0, position), step, ...steps.slice(position)]
+      : steps,
+  );
+}
+
 export function moveStep(id: string, from: number, to: number): Promise<boolean> {
   return editSteps(id, (steps) => {
     if (from === to || !steps[from] || !steps[to]) return steps;
@@ -129,22 +145,25 @@ export function moveStep(id: string, from: number, to: number): Promise<boolean>
   });
 }
 
-/** Returns how many steps got a new voicing. */
-export function optimizeProgression(id: string): number {
-  let changed = 0;
+/** Returns how many steps got a new voicing, or 'pins' if none did but some would without them. */
+export function optimizeProgression(id: string): number | 'pins' {
+  let outcome: number | 'pins' = 0;
   void editSteps(id, (steps, { pitches }) => {
     const smooth = smoothSteps(steps, pitches, handLimits());
-    changed = smooth.filter((step, position) => step !== steps[position]).length;
-    return changed > 0 ? smooth : steps;
+    outcome = smooth.filter((step, position) => step !== steps[position]).length;
+    if (outcome > 0) return smooth;
+    const free = steps.map((step) => ({ ...step, pinned: false }));
+    if (smoothSteps(free, pitches, handLimits()).some((step, at) => step !== free[at]))
+      outcome = 'pins';
+    return steps;
   });
-  return changed;
+  return outcome;
 }
 
 /** Moves a progression to the current tuning. The pins go, since their frets no longer fit. */
 export function revoiceProgression(id: string): Promise<boolean> {
   const { id: tuningId, pitches } = currentTuning(useData.getState());
-  const unvoiced = (step: Step): Step => ({ ...step, voicing: null, pinned: false });
-  return editSteps(id, (steps) => smoothSteps(steps.map(unvoiced), pitches, handLimits()), {
+  return editSteps(id, (steps, from) => revoiceSteps(steps, from.pitches, pitches, handLimits()), {
     tuningId,
     pitches,
   });

@@ -1,9 +1,11 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 export type Database = Pick<
   SQLiteDatabase,
   'execAsync' | 'runAsync' | 'getAllAsync' | 'withTransactionAsync'
 >;
+
+const FILE = 'guitar-chord-finder.db';
 
 /** Entry n takes a database from format n to n + 1. Released entries never change. */
 const MIGRATIONS = [
@@ -47,9 +49,12 @@ const MIGRATIONS = [
    );`,
 ];
 
+let connection: SQLiteDatabase | undefined;
+
 /** Opens the database in the current format, or gives 'newer' without touching a later one. */
 export async function openDatabase(): Promise<Database | 'newer'> {
-  const database = await openDatabaseAsync('guitar-chord-finder.db');
+  // On Android a shared connection is closed as soon as any of its holders is collected.
+  const database = (connection = await openDatabaseAsync(FILE, { useNewConnection: true }));
   const [{ user_version: format }] = await database.getAllAsync<{ user_version: number }>(
     'PRAGMA user_version',
   );
@@ -62,4 +67,11 @@ export async function openDatabase(): Promise<Database | 'newer'> {
     });
   }
   return database;
+}
+
+/** Removes a database that could not be opened. The phones refuse while it has a connection. */
+export async function deleteDatabase(): Promise<void> {
+  await connection?.closeAsync();
+  connection = undefined;
+  await deleteDatabaseAsync(FILE);
 }

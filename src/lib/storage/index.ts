@@ -4,6 +4,8 @@ import { openDatabase } from './database';
 import { readData, readSteps } from './read';
 import { writeChanges } from './write';
 
+export { deleteDatabase } from './database';
+
 export type Storage = {
   /** What was stored at launch. */
   data: AppData;

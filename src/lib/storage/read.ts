@@ -3,6 +3,9 @@ import type { Progression, Step } from '../model/progressions';
 import type { Database } from './database';
 import { toProgression, toSettings, toStep, toTuning, type Row } from './rows';
 
+/** The row that each step was read from, to be written back as it was until the step is edited. */
+export const storedRows = new WeakMap<Step, Row>();
+
 export async function readData(database: Database): Promise<AppData> {
   const tuningRows = await database.getAllAsync<Row>('SELECT * FROM tunings ORDER BY rowid');
   const [settingsRow = {}] = await database.getAllAsync<Row>('SELECT * FROM settings');
@@ -24,5 +27,9 @@ export async function readSteps(database: Database, { id, pitches }: Progression
     'SELECT * FROM progression_steps WHERE progressionId = ? ORDER BY position',
     [id],
   );
-  return rows.map((row) => toStep(row, pitches));
+  return rows.map((row) => {
+    const step = toStep(row, pitches);
+    storedRows.set(step, row);
+    return step;
+  });
 }

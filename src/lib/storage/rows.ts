@@ -22,7 +22,7 @@ import {
   tuningsFor,
   type Tuning,
 } from '../model/tunings';
-import type { Barre, Voicing } from '../music';
+import { voicingOf, type Barre, type Frets, type Voicing } from '../music';
 
 // Each column is checked alone, so that a bad value costs only itself.
 
@@ -58,9 +58,11 @@ function toPitches(value: unknown): number[] | undefined {
   return isValid ? pitches : undefined;
 }
 
-function isVoicing(value: unknown, strings: number): value is Voicing {
-  const { frets, fingers, barres, baseFret, score } = (value ?? {}) as Row;
-  const isPerString = (list: unknown, range: Range): boolean =>
+/** Only the frets must be whole, as the rest can be worked out from them. */
+function toVoicing(value: unknown, strings: number): Voicing | undefined {
+  const stored = (json(value) ?? {}) as Row;
+  const { frets, fingers, barres, baseFret, score } = stored;
+  const isPerString = (list: unknown, range: Range): list is Frets =>
     Array.isArray(list) &&
     list.length === strings &&
     list.every((item) => item === null || isWithin(item, range));
@@ -70,14 +72,15 @@ function isVoicing(value: unknown, strings: number): value is Voicing {
     isWithin(barre.fret, FRET_RANGE) &&
     isString(barre.fromString) &&
     isString(barre.toString);
-  return (
-    isPerString(frets, FRET_RANGE) &&
+  if (!isPerString(frets, FRET_RANGE)) return undefined;
+  const hasGrip =
     isPerString(fingers, FINGER_RANGE) &&
     Array.isArray(barres) &&
     barres.every(isBarre) &&
-    isWithin(baseFret, FRET_RANGE) &&
-    typeof score === 'number'
-  );
+    isWithin(baseFret, FRET_RANGE);
+  return hasGrip
+    ? { ...(stored as Voicing), score: typeof score === 'number' ? score : 0 }
+    : voicingOf(frets);
 }
 
 export function toTuning(row: Row): Tuning | undefined {
@@ -107,11 +110,11 @@ export function toSettings(row: Row, own: Tuning[]): Settings {
 
 /** The tuning that a row names, or else the Standard for its string count. */
 function tuningOf({ tuningId, stringCount }: Row, own: Tuning[]): Tuning {
-  const fitting = tuningsFor(
+  const [standard] = tuningsFor(
     oneOf(stringCount, STRING_COUNTS) ?? DEFAULT_SETTINGS.stringCount,
     own,
   );
-  return allTunings(own).find((tuning) => tuning.id === tuningId) ?? fitting[0];
+  return allTunings(own).find((tuning) => tuning.id === tuningId) ?? standard;
 }
 
 export function toProgression(row: Row, own: Tuning[]): Progression {
@@ -131,8 +134,8 @@ export function toProgression(row: Row, own: Tuning[]): Progression {
 export function toStep(row: Row, pitches: readonly number[]): Step {
   const step = { id: String(row.id), chordName: text(row.chordName) ?? '?', pinned: false };
   if (row.voicing === null) return { ...step, voicing: null };
-  const voicing = json(row.voicing);
-  if (isVoicing(voicing, pitches.length)) return { ...step, voicing, pinned: row.pinned === 1 };
+  const voicing = toVoicing(row.voicing, pitches.length);
+  if (voicing) return { ...step, voicing, pinned: row.pinned === 1 };
   const chord = chordOf(step.chordName);
   return { ...step, voicing: chord && firstVoicing(chord, pitches) };
 }

@@ -5,14 +5,31 @@ import { ProgressionLabel } from '../../components/ProgressionLabel';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
-import { listed, type Progression } from '../../lib/model/progressions';
-import type { ChordSpec, Voicing } from '../../lib/music';
+import { firstVoicing, isInTuning, listed, type Progression } from '../../lib/model/progressions';
+import { spellTuning } from '../../lib/model/tunings';
+import { formatShape, type ChordSpec, type Voicing } from '../../lib/music';
 import { loadSteps, useData } from '../../lib/state/data';
-import { addStep, createProgression } from '../../lib/state/progressionActions';
+import { addStep, createProgression, handLimits } from '../../lib/state/progressionActions';
 import { showToast } from '../../lib/state/toast';
 import { layout } from '../../lib/theme';
 
-function Choices({ onChoose }: { onChoose: (progression: Progression) => void }): ReactElement {
+type Shown = { chord: ChordSpec; voicing: Voicing; pitches: readonly number[] };
+
+/** Says beforehand what a progression in another tuning gets in place of the shape on screen. */
+function substitute(progression: Progression, { chord, pitches }: Shown): string | undefined {
+  if (isInTuning(progression, pitches)) return undefined;
+  const first = firstVoicing(chord, progression.pitches, handLimits());
+  const shape = first ? `${formatShape(first.frets)} instead` : 'no shape';
+  return `in ${spellTuning(progression.pitches)}, so it gets ${shape}`;
+}
+
+function Choices({
+  shown,
+  onChoose,
+}: {
+  shown: Shown;
+  onChoose: (progression: Progression) => void;
+}): ReactElement {
   const progressions = useData((data) => data.progressions);
   const rows = useMemo(() => listed(progressions), [progressions]);
   return (
@@ -22,7 +39,7 @@ function Choices({ onChoose }: { onChoose: (progression: Progression) => void })
         renderItem={({ item }) => (
           <Row>
             <Touchable onPress={() => onChoose(item)} style={layout.fill}>
-              <ProgressionLabel progression={item} />
+              <ProgressionLabel progression={item} remark={substitute(item, shown)} />
             </Touchable>
           </Row>
         )}
@@ -32,29 +49,32 @@ function Choices({ onChoose }: { onChoose: (progression: Progression) => void })
   );
 }
 
-type Props = { chord: ChordSpec | null; voicing: Voicing | undefined; pinned: boolean };
-
 /** The button, and the sheet that asks which progression. */
-export function AddToProgression({ chord, voicing, pinned }: Props): ReactElement {
+export function AddToProgression({ shown }: { shown: Shown | null }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
-  async function add({ id, name }: Progression): Promise<void> {
+  async function add(progression: Progression): Promise<void> {
     setIsOpen(false);
-    if (!chord || !(await loadSteps(id))) return;
-    const refusal = addStep(id, chord, voicing && { voicing, pinned });
-    showToast(refusal ?? `Added ${chord.display} to ${name}`);
+    if (!shown || !(await loadSteps(progression.id))) return;
+    const { chord, voicing, pitches } = shown;
+    const refusal = addStep(
+      progression.id,
+      chord,
+      isInTuning(progression, pitches) ? voicing : undefined,
+    );
+    showToast(refusal ?? `Added ${chord.display} to ${progression.name}`);
   }
 
   return (
     <>
       <Button
         label="Add to progression"
-        disabled={!chord}
+        disabled={!shown}
         onPress={() => setIsOpen(true)}
         style={layout.fill}
       />
       <Sheet title="Add to progression" visible={isOpen} onClose={() => setIsOpen(false)}>
-        <Choices onChoose={add} />
+        {shown && <Choices shown={shown} onChoose={add} />}
       </Sheet>
     </>
   );

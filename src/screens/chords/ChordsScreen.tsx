@@ -10,15 +10,16 @@ import { Text } from '../../components/Text';
 import { VoicingPager } from '../../components/VoicingPager';
 import { LABEL_MODES } from '../../lib/model/settings';
 import { spellTuning } from '../../lib/model/tunings';
-import { findVoicings, formatShape, type ChordSpec } from '../../lib/music';
+import type { ChordSpec } from '../../lib/music';
 import { currentTuning, useData } from '../../lib/state/data';
-import { lookUp, useFilters, useLookup } from '../../lib/state/lookup';
+import { lookUp, useLookup } from '../../lib/state/lookup';
 import { layout, space } from '../../lib/theme';
 import type { TabScreen } from '../../navigation/routes';
 import { AddToProgression } from './AddToProgression';
 import { Filter } from './Filter';
 import { NoVoicing } from './NoVoicing';
 import { PlayButtons } from './PlayButtons';
+import { useVoicings } from './useVoicings';
 
 /** Everything on the screen but the strings. */
 const RESERVED_HEIGHT = 520;
@@ -29,29 +30,13 @@ function spellOut({ tones, bassTone }: ChordSpec): string {
 }
 
 export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement {
-  const { text, error, chord, shape, showGhosts, labelMode: chosenLabels } = useLookup();
+  const { text, error, chord, showGhosts, labelMode: chosenLabels } = useLookup();
   const settings = useData((data) => data.settings);
   const { name: tuningName, pitches } = useData(currentTuning);
-  const filters = useFilters();
   const labelMode = chosenLabels ?? settings.labelMode;
 
-  const voicings = useMemo(
-    () => (chord ? findVoicings(chord, pitches, filters) : []),
-    [chord, pitches, filters],
-  );
+  const { voicing, paging, remark } = useVoicings(pitches);
   const openStrings = useMemo(() => ({ frets: pitches.map(() => 0) }), [pitches]);
-  const index = shape
-    ? Math.max(
-        0,
-        voicings.findIndex(({ frets }) => formatShape(frets) === shape),
-      )
-    : 0;
-  const voicing = voicings.at(index);
-  const paging = {
-    index,
-    count: voicings.length,
-    onChange: (page: number) => useLookup.setState({ shape: formatShape(voicings[page].frets) }),
-  };
 
   return (
     <Screen
@@ -89,9 +74,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
             style={styles.tuning}
           >{`${tuningName} · ${spellTuning(pitches)}`}</Text>
         )}
-        {chord && voicing && (
-          <VoicingPager chord={chord} voicing={voicing} pitches={pitches} paging={paging} />
-        )}
+        {chord && voicing && <VoicingPager {...{ chord, voicing, pitches, paging, remark }} />}
         {chord && !voicing && <NoVoicing chord={chord} pitches={pitches} />}
         <Segmented
           label="Dot labels"
@@ -103,12 +86,15 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
           <Button
             label="Ghost map"
             role="switch"
+            repeats
             aria-checked={showGhosts}
             variant={showGhosts ? 'active' : 'outlined'}
             onPress={() => useLookup.setState({ showGhosts: !showGhosts })}
             style={layout.fill}
           />
-          <AddToProgression chord={chord} voicing={voicing} pinned={index > 0} />
+          <AddToProgression
+            shown={chord && voicing && !error ? { chord, voicing, pitches } : null}
+          />
         </View>
       </View>
     </Screen>

@@ -35,9 +35,14 @@ export function NoVoicing({
     );
   }
   const bassRule = rootInBass && chord.bass === null ? ' with the root in the bass' : '';
+  const saved = [
+    relaxed.maxFret !== neckLength && `neck length to ${relaxed.maxFret}`,
+    relaxed.maxStretch !== maxStretch && `stretch to ${relaxed.maxStretch}`,
+  ].filter(Boolean);
+  const warning = saved.length > 0 ? `. Relaxing also sets your saved ${saved.join(' and ')}.` : '';
   return (
     <Banner
-      message={`No voicing within frets ${minFret}–${maxFret} and span ${maxStretch}${bassRule}`}
+      message={`No voicing within frets ${minFret}–${maxFret} and span ${maxStretch}${bassRule}${warning}`}
     >
       <Button label="Relax filters" onPress={() => relaxTo(relaxed)} />
     </Banner>

@@ -11,7 +11,7 @@ type Props = { voicing: Voicing | undefined; pitches: readonly number[] };
 export function PlayButtons({ voicing, pitches }: Props): ReactElement {
   const { strumMs, arpMs } = useData((data) => data.settings);
   const notes = soundingPitches(voicing?.frets ?? [], pitches);
-  const shared = { disabled: !voicing, style: layout.fill };
+  const shared = { disabled: !voicing, repeats: true, style: layout.fill };
   return (
     <>
       <Button

@@ -1,13 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { ChordField } from '../../components/ChordField';
 import { parseChord } from '../../lib/music';
 import { addStep } from '../../lib/state/progressionActions';
 
-type Props = { id: string; onAdded: () => void; onClose: () => void };
+export type AddChordHandle = { submit: () => void };
+
+type Props = { id: string; ref: Ref<AddChordHandle>; onAdded: () => void; onClose: () => void };
 
 /** Takes one name, and stays open for the next. */
-export function AddChordField({ id, onAdded, onClose }: Props): ReactElement {
+export function AddChordField({ id, ref, onAdded, onClose }: Props): ReactElement {
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
 
@@ -24,6 +26,7 @@ export function AddChordField({ id, onAdded, onClose }: Props): ReactElement {
     change('');
     onAdded();
   }
+  useImperativeHandle(ref, () => ({ submit }));
 
   return (
     <ChordField

@@ -1,22 +1,25 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
+import { UndoBar } from '../../components/UndoBar';
 import { findProgression } from '../../lib/model/appData';
 import type { Progression, Step } from '../../lib/model/progressions';
 import { useData } from '../../lib/state/data';
+import { discardDraft, removeStep, restoreStep, UNDO_MS } from '../../lib/state/progressionActions';
 import { layout } from '../../lib/theme';
 import type { ProgressionScreen } from '../../navigation/routes';
-import { AddChordField } from './AddChordField';
+import { AddChordField, type AddChordHandle } from './AddChordField';
 import { NameField } from './NameField';
 import { OptimizeButton, RevoiceBanner } from './SolverControls';
 import { StepActions, StepBoard } from './StepBoard';
 import { StepCards } from './StepCards';
 import { TransitionView } from './TransitionView';
 import { Transport } from './Transport';
+import { useSelection } from './useSelection';
 
 const VIEWS = ['Voicing', 'Transition view'] as const;
 
@@ -33,14 +36,36 @@ type Props = {
 function Editor({ progression, steps, ...header }: Props): ReactElement {
   const [isAdding, setIsAdding] = useState(steps.length === 0);
   const [view, setView] = useState<(typeof VIEWS)[number]>('Voicing');
-  const [chosen, setChosen] = useState(0);
-  const [sounding, setSounding] = useState<number | null>(null);
-  const position = Math.min(sounding ?? chosen, steps.length - 1);
+  const [removed, setRemoved] = useState<{ step: Step; position: number } | null>(null);
+  const adder = useRef<AddChordHandle>(null);
+  const { id } = progression;
+  const { position, soundingId, select, ...playback } = useSelection(steps);
   const step = steps.at(position);
-  const openStep = useCallback((opened: number) => {
-    setChosen(opened);
-    setView('Voicing');
-  }, []);
+  const openStep = useCallback(
+    (stepId: string) => {
+      select(stepId);
+      setView('Voicing');
+    },
+    [select],
+  );
+  const remove = useCallback(
+    (gone: Step, from: number) => {
+      void removeStep(id, gone.id);
+      setRemoved({ step: gone, position: from });
+    },
+    [id],
+  );
+  useEffect(() => {
+    const timer = setTimeout(() => setRemoved(null), UNDO_MS);
+    return () => clearTimeout(timer);
+  }, [removed]);
+
+  function undoRemoval(): void {
+    if (!removed) return;
+    void restoreStep(id, removed.step, removed.position);
+    select(removed.step.id);
+    setRemoved(null);
+  }
 
   return (
     <Screen
@@ -49,12 +74,22 @@ function Editor({ progression, steps, ...header }: Props): ReactElement {
           <NameField progression={progression} />
         </Header>
       }
-      footer={<Transport id={progression.id} isEmpty={!step} onSounding={setSounding} />}
+      notice={
+        removed && (
+          <UndoBar
+            message={`Removed ${removed.step.chordName}`}
+            undoLabel="Undo"
+            onUndo={undoRemoval}
+          />
+        )
+      }
+      footer={<Transport id={id} isEmpty={!step} {...playback} />}
     >
       {isAdding && (
         <AddChordField
           id={progression.id}
-          onAdded={() => setChosen(steps.length)}
+          ref={adder}
+          onAdded={() => select(useData.getState().steps[id]!.at(-1)!.id)}
           onClose={() => setIsAdding(false)}
         />
       )}
@@ -62,8 +97,8 @@ function Editor({ progression, steps, ...header }: Props): ReactElement {
         <RevoiceBanner progression={progression} />
         {step && (
           <StepCards
-            {...{ progression, steps, position }}
-            isSounding={sounding !== null}
+            {...{ progression, steps, position, soundingId }}
+            onRemove={remove}
             onOpen={openStep}
           />
         )}
@@ -72,7 +107,7 @@ function Editor({ progression, steps, ...header }: Props): ReactElement {
             label="Add chord"
             icon="plus"
             variant={isAdding ? 'active' : 'outlined'}
-            onPress={() => setIsAdding(!isAdding)}
+            onPress={() => (isAdding ? adder.current?.submit() : setIsAdding(true))}
             style={layout.grow}
           />
           <OptimizeButton id={progression.id} disabled={!step} />
@@ -83,20 +118,25 @@ function Editor({ progression, steps, ...header }: Props): ReactElement {
               <View style={layout.fill}>
                 <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
               </View>
-              <StepActions id={progression.id} step={step} />
+              <StepActions
+                id={id}
+                step={step}
+                onTouch={select}
+                onRemove={() => remove(step, position)}
+              />
             </View>
             {view === 'Voicing' ? (
               <StepBoard
                 id={progression.id}
                 pitches={progression.pitches}
                 step={step}
+                onTouch={select}
                 reservedHeight={RESERVED_HEIGHT}
               />
             ) : (
               <TransitionView
-                pitches={progression.pitches}
                 {...{ steps, position }}
-                onMove={setChosen}
+                onSelect={select}
                 reservedHeight={RESERVED_HEIGHT}
               />
             )}
@@ -120,8 +160,13 @@ export function EditorScreen({
   // "Clear all data" can remove the progression while its editor is open behind Settings.
   const isGone = !progression;
   useEffect(() => {
-    if (isGone) navigation.popToTop();
+    if (isGone && navigation.getState().index > 0) navigation.popToTop();
   }, [isGone, navigation]);
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void discardDraft(id)),
+    [navigation, id],
+  );
 
   if (!progression || !steps) return null;
   return (

@@ -26,12 +26,10 @@ function useSlowPress(work: () => void): { busy: boolean; onPress: () => void } 
 
 export function OptimizeButton({ id, disabled }: { id: string; disabled: boolean }): ReactElement {
   const press = useSlowPress(() => {
-    const changed = optimizeProgression(id);
-    showToast(
-      changed > 0
-        ? `Changed ${countChords(changed)}`
-        : 'Nothing changed: these are already the smoothest',
-    );
+    const outcome = optimizeProgression(id);
+    if (outcome === 'pins') showToast('Nothing changed: unpin a chord to get smoother shapes');
+    else if (outcome === 0) showToast('Nothing changed: these are already the smoothest');
+    else showToast(`Changed ${countChords(outcome)}`);
   });
   return <Button label="Optimize voicings" disabled={disabled} style={layout.grow} {...press} />;
 }

@@ -4,12 +4,20 @@ import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/Button';
 import { Fretboard } from '../../components/fretboard/Fretboard';
 import { VoicingPager } from '../../components/VoicingPager';
-import { chordOf, type Step } from '../../lib/model/progressions';
-import { findVoicings } from '../../lib/music';
+import { chordOf, isMisnamed, type Step } from '../../lib/model/progressions';
+import { findVoicings, isSameShape } from '../../lib/music';
 import { useData } from '../../lib/state/data';
-import { changeStep, removeStep } from '../../lib/state/progressionActions';
+import { changeStep } from '../../lib/state/progressionActions';
 
-export function StepActions({ id, step }: { id: string; step: Step }): ReactElement {
+/** `onTouch` holds the board on the step, so that playback cannot move it from under the finger. */
+type StepProps = { id: string; step: Step; onTouch: (stepId: string) => void };
+
+export function StepActions({
+  id,
+  step,
+  onTouch,
+  onRemove,
+}: StepProps & { onRemove: () => void }): ReactElement {
   const { chordName, pinned } = step;
   return (
     <>
@@ -18,25 +26,28 @@ export function StepActions({ id, step }: { id: string; step: Step }): ReactElem
         icon="pin"
         tone={pinned ? 'abalone' : 'faded'}
         disabled={!step.voicing}
+        onPressIn={() => onTouch(step.id)}
         onPress={() => changeStep(id, step.id, { pinned: !pinned })}
       />
       <IconButton
         label={`Remove ${chordName}`}
         icon="trash"
         tone="faded"
-        onPress={() => removeStep(id, step.id)}
+        onPressIn={() => onTouch(step.id)}
+        onPress={onRemove}
       />
     </>
   );
 }
 
-type Props = { id: string; pitches: readonly number[]; step: Step; reservedHeight: number };
+type Props = StepProps & { pitches: readonly number[]; reservedHeight: number };
 
-/** A step on the full fretboard. Paging to another voicing overrides the step and pins it. */
+/** A step on the full fretboard. Paging to another voicing overrides the step, and pins any but the first. */
 export const StepBoard = memo(function StepBoard({
   id,
   pitches,
   step,
+  onTouch,
   reservedHeight,
 }: Props): ReactElement {
   const { leftHanded, labelMode, maxFret, maxStretch } = useData((data) => data.settings);
@@ -47,9 +58,12 @@ export const StepBoard = memo(function StepBoard({
     [chord, pitches, maxFret, maxStretch],
   );
   const paging = {
-    index: voicings.findIndex(({ frets }) => frets.join() === voicing?.frets.join()),
+    index: voicings.findIndex(({ frets }) => isSameShape(frets, voicing?.frets)),
     count: voicings.length,
-    onChange: (page: number) => changeStep(id, step.id, { voicing: voicings[page], pinned: true }),
+    onChange(page: number) {
+      onTouch(step.id);
+      void changeStep(id, step.id, { voicing: voicings[page], pinned: page > 0 });
+    },
   };
   const advice =
     voicings.length > 0
@@ -64,6 +78,11 @@ export const StepBoard = memo(function StepBoard({
         showGhosts
       />
       {chord && voicing && <VoicingPager {...{ chord, voicing, pitches, paging }} />}
+      {voicing && isMisnamed(step, pitches) && (
+        <Banner
+          message={`${chord ? `This shape is not ${chordName}` : `${chordName} cannot be read as a chord`}. It still plays, and Optimize leaves it alone.`}
+        />
+      )}
       {!voicing && <Banner message={`${chordName} has no voicing, so it is silent. ${advice}`} />}
     </View>
   );

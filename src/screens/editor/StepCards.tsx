@@ -1,14 +1,14 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { DragHandle, DragList } from '../../components/DragList';
+import { DragList } from '../../components/DragList';
 import { ChordDiagram, DIAGRAM } from '../../components/fretboard/ChordDiagram';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { chordOf, type Progression, type Step } from '../../lib/model/progressions';
+import { chordOf, isMisnamed, type Progression, type Step } from '../../lib/model/progressions';
 import { formatShape } from '../../lib/music';
 import { useData } from '../../lib/state/data';
-import { moveStep, removeStep } from '../../lib/state/progressionActions';
+import { moveStep } from '../../lib/state/progressionActions';
 import { color, size, space } from '../../lib/theme';
 
 // Four cards fit across a 390 pt phone.
@@ -26,9 +26,10 @@ type CardProps = {
   pitches: readonly number[];
   step: Step;
   position: number;
-  look?: 'selected' | 'sounding' | 'dragged';
-  onOpen: (position: number) => void;
-  onGrab: () => void;
+  look?: 'selected' | 'dragged';
+  isSounding: boolean;
+  onOpen: (stepId: string) => void;
+  onRemove: (step: Step, position: number) => void;
 };
 
 const StepCard = memo(function StepCard({
@@ -37,44 +38,46 @@ const StepCard = memo(function StepCard({
   step,
   position,
   look,
+  isSounding,
   onOpen,
-  onGrab,
+  onRemove,
 }: CardProps): ReactElement {
   const leftHanded = useData((data) => data.settings.leftHanded);
   const { chordName, voicing, pinned } = step;
   const chord = useMemo(() => chordOf(chordName), [chordName]);
+  const hasBadName = useMemo(() => isMisnamed(step, pitches), [step, pitches]);
   const facts = [
     `${position + 1}. ${chordName}`,
     voicing ? formatShape(voicing.frets) : 'no voicing',
     pinned && 'pinned',
-    look === 'sounding' && 'playing',
+    hasBadName && 'name does not match',
+    isSounding && 'playing',
   ];
 
   function act({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
-    if (actionName === 'delete') void removeStep(id, step.id);
+    if (actionName === 'delete') onRemove(step, position);
     else void moveStep(id, position, position + (actionName === 'later' ? 1 : -1));
   }
 
   return (
-    <View style={[styles.card, look && styles[look]]}>
-      <DragHandle onGrab={onGrab} onTap={() => onOpen(position)}>
-        <Text
-          variant={chordName.length > LONG_NAME ? 'caption' : 'action'}
-          numberOfLines={3}
-          allowFontScaling={false}
-          style={styles.name}
-        >
-          {chordName}
-        </Text>
-      </DragHandle>
-      <Touchable
-        testID="card"
-        aria-label={facts.filter(Boolean).join(', ')}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={act}
-        onPress={() => onOpen(position)}
-        style={styles.diagram}
+    <Touchable
+      testID={look === 'dragged' ? undefined : 'card'}
+      aria-label={facts.filter(Boolean).join(', ')}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={act}
+      onPress={() => onOpen(step.id)}
+      style={[styles.card, isSounding && styles.sounding, look && styles[look]]}
+    >
+      <Text
+        variant={chordName.length > LONG_NAME ? 'caption' : 'action'}
+        tone={hasBadName ? 'coral' : 'pearl'}
+        numberOfLines={2}
+        allowFontScaling={false}
+        style={styles.name}
       >
+        {hasBadName ? `${chordName} ?` : chordName}
+      </Text>
+      <View style={styles.diagram}>
         {voicing ? (
           <ChordDiagram {...{ voicing, chord, pitches, leftHanded }} />
         ) : (
@@ -87,32 +90,29 @@ const StepCard = memo(function StepCard({
             <Icon name="pin" tone="abalone" size={13} />
           </View>
         )}
-      </Touchable>
-    </View>
+      </View>
+    </Touchable>
   );
 });
 
-type Props = {
+type Props = Pick<CardProps, 'onOpen' | 'onRemove'> & {
   progression: Progression;
   steps: Step[];
   position: number;
-  isSounding: boolean;
-  onOpen: (position: number) => void;
+  soundingId: string | null;
 };
 
 export function StepCards({
   progression: { id, pitches },
   steps,
   position,
-  isSounding,
-  onOpen,
+  soundingId,
+  ...events
 }: Props): ReactElement {
-  const currentLook = isSounding ? 'sounding' : 'selected';
-
-  // A slow tap on the handle arrives as a move to the same place, and opens the card too.
+  // A slow tap arrives as a move to the same place, and opens the card too.
   function move(from: number, to: number): void {
     void moveStep(id, from, to);
-    onOpen(to);
+    events.onOpen(steps[from].id);
   }
 
   return (
@@ -121,13 +121,12 @@ export function StepCards({
       itemWidth={CARD_WIDTH + CARD_GAP}
       focusIndex={position}
       onMove={move}
-      renderItem={({ item, drag, isActive }) => (
+      renderItem={(step, index, isDragged) => (
         <StepCard
-          {...{ id, pitches, onOpen }}
-          step={item}
-          position={steps.indexOf(item)}
-          look={isActive ? 'dragged' : item === steps[position] ? currentLook : undefined}
-          onGrab={drag}
+          {...{ id, pitches, step, ...events }}
+          position={index}
+          isSounding={step.id === soundingId}
+          look={isDragged ? 'dragged' : step === steps[position] ? 'selected' : undefined}
         />
       )}
     />
@@ -137,6 +136,7 @@ export function StepCards({
 const styles = StyleSheet.create({
   card: {
     width: CARD_WIDTH,
+    flexDirection: 'column',
     marginRight: CARD_GAP,
     borderWidth: 1,
     borderRadius: size.radius,
@@ -144,9 +144,14 @@ const styles = StyleSheet.create({
     backgroundColor: color.raised,
   },
   selected: { borderColor: color.abalone },
-  sounding: { borderColor: color.abalone, backgroundColor: color.abaloneWash },
+  sounding: { backgroundColor: color.abaloneWash },
   dragged: { borderColor: color.pearl },
-  name: { flex: 1, minWidth: 0, lineHeight: 14, paddingVertical: 1 },
+  name: { height: 34, paddingTop: space.xs + 2, lineHeight: 14, textAlign: 'center' },
   pin: { position: 'absolute', bottom: 2, left: 2 },
-  diagram: { height: DIAGRAM.height + 2 },
+  diagram: {
+    height: DIAGRAM.height + 2,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -5,43 +5,19 @@ import { Notice } from '../../components/Notice';
 import { Pager } from '../../components/Pager';
 import { Text } from '../../components/Text';
 import type { Step } from '../../lib/model/progressions';
-import { countLine, describeTransition, type Finger, type Transition } from '../../lib/music';
+import { countLine, describeTransition, fingerLine } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { space } from '../../lib/theme';
 
-/** "Hold fingers 1, 2 · Move finger 3" */
-function fingerList({ held, moved, lifted, placed }: Transition): string {
-  const groups: [string, Finger[]][] = [
-    ['Hold', held],
-    ['Move', moved.map(({ finger }) => finger)],
-    ['Lift', lifted],
-    ['Place', placed],
-  ];
-  return groups
-    .filter(([, fingers]) => fingers.length > 0)
-    .map(
-      ([verb, fingers]) =>
-        `${verb} ${fingers.length > 1 ? 'fingers' : 'finger'} ${fingers.join(', ')}`,
-    )
-    .join(' · ');
-}
-
 type Props = {
-  pitches: readonly number[];
   steps: Step[];
   position: number;
-  onMove: (position: number) => void;
+  onSelect: (stepId: string) => void;
   reservedHeight: number;
 };
 
 /** The change from the selected chord to the next that has a voicing. */
-export function TransitionView({
-  pitches,
-  steps,
-  position,
-  onMove,
-  reservedHeight,
-}: Props): ReactElement {
+export function TransitionView({ steps, position, onSelect, reservedHeight }: Props): ReactElement {
   const leftHanded = useData((data) => data.settings.leftHanded);
   const voiced = steps.flatMap(({ chordName, voicing }, at) =>
     voicing ? [{ chordName, voicing, at }] : [],
@@ -52,12 +28,12 @@ export function TransitionView({
 
   const index = Math.max(0, starts.filter(({ at }) => at <= position).length - 1);
   const [from, to] = voiced.slice(index);
-  const transition = describeTransition(from.voicing, to.voicing, pitches);
+  const transition = describeTransition(from.voicing, to.voicing);
   const title = `${from.chordName} to ${to.chordName}`;
   const paging = {
     index,
     count: starts.length,
-    onChange: (page: number) => onMove(starts[page].at),
+    onChange: (page: number) => onSelect(steps[starts[page].at].id),
   };
 
   return (
@@ -65,7 +41,7 @@ export function TransitionView({
       <TransitionBoard
         from={from.voicing}
         to={to.voicing}
-        description={`${title}. ${fingerList(transition)}`}
+        description={`${title}. ${fingerLine(transition)}`}
         {...{ transition, leftHanded, reservedHeight, paging }}
       />
       <View style={styles.summary}>
@@ -73,7 +49,7 @@ export function TransitionView({
           {countLine(transition)}
         </Text>
         <Text variant="caption" tone="faded" style={styles.centred}>
-          {fingerList(transition)}
+          {fingerLine(transition)}
         </Text>
       </View>
       <Pager paging={paging} noun="change" caption={title} />

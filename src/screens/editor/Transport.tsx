@@ -2,10 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Stepper } from '../../components/Stepper';
-import { chordBar, type Bar } from '../../lib/audio/patterns';
+import { chordBar } from '../../lib/audio/patterns';
 import { play, stopPlayback } from '../../lib/audio/player';
+import type { Cue } from '../../lib/audio/schedule';
 import { keepAwake } from '../../lib/keepAwake';
 import { findProgression } from '../../lib/model/appData';
+import { positionAfter, type Step } from '../../lib/model/progressions';
 import { RANGES } from '../../lib/model/settings';
 import { soundingPitches } from '../../lib/music';
 import { useData } from '../../lib/state/data';
@@ -13,22 +15,33 @@ import { changeSettings } from '../../lib/state/settingsActions';
 import { layout } from '../../lib/theme';
 
 /** Reads the store afresh, so that edits and tempo changes are heard while it plays. */
-function barOf(id: string, position: number): Bar | null {
+function cueAt(id: string, positionIn: (steps: Step[]) => number): Cue | null {
   const data = useData.getState();
-  const { steps, settings } = data;
+  const { strumMs, tempoBpm } = data.settings;
   const progression = findProgression(data, id);
-  const step = steps[id]?.[position];
+  const steps = data.steps[id] ?? [];
+  const position = positionIn(steps);
+  const step = steps.at(position);
   if (!progression || !step) return null;
-  return chordBar(
-    soundingPitches(step.voicing?.frets ?? [], progression.pitches),
-    settings.strumMs,
-    settings.tempoBpm,
-  );
+  return {
+    id: step.id,
+    bar: chordBar(
+      soundingPitches(step.voicing?.frets ?? [], progression.pitches),
+      strumMs,
+      tempoBpm,
+    ),
+    next: () => cueAt(id, (edited) => positionAfter(edited, steps, position)),
+  };
 }
 
-type Props = { id: string; isEmpty: boolean; onSounding: (position: number | null) => void };
+type Props = {
+  id: string;
+  isEmpty: boolean;
+  onPlay: () => void;
+  onSounding: (stepId: string | null) => void;
+};
 
-export function Transport({ id, isEmpty, onSounding }: Props): ReactElement {
+export function Transport({ id, isEmpty, onPlay, onSounding }: Props): ReactElement {
   const tempoBpm = useData((data) => data.settings.tempoBpm);
   const [isPlaying, setIsPlaying] = useState(false);
   useFocusEffect(useCallback(() => stopPlayback, []));
@@ -36,8 +49,8 @@ export function Transport({ id, isEmpty, onSounding }: Props): ReactElement {
   function start(): void {
     const letSleep = keepAwake();
     void play({
-      barAt: (position) => barOf(id, position),
-      onBar: onSounding,
+      first: () => cueAt(id, () => 0),
+      onCue: onSounding,
       onEnd() {
         letSleep();
         onSounding(null);
@@ -45,6 +58,7 @@ export function Transport({ id, isEmpty, onSounding }: Props): ReactElement {
       },
     });
     setIsPlaying(true);
+    onPlay();
   }
 
   return (

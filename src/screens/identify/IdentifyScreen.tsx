@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Fretboard } from '../../components/fretboard/Fretboard';
 import { Header } from '../../components/Header';
@@ -7,21 +7,19 @@ import { Screen } from '../../components/Screen';
 import { tapFeedback } from '../../lib/haptics';
 import { RANGES } from '../../lib/model/settings';
 import {
-  formatShape,
   identifyShape,
-  plainNoteName,
   soundingPitches,
-  type Frets,
+  spellTogether,
+  voicingOf,
+  withPlainNotes,
   type IdentifyMatch,
 } from '../../lib/music';
 import { currentTuning, useData } from '../../lib/state/data';
-import { lookUp } from '../../lib/state/lookup';
+import { UNTOUCHED, useIdentify } from '../../lib/state/identify';
+import { lookUpShape } from '../../lib/state/lookup';
 import { layout } from '../../lib/theme';
 import type { TabScreen } from '../../navigation/routes';
 import { MatchRow } from './MatchRow';
-
-/** Counted from the highest string, so that a shape stays put when a seventh string is added. */
-const UNTOUCHED: Frets = Array(7).fill(null);
 
 /** Repeats the best name, because a small phone shows the list only after a scroll. */
 function titleFor(best: IdentifyMatch | undefined): string {
@@ -30,28 +28,31 @@ function titleFor(best: IdentifyMatch | undefined): string {
 }
 
 export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElement {
-  const leftHanded = useData((data) => data.settings.leftHanded);
+  const { leftHanded, labelMode } = useData((data) => data.settings);
   const { pitches } = useData(currentTuning);
-  const [tapped, setTapped] = useState(UNTOUCHED);
+  const { tapped } = useIdentify();
   const unused = UNTOUCHED.length - pitches.length;
   const frets = useMemo(() => tapped.slice(unused), [tapped, unused]);
   const matches = useMemo(() => identifyShape(frets, pitches), [frets, pitches]);
   const sounding = soundingPitches(frets, pitches);
-  const notes = [...new Set(sounding.map(plainNoteName))];
+  const notes = [...new Set(spellTogether(sounding))];
   const best = matches.at(0);
+  const spelling = best ? withPlainNotes(best.chord) : null;
 
   const toggle = useCallback(
     (string: number, fret: number) => {
       tapFeedback();
-      setTapped((before) =>
-        before.map((own, at) => (at !== string + unused ? own : own === fret ? null : fret)),
-      );
+      useIdentify.setState((before) => ({
+        tapped: before.tapped.map((own, at) =>
+          at !== string + unused ? own : own === fret ? null : fret,
+        ),
+      }));
     },
     [unused],
   );
 
   function openInChords(): void {
-    if (best) lookUp(best.display, formatShape(frets));
+    if (best) lookUpShape(best.display, frets, pitches);
     navigation.navigate('Chords');
   }
 
@@ -63,7 +64,7 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
           <Button
             label="Clear"
             disabled={notes.length === 0}
-            onPress={() => setTapped(UNTOUCHED)}
+            onPress={() => useIdentify.setState({ tapped: UNTOUCHED })}
             style={layout.grow}
           />
           <Button
@@ -80,9 +81,9 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
         pitches={pitches}
         leftHanded={leftHanded}
         maxFret={RANGES.maxFret.max}
-        shape={{ frets }}
-        chord={best?.chord ?? null}
-        labelMode="notes"
+        shape={voicingOf(frets)}
+        chord={spelling}
+        labelMode={labelMode}
         onPressFret={toggle}
       />
       {notes.length < 2 && (
@@ -92,9 +93,8 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
         />
       )}
       {notes.length >= 2 && !best && <Notice title="No named chord" detail={notes.join('  ')} />}
-      {matches.map((match) => (
-        <MatchRow key={match.rank} match={match} sounding={sounding} />
-      ))}
+      {spelling &&
+        matches.map((match) => <MatchRow key={match.rank} {...{ match, sounding, spelling }} />)}
     </Screen>
   );
 }

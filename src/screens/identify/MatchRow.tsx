@@ -2,16 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { pitchClass, toneAt, type IdentifyMatch } from '../../lib/music';
+import { pitchClass, toneAt, type ChordSpec, type IdentifyMatch } from '../../lib/music';
 import { space } from '../../lib/theme';
 
 /** A name, the degrees that the shape sounds of it, and what keeps it from being exact. */
 export function MatchRow({
   match,
   sounding,
+  spelling,
 }: {
   match: IdentifyMatch;
   sounding: number[];
+  /** The chord whose note names the board shows. */
+  spelling: ChordSpec;
 }): ReactElement {
   const { chord, display, rank, missing, extra } = match;
   const played = sounding.map(pitchClass);
@@ -19,7 +22,7 @@ export function MatchRow({
     .filter((tone) => played.includes(tone.pitchClass))
     .map((tone) => tone.degree);
   const notesOf = (pitches: number[]): string =>
-    pitches.map((pitch) => toneAt(chord, pitch).note).join(' ');
+    pitches.map((pitch) => toneAt(spelling, pitch).note).join(' ');
   const faults = [
     missing.length > 0 && `missing ${notesOf(missing)}`,
     extra.length > 0 && `extra ${notesOf(extra)}`,

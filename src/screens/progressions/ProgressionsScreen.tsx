@@ -5,6 +5,7 @@ import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { Footer } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { UndoBar } from '../../components/UndoBar';
 import { listed } from '../../lib/model/progressions';
 import { loadSteps, useData } from '../../lib/state/data';
 import {
@@ -12,7 +13,8 @@ import {
   deleteProgression,
   undoDelete,
 } from '../../lib/state/progressionActions';
-import { color, layout, space } from '../../lib/theme';
+import { raiseShield } from '../../lib/state/shield';
+import { layout, space } from '../../lib/theme';
 import type { ProgressionScreen } from '../../navigation/routes';
 import { ProgressionRow } from './ProgressionRow';
 
@@ -26,6 +28,7 @@ export function ProgressionsScreen({
   const canSwipe = useDeferredValue(true, false);
   const open = useCallback(
     async (id: string) => {
+      raiseShield('screen');
       if (await loadSteps(id)) navigation.navigate('ProgressionEditor', { id });
     },
     [navigation],
@@ -61,15 +64,12 @@ export function ProgressionsScreen({
         />
       )}
       {undoable.map(({ id, name }) => (
-        <View key={id} role="alert" style={[layout.row, styles.undo]}>
-          <Text numberOfLines={1} style={layout.fill}>{`Deleted ${name}`}</Text>
-          <Button
-            label="Undo"
-            aria-label={`Undo deleting ${name}`}
-            variant="plain"
-            onPress={() => undoDelete(id)}
-          />
-        </View>
+        <UndoBar
+          key={id}
+          message={`Deleted ${name}`}
+          undoLabel={`Undo deleting ${name}`}
+          onUndo={() => undoDelete(id)}
+        />
       ))}
       <Footer>
         <Button
@@ -86,10 +86,4 @@ export function ProgressionsScreen({
 
 const styles = StyleSheet.create({
   tip: { padding: space.l },
-  undo: {
-    marginTop: 1,
-    paddingLeft: space.l,
-    paddingRight: space.s,
-    backgroundColor: color.raised,
-  },
 });

@@ -27,11 +27,12 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
 }
 
 async function clearEverything(): Promise<void> {
-  if (await clearAllData()) showToast('All data cleared');
+  showToast((await clearAllData()) ? 'All data cleared' : "Couldn't clear the data");
 }
 
 export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactElement {
   const settings = useData((data) => data.settings);
+  const isOpen = useData((data) => data.status === 'stored');
   const [isClearing, setIsClearing] = useState(false);
   const speed = (key: 'strumMs' | 'arpMs', label: string): ReactElement => (
     <StepperRow
@@ -88,7 +89,8 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactEle
       </Section>
       <Section title="Your data">
         <Text variant="caption" tone="faded" style={styles.spaced}>
-          Everything stays on this device.
+          The app sends nothing anywhere. An iPhone’s own backup includes your data; Android’s does
+          not.
         </Text>
         <Button
           label="Clear all data"
@@ -106,7 +108,7 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactEle
       </Section>
       <ConfirmSheet
         title="Clear all data?"
-        message="This deletes your progressions and tunings and restores the default settings. It cannot be undone."
+        message={`${isOpen ? 'This deletes your progressions and tunings and restores the default settings.' : 'This deletes the saved data that could not be opened, with all that is in it, and starts afresh.'} It cannot be undone.`}
         action="Delete everything"
         visible={isClearing}
         onConfirm={clearEverything}

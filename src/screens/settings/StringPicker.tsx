@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LiveText } from '../../components/LiveText';
 import { Stepper, STEPPER_WIDTH } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { stringName } from '../../lib/model/tunings';
-import { octaveOf, plainNoteName } from '../../lib/music';
+import { octaveOf } from '../../lib/music';
 import { color, layout, space } from '../../lib/theme';
 
 /** Octaves 1 to 5, which hold every valid pitch. */
@@ -26,11 +27,19 @@ type Props = {
   string: number;
   stringCount: number;
   pitch: number;
+  note: string;
   fault: string | null;
   onChange: (pitch: number) => void;
 };
 
-export function StringPicker({ string, stringCount, pitch, fault, onChange }: Props): ReactElement {
+export function StringPicker({
+  string,
+  stringCount,
+  pitch,
+  note,
+  fault,
+  onChange,
+}: Props): ReactElement {
   const name = stringName(string, stringCount);
   return (
     <View style={styles.string}>
@@ -41,7 +50,7 @@ export function StringPicker({ string, stringCount, pitch, fault, onChange }: Pr
         <Stepper
           label={`${name} note`}
           value={pitch}
-          text={plainNoteName(pitch)}
+          text={note}
           range={NOTES}
           onChange={onChange}
         />
@@ -54,9 +63,9 @@ export function StringPicker({ string, stringCount, pitch, fault, onChange }: Pr
         />
       </View>
       {fault && (
-        <Text role="alert" variant="caption" tone="coral">
+        <LiveText role="alert" variant="caption" tone="coral">
           {fault}
-        </Text>
+        </LiveText>
       )}
     </View>
   );

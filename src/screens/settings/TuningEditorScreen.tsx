@@ -7,6 +7,7 @@ import { Field } from '../../components/Field';
 import { Header } from '../../components/Header';
 import { PushedScreen } from '../../components/Screen';
 import { pitchFaults, spellTuning, tuningNameFault } from '../../lib/model/tunings';
+import { spellTogether } from '../../lib/music';
 import { currentTuning, useData } from '../../lib/state/data';
 import { addTuning } from '../../lib/state/settingsActions';
 import { showToast } from '../../lib/state/toast';
@@ -60,6 +61,7 @@ export function TuningEditorScreen({ navigation }: RootScreen<'TuningEditor'>): 
             key={string}
             {...{ string, pitch }}
             stringCount={pitches.length}
+            note={spellTogether(pitches)[string]}
             fault={faults[string]}
             onChange={(changed) =>
               setPitches(pitches.map((own, at) => (at === string ? changed : own)))

@@ -52,3 +52,20 @@ test('at most five distinct names, exact ones first, each parsing back to its ch
   };
   fc.assert(fc.property(anyShape, check), { numRuns: 1500 });
 });
+
+test('a whole triad comes first, diminished ones too', () => {
+  expect(names('xx2020').slice(0, 2)).toEqual(['C#dim/E', 'Em6']);
+});
+
+test('every name spells a note as the first one does', () => {
+  expect(names('x21202')).toContain('D#dim/B');
+  const check = (frets) => {
+    const spelled = identifyShape(frets, STANDARD).flatMap(({ chord }) =>
+      [chord.tones[0], chord.bassTone].filter(Boolean),
+    );
+    const count = (key) => new Set(spelled.map((tone) => tone[key])).size;
+    expect(count('note')).toBe(count('pitchClass'));
+  };
+  const anyShape = fc.array(fc.option(fc.nat(5)), { minLength: 6, maxLength: 6 });
+  fc.assert(fc.property(anyShape, check), { numRuns: 1500 });
+});

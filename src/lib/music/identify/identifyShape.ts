@@ -1,8 +1,8 @@
-import { toneAt, withBass } from '../names/chord';
-import { MASK_SIZE, pitchClass, pitchMask, plainNoteName } from '../notes';
+import { toneAt, withBass, withPlainNotes } from '../names/chord';
+import { MASK_SIZE, pitchClass, pitchMask } from '../notes';
 import { soundingPitches } from '../shapes';
 import type { ChordSpec, Frets } from '../types';
-import { allTemplates, chordOn, type Template } from './templates';
+import { allTemplates, chordOn, usualRoot, type Template } from './templates';
 
 export type IdentifyMatch = {
   display: string;
@@ -57,11 +57,11 @@ function readFromRoot(root: number, sounding: number, bass: number, readings: Re
     // Over a foreign bass a chord must be whole, and a third under a power chord makes a triad.
     if (hasForeignBass && omitted & (ROOT | FIFTH)) continue;
     if (allowed === (ROOT | FIFTH) && bassBit & THIRDS) continue;
-    score += template.complexity * POINTS.complexity;
+    const isWholeTriad = template.isTriad && notes === allowed;
+    score += isWholeTriad ? POINTS.wholeTriad : template.complexity * POINTS.complexity;
     if (hasForeignBass) score += POINTS.foreignBass;
     if (omitted & FIFTH) score += POINTS.omittedFifth;
     if (omitted & THIRDS) score += POINTS.omittedThird;
-    if (template.isTriad && notes === allowed) score += POINTS.wholeTriad;
     if (!(missing | extra) || score > CUT_OFF)
       readings.push({ template, root, missing, extra, score });
   }
@@ -81,12 +81,10 @@ function toMatch(
   { template, root, missing, extra }: Reading,
   bass: number,
   rank: number,
+  spelling: ChordSpec,
 ): IdentifyMatch {
-  const plain = chordOn(root, template);
-  // Charts write Cdim7/A, not Cdim7/Bbb.
-  const { note } = toneAt(plain, bass);
-  const chord =
-    bass === root ? plain : withBass(plain, note.length > 2 ? plainNoteName(bass) : note);
+  const plain = chordOn(toneAt(spelling, root).note, template);
+  const chord = bass === root ? plain : withBass(plain, toneAt(spelling, bass).note);
   return {
     display: chord.display,
     root,
@@ -107,7 +105,7 @@ export function identifyShape(frets: Frets, pitches: readonly number[]): Identif
 
   const readings: Reading[] = [];
   for (let root = 0; root < 12; root++) readFromRoot(root, notes, bass, readings);
-  return readings
+  const best = readings
     .sort(
       (one, other) =>
         isExact(other) - isExact(one) ||
@@ -115,6 +113,10 @@ export function identifyShape(frets: Frets, pitches: readonly number[]): Identif
         one.template.order - other.template.order ||
         one.root - other.root,
     )
-    .slice(0, MAX_MATCHES)
-    .map((reading, index) => toMatch(reading, bass, index + 1));
+    .slice(0, MAX_MATCHES);
+  if (best.length === 0) return [];
+  // Every name spells its notes as the first does, and so as the dots do.
+  const [{ root, template }] = best;
+  const spelling = withPlainNotes(chordOn(usualRoot(root, template), template));
+  return best.map((reading, index) => toMatch(reading, bass, index + 1, spelling));
 }

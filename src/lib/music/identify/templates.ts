@@ -12,6 +12,8 @@ const QUALITIES = [
   ...['m(maj9)', 'm(maj11)', 'm(maj7)b5'],
 ];
 
+const TRIADS = ['', 'm', 'dim', 'aug'];
+
 // Each root as the key with fewer accidentals spells it.
 const MAJOR_ROOTS = ['C', 'Db', 'D', 'Eb', 'E', 'F', 'F#', 'G', 'Ab', 'A', 'Bb', 'B'];
 const MINOR_ROOTS = ['C', 'C#', 'D', 'Eb', 'E', 'F', 'F#', 'G', 'G#', 'A', 'Bb', 'B'];
@@ -25,7 +27,7 @@ export type Template = {
   complexity: number;
   isTriad: boolean;
   isMinor: boolean;
-  chords: ChordSpec[];
+  chords: Record<string, ChordSpec>;
 };
 
 function knownChord(name: string): ChordSpec {
@@ -45,9 +47,9 @@ function toTemplate(quality: string, order: number): Template {
     allowed: pitchMask(intervals),
     required: pitchMask(required),
     complexity: Math.max(0, stated - 3) + colours,
-    isTriad: intervals.length === 3 && degrees[1].endsWith('3'),
+    isTriad: TRIADS.includes(quality),
     isMinor: degrees.includes('b3'),
-    chords: [],
+    chords: {},
   };
 }
 
@@ -59,7 +61,10 @@ export function allTemplates(): Template[] {
   return (templates ??= QUALITIES.map(toTemplate));
 }
 
-export function chordOn(root: number, template: Template): ChordSpec {
-  const rootNote = (template.isMinor ? MINOR_ROOTS : MAJOR_ROOTS)[root];
-  return (template.chords[root] ??= knownChord(rootNote + template.quality));
+export function usualRoot(root: number, template: Template): string {
+  return (template.isMinor ? MINOR_ROOTS : MAJOR_ROOTS)[root];
+}
+
+export function chordOn(rootNote: string, template: Template): ChordSpec {
+  return (template.chords[rootNote] ??= knownChord(rootNote + template.quality));
 }

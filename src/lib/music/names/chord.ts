@@ -3,6 +3,7 @@ import {
   degreeNumber,
   notePitchClass,
   pitchClass,
+  pitchMask,
   plainDegree,
   plainNoteName,
   spellDegree,
@@ -20,6 +21,22 @@ export function toneAt(chord: ChordSpec, pitch: number): Tone {
   const note = spellDegree(chord.tones[0].note, degree);
   const isAwkward = /Cb|Fb|B#|E#|.../.test(note);
   return { degree, note: isAwkward ? plainNoteName(wanted) : note, pitchClass: wanted };
+}
+
+/** The chord without double accidentals, as charts write Cdim7/A and not Cdim7/Bbb. */
+export function withPlainNotes(chord: ChordSpec): ChordSpec {
+  const plain = (tone: Tone): Tone =>
+    tone.note.length > 2 ? { ...tone, note: plainNoteName(tone.pitchClass) } : tone;
+  return { ...chord, tones: chord.tones.map(plain) };
+}
+
+/** Whether these pitches are the chord: all that it needs, over its bass, and nothing else. */
+export function soundsChord(pitches: readonly number[], chord: ChordSpec): boolean {
+  const { root, bass, intervals, required } = chord;
+  const notes = pitchMask(pitches);
+  const allowed = pitchMask(intervals, root) | (bass === null ? 0 : 1 << bass);
+  const hasBass = bass === null || pitchClass(Math.min(...pitches)) === bass;
+  return hasBass && !(notes & ~allowed) && !(pitchMask(required, root) & ~notes);
 }
 
 /** Spells a formula on a root: `'Eb'` and `'m7'` give Eb Gb Bb Db. */

@@ -21,10 +21,36 @@ const SIZE = /^(5|6|7|9|11|13)$/;
 const BARE_ADDITION = /^(2|9|11|13)$/;
 const ALTERATION = /^(#4|b5|#5|b6|b9|#9|#11|b13)$/;
 
+const isMajorSeventh = ({ kind, degree, text }: Modifier): boolean =>
+  kind === 'add' && degree === '7' && text !== 'add7';
+
 const misplaced = (token: Token): string => `Unexpected '${token.text}'`;
 
 function suspensions({ text }: Token): Modifier[] {
-  return [...(text.replace(/\D/g, '') || '4')].map((degree) => ({ kind: 'sus', degree, text }));
+  const degrees = text
+    .replace('+', '#')
+    .replace('-', 'b')
+    .match(/[#b]?\d/g) ?? ['4'];
+  return degrees.map((degree) => ({ kind: 'sus', degree, text }));
+}
+
+/** Rewrites the forms that put a mark after the number: "7M" and "(7+)" are maj7, "4" is sus4. */
+function inUsualOrder(tokens: Token[]): Token[] {
+  const major = (text: string): Token[] => [
+    { kind: 'major', text },
+    { kind: 'degree', text: '', degree: '7' },
+  ];
+  const isSevenM = (at: number): boolean =>
+    tokens[at]?.degree === '7' && tokens[at + 1]?.text === 'M';
+  return tokens.flatMap((token, at): Token[] => {
+    if (isSevenM(at)) return major('7M');
+    if (isSevenM(at - 1)) return [];
+    if (token.degree === '#7') return major(token.text);
+    if (token.degree !== '4') return [token];
+    const before = tokens.slice(0, at).filter(({ kind }) => kind !== 'separator');
+    const verb = before.at(-1)?.kind;
+    return [verb === 'add' || verb === 'omit' ? token : { kind: 'sus', text: token.text }];
+  });
 }
 
 function readModifiers(tokens: Token[]): Modifier[] | string {
@@ -63,12 +89,14 @@ function readModifiers(tokens: Token[]): Modifier[] | string {
 }
 
 /** Reads triad, seventh or extension, then modifiers in any order. A string is the fault. */
-export function readQuality(allTokens: Token[]): Quality | string {
+export function readQuality(typed: Token[]): Quality | string {
+  const allTokens = inUsualOrder(typed);
   const tokens = allTokens.filter((token) => token.kind !== 'separator');
   const take = (kinds: TokenKind[]): Token | undefined =>
     kinds.includes(tokens[0]?.kind) ? tokens.shift() : undefined;
 
   const triad = take(TRIADS);
+  const raisedFifth = triad?.kind === 'minor' ? take(['aug']) : undefined;
   const earlySus = take(['sus']);
   const major = take(MAJOR_MARKS);
   const number = tokens[0]?.degree ?? '';
@@ -86,5 +114,13 @@ export function readQuality(allTokens: Token[]): Quality | string {
 
   const modifiers = readModifiers(earlySus ? [earlySus, ...tokens] : tokens);
   if (typeof modifiers === 'string') return modifiers;
-  return { triad: triad?.kind, majorSeventh: !!major && hasSeventh, size, modifiers };
+  if (raisedFifth) modifiers.push({ kind: 'alter', degree: '#5', text: raisedFifth.text });
+  // In Cm9(maj7) the bracket says which seventh the ninth chord has.
+  const lateSeventh = hasSeventh && size > 7 && !major ? modifiers.find(isMajorSeventh) : undefined;
+  return {
+    triad: triad?.kind,
+    majorSeventh: !!(major ?? lateSeventh) && hasSeventh,
+    size,
+    modifiers: modifiers.filter((modifier) => modifier !== lateSeventh),
+  };
 }

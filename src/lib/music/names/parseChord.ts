@@ -1,4 +1,5 @@
 import type { ChordSpec } from '../types';
+import { readingsOf } from './ambiguity';
 import { spellChord, withBass } from './chord';
 import { buildFormula } from './formula';
 import { readQuality } from './grammar';
@@ -8,6 +9,8 @@ import { tokenize } from './tokenize';
 export type ParseResult = { ok: true; chord: ChordSpec } | { ok: false; error: string };
 
 const MAX_NAME_LENGTH = 16;
+/** Leaves room for "sharp" and "flat" as words, which count as one character. */
+const MAX_TYPED_LENGTH = 64;
 const ROOT = /^[a-g][#b]?/i;
 const BASS = /\/([a-g](?:##?|bb?)?)$/i;
 // A slash may also join the parts of a quality, as in C6/9 and Cm/maj7.
@@ -19,23 +22,36 @@ const asNote = (typed: string): string => typed[0].toUpperCase() + typed.slice(1
 function punctuationFault(quality: string): string | null {
   if (quality.includes('/') && !INNER_SLASH.test(quality)) {
     const after = quality.slice(quality.lastIndexOf('/') + 1);
+    if (BASS.test(quality)) return 'A chord can have only one bass note';
     return after ? `Unknown bass note '${after}'` : "A bass note must follow '/'";
   }
-  const unpaired = /[()]/.exec(quality.replace(/\([^()]*\)/g, ''))?.[0];
-  if (unpaired) return unpaired === '(' ? "'(' is not closed" : "')' has no opening bracket";
-  return null;
+  const unpaired = /[()[\]{}]/.exec(quality.replace(/[([{][^()[\]{}]*[)\]}]/g, ''))?.[0];
+  if (!unpaired) return null;
+  return `'${unpaired}' ${'([{'.includes(unpaired) ? 'is not closed' : 'has no opening bracket'}`;
+}
+
+/** German and Nordic charts write H for B, and then B for Bb. */
+function germanFault(name: string): string | null {
+  const english = name.replace(/(^|\/)h(?=[^b]|$)/gi, '$1B');
+  if (english === name || !parseWord(english).ok) return null;
+  return `For H type B, as in ${english}. For a German B type Bb`;
 }
 
 function parseWord(word: string): ParseResult {
   const name = word.replace(/♭/g, 'b');
+  const german = germanFault(name);
+  if (german) return fail(german);
   const root = ROOT.exec(name)?.[0];
-  if (!root) return fail(`Unknown root '${[...name][0]}': use A to G`);
+  if (!root) return fail(`Unknown root '${[...word][0]}': use A to G`);
   const bass = BASS.exec(name);
   const typedQuality = name.slice(root.length, bass?.index);
 
   const fault = punctuationFault(typedQuality);
   if (fault) return fail(fault);
-  const tokens = tokenize(typedQuality);
+  const plainQuality = typedQuality.replace(/[[{]/g, '(').replace(/[\]}]/g, ')');
+  const readings = readingsOf(asNote(root), plainQuality).map((own) => own + (bass?.[0] ?? ''));
+  if (readings.length > 0) return fail(`${name} has two meanings: type ${readings.join(' or ')}`);
+  const tokens = tokenize(plainQuality);
   if (!tokens) return fail(`Unknown quality '${typedQuality}'`);
   const quality = readQuality(tokens);
   const formula = typeof quality === 'string' ? quality : buildFormula(quality);
@@ -54,10 +70,9 @@ function isTwoChords(before: string, after: string): boolean {
 /** Reads a chord name as people type it: `' b♭M7/f'` is Bb D F A over F. Never throws. */
 export function parseChord(name: string): ParseResult {
   const tooLong = fail(`A name can have at most ${MAX_NAME_LENGTH} characters`);
-  if (typedLength(name) > MAX_NAME_LENGTH) return tooLong;
+  if (typedLength(name) > MAX_TYPED_LENGTH) return tooLong;
   const words = tidyWords(name);
   if (words.length === 0) return fail('Type a chord, e.g. Cmaj7');
-  // Tidying spells out ligatures, which can lengthen a name.
   if (words.join('').length > MAX_NAME_LENGTH) return tooLong;
 
   for (let split = 1; split < words.length; split++) {

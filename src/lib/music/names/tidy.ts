@@ -8,8 +8,6 @@ const LOOK_ALIKES: [RegExp, string][] = [
   [/[∆δ△▵▲]/g, 'Δ'],
   [/[\u2010-\u2015−﹘⁻]/g, '-'],
   [/[⁄∕\\]/g, '/'],
-  [/[[{]/g, '('],
-  [/[\]}]/g, ')'],
   // Cyrillic letters that cannot be told from note names.
   [/[Аа]/g, 'A'],
   [/В/g, 'B'],
@@ -27,6 +25,10 @@ export function tidyWords(text: string): string[] {
   return LOOK_ALIKES.reduce((tidy, [like, symbol]) => tidy.replace(like, symbol), text)
     .normalize('NFKC')
     .replace(INVISIBLE, '')
+    .replace(/-?sharp/gi, '#')
+    .replace(/-?flat/gi, '♭')
+    .trim()
+    .replace(/^[([{]([^]*)[)\]}]$/, '$1')
     .split(/\s+/)
     .filter(Boolean);
 }

@@ -21,7 +21,12 @@ export type Token = {
   degree?: string;
 };
 
-const DEGREE = /^([#b+-]?)(1[13]|[2-79])/i;
+const SIGN_FIRST = /^([#b+-]?)(1[13]|[2-79])/;
+const WORD_FIRST = /^(aug|dim)(11|[459])/;
+const SIGN_LAST = /^(1[13]|[2-79])([#b+-])/;
+/** In "5+9-" every sign follows its number, as the last one shows. */
+const ENDS_IN_SIGN = /^(\d+[#b+-])+(?![\da-z])/;
+const SIGNS: Record<string, string> = { '+': '#', aug: '#', '-': 'b', dim: 'b' };
 
 // The first match wins. The lookaheads keep "madd9" as m, add9 and "mino3" as mi, no3.
 const WORDS: [TokenKind, RegExp][] = [
@@ -32,26 +37,39 @@ const WORDS: [TokenKind, RegExp][] = [
   ['minor', /^[m-]/],
   ['delta', /^[Δ^]/],
   ['dim', /^(diminished|dim|[o°])/i],
-  ['halfDim', /^ø/],
+  ['halfDim', /^(ø|h(?=\d))/i],
   ['aug', /^(augmented|aug|\+)/i],
   ['dominant', /^dom(?=\d)/i],
-  ['sus', /^sus(24|[24]|\([24]\))?/i],
+  ['sus', /^sus(24|42|[#+]?4|[b-]?2|\(([#+]?4|[b-]?2)\))?/i],
   ['add', /^add/i],
   ['alt', /^(altered|alt)/i],
   ['separator', /^[(),/.]/],
 ];
 
-function nextToken(rest: string, afterNumber: boolean): Token | null {
-  const [text, sign, number] = DEGREE.exec(rest.toLowerCase()) ?? [];
-  const signIsTriad = (sign === '+' || sign === '-') && !afterNumber && number !== '5';
-  if (text && !signIsTriad) {
-    return { kind: 'degree', text, degree: text.replace('+', '#').replace('-', 'b') };
-  }
+/** What has been read so far. `isSetApart` holds in brackets, and after a slash or "add". */
+type Context = { afterNumber: boolean; isSetApart: boolean };
+
+function degreeToken(text: string, sign: string, number: string): Token {
+  return { kind: 'degree', text, degree: (SIGNS[sign] ?? sign) + number };
+}
+
+function nextDegree(rest: string, { afterNumber, isSetApart }: Context): Token | null {
+  const last = isSetApart && ENDS_IN_SIGN.test(rest) && SIGN_LAST.exec(rest);
+  if (last) return degreeToken(last[0], last[2], last[1]);
+  const takesSign = afterNumber || isSetApart;
+  const [text, sign, number] = (takesSign && WORD_FIRST.exec(rest)) || SIGN_FIRST.exec(rest) || [];
+  const signIsTriad = (sign === '+' || sign === '-') && !takesSign && number !== '5';
+  return text && !signIsTriad ? degreeToken(text, sign, number) : null;
+}
+
+function nextToken(rest: string, context: Context): Token | null {
+  const degree = nextDegree(rest.toLowerCase(), context);
+  if (degree) return degree;
   for (const [kind, pattern] of WORDS) {
     const word = pattern.exec(rest)?.[0];
     if (!word) continue;
     const spelling = word === 'M' || word === 'Δ' ? word : word.toLowerCase();
-    return kind === 'aug' && afterNumber
+    return kind === 'aug' && context.afterNumber
       ? { kind: 'degree', text: spelling, degree: '#5' }
       : { kind, text: spelling };
   }
@@ -61,12 +79,14 @@ function nextToken(rest: string, afterNumber: boolean): Token | null {
 /** `'m7-5'` is a minor mark, the degree 7 and the degree b5. Null if a part is unknown. */
 export function tokenize(quality: string): Token[] | null {
   const tokens: Token[] = [];
-  let afterNumber = false;
+  const context = { afterNumber: false, isSetApart: false };
   for (let rest = quality; rest;) {
-    const token = nextToken(rest, afterNumber);
+    const token = nextToken(rest, context);
     if (!token) return null;
     tokens.push(token);
-    afterNumber ||= /\d/.test(token.text);
+    context.afterNumber ||= /\d/.test(token.text);
+    if (token.text === ')') context.isSetApart = false;
+    else if (token.kind === 'add' || token.kind === 'separator') context.isSetApart = true;
     rest = rest.slice(token.text.length);
   }
   return tokens;

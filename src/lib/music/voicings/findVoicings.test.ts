@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { chord, ROOTS, SEVEN_STRING, STANDARD } from '../../../../scripts/accuracy/cases';
+import { chord, ROOTS, SEVEN_STRING, shape, STANDARD } from '../../../../scripts/accuracy/cases';
 import { findVoicings, fingerShape, formatShape, relaxLimits, soundingPitches } from '..';
+import { easiestFingering, UNTAUGHT } from '../fingers';
 import { createScorer, finishShape, handCost } from './score';
 import { byRank, createShortlist } from './shortlist';
 
@@ -25,7 +26,7 @@ function keepsRules(
     required.every((interval) => sounding.includes(interval)) &&
     (anyOf.length === 0 || anyOf.some((interval) => sounding.includes(interval))) &&
     (wantedBass === null || Math.min(...notes) % 12 === wantedBass) &&
-    fingerShape(frets) !== null
+    easiestFingering(frets, UNTAUGHT) !== null
   );
 }
 
@@ -175,6 +176,30 @@ test('the taught shape comes first in other tunings too', () => {
 test('a better shape with strings left out is hidden, unless that drops its barre', () => {
   expect(shapesOf('C')).not.toContain('x3201x');
   expect(shapesOf('D9')).toEqual(expect.arrayContaining(['x54555', 'x5455x']));
+});
+
+test.each([
+  ['Fdim', STANDARD, '123101'],
+  ['F#m7b5', STANDARD, '232212'],
+  ['Bb', [38, 45, 50, 55, 57, 62], 'x13310'],
+  ['Eb', STANDARD, '665343'],
+])('%s in %j never lists the awkward %s, which can still be fingered', (name, pitches, frets) => {
+  expect(shapesOf(name, pitches)).not.toContain(frets);
+  expect(fingerShape(shape(frets))).not.toBeNull();
+});
+
+test('no listed grip bends a buried barre, bars the bass with a weak finger, or splays the hand', () => {
+  const isUntaught = ({ frets, fingers, barres }) => {
+    const fretOf = (finger) => frets[fingers.indexOf(finger)];
+    const isBad = ({ fret, fromString, toString }) =>
+      (fingers[fromString] > 2 && fromString < frets.length - 4) ||
+      (frets.slice(fromString, toString).some((over) => over > fret) &&
+        (frets[toString + 1] ?? fret) < fret);
+    return barres.some(isBad) || fretOf(3) - fretOf(2) >= 3 || fretOf(4) - fretOf(3) >= 3;
+  };
+  const check = (spec, pitches) =>
+    expect(findVoicings(spec, pitches).filter(isUntaught)).toEqual([]);
+  fc.assert(fc.property(anyChord(['', 'm', 'dim', '7', 'm7b5', '9']), anyTuning, check));
 });
 
 test('each part of the neck and each inversion has a place', () => {

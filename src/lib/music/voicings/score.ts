@@ -1,4 +1,4 @@
-import { easiestFingering } from '../fingers';
+import { easiestFingering, UNTAUGHT } from '../fingers';
 import { MASK_SIZE, pitchMask } from '../notes';
 import type { Barre, ChordSpec, Frets, Voicing } from '../types';
 import { WEIGHT } from './weights';
@@ -128,10 +128,10 @@ function barreCost({ frets, baseFret }: Shape, { fret, fromString, toString }: B
   return WEIGHT.barre + (frets.findIndex(Boolean) < fromString ? WEIGHT.barreBehindBass : 0);
 }
 
-/** Adds the fingering and its cost. Null if no hand can play the shape. */
+/** Adds the fingering and its cost. Null if the shape has no grip that a teacher would show. */
 export function finishShape(shape: Shape): Candidate | null {
   const { frets, baseFret, bass } = shape;
-  const fingering = easiestFingering(frets);
+  const fingering = easiestFingering(frets, UNTAUGHT);
   if (!fingering) return null;
   const { fingers, barres, effort } = fingering;
   let cost = shape.cost + effort;

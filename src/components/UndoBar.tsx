@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { color, layout, space } from '../lib/theme';
+import { Button } from './Button';
+import { LiveText } from './LiveText';
+
+type Props = { message: string; undoLabel: string; onUndo: () => void };
+
+export function UndoBar({ message, undoLabel, onUndo }: Props): ReactElement {
+  return (
+    <View style={[layout.row, styles.bar]}>
+      <LiveText role="alert" numberOfLines={1} style={layout.fill}>
+        {message}
+      </LiveText>
+      <Button label="Undo" aria-label={undoLabel} variant="plain" onPress={onUndo} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { marginTop: 1, paddingLeft: space.l, paddingRight: space.s, backgroundColor: color.raised },
+});
