@@ -26,10 +26,10 @@ async function launch() {
 async function createProgression(...chords) {
   await press(/^Progressions/);
   await press('Create');
-  for (const chord of chords) {
-    fireEvent.changeText(screen.getByLabelText('Chord to add'), chord);
-    await press('Add');
-  }
+  fireEvent.changeText(screen.getByLabelText('Chords to add'), chords.join(' '));
+  fireEvent(screen.getByLabelText('Chords to add'), 'submitEditing');
+  await press('Stop typing');
+  await press('Voicing', 'radio');
 }
 
 const cards = () => screen.getAllByTestId('card').map((card) => card.props.accessibilityLabel);
@@ -79,7 +79,7 @@ test('a failed save keeps the screen as it is and says so until it is stored', a
   disk.fails = () => false;
   await wait(2000);
   expect(screen.queryByText(/Couldn't save/)).toBeNull();
-  expect(disk.dump().settings[0].leftHanded).toBe(1);
+  expect(disk.dump().settings).toEqual([{ id: 'leftHanded', value: 'true' }]);
 });
 
 test('a database from a newer version brings a banner over a working app', async () => {
@@ -100,7 +100,7 @@ test('a screen reader can move and remove cards, and delete a progression', asyn
   await perform(screen.getAllByTestId('card')[0], 'later');
   await perform(screen.getAllByTestId('card')[2], 'delete');
   expect(cards()).toEqual(['1. Am, x02210', '2. C, x32010']);
-  await press('Transition view', 'radio');
+  await press('Transition', 'radio');
   expect(screen.getByText('2 held, 1 moved')).toBeOnTheScreen();
   await press('Back');
   await perform(screen.getByText('Untitled'), 'delete');

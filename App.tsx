@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from './src/components/Banner';
 import { Shield } from './src/components/Shield';
 import { Toast } from './src/components/Toast';
 import { openData, useData } from './src/lib/state/data';
-import { color, size } from './src/lib/theme';
+import { size, themedStyles } from './src/lib/theme';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
 const STORAGE_FAULTS = {
@@ -17,6 +17,7 @@ const STORAGE_FAULTS = {
 };
 
 export function App(): ReactElement {
+  const styles = useStyles();
   const status = useData((data) => data.status);
   const isUnsaved = useData((data) => data.isUnsaved);
   useEffect(() => void openData(), []);
@@ -42,7 +43,7 @@ export function App(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  window: { flex: 1, backgroundColor: color.ground },
+const useStyles = themedStyles((color) => ({
+  window: { flex: 1, backgroundColor: color.background },
   app: { flex: 1, width: '100%', maxWidth: size.maxWidth, alignSelf: 'center', overflow: 'hidden' },
-});
+}));

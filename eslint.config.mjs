@@ -49,7 +49,14 @@ export default defineConfig(
   globalIgnores(['dist', '.expo', 'android', 'ios', 'test-results']),
   js.configs.recommended,
   typescript.configs.recommended,
-  { rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }] } },
+  {
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
   { files: ['App.tsx', 'src/**'], ...reactHooks.configs.flat.recommended },
   {
     files: ['**/*.{ts,tsx}'],

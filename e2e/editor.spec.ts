@@ -26,7 +26,7 @@ test('check 7: Optimize smooths C Am F G, and the Transition view lists held and
   const before = await app.cards();
   expect(before).toEqual(['1. C, x32010', '2. Am, x02210', '3. F, 133211', '4. G, 320003']);
   await app.part('card').first().tap();
-  await app.option('Transition view').tap();
+  await app.option('Transition').tap();
   await expect(app.text('2 held, 1 moved')).toBeVisible();
   await expect(app.text('Hold fingers 1, 2 · Move finger 3')).toBeVisible();
   for (const mark of ['held-1', 'held-2', 'left-3', 'arrived-3', 'arrows'])
@@ -75,7 +75,7 @@ test('cards can be dragged into order and removed, and it is all saved', async (
 test('shapes far apart both stay in view, and mirror for the left hand', async ({ app, page }) => {
   await app.createProgression('Song', ['C', 'C']);
   while (Math.max(...(await app.frets())) < 12) await app.tap('Next voicing');
-  await app.option('Transition view').tap();
+  await app.option('Transition').tap();
   const marks = [app.part('left-1'), app.part('arrived-1'), app.part('arrows')];
   for (const mark of marks) await expect(mark).toBeInViewport({ ratio: 0.999 });
   const right = await Promise.all(marks.map(centreOf));
@@ -92,26 +92,26 @@ test('a chord with no voicing stays, marked, and the Transition view bridges it'
   await app.createProgression('Song', ['C', 'C13b9#9#11b5#5', 'Am']);
   await app.optimize();
   await expect(app.text('No voicing')).toBeVisible();
-  await app.option('Transition view').tap();
+  await app.option('Transition').tap();
   await expect(app.text('C to Am')).toBeVisible();
 });
 
-test('a bad name or a 65th chord is refused, and the text is kept', async ({ app }) => {
-  await app.createProgression('Long', Array(16).fill(['C', 'Am', 'F', 'G']).flat());
-  await app.tap('Add chord');
+test('a bad name or a 1,001st chord is refused, and the text is kept', async ({ app }) => {
+  await app.createProgression('Long', Array(250).fill(['C', 'Am', 'F', 'G']).flat());
+  await expect(app.page.getByRole('button', { name: /^1000\. G/ })).toBeInViewport({ ratio: 0.9 });
+  await app.tap('Add chords');
   for (const [name, message] of [
     ['Xm7', "Unknown root 'X': use A to G"],
-    ['D', 'A progression can have at most 64 chords'],
+    ['D', 'A progression can have at most 1000 chords'],
   ]) {
     await app.addChords([name]);
     await expect(app.page.getByRole('alert')).toHaveText(message);
-    await expect(app.field('Chord to add')).toHaveValue(name);
-    await expect(app.field('Chord to add')).toBeFocused();
+    await expect(app.field('Chords to add')).toHaveValue(name);
+    await expect(app.field('Chords to add')).toBeFocused();
   }
-  await expect(app.page.getByRole('button', { name: /^64\. G/ })).toBeInViewport({ ratio: 0.9 });
   await app.relaunch();
   await app.tab('Progressions');
-  await expect(app.row('Long')).toContainText('64 chords');
+  await expect(app.row('Long')).toContainText('1000 chords');
 });
 
 test('a name past 60 characters is refused, and an empty one is Untitled', async ({ app }) => {
@@ -121,7 +121,7 @@ test('a name past 60 characters is refused, and an empty one is Untitled', async
     'A name can have at most 60 characters. This has 61.',
   );
   await app.relaunch();
-  await app.openProgression('🎸');
+  await app.openProgression('🎸', null);
   await expect(app.field('Progression name')).toHaveValue('🎸'.repeat(60));
   await app.field('Progression name').fill('  ');
   await app.tap('Back');
@@ -157,11 +157,15 @@ test('a double tap on the bin removes one chord, and Undo puts it back', async (
   expect(await names(app)).toEqual(['C', 'Am', 'F']);
 });
 
-test('the large Add chord button adds what is typed', async ({ app }) => {
+test('typed chords are not thrown away without a question', async ({ app }) => {
   await app.createProgression('Song', ['C']);
-  await app.tap('Add chord');
-  await app.field('Chord to add').fill('Dsus4');
-  await app.tap('Add chord');
+  await app.tap('Add chords');
+  await app.field('Chords to add').fill('Dsus4');
+  for (const exit of ['Back', 'Stop typing']) {
+    await app.tap(exit);
+    await app.tap('Cancel');
+  }
+  await app.tap('Add');
   expect(await names(app)).toEqual(['C', 'Dsus4']);
 });
 
@@ -174,7 +178,7 @@ test('a barre that must go is drawn and named, and Optimize blames pins', async 
   await expect(app.page.getByText('unpin a chord')).toBeVisible();
   await app.part('card').last().tap();
   await app.tap('Previous voicing', 5);
-  await app.option('Transition view').tap();
+  await app.option('Transition').tap();
   await expect(app.page.getByText('Release the barre of finger 1')).toBeVisible();
   const height = async (mark) => (await app.part(mark).boundingBox()).height;
   expect(await height('left-1')).toBeGreaterThan(4 * (await height('arrived-1')));

@@ -46,7 +46,7 @@ test('fret 24 is in reach and 44 pt wide on the smallest phone', async ({ app, p
 
 test('it follows the tuning', async ({ app }) => {
   await app.tapShape('0-0-0-x-x-x');
-  await app.inSettings(() => app.option('Drop D').tap());
+  await app.inSettings(() => app.option(/^Drop D/).tap());
   await expect(app.part('match').first()).toHaveText('D5');
 });
 

@@ -96,9 +96,9 @@ test('Add to progression stores only what is on screen, or says so first', async
   await app.closeSheet();
   await app.tap('Add to progression');
   await app.row('Song').tap();
-  await app.inSettings(() => app.option('Drop D').tap());
+  await app.inSettings(() => app.option(/^Drop D/).tap());
   await app.tap('Add to progression');
-  await expect(app.row('Song')).toContainText('in E A D G B E, so it gets x02210 instead');
+  await expect(app.row('Song')).toContainText('Standard · gets Am, x02210');
   await app.row('Song').tap();
   await app.openProgression('Song');
   expect((await app.cards()).slice(2)).toEqual(['3. Am, 577555, pinned', '4. Am, x02210']);
@@ -110,15 +110,17 @@ test('Add to progression stores the voicing on screen, pinned only if paged to',
   await app.type('C');
   await app.tap('Add to progression');
   await app.tap('New progression');
-  await expect(app.text('Added C to Untitled')).toBeVisible();
+  await app.field("New progression's name").fill('Idea');
+  await app.tap('Create and add');
+  await expect(app.text('Added C to Idea')).toBeVisible();
 
   await app.relaunch();
   await app.type('G');
   await app.tap('Next voicing');
   const shape = (await app.frets()).map((fret) => fret ?? 'x').join('');
   await app.tap('Add to progression');
-  await app.row('Untitled').tap();
-  await app.openProgression('Untitled');
+  await app.row('Idea').tap();
+  await app.openProgression('Idea');
   expect(await app.cards()).toEqual(['1. C, x32010', `2. G, ${shape}, pinned`]);
 });
 
@@ -138,7 +140,7 @@ test('a progression outlives its tuning, and can be re-voiced for the current on
   await app.inSettings(async () => {
     await app.tap('Delete Low');
     await app.tap('Delete tuning');
-    await expect(app.option('Standard')).toBeChecked();
+    await expect(app.option(/^Standard/)).toBeChecked();
   });
 
   await app.relaunch();
@@ -148,4 +150,21 @@ test('a progression outlives its tuning, and can be re-voiced for the current on
   await app.tap('Re-voice for current tuning');
   await expect.poll(app.cards).toEqual(['1. D, xx0232']);
   await expect(app.button('Re-voice for current tuning')).toHaveCount(0);
+});
+
+test('the list shows first chords, tuning and capo, and can search and duplicate', async ({
+  app,
+}) => {
+  await saveSongs(app, 'One');
+  await app.pasteSong('Title: Café\nCapo 2\nEm C Em D');
+  await app.tap('Back');
+  await expect(app.row('Café')).toContainText(/Em\s+C\s+D.*4 chords · Standard, capo 2/);
+  await app.tap('Duplicate Café');
+  await app.field('Search').fill('cafe');
+  await expect(app.row(/./)).toHaveText([/^Café copy/, /^Café/]);
+  await app.field('Search').fill('zz');
+  await expect(app.text('No match')).toBeVisible();
+  await app.relaunch();
+  await app.openProgression('Café copy', 'Chart');
+  expect(await app.chart()).toEqual(['Em', 'C', 'Em', 'D']);
 });

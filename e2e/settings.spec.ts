@@ -98,7 +98,7 @@ test('Clear all data asks first, then clears progressions and settings for good'
     await expect(app.option('DADGAD')).toBeChecked();
     await app.tap('Clear all data');
     await app.tap('Delete everything');
-    await expect(app.option('Standard')).toBeChecked();
+    await expect(app.option(/^Standard/)).toBeChecked();
   });
   await expect(app.text('No progressions yet')).toBeVisible();
   await app.relaunch();
@@ -159,4 +159,22 @@ test('Clear all data replaces a database that cannot be opened', async ({ app })
   await app.createProgression('Kept', ['C']);
   await app.relaunch();
   await app.openProgression('Kept');
+});
+
+test('a tuning of your own outlives a built-in one of its name, and can be edited', async ({
+  app,
+}) => {
+  await launchWith(app, FORMAT_1);
+  await app.inSettings(async () => {
+    await expect(app.option('Open C')).toHaveCount(2);
+    await app.tap('Edit Open C');
+    await app.tap('Decrease String 1 note');
+    await app.tap('Save tuning');
+    await app.tap('Edit Open C');
+    await app.field('Tuning name').fill('Open Cm');
+    await app.tap('Save tuning');
+    await expect(app.field('Tuning name')).toHaveCount(0);
+  });
+  await app.relaunch();
+  await expect(app.text('Open Cm · C G C G C Eb')).toBeVisible();
 });

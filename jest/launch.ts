@@ -2,13 +2,14 @@ import { openData, useData } from '../src/lib/state/data';
 import { useIdentify } from '../src/lib/state/identify';
 import { useLookup } from '../src/lib/state/lookup';
 import { useShield } from '../src/lib/state/shield';
+import { useHistory } from '../src/lib/state/songEdits';
 import { useToast } from '../src/lib/state/toast';
 import { disk } from './sqlite';
 
 /** Forgets all that is in memory, as closing the app does. */
 export function quit() {
   disk.connections = [];
-  for (const store of [useData, useIdentify, useLookup, useShield, useToast])
+  for (const store of [useData, useHistory, useIdentify, useLookup, useShield, useToast])
     store.setState(store.getInitialState(), true);
 }
 

@@ -31,7 +31,9 @@ export const disk = {
   },
 
   dump() {
-    const tables = ['settings', 'tunings', 'progressions', 'progression_steps'];
+    const tables = this.rows("SELECT name FROM sqlite_master WHERE type = 'table'").map(
+      ({ name }) => name,
+    );
     return Object.fromEntries(tables.map((table) => [table, this.rows(`SELECT * FROM ${table}`)]));
   },
 };

@@ -105,26 +105,36 @@ export class App {
   }
 
   async addChords(chords) {
-    for (const chord of chords) {
-      await this.field('Chord to add').fill(chord);
-      await this.field('Chord to add').press('Enter');
-    }
+    await this.field('Chords to add').fill(chords.join(' '));
+    await this.field('Chords to add').press('Enter');
   }
 
-  /** Ends in the editor. */
+  /** Ends in the editor, in the Voicing view. */
   async createProgression(name, chords) {
     await this.tab('Progressions');
     await this.tap('Create');
     await this.field('Progression name').fill(name);
-    await this.addChords(chords);
-    await this.tap('Stop adding chords');
+    if (chords.length > 0) await this.addChords(chords);
+    await this.tap('Stop typing');
+    await this.option('Voicing').tap();
   }
 
-  async openProgression(name) {
+  async openProgression(name, view = 'Voicing') {
     await this.tab('Progressions');
     await this.row(name).tap();
     await expect(this.field('Progression name')).toBeVisible();
+    if (view) await this.option(view).tap();
   }
+
+  /** Ends in the Chart view. */
+  async pasteSong(sheet) {
+    await this.tab('Progressions');
+    await this.tap('Create');
+    await this.field('Chords to add').fill(sheet);
+    await this.page.getByRole('button', { name: /^Add \d+ chords?$/ }).tap();
+  }
+
+  chart = () => this.part('chart-chord').allTextContents();
 
   async optimize() {
     await this.tap('Optimize voicings');

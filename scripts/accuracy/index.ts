@@ -1,14 +1,19 @@
+import { parseArgs } from 'node:util';
 import { publishedChords, publishedShapeCount } from './chordsDb';
 import { identifyFigures, publishedNameFigures } from './naming';
 import { progressionFigures } from './progressions';
+import { songFigures } from './songs';
 import { fingerFigures, voicingFigures } from './voicings';
 
-const nameTable = process.argv.at(2);
+const { names: nameTable, songs: songFolder } = parseArgs({
+  options: { names: { type: 'string' }, songs: { type: 'string' } },
+}).values;
 const figures = [
   ...voicingFigures(),
   ...fingerFigures(),
   ...identifyFigures(),
   ...progressionFigures(),
+  ...(songFolder ? songFigures(songFolder) : []),
   ...(nameTable ? publishedNameFigures(nameTable) : []),
 ];
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { color, space } from '../lib/theme';
+import { View } from 'react-native';
+import { space, themedStyles } from '../lib/theme';
 import { LiveText } from './LiveText';
 
 /** A standing message, with the button that deals with it. */
@@ -11,6 +11,7 @@ export function Banner({
   message: string;
   children?: ReactNode;
 }): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.banner}>
       <LiveText role="alert" variant="caption">
@@ -21,12 +22,12 @@ export function Banner({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((color) => ({
   banner: {
     gap: space.s,
     padding: space.m,
     borderLeftWidth: 2,
-    borderColor: color.violet,
-    backgroundColor: color.raised,
+    borderColor: color.bass,
+    backgroundColor: color.surface,
   },
-});
+}));

@@ -1,16 +1,23 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { color, MAX_CONTROL_TEXT_SCALE, size, space } from '../lib/theme';
+import { ActivityIndicator } from 'react-native';
+import {
+  MAX_CONTROL_TEXT_SCALE,
+  size,
+  space,
+  themedStyles,
+  useColors,
+  type Role,
+} from '../lib/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const TONES = {
-  filled: 'ground',
-  outlined: 'pearl',
-  active: 'abalone',
-  plain: 'abalone',
-  danger: 'coral',
+  filled: 'background',
+  outlined: 'text',
+  active: 'accent',
+  plain: 'accent',
+  danger: 'danger',
 } as const;
 
 type Props = TouchableProps & {
@@ -28,6 +35,8 @@ export function Button({
   style,
   ...rest
 }: Props): ReactElement {
+  const color = useColors();
+  const styles = useStyles();
   const tone = TONES[variant];
   return (
     <Touchable aria-busy={busy} {...rest} style={[styles.button, styles[variant], style]}>
@@ -48,7 +57,7 @@ export function Button({
   );
 }
 
-type IconProps = TouchableProps & { label: string; icon: IconName; tone?: keyof typeof color };
+type IconProps = TouchableProps & { label: string; icon: IconName; tone?: Role };
 
 export function IconButton({ label, icon, tone, ...rest }: IconProps): ReactElement {
   return (
@@ -58,12 +67,12 @@ export function IconButton({ label, icon, tone, ...rest }: IconProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((color) => ({
   button: { gap: 6, paddingHorizontal: space.s - 2, borderWidth: 1, borderRadius: size.radius },
   label: { flexShrink: 1, textAlign: 'center' },
-  filled: { backgroundColor: color.abalone, borderColor: color.abalone },
+  filled: { backgroundColor: color.accent, borderColor: color.accent },
   outlined: { borderColor: color.outline },
-  active: { backgroundColor: color.abaloneWash, borderColor: color.abalone },
+  active: { backgroundColor: color.accentWash, borderColor: color.accent },
   plain: { borderColor: 'transparent' },
-  danger: { borderColor: color.coral },
-});
+  danger: { borderColor: color.danger },
+}));

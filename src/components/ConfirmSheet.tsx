@@ -20,7 +20,7 @@ export function ConfirmSheet({ message, action, onConfirm, ...sheet }: Props): R
   };
   return (
     <Sheet {...sheet}>
-      <Text tone="faded">{message}</Text>
+      <Text tone="muted">{message}</Text>
       <Button label={action} variant="danger" onPress={confirm} style={{ marginTop: space.s }} />
       <Button label="Cancel" onPress={sheet.onClose} />
     </Sheet>

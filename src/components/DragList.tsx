@@ -1,7 +1,9 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Animated, FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDrag } from './useDrag';
+import { useFollow } from './useFollow';
+import { useSize } from './useSize';
 
 type Props<T> = {
   items: T[];
@@ -15,25 +17,18 @@ type Props<T> = {
 /** A row of equally wide items. A swipe scrolls it, and a hold lifts an item to be dragged. */
 export function DragList<T extends { id: string }>(props: Props<T>): ReactElement {
   const { items, itemWidth, focusIndex, renderItem, onMove } = props;
-  const list = useRef<FlatList<T>>(null);
-  const offset = useRef(0);
-  const [width, setWidth] = useState(0);
+  const [size, onLayout] = useSize();
+  const width = size?.width ?? 0;
   const count = items.length;
+  const [isHeld, setIsHeld] = useState(false);
+  const { list, offset, onScroll } = useFollow<T>(
+    { start: focusIndex * itemWidth, length: itemWidth },
+    width,
+    isHeld,
+  );
   const { drag, gesture, left } = useDrag({ list, offset, width, itemWidth, count, onMove });
 
-  const isDragging = !!drag;
-  const focused = useRef(-1);
-  useEffect(() => {
-    if (isDragging || width === 0 || focused.current === focusIndex) return;
-    focused.current = focusIndex;
-    const start = focusIndex * itemWidth;
-    if (start >= offset.current && start + itemWidth <= offset.current + width) return;
-    const isNear = Math.abs(start - offset.current) < 2 * width;
-    list.current?.scrollToOffset({
-      offset: Math.max(0, start - (width - itemWidth) / 2),
-      animated: isNear,
-    });
-  }, [focusIndex, itemWidth, width, isDragging]);
+  if (isHeld !== !!drag) setIsHeld(!!drag);
 
   // Items slide aside, and the held one stays mounted: a browser ends a touch whose element moves or goes.
   function makeWay(index: number): ViewStyle | undefined {
@@ -47,7 +42,7 @@ export function DragList<T extends { id: string }>(props: Props<T>): ReactElemen
 
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
-      <View collapsable={false} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View collapsable={false} onLayout={onLayout}>
         <FlatList
           ref={list}
           testID="cards"
@@ -58,7 +53,7 @@ export function DragList<T extends { id: string }>(props: Props<T>): ReactElemen
           )}
           getItemLayout={(_, index) => ({ index, length: itemWidth, offset: index * itemWidth })}
           contentContainerStyle={{ width: count * itemWidth }}
-          onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.x)}
+          onScroll={onScroll}
           scrollEventThrottle={16}
           initialNumToRender={5}
           windowSize={3 + 2 * screensDragged}

@@ -1,11 +1,21 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { color, MAX_CONTROL_TEXT_SCALE, size, space, type } from '../lib/theme';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  layout,
+  MAX_CONTROL_TEXT_SCALE,
+  size,
+  space,
+  type,
+  themedStyles,
+  useColors,
+} from '../lib/theme';
 import { LiveText } from './LiveText';
 
 type Props = TextInputProps & {
   label: string;
-  variant?: 'chord' | 'title';
+  variant?: 'chord' | 'title' | 'body';
+  /** Takes all the height there is, for a page of text. */
+  fills?: boolean;
   error: string | null;
   /** Shown under the field when there is no error. */
   hint?: string;
@@ -13,19 +23,29 @@ type Props = TextInputProps & {
   children?: ReactNode;
 };
 
-/** A name field. Its message line is always there, so that an error moves nothing. */
+/** A name field. With a hint its message line is always there, so that an error moves nothing. */
 export function Field({
   label,
   variant = 'title',
   error,
   hint,
+  fills,
   children,
   ...input
 }: Props): ReactElement {
+  const color = useColors();
+  const styles = useStyles();
   const [hasFocus, setHasFocus] = useState(false);
   return (
-    <View>
-      <View style={[styles.line, hasFocus && styles.focused, !!error && styles.faulty]}>
+    <View style={fills && layout.fill}>
+      <View
+        style={[
+          styles.line,
+          fills && styles.page,
+          hasFocus && styles.focused,
+          !!error && styles.faulty,
+        ]}
+      >
         <TextInput
           aria-label={label}
           autoCorrect={false}
@@ -33,22 +53,22 @@ export function Field({
           spellCheck={false}
           returnKeyType="done"
           keyboardAppearance="dark"
-          placeholderTextColor={color.faded}
+          placeholderTextColor={color.muted}
           selectionColor={color.outline}
-          cursorColor={color.abalone}
+          cursorColor={color.accent}
           maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
           onFocus={() => setHasFocus(true)}
           onBlur={() => setHasFocus(false)}
           {...input}
-          style={[type[variant], styles.input]}
+          style={[type[variant], styles.input, fills && styles.pageText, input.style]}
         />
         {children}
       </View>
-      <View style={styles.message}>
+      <View style={(!!error || hint !== undefined) && styles.message}>
         <LiveText
           role={error ? 'alert' : undefined}
           variant="caption"
-          tone={error ? 'coral' : 'faded'}
+          tone={error ? 'danger' : 'muted'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.15}
           spoken={error ?? ''}
@@ -60,23 +80,25 @@ export function Field({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((color) => ({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
     borderBottomWidth: 1,
     borderColor: color.outline,
   },
-  focused: { borderColor: color.abalone },
-  faulty: { borderColor: color.coral },
+  page: { flex: 1, alignItems: 'stretch' },
+  pageText: { paddingVertical: space.s, lineHeight: 24, textAlignVertical: 'top' },
+  focused: { borderColor: color.accent },
+  faulty: { borderColor: color.danger },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: size.touch + space.s,
     padding: 0,
-    color: color.pearl,
+    color: color.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  message: { height: 36, justifyContent: 'center' },
-});
+  message: { minHeight: 36, justifyContent: 'center' },
+}));

@@ -6,13 +6,19 @@ import { Text } from './Text';
 
 const HEIGHT = 52;
 
-type Props = { title?: string; onBack?: () => void; onSettings?: () => void; children?: ReactNode };
+type Props = {
+  title?: string;
+  onBack?: () => void;
+  onSettings?: () => void;
+  children?: ReactNode;
+  /** Controls before the gear. */ actions?: ReactNode;
+};
 
-export function Header({ title, onBack, onSettings, children }: Props): ReactElement {
+export function Header({ title, onBack, onSettings, children, actions }: Props): ReactElement {
   return (
     <View style={styles.header}>
       {onBack && <IconButton label="Back" icon="left" onPress={onBack} style={styles.button} />}
-      <View style={[styles.title, !onBack && styles.flush]}>
+      <View style={[styles.title, onBack ? styles.fluid : styles.flush]}>
         {children ?? (
           <Text
             role="heading"
@@ -24,11 +30,12 @@ export function Header({ title, onBack, onSettings, children }: Props): ReactEle
           </Text>
         )}
       </View>
+      {actions && <View style={styles.actions}>{actions}</View>}
       {onSettings && (
         <IconButton
           label="Settings"
           icon="settings"
-          tone="faded"
+          tone="muted"
           onPress={onSettings}
           style={styles.button}
         />
@@ -39,7 +46,15 @@ export function Header({ title, onBack, onSettings, children }: Props): ReactEle
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', paddingHorizontal: space.xs },
-  title: { flex: 1, minHeight: HEIGHT, justifyContent: 'center' },
-  flush: { paddingLeft: space.m },
+  actions: {
+    flexShrink: 1,
+    marginLeft: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: HEIGHT,
+  },
+  title: { flexGrow: 1, flexShrink: 0, minHeight: HEIGHT, justifyContent: 'center' },
+  fluid: { flex: 1, flexBasis: 0 },
+  flush: { paddingLeft: space.m, paddingRight: space.s },
   button: { height: HEIGHT },
 });

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { color } from '../lib/theme';
+import { useColors, type Role } from '../lib/theme';
 import { circlePath } from './fretboard/paths';
 
 function cog(): string {
@@ -28,14 +28,22 @@ const PATHS = {
   stop: 'M6 6h12v12H6z',
   arpeggio: `${circlePath(4.5, 17, 2)}${circlePath(12, 7, 2)}${circlePath(19.5, 17, 2)}M6.5 14l3.5-4.5M14 9.5l3.5 4.5`,
   pin: 'M8 3h8M9.5 3v6L6 14h12l-3.5-5V3M12 14v7',
+  undo: 'M9 5L4 10l5 5M4 10h10a5 5 0 0 1 0 10h-3',
+  redo: 'M15 5l5 5-5 5M20 10H10a5 5 0 0 0 0 10h3',
+  more: `${circlePath(5, 12, 1)}${circlePath(12, 12, 1)}${circlePath(19, 12, 1)}`,
+  down: 'M6 9l6 6 6-6',
+  copy: 'M9 9h11v11H9zM15 9V4H4v11h5',
+  edit: 'M4 20l1-4L16.5 4.5l3 3L8 19zM14 7l3 3',
+  text: 'M4 6h16M4 10h10M4 14h16M4 18h10',
   trash: 'M4 7h16M9 7V4h6v3M6 7l1 13h10l1-13',
 };
 
 export type IconName = keyof typeof PATHS;
 
-type Props = { name: IconName; tone?: keyof typeof color; size?: number };
+type Props = { name: IconName; tone?: Role; size?: number };
 
-export const Icon = memo(function Icon({ name, tone = 'pearl', size = 22 }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, tone = 'text', size = 22 }: Props): ReactElement {
+  const color = useColors();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
       <Path

@@ -12,7 +12,7 @@ export function Notice({ title, detail }: Props): ReactElement {
       <Text variant="title" style={styles.centred}>
         {title}
       </Text>
-      <Text tone="faded" style={styles.centred}>
+      <Text tone="muted" style={styles.centred}>
         {detail}
       </Text>
     </View>

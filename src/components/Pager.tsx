@@ -39,7 +39,7 @@ export function Pager({ paging, noun, caption }: Props): ReactElement {
         <LiveText
           spoken={`${index + 1} of ${count}, ${caption}`}
           variant="caption"
-          tone="faded"
+          tone="muted"
           maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
           style={styles.count}
         >

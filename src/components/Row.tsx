@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { color, space } from '../lib/theme';
+import { View } from 'react-native';
+import { space, themedStyles } from '../lib/theme';
 import { Stepper } from './Stepper';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -8,11 +8,12 @@ import { Touchable } from './Touchable';
 type LabelProps = { label: string; detail?: string };
 
 export function RowLabel({ label, detail }: LabelProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.label}>
       <Text>{label}</Text>
       {detail !== undefined && (
-        <Text variant="caption" tone="faded">
+        <Text variant="caption" tone="muted">
           {detail}
         </Text>
       )}
@@ -22,6 +23,7 @@ export function RowLabel({ label, detail }: LabelProps): ReactElement {
 
 /** One line of a list or form, over a hairline. */
 export function Row({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   return <View style={styles.row}>{children}</View>;
 }
 
@@ -41,6 +43,7 @@ type SwitchProps = LabelProps & { value: boolean; onChange: (value: boolean) => 
 
 /** The whole row is the switch, since a switch alone is too small a target. */
 export function SwitchRow({ value, onChange, ...label }: SwitchProps): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable
       role="switch"
@@ -57,18 +60,18 @@ export function SwitchRow({ value, onChange, ...label }: SwitchProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((color) => ({
   row: {
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
     borderBottomWidth: 1,
-    borderColor: color.hairline,
+    borderColor: color.divider,
   },
   label: { flex: 1, gap: 2, paddingVertical: space.s },
   track: { width: 48, padding: 3, borderRadius: 14, borderWidth: 1, borderColor: color.outline },
-  trackOn: { alignItems: 'flex-end', backgroundColor: color.abalone, borderColor: color.abalone },
-  thumb: { width: 20, height: 20, borderRadius: 10, backgroundColor: color.faded },
-  thumbOn: { backgroundColor: color.ground },
-});
+  trackOn: { alignItems: 'flex-end', backgroundColor: color.accent, borderColor: color.accent },
+  thumb: { width: 20, height: 20, borderRadius: 10, backgroundColor: color.muted },
+  thumbOn: { backgroundColor: color.background },
+}));

@@ -1,23 +1,31 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { color, space } from '../lib/theme';
+import { space, themedStyles } from '../lib/theme';
 
-type Props = { header: ReactNode; children: ReactNode; notice?: ReactNode; footer?: ReactNode };
+type Props = { header: ReactNode; children: ReactNode; footer?: ReactNode };
+
+/** Fills the height that is left, and scrolls if that is too little. */
+export function Page({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      indicatorStyle="white"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 /** A scrolling page, with its main actions fixed in reach of a thumb. */
-export function Screen({ header, children, notice, footer }: Props): ReactElement {
+export function Screen({ header, children, footer }: Props): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.screen}>
       {header}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        indicatorStyle="white"
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
-      {notice}
+      <Page>{children}</Page>
       {footer && <Footer>{footer}</Footer>}
     </View>
   );
@@ -25,6 +33,7 @@ export function Screen({ header, children, notice, footer }: Props): ReactElemen
 
 /** A screen above the tabs, which has no tab bar to keep it clear of the home bar. */
 export function PushedScreen(props: Props): ReactElement {
+  const styles = useStyles();
   return (
     <SafeAreaView edges={['bottom']} style={styles.screen}>
       <Screen {...props} />
@@ -33,10 +42,11 @@ export function PushedScreen(props: Props): ReactElement {
 }
 
 export function Footer({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   return <View style={styles.footer}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((color) => ({
   screen: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: space.l },
   footer: {
@@ -45,6 +55,6 @@ const styles = StyleSheet.create({
     gap: space.s,
     paddingVertical: space.s,
     paddingHorizontal: space.l,
-    backgroundColor: color.ground,
+    backgroundColor: color.background,
   },
-});
+}));

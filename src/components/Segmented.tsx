@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { color, MAX_CONTROL_TEXT_SCALE, space } from '../lib/theme';
+import { View } from 'react-native';
+import { MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../lib/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,6 +22,7 @@ export function Segmented<T>({
   onChange,
   describe = capitalised,
 }: Props<T>): ReactElement {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -35,7 +36,7 @@ export function Segmented<T>({
         >
           <Text
             variant="action"
-            tone={option === value ? 'abalone' : 'faded'}
+            tone={option === value ? 'accent' : 'muted'}
             maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
           >
             {describe(option)}
@@ -46,13 +47,13 @@ export function Segmented<T>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((color) => ({
   group: { flexDirection: 'row', flexShrink: 0, minWidth: 0 },
   option: {
     flexGrow: 1,
     paddingHorizontal: space.xs,
     borderBottomWidth: 2,
-    borderColor: color.hairline,
+    borderColor: color.divider,
   },
-  chosen: { borderColor: color.abalone },
-});
+  chosen: { borderColor: color.accent },
+}));

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShield } from '../lib/state/shield';
-import { color, size, space } from '../lib/theme';
+import { size, space, themedStyles } from '../lib/theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { Toast } from './Toast';
@@ -15,6 +15,7 @@ type Props = { title: string; visible: boolean; onClose: () => void; children: R
 
 /** A bottom sheet. Content that can grow long brings its own scroll view. */
 export function Sheet({ title, visible, onClose, children }: Props): ReactElement {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   // A modal lies above the app's shield, so the whole sheet waits for that to drop.
   const takesTaps = useShield(({ over }) => !over) && visible;
@@ -36,6 +37,7 @@ export function Sheet({ title, visible, onClose, children }: Props): ReactElemen
       animationOutTiming={180}
       backdropTransitionOutTiming={1}
       statusBarTranslucent
+      avoidKeyboard
       style={styles.modal}
     >
       <View
@@ -58,7 +60,7 @@ export function Sheet({ title, visible, onClose, children }: Props): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((color) => ({
   backdrop: { flex: 1, backgroundColor: 'black' },
   modal: { margin: 0, justifyContent: 'flex-end' },
   sheet: {
@@ -71,8 +73,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     borderTopWidth: 1,
     borderColor: color.outline,
-    backgroundColor: color.raised,
+    backgroundColor: color.surface,
   },
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-});
+}));

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isWithin, type Range } from '../lib/model/settings';
+import { isWithin, type Range } from '../lib/model/ranges';
 import { MAX_CONTROL_TEXT_SCALE, size } from '../lib/theme';
 import { IconButton } from './Button';
 import { LiveText } from './LiveText';
@@ -40,7 +40,7 @@ export function Stepper({
     <IconButton
       label={`${direction < 0 ? 'Decrease' : 'Increase'} ${label}`}
       icon={direction < 0 ? 'minus' : 'plus'}
-      tone="abalone"
+      tone="accent"
       repeats
       disabled={!canStep(direction)}
       onPress={() => onChange(next(direction))}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { color, type } from '../lib/theme';
+import { type, useColors, type Role } from '../lib/theme';
 
-type Props = TextProps & { variant?: keyof typeof type; tone?: keyof typeof color };
+type Props = TextProps & { variant?: keyof typeof type; tone?: Role };
 
-export function Text({ variant = 'body', tone = 'pearl', style, ...rest }: Props): ReactElement {
+export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
+  const color = useColors();
   return <NativeText {...rest} style={[type[variant], { color: color[tone] }, style]} />;
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { color, layout, space } from '../lib/theme';
+import { View } from 'react-native';
+import { layout, space, themedStyles } from '../lib/theme';
 import { Button } from './Button';
 import { LiveText } from './LiveText';
 
 type Props = { message: string; undoLabel: string; onUndo: () => void };
 
 export function UndoBar({ message, undoLabel, onUndo }: Props): ReactElement {
+  const styles = useStyles();
   return (
     <View style={[layout.row, styles.bar]}>
       <LiveText role="alert" numberOfLines={1} style={layout.fill}>
@@ -17,6 +18,11 @@ export function UndoBar({ message, undoLabel, onUndo }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { marginTop: 1, paddingLeft: space.l, paddingRight: space.s, backgroundColor: color.raised },
-});
+const useStyles = themedStyles((color) => ({
+  bar: {
+    marginTop: 1,
+    paddingLeft: space.l,
+    paddingRight: space.s,
+    backgroundColor: color.surface,
+  },
+}));

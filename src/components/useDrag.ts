@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'rea
 import { Animated, Platform, type FlatList } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { tapFeedback } from '../lib/haptics';
-import { clamp } from '../lib/model/settings';
+import { clamp } from '../lib/model/ranges';
 
 const HOLD_MS = 300;
 /** A finger this near an end of the row scrolls it. */

@@ -1,4 +1,4 @@
-import { color } from './theme';
+import { DARK as color } from './theme';
 
 function luminance(hex) {
   const [red, green, blue] = hex
@@ -10,18 +10,18 @@ function luminance(hex) {
 const contrast = (light, dark) =>
   (luminance(color[light]) + 0.05) / (luminance(color[dark]) + 0.05);
 
-test.each(['pearl', 'faded', 'abalone', 'violet', 'coral'])(
+test.each(['text', 'muted', 'accent', 'bass', 'danger', 'capo'])(
   '%s text meets WCAG AA on every ground',
   (tone) => {
-    for (const ground of ['ground', 'raised', 'ebony', 'abaloneWash'])
+    for (const ground of ['background', 'surface', 'wood', 'accentWash'])
       expect(contrast(tone, ground)).toBeGreaterThanOrEqual(4.5);
   },
 );
 
 test.each([
-  ['outline', 'raised'],
-  ['ghost', 'ebony'],
-  ['ghostBass', 'ebony'],
+  ['outline', 'surface'],
+  ['ghost', 'wood'],
+  ['ghostBass', 'wood'],
 ])('%s marks meet WCAG AA on %s', (mark, ground) => {
   expect(contrast(mark, ground)).toBeGreaterThanOrEqual(3);
 });

@@ -1,24 +1,47 @@
+import { createContext, useContext } from 'react';
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
-export const color = {
-  ground: '#070d0c',
-  raised: '#111b1a',
-  hairline: '#263432',
+export const DARK = {
+  background: '#070d0c',
+  surface: '#111b1a',
+  divider: '#263432',
   outline: '#5d716d',
-  pearl: '#f1f0e8',
-  faded: '#9db0ac',
-  abalone: '#5fe0c5',
-  abaloneWash: '#12332d',
-  violet: '#c3a9ff',
-  coral: '#ff9b8c',
-  ebony: '#1a2120',
-  inlay: '#233331',
+  text: '#f1f0e8',
+  muted: '#9db0ac',
+  accent: '#5fe0c5',
+  accentWash: '#12332d',
+  bass: '#c3a9ff',
+  danger: '#ff9b8c',
+  wood: '#1a2120',
+  inlay: '#33504b',
   fretWire: '#66726f',
   string: '#aab3ae',
   barre: '#b4c2be',
+  capo: '#e0b76a',
   ghost: '#5f7470',
   ghostBass: '#7f6fab',
-} as const;
+};
+
+export type Colors = typeof DARK;
+export type Role = keyof Colors;
+
+const Theme = createContext<Colors>(DARK);
+
+export function useColors(): Colors {
+  return useContext(Theme);
+}
+
+/** Makes a hook for styles that use colours. They are built once for each theme. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (color: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const sheets = new Map<Colors, Styles>();
+  return function useStyles() {
+    const color = useColors();
+    if (!sheets.has(color)) sheets.set(color, StyleSheet.create(build(color)));
+    return sheets.get(color)!;
+  };
+}
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 
@@ -51,4 +74,5 @@ export const layout = StyleSheet.create({
   grow: { flexGrow: 1, flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   stack: { gap: space.s },
+  centred: { textAlign: 'center' },
 });

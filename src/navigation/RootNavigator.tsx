@@ -1,7 +1,7 @@
-import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { color } from '../lib/theme';
+import { useColors } from '../lib/theme';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TuningEditorScreen } from '../screens/settings/TuningEditorScreen';
 import type { RootRoutes } from './routes';
@@ -10,19 +10,10 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootRoutes>();
 
-const theme: Theme = {
-  ...DarkTheme,
-  colors: {
-    ...DarkTheme.colors,
-    primary: color.abalone,
-    background: color.ground,
-    card: color.ground,
-    text: color.pearl,
-    border: color.hairline,
-  },
-};
-
 export function RootNavigator(): ReactElement {
+  const { accent, background, text, divider } = useColors();
+  const colors = { primary: accent, background, card: background, text, border: divider };
+  const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, ...colors } };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={stackOptions}>

@@ -5,7 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
-import { color } from '../lib/theme';
+import { useColors } from '../lib/theme';
 import { ChordsScreen } from '../screens/chords/ChordsScreen';
 import { IdentifyScreen } from '../screens/identify/IdentifyScreen';
 import { ProgressionsNavigator } from './ProgressionsNavigator';
@@ -17,20 +17,19 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 function withIcon(name: IconName): BottomTabNavigationOptions {
   return {
-    tabBarIcon: ({ focused }) => (
-      <Icon name={name} tone={focused ? 'abalone' : 'faded'} size={24} />
-    ),
+    tabBarIcon: ({ focused }) => <Icon name={name} tone={focused ? 'accent' : 'muted'} size={24} />,
   };
 }
 
 export function TabNavigator(): ReactElement {
+  const color = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
-        tabBarInactiveTintColor: color.faded,
+        tabBarInactiveTintColor: color.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 12 },
         tabBarStyle: { height: BAR_HEIGHT + bottom },

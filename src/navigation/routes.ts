@@ -2,7 +2,11 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-export type RootRoutes = { Tabs: undefined; Settings: undefined; TuningEditor: undefined };
+export type RootRoutes = {
+  Tabs: undefined;
+  Settings: undefined;
+  TuningEditor: { id: string } | undefined;
+};
 export type TabRoutes = { Chords: undefined; Progressions: undefined; Identify: undefined };
 export type ProgressionRoutes = { ProgressionList: undefined; ProgressionEditor: { id: string } };
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 import type { Barre } from '../../lib/music';
-import { color } from '../../lib/theme';
+import { useColors } from '../../lib/theme';
 import { BoardText } from './BoardText';
 import type { Geometry } from './geometry';
 import type { Mark } from './marks';
@@ -25,6 +25,7 @@ export function fingerBox(
 }
 
 function Barres({ geometry, radius, barres = [] }: Drawn & { barres?: Barre[] }): ReactElement {
+  const color = useColors();
   return (
     <>
       {barres
@@ -42,6 +43,7 @@ function Barres({ geometry, radius, barres = [] }: Drawn & { barres?: Barre[] })
 }
 
 function Dot({ geometry, radius, mark }: Drawn & { mark: Mark }): ReactElement {
+  const color = useColors();
   const { string, fret, label, isRoot, isBass } = mark;
   const y = geometry.y(string);
   if (fret === null) {
@@ -49,7 +51,7 @@ function Dot({ geometry, radius, mark }: Drawn & { mark: Mark }): ReactElement {
       <Path
         testID={`muted-${string}`}
         d={crossPath(geometry.x(0), y, 5.5)}
-        stroke={color.faded}
+        stroke={color.muted}
         strokeWidth={1.8}
         strokeLinecap="round"
       />
@@ -58,33 +60,33 @@ function Dot({ geometry, radius, mark }: Drawn & { mark: Mark }): ReactElement {
   // A finger outside the window leaves its fret number by the nut.
   if (!geometry.shows(fret)) {
     return (
-      <BoardText x={geometry.x(0)} y={y} size={12} fill={color.faded}>{`fr ${fret}`}</BoardText>
+      <BoardText x={geometry.x(0)} y={y} size={12} fill={color.muted}>{`fr ${fret}`}</BoardText>
     );
   }
   const x = geometry.x(fret);
-  const tint = isRoot ? color.abalone : color.pearl;
+  const tint = isRoot ? color.accent : color.text;
   const isOpen = fret === 0;
   return (
     <G testID={`dot-${string}`}>
       {isBass && (
         <Path
           d={tonePath(x, y, radius + 3, isRoot)}
-          fill={color.ground}
-          stroke={color.violet}
+          fill={color.background}
+          stroke={color.bass}
           strokeWidth={2}
         />
       )}
       <Path
         d={tonePath(x, y, isOpen ? radius - 1.5 : radius, isRoot)}
-        fill={isOpen ? color.ground : tint}
-        stroke={isOpen ? tint : color.ground}
+        fill={isOpen ? color.background : tint}
+        stroke={isOpen ? tint : color.background}
         strokeWidth={1.5}
       />
       <BoardText
         x={x}
         y={y}
         size={radius * (label.length > 2 ? 0.78 : 1)}
-        fill={isOpen ? tint : color.ground}
+        fill={isOpen ? tint : color.background}
         bold
       >
         {label}
@@ -109,6 +111,7 @@ export function Dots({ marks, barres, ...drawn }: Props): ReactElement {
 
 /** A shape too small for labels. */
 export function SmallDots({ marks, barres, geometry, radius }: Props): ReactElement {
+  const color = useColors();
   const paths = { root: '', other: '', outline: '' };
   for (const { string, fret, isRoot } of marks) {
     const [x, y] = [geometry.x(fret ?? 0), geometry.y(string)];
@@ -119,9 +122,9 @@ export function SmallDots({ marks, barres, geometry, radius }: Props): ReactElem
   return (
     <>
       <Barres geometry={geometry} radius={radius} barres={barres} />
-      <Path d={paths.outline} fill="none" stroke={color.pearl} strokeWidth={1} />
-      <Path d={paths.other} fill={color.pearl} />
-      <Path d={paths.root} fill={color.abalone} />
+      <Path d={paths.outline} fill="none" stroke={color.text} strokeWidth={1} />
+      <Path d={paths.other} fill={color.text} />
+      <Path d={paths.root} fill={color.accent} />
     </>
   );
 }

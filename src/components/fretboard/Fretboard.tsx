@@ -1,17 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { LabelMode } from '../../lib/model/settings';
+import type { LabelMode } from '../../lib/model/ranges';
 import type { ChordSpec } from '../../lib/music';
-import { space } from '../../lib/theme';
 import { SwipeToPage, type Paging } from '../Pager';
 import { Board, dotRadius } from './Board';
+import { BoardFrame, type BoardSize } from './BoardFrame';
 import { Dots } from './Dots';
 import { neckGeometry, windowAround, windowFor } from './geometry';
 import { GhostMap } from './GhostMap';
 import { describeMarks, markShape, type Shape } from './marks';
-import { NeckStrip } from './NeckStrip';
+import { FRET_NUMBERS_HEIGHT } from './Neck';
+import { NeckStrip, stripHeight } from './NeckStrip';
 import { TapGrid } from './TapGrid';
-import { useBoardSize } from './useBoardSize';
 
 type Props = {
   pitches: readonly number[];
@@ -22,18 +21,17 @@ type Props = {
   chord: ChordSpec | null;
   labelMode: LabelMode;
   showGhosts?: boolean;
-  /** The height that the rest of the screen needs. */
-  reservedHeight?: number;
+  /** Frets count from it. */
+  capo: number;
   paging?: Paging;
   /** Makes the board an input. Its window then stays put instead of following the shape. */
   onPressFret?: (string: number, fret: number) => void;
 };
 
-/** A window of about seven frets over a strip of the whole neck. */
-export function Fretboard(props: Props): ReactElement {
-  const { pitches, leftHanded, shape, chord, labelMode, onPressFret } = props;
+function SizedFretboard(props: Props & BoardSize): ReactElement {
+  const { pitches, leftHanded, shape, chord, labelMode, capo, onPressFret } = props;
   const strings = pitches.length;
-  const { width, gutter, stringGap, minFrets } = useBoardSize(strings, props.reservedHeight ?? 0);
+  const { width, gutter, stringGap, minFrets } = props;
   const followed = onPressFret ? null : shape;
   // A stored voicing may lie beyond a neck that was shortened since.
   const lastFret = Math.max(props.maxFret, ...(shape?.frets ?? []).map((fret) => fret ?? 0));
@@ -48,15 +46,16 @@ export function Fretboard(props: Props): ReactElement {
   const firstFret = moved ? windowAround(moved.centre, fretCount, lastFret) : ownFirstFret;
 
   const geometry = useMemo(
-    () => neckGeometry({ width, gutter, strings, stringGap, firstFret, fretCount, leftHanded }),
-    [width, gutter, strings, stringGap, firstFret, fretCount, leftHanded],
+    () =>
+      neckGeometry({ width, gutter, strings, stringGap, firstFret, fretCount, leftHanded, capo }),
+    [width, gutter, strings, stringGap, firstFret, fretCount, leftHanded, capo],
   );
   const marks = shape ? markShape(shape, pitches, chord, labelMode) : [];
   const ghostChord = props.showGhosts ? chord : null;
   const drawn = { marks, barres: shape?.barres };
 
   return (
-    <View style={styles.fretboard}>
+    <>
       <SwipeToPage paging={props.paging}>
         <Board
           geometry={geometry}
@@ -77,10 +76,20 @@ export function Fretboard(props: Props): ReactElement {
         {...drawn}
         onCentre={(centre) => centre !== moved?.centre && setMoved({ from: followed, centre })}
       />
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  fretboard: { alignItems: 'center', gap: space.xs, marginHorizontal: -space.l },
-});
+/** A window of about seven frets over a strip of the whole neck. */
+export function Fretboard(props: Props): ReactElement {
+  const strings = props.pitches.length;
+  return (
+    <BoardFrame
+      strings={strings}
+      below={FRET_NUMBERS_HEIGHT + stripHeight(strings)}
+      isInput={!!props.onPressFret}
+    >
+      {(size) => <SizedFretboard {...props} {...size} />}
+    </BoardFrame>
+  );
+}

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import type { ChordSpec } from '../../lib/music';
-import { color } from '../../lib/theme';
+import { bassOf, type ChordSpec } from '../../lib/music';
+import { useColors } from '../../lib/theme';
 import type { Geometry } from './geometry';
 import { tonePath } from './paths';
 
@@ -21,8 +21,9 @@ export const GhostMap = memo(function GhostMap({
   radius,
   withOpen,
 }: Props): ReactElement {
+  const color = useColors();
   const own = chord.tones.map((tone) => tone.pitchClass);
-  const bass = chord.bass ?? chord.root;
+  const bass = bassOf(chord);
   let tones = '';
   let basses = '';
   for (const fret of withOpen ? [0, ...geometry.frets] : geometry.frets) {

@@ -1,20 +1,27 @@
 import { memo, type ReactElement } from 'react';
 import { Path, Rect } from 'react-native-svg';
-import { color } from '../../lib/theme';
+import { useColors } from '../../lib/theme';
 import { BoardText } from './BoardText';
 import type { Geometry } from './geometry';
 
 const INLAID_FRETS = [3, 5, 7, 9, 12, 15, 17, 19, 21, 24];
 const PLAIN_STRINGS = 2;
 
-/** Block inlays, which cannot be taken for notes. The octave's is split in two. */
-function inlayPath({ frets, x, fretWidth, height }: Geometry): string {
-  const block = (fret: number, top: number, bottom: number): string =>
-    `M${x(fret) - fretWidth / 4} ${top * height}h${fretWidth / 2}V${bottom * height}h${-fretWidth / 2}z`;
+/** The guitar's own number for a fret that counts from the capo. */
+const onGuitar = ({ capo = 0 }: Geometry, fret: number): number => fret + Math.max(0, capo);
+
+/** Diamonds between the strings, which cannot be taken for notes or barres. The octave has two. */
+function inlayPath(geometry: Geometry): string {
+  const { frets, x, y, strings, stringGap, fretWidth } = geometry;
+  const [across, along] = [stringGap * 0.2, Math.min(stringGap * 0.32, fretWidth * 0.3)];
+  const diamond = (fret: number, string: number): string =>
+    `M${x(fret) - along} ${y(string)}l${along} ${-across}l${along} ${across}l${-along} ${across}z`;
   return frets
-    .filter((fret) => INLAID_FRETS.includes(fret))
+    .filter((fret) => INLAID_FRETS.includes(onGuitar(geometry, fret)))
     .map((fret) =>
-      fret % 12 === 0 ? block(fret, 0.12, 0.45) + block(fret, 0.55, 0.88) : block(fret, 0.2, 0.8),
+      onGuitar(geometry, fret) % 12 === 0
+        ? diamond(fret, 1.5) + diamond(fret, strings - 2.5)
+        : diamond(fret, 2.5),
     )
     .join('');
 }
@@ -27,6 +34,7 @@ export const Neck = memo(function Neck({
   geometry: Geometry;
   small?: boolean;
 }): ReactElement {
+  const color = useColors();
   const { frets, firstFret, strings, height, wireX, y } = geometry;
   const wood = geometry.across(firstFret, frets[frets.length - 1]);
   const wires = [firstFret - 1, ...frets].map((fret) => `M${wireX(fret)} 0V${height}`).join('');
@@ -34,19 +42,21 @@ export const Neck = memo(function Neck({
     { length: strings },
     (_, string) => `M${wood.x} ${y(string)}h${wood.width}`,
   );
-  const nutWidth = small ? 2.5 : 6;
+  const hasCapo = onGuitar(geometry, 0) > 0;
+  const nutWidth = (small ? 2.5 : 6) * (hasCapo ? 1.7 : 1);
   return (
     <>
-      <Rect {...wood} height={height} fill={color.ebony} />
+      <Rect {...wood} height={height} fill={color.wood} />
       <Path d={inlayPath(geometry)} fill={color.inlay} />
       <Path d={wires} stroke={color.fretWire} strokeWidth={small ? 0.7 : 2} />
       {firstFret === 1 && (
         <Rect
-          testID={small ? undefined : 'nut'}
+          testID={small ? undefined : hasCapo ? 'capo' : 'nut'}
           x={wireX(0) - nutWidth / 2}
           width={nutWidth}
           height={height}
-          fill={color.pearl}
+          rx={hasCapo ? nutWidth / 2 : 0}
+          fill={hasCapo ? color.capo : color.text}
         />
       )}
       {small ? (
@@ -64,7 +74,7 @@ export const Neck = memo(function Neck({
           ))}
           <Path
             d={lines.slice(0, -PLAIN_STRINGS).join('')}
-            stroke={color.ebony}
+            stroke={color.wood}
             strokeOpacity={0.45}
             strokeWidth={4}
             strokeDasharray="0.8 1.6"
@@ -85,8 +95,12 @@ export const FretNumbers = memo(function FretNumbers({
   geometry: Geometry;
   size?: number;
 }): ReactElement {
+  const color = useColors();
   const { frets, fretWidth, height, x } = geometry;
-  const numbered = fretWidth > 30 ? frets : frets.filter((fret) => INLAID_FRETS.includes(fret));
+  const numbered =
+    fretWidth > 30
+      ? frets
+      : frets.filter((fret) => INLAID_FRETS.includes(onGuitar(geometry, fret)));
   return (
     <>
       {numbered.map((fret, slot) => (
@@ -96,7 +110,7 @@ export const FretNumbers = memo(function FretNumbers({
           x={x(fret)}
           y={height + size - 1}
           size={size}
-          fill={color.faded}
+          fill={color.muted}
         >
           {fret}
         </BoardText>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Rect } from 'react-native-svg';
 import type { Barre, ChordSpec } from '../../lib/music';
-import { color, space } from '../../lib/theme';
+import { space, useColors } from '../../lib/theme';
 import { SmallDots } from './Dots';
 import { neckGeometry, type Geometry } from './geometry';
 import { GhostMap } from './GhostMap';
@@ -14,6 +14,9 @@ const STRING_GAP = 7;
 const MARGIN = 2;
 const NUMBERS_HEIGHT = 16;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+export const stripHeight = (strings: number): number =>
+  strings * STRING_GAP + MARGIN + NUMBERS_HEIGHT;
 
 type Props = {
   /** The large board that this strip steers. */
@@ -36,7 +39,8 @@ export function NeckStrip({
   barres,
   onCentre,
 }: Props): ReactElement {
-  const { strings, leftHanded, firstFret, fretCount } = window;
+  const color = useColors();
+  const { strings, leftHanded, firstFret, fretCount, capo } = window;
   const width = window.width - 2 * space.l;
   const geometry = useMemo(
     () =>
@@ -48,13 +52,14 @@ export function NeckStrip({
         firstFret: 1,
         fretCount: lastFret,
         gutter: 14,
+        capo,
       }),
-    [width, strings, leftHanded, lastFret],
+    [width, strings, leftHanded, lastFret, capo],
   );
   const windowEnd = firstFret + fretCount - 1;
   const follow = ({ x }: { x: number }): void => onCentre(geometry.fretAt(x - MARGIN));
   const touch = Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).onBegin(follow).onUpdate(follow);
-  const box = { width: width + 2 * MARGIN, height: geometry.height + MARGIN + NUMBERS_HEIGHT };
+  const box = { width: width + 2 * MARGIN, height: stripHeight(strings) };
 
   return (
     <GestureDetector gesture={touch} touchAction="pan-y">
@@ -90,7 +95,7 @@ export function NeckStrip({
             height={geometry.height + 2}
             rx={2}
             fill="none"
-            stroke={color.abalone}
+            stroke={color.accent}
             strokeWidth={1.2}
           />
         </Svg>

@@ -1,13 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { RectButton } from 'react-native-gesture-handler';
 import { stringName } from '../../lib/model/tunings';
-import { color } from '../../lib/theme';
+import { useColors } from '../../lib/theme';
 import type { Geometry } from './geometry';
 
 type Props = { geometry: Geometry; onPress: (string: number, fret: number) => void };
 
 /** A button over each string at the nut and at each fret, so that screen readers can tap too. */
 export const TapGrid = memo(function TapGrid({ geometry, onPress }: Props): ReactElement {
+  const color = useColors();
   const { strings, stringGap: height, x, y } = geometry;
   return (
     <>
@@ -20,7 +21,7 @@ export const TapGrid = memo(function TapGrid({ geometry, onPress }: Props): Reac
               accessible
               accessibilityRole="button"
               accessibilityLabel={`${stringName(string, strings)}, ${fret === 0 ? 'nut' : `fret ${fret}`}`}
-              underlayColor={color.pearl}
+              underlayColor={color.text}
               rippleColor={color.outline}
               onPress={() => onPress(string, fret)}
               style={{

@@ -1,25 +1,25 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { G, Path, Rect } from 'react-native-svg';
 import { gripOf, type Finger, type Transition, type Voicing } from '../../lib/music';
-import { color, space } from '../../lib/theme';
+import { useColors } from '../../lib/theme';
 import { SwipeToPage, type Paging } from '../Pager';
 import { Board, dotRadius } from './Board';
+import { BoardFrame, type BoardSize } from './BoardFrame';
 import { BoardText } from './BoardText';
 import { fingerBox } from './Dots';
 import { neckGeometry, windowFor, type Geometry } from './geometry';
+import { FRET_NUMBERS_HEIGHT } from './Neck';
 import { arrowPath, circlePath, crossPath } from './paths';
-import { useBoardSize } from './useBoardSize';
 
 const MIN_FRETS = 5;
 
 const LOOKS = {
-  held: { fill: color.abalone, stroke: color.ground, label: color.ground, badge: '' },
-  left: { fill: color.ground, stroke: color.violet, label: color.violet, badge: '' },
-  lifted: { fill: color.ground, stroke: color.violet, label: color.violet, badge: '–' },
-  arrived: { fill: color.pearl, stroke: color.ground, label: color.ground, badge: '' },
-  placed: { fill: color.pearl, stroke: color.ground, label: color.ground, badge: '+' },
-};
+  held: { fill: 'accent', stroke: 'background', label: 'background', badge: '' },
+  left: { fill: 'background', stroke: 'bass', label: 'bass', badge: '' },
+  lifted: { fill: 'background', stroke: 'bass', label: 'bass', badge: '–' },
+  arrived: { fill: 'text', stroke: 'background', label: 'background', badge: '' },
+  placed: { fill: 'text', stroke: 'background', label: 'background', badge: '+' },
+} as const;
 
 type FingerProps = {
   geometry: Geometry;
@@ -30,6 +30,7 @@ type FingerProps = {
 };
 
 function FingerMark({ geometry, voicing, finger, role, other }: FingerProps): ReactElement {
+  const color = useColors();
   const grip = gripOf(voicing, finger)!;
   const look = LOOKS[role];
   const radius = dotRadius(geometry) - 2;
@@ -44,19 +45,25 @@ function FingerMark({ geometry, voicing, finger, role, other }: FingerProps): Re
       {role === 'held' && (
         <Rect
           {...fingerBox(geometry, grip, radius + 3.5)}
-          fill={color.ground}
-          stroke={color.abalone}
+          fill={color.background}
+          stroke={color.accent}
           strokeWidth={1.5}
         />
       )}
       <Rect
         {...fingerBox(geometry, grip, isCovered ? radius + 3.5 : radius)}
-        fill={look.fill}
-        stroke={look.stroke}
+        fill={color[look.fill]}
+        stroke={color[look.stroke]}
         strokeWidth={1.5}
         strokeDasharray={role === 'lifted' ? '3 3' : undefined}
       />
-      <BoardText x={labelX} y={labelY} size={isCovered ? 11 : radius + 1} fill={look.label} bold>
+      <BoardText
+        x={labelX}
+        y={labelY}
+        size={isCovered ? 11 : radius + 1}
+        fill={color[look.label]}
+        bold
+      >
         {look.badge + finger}
       </BoardText>
     </G>
@@ -82,24 +89,26 @@ type Props = {
   transition: Transition;
   description: string;
   leftHanded: boolean;
-  reservedHeight: number;
+  capo: number;
   paging: Paging;
 };
 
-/** Two chords overlaid, the first in violet. The window widens until both are in view. */
-export function TransitionBoard({
+function SizedTransition({
   from,
   to,
   transition,
   description,
   leftHanded,
-  reservedHeight,
+  capo,
   paging,
-}: Props): ReactElement {
+  width,
+  gutter,
+  stringGap,
+}: Props & BoardSize): ReactElement {
+  const color = useColors();
   const strings = from.frets.length;
-  const { width, gutter, stringGap } = useBoardSize(strings, reservedHeight);
   const window = windowFor([...from.frets, ...to.frets], MIN_FRETS, Infinity);
-  const geometry = neckGeometry({ width, gutter, strings, stringGap, leftHanded, ...window });
+  const geometry = neckGeometry({ width, gutter, strings, stringGap, leftHanded, capo, ...window });
   const { held, moved, lifted, placed } = transition;
   const movers = moved.map(({ finger }) => finger);
   const spot = (string: number, fret: number): { x: number; y: number } => ({
@@ -132,34 +141,36 @@ export function TransitionBoard({
     ));
 
   return (
-    <View style={{ marginHorizontal: -space.l }}>
-      <SwipeToPage paging={paging}>
-        <Board geometry={geometry} description={description}>
-          <Path
-            d={nutMarks(geometry, from, -10)}
-            fill="none"
-            stroke={color.violet}
-            strokeWidth={1.5}
-          />
-          <Path d={nutMarks(geometry, to, 8)} fill="none" stroke={color.pearl} strokeWidth={1.5} />
-          {draw('lifted', lifted, from, to)}
-          {draw(
-            'left',
-            movers.filter((finger) => !grown.includes(finger)),
-            from,
-            to,
-          )}
-          {draw('held', held, to)}
-          {draw('arrived', movers, to)}
-          {draw('left', grown, from)}
-          {draw('placed', placed, to)}
-          <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-            {/* The dark casing keeps an arrow clear where it crosses a barre. */}
-            <Path d={arrows} stroke={color.ground} strokeWidth={4.5} />
-            <Path testID="arrows" d={arrows} stroke={color.violet} strokeWidth={2} />
-          </G>
-        </Board>
-      </SwipeToPage>
-    </View>
+    <SwipeToPage paging={paging}>
+      <Board geometry={geometry} description={description}>
+        <Path d={nutMarks(geometry, from, -10)} fill="none" stroke={color.bass} strokeWidth={1.5} />
+        <Path d={nutMarks(geometry, to, 8)} fill="none" stroke={color.text} strokeWidth={1.5} />
+        {draw('lifted', lifted, from, to)}
+        {draw(
+          'left',
+          movers.filter((finger) => !grown.includes(finger)),
+          from,
+          to,
+        )}
+        {draw('held', held, to)}
+        {draw('arrived', movers, to)}
+        {draw('left', grown, from)}
+        {draw('placed', placed, to)}
+        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+          {/* The dark casing keeps an arrow clear where it crosses a barre. */}
+          <Path d={arrows} stroke={color.background} strokeWidth={4.5} />
+          <Path testID="arrows" d={arrows} stroke={color.bass} strokeWidth={2} />
+        </G>
+      </Board>
+    </SwipeToPage>
+  );
+}
+
+/** Two chords overlaid, the first in violet. The window widens until both are in view. */
+export function TransitionBoard(props: Props): ReactElement {
+  return (
+    <BoardFrame strings={props.from.frets.length} below={FRET_NUMBERS_HEIGHT}>
+      {(size) => <SizedTransition {...props} {...size} />}
+    </BoardFrame>
   );
 }

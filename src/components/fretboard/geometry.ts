@@ -7,6 +7,8 @@ export type NeckLayout = {
   /** Room beside the nut for open and muted marks. */
   gutter: number;
   leftHanded: boolean;
+  /** The fret that stands in for the nut, and that the others count from. */
+  capo?: number;
 };
 
 export type Geometry = NeckLayout & {
@@ -49,6 +51,40 @@ export function neckGeometry(layout: NeckLayout): Geometry {
     }),
     fretAt: (x) => firstFret + Math.floor((mirrored(x) - gutter) / fretWidth),
     shows: (fret) => fret === 0 || (fret >= firstFret && fret < firstFret + fretCount),
+  };
+}
+
+export type BoxGeometry = {
+  frets: number[];
+  fretHeight: number;
+  /** The side that the lowest string is on, as the sign of a step along x. */
+  toBass: 1 | -1;
+  x: (string: number) => number;
+  y: (fret: number) => number;
+};
+
+/** The neck stood upright in a box: the nut at the top, and the lowest string on the left unless mirrored. */
+export function boxGeometry(
+  box: { width: number; height: number },
+  strings: number,
+  window: FretWindow,
+  leftHanded: boolean,
+): BoxGeometry {
+  const stringGap = box.width / (strings - 1);
+  const neck = neckGeometry({
+    ...window,
+    width: box.height,
+    gutter: 0,
+    strings,
+    stringGap,
+    leftHanded: false,
+  });
+  return {
+    frets: neck.frets,
+    fretHeight: neck.fretWidth,
+    toBass: leftHanded ? 1 : -1,
+    x: (string) => (leftHanded ? box.width - string * stringGap : string * stringGap),
+    y: neck.x,
   };
 }
 

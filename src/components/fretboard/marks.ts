@@ -1,4 +1,4 @@
-import type { LabelMode } from '../../lib/model/settings';
+import type { LabelMode } from '../../lib/model/ranges';
 import { stringName } from '../../lib/model/tunings';
 import {
   bassString,

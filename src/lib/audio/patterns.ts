@@ -5,7 +5,6 @@ export type Bar = { notes: Note[]; seconds: number };
 
 /** The length of the recordings. */
 const RING_SECONDS = 3;
-const BEATS_PER_CHORD = 4;
 
 /** Strikes the pitches in string order, and lets them ring until `seconds` from the first. */
 export function strum(pitches: number[], strumMs: number, seconds = RING_SECONDS): Bar {
@@ -17,8 +16,10 @@ export function strum(pitches: number[], strumMs: number, seconds = RING_SECONDS
   return { notes, seconds };
 }
 
-export function chordBar(pitches: number[], strumMs: number, tempoBpm: number): Bar {
-  return strum(pitches, strumMs, (BEATS_PER_CHORD * 60) / tempoBpm);
+/** One strum for a step, quickened if it would otherwise not fit. */
+export function chordBar(pitches: number[], strumMs: number, tempoBpm: number, beats: number): Bar {
+  const seconds = (beats * 60) / tempoBpm;
+  return strum(pitches, Math.min(strumMs, (seconds * 1000) / (2 * pitches.length)), seconds);
 }
 
 /** Up the strings and back. Picking a string again ends its first note, as on a guitar. */

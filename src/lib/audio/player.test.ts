@@ -68,7 +68,7 @@ test('a new play damps the last, even one that is still starting', async () => {
 });
 
 test('bars are scheduled a little ahead, four beats apart, and reported as they sound', async () => {
-  const bars = [[40], [], [45]].map((pitches) => chordBar(pitches, 30, 120));
+  const bars = [[40], [], [45]].map((pitches) => chordBar(pitches, 30, 120, 4));
   const heard = [];
   play({
     first: () => cueOf(bars),
@@ -85,11 +85,11 @@ test('bars are scheduled a little ahead, four beats apart, and reported as they 
 });
 
 test('an edit replaces a bar that is booked but has not begun', async () => {
-  const bars = [[40], [45], [50]].map((pitches) => chordBar(pitches, 30, 120));
+  const bars = [[40], [45], [50]].map((pitches) => chordBar(pitches, 30, 120, 4));
   play({ first: () => cueOf(bars) });
   await wait(1800);
   expect(onsets()).toEqual([0, 2000]);
-  bars[1] = chordBar([], 30, 120);
+  bars[1] = chordBar([], 30, 120, 4);
   await wait(4000);
   expect(onsets()).toEqual([0, 4000]);
 });

@@ -1,27 +1,38 @@
-import type { Progression, Step } from './progressions';
-import { DEFAULT_SETTINGS, type Settings } from './settings';
-import type { Tuning } from './tunings';
+import { DEFAULT_FILTERS } from '../music';
+import type { Listing, Progression, Settings, Tuning } from './schema';
 
 /** Everything that is stored. It is never changed in place: saving finds edits by identity. */
 export type AppData = {
   settings: Settings;
   /** The user's own. */
   tunings: Tuning[];
-  progressions: Progression[];
-  /** By progression, for those that have been opened, so that launch need not read every step. */
-  steps: Record<string, Step[] | undefined>;
+  listings: Listing[];
+  /**
+   * The progressions that have been opened, so that launch need not read every step. A new one has
+   * no listing, and so is neither listed nor stored, until its first edit.
+   */
+  opened: Record<string, Progression | undefined>;
   /** Counts "Clear all data", which must also remove rows that could not be read. */
   clearings: number;
+};
+
+export const DEFAULT_SETTINGS: Settings = {
+  stringCount: 6,
+  tuningId: 'standard',
+  otherTuningId: '',
+  leftHanded: false,
+  labelMode: 'notes',
+  strumMs: 30,
+  arpMs: 180,
+  haptics: true,
+  maxFret: DEFAULT_FILTERS.maxFret,
+  maxStretch: DEFAULT_FILTERS.maxStretch,
 };
 
 export const EMPTY_DATA: AppData = {
   settings: DEFAULT_SETTINGS,
   tunings: [],
-  progressions: [],
-  steps: {},
+  listings: [],
+  opened: {},
   clearings: 0,
 };
-
-export function findProgression({ progressions }: AppData, id: string): Progression | undefined {
-  return progressions.find((progression) => progression.id === id);
-}

@@ -1,15 +1,21 @@
-import { BUILT_IN_TUNINGS, makeTuning, pitchFaults, spellTuning, tuningNameFault } from './tunings';
+import { BUILT_IN_TUNINGS, pitchFaults, spellTuning, tuningNameFault } from './tunings';
 
 const faults = (pitches) => pitchFaults(pitches).filter(Boolean);
 
 test('the built-in tunings', () => {
   expect(BUILT_IN_TUNINGS.map(({ name, pitches }) => `${name}: ${spellTuning(pitches)}`)).toEqual([
     'Standard: E A D G B E',
+    'Eb Standard: Eb Ab Db Gb Bb Eb',
+    'D Standard: D G C F A D',
     'Drop D: D A D G B E',
+    'Drop C: C G C F A D',
     'DADGAD: D A D G A D',
     'Open G: D G D G B D',
     'Open D: D A D F# A D',
+    'Open E: E B E G# B E',
+    'Open C: C G C G C E',
     '7-string Standard: B E A D G B E',
+    '7-string Drop A: A E A D G B E',
   ]);
 });
 
@@ -28,7 +34,7 @@ test('a message names the string at fault', () => {
 });
 
 test('a name has 1 to 30 characters and is not taken', () => {
-  const own = [makeTuning('a', 'Nashville', [52, 57, 62, 67, 59, 64])];
+  const own = [{ id: 'a', name: 'Nashville', pitches: [52, 57, 62, 67, 59, 64] }];
   expect(tuningNameFault('🎸'.repeat(30), own)).toBeNull();
   expect(tuningNameFault('x'.repeat(31), own)).toContain('at most 30');
   expect(tuningNameFault('  ', own)).toContain('Give the tuning a name');
@@ -45,9 +51,15 @@ test.each([
 });
 
 test('Unicode forms and invisible spaces do not make a name different or longer', () => {
-  const own = [makeTuning('a', 'Đàn nguyệt', [40, 45, 50, 55, 59, 64])];
+  const own = [{ id: 'a', name: 'Đàn nguyệt', pitches: [40, 45, 50, 55, 59, 64] }];
   for (const name of ['Đàn nguyệt'.normalize('NFD'), '\u200bĐàn\u00a0 nguyệt\ufeff', 'Ｄrop D'])
     expect(tuningNameFault(name, own)).toContain('Another tuning');
   expect(tuningNameFault('ệ'.repeat(30).normalize('NFD'), own)).toBeNull();
   expect(tuningNameFault('\u200b\u200d', own)).toContain('Give the tuning a name');
+});
+
+test("a player's tuning keeps a name that a built-in one shares", () => {
+  const mine = { id: 'a', name: 'Open C', pitches: [36, 43, 48, 55, 60, 60] };
+  expect(tuningNameFault('Open C', [mine], mine)).toBeNull();
+  expect(tuningNameFault('Open E', [mine], mine)).toContain('Another tuning');
 });

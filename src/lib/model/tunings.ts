@@ -1,36 +1,25 @@
 import { octaveOf, pitchName, spellTogether } from '../music';
 import { nameKey, nameLengthFault } from './names';
-import { isWithin, type Settings, type StringCount } from './settings';
-
-export type Tuning = {
-  id: string;
-  name: string;
-  stringCount: StringCount;
-  /** MIDI notes, lowest string first. */
-  pitches: readonly number[];
-  builtIn: boolean;
-};
+import { isWithin } from './ranges';
+import type { Listing, Settings, Tuning } from './schema';
 
 const MAX_NAME_LENGTH = 30;
 const PITCH_RANGE = { min: 28, max: 72 };
 const MAX_STRING_GAP = 12;
 
-export function makeTuning(
-  id: string,
-  name: string,
-  pitches: readonly number[],
-  builtIn = false,
-): Tuning {
-  return { id, name, stringCount: pitches.length === 7 ? 7 : 6, pitches, builtIn };
-}
-
 export const BUILT_IN_TUNINGS: Tuning[] = [
-  makeTuning('standard', 'Standard', [40, 45, 50, 55, 59, 64], true),
-  makeTuning('drop-d', 'Drop D', [38, 45, 50, 55, 59, 64], true),
-  makeTuning('dadgad', 'DADGAD', [38, 45, 50, 55, 57, 62], true),
-  makeTuning('open-g', 'Open G', [38, 43, 50, 55, 59, 62], true),
-  makeTuning('open-d', 'Open D', [38, 45, 50, 54, 57, 62], true),
-  makeTuning('standard-7', '7-string Standard', [35, 40, 45, 50, 55, 59, 64], true),
+  { id: 'standard', name: 'Standard', pitches: [40, 45, 50, 55, 59, 64] },
+  { id: 'eb-standard', name: 'Eb Standard', pitches: [39, 44, 49, 54, 58, 63] },
+  { id: 'd-standard', name: 'D Standard', pitches: [38, 43, 48, 53, 57, 62] },
+  { id: 'drop-d', name: 'Drop D', pitches: [38, 45, 50, 55, 59, 64] },
+  { id: 'drop-c', name: 'Drop C', pitches: [36, 43, 48, 53, 57, 62] },
+  { id: 'dadgad', name: 'DADGAD', pitches: [38, 45, 50, 55, 57, 62] },
+  { id: 'open-g', name: 'Open G', pitches: [38, 43, 50, 55, 59, 62] },
+  { id: 'open-d', name: 'Open D', pitches: [38, 45, 50, 54, 57, 62] },
+  { id: 'open-e', name: 'Open E', pitches: [40, 47, 52, 56, 59, 64] },
+  { id: 'open-c', name: 'Open C', pitches: [36, 43, 48, 55, 60, 64] },
+  { id: 'standard-7', name: '7-string Standard', pitches: [35, 40, 45, 50, 55, 59, 64] },
+  { id: 'drop-a-7', name: '7-string Drop A', pitches: [33, 40, 45, 50, 55, 59, 64] },
 ];
 
 /** The built-in tunings, then the user's. */
@@ -40,7 +29,7 @@ export function allTunings(own: Tuning[]): Tuning[] {
 
 /** The first is the Standard. */
 export function tuningsFor(stringCount: number, own: Tuning[]): Tuning[] {
-  return allTunings(own).filter((tuning) => tuning.stringCount === stringCount);
+  return allTunings(own).filter((tuning) => tuning.pitches.length === stringCount);
 }
 
 /** Falls back to the Standard, so that the tuning always has the right number of strings. */
@@ -57,15 +46,30 @@ export function spellTuning(pitches: readonly number[]): string {
   return spellTogether(pitches).join(' ');
 }
 
+export function isSameTuning(one: readonly number[], other: readonly number[]): boolean {
+  return one.join() === other.join();
+}
+
+/** The name of the tuning that a progression is in, or its notes if that tuning has changed or gone. */
+export function tuningLabel(
+  { tuningId, pitches }: Pick<Listing, 'tuningId' | 'pitches'>,
+  own: Tuning[],
+): string {
+  const tuning = allTunings(own).find(({ id }) => id === tuningId);
+  return tuning && isSameTuning(tuning.pitches, pitches) ? tuning.name : spellTuning(pitches);
+}
+
 /** Guitarists count strings from the highest, so index 0 of six is "String 6". */
 export function stringName(string: number, stringCount: number): string {
   return `String ${stringCount - string}`;
 }
 
-export function tuningNameFault(name: string, own: Tuning[]): string | null {
+/** A tuning that is being edited may keep its name, even if a built-in one has since taken it. */
+export function tuningNameFault(name: string, own: Tuning[], edited?: Tuning): string | null {
   const wanted = nameKey(name);
   if (!wanted) return 'Give the tuning a name.';
-  const isTaken = allTunings(own).some((tuning) => nameKey(tuning.name) === wanted);
+  const isKept = !!edited && nameKey(edited.name) === wanted;
+  const isTaken = !isKept && allTunings(own).some((tuning) => nameKey(tuning.name) === wanted);
   return isTaken ? 'Another tuning has this name.' : nameLengthFault(name, MAX_NAME_LENGTH);
 }
 
@@ -74,7 +78,7 @@ export function pitchFaults(pitches: readonly number[]): (string | null)[] {
   const describe = (string: number): string =>
     `${stringName(string, pitches.length)} (${spellTogether(pitches)[string]}${octaveOf(pitches[string])})`;
   return pitches.map((pitch, string) => {
-    if (!isWithin(pitch, PITCH_RANGE)) {
+    if (!Number.isInteger(pitch) || !isWithin(pitch, PITCH_RANGE)) {
       return `${describe(string)} must be from ${pitchName(PITCH_RANGE.min)} to ${pitchName(PITCH_RANGE.max)}.`;
     }
     const isFar = string > 0 && Math.abs(pitch - pitches[string - 1]) > MAX_STRING_GAP;

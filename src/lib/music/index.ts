@@ -1,5 +1,5 @@
 export { fingerShape } from './fingers';
-export { soundsChord, toneAt, withPlainNotes } from './names/chord';
+export { bassOf, soundsChord, toneAt, withPlainNotes } from './names/chord';
 export { parseChord } from './names/parseChord';
 export { octaveOf, pitchClass, pitchName, spellTogether } from './notes';
 export { bassString, formatShape, isSameShape, soundingPitches, voicingOf } from './shapes';
@@ -9,3 +9,11 @@ export { identifyShape, type IdentifyMatch } from './identify/identifyShape';
 export { optimizeVoicings } from './optimize';
 export { countLine, describeTransition, fingerLine, gripOf, type Transition } from './transition';
 export { relaxLimits, type HandLimits } from './voicings/relax';
+export { chordKey } from './names/print';
+export { intoBars, type Cell, type ChartBar } from './charts/bars';
+export * from './charts/chart';
+export { readChart, type ChartResult } from './charts/readChart';
+export { writeChart } from './charts/writeChart';
+export { CAPO_RANGE, suggestCapos } from './key/capo';
+export { findKey, keyName, moveKey, type Key } from './key/findKey';
+export { transposeNames } from './key/transpose';

@@ -54,6 +54,17 @@ export function fifthsFromC(note: string): number {
   return 'FCGDAEB'.indexOf(note[0]) - 1 + 7 * shiftOf(note.slice(1));
 }
 
+/** The note that `fifthsFromC` gives this number for. */
+export function noteAtFifths(fifths: number): string {
+  const shift = Math.floor((fifths + 1) / 7);
+  return 'FCGDAEB'[fifths + 1 - 7 * shift] + (shift < 0 ? 'b' : '#').repeat(Math.abs(shift));
+}
+
+/** The note itself, unless it is one that charts avoid, such as Cb, E# or F##. */
+export function everydayNote(note: string): string {
+  return /Cb|Fb|B#|E#|.../.test(note) ? plainNoteName(notePitchClass(note)) : note;
+}
+
 /** Names notes all with flats or all with sharps, whichever keeps them nearer to one key. */
 export function spellTogether(pitches: readonly number[]): string[] {
   const [flats, sharps] = [FLAT_NAMES, SHARP_NAMES].map((names) => {

@@ -1,3 +1,4 @@
+import { bassOf } from './names/chord';
 import { soundingPitches } from './shapes';
 import { transitionCost } from './transition';
 import type { ChordSpec, Filters, Voicing } from './types';
@@ -20,7 +21,7 @@ export function shapeCosts(
 ): number[] {
   const costs = voicings.map(({ frets, score, baseFret }) => {
     const notes = soundingPitches(frets, pitches);
-    const isInverted = Math.min(...notes) % 12 !== (chord.bass ?? chord.root);
+    const isInverted = Math.min(...notes) % 12 !== bassOf(chord);
     const isThin = notes.length < 4 && chord.intervals.length > 2;
     return (
       (score - (baseFret * WEIGHT.position) / 10) * SHAPE_COST.perPointOfScore +

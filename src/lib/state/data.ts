@@ -1,6 +1,7 @@
 import { create } from 'zustand';
-import { EMPTY_DATA, findProgression, type AppData } from '../model/appData';
-import { chosenTuning, type Tuning } from '../model/tunings';
+import { EMPTY_DATA, type AppData } from '../model/appData';
+import type { Tuning } from '../model/schema';
+import { chosenTuning } from '../model/tunings';
 import { deleteDatabase, openStorage, type Storage, type StorageFault } from '../storage';
 import { showToast } from './toast';
 
@@ -36,8 +37,8 @@ export async function openData(): Promise<void> {
   useData.setState({ status: 'opening' });
   await connect();
   // Deletes whose Undo window was open when the app closed.
-  await edit(({ progressions }) => ({
-    progressions: progressions.filter(({ deletedAt }) => deletedAt === null),
+  await edit(({ listings }) => ({
+    listings: listings.filter(({ deletedAt }) => deletedAt === null),
   }));
 }
 
@@ -61,15 +62,16 @@ export function edit(change: (data: AppData) => Partial<AppData>): Promise<boole
   return save();
 }
 
-/** Resolves to whether the progression's steps are now in the store. */
-export async function loadSteps(id: string): Promise<boolean> {
-  const current = useData.getState();
-  if (current.steps[id]) return true;
-  const progression = findProgression(current, id);
-  if (!progression || !storage) return false;
+/** Resolves to whether the progression is now in the store, with its steps. */
+export async function openProgression(id: string): Promise<boolean> {
+  const { opened, listings } = useData.getState();
+  if (opened[id]) return true;
+  const listing = listings.find((own) => own.id === id);
+  if (!listing || !storage) return false;
   try {
-    const loaded = await storage.loadSteps(progression);
-    useData.setState((data) => ({ steps: { [id]: loaded, ...data.steps } }));
+    const { stepCount: _count, opening: _opening, deletedAt: _deleted, ...details } = listing;
+    const song = { ...details, steps: await storage.loadSteps(listing) };
+    useData.setState((data) => ({ opened: { [id]: song, ...data.opened } }));
     return true;
   } catch {
     showToast("Couldn't open the progression");

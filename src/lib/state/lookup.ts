@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
-import { RANGES, type LabelMode } from '../model/settings';
+import { aboveCapo, withCapo } from '../model/capo';
+import { RANGES, type LabelMode } from '../model/ranges';
 import { parseChord, type ChordSpec, type Filters, type Frets } from '../music';
-import { useData } from './data';
+import { currentTuning, useData } from './data';
 
 /** The Chords tab, which lasts until the app closes. */
 type Lookup = {
@@ -17,6 +18,8 @@ type Lookup = {
   /** Null follows the default in Settings. */
   labelMode: LabelMode | null;
   showGhosts: boolean;
+  /** Shared with Identify. */
+  capo: number;
   minFret: number;
   maxFret: number;
   rootInBass: boolean;
@@ -32,6 +35,7 @@ export const useLookup = create<Lookup>(() => ({
   own: null,
   labelMode: null,
   showGhosts: true,
+  capo: 0,
   ...WHOLE_NECK,
 }));
 
@@ -47,9 +51,22 @@ export function lookUpShape(name: string, frets: Frets, pitches: readonly number
   useLookup.setState({ page: { name, frets }, own: { name, frets, pitches } });
 }
 
-/** The Filter sheet's values, with the fret range cut to the saved neck length. */
+/** What the open strings sound, with the capo on. */
+export function useOpenStrings(): readonly number[] {
+  const { pitches } = useData(currentTuning);
+  const capo = useLookup((lookup) => lookup.capo);
+  return useMemo(() => withCapo(pitches, capo), [pitches, capo]);
+}
+
+/** The frets that lie above the capo. */
+export function useNeckLength(): number {
+  const capo = useLookup((lookup) => lookup.capo);
+  return useData(({ settings }) => aboveCapo(settings, capo).maxFret);
+}
+
+/** The Filter sheet's values, with the fret range cut to the neck. */
 export function useFilters(): Filters {
-  const neckLength = useData((data) => data.settings.maxFret);
+  const neckLength = useNeckLength();
   const maxStretch = useData((data) => data.settings.maxStretch);
   const maxFret = useLookup((lookup) => Math.min(lookup.maxFret, neckLength));
   const minFret = useLookup((lookup) => Math.min(lookup.minFret, maxFret));

@@ -1,48 +1,58 @@
-import { EMPTY_DATA } from '../model/appData';
+import { EMPTY_DATA, type AppData } from '../model/appData';
 import { newId, tidyName } from '../model/names';
-import type { Settings } from '../model/settings';
-import { chosenTuning, makeTuning, type Tuning } from '../model/tunings';
+import type { Settings } from '../model/schema';
+import { chosenTuning } from '../model/tunings';
 import { edit, startAfresh, useData } from './data';
 import { useIdentify } from './identify';
 import { useLookup } from './lookup';
+import { useHistory } from './songEdits';
 
-/** The tuning last used with each number of strings. */
-const lastTuningIds = new Map<number, string>();
-
-/** Every change of settings passes through here, so string count and tuning cannot disagree. */
-function settle(settings: Settings, tunings: Tuning[]): { settings: Settings; tunings: Tuning[] } {
+/**
+ * Every change of settings passes through here, so string count and tuning cannot disagree. Each
+ * count returns to the tuning that it last had.
+ */
+function settle(
+  { settings: before, tunings }: AppData,
+  change: Partial<Settings>,
+): Partial<AppData> {
+  const isSwitch = (change.stringCount ?? before.stringCount) !== before.stringCount;
+  const swapped = isSwitch && { tuningId: before.otherTuningId, otherTuningId: before.tuningId };
+  const settings = { ...before, ...swapped, ...change };
   return { settings: { ...settings, tuningId: chosenTuning(settings, tunings).id }, tunings };
 }
 
 export function changeSettings(change: Partial<Settings>): Promise<boolean> {
   if (change.labelMode) useLookup.setState({ labelMode: null });
-  return edit(({ settings, tunings }) => {
-    lastTuningIds.set(settings.stringCount, settings.tuningId);
-    const tuningId = lastTuningIds.get(change.stringCount ?? settings.stringCount) ?? '';
-    return settle({ ...settings, tuningId, ...change }, tunings);
-  });
+  return edit((data) => settle(data, change));
 }
 
 /** Adds a tuning and switches to it. */
 export function addTuning(name: string, pitches: readonly number[]): Promise<boolean> {
-  const tuning = makeTuning(newId(), tidyName(name), pitches);
-  const choice = { tuningId: tuning.id, stringCount: tuning.stringCount };
-  return edit(({ settings, tunings }) => settle({ ...settings, ...choice }, [...tunings, tuning]));
+  const tuning = { id: newId(), name: tidyName(name), pitches };
+  const choice = { tuningId: tuning.id, stringCount: pitches.length === 7 ? 7 : 6 } as const;
+  return edit((data) => settle({ ...data, tunings: [...data.tunings, tuning] }, choice));
+}
+
+export function changeTuning(
+  id: string,
+  name: string,
+  pitches: readonly number[],
+): Promise<boolean> {
+  return edit(({ tunings }) => ({
+    tunings: tunings.map((own) => (own.id === id ? { id, name: tidyName(name), pitches } : own)),
+  }));
 }
 
 export function deleteTuning(id: string): Promise<boolean> {
-  return edit(({ settings, tunings }) =>
-    settle(
-      settings,
-      tunings.filter((tuning) => tuning.id !== id),
-    ),
+  return edit((data) =>
+    settle({ ...data, tunings: data.tunings.filter((own) => own.id !== id) }, {}),
   );
 }
 
 export function clearAllData(): Promise<boolean> {
   useLookup.setState(useLookup.getInitialState());
   useIdentify.setState(useIdentify.getInitialState());
-  lastTuningIds.clear();
+  useHistory.setState({}, true);
   if (useData.getState().status !== 'stored') return startAfresh();
   return edit(({ clearings }) => ({ ...EMPTY_DATA, clearings: clearings + 1 }));
 }

@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { MIGRATIONS } from './migrations';
 
 export type Database = Pick<
   SQLiteDatabase,
@@ -6,48 +7,6 @@ export type Database = Pick<
 >;
 
 const FILE = 'guitar-chord-finder.db';
-
-/** Entry n takes a database from format n to n + 1. Released entries never change. */
-const MIGRATIONS = [
-  `CREATE TABLE settings (
-     id INTEGER PRIMARY KEY CHECK (id = 1),
-     stringCount INTEGER NOT NULL,
-     tuningId TEXT NOT NULL,
-     leftHanded INTEGER NOT NULL,
-     labelMode TEXT NOT NULL,
-     strumMs INTEGER NOT NULL,
-     arpMs INTEGER NOT NULL,
-     haptics INTEGER NOT NULL,
-     maxFret INTEGER NOT NULL,
-     maxStretch INTEGER NOT NULL,
-     tempoBpm INTEGER NOT NULL
-   );
-   CREATE TABLE tunings (
-     id TEXT PRIMARY KEY NOT NULL,
-     name TEXT NOT NULL,
-     stringCount INTEGER NOT NULL,
-     pitches TEXT NOT NULL
-   );
-   CREATE TABLE progressions (
-     id TEXT PRIMARY KEY NOT NULL,
-     name TEXT NOT NULL,
-     tuningId TEXT NOT NULL,
-     stringCount INTEGER NOT NULL,
-     pitches TEXT NOT NULL,
-     createdAt INTEGER NOT NULL,
-     updatedAt INTEGER NOT NULL,
-     deletedAt INTEGER
-   );
-   CREATE TABLE progression_steps (
-     id TEXT PRIMARY KEY NOT NULL,
-     progressionId TEXT NOT NULL REFERENCES progressions (id) ON DELETE CASCADE,
-     position INTEGER NOT NULL,
-     chordName TEXT NOT NULL,
-     voicing TEXT,
-     pinned INTEGER NOT NULL,
-     UNIQUE (progressionId, position)
-   );`,
-];
 
 let connection: SQLiteDatabase | undefined;
 
@@ -59,10 +18,9 @@ export async function openDatabase(): Promise<Database | 'newer'> {
     'PRAGMA user_version',
   );
   if (format > MIGRATIONS.length) return 'newer';
-  await database.execAsync('PRAGMA foreign_keys = ON');
   if (format < MIGRATIONS.length) {
     await database.withTransactionAsync(async () => {
-      for (const migration of MIGRATIONS.slice(format)) await database.execAsync(migration);
+      for (const statement of MIGRATIONS.slice(format).flat()) await database.execAsync(statement);
       await database.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
     });
   }

@@ -1,5 +1,5 @@
 import type { AppData } from '../model/appData';
-import type { Progression, Step } from '../model/progressions';
+import type { Listing, Step } from '../model/schema';
 import { openDatabase } from './database';
 import { readData, readSteps } from './read';
 import { writeChanges } from './write';
@@ -11,7 +11,7 @@ export type Storage = {
   data: AppData;
   /** Writes all that differs from the last save that succeeded, so each call retries any failure. */
   save: (data: AppData) => Promise<void>;
-  loadSteps: (progression: Progression) => Promise<Step[]>;
+  loadSteps: (listing: Listing) => Promise<Step[]>;
 };
 
 export type StorageFault = 'newer' | 'unreadable';
@@ -41,7 +41,7 @@ export async function openStorage(): Promise<Storage | StorageFault> {
           saved = target;
         });
       },
-      loadSteps: (progression) => enqueue(() => readSteps(database, progression)),
+      loadSteps: (listing) => enqueue(() => readSteps(database, listing)),
     };
   } catch {
     return 'unreadable';

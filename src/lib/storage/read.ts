@@ -1,35 +1,36 @@
 import { EMPTY_DATA, type AppData } from '../model/appData';
-import type { Progression, Step } from '../model/progressions';
+import { ListingSchema, type Listing, type Step } from '../model/schema';
 import type { Database } from './database';
-import { toProgression, toSettings, toStep, toTuning, type Row } from './rows';
+import { createStepReader, toListing, toSettings, toTuning, type Row } from './rows';
 
-/** The row that each step was read from, to be written back as it was until the step is edited. */
-export const storedRows = new WeakMap<Step, Row>();
+/** What each step was read from, to be written back as it was until the step is edited. */
+export const storedSteps = new WeakMap<Step, unknown>();
 
 export async function readData(database: Database): Promise<AppData> {
   const tuningRows = await database.getAllAsync<Row>('SELECT * FROM tunings ORDER BY rowid');
-  const [settingsRow = {}] = await database.getAllAsync<Row>('SELECT * FROM settings');
-  const progressionRows = await database.getAllAsync<Row>(
-    `SELECT *, (SELECT count(*) FROM progression_steps WHERE progressionId = progressions.id) AS stepCount
-     FROM progressions`,
+  const settingRows = await database.getAllAsync<Row>('SELECT * FROM settings');
+  const listingRows = await database.getAllAsync<Row>(
+    `SELECT stringCount, ${Object.keys(ListingSchema.entries).join(', ')} FROM progressions`,
   );
   const tunings = tuningRows.flatMap((row) => toTuning(row) ?? []);
   return {
     ...EMPTY_DATA,
-    settings: toSettings(settingsRow, tunings),
+    settings: toSettings(settingRows, tunings),
     tunings,
-    progressions: progressionRows.map((row) => toProgression(row, tunings)),
+    listings: listingRows.map((row) => toListing(row, tunings)),
   };
 }
 
-export async function readSteps(database: Database, { id, pitches }: Progression): Promise<Step[]> {
-  const rows = await database.getAllAsync<Row>(
-    'SELECT * FROM progression_steps WHERE progressionId = ? ORDER BY position',
-    [id],
+/** Rejects if the steps are not a list, so that such a progression is never opened and overwritten. */
+export async function readSteps(database: Database, listing: Listing): Promise<Step[]> {
+  const [{ steps }] = await database.getAllAsync<{ steps: string }>(
+    'SELECT steps FROM progressions WHERE id = ?',
+    [listing.id],
   );
-  return rows.map((row) => {
-    const step = toStep(row, pitches);
-    storedRows.set(step, row);
+  const toStep = createStepReader(listing);
+  return (JSON.parse(steps) as unknown[]).map((stored) => {
+    const step = toStep(Object(stored));
+    storedSteps.set(step, stored);
     return step;
   });
 }

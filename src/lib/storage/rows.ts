@@ -1,44 +1,36 @@
+import * as v from 'valibot';
+import { DEFAULT_SETTINGS } from '../model/appData';
+import { newId } from '../model/names';
+import { USUAL } from '../model/progression/progression';
+import { firstVoicing } from '../model/progression/steps';
 import {
-  chordOf,
-  firstVoicing,
-  UNTITLED,
-  type Progression,
-  type Step,
-} from '../model/progressions';
-import {
-  DEFAULT_SETTINGS,
-  isWithin,
-  LABEL_MODES,
-  RANGES,
-  STRING_COUNTS,
-  type Range,
+  ListingSchema,
+  SettingsSchema,
+  StepSchema,
+  TuningSchema,
+  VoicingSchema,
+  type Listing,
   type Settings,
-} from '../model/settings';
-import {
-  allTunings,
-  makeTuning,
-  pitchFaults,
-  spellTuning,
-  tuningsFor,
+  type Step,
   type Tuning,
-} from '../model/tunings';
-import { voicingOf, type Barre, type Frets, type Voicing } from '../music';
-
-// Each column is checked alone, so that a bad value costs only itself.
+} from '../model/schema';
+import { allTunings, chosenTuning, spellTuning } from '../model/tunings';
+import { voicingOf, type Voicing } from '../music';
 
 export type Row = Record<string, unknown>;
 
-const FRET_RANGE = { min: 0, max: RANGES.maxFret.max };
-const FINGER_RANGE = { min: 0, max: 4 };
-
-const text = (value: unknown): string | undefined =>
-  (typeof value === 'string' && value) || undefined;
-const time = (value: unknown): number | undefined =>
-  isWithin(value, { min: 0, max: 8e15 }) ? value : undefined;
-const flag = (value: unknown): boolean | undefined =>
-  value === 0 || value === 1 ? value === 1 : undefined;
-const oneOf = <T>(value: unknown, choices: readonly T[]): T | undefined =>
-  choices.find((choice) => choice === value);
+/** The fields that pass the schema. Each is checked alone, so that a bad value costs only itself. */
+function soundFields<Schema extends v.ObjectSchema<v.ObjectEntries, undefined>>(
+  schema: Schema,
+  row: Row,
+): Partial<v.InferOutput<Schema>> {
+  const fields: Row = {};
+  for (const key in schema.entries) {
+    const { success, output } = v.safeParse(schema.entries[key], row[key]);
+    if (success && output !== undefined) fields[key] = output;
+  }
+  return fields;
+}
 
 function json(value: unknown): unknown {
   try {
@@ -48,94 +40,69 @@ function json(value: unknown): unknown {
   }
 }
 
-function toPitches(value: unknown): number[] | undefined {
-  const pitches = json(value);
-  const isValid =
-    Array.isArray(pitches) &&
-    oneOf(pitches.length, STRING_COUNTS) &&
-    pitches.every(Number.isInteger) &&
-    !pitchFaults(pitches).some(Boolean);
-  return isValid ? pitches : undefined;
-}
-
-/** Only the frets must be whole, as the rest can be worked out from them. */
-function toVoicing(value: unknown, strings: number): Voicing | undefined {
-  const stored = (json(value) ?? {}) as Row;
-  const { frets, fingers, barres, baseFret, score } = stored;
-  const isPerString = (list: unknown, range: Range): list is Frets =>
-    Array.isArray(list) &&
-    list.length === strings &&
-    list.every((item) => item === null || isWithin(item, range));
-  const isString = (string: unknown): boolean => isWithin(string, { min: 0, max: strings - 1 });
-  const isBarre = (barre: Barre | null): boolean =>
-    !!barre &&
-    isWithin(barre.fret, FRET_RANGE) &&
-    isString(barre.fromString) &&
-    isString(barre.toString);
-  if (!isPerString(frets, FRET_RANGE)) return undefined;
-  const hasGrip =
-    isPerString(fingers, FINGER_RANGE) &&
-    Array.isArray(barres) &&
-    barres.every(isBarre) &&
-    isWithin(baseFret, FRET_RANGE);
-  return hasGrip
-    ? { ...(stored as Voicing), score: typeof score === 'number' ? score : 0 }
-    : voicingOf(frets);
+/** The tuning that a row names, or else the Standard for its string count. */
+function tuningOf({ tuningId, stringCount }: Row, own: Tuning[]): Tuning {
+  const named = allTunings(own).find(({ id }) => id === tuningId);
+  return named ?? chosenTuning({ stringCount: stringCount === 7 ? 7 : 6, tuningId: '' }, own);
 }
 
 export function toTuning(row: Row): Tuning | undefined {
-  const pitches = toPitches(row.pitches);
-  return pitches && makeTuning(String(row.id), text(row.name) ?? spellTuning(pitches), pitches);
+  const { name, pitches } = soundFields(TuningSchema, { ...row, pitches: json(row.pitches) });
+  return pitches && { id: String(row.id), name: name ?? spellTuning(pitches), pitches };
 }
 
-export function toSettings(row: Row, own: Tuning[]): Settings {
-  const number = (key: keyof typeof RANGES): number => {
-    const value = row[key];
-    return isWithin(value, RANGES[key]) ? value : DEFAULT_SETTINGS[key];
-  };
-  const tuning = tuningOf(row, own);
+export function toSettings(rows: Row[], own: Tuning[]): Settings {
+  const stored = Object.fromEntries(rows.map(({ id, value }) => [id, json(value)]));
+  const { id: tuningId, pitches } = tuningOf(stored, own);
+  const stringCount = pitches.length === 7 ? 7 : 6;
+  return { ...DEFAULT_SETTINGS, ...soundFields(SettingsSchema, stored), tuningId, stringCount };
+}
+
+export function toListing(row: Row, own: Tuning[]): Listing {
+  const fields = soundFields(ListingSchema, { ...row, pitches: json(row.pitches) });
+  const time = fields.createdAt ?? fields.updatedAt ?? 0;
+  const { id: tuningId, pitches } = tuningOf(row, own);
+  const summary = { stepCount: 0, opening: '', deletedAt: null };
   return {
-    stringCount: tuning.stringCount,
-    tuningId: tuning.id,
-    leftHanded: flag(row.leftHanded) ?? DEFAULT_SETTINGS.leftHanded,
-    labelMode: oneOf(row.labelMode, LABEL_MODES) ?? DEFAULT_SETTINGS.labelMode,
-    strumMs: number('strumMs'),
-    arpMs: number('arpMs'),
-    haptics: flag(row.haptics) ?? DEFAULT_SETTINGS.haptics,
-    maxFret: number('maxFret'),
-    maxStretch: number('maxStretch'),
-    tempoBpm: number('tempoBpm'),
-  };
-}
-
-/** The tuning that a row names, or else the Standard for its string count. */
-function tuningOf({ tuningId, stringCount }: Row, own: Tuning[]): Tuning {
-  const [standard] = tuningsFor(
-    oneOf(stringCount, STRING_COUNTS) ?? DEFAULT_SETTINGS.stringCount,
-    own,
-  );
-  return allTunings(own).find((tuning) => tuning.id === tuningId) ?? standard;
-}
-
-export function toProgression(row: Row, own: Tuning[]): Progression {
-  const createdAt = time(row.createdAt) ?? time(row.updatedAt) ?? 0;
-  return {
+    ...USUAL,
+    ...summary,
     id: String(row.id),
-    name: text(row.name) ?? UNTITLED,
-    tuningId: String(row.tuningId),
-    pitches: toPitches(row.pitches) ?? tuningOf(row, own).pitches,
-    stepCount: Number(row.stepCount),
-    createdAt,
-    updatedAt: time(row.updatedAt) ?? createdAt,
-    deletedAt: time(row.deletedAt) ?? null,
+    tuningId,
+    pitches,
+    createdAt: time,
+    updatedAt: time,
+    ...fields,
   };
 }
 
-export function toStep(row: Row, pitches: readonly number[]): Step {
-  const step = { id: String(row.id), chordName: text(row.chordName) ?? '?', pinned: false };
-  if (row.voicing === null) return { ...step, voicing: null };
-  const voicing = toVoicing(row.voicing, pitches.length);
-  if (voicing) return { ...step, voicing, pinned: row.pinned === 1 };
-  const chord = chordOf(step.chordName);
-  return { ...step, voicing: chord && firstVoicing(chord, pitches) };
+/** Only the frets must be whole, as the rest can be worked out from them. */
+function toVoicing(stored: unknown, strings: number): Voicing | undefined {
+  const fields = soundFields(VoicingSchema, Object(stored));
+  if (fields.frets?.length !== strings) return undefined;
+  return v.is(VoicingSchema, fields) && fields.fingers.length === strings
+    ? (fields as Voicing)
+    : voicingOf(fields.frets);
+}
+
+/** Reads a progression's steps. A song has few different shapes, so each is checked once. */
+export function createStepReader({ pitches, beatsPerBar }: Listing): (stored: Row) => Step {
+  const voicings = new Map<string, Voicing | undefined>();
+  return (stored) => {
+    const fields = soundFields(StepSchema, { ...stored, voicing: null });
+    const step = {
+      id: fields.id ?? newId(),
+      chordName: '?',
+      beats: beatsPerBar,
+      pinned: false,
+      ...fields,
+      voicing: null,
+    };
+    if (stored.voicing === null) return step;
+    const key = JSON.stringify(stored.voicing);
+    if (!voicings.has(key)) voicings.set(key, toVoicing(stored.voicing, pitches.length));
+    const voicing = voicings.get(key);
+    return voicing
+      ? { ...step, voicing }
+      : { ...step, voicing: firstVoicing(step.chordName, pitches), pinned: false };
+  };
 }

@@ -1,7 +1,7 @@
-import { EMPTY_DATA, findProgression, type AppData } from '../model/appData';
-import type { Progression, Step } from '../model/progressions';
+import { EMPTY_DATA, type AppData } from '../model/appData';
+import type { Listing, Settings, Tuning } from '../model/schema';
 import type { Database } from './database';
-import { storedRows } from './read';
+import { storedSteps } from './read';
 
 type Value = string | number | boolean | null;
 type Columns = Record<string, Value>;
@@ -14,7 +14,7 @@ const slots = (count: number): string => `(${Array(count).fill('?').join(', ')})
 
 /**
  * Updates only the columns that differ from `before`, so that a value that could not be read is
- * not overwritten by its stand-in. Not INSERT OR REPLACE, whose delete would cascade to the steps.
+ * not overwritten by its stand-in.
  */
 function upsert(table: Table, row: Columns, before?: Columns): Statement[] {
   const columns = Object.keys(row);
@@ -27,10 +27,12 @@ function upsert(table: Table, row: Columns, before?: Columns): Statement[] {
   return [[sql, Object.values(row)]];
 }
 
-function progressionRow(progression: Progression): Columns {
-  const { id, name, tuningId, pitches, createdAt, updatedAt, deletedAt } = progression;
-  const tuning = { tuningId, stringCount: pitches.length, pitches: JSON.stringify(pitches) };
-  return { id, name, ...tuning, createdAt, updatedAt, deletedAt };
+function rowOf<Item extends Tuning | Listing>(item: Item): Columns {
+  return {
+    ...item,
+    stringCount: item.pitches.length,
+    pitches: JSON.stringify(item.pitches),
+  } as Columns;
 }
 
 function deletions(table: Table, before: { id: string }[], after: { id: string }[]): Statement[] {
@@ -40,26 +42,18 @@ function deletions(table: Table, before: { id: string }[], after: { id: string }
     .map(({ id }) => [`DELETE FROM ${table} WHERE id = ?`, [id]]);
 }
 
-function edited<T>(before: T[], after: T[]): T[] {
-  const unchanged = new Set(before);
-  return after.filter((item) => !unchanged.has(item));
+/** Each item that is new or changed, with what it was before. */
+function edited<Item extends { id: string }>(before: Item[], after: Item[]): [Item, Item?][] {
+  const earlier = new Map(before.map((item) => [item.id, item]));
+  return after
+    .filter((item) => item !== earlier.get(item.id))
+    .map((item) => [item, earlier.get(item.id)]);
 }
 
-/** Deletes and reinserts, because unique positions forbid swapping two steps in place. */
-function replaceSteps(progressionId: string, steps: Step[]): Statement[] {
-  const clear: Statement = [
-    'DELETE FROM progression_steps WHERE progressionId = ?',
-    [progressionId],
-  ];
-  if (steps.length === 0) return [clear];
-  const rows = steps.map((step, position) => {
-    const fresh = { ...step, voicing: step.voicing && JSON.stringify(step.voicing) };
-    const { chordName, voicing, pinned } = storedRows.get(step) ?? fresh;
-    return [step.id, progressionId, position, chordName, voicing, pinned] as Value[];
-  });
-  const insert = `INSERT INTO progression_steps (id, progressionId, position, chordName, voicing, pinned)
-                  VALUES ${rows.map((row) => slots(row.length)).join(', ')}`;
-  return [clear, [insert, rows.flat()]];
+function settingChanges(before: Settings, after: Settings): Statement[] {
+  return (Object.keys(after) as (keyof Settings)[])
+    .filter((id) => before[id] !== after[id])
+    .flatMap((id) => upsert('settings', { id, value: JSON.stringify(after[id]) }));
 }
 
 function changes(before: AppData, after: AppData): Statement[] {
@@ -67,28 +61,21 @@ function changes(before: AppData, after: AppData): Statement[] {
     const clear = TABLES.map((table): Statement => [`DELETE FROM ${table}`, []]);
     return [...clear, ...changes({ ...EMPTY_DATA, clearings: after.clearings }, after)];
   }
-  const statements = [
+  return [
     ...deletions('tunings', before.tunings, after.tunings),
-    ...deletions('progressions', before.progressions, after.progressions),
+    ...deletions('progressions', before.listings, after.listings),
+    ...settingChanges(before.settings, after.settings),
+    ...edited(before.tunings, after.tunings).flatMap(([tuning]) =>
+      upsert('tunings', rowOf(tuning)),
+    ),
+    ...edited(before.listings, after.listings).flatMap(([listing, earlier]) => {
+      const row = rowOf(listing);
+      const steps = after.opened[listing.id]?.steps;
+      if (steps && (!earlier || steps !== before.opened[listing.id]?.steps))
+        row.steps = JSON.stringify(steps.map((step) => storedSteps.get(step) ?? step));
+      return upsert('progressions', row, earlier && rowOf(earlier));
+    }),
   ];
-  statements.push(
-    ...upsert('settings', { id: 1, ...after.settings }, { id: 1, ...before.settings }),
-  );
-  for (const { id, name, stringCount, pitches } of edited(before.tunings, after.tunings)) {
-    statements.push(
-      ...upsert('tunings', { id, name, stringCount, pitches: JSON.stringify(pitches) }),
-    );
-  }
-  for (const progression of edited(before.progressions, after.progressions)) {
-    if (progression.isDraft) continue;
-    const { id } = progression;
-    const earlier = findProgression(before, id);
-    const stored = earlier && !earlier.isDraft ? progressionRow(earlier) : undefined;
-    statements.push(...upsert('progressions', progressionRow(progression), stored));
-    const steps = after.steps[id];
-    if (steps && steps !== before.steps[id]) statements.push(...replaceSteps(id, steps));
-  }
-  return statements;
 }
 
 /** Writes all that differs between two states of the data, in one transaction. */

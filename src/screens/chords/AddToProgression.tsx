@@ -1,68 +1,87 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
 import { ProgressionLabel } from '../../components/ProgressionLabel';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
-import { firstVoicing, isInTuning, listed, type Progression } from '../../lib/model/progressions';
-import { spellTuning } from '../../lib/model/tunings';
-import { formatShape, type ChordSpec, type Voicing } from '../../lib/music';
-import { loadSteps, useData } from '../../lib/state/data';
-import { addStep, createProgression, handLimits } from '../../lib/state/progressionActions';
+import { listed } from '../../lib/model/listings';
+import { tidyName } from '../../lib/model/names';
+import { titleFault, UNTITLED } from '../../lib/model/progression/progression';
+import { appendShown, placeIn, type ShownChord } from '../../lib/model/progression/shownChord';
+import type { Listing } from '../../lib/model/schema';
+import { formatShape, type HandLimits } from '../../lib/music';
+import { openProgression, useData } from '../../lib/state/data';
+import { createProgression } from '../../lib/state/progressionActions';
+import { editSong } from '../../lib/state/songEdits';
 import { showToast } from '../../lib/state/toast';
 import { layout } from '../../lib/theme';
 
-type Shown = { chord: ChordSpec; voicing: Voicing; pitches: readonly number[] };
-
-/** Says beforehand what a progression in another tuning gets in place of the shape on screen. */
-function substitute(progression: Progression, { chord, pitches }: Shown): string | undefined {
-  if (isInTuning(progression, pitches)) return undefined;
-  const first = firstVoicing(chord, progression.pitches, handLimits());
-  const shape = first ? `${formatShape(first.frets)} instead` : 'no shape';
-  return `in ${spellTuning(progression.pitches)}, so it gets ${shape}`;
+/** Says beforehand what a progression gets, if that is not the name and shape on screen. */
+function difference(listing: Listing, shown: ShownChord, limits: HandLimits): string | undefined {
+  const { chordName, voicing, isSubstitute } = placeIn(listing, shown, limits);
+  if (!isSubstitute && chordName === shown.name) return undefined;
+  return `gets ${chordName}, ${voicing ? formatShape(voicing.frets) : 'with no shape'}`;
 }
 
-function Choices({
-  shown,
-  onChoose,
-}: {
-  shown: Shown;
-  onChoose: (progression: Progression) => void;
-}): ReactElement {
-  const progressions = useData((data) => data.progressions);
-  const rows = useMemo(() => listed(progressions), [progressions]);
+type ChoiceProps = { shown: ShownChord; onChoose: (id: string, name: string) => void };
+
+function Choices({ shown, onChoose }: ChoiceProps): ReactElement {
+  const { listings, tunings, settings } = useData();
+  const rows = useMemo(() => listed(listings), [listings]);
+  const [newName, setNewName] = useState<string | null>(null);
+
+  if (newName !== null) {
+    const fault = titleFault(newName);
+    const create = (): unknown =>
+      fault ?? onChoose(createProgression(), tidyName(newName) || UNTITLED);
+    return (
+      <>
+        <Field
+          label="New progression's name"
+          placeholder="Name"
+          value={newName}
+          onChangeText={setNewName}
+          onSubmitEditing={create}
+          autoFocus
+          error={fault}
+          hint={`It starts with ${shown.name}`}
+        />
+        <Button label="Create and add" variant="filled" disabled={!!fault} onPress={create} />
+      </>
+    );
+  }
   return (
     <>
       <FlatList
         data={rows}
         renderItem={({ item }) => (
           <Row>
-            <Touchable onPress={() => onChoose(item)} style={layout.fill}>
-              <ProgressionLabel progression={item} remark={substitute(item, shown)} />
+            <Touchable onPress={() => onChoose(item.id, item.name)} style={layout.fill}>
+              <ProgressionLabel
+                listing={item}
+                tunings={tunings}
+                remark={difference(item, shown, settings)}
+              />
             </Touchable>
           </Row>
         )}
       />
-      <Button label="New progression" icon="plus" onPress={() => onChoose(createProgression())} />
+      <Button label="New progression" icon="plus" onPress={() => setNewName('')} />
     </>
   );
 }
 
 /** The button, and the sheet that asks which progression. */
-export function AddToProgression({ shown }: { shown: Shown | null }): ReactElement {
+export function AddToProgression({ shown }: { shown: ShownChord | null }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
-  async function add(progression: Progression): Promise<void> {
+  async function add(id: string, name: string): Promise<void> {
     setIsOpen(false);
-    if (!shown || !(await loadSteps(progression.id))) return;
-    const { chord, voicing, pitches } = shown;
-    const refusal = addStep(
-      progression.id,
-      chord,
-      isInTuning(progression, pitches) ? voicing : undefined,
-    );
-    showToast(refusal ?? `Added ${chord.display} to ${progression.name}`);
+    if (!shown || !(await openProgression(id))) return;
+    const refusal = editSong(id, (song, limits) => appendShown(shown)({ ...song, name }, limits));
+    showToast(refusal ?? `Added ${shown.name} to ${name}`);
   }
 
   return (

@@ -8,21 +8,20 @@ import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
 import { VoicingPager } from '../../components/VoicingPager';
-import { LABEL_MODES } from '../../lib/model/settings';
+import { LABEL_MODES } from '../../lib/model/ranges';
 import { spellTuning } from '../../lib/model/tunings';
 import type { ChordSpec } from '../../lib/music';
 import { currentTuning, useData } from '../../lib/state/data';
-import { lookUp, useLookup } from '../../lib/state/lookup';
+import { lookUp, useLookup, useNeckLength, useOpenStrings } from '../../lib/state/lookup';
 import { layout, space } from '../../lib/theme';
 import type { TabScreen } from '../../navigation/routes';
+import { GuitarChip } from '../guitar/GuitarChip';
+import { shapeUnderCapo } from '../guitar/shapeUnderCapo';
 import { AddToProgression } from './AddToProgression';
 import { Filter } from './Filter';
 import { NoVoicing } from './NoVoicing';
 import { PlayButtons } from './PlayButtons';
 import { useVoicings } from './useVoicings';
-
-/** Everything on the screen but the strings. */
-const RESERVED_HEIGHT = 520;
 
 /** "C E G B", then any slash bass. */
 function spellOut({ tones, bassTone }: ChordSpec): string {
@@ -30,9 +29,11 @@ function spellOut({ tones, bassTone }: ChordSpec): string {
 }
 
 export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement {
-  const { text, error, chord, showGhosts, labelMode: chosenLabels } = useLookup();
+  const { text, error, chord, showGhosts, capo, labelMode: chosenLabels } = useLookup();
   const settings = useData((data) => data.settings);
-  const { name: tuningName, pitches } = useData(currentTuning);
+  const tuning = useData(currentTuning);
+  const pitches = useOpenStrings();
+  const neckLength = useNeckLength();
   const labelMode = chosenLabels ?? settings.labelMode;
 
   const { voicing, paging, remark } = useVoicings(pitches);
@@ -40,7 +41,13 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
 
   return (
     <Screen
-      header={<Header title="Chords" onSettings={() => navigation.navigate('Settings')} />}
+      header={
+        <Header
+          title="Chords"
+          actions={<GuitarChip />}
+          onSettings={() => navigation.navigate('Settings')}
+        />
+      }
       footer={<PlayButtons voicing={voicing} pitches={pitches} />}
     >
       <ChordField
@@ -52,29 +59,34 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
         hint={chord ? spellOut(chord) : 'Type a chord, e.g. Cmaj7'}
       >
         {text !== '' && (
-          <IconButton label="Clear name" icon="close" tone="faded" onPress={() => lookUp('')} />
+          <IconButton label="Clear name" icon="close" tone="muted" onPress={() => lookUp('')} />
         )}
         <Filter />
       </ChordField>
       <Fretboard
         pitches={pitches}
         leftHanded={settings.leftHanded}
-        maxFret={settings.maxFret}
+        maxFret={neckLength}
         shape={chord ? (voicing ?? null) : openStrings}
         chord={chord}
         labelMode={chord ? labelMode : 'notes'}
         showGhosts={showGhosts}
-        reservedHeight={RESERVED_HEIGHT}
+        capo={capo}
         paging={paging}
       />
       <View style={styles.controls}>
         {!chord && (
           <Text
-            tone="faded"
+            tone="muted"
             style={styles.tuning}
-          >{`${tuningName} · ${spellTuning(pitches)}`}</Text>
+          >{`${tuning.name} · ${spellTuning(tuning.pitches)}`}</Text>
         )}
-        {chord && voicing && <VoicingPager {...{ chord, voicing, pitches, paging, remark }} />}
+        {chord && voicing && (
+          <VoicingPager
+            {...{ chord, voicing, pitches, paging, remark }}
+            underCapo={shapeUnderCapo(chord.display, capo)}
+          />
+        )}
         {chord && !voicing && <NoVoicing chord={chord} pitches={pitches} />}
         <Segmented
           label="Dot labels"
@@ -93,7 +105,11 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
             style={layout.fill}
           />
           <AddToProgression
-            shown={chord && voicing && !error ? { chord, voicing, pitches } : null}
+            shown={
+              chord && voicing && !error
+                ? { name: chord.display, voicing, pitches: tuning.pitches, capo }
+                : null
+            }
           />
         </View>
       </View>

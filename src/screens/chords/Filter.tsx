@@ -3,15 +3,16 @@ import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { StepperRow, SwitchRow } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
-import { RANGES } from '../../lib/model/settings';
+import { RANGES } from '../../lib/model/ranges';
 import { useData } from '../../lib/state/data';
-import { useFilters, useLookup, WHOLE_NECK } from '../../lib/state/lookup';
+import { useFilters, useLookup, useNeckLength, WHOLE_NECK } from '../../lib/state/lookup';
 import { changeSettings } from '../../lib/state/settingsActions';
 
 /** The Filter button and its sheet. */
 export const Filter = memo(function Filter(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const neckLength = useData((data) => data.settings.maxFret);
+  const savedLength = useData((data) => data.settings.maxFret);
+  const neckLength = useNeckLength();
   const { minFret, maxFret, maxStretch, rootInBass } = useFilters();
   const isInForce = minFret > 0 || maxFret < neckLength || rootInBass;
   // A range that reaches the end of the neck grows with it.
@@ -56,7 +57,7 @@ export const Filter = memo(function Filter(): ReactElement {
           <StepperRow
             label="Neck length"
             detail="Saved, and used by progressions"
-            value={neckLength}
+            value={savedLength}
             range={RANGES.maxFret}
             onChange={(frets) => changeSettings({ maxFret: frets })}
           />

@@ -1,7 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { RANGES } from '../../lib/model/settings';
+import { aboveCapo } from '../../lib/model/capo';
+import { RANGES } from '../../lib/model/ranges';
 import { relaxLimits, type ChordSpec, type HandLimits } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { useFilters, useLookup, WHOLE_NECK } from '../../lib/state/lookup';
@@ -23,10 +24,12 @@ export function NoVoicing({
 }): ReactElement {
   const neckLength = useData((data) => data.settings.maxFret);
   const { minFret, maxFret, maxStretch, rootInBass } = useFilters();
-  const relaxed = useMemo(
-    () => relaxLimits(chord, pitches, { maxFret: neckLength, maxStretch }, LIMITS),
-    [chord, pitches, neckLength, maxStretch],
-  );
+  const capo = useLookup((lookup) => lookup.capo);
+  const relaxed = useMemo(() => {
+    const from = aboveCapo({ maxFret: neckLength, maxStretch }, capo);
+    const found = relaxLimits(chord, pitches, from, aboveCapo(LIMITS, capo));
+    return found && { ...found, maxFret: neckLength + found.maxFret - from.maxFret };
+  }, [chord, pitches, neckLength, maxStretch, capo]);
   if (!relaxed) {
     return (
       <Banner

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { Paging } from '../../components/Pager';
+import { isSameTuning } from '../../lib/model/tunings';
 import { findVoicings, isSameShape, voicingOf, type Voicing } from '../../lib/music';
 import { useFilters, useLookup } from '../../lib/state/lookup';
 
@@ -15,7 +16,7 @@ export function useVoicings(pitches: readonly number[]): Listing {
     [chord, pitches, filters],
   );
   const extra = useMemo(() => {
-    const applies = own?.name === name && own.pitches.join() === pitches.join();
+    const applies = own?.name === name && isSameTuning(own.pitches, pitches);
     const isMissing = applies && !found.some(({ frets }) => isSameShape(frets, own.frets));
     return isMissing ? voicingOf(own.frets) : undefined;
   }, [own, name, pitches, found]);

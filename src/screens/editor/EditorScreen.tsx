@@ -1,151 +1,105 @@
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Header } from '../../components/Header';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
+import { Footer, Page } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
-import { UndoBar } from '../../components/UndoBar';
-import { findProgression } from '../../lib/model/appData';
-import type { Progression, Step } from '../../lib/model/progressions';
+import type { Progression } from '../../lib/model/schema';
 import { useData } from '../../lib/state/data';
-import { discardDraft, removeStep, restoreStep, UNDO_MS } from '../../lib/state/progressionActions';
-import { layout } from '../../lib/theme';
+import { layout, space } from '../../lib/theme';
 import type { ProgressionScreen } from '../../navigation/routes';
-import { AddChordField, type AddChordHandle } from './AddChordField';
-import { NameField } from './NameField';
+import { ChartView } from './chart/ChartView';
+import { EditorHeader } from './EditorHeader';
+import { EntryPanel } from './entry/EntryPanel';
+import { fillsScreen, useEntry } from './entry/useEntry';
 import { OptimizeButton, RevoiceBanner } from './SolverControls';
-import { StepActions, StepBoard } from './StepBoard';
+import { SongSetup } from './SongSetup';
+import { StepBar } from './StepBar';
+import { StepBoard } from './StepBoard';
 import { StepCards } from './StepCards';
 import { TransitionView } from './TransitionView';
 import { Transport } from './Transport';
 import { useSelection } from './useSelection';
 
-const VIEWS = ['Voicing', 'Transition view'] as const;
+const VIEWS = ['Chart', 'Voicing', 'Transition'] as const;
 
-/** Everything on the screen but the strings. */
-const RESERVED_HEIGHT = 570;
+type Props = { song: Progression; onBack: () => void; onSettings: () => void };
 
-type Props = {
-  progression: Progression;
-  steps: Step[];
-  onBack: () => void;
-  onSettings: () => void;
-};
-
-function Editor({ progression, steps, ...header }: Props): ReactElement {
-  const [isAdding, setIsAdding] = useState(steps.length === 0);
-  const [view, setView] = useState<(typeof VIEWS)[number]>('Voicing');
-  const [removed, setRemoved] = useState<{ step: Step; position: number } | null>(null);
-  const adder = useRef<AddChordHandle>(null);
-  const { id } = progression;
+function Editor({ song, ...header }: Props): ReactElement {
+  const { id, name, steps } = song;
+  const [view, setView] = useState<(typeof VIEWS)[number]>('Chart');
   const { position, soundingId, select, ...playback } = useSelection(steps);
+  const entry = useEntry(song, select);
+  const { draft } = entry;
   const step = steps.at(position);
-  const openStep = useCallback(
+  const openShape = useCallback(
     (stepId: string) => {
       select(stepId);
       setView('Voicing');
     },
     [select],
   );
-  const remove = useCallback(
-    (gone: Step, from: number) => {
-      void removeStep(id, gone.id);
-      setRemoved({ step: gone, position: from });
-    },
-    [id],
-  );
-  useEffect(() => {
-    const timer = setTimeout(() => setRemoved(null), UNDO_MS);
-    return () => clearTimeout(timer);
-  }, [removed]);
 
-  function undoRemoval(): void {
-    if (!removed) return;
-    void restoreStep(id, removed.step, removed.position);
-    select(removed.step.id);
-    setRemoved(null);
+  function content(): ReactElement {
+    if (!step)
+      return (
+        <Notice
+          title="No chords yet"
+          detail="Paste a chord sheet, or type a line such as | Am7 D7 | Gmaj7 |"
+        />
+      );
+    if (view === 'Chart')
+      return <ChartView {...{ song, step, soundingId }} onSelect={select} onOpen={openShape} />;
+    return (
+      <Page>
+        <StepCards {...{ song, position, soundingId }} onSelect={select} />
+        {view === 'Voicing' ? (
+          <StepBoard {...{ song, step }} onTouch={select} />
+        ) : (
+          <TransitionView {...{ song, position }} onSelect={select} />
+        )}
+      </Page>
+    );
   }
 
   return (
-    <Screen
-      header={
-        <Header {...header}>
-          <NameField progression={progression} />
-        </Header>
-      }
-      notice={
-        removed && (
-          <UndoBar
-            message={`Removed ${removed.step.chordName}`}
-            undoLabel="Undo"
-            onUndo={undoRemoval}
-          />
-        )
-      }
-      footer={<Transport id={id} isEmpty={!step} {...playback} />}
-    >
-      {isAdding && (
-        <AddChordField
-          id={progression.id}
-          ref={adder}
-          onAdded={() => select(useData.getState().steps[id]!.at(-1)!.id)}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
-      <View style={[layout.stack, layout.grow]}>
-        <RevoiceBanner progression={progression} />
-        {step && (
-          <StepCards
-            {...{ progression, steps, position, soundingId }}
-            onRemove={remove}
-            onOpen={openStep}
-          />
-        )}
-        <View style={layout.row}>
-          <Button
-            label="Add chord"
-            icon="plus"
-            variant={isAdding ? 'active' : 'outlined'}
-            onPress={() => (isAdding ? adder.current?.submit() : setIsAdding(true))}
-            style={layout.grow}
-          />
-          <OptimizeButton id={progression.id} disabled={!step} />
-        </View>
-        {step ? (
-          <>
-            <View style={layout.row}>
-              <View style={layout.fill}>
-                <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
-              </View>
-              <StepActions
-                id={id}
-                step={step}
-                onTouch={select}
-                onRemove={() => remove(step, position)}
-              />
+    <View style={layout.fill}>
+      <EditorHeader {...{ id, name, ...header }} />
+      {!draft && (
+        <View style={styles.controls}>
+          <View style={styles.setup}>
+            <SongSetup song={song} />
+            <OptimizeButton id={id} disabled={!step} />
+          </View>
+          <RevoiceBanner song={song} />
+          <View style={layout.row}>
+            <View style={layout.fill}>
+              <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
             </View>
-            {view === 'Voicing' ? (
-              <StepBoard
-                id={progression.id}
-                pitches={progression.pitches}
-                step={step}
-                onTouch={select}
-                reservedHeight={RESERVED_HEIGHT}
-              />
-            ) : (
-              <TransitionView
-                {...{ steps, position }}
-                onSelect={select}
-                reservedHeight={RESERVED_HEIGHT}
-              />
-            )}
-          </>
-        ) : (
-          <Notice title="No chords yet" detail="Try C, Am, F and G, one at a time." />
-        )}
-      </View>
-    </Screen>
+            <IconButton
+              label="Edit as text"
+              icon="text"
+              onPress={() => entry.open({ kind: 'rewrite' })}
+            />
+          </View>
+        </View>
+      )}
+      {!(draft && fillsScreen(draft)) && <View style={styles.content}>{content()}</View>}
+      {draft && <EntryPanel song={song} entry={entry} />}
+      {!draft && step && <StepBar id={id} step={step} onTouch={select} onType={entry.open} />}
+      {!draft && !step && (
+        <Footer>
+          <Button
+            label="Add chords"
+            icon="plus"
+            variant="filled"
+            onPress={() => entry.open({ kind: 'append' })}
+            style={layout.fill}
+          />
+        </Footer>
+      )}
+      <Transport song={song} isHidden={!!draft || !step} {...playback} />
+    </View>
   );
 }
 
@@ -154,28 +108,33 @@ export function EditorScreen({
   route,
 }: ProgressionScreen<'ProgressionEditor'>): ReactElement | null {
   const { id } = route.params;
-  const progression = useData((data) => findProgression(data, id));
-  const steps = useData((data) => data.steps[id]);
+  const song = useData((data) => data.opened[id]);
 
   // "Clear all data" can remove the progression while its editor is open behind Settings.
-  const isGone = !progression;
+  const isGone = !song;
   useEffect(() => {
-    if (isGone && navigation.getState().index > 0) navigation.popToTop();
+    if (isGone) navigation.popToTop();
   }, [isGone, navigation]);
 
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => void discardDraft(id)),
-    [navigation, id],
-  );
-
-  if (!progression || !steps) return null;
+  if (!song) return null;
   return (
     <Editor
       key={id}
-      progression={progression}
-      steps={steps}
+      song={song}
       onBack={navigation.goBack}
       onSettings={() => navigation.navigate('Settings')}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { paddingLeft: space.l, paddingRight: space.xs },
+  setup: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.s,
+    paddingTop: space.xs,
+    paddingRight: space.xs,
+  },
+  content: { flex: 1, overflow: 'hidden' },
+});

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { countChords, isInTuning, type Progression } from '../../lib/model/progressions';
-import { spellTuning } from '../../lib/model/tunings';
+import { counted } from '../../lib/model/progression/progression';
+import { isHeldByPins, optimize, revoice } from '../../lib/model/progression/shapeEdits';
+import type { Progression } from '../../lib/model/schema';
+import { isSameTuning, spellTuning } from '../../lib/model/tunings';
 import { currentTuning, useData } from '../../lib/state/data';
-import { optimizeProgression, revoiceProgression } from '../../lib/state/progressionActions';
+import { editSong } from '../../lib/state/songEdits';
 import { showToast } from '../../lib/state/toast';
-import { layout } from '../../lib/theme';
 
 /** Button props that draw a spinner first, since the solver then holds the JavaScript thread. */
 function useSlowPress(work: () => void): { busy: boolean; onPress: () => void } {
@@ -24,23 +25,38 @@ function useSlowPress(work: () => void): { busy: boolean; onPress: () => void } 
   return { busy, onPress };
 }
 
-export function OptimizeButton({ id, disabled }: { id: string; disabled: boolean }): ReactElement {
-  const press = useSlowPress(() => {
-    const outcome = optimizeProgression(id);
-    if (outcome === 'pins') showToast('Nothing changed: unpin a chord to get smoother shapes');
-    else if (outcome === 0) showToast('Nothing changed: these are already the smoothest');
-    else showToast(`Changed ${countChords(outcome)}`);
+function optimizeAndReport(id: string): void {
+  editSong(id, (song, limits) => {
+    const smooth = optimize(song, limits);
+    const changed = smooth.steps.filter((step, at) => step !== song.steps[at]).length;
+    if (changed > 0) showToast(`Changed ${counted(changed, 'chord')}`);
+    else if (isHeldByPins(song, limits))
+      showToast('Nothing changed: unpin a chord to get smoother shapes');
+    else showToast('Nothing changed: these are already the smoothest');
+    return smooth;
   });
-  return <Button label="Optimize voicings" disabled={disabled} style={layout.grow} {...press} />;
 }
 
-export function RevoiceBanner({ progression }: { progression: Progression }): ReactElement | null {
+export function OptimizeButton({ id, disabled }: { id: string; disabled: boolean }): ReactElement {
+  const press = useSlowPress(() => optimizeAndReport(id));
+  return (
+    <Button
+      label="Optimize"
+      aria-label="Optimize voicings"
+      variant="plain"
+      disabled={disabled}
+      {...press}
+    />
+  );
+}
+
+export function RevoiceBanner({ song }: { song: Progression }): ReactElement | null {
   const tuning = useData(currentTuning);
-  const press = useSlowPress(() => revoiceProgression(progression.id));
-  if (isInTuning(progression, tuning.pitches)) return null;
+  const press = useSlowPress(() => editSong(song.id, revoice(tuning)));
+  if (isSameTuning(song.pitches, tuning.pitches)) return null;
   return (
     <Banner
-      message={`These shapes are for ${spellTuning(progression.pitches)}. Re-voicing for ${tuning.name} replaces them and clears the pins.`}
+      message={`These shapes are for ${spellTuning(song.pitches)}. Re-voicing for ${tuning.name} replaces them and clears the pins.`}
     >
       <Button label="Re-voice for current tuning" {...press} />
     </Banner>

@@ -1,56 +1,38 @@
-import { memo, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
-import { IconButton } from '../../components/Button';
 import { Fretboard } from '../../components/fretboard/Fretboard';
 import { VoicingPager } from '../../components/VoicingPager';
-import { chordOf, isMisnamed, type Step } from '../../lib/model/progressions';
-import { findVoicings, isSameShape } from '../../lib/music';
+import { aboveCapo } from '../../lib/model/capo';
+import { changeStep } from '../../lib/model/progression/stepEdits';
+import { chordOf, isMisnamed } from '../../lib/model/progression/steps';
+import type { Progression, Step } from '../../lib/model/schema';
+import { findVoicings, isSameShape, transposeNames } from '../../lib/music';
 import { useData } from '../../lib/state/data';
-import { changeStep } from '../../lib/state/progressionActions';
+import { editSong } from '../../lib/state/songEdits';
 
-/** `onTouch` holds the board on the step, so that playback cannot move it from under the finger. */
-type StepProps = { id: string; step: Step; onTouch: (stepId: string) => void };
-
-export function StepActions({
-  id,
-  step,
-  onTouch,
-  onRemove,
-}: StepProps & { onRemove: () => void }): ReactElement {
-  const { chordName, pinned } = step;
-  return (
-    <>
-      <IconButton
-        label={`${pinned ? 'Unpin' : 'Pin'} ${chordName}`}
-        icon="pin"
-        tone={pinned ? 'abalone' : 'faded'}
-        disabled={!step.voicing}
-        onPressIn={() => onTouch(step.id)}
-        onPress={() => changeStep(id, step.id, { pinned: !pinned })}
-      />
-      <IconButton
-        label={`Remove ${chordName}`}
-        icon="trash"
-        tone="faded"
-        onPressIn={() => onTouch(step.id)}
-        onPress={onRemove}
-      />
-    </>
-  );
+function troubleWith(step: Step, pitches: readonly number[], canBeVoiced: boolean): string | null {
+  const { chordName, voicing } = step;
+  if (chordName === null) return 'N.C. is a rest, with no chord to play.';
+  if (!voicing) {
+    const advice = canBeVoiced
+      ? 'Optimize will give it one.'
+      : 'A wider stretch or a longer neck in the Filter on Chords may give it one.';
+    return `${chordName} has no voicing, so it is silent. ${advice}`;
+  }
+  if (!isMisnamed(step, pitches)) return null;
+  const fault = chordOf(chordName)
+    ? `This shape is not ${chordName}`
+    : `${chordName} cannot be read as a chord`;
+  return `${fault}. It still plays, and Optimize leaves it alone.`;
 }
 
-type Props = StepProps & { pitches: readonly number[]; reservedHeight: number };
+type Props = { song: Progression; step: Step; onTouch: (stepId: string) => void };
 
-/** A step on the full fretboard. Paging to another voicing overrides the step, and pins any but the first. */
-export const StepBoard = memo(function StepBoard({
-  id,
-  pitches,
-  step,
-  onTouch,
-  reservedHeight,
-}: Props): ReactElement {
-  const { leftHanded, labelMode, maxFret, maxStretch } = useData((data) => data.settings);
+/** A step on the full fretboard. Paging overrides the step, and pins any voicing but the first. */
+export function StepBoard({ song: { id, pitches, capo }, step, onTouch }: Props): ReactElement {
+  const settings = useData((data) => data.settings);
+  const { leftHanded, labelMode } = settings;
+  const { maxFret, maxStretch } = aboveCapo(settings, capo);
   const { chordName, voicing } = step;
   const chord = useMemo(() => chordOf(chordName), [chordName]);
   const voicings = useMemo(
@@ -62,28 +44,31 @@ export const StepBoard = memo(function StepBoard({
     count: voicings.length,
     onChange(page: number) {
       onTouch(step.id);
-      void changeStep(id, step.id, { voicing: voicings[page], pinned: page > 0 });
+      editSong(
+        id,
+        changeStep(step.id, { voicing: voicings[page], pinned: page > 0 }),
+        `page ${step.id}`,
+      );
     },
   };
-  const advice =
-    voicings.length > 0
-      ? 'Optimize will give it one.'
-      : 'A wider stretch or a longer neck in the Filter on Chords may give it one.';
+  const trouble = troubleWith(step, pitches, voicings.length > 0);
 
   return (
-    <View>
+    <>
       <Fretboard
-        {...{ pitches, leftHanded, maxFret, chord, labelMode, reservedHeight, paging }}
+        {...{ pitches, leftHanded, maxFret, capo, chord, labelMode, paging }}
         shape={voicing}
         showGhosts
       />
-      {chord && voicing && <VoicingPager {...{ chord, voicing, pitches, paging }} />}
-      {voicing && isMisnamed(step, pitches) && (
-        <Banner
-          message={`${chord ? `This shape is not ${chordName}` : `${chordName} cannot be read as a chord`}. It still plays, and Optimize leaves it alone.`}
+      {chord && voicing && (
+        <VoicingPager
+          {...{ chord, voicing, pitches, paging }}
+          underCapo={
+            capo === 0 ? undefined : `sounds as ${transposeNames([chord.display], capo)[0]}`
+          }
         />
       )}
-      {!voicing && <Banner message={`${chordName} has no voicing, so it is silent. ${advice}`} />}
-    </View>
+      {trouble && <Banner message={trouble} />}
+    </>
   );
-});
+}

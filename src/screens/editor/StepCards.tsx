@@ -1,20 +1,21 @@
-import { memo, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import { DragList } from '../../components/DragList';
-import { ChordDiagram, DIAGRAM } from '../../components/fretboard/ChordDiagram';
+import { CHORD_BOX, ChordBox } from '../../components/fretboard/ChordBox';
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { chordOf, isMisnamed, type Progression, type Step } from '../../lib/model/progressions';
+import { labelOf } from '../../lib/model/progression/progression';
+import { moveStep, removeStep } from '../../lib/model/progression/stepEdits';
+import { isMisnamed } from '../../lib/model/progression/steps';
+import type { Progression, Step } from '../../lib/model/schema';
 import { formatShape } from '../../lib/music';
 import { useData } from '../../lib/state/data';
-import { moveStep } from '../../lib/state/progressionActions';
-import { color, size, space } from '../../lib/theme';
+import { editSong } from '../../lib/state/songEdits';
+import { size, space, themedStyles } from '../../lib/theme';
 
 // Four cards fit across a 390 pt phone.
-const CARD_WIDTH = DIAGRAM.width + space.s;
-const CARD_GAP = 5;
-const LONG_NAME = 5;
+const CARD_WIDTH = CHORD_BOX.width + 2;
+const CARD_GAP = 3;
 const ACTIONS = [
   { name: 'earlier', label: 'Move earlier' },
   { name: 'later', label: 'Move later' },
@@ -28,8 +29,7 @@ type CardProps = {
   position: number;
   look?: 'selected' | 'dragged';
   isSounding: boolean;
-  onOpen: (stepId: string) => void;
-  onRemove: (step: Step, position: number) => void;
+  onSelect: (stepId: string) => void;
 };
 
 const StepCard = memo(function StepCard({
@@ -39,24 +39,25 @@ const StepCard = memo(function StepCard({
   position,
   look,
   isSounding,
-  onOpen,
-  onRemove,
+  onSelect,
 }: CardProps): ReactElement {
+  const styles = useStyles();
   const leftHanded = useData((data) => data.settings.leftHanded);
   const { chordName, voicing, pinned } = step;
-  const chord = useMemo(() => chordOf(chordName), [chordName]);
-  const hasBadName = useMemo(() => isMisnamed(step, pitches), [step, pitches]);
+  const name = labelOf(step);
+  const hasBadName = isMisnamed(step, pitches);
+  const blank = chordName === null ? 'Rest' : 'No voicing';
   const facts = [
-    `${position + 1}. ${chordName}`,
-    voicing ? formatShape(voicing.frets) : 'no voicing',
+    `${position + 1}. ${name}`,
+    voicing ? formatShape(voicing.frets) : blank.toLowerCase(),
     pinned && 'pinned',
     hasBadName && 'name does not match',
     isSounding && 'playing',
   ];
 
   function act({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
-    if (actionName === 'delete') onRemove(step, position);
-    else void moveStep(id, position, position + (actionName === 'later' ? 1 : -1));
+    const to = position + (actionName === 'later' ? 1 : -1);
+    editSong(id, actionName === 'delete' ? removeStep(step.id) : moveStep(position, to));
   }
 
   return (
@@ -65,93 +66,74 @@ const StepCard = memo(function StepCard({
       aria-label={facts.filter(Boolean).join(', ')}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={act}
-      onPress={() => onOpen(step.id)}
+      onPress={() => onSelect(step.id)}
       style={[styles.card, isSounding && styles.sounding, look && styles[look]]}
     >
-      <Text
-        variant={chordName.length > LONG_NAME ? 'caption' : 'action'}
-        tone={hasBadName ? 'coral' : 'pearl'}
-        numberOfLines={2}
-        allowFontScaling={false}
-        style={styles.name}
-      >
-        {hasBadName ? `${chordName} ?` : chordName}
-      </Text>
-      <View style={styles.diagram}>
-        {voicing ? (
-          <ChordDiagram {...{ voicing, chord, pitches, leftHanded }} />
-        ) : (
-          <Text variant="caption" tone="coral">
-            No voicing
-          </Text>
-        )}
-        {pinned && (
-          <View style={styles.pin}>
-            <Icon name="pin" tone="abalone" size={13} />
-          </View>
-        )}
-      </View>
+      <ChordBox
+        name={hasBadName ? `${name} ?` : name}
+        tone={hasBadName ? 'danger' : 'text'}
+        {...{ voicing, blank, leftHanded }}
+      />
+      {pinned && (
+        <View style={styles.pin}>
+          <Icon name="pin" tone="accent" size={13} />
+        </View>
+      )}
     </Touchable>
   );
 });
 
-type Props = Pick<CardProps, 'onOpen' | 'onRemove'> & {
-  progression: Progression;
-  steps: Step[];
+type Props = Pick<CardProps, 'onSelect'> & {
+  song: Progression;
   position: number;
   soundingId: string | null;
 };
 
 export function StepCards({
-  progression: { id, pitches },
-  steps,
+  song: { id, pitches, steps },
   position,
   soundingId,
-  ...events
+  onSelect,
 }: Props): ReactElement {
-  // A slow tap arrives as a move to the same place, and opens the card too.
+  const styles = useStyles();
+  // A slow tap arrives as a move to the same place, and selects the card too.
   function move(from: number, to: number): void {
-    void moveStep(id, from, to);
-    events.onOpen(steps[from].id);
+    editSong(id, moveStep(from, to));
+    onSelect(steps[from].id);
   }
 
   return (
-    <DragList
-      items={steps}
-      itemWidth={CARD_WIDTH + CARD_GAP}
-      focusIndex={position}
-      onMove={move}
-      renderItem={(step, index, isDragged) => (
-        <StepCard
-          {...{ id, pitches, step, ...events }}
-          position={index}
-          isSounding={step.id === soundingId}
-          look={isDragged ? 'dragged' : step === steps[position] ? 'selected' : undefined}
-        />
-      )}
-    />
+    <View style={styles.row}>
+      <DragList
+        items={steps}
+        itemWidth={CARD_WIDTH + CARD_GAP}
+        focusIndex={position}
+        onMove={move}
+        renderItem={(step, index, isDragged) => (
+          <StepCard
+            {...{ id, pitches, step, onSelect }}
+            position={index}
+            isSounding={step.id === soundingId}
+            look={isDragged ? 'dragged' : step === steps[position] ? 'selected' : undefined}
+          />
+        )}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((color) => ({
+  row: { paddingVertical: space.s },
   card: {
     width: CARD_WIDTH,
-    flexDirection: 'column',
     marginRight: CARD_GAP,
     borderWidth: 1,
     borderRadius: size.radius,
-    borderColor: color.hairline,
-    backgroundColor: color.raised,
+    borderColor: color.divider,
+    backgroundColor: color.surface,
   },
-  selected: { borderColor: color.abalone },
-  sounding: { backgroundColor: color.abaloneWash },
-  dragged: { borderColor: color.pearl },
-  name: { height: 34, paddingTop: space.xs + 2, lineHeight: 14, textAlign: 'center' },
-  pin: { position: 'absolute', bottom: 2, left: 2 },
-  diagram: {
-    height: DIAGRAM.height + 2,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+  selected: { borderColor: color.accent },
+  sounding: { backgroundColor: color.accentWash },
+  dragged: { borderColor: color.text },
+  pin: { position: 'absolute', bottom: 2, right: 1 },
+}));

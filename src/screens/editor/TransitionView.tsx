@@ -4,20 +4,19 @@ import { TransitionBoard } from '../../components/fretboard/TransitionBoard';
 import { Notice } from '../../components/Notice';
 import { Pager } from '../../components/Pager';
 import { Text } from '../../components/Text';
-import type { Step } from '../../lib/model/progressions';
+import type { Progression } from '../../lib/model/schema';
 import { countLine, describeTransition, fingerLine } from '../../lib/music';
 import { useData } from '../../lib/state/data';
-import { space } from '../../lib/theme';
+import { layout, space } from '../../lib/theme';
 
 type Props = {
-  steps: Step[];
+  song: Progression;
   position: number;
   onSelect: (stepId: string) => void;
-  reservedHeight: number;
 };
 
 /** The change from the selected chord to the next that has a voicing. */
-export function TransitionView({ steps, position, onSelect, reservedHeight }: Props): ReactElement {
+export function TransitionView({ song: { steps, capo }, position, onSelect }: Props): ReactElement {
   const leftHanded = useData((data) => data.settings.leftHanded);
   const voiced = steps.flatMap(({ chordName, voicing }, at) =>
     voicing ? [{ chordName, voicing, at }] : [],
@@ -37,27 +36,26 @@ export function TransitionView({ steps, position, onSelect, reservedHeight }: Pr
   };
 
   return (
-    <View>
+    <>
       <TransitionBoard
         from={from.voicing}
         to={to.voicing}
         description={`${title}. ${fingerLine(transition)}`}
-        {...{ transition, leftHanded, reservedHeight, paging }}
+        {...{ transition, leftHanded, capo, paging }}
       />
       <View style={styles.summary}>
-        <Text variant="title" style={styles.centred}>
+        <Text variant="title" style={layout.centred}>
           {countLine(transition)}
         </Text>
-        <Text variant="caption" tone="faded" style={styles.centred}>
+        <Text variant="caption" tone="muted" style={layout.centred}>
           {fingerLine(transition)}
         </Text>
       </View>
       <Pager paging={paging} noun="change" caption={title} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { minHeight: 64, justifyContent: 'center', gap: space.xs },
-  centred: { textAlign: 'center' },
 });

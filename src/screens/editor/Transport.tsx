@@ -1,48 +1,50 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { Footer } from '../../components/Screen';
 import { Stepper } from '../../components/Stepper';
 import { chordBar } from '../../lib/audio/patterns';
 import { play, stopPlayback } from '../../lib/audio/player';
 import type { Cue } from '../../lib/audio/schedule';
 import { keepAwake } from '../../lib/keepAwake';
-import { findProgression } from '../../lib/model/appData';
-import { positionAfter, type Step } from '../../lib/model/progressions';
-import { RANGES } from '../../lib/model/settings';
-import { soundingPitches } from '../../lib/music';
+import { withCapo } from '../../lib/model/capo';
+import { positionAfter } from '../../lib/model/progression/steps';
+import type { Progression, Step } from '../../lib/model/schema';
+import { soundingPitches, TEMPO_RANGE } from '../../lib/music';
 import { useData } from '../../lib/state/data';
-import { changeSettings } from '../../lib/state/settingsActions';
+import { editSong } from '../../lib/state/songEdits';
 import { layout } from '../../lib/theme';
 
 /** Reads the store afresh, so that edits and tempo changes are heard while it plays. */
 function cueAt(id: string, positionIn: (steps: Step[]) => number): Cue | null {
-  const data = useData.getState();
-  const { strumMs, tempoBpm } = data.settings;
-  const progression = findProgression(data, id);
-  const steps = data.steps[id] ?? [];
+  const { opened, settings } = useData.getState();
+  if (!opened[id]) return null;
+  const { steps, pitches, capo, tempoBpm } = opened[id];
   const position = positionIn(steps);
   const step = steps.at(position);
-  if (!progression || !step) return null;
+  if (!step) return null;
+  const notes = soundingPitches(step.voicing?.frets ?? [], withCapo(pitches, capo));
   return {
     id: step.id,
-    bar: chordBar(
-      soundingPitches(step.voicing?.frets ?? [], progression.pitches),
-      strumMs,
-      tempoBpm,
-    ),
+    bar: chordBar(notes, settings.strumMs, tempoBpm, step.beats),
     next: () => cueAt(id, (edited) => positionAfter(edited, steps, position)),
   };
 }
 
 type Props = {
-  id: string;
-  isEmpty: boolean;
+  song: Progression;
+  /** Playback goes on while the controls make way for the keyboard. */
+  isHidden: boolean;
   onPlay: () => void;
   onSounding: (stepId: string | null) => void;
 };
 
-export function Transport({ id, isEmpty, onPlay, onSounding }: Props): ReactElement {
-  const tempoBpm = useData((data) => data.settings.tempoBpm);
+export function Transport({
+  song: { id, tempoBpm },
+  isHidden,
+  onPlay,
+  onSounding,
+}: Props): ReactElement | null {
   const [isPlaying, setIsPlaying] = useState(false);
   useFocusEffect(useCallback(() => stopPlayback, []));
 
@@ -61,13 +63,13 @@ export function Transport({ id, isEmpty, onPlay, onSounding }: Props): ReactElem
     onPlay();
   }
 
+  if (isHidden) return null;
   return (
-    <>
+    <Footer>
       <Button
         label={isPlaying ? 'Stop' : 'Play'}
         icon={isPlaying ? 'stop' : 'play'}
         variant="filled"
-        disabled={isEmpty && !isPlaying}
         onPress={isPlaying ? stopPlayback : start}
         style={layout.fill}
       />
@@ -75,9 +77,9 @@ export function Transport({ id, isEmpty, onPlay, onSounding }: Props): ReactElem
         label="Tempo"
         value={tempoBpm}
         text={`${tempoBpm} BPM`}
-        range={RANGES.tempoBpm}
-        onChange={(bpm) => changeSettings({ tempoBpm: bpm })}
+        range={TEMPO_RANGE}
+        onChange={(bpm) => editSong(id, (song) => ({ ...song, tempoBpm: bpm }), 'tempo')}
       />
-    </>
+    </Footer>
   );
 }

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import type { Step } from '../../lib/model/progressions';
+import type { Step } from '../../lib/model/schema';
 
 type Selection = {
   /** The step on the board, which is the one that edits act on. */

@@ -5,7 +5,7 @@ import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { tapFeedback } from '../../lib/haptics';
-import { RANGES } from '../../lib/model/settings';
+import { RANGES } from '../../lib/model/ranges';
 import {
   identifyShape,
   soundingPitches,
@@ -14,22 +14,25 @@ import {
   withPlainNotes,
   type IdentifyMatch,
 } from '../../lib/music';
-import { currentTuning, useData } from '../../lib/state/data';
+import { useData } from '../../lib/state/data';
 import { UNTOUCHED, useIdentify } from '../../lib/state/identify';
-import { lookUpShape } from '../../lib/state/lookup';
+import { lookUpShape, useLookup, useOpenStrings } from '../../lib/state/lookup';
 import { layout } from '../../lib/theme';
 import type { TabScreen } from '../../navigation/routes';
+import { GuitarChip } from '../guitar/GuitarChip';
+import { shapeUnderCapo } from '../guitar/shapeUnderCapo';
 import { MatchRow } from './MatchRow';
 
 /** Repeats the best name, because a small phone shows the list only after a scroll. */
 function titleFor(best: IdentifyMatch | undefined): string {
   if (!best) return 'Identify';
-  return `Identify · ${best.missing.length + best.extra.length > 0 ? 'near ' : ''}${best.display}`;
+  return `${best.missing.length + best.extra.length > 0 ? 'near ' : ''}${best.display}`;
 }
 
 export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElement {
   const { leftHanded, labelMode } = useData((data) => data.settings);
-  const { pitches } = useData(currentTuning);
+  const pitches = useOpenStrings();
+  const capo = useLookup((lookup) => lookup.capo);
   const { tapped } = useIdentify();
   const unused = UNTOUCHED.length - pitches.length;
   const frets = useMemo(() => tapped.slice(unused), [tapped, unused]);
@@ -58,7 +61,13 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
 
   return (
     <Screen
-      header={<Header title={titleFor(best)} onSettings={() => navigation.navigate('Settings')} />}
+      header={
+        <Header
+          title={titleFor(best)}
+          actions={<GuitarChip />}
+          onSettings={() => navigation.navigate('Settings')}
+        />
+      }
       footer={
         <>
           <Button
@@ -80,7 +89,8 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
       <Fretboard
         pitches={pitches}
         leftHanded={leftHanded}
-        maxFret={RANGES.maxFret.max}
+        maxFret={RANGES.maxFret.max - Math.max(0, capo)}
+        capo={capo}
         shape={voicingOf(frets)}
         chord={spelling}
         labelMode={labelMode}
@@ -94,7 +104,13 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
       )}
       {notes.length >= 2 && !best && <Notice title="No named chord" detail={notes.join('  ')} />}
       {spelling &&
-        matches.map((match) => <MatchRow key={match.rank} {...{ match, sounding, spelling }} />)}
+        matches.map((match) => (
+          <MatchRow
+            key={match.rank}
+            {...{ match, sounding, spelling }}
+            underCapo={shapeUnderCapo(match.display, capo)}
+          />
+        ))}
     </Screen>
   );
 }

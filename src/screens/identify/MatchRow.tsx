@@ -10,11 +10,13 @@ export function MatchRow({
   match,
   sounding,
   spelling,
+  underCapo,
 }: {
   match: IdentifyMatch;
   sounding: number[];
   /** The chord whose note names the board shows. */
   spelling: ChordSpec;
+  underCapo?: string;
 }): ReactElement {
   const { chord, display, rank, missing, extra } = match;
   const played = sounding.map(pitchClass);
@@ -33,16 +35,16 @@ export function MatchRow({
       <Text
         testID="match"
         variant={rank === 1 ? 'chord' : 'title'}
-        tone={faults.length > 0 ? 'faded' : rank === 1 ? 'abalone' : 'pearl'}
+        tone={faults.length > 0 ? 'muted' : rank === 1 ? 'accent' : 'text'}
         style={styles.name}
       >
         {display}
       </Text>
       <View style={styles.detail}>
-        <Text tone={faults.length > 0 ? 'faded' : 'pearl'}>{degrees.join('  ')}</Text>
-        {faults.length > 0 && (
-          <Text variant="caption" tone="faded">
-            {faults.join(', ')}
+        <Text tone={faults.length > 0 ? 'muted' : 'text'}>{degrees.join('  ')}</Text>
+        {(faults.length > 0 || underCapo) && (
+          <Text variant="caption" tone="muted">
+            {faults.join(', ') || underCapo}
           </Text>
         )}
       </View>

@@ -1,76 +1,90 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { RectButton } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ProgressionLabel } from '../../components/ProgressionLabel';
 import { Row } from '../../components/Row';
-import type { Progression } from '../../lib/model/progressions';
-import { color, space } from '../../lib/theme';
+import type { Listing, Tuning } from '../../lib/model/schema';
+import { layout, space, themedStyles, useColors } from '../../lib/theme';
 
 const DELETE_DISTANCE = 96;
 const ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-const renderBin = (): ReactElement => (
-  <View style={styles.bin}>
-    <Icon name="trash" tone="ground" />
-  </View>
-);
-
 type Props = {
-  progression: Progression;
+  listing: Listing;
+  tunings: Tuning[];
   canSwipe: boolean;
   onOpen: (id: string) => void;
+  onDuplicate: (listing: Listing) => void;
   onDelete: (id: string) => void;
 };
 
 export const ProgressionRow = memo(function ProgressionRow({
-  progression,
+  listing,
+  tunings,
   canSwipe,
   onOpen,
+  onDuplicate,
   onDelete,
 }: Props): ReactElement {
-  const remove = (): void => onDelete(progression.id);
+  const color = useColors();
+  const styles = useStyles();
+  const remove = (): void => onDelete(listing.id);
+  const label = <ProgressionLabel listing={listing} tunings={tunings} />;
   const content = (
     <View testID="progression" style={styles.content}>
       <Row>
-        <ProgressionLabel progression={progression} />
-        <Icon name="right" tone="faded" size={18} />
+        {canSwipe ? (
+          // Unlike a Pressable, this gives way to the swipe.
+          <RectButton
+            accessible
+            accessibilityRole="button"
+            accessibilityActions={ACTIONS}
+            onAccessibilityAction={remove}
+            onPress={() => onOpen(listing.id)}
+            underlayColor={color.text}
+            rippleColor={color.outline}
+            style={[layout.fill, layout.row]}
+          >
+            {label}
+          </RectButton>
+        ) : (
+          label
+        )}
+        <IconButton
+          label={`Duplicate ${listing.name}`}
+          icon="copy"
+          tone="muted"
+          onPress={() => onDuplicate(listing)}
+        />
       </Row>
     </View>
   );
   if (!canSwipe) return content;
   return (
     <Swipeable
-      renderRightActions={renderBin}
+      renderRightActions={() => (
+        <View style={styles.bin}>
+          <Icon name="trash" tone="background" />
+        </View>
+      )}
       rightThreshold={DELETE_DISTANCE}
       onSwipeableWillOpen={remove}
     >
-      {/* Unlike a Pressable, this gives way to the swipe. */}
-      <RectButton
-        accessible
-        accessibilityRole="button"
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={remove}
-        onPress={() => onOpen(progression.id)}
-        underlayColor={color.pearl}
-        rippleColor={color.outline}
-        style={styles.button}
-      >
-        {content}
-      </RectButton>
+      {content}
     </Swipeable>
   );
 });
 
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.l },
-  button: { backgroundColor: color.ground },
+const useStyles = themedStyles((color) => ({
+  content: { paddingLeft: space.l, paddingRight: space.xs, backgroundColor: color.background },
   bin: {
     flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: space.xl,
-    backgroundColor: color.coral,
+    backgroundColor: color.danger,
   },
-});
+}));

@@ -1,35 +1,58 @@
-import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
+import { Field } from '../../components/Field';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { Footer } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { UndoBar } from '../../components/UndoBar';
-import { listed } from '../../lib/model/progressions';
-import { loadSteps, useData } from '../../lib/state/data';
+import { listed } from '../../lib/model/listings';
+import type { Listing } from '../../lib/model/schema';
+import { openProgression, useData } from '../../lib/state/data';
 import {
   createProgression,
   deleteProgression,
+  duplicateProgression,
   undoDelete,
 } from '../../lib/state/progressionActions';
 import { raiseShield } from '../../lib/state/shield';
+import { showToast } from '../../lib/state/toast';
 import { layout, space } from '../../lib/theme';
 import type { ProgressionScreen } from '../../navigation/routes';
 import { ProgressionRow } from './ProgressionRow';
 
+/** Holds still behind the editor, whose every edit would otherwise redraw the list. */
+function useListings(): Listing[] {
+  const [listings, setListings] = useState(() => useData.getState().listings);
+  useFocusEffect(
+    useCallback(() => {
+      setListings(useData.getState().listings);
+      return useData.subscribe((data) => setListings(data.listings));
+    }, []),
+  );
+  return listings;
+}
+
+async function duplicate({ id, name }: Listing): Promise<void> {
+  if (await duplicateProgression(id)) showToast(`Copied ${name} to the top of the list`);
+}
+
 export function ProgressionsScreen({
   navigation,
 }: ProgressionScreen<'ProgressionList'>): ReactElement {
-  const progressions = useData((data) => data.progressions);
-  const rows = useMemo(() => listed(progressions), [progressions]);
-  const undoable = progressions.filter(({ deletedAt }) => deletedAt !== null);
+  const listings = useListings();
+  const tunings = useData((data) => data.tunings);
+  const [search, setSearch] = useState('');
+  const rows = useMemo(() => listed(listings, search), [listings, search]);
+  const undoable = listings.filter(({ deletedAt }) => deletedAt !== null);
   // Setting up each row's gestures takes longer than drawing it, so the list is drawn first.
   const canSwipe = useDeferredValue(true, false);
   const open = useCallback(
     async (id: string) => {
       raiseShield('screen');
-      if (await loadSteps(id)) navigation.navigate('ProgressionEditor', { id });
+      if (await openProgression(id)) navigation.navigate('ProgressionEditor', { id });
     },
     [navigation],
   );
@@ -37,10 +60,36 @@ export function ProgressionsScreen({
   return (
     <View style={layout.fill}>
       <Header title="Progressions" onSettings={() => navigation.navigate('Settings')} />
+      {(rows.length > 0 || search !== '') && (
+        <View style={styles.search}>
+          <Field
+            label="Search"
+            placeholder="Search names and chords"
+            variant="body"
+            returnKeyType="search"
+            value={search}
+            onChangeText={setSearch}
+            error={null}
+          >
+            {search !== '' && (
+              <IconButton
+                label="Clear search"
+                icon="close"
+                tone="muted"
+                onPress={() => setSearch('')}
+              />
+            )}
+          </Field>
+        </View>
+      )}
       {rows.length === 0 ? (
         <Notice
-          title="No progressions yet"
-          detail="Enter a song's chords and get shapes that flow from one to the next."
+          title={search ? 'No match' : 'No progressions yet'}
+          detail={
+            search
+              ? 'Try fewer words.'
+              : 'Paste a chord sheet or type a few chords, and get a chart with its shapes.'
+          }
         />
       ) : (
         <FlatList
@@ -48,16 +97,19 @@ export function ProgressionsScreen({
           extraData={canSwipe}
           renderItem={({ item }) => (
             <ProgressionRow
-              progression={item}
+              listing={item}
+              tunings={tunings}
+              onDuplicate={duplicate}
               canSwipe={canSwipe}
               onOpen={open}
               onDelete={deleteProgression}
             />
           )}
+          keyboardShouldPersistTaps="handled"
           windowSize={5}
           indicatorStyle="white"
           ListFooterComponent={
-            <Text variant="caption" tone="faded" style={styles.tip}>
+            <Text variant="caption" tone="muted" style={styles.tip}>
               Swipe a row left to delete it.
             </Text>
           }
@@ -76,7 +128,7 @@ export function ProgressionsScreen({
           label="Create"
           icon="plus"
           variant="filled"
-          onPress={() => open(createProgression().id)}
+          onPress={() => open(createProgression())}
           style={layout.fill}
         />
       </Footer>
@@ -85,5 +137,6 @@ export function ProgressionsScreen({
 }
 
 const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.l },
   tip: { padding: space.l },
 });

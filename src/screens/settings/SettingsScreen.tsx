@@ -7,18 +7,19 @@ import { StepperRow, SwitchRow } from '../../components/Row';
 import { PushedScreen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
-import { LABEL_MODES, RANGES, STRING_COUNTS } from '../../lib/model/settings';
+import { LABEL_MODES, RANGES } from '../../lib/model/ranges';
 import { useData } from '../../lib/state/data';
 import { changeSettings, clearAllData } from '../../lib/state/settingsActions';
 import { showToast } from '../../lib/state/toast';
 import { space } from '../../lib/theme';
 import type { RootScreen } from '../../navigation/routes';
-import { TuningList } from './TuningList';
+import { TuningList } from '../guitar/TuningList';
+import { OwnTuningActions } from './OwnTuningActions';
 
 function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View style={styles.section}>
-      <Text role="heading" variant="section" tone="faded">
+      <Text role="heading" variant="section" tone="muted">
         {title}
       </Text>
       {children}
@@ -53,16 +54,16 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactEle
           value={settings.leftHanded}
           onChange={(leftHanded) => changeSettings({ leftHanded })}
         />
-        <Segmented
-          label="String count"
-          options={STRING_COUNTS}
-          describe={(count) => `${count} strings`}
-          value={settings.stringCount}
-          onChange={(stringCount) => changeSettings({ stringCount })}
-        />
       </Section>
       <Section title="Tuning">
-        <TuningList />
+        <TuningList
+          ownActions={(tuning) => (
+            <OwnTuningActions
+              tuning={tuning}
+              onEdit={() => navigation.navigate('TuningEditor', { id: tuning.id })}
+            />
+          )}
+        />
         <Button
           label="New tuning"
           icon="plus"
@@ -88,7 +89,7 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactEle
         />
       </Section>
       <Section title="Your data">
-        <Text variant="caption" tone="faded" style={styles.spaced}>
+        <Text variant="caption" tone="muted" style={styles.spaced}>
           The app sends nothing anywhere. An iPhone’s own backup includes your data; Android’s does
           not.
         </Text>
@@ -100,7 +101,7 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactEle
         />
       </Section>
       <Section title="Credit">
-        <Text variant="caption" tone="faded" style={styles.spaced}>
+        <Text variant="caption" tone="muted" style={styles.spaced}>
           The guitar was recorded at the University of Iowa and edited by Nicholaus P. Brosowsky for
           tonejs-instruments. The recordings are used under CC BY 3.0
           (creativecommons.org/licenses/by/3.0), and were trimmed for this app.

@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LiveText } from '../../components/LiveText';
 import { Stepper, STEPPER_WIDTH } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { stringName } from '../../lib/model/tunings';
 import { octaveOf } from '../../lib/music';
-import { color, layout, space } from '../../lib/theme';
+import { layout, space, themedStyles } from '../../lib/theme';
 
 /** Octaves 1 to 5, which hold every valid pitch. */
 const NOTES = { min: 24, max: 83 };
 const OCTAVES = { ...NOTES, step: 12 };
 
 export function PickerHeadings(): ReactElement {
+  const styles = useStyles();
   return (
     <View aria-hidden style={styles.headings}>
       {['Note', 'Octave'].map((heading) => (
-        <Text key={heading} variant="section" tone="faded" style={styles.heading}>
+        <Text key={heading} variant="section" tone="muted" style={styles.heading}>
           {heading}
         </Text>
       ))}
@@ -40,11 +41,12 @@ export function StringPicker({
   fault,
   onChange,
 }: Props): ReactElement {
+  const styles = useStyles();
   const name = stringName(string, stringCount);
   return (
     <View style={styles.string}>
       <View style={styles.pickers}>
-        <Text variant="caption" tone="faded" style={layout.fill}>
+        <Text variant="caption" tone="muted" style={layout.fill}>
           {name}
         </Text>
         <Stepper
@@ -63,7 +65,7 @@ export function StringPicker({
         />
       </View>
       {fault && (
-        <LiveText role="alert" variant="caption" tone="coral">
+        <LiveText role="alert" variant="caption" tone="danger">
           {fault}
         </LiveText>
       )}
@@ -71,9 +73,9 @@ export function StringPicker({
   );
 }
 
-const styles = StyleSheet.create({
-  string: { paddingVertical: space.xs, borderBottomWidth: 1, borderColor: color.hairline },
+const useStyles = themedStyles((color) => ({
+  string: { paddingVertical: space.xs, borderBottomWidth: 1, borderColor: color.divider },
   headings: { flexDirection: 'row', justifyContent: 'flex-end' },
   heading: { width: STEPPER_WIDTH, textAlign: 'center' },
   pickers: { flexDirection: 'row', alignItems: 'center' },
-});
+}));

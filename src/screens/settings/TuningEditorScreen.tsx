@@ -6,27 +6,32 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Field } from '../../components/Field';
 import { Header } from '../../components/Header';
 import { PushedScreen } from '../../components/Screen';
-import { pitchFaults, spellTuning, tuningNameFault } from '../../lib/model/tunings';
+import { isSameTuning, pitchFaults, spellTuning, tuningNameFault } from '../../lib/model/tunings';
 import { spellTogether } from '../../lib/music';
 import { currentTuning, useData } from '../../lib/state/data';
-import { addTuning } from '../../lib/state/settingsActions';
+import { addTuning, changeTuning } from '../../lib/state/settingsActions';
 import { showToast } from '../../lib/state/toast';
 import { layout } from '../../lib/theme';
 import type { RootScreen } from '../../navigation/routes';
 import { PickerHeadings, StringPicker } from './StringPicker';
 
-/** Starts from the tuning in use, since most tunings are a few strings away from another. */
-export function TuningEditorScreen({ navigation }: RootScreen<'TuningEditor'>): ReactElement {
+/** A new one starts from the tuning in use, since most tunings are a few strings away from another. */
+export function TuningEditorScreen({
+  navigation,
+  route,
+}: RootScreen<'TuningEditor'>): ReactElement {
   const [start] = useState(useData.getState);
-  const startPitches = currentTuning(start).pitches;
-  const [name, setName] = useState('');
+  const edited = start.tunings.find(({ id }) => id === route.params?.id);
+  const startPitches = (edited ?? currentTuning(start)).pitches;
+  const startName = edited?.name ?? '';
+  const [name, setName] = useState(startName);
   const [pitches, setPitches] = useState(startPitches);
   const [stage, setStage] = useState<'editing' | 'refused' | 'done'>('editing');
   const [isAsking, setIsAsking] = useState(false);
-  const nameFault = tuningNameFault(name, start.tunings);
+  const nameFault = tuningNameFault(name, start.tunings, edited);
   const faults = pitchFaults(pitches);
 
-  const hasEdits = name !== '' || pitches.join() !== startPitches.join();
+  const hasEdits = name !== startName || !isSameTuning(pitches, startPitches);
   usePreventRemove(hasEdits && stage !== 'done', () => setIsAsking(true));
   useEffect(() => {
     if (stage === 'done') navigation.goBack();
@@ -38,12 +43,13 @@ export function TuningEditorScreen({ navigation }: RootScreen<'TuningEditor'>): 
     setStage(fault ? 'refused' : 'done');
     // The line at fault may be scrolled out of view.
     if (fault) showToast(fault);
+    else if (edited) void changeTuning(edited.id, name, pitches);
     else void addTuning(name, pitches);
   }
 
   return (
     <PushedScreen
-      header={<Header title="New tuning" onBack={navigation.goBack} />}
+      header={<Header title={edited ? 'Edit tuning' : 'New tuning'} onBack={navigation.goBack} />}
       footer={<Button label="Save tuning" variant="filled" onPress={save} style={layout.fill} />}
     >
       <Field
@@ -70,8 +76,8 @@ export function TuningEditorScreen({ navigation }: RootScreen<'TuningEditor'>): 
         ))}
       </View>
       <ConfirmSheet
-        title="Discard this tuning?"
-        message="It has not been saved."
+        title={edited ? 'Discard these changes?' : 'Discard this tuning?'}
+        message="Nothing has been saved."
         action="Discard"
         visible={isAsking}
         onConfirm={() => setStage('done')}

@@ -1,6 +1,7 @@
 import {
   degreeInterval,
   degreeNumber,
+  everydayNote,
   notePitchClass,
   pitchClass,
   pitchMask,
@@ -18,9 +19,13 @@ export function toneAt(chord: ChordSpec, pitch: number): Tone {
   if (own) return own;
   if (chord.bassTone?.pitchClass === wanted) return chord.bassTone;
   const degree = plainDegree(wanted - chord.root);
-  const note = spellDegree(chord.tones[0].note, degree);
-  const isAwkward = /Cb|Fb|B#|E#|.../.test(note);
-  return { degree, note: isAwkward ? plainNoteName(wanted) : note, pitchClass: wanted };
+  const note = everydayNote(spellDegree(chord.tones[0].note, degree));
+  return { degree, note, pitchClass: wanted };
+}
+
+/** The pitch class that the name asks for in the bass. */
+export function bassOf({ bass, root }: ChordSpec): number {
+  return bass ?? root;
 }
 
 /** The chord without double accidentals, as charts write Cdim7/A and not Cdim7/Bbb. */

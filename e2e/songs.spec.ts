@@ -1,0 +1,204 @@
+import { centreOf, expect, test } from './support/app';
+import { heardNotes, listen, startedCount } from './support/audio';
+
+const SHEET = `Title: Long road\r
+Capo 3\r
+Tempo: 200\r
+\r
+[Verse]\r
+C          G\r
+A long road, a slow day\r
+Am   Fxyz    Em\r
+Am I on it\r
+\r
+[Chorus]\r
+| F G | C |\r
+`;
+
+const setup = (app) => app.page.getByRole('button', { name: /^Key, capo and time/ });
+const guitar = (app) => app.page.getByRole('button', { name: /^Tuning and capo/ });
+const pitchesHeard = async (page) => (await heardNotes(page)).map(({ pitch }) => Math.round(pitch));
+
+test('a pasted sheet is a playing chart in five taps, at its true pitch, and is kept', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate((sheet) => navigator.clipboard.writeText(sheet), SHEET);
+  await listen(page);
+  await app.tab('Progressions');
+
+  await app.tap('Create');
+  await expect(app.field('Chords to add')).toBeFocused();
+  // On a phone this is two taps: one in the field, and one on Paste.
+  await page.keyboard.press('Control+V');
+  await expect(
+    app.text('Long road · 7 chords · 2 sections · capo 3 · 200 BPM · 4 beats a bar'),
+  ).toBeVisible();
+  await expect(app.part('unread')).toContainText("Line 8: Fxyz · Unknown quality 'xyz'");
+  await app.tap('Add 7 chords');
+  await app.tap('Play');
+
+  await expect(app.button('G, 2 beats, playing')).toBeVisible();
+  await expect(app.button('Play')).toBeVisible();
+  const notes = await heardNotes(page);
+  expect(notes.slice(0, 5).map(({ pitch }) => Math.round(pitch))).toEqual([51, 55, 58, 63, 67]);
+  const strums = notes.filter((note, at) => at === 0 || note.onsetMs - notes[at - 1].onsetMs > 100);
+  expect(strums.map(({ onsetMs }) => Math.round(onsetMs / 10) * 10)).toEqual([
+    0, 1200, 2400, 3600, 4800, 5400, 6000,
+  ]);
+
+  await app.relaunch();
+  await app.openProgression('Long road', null);
+  expect(await app.chart()).toEqual(['C', 'G', 'Am', 'Em', 'F', 'G', 'C']);
+  await expect(app.part('chart-box')).toHaveCount(5);
+  await expect(page.getByRole('heading')).toHaveText(['Verse', 'Chorus']);
+  await expect(setup(app)).toHaveText('Sounds in Eb · capo 3');
+  await expect(app.text('200 BPM')).toBeVisible();
+});
+
+test('one wrong chord is corrected in three taps and its name', async ({ app, page }) => {
+  await app.pasteSong(SHEET);
+  await app.tap('F, 2 beats');
+  await app.tap('Replace F');
+  await page.keyboard.type('Dm7');
+  await app.tap('Replace');
+  await app.relaunch();
+  await app.openProgression('Long road', null);
+  expect(await app.chart()).toEqual(['C', 'G', 'Am', 'Em', 'Dm7', 'G', 'C']);
+  await expect(app.button('Dm7, 2 beats')).toBeVisible();
+});
+
+test('the key row and the chips type at the caret', async ({ app, page }) => {
+  await app.createProgression('Song', ['Am']);
+  await app.tap('Add chords');
+  await page.keyboard.type('F');
+  for (const key of ['sharp', 'seven']) await app.tap(`Type ${key}`);
+  await page.keyboard.press('ArrowLeft');
+  await app.tap('Type minor');
+  await page.keyboard.press('End');
+  for (const key of ['Am', 'bar line']) await app.tap(`Type ${key}`);
+  await page.keyboard.type('G');
+  await expect(app.field('Chords to add')).toHaveValue('F#m7 Am | G');
+  await page.keyboard.press('Enter');
+  await app.tap('Stop typing');
+  await app.option('Chart').tap();
+  expect(await app.chart()).toEqual(['Am', 'F#m7', 'Am', 'G']);
+});
+
+test('steps are edited one by one or as text, and Undo and Redo retrace it all', async ({
+  app,
+  page,
+}) => {
+  await app.pasteSong('C G\nAm F');
+  await app.tap('Am, 4 beats');
+  await app.tap('Pin Am');
+  await app.tap('More for Am');
+  await app.field('Section name').fill('Bridge');
+  await app.tap('Decrease Beats', 2);
+  await app.tap('Duplicate');
+  await app.tap('More for Am');
+  await app.tap('Insert before');
+  await expect(app.field('Chords to add')).toBeFocused();
+  await app.addChords(['E7']);
+  await app.tap('Edit as text');
+  const text = await app.field('Chart as text').inputValue();
+  expect(text).toContain('| C | G |\n\n[Bridge]\n| E7 | Am Am | F |');
+  await app.field('Chart as text').fill(text.replace('| C | G |', '| D |'));
+  await app.tap('Apply');
+  expect(await app.chart()).toEqual(['D', 'E7', 'Am', 'Am', 'F']);
+
+  await app.tap('Undo', 6);
+  expect(await app.chart()).toEqual(['C', 'G', 'Am', 'F']);
+  await expect(page.getByRole('heading')).toHaveCount(0);
+  await app.tap('Redo', 6);
+  await expect(app.button('Redo')).toBeDisabled();
+  await app.option('Voicing').tap();
+  expect((await app.cards()).slice(2, 4)).toEqual([
+    '3. Am, x02210, pinned',
+    '4. Am, x02210, pinned',
+  ]);
+});
+
+test('Eb Bb Cm Ab offers capo 3 in one tap, and can be transposed', async ({ app }) => {
+  await app.pasteSong('Eb Bb\nCm Ab');
+  await setup(app).tap();
+  await app.tap('Capo 3: C G Am F');
+  expect(await app.chart()).toEqual(['C', 'G', 'Am', 'F']);
+  await setup(app).tap();
+  await app.tap('Increase Transpose', 2);
+  await app.option('Keep the shapes').tap();
+  await app.tap('Decrease Capo', 4);
+  await app.option('3 beats a bar').tap();
+  await app.closeSheet();
+  expect(await app.chart()).toEqual(['D', 'A', 'Bm', 'G']);
+  await expect(app.button('G, 3 beats')).toBeVisible();
+  await expect(setup(app)).toHaveText('Sounds in Db · half step down');
+});
+
+test('a 32-bar tune fits a screen, and a long one draws only what is near and is followed', async ({
+  app,
+}) => {
+  await app.pasteSong(`{tempo: 200}\n${'| Gm7b5 C7b9 | Fm7 | Bb7 Ab7 | Ebmaj7 |\n'.repeat(8)}`);
+  await expect(app.part('chart-row')).toHaveCount(8);
+  await expect(app.part('chart-row').last()).toBeInViewport({ ratio: 0.99 });
+
+  await app.tap('Edit as text');
+  await app
+    .field('Chart as text')
+    .fill(
+      `{tempo: 200}\n{time: 2/4}\n${'[A1 part]\n| C:0.5 |\n'.repeat(12)}| E7 |\n${'G '.repeat(987)}`,
+    );
+  await app.tap('Apply');
+  expect(await app.part('chart-row').count()).toBeLessThan(30);
+  await app.tap('Play');
+  await expect(app.page.getByRole('button', { name: /^E7.*playing/ }).first()).toBeInViewport();
+});
+
+test('with a capo on Chords and Identify, a name is what sounds', async ({ app, page }) => {
+  await listen(page);
+  await guitar(app).tap();
+  await app.tap('Increase Capo', 2);
+  await app.closeSheet();
+  await app.type('D');
+  await expect(app.text('D · C shape, capo 2 · x32010')).toBeVisible();
+  await expect(app.part('capo')).toBeVisible();
+  await app.tap('Play Strum');
+  await expect.poll(() => startedCount(page)).toBe(5);
+  expect(await pitchesHeard(page)).toEqual([50, 54, 57, 62, 66]);
+  await app.tap('Add to progression');
+  await app.tap('New progression');
+  await app.tap('Create and add');
+
+  await app.tab('Identify');
+  await app.tapShape('x-0-2-2-1-0');
+  await expect(app.part('match').first()).toHaveText('Bm');
+  await guitar(app).tap();
+  await app.option('Eb Standard').tap();
+  await app.closeSheet();
+  await expect(app.part('match').first()).toHaveText('Bbm');
+
+  await app.relaunch();
+  await expect(guitar(app)).toHaveAccessibleName(/Eb Standard, no capo/);
+  await app.openProgression('Untitled');
+  expect(await app.cards()).toEqual(['1. C, x32010']);
+  await expect(setup(app)).toHaveText('Sounds in D · capo 2');
+});
+
+test('a chord box mirrors for the left hand, and its numbers do not', async ({ app }) => {
+  await app.pasteSong('C\nC');
+  const fingers = async () => {
+    const labels = await app.part('chart-box').locator('text').all();
+    const placed = await Promise.all(
+      labels.map(async (label) => [(await centreOf(label)).x, await label.textContent()]),
+    );
+    return placed
+      .sort(([one], [other]) => one - other)
+      .map(([, text]) => text)
+      .join('');
+  };
+  expect(await fingers()).toBe('321');
+  await app.inSettings(() => app.toggle('Left-handed').tap());
+  expect(await fingers()).toBe('123');
+});

@@ -1,0 +1,37 @@
+import { readFileSync } from 'node:fs';
+import { formatShape } from '../src/lib/music';
+import { openProgression, useData } from '../src/lib/state/data';
+import { relaunch } from './launch';
+import { disk } from './sqlite';
+
+export const fixture = (format) => readFileSync(`src/lib/storage/fixtures/format-${format}.db`);
+
+export const state = useData.getState;
+export const settle = () => jest.advanceTimersByTimeAsync(0);
+export const idOf = (name) => state().listings.find((listing) => listing.name === name).id;
+
+export const summary = ({ steps }) =>
+  steps.map(
+    ({ chordName, voicing, pinned }) =>
+      `${chordName} ${voicing ? formatShape(voicing.frets) : 'none'}${pinned ? ' pinned' : ''}`,
+  );
+
+/** All that the user would find, with the oldest progression first. */
+export function contents() {
+  const { settings, tunings, listings, opened } = state();
+  const songs = listings
+    .filter(({ deletedAt }) => deletedAt === null)
+    .map((listing) => ({ ...listing, ...opened[listing.id] }))
+    .sort((one, other) => one.createdAt - other.createdAt);
+  return { settings, tunings, songs };
+}
+
+/** Launches, on these bytes if any are given and after running `sql` on them, and opens every song. */
+export async function launch(bytes, sql) {
+  jest.clearAllTimers();
+  if (bytes) await disk.reset(bytes);
+  if (sql) disk.database.exec(sql);
+  await relaunch();
+  for (const { id } of state().listings) await openProgression(id);
+  return contents();
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { capoLabel } from '../lib/model/capo';
+import { CAPO_RANGE } from '../lib/music';
+import { StepperRow } from './Row';
+
+export function CapoStepper({
+  capo,
+  onChange,
+}: {
+  capo: number;
+  onChange: (capo: number) => void;
+}): ReactElement {
+  return (
+    <StepperRow
+      label="Capo"
+      detail={capo < 0 ? `Tuned a ${capoLabel(capo)}` : 'Go below none to tune down'}
+      value={capo}
+      text={capo === 0 ? 'None' : capo > 0 ? `Fret ${capo}` : `Down ${capo === -1 ? '½' : '1'}`}
+      range={CAPO_RANGE}
+      onChange={onChange}
+    />
+  );
+}

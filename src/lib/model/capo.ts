@@ -1,0 +1,17 @@
+import type { HandLimits } from '../music';
+
+/** "capo 2", "no capo", "half step down" */
+export function capoLabel(capo: number): string {
+  if (capo < 0) return `${capo === -1 ? 'half' : 'whole'} step down`;
+  return capo === 0 ? 'no capo' : `capo ${capo}`;
+}
+
+/** What the open strings sound. */
+export function withCapo(pitches: readonly number[], capo: number): number[] {
+  return pitches.map((pitch) => pitch + capo);
+}
+
+/** The limits of the neck that is left above a capo. */
+export function aboveCapo({ maxFret, maxStretch }: HandLimits, capo: number): HandLimits {
+  return { maxFret: maxFret - Math.max(0, capo), maxStretch };
+}

@@ -1,0 +1,83 @@
+import { findKey, keyName, moveKey, SILENCE, type Chart, type ChordSpec } from '../../music';
+import { nameLengthFault, newId, tidyName } from '../names';
+import type { Progression, Step, Tuning } from '../schema';
+import { chordOf } from './steps';
+
+export const UNTITLED = 'Untitled';
+const MAX_NAME_LENGTH = 60;
+
+/** What a progression has until it is told otherwise. */
+export const USUAL = {
+  name: UNTITLED,
+  capo: 0,
+  tempoBpm: 80,
+  beatsPerBar: 4,
+  style: 'familiar',
+  pattern: 'chord',
+} as const;
+
+export function newProgression(tuning: Tuning, capo: number, now: number): Progression {
+  const times = { createdAt: now, updatedAt: now };
+  return {
+    ...USUAL,
+    id: newId(),
+    tuningId: tuning.id,
+    pitches: tuning.pitches,
+    capo,
+    ...times,
+    steps: [],
+  };
+}
+
+/** For the name of a progression or of a section. */
+export function titleFault(name: string): string | null {
+  return nameLengthFault(name, MAX_NAME_LENGTH);
+}
+
+/** Shortens a name that was not typed here, such as a sheet's title, to leave room for `ending`. */
+export function fitTitle(name: string, ending = ''): string {
+  return (
+    [...tidyName(name)]
+      .slice(0, MAX_NAME_LENGTH - ending.length)
+      .join('')
+      .trim() + ending
+  );
+}
+
+export function chordsOf(steps: Step[]): ChordSpec[] {
+  return steps.flatMap(({ chordName }) => chordOf(chordName) ?? []);
+}
+
+/** The key that the shapes are named in, and the one that they sound in. Null without a chord. */
+export function keysOf({
+  steps,
+  capo,
+}: Pick<Progression, 'steps' | 'capo'>): { written: string; sounding: string } | null {
+  const chords = chordsOf(steps);
+  if (chords.length === 0) return null;
+  const key = findKey(chords);
+  return { written: keyName(key), sounding: keyName(moveKey(key, capo)) };
+}
+
+export function labelOf({ chordName }: Pick<Step, 'chordName'>): string {
+  return chordName ?? SILENCE;
+}
+
+export function differentNames(steps: Step[]): string[] {
+  return [...new Set(steps.flatMap(({ chordName }) => chordName ?? []))];
+}
+
+export function toChart({ name, capo, tempoBpm, beatsPerBar, steps }: Progression): Chart {
+  return {
+    title: name === UNTITLED ? undefined : name,
+    capo: capo || undefined,
+    tempo: tempoBpm,
+    beatsPerBar,
+    steps: steps.map(({ chordName, beats, section }) => ({ name: chordName, beats, section })),
+  };
+}
+
+/** "1 chord", "4 chords" */
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

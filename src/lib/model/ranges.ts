@@ -1,0 +1,21 @@
+export const LABEL_MODES = ['notes', 'degrees', 'fingers'] as const;
+export type LabelMode = (typeof LABEL_MODES)[number];
+
+export const STRING_COUNTS = [6, 7] as const;
+
+export type Range = { min: number; max: number; step?: number };
+
+export const RANGES = {
+  strumMs: { min: 10, max: 80, step: 5 },
+  arpMs: { min: 80, max: 500, step: 20 },
+  maxFret: { min: 12, max: 24 },
+  maxStretch: { min: 3, max: 6 },
+} satisfies Record<string, Range>;
+
+export function isWithin(value: number, { min, max }: Range): boolean {
+  return value >= min && value <= max;
+}
+
+export function clamp(value: number, { min, max }: Range): number {
+  return Math.max(min, Math.min(max, value));
+}

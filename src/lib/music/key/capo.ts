@@ -1,0 +1,60 @@
+import { chordKey } from '../names/print';
+import type { ChordSpec } from '../types';
+import { bestVoicings } from '../voicings/findVoicings';
+
+/** Below 0 the guitar is tuned down by that many semitones. */
+export const CAPO_RANGE = { min: -2, max: 9 };
+
+/** What each term costs. `npm run fit:capo` prints them. */
+export const CAPO_WEIGHTS = {
+  openStrings: -1.38,
+  awkwardness: 6.44,
+  closedChords: 2.96,
+  anyCapo: 0.74,
+  eachFret: 0.52,
+};
+
+export type CapoTerms = typeof CAPO_WEIGHTS;
+
+const OPEN_POSITION = { maxFret: 4 };
+/** The score past which a shape is simply hard. */
+const HARD_SCORE = 10;
+
+/**
+ * The terms for no capo, then for each fret. The first two are means over the song's steps.
+ * `closedChords` is a share of its different chords, since one barre is enough to put a player off.
+ */
+export function capoTerms(sounding: ChordSpec[], pitches: readonly number[]): CapoTerms[] {
+  const uses = new Map<string, { chord: ChordSpec; share: number }>();
+  for (const chord of sounding) {
+    const key = chordKey(chord);
+    uses.set(key, { chord, share: (uses.get(key)?.share ?? 0) + 1 / sounding.length });
+  }
+  return Array.from({ length: CAPO_RANGE.max + 1 }, (_, capo) => {
+    const raised = pitches.map((pitch) => pitch + capo);
+    const terms = {
+      openStrings: 0,
+      awkwardness: 0,
+      closedChords: 0,
+      anyCapo: Number(capo > 0),
+      eachFret: capo,
+    };
+    uses.forEach(({ chord, share }) => {
+      const first = bestVoicings(1, chord, raised, OPEN_POSITION).at(0);
+      const openStrings = first?.frets.filter((fret) => fret === 0).length ?? 0;
+      terms.openStrings += share * openStrings;
+      if (openStrings === 0) terms.closedChords += 1 / uses.size;
+      terms.awkwardness += (share * Math.min(first?.score ?? HARD_SCORE, HARD_SCORE)) / HARD_SCORE;
+    });
+    return terms;
+  });
+}
+
+/** Capo frets that give a song open shapes, best first, with 0 for none: Ab Eb Fm Db gets 1. */
+export function suggestCapos(sounding: ChordSpec[], pitches: readonly number[]): number[] {
+  const names = Object.keys(CAPO_WEIGHTS) as (keyof CapoTerms)[];
+  const costs = capoTerms(sounding, pitches).map((terms) =>
+    names.reduce((sum, name) => sum + terms[name] * CAPO_WEIGHTS[name], 0),
+  );
+  return [...costs.keys()].sort((one, other) => costs[one] - costs[other]);
+}

@@ -1,0 +1,83 @@
+import { everydayNote, noteAtFifths, pitchClass } from '../notes';
+import type { ChordSpec } from '../types';
+
+export type Key = { tonic: number; isMinor: boolean };
+
+type Triad = 'major' | 'minor' | 'dim';
+
+/** How much at home each triad is, by semitones above the tonic. Borrowed chords count a little. */
+const AT_HOME: Record<'major' | 'minor', Record<Triad, Record<number, number>>> = {
+  major: {
+    major: { 0: 1, 5: 1, 7: 1, 2: 0.4, 4: 0.4, 9: 0.3, 10: 0.5 },
+    minor: { 2: 1, 4: 1, 9: 1, 5: 0.3 },
+    dim: { 11: 1 },
+  },
+  minor: {
+    major: { 3: 0.9, 7: 1, 8: 0.9, 10: 0.9, 5: 0.4 },
+    minor: { 0: 1, 5: 1, 7: 0.9 },
+    dim: { 2: 1 },
+  },
+};
+const TONIC_POINTS = { share: 0.4, first: 0.15, last: 0.15 };
+
+/** Where each kind of root may start, in fifths from the key signature: in C, Gb but F#m and D#dim. */
+const FLATTEST_ROOT: Record<Triad, number> = { major: -6, minor: -3, dim: -2 };
+
+function triadOf({ intervals }: ChordSpec): Triad {
+  if (!intervals.includes(3) || intervals.includes(4)) return 'major';
+  return intervals.includes(6) && !intervals.includes(7) ? 'dim' : 'minor';
+}
+
+/** The key that best explains a song: C Am F G is in C. Needs at least one chord. */
+export function findKey(chords: ChordSpec[]): Key {
+  const counts = new Map<ChordSpec, number>();
+  for (const chord of chords) counts.set(chord, (counts.get(chord) ?? 0) + 1);
+
+  function fit({ tonic, isMinor }: Key): number {
+    const mode = isMinor ? 'minor' : 'major';
+    const isTonic = (chord: ChordSpec): number =>
+      Number(chord.root === tonic && triadOf(chord) === mode);
+    let sum = 0;
+    counts.forEach((count, chord) => {
+      const atHome = AT_HOME[mode][triadOf(chord)][pitchClass(chord.root - tonic)] ?? 0;
+      sum += count * (atHome + isTonic(chord) * TONIC_POINTS.share);
+    });
+    return (
+      sum / chords.length +
+      isTonic(chords[0]) * TONIC_POINTS.first +
+      isTonic(chords.at(-1)!) * TONIC_POINTS.last
+    );
+  }
+
+  // Counted from the first chord, so that a tie falls the same way in every key.
+  const keys = Array.from({ length: 24 }, (_, at) => ({
+    tonic: (chords[0].root + (at >> 1)) % 12,
+    isMinor: at % 2 === 1,
+  }));
+  const fits = keys.map(fit);
+  return keys[fits.indexOf(Math.max(...fits))];
+}
+
+/** The place on the line of fifths, from `lowest` up, at which a pitch class lies. */
+const fifthsOf = (pitch: number, lowest: number): number => lowest + pitchClass(7 * pitch - lowest);
+
+/** Sharps count up and flats down. Of two equals it takes F# major and Eb minor, as players do. */
+function signatureOf({ tonic, isMinor }: Key): number {
+  return isMinor ? fifthsOf(tonic + 3, -6) : fifthsOf(tonic, -5);
+}
+
+/** `'Eb'`, `'F#m'` */
+export function keyName(key: Key): string {
+  return key.isMinor ? `${noteAtFifths(signatureOf(key) + 3)}m` : noteAtFifths(signatureOf(key));
+}
+
+export function moveKey(key: Key, semitones: number): Key {
+  return { ...key, tonic: pitchClass(key.tonic + semitones) };
+}
+
+/** How a key spells `root` as the root of a chord of this kind. */
+export function rootInKey(root: number, chord: ChordSpec, key: Key): string {
+  return everydayNote(
+    noteAtFifths(fifthsOf(root, signatureOf(key) + FLATTEST_ROOT[triadOf(chord)])),
+  );
+}

@@ -1,0 +1,226 @@
+import { relaunch } from '../../../jest/launch';
+import { disk } from '../../../jest/sqlite';
+import { fixture, idOf, launch, settle, summary } from '../../../jest/stored';
+import { SEVEN_STRING, STANDARD } from '../../../scripts/accuracy/cases';
+import { DEFAULT_SETTINGS } from '../model/appData';
+import { moveStep } from '../model/progression/stepEdits';
+import { changeSettings, clearAllData } from '../state/settingsActions';
+import { editSong } from '../state/songEdits';
+
+const format = () => disk.rows('PRAGMA user_version')[0].user_version;
+
+beforeEach(() => jest.useFakeTimers());
+
+test('format 1 migrates whole, with four beats a step and its one tempo on each song', async () => {
+  const migrated = await launch(fixture(1));
+  const { settings, tunings, songs } = migrated;
+  expect(settings).toEqual({
+    stringCount: 6,
+    tuningId: tunings[0].id,
+    otherTuningId: '',
+    leftHanded: true,
+    labelMode: 'degrees',
+    strumMs: 45,
+    arpMs: 240,
+    haptics: false,
+    maxFret: 17,
+    maxStretch: 5,
+  });
+  expect(tunings).toMatchObject([{ name: 'Open C', pitches: [36, 43, 48, 55, 60, 64] }]);
+  const usual = { capo: 0, tempoBpm: 96, beatsPerBar: 4, style: 'familiar', pattern: 'chord' };
+  expect(songs).toMatchObject([
+    {
+      ...usual,
+      name: 'Evening song',
+      tuningId: 'standard',
+      pitches: STANDARD,
+      stepCount: 4,
+      opening: 'C Am F C13b9#9#11b5#5',
+      createdAt: 1799150400000,
+    },
+    {
+      ...usual,
+      name: "Djent 'n' roll 🎸",
+      tuningId: 'standard-7',
+      pitches: SEVEN_STRING,
+      stepCount: 1,
+    },
+  ]);
+  expect(summary(songs[0])).toEqual([
+    'C x32010',
+    'Am 577555 pinned',
+    'F 133211',
+    'C13b9#9#11b5#5 none',
+  ]);
+  expect(songs[0].steps.map(({ beats }) => beats)).toEqual([4, 4, 4, 4]);
+  expect(songs[0].steps[2].voicing).toMatchObject({
+    fingers: [1, 3, 4, 2, 1, 1],
+    barres: [{ fret: 1, fromString: 0, toString: 5 }],
+    baseFret: 1,
+  });
+  expect([format(), await launch()]).toEqual([2, migrated]);
+});
+
+test('migrating keeps steps in their order, and copes with no settings and no steps', async () => {
+  const { songs } = await launch(
+    fixture(1),
+    `DELETE FROM settings; UPDATE progression_steps SET position = 20 - position;
+     DELETE FROM progression_steps WHERE progressionId IN (SELECT id FROM progressions WHERE stringCount = 7)`,
+  );
+  expect(songs).toMatchObject([
+    { tempoBpm: 80, opening: 'C13b9#9#11b5#5 F Am C' },
+    { steps: [], opening: '' },
+  ]);
+  expect(summary(songs[0]).slice(1)).toEqual(['F 133211', 'Am 577555 pinned', 'C x32010']);
+});
+
+test.each([
+  ['a migration', fixture(1)],
+  ['the first launch', undefined],
+])(
+  'a failure at any statement of %s loses nothing, and the next launch succeeds',
+  async (_, bytes) => {
+    await disk.reset(bytes);
+    const untouched = disk.dump();
+    await relaunch();
+    const { length } = disk.statements;
+    const migrated = disk.dump();
+    for (let failing = 1; failing <= length; failing++) {
+      await disk.reset(bytes);
+      disk.fails = () => disk.statements.length === failing;
+      expect((await relaunch()).status).toBe('unreadable');
+      expect(disk.dump()).toEqual(format() === 2 ? migrated : untouched);
+      expect((await relaunch()).status).toBe('stored');
+      expect([format(), disk.dump()]).toEqual([2, migrated]);
+    }
+  },
+);
+
+test('format 2 opens whole, and opening writes nothing', async () => {
+  const { settings, tunings, songs } = await launch(fixture(2));
+  expect(settings).toMatchObject({
+    stringCount: 7,
+    tuningId: 'drop-a-7',
+    otherTuningId: tunings[0].id,
+    leftHanded: true,
+    arpMs: 240,
+  });
+  expect(songs.map(({ name }) => name)).toEqual([
+    'Evening song',
+    "Djent 'n' roll 🎸",
+    'Waltz <&> 🎸',
+  ]);
+  expect(songs[2]).toMatchObject({
+    capo: 3,
+    tempoBpm: 132,
+    beatsPerBar: 3,
+    style: 'jazz',
+    pattern: 'picking',
+    stepCount: 5,
+    opening: 'C G/B Am F',
+  });
+  expect(songs[2].steps.map(({ beats, section }) => [beats, section])).toEqual([
+    [2, 'Verse'],
+    [1, undefined],
+    [6, undefined],
+    [1.5, 'Chorus'],
+    [1.5, undefined],
+  ]);
+  expect(summary(songs[2])).toEqual([
+    'C x32010',
+    'G/B x20003',
+    'Am 577555 pinned',
+    'null none',
+    'F 133211',
+  ]);
+  expect(disk.statements).not.toContain('BEGIN');
+});
+
+describe('a damaged database', () => {
+  test.each([
+    ['strumMs', 9999],
+    ['arpMs', "'fast'"],
+    ['maxFret', "x'00'"],
+    ['labelMode', "'tab'"],
+    ['leftHanded', 7],
+    ['stringCount', 12],
+  ])('a bad %s costs only that setting', async (column, value) => {
+    const whole = await launch(fixture(1));
+    const found = await launch(fixture(1), `UPDATE settings SET ${column} = ${value}`);
+    expect(found).toEqual({
+      ...whole,
+      settings: { ...whole.settings, [column]: DEFAULT_SETTINGS[column] },
+    });
+  });
+
+  test.each(["'{'", "'[]'", "x'ff'", `'{"frets":[1,2]}'`])(
+    'the voicing %s becomes voicing 1',
+    async (value) => {
+      const { songs } = await launch(
+        fixture(1),
+        `UPDATE progression_steps SET voicing = ${value} WHERE chordName = 'Am'`,
+      );
+      expect(summary(songs[0]).slice(0, 3)).toEqual(['C x32010', 'Am x02210', 'F 133211']);
+    },
+  );
+
+  test.each(['score', 'fingers'])('a voicing without its %s keeps its frets', async (key) => {
+    const { songs } = await launch(
+      fixture(1),
+      `UPDATE progression_steps SET voicing = json_remove(voicing, '$.${key}')`,
+    );
+    expect(summary(songs[0])[1]).toBe('Am 577555 pinned');
+    expect(songs[0].steps[1].voicing.fingers).toEqual([1, 3, 4, 1, 1, 1]);
+  });
+
+  test('an edit to something else overwrites no value that could not be read', async () => {
+    await launch(
+      fixture(1),
+      `UPDATE progressions SET pitches = 'a'; UPDATE settings SET arpMs = 'b';
+       UPDATE progression_steps SET voicing = 'c' WHERE chordName = 'Am'`,
+    );
+    const id = idOf('Evening song');
+    editSong(id, (song) => ({ ...song, name: 'Renamed' }));
+    editSong(id, moveStep(0, 3));
+    await changeSettings({ haptics: true });
+    const { progressions, settings } = disk.dump();
+    expect(progressions[0]).toMatchObject({ name: 'Renamed', pitches: 'a' });
+    expect(JSON.parse(progressions[0].steps)[0]).toMatchObject({ chordName: 'Am', voicing: 'c' });
+    expect(settings).toEqual(
+      expect.arrayContaining([
+        { id: 'haptics', value: 'true' },
+        { id: 'arpMs', value: '"b"' },
+      ]),
+    );
+  });
+
+  test('bad details fall back to the tuning, the other time and the usual values', async () => {
+    const { songs } = await launch(
+      fixture(2),
+      "UPDATE progressions SET pitches = '[1]', updatedAt = 'x', deletedAt = 'x', capo = 40",
+    );
+    expect(songs.slice(0, 2)).toMatchObject([
+      { pitches: STANDARD, updatedAt: 1799150400000, capo: 0 },
+      { pitches: SEVEN_STRING },
+    ]);
+  });
+
+  test('a song whose steps cannot be read stays listed, and cannot be overwritten', async () => {
+    const { songs } = await launch(
+      fixture(2),
+      "UPDATE progressions SET steps = '[{' WHERE capo = 3",
+    );
+    editSong(songs[2].id, (song) => ({ ...song, steps: [] }));
+    await settle();
+    expect([songs[2].stepCount, disk.dump().progressions[2].steps]).toEqual([5, '[{']);
+  });
+
+  test('an unreadable tuning is left out but not deleted, until all data is cleared', async () => {
+    const { tunings, settings } = await launch(fixture(1), "UPDATE tunings SET pitches = 'oops'");
+    expect([tunings, settings.tuningId, settings.leftHanded]).toEqual([[], 'standard', true]);
+    await changeSettings({ haptics: true });
+    expect(disk.dump().tunings).toHaveLength(1);
+    await clearAllData();
+    expect(Object.values(disk.dump()).flat()).toEqual([]);
+  });
+});

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Header } from '../../components/Header';
+import { tidyName } from '../../lib/model/names';
+import { titleFault, UNTITLED } from '../../lib/model/progression/progression';
+import { editSong, travel, useHistory } from '../../lib/state/songEdits';
+
+const nameFrom = (typed: string): string => tidyName(typed) || UNTITLED;
+const textFor = (name: string): string => (name === UNTITLED ? '' : name);
+
+/** Saves as it is typed. A name that is too long stays in the field, and the last good one is kept. */
+function NameField({ id, name }: { id: string; name: string }): ReactElement {
+  const [typed, setTyped] = useState({ text: textFor(name), name });
+  // Undo, or a pasted sheet, can rename the song.
+  if (typed.name !== name) setTyped({ text: textFor(name), name });
+
+  function change(text: string): void {
+    const next = titleFault(text) ? name : nameFrom(text);
+    setTyped({ text, name: next });
+    if (next !== name) editSong(id, (song) => ({ ...song, name: next }), 'rename');
+  }
+
+  return (
+    <Field
+      label="Progression name"
+      placeholder={UNTITLED}
+      value={typed.text}
+      onChangeText={change}
+      error={titleFault(typed.text)}
+    />
+  );
+}
+
+type Props = { id: string; name: string; onBack: () => void; onSettings: () => void };
+
+export function EditorHeader({ id, name, ...header }: Props): ReactElement {
+  const history = useHistory((histories) => histories[id]);
+  const button = (way: 'undo' | 'redo', label: string): ReactElement => (
+    <IconButton
+      label={label}
+      icon={way}
+      repeats
+      disabled={!history?.[way].length}
+      onPress={() => travel(id, way)}
+    />
+  );
+  return (
+    <Header
+      {...header}
+      actions={
+        <>
+          {button('undo', 'Undo')}
+          {button('redo', 'Redo')}
+        </>
+      }
+    >
+      <NameField id={id} name={name} />
+    </Header>
+  );
+}

@@ -1,0 +1,121 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { CapoStepper } from '../../components/CapoStepper';
+import { Chip } from '../../components/Chip';
+import { StepperRow } from '../../components/Row';
+import { Segmented } from '../../components/Segmented';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { capoLabel } from '../../lib/model/capo';
+import { capoOffers } from '../../lib/model/progression/capoOffers';
+import { keysOf } from '../../lib/model/progression/progression';
+import { moveCapo, transpose, type CapoKeeps } from '../../lib/model/progression/shapeEdits';
+import { setBeatsPerBar } from '../../lib/model/progression/stepEdits';
+import type { Progression } from '../../lib/model/schema';
+import { BAR_RANGE } from '../../lib/music';
+import { editSong } from '../../lib/state/songEdits';
+import { layout, space } from '../../lib/theme';
+
+const KEEPS = ['sound', 'shapes'] as const;
+const EITHER_WAY = { min: -1, max: 1 };
+const BAR_LENGTHS = Array.from(
+  { length: BAR_RANGE.max - BAR_RANGE.min + 1 },
+  (_, at) => BAR_RANGE.min + at,
+);
+
+const capitalised = (text: string): string => text[0].toUpperCase() + text.slice(1);
+
+function SetupForm({ song, onDone }: { song: Progression; onDone: () => void }): ReactElement {
+  const { id, capo, beatsPerBar } = song;
+  const [keeps, setKeeps] = useState<CapoKeeps>('sound');
+  const keys = keysOf(song);
+  const offers = useMemo(() => capoOffers(song), [song]);
+
+  function accept(fret: number): void {
+    editSong(id, moveCapo(fret, 'sound'));
+    onDone();
+  }
+
+  return (
+    <ScrollView contentContainerStyle={layout.stack}>
+      {offers.length > 0 && (
+        <Text variant="section" tone="muted">
+          The same sound, in these shapes
+        </Text>
+      )}
+      {offers.map((offer) => (
+        <Button
+          key={offer.capo}
+          label={`${capitalised(capoLabel(offer.capo))}: ${offer.names.join(' ')}`}
+          onPress={() => accept(offer.capo)}
+        />
+      ))}
+      <View>
+        <CapoStepper capo={capo} onChange={(fret) => editSong(id, moveCapo(fret, keeps), 'capo')} />
+        <Segmented
+          label="Moving the capo"
+          options={KEEPS}
+          describe={(kept) => `Keep the ${kept}`}
+          value={keeps}
+          onChange={setKeeps}
+        />
+        {keys && (
+          <StepperRow
+            label="Transpose"
+            detail={capo === 0 ? 'A semitone at a time' : `The shapes are in ${keys.written}`}
+            value={0}
+            text={`Key ${keys.sounding}`}
+            range={EITHER_WAY}
+            onChange={(semitones) => editSong(id, transpose(semitones), 'transpose')}
+          />
+        )}
+      </View>
+      <Text variant="section" tone="muted">
+        Beats a bar
+      </Text>
+      <View role="radiogroup" aria-label="Beats a bar" style={styles.choices}>
+        {BAR_LENGTHS.map((beats) => (
+          <Chip
+            key={beats}
+            role="radio"
+            label={String(beats)}
+            aria-label={`${beats} beats a bar`}
+            aria-checked={beats === beatsPerBar}
+            isOn={beats === beatsPerBar}
+            repeats
+            onPress={() => editSong(id, setBeatsPerBar(beats))}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** The chip that says what key the song sounds in, and the sheet for its key, capo and time. */
+export function SongSetup({ song }: { song: Progression }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const { capo, steps } = song;
+  const keys = useMemo(() => keysOf({ capo, steps }), [capo, steps]);
+  const key = keys && `${capo === 0 ? 'Key' : 'Sounds in'} ${keys.sounding}`;
+  const label = key ? `${key} · ${capoLabel(capo)}` : capitalised(capoLabel(capo));
+  const close = (): void => setIsOpen(false);
+  return (
+    <>
+      <Chip
+        label={label}
+        aria-label={`Key, capo and time: ${label}`}
+        isOn={capo !== 0}
+        opensSheet
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title="Key, capo and time" visible={isOpen} onClose={close}>
+        <SetupForm song={song} onDone={close} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+});

@@ -1,0 +1,104 @@
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
+import { Touchable } from '../../../components/Touchable';
+import { useFollow } from '../../../components/useFollow';
+import { useSize } from '../../../components/useSize';
+import { labelOf } from '../../../lib/model/progression/progression';
+import { isMisnamed } from '../../../lib/model/progression/steps';
+import type { Progression, Step } from '../../../lib/model/schema';
+import { formatShape } from '../../../lib/music';
+import { useData } from '../../../lib/state/data';
+import { size, space, themedStyles } from '../../../lib/theme';
+import { Bars } from './Bars';
+
+const shapeKey = ({ chordName, voicing }: Step): string => `${chordName} ${voicing?.frets.join()}`;
+
+/** The first step with each different shape. */
+function differentShapes(steps: Step[]): Step[] {
+  const firsts = new Map<string, Step>();
+  for (const step of steps) {
+    const key = shapeKey(step);
+    if (step.chordName !== null && !firsts.has(key)) firsts.set(key, step);
+  }
+  return [...firsts.values()];
+}
+
+type Props = {
+  song: Progression;
+  step: Step;
+  soundingId: string | null;
+  onSelect: (id: string) => void;
+  onOpen: (id: string) => void;
+};
+
+/** The song's chord boxes over its bars. A box opens its shape on the board. */
+export function ChartView({
+  song: { steps, beatsPerBar, pitches },
+  step,
+  soundingId,
+  onSelect,
+  onOpen,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const leftHanded = useData((data) => data.settings.leftHanded);
+  const shapes = useMemo(() => differentShapes(steps), [steps]);
+  const current = shapes.findIndex((own) => shapeKey(own) === shapeKey(step));
+  const [measured, onLayout] = useSize();
+  const { width: length } = CHORD_BOX;
+  const { list, onScroll } = useFollow<Step>(
+    { start: current * length, length },
+    measured?.width ?? 0,
+  );
+
+  return (
+    <>
+      <View onLayout={onLayout} style={styles.boxes}>
+        <FlatList
+          ref={list}
+          horizontal
+          data={shapes}
+          keyExtractor={shapeKey}
+          renderItem={({ item, index }) => (
+            <Touchable
+              testID="chart-box"
+              aria-label={`${labelOf(item)}, ${item.voicing ? formatShape(item.voicing.frets) : 'no voicing'}`}
+              onPress={() => onOpen(index === current ? step.id : item.id)}
+              style={index === current && styles.current}
+            >
+              <ChordBox
+                name={labelOf(item)}
+                voicing={item.voicing}
+                blank="No voicing"
+                leftHanded={leftHanded}
+              />
+            </Touchable>
+          )}
+          getItemLayout={(_, index) => ({ index, length, offset: index * length })}
+          contentContainerStyle={{ width: shapes.length * length }}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
+          initialNumToRender={5}
+          windowSize={3}
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+        />
+      </View>
+      <Bars
+        {...{ steps, beatsPerBar, soundingId, onSelect }}
+        selectedId={step.id}
+        isFaulty={(own) => isMisnamed(own, pitches) || (own.chordName !== null && !own.voicing)}
+      />
+    </>
+  );
+}
+
+const useStyles = themedStyles((color) => ({
+  boxes: {
+    paddingVertical: space.xs,
+    marginLeft: space.l,
+    borderBottomWidth: 1,
+    borderColor: color.divider,
+  },
+  current: { borderRadius: size.radius, backgroundColor: color.accentWash },
+}));

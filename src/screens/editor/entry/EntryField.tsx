@@ -1,0 +1,94 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import { Button, IconButton } from '../../../components/Button';
+import { ChordField } from '../../../components/ChordField';
+import { layout, space } from '../../../lib/theme';
+import { KeyRow } from './KeyRow';
+import { actionFor, promptFor } from './purposes';
+import { fillsScreen, type Entry } from './useEntry';
+
+type Props = { entry: Entry; chords: string[]; onClose: () => void };
+
+/** One field for a chord, a line or a sheet. It grows into a page when it holds several lines. */
+export function EntryField({
+  entry: { draft, type, submit },
+  chords,
+  onClose,
+}: Props): ReactElement {
+  const { purpose, text, error } = draft!;
+  const isPage = fillsScreen(draft!);
+  const caret = useRef({ start: text.length, end: text.length });
+  // Set only to place the caret after a key of ours: a selection that is always set fights typing.
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
+
+  function insert(piece: string, isWord: boolean): void {
+    const [before, after] = [text.slice(0, caret.current.start), text.slice(caret.current.end)];
+    const typed = before + (isWord ? `${/\S$/.test(before) ? ' ' : ''}${piece} ` : piece);
+    caret.current = { start: typed.length, end: typed.length };
+    setSelection(caret.current);
+    type(typed + after);
+  }
+
+  // react-native-web does not know submitBehavior.
+  function submitOnEnter(event: TextInputKeyPressEvent): void {
+    if (Platform.OS !== 'web' || isPage || event.nativeEvent.key !== 'Enter') return;
+    event.preventDefault();
+    submit();
+  }
+
+  const action = (
+    <Button
+      label={actionFor(purpose)}
+      variant={isPage ? 'filled' : 'plain'}
+      disabled={!text.trim()}
+      onPress={submit}
+      style={isPage && layout.fill}
+    />
+  );
+  return (
+    <View style={[styles.panel, isPage && layout.fill]}>
+      <ChordField
+        label={purpose.kind === 'rewrite' ? 'Chart as text' : 'Chords to add'}
+        placeholder={purpose.kind === 'append' ? 'G D Em C' : 'Chord name'}
+        variant={isPage ? 'body' : 'title'}
+        value={text}
+        onChangeText={type}
+        selection={selection}
+        onSelectionChange={({ nativeEvent }) => {
+          caret.current = nativeEvent.selection;
+          setSelection(undefined);
+        }}
+        // A field of one line would drop the line ends from a pasted sheet.
+        multiline
+        submitBehavior={isPage ? 'newline' : 'submit'}
+        returnKeyType={isPage ? 'default' : 'done'}
+        onSubmitEditing={submit}
+        onKeyPress={submitOnEnter}
+        fills={isPage}
+        style={!isPage && styles.line}
+        autoFocus
+        error={error}
+        hint={promptFor(purpose)}
+      >
+        {!isPage && action}
+        {!isPage && <IconButton label="Stop typing" icon="close" tone="muted" onPress={onClose} />}
+      </ChordField>
+      <KeyRow
+        chords={chords}
+        onKey={(key) => insert(key, false)}
+        onWord={(word) => insert(word, true)}
+      />
+      {isPage && (
+        <View style={layout.row}>
+          <Button label="Cancel" onPress={onClose} style={layout.fill} />
+          {action}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: space.l, paddingBottom: space.s },
+  line: { height: 52, paddingTop: space.m, textAlignVertical: 'top' },
+});

@@ -1,0 +1,34 @@
+import { memo, useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { CapoStepper } from '../../components/CapoStepper';
+import { Chip } from '../../components/Chip';
+import { Sheet } from '../../components/Sheet';
+import { capoLabel } from '../../lib/model/capo';
+import { currentTuning, useData } from '../../lib/state/data';
+import { useLookup } from '../../lib/state/lookup';
+import { TuningList } from './TuningList';
+
+/** Shows the tuning and capo of Chords and Identify, and opens the sheet that changes them. */
+export const GuitarChip = memo(function GuitarChip(): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const { name } = useData(currentTuning);
+  const capo = useLookup((lookup) => lookup.capo);
+  return (
+    <>
+      <Chip
+        label={name}
+        ending={`· ${capoLabel(capo)}`}
+        aria-label={`Tuning and capo: ${name}, ${capoLabel(capo)}`}
+        isOn={capo !== 0}
+        opensSheet
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title="Tuning and capo" visible={isOpen} onClose={() => setIsOpen(false)}>
+        <CapoStepper capo={capo} onChange={(fret) => useLookup.setState({ capo: fret })} />
+        <ScrollView>
+          <TuningList />
+        </ScrollView>
+      </Sheet>
+    </>
+  );
+});
