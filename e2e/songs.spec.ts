@@ -143,6 +143,8 @@ test('a 32-bar tune fits a screen, and a long one draws only what is near and is
   await app.pasteSong(`{tempo: 200}\n${'| Gm7b5 C7b9 | Fm7 | Bb7 Ab7 | Ebmaj7 |\n'.repeat(8)}`);
   await expect(app.part('chart-row')).toHaveCount(8);
   await expect(app.part('chart-row').last()).toBeInViewport({ ratio: 0.99 });
+  const isCut = (cells) => cells.some((name) => name.scrollWidth > name.clientWidth);
+  expect(await app.part('chart-chord').evaluateAll(isCut)).toBe(false);
 
   await app.tap('Edit as text');
   await app

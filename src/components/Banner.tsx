@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { space, themedStyles } from '../lib/theme';
+import { layout, size, space, themedStyles } from '../lib/theme';
 import { LiveText } from './LiveText';
 
 /** A standing message, with the button that deals with it. */
@@ -14,18 +14,23 @@ export function Banner({
   const styles = useStyles();
   return (
     <View style={styles.banner}>
-      <LiveText role="alert" variant="caption">
+      <LiveText role="alert" variant="caption" style={layout.fill}>
         {message}
       </LiveText>
-      {children}
+      {children && <View style={styles.action}>{children}</View>}
     </View>
   );
 }
 
 const useStyles = themedStyles((color) => ({
+  action: { maxWidth: '45%' },
   banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: space.s,
-    padding: space.m,
+    minHeight: size.touch,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.m,
     borderLeftWidth: 2,
     borderColor: color.bass,
     backgroundColor: color.surface,

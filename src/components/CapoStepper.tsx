@@ -13,7 +13,13 @@ export function CapoStepper({
   return (
     <StepperRow
       label="Capo"
-      detail={capo < 0 ? `Tuned a ${capoLabel(capo)}` : 'Go below none to tune down'}
+      detail={
+        capo < 0
+          ? `Tuned a ${capoLabel(capo)}`
+          : capo === 0
+            ? 'Press − to tune down'
+            : 'Frets count from it'
+      }
       value={capo}
       text={capo === 0 ? 'None' : capo > 0 ? `Fret ${capo}` : `Down ${capo === -1 ? '½' : '1'}`}
       range={CAPO_RANGE}

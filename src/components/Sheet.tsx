@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,8 +13,13 @@ if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove: () =>
 
 type Props = { title: string; visible: boolean; onClose: () => void; children: ReactNode };
 
-/** A bottom sheet. Content that can grow long brings its own scroll view. */
-export function Sheet({ title, visible, onClose, children }: Props): ReactElement {
+function ShownSheet({
+  title,
+  visible,
+  onClose,
+  onHidden,
+  children,
+}: Props & { onHidden: () => void }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   // A modal lies above the app's shield, so the whole sheet waits for that to drop.
@@ -32,6 +37,7 @@ export function Sheet({ title, visible, onClose, children }: Props): ReactElemen
           style={styles.backdrop}
         />
       }
+      onModalHide={onHidden}
       onBackButtonPress={onClose}
       animationInTiming={220}
       animationOutTiming={180}
@@ -58,6 +64,13 @@ export function Sheet({ title, visible, onClose, children }: Props): ReactElemen
       {visible && <Toast />}
     </Modal>
   );
+}
+
+/** A bottom sheet, mounted only while it shows. Content that can grow long brings its own scroll view. */
+export function Sheet(props: Props): ReactElement | null {
+  const [isShown, setIsShown] = useState(false);
+  if (props.visible && !isShown) setIsShown(true);
+  return isShown ? <ShownSheet {...props} onHidden={() => setIsShown(false)} /> : null;
 }
 
 const useStyles = themedStyles((color) => ({

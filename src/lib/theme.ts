@@ -13,7 +13,7 @@ export const DARK = {
   bass: '#c3a9ff',
   danger: '#ff9b8c',
   wood: '#1a2120',
-  inlay: '#33504b',
+  inlay: '#293c39',
   fretWire: '#66726f',
   string: '#aab3ae',
   barre: '#b4c2be',

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Header } from '../../components/Header';
@@ -34,28 +34,41 @@ function NameField({ id, name }: { id: string; name: string }): ReactElement {
 
 type Props = { id: string; name: string; onBack: () => void; onSettings: () => void };
 
-export function EditorHeader({ id, name, ...header }: Props): ReactElement {
-  const history = useHistory((histories) => histories[id]);
-  const button = (way: 'undo' | 'redo', label: string): ReactElement => (
+const TravelButton = memo(function TravelButton({
+  id,
+  way,
+}: {
+  id: string;
+  way: 'undo' | 'redo';
+}): ReactElement {
+  const canGo = useHistory((histories) => !!histories[id]?.[way].length);
+  return (
     <IconButton
-      label={label}
+      label={way === 'undo' ? 'Undo' : 'Redo'}
       icon={way}
       repeats
-      disabled={!history?.[way].length}
+      disabled={!canGo}
       onPress={() => travel(id, way)}
     />
   );
+});
+
+export const EditorHeader = memo(function EditorHeader({
+  id,
+  name,
+  ...header
+}: Props): ReactElement {
   return (
     <Header
       {...header}
       actions={
         <>
-          {button('undo', 'Undo')}
-          {button('redo', 'Redo')}
+          <TravelButton id={id} way="undo" />
+          <TravelButton id={id} way="redo" />
         </>
       }
     >
       <NameField id={id} name={name} />
     </Header>
   );
-}
+});

@@ -45,7 +45,7 @@ function Editor({ song, ...header }: Props): ReactElement {
       return (
         <Notice
           title="No chords yet"
-          detail="Paste a chord sheet, or type a line such as | Am7 D7 | Gmaj7 |"
+          detail={'Paste a chord sheet, or type a line:\n| Am7 D7 | Gmaj7 | % |'}
         />
       );
     if (view === 'Chart')
@@ -98,7 +98,7 @@ function Editor({ song, ...header }: Props): ReactElement {
           />
         </Footer>
       )}
-      <Transport song={song} isHidden={!!draft || !step} {...playback} />
+      <Transport id={id} tempoBpm={song.tempoBpm} isHidden={!!draft || !step} {...playback} />
     </View>
   );
 }
@@ -116,15 +116,10 @@ export function EditorScreen({
     if (isGone) navigation.popToTop();
   }, [isGone, navigation]);
 
+  const openSettings = useCallback(() => navigation.navigate('Settings'), [navigation]);
+
   if (!song) return null;
-  return (
-    <Editor
-      key={id}
-      song={song}
-      onBack={navigation.goBack}
-      onSettings={() => navigation.navigate('Settings')}
-    />
-  );
+  return <Editor key={id} song={song} onBack={navigation.goBack} onSettings={openSettings} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { counted } from '../../lib/model/progression/progression';
@@ -37,7 +37,13 @@ function optimizeAndReport(id: string): void {
   });
 }
 
-export function OptimizeButton({ id, disabled }: { id: string; disabled: boolean }): ReactElement {
+export const OptimizeButton = memo(function OptimizeButton({
+  id,
+  disabled,
+}: {
+  id: string;
+  disabled: boolean;
+}): ReactElement {
   const press = useSlowPress(() => optimizeAndReport(id));
   return (
     <Button
@@ -48,17 +54,15 @@ export function OptimizeButton({ id, disabled }: { id: string; disabled: boolean
       {...press}
     />
   );
-}
+});
 
 export function RevoiceBanner({ song }: { song: Progression }): ReactElement | null {
   const tuning = useData(currentTuning);
   const press = useSlowPress(() => editSong(song.id, revoice(tuning)));
   if (isSameTuning(song.pitches, tuning.pitches)) return null;
   return (
-    <Banner
-      message={`These shapes are for ${spellTuning(song.pitches)}. Re-voicing for ${tuning.name} replaces them and clears the pins.`}
-    >
-      <Button label="Re-voice for current tuning" {...press} />
+    <Banner message={`These shapes are for ${spellTuning(song.pitches)}. New ones clear the pins.`}>
+      <Button label="Re-voice for current tuning" variant="plain" {...press} />
     </Banner>
   );
 }

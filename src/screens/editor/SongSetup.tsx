@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CapoStepper } from '../../components/CapoStepper';
@@ -8,7 +8,7 @@ import { Segmented } from '../../components/Segmented';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { capoLabel } from '../../lib/model/capo';
-import { capoOffers } from '../../lib/model/progression/capoOffers';
+import { bestCapos, shapesUnder } from '../../lib/model/progression/capoOffers';
 import { keysOf } from '../../lib/model/progression/progression';
 import { moveCapo, transpose, type CapoKeeps } from '../../lib/model/progression/shapeEdits';
 import { setBeatsPerBar } from '../../lib/model/progression/stepEdits';
@@ -17,6 +17,7 @@ import { BAR_RANGE } from '../../lib/music';
 import { editSong } from '../../lib/state/songEdits';
 import { layout, space } from '../../lib/theme';
 
+const PAUSE_MS = 300;
 const KEEPS = ['sound', 'shapes'] as const;
 const EITHER_WAY = { min: -1, max: 1 };
 const BAR_LENGTHS = Array.from(
@@ -30,7 +31,13 @@ function SetupForm({ song, onDone }: { song: Progression; onDone: () => void }):
   const { id, capo, beatsPerBar } = song;
   const [keeps, setKeeps] = useState<CapoKeeps>('sound');
   const keys = keysOf(song);
-  const offers = useMemo(() => capoOffers(song), [song]);
+  // Ranking searches every chord under every capo, so it waits for a pause in the edits.
+  const [capos, setCapos] = useState(() => bestCapos(song));
+  useEffect(() => {
+    const timer = setTimeout(() => setCapos(bestCapos(song)), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [song]);
+  const offers = capos.filter((fret) => fret !== capo);
 
   function accept(fret: number): void {
     editSong(id, moveCapo(fret, 'sound'));
@@ -46,9 +53,9 @@ function SetupForm({ song, onDone }: { song: Progression; onDone: () => void }):
       )}
       {offers.map((offer) => (
         <Button
-          key={offer.capo}
-          label={`${capitalised(capoLabel(offer.capo))}: ${offer.names.join(' ')}`}
-          onPress={() => accept(offer.capo)}
+          key={offer}
+          label={`${capitalised(capoLabel(offer))}: ${shapesUnder(song, offer).join(' ')}`}
+          onPress={() => accept(offer)}
         />
       ))}
       <View>

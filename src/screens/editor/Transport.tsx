@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Screen';
 import { Stepper } from '../../components/Stepper';
@@ -9,7 +9,7 @@ import type { Cue } from '../../lib/audio/schedule';
 import { keepAwake } from '../../lib/keepAwake';
 import { withCapo } from '../../lib/model/capo';
 import { positionAfter } from '../../lib/model/progression/steps';
-import type { Progression, Step } from '../../lib/model/schema';
+import type { Step } from '../../lib/model/schema';
 import { soundingPitches, TEMPO_RANGE } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { editSong } from '../../lib/state/songEdits';
@@ -32,15 +32,17 @@ function cueAt(id: string, positionIn: (steps: Step[]) => number): Cue | null {
 }
 
 type Props = {
-  song: Progression;
+  id: string;
+  tempoBpm: number;
   /** Playback goes on while the controls make way for the keyboard. */
   isHidden: boolean;
   onPlay: () => void;
   onSounding: (stepId: string | null) => void;
 };
 
-export function Transport({
-  song: { id, tempoBpm },
+export const Transport = memo(function Transport({
+  id,
+  tempoBpm,
   isHidden,
   onPlay,
   onSounding,
@@ -82,4 +84,4 @@ export function Transport({
       />
     </Footer>
   );
-}
+});

@@ -24,7 +24,7 @@ export function useSelection(steps: Step[]): Selection {
     position: found >= 0 ? found : Math.min(lastFound, steps.length - 1),
     soundingId,
     select: useCallback((id) => setChosen({ id, isFollowing: false }), []),
-    onPlay: () => setChosen({ ...chosen, isFollowing: true }),
+    onPlay: useCallback(() => setChosen(({ id }) => ({ id, isFollowing: true })), []),
     onSounding,
   };
 }

@@ -5,20 +5,16 @@ import { chordOf } from './steps';
 const OFFERS = 3;
 const NAMES_SHOWN = 5;
 
-/** The best capos for a song, other than its own, each with the first shapes that it would give. */
-export function capoOffers({
-  steps,
-  capo,
-  pitches,
-}: Progression): { capo: number; names: string[] }[] {
-  const written = steps.flatMap(({ chordName }) => (chordOf(chordName) ? chordName! : []));
-  if (written.length === 0) return [];
-  const sounding = transposeNames(written, capo).flatMap((name) => chordOf(name) ?? []);
-  return suggestCapos(sounding, pitches)
-    .slice(0, OFFERS)
-    .filter((fret) => fret !== capo)
-    .map((fret) => ({
-      capo: fret,
-      names: [...new Set(transposeNames(written, capo - fret))].slice(0, NAMES_SHOWN),
-    }));
+const namesOf = ({ steps }: Progression): string[] =>
+  steps.flatMap(({ chordName }) => (chordOf(chordName) ? chordName! : []));
+
+/** The best few capos for a song, which may include its own. */
+export function bestCapos(song: Progression): number[] {
+  const sounding = transposeNames(namesOf(song), song.capo).flatMap((name) => chordOf(name) ?? []);
+  return sounding.length > 0 ? suggestCapos(sounding, song.pitches).slice(0, OFFERS) : [];
+}
+
+/** The first shapes that would give the song's sound under another capo. */
+export function shapesUnder(song: Progression, capo: number): string[] {
+  return [...new Set(transposeNames(namesOf(song), song.capo - capo))].slice(0, NAMES_SHOWN);
 }

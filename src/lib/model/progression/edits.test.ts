@@ -5,7 +5,7 @@ import { chord, shape, STANDARD } from '../../../../scripts/accuracy/cases';
 import { readChart, soundingPitches, soundsChord, voicingOf, writeChart } from '../../music';
 import { listed, listingOf } from '../listings';
 import { ProgressionSchema } from '../schema';
-import { capoOffers } from './capoOffers';
+import { bestCapos, shapesUnder } from './capoOffers';
 import { appendChart, rewriteChart } from './chartEdits';
 import { keysOf, newProgression, toChart } from './progression';
 import { moveCapo, optimize, revoice, transpose } from './shapeEdits';
@@ -104,7 +104,8 @@ test('transposing slides a pinned shape with no open string, and frees one that 
 
 test('a capo keeps the sound or the shapes', () => {
   const song = songOf('Eb Bb Cm Ab');
-  expect(capoOffers(song)).toContainEqual({ capo: 3, names: ['C', 'G', 'Am', 'F'] });
+  expect(bestCapos(song)).toContain(3);
+  expect(shapesUnder(song, 3)).toEqual(['C', 'G', 'Am', 'F']);
   const sameSound = edited(song, moveCapo(3, 'sound'));
   expect([bars(sameSound), keysOf(sameSound)]).toEqual([
     '| C | G | Am | F |',

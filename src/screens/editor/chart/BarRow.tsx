@@ -1,12 +1,18 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import { counted, labelOf } from '../../../lib/model/progression/progression';
 import { MAX_CONTROL_TEXT_SCALE, size, space, themedStyles } from '../../../lib/theme';
-import { BARS_A_ROW, HEADING_HEIGHT, ROW_HEIGHT, type ChartCell, type ChartRow } from './chartRows';
+import {
+  BARS_A_ROW,
+  HEADING_HEIGHT,
+  ROW_HEIGHT,
+  widthOf,
+  type ChartCell,
+  type ChartRow,
+} from './chartRows';
 
-type CellProps = Pick<ChartCell, 'text' | 'beats' | 'minWidth' | 'fontSize' | 'isStart'> & {
+type CellProps = Omit<ChartCell, 'step'> & {
   id: string;
   spoken: string;
   isFaulty: boolean;
@@ -15,35 +21,36 @@ type CellProps = Pick<ChartCell, 'text' | 'beats' | 'minWidth' | 'fontSize' | 'i
   onSelect?: (id: string) => void;
 };
 
+/** Bare text, since one edit can shift every cell in view and a `Touchable` is several views. */
 const ChordCell = memo(function ChordCell(props: CellProps): ReactElement {
   const { id, text, beats, minWidth, fontSize, isStart, isSelected, isSounding, onSelect } = props;
   const styles = useStyles();
-  const tone = isSounding ? 'background' : props.isFaulty ? 'danger' : isStart ? 'text' : 'muted';
   return (
-    <Touchable
+    <NativeText
       testID={isStart ? 'chart-chord' : undefined}
-      role={onSelect ? 'button' : undefined}
-      focusable={!!onSelect}
-      aria-label={props.spoken + (isSounding ? ', playing' : isSelected ? ', selected' : '')}
-      repeats
-      onPress={() => onSelect?.(id)}
+      role={onSelect && 'button'}
+      aria-label={
+        onSelect && props.spoken + (isSounding ? ', playing' : isSelected ? ', selected' : '')
+      }
+      onPress={onSelect && (() => onSelect(id))}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
       style={[
         styles.cell,
-        { flexGrow: beats, minWidth },
+        !isStart && styles.held,
+        props.isFaulty && styles.faulty,
         isSelected && styles.selected,
         isSounding && styles.sounding,
+        { flexGrow: beats, minWidth, fontSize },
       ]}
     >
-      <Text
-        tone={tone}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
-        style={[styles.name, { fontSize }]}
-      >
-        {text}
-      </Text>
-    </Touchable>
+      {text}
+    </NativeText>
   );
+});
+
+const BarLine = memo(function BarLine(): ReactElement {
+  return <View style={useStyles().barLine} />;
 });
 
 type Props = {
@@ -56,8 +63,32 @@ type Props = {
   onSelect?: (id: string) => void;
 };
 
+function isSameRow({ row: one, ...before }: Props, { row: other, ...after }: Props): boolean {
+  const [cells, otherCells] = [one.bars.flat(), other.bars.flat()];
+  const isSameCell = ({ step, beats, isStart, fontSize }: ChartCell, at: number): boolean => {
+    const twin = otherCells[at];
+    const isMarkedAlike = (mark: 'selectedId' | 'soundingId'): boolean =>
+      (before[mark] === step.id) === (after[mark] === step.id);
+    return (
+      step === twin.step &&
+      beats === twin.beats &&
+      isStart === twin.isStart &&
+      fontSize === twin.fontSize &&
+      isMarkedAlike('selectedId') &&
+      isMarkedAlike('soundingId')
+    );
+  };
+  const shape = ({ bars }: ChartRow): string => bars.map(({ length }) => length).join();
+  return (
+    before.isLast === after.isLast &&
+    before.isFaulty === after.isFaulty &&
+    shape(one) === shape(other) &&
+    cells.every(isSameCell)
+  );
+}
+
 /** One line of the chart, under its section's name if it opens one. */
-export function BarRow({
+export const BarRow = memo(function BarRow({
   row: { section, bars },
   isLast,
   selectedId,
@@ -82,14 +113,8 @@ export function BarRow({
       )}
       <View style={styles.row}>
         {bars.map((cells, bar) => (
-          <View
-            key={bar}
-            style={[
-              styles.bar,
-              { minWidth: cells.reduce((sum, { minWidth }) => sum + minWidth, 0) },
-            ]}
-          >
-            <View style={styles.barLine} />
+          <View key={bar} style={[styles.bar, { minWidth: widthOf(cells) }]}>
+            <BarLine />
             {cells.map(({ step, ...cell }, slot) => (
               <ChordCell
                 key={slot}
@@ -105,12 +130,12 @@ export function BarRow({
           </View>
         ))}
         <View style={{ flexGrow: isLast ? BARS_A_ROW - bars.length : 0 }}>
-          <View style={styles.barLine} />
+          <BarLine />
         </View>
       </View>
     </View>
   );
-}
+}, isSameRow);
 
 const useStyles = themedStyles((color) => ({
   heading: { height: HEADING_HEIGHT, lineHeight: HEADING_HEIGHT + space.xs },
@@ -126,13 +151,19 @@ const useStyles = themedStyles((color) => ({
   },
   cell: {
     flexBasis: 0,
-    justifyContent: 'flex-start',
+    height: ROW_HEIGHT,
+    paddingVertical: 9,
     paddingLeft: space.xs,
+    lineHeight: 24,
+    textAlign: 'left',
+    fontWeight: '600',
+    color: color.text,
     borderWidth: 1,
     borderRadius: size.radius,
     borderColor: 'transparent',
   },
+  held: { color: color.muted },
+  faulty: { color: color.danger },
   selected: { borderColor: color.accent, backgroundColor: color.accentWash },
-  sounding: { backgroundColor: color.accent },
-  name: { fontWeight: '600' },
+  sounding: { color: color.background, backgroundColor: color.accent },
 }));

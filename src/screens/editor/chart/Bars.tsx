@@ -51,7 +51,7 @@ export function Bars({ steps, beatsPerBar, ...marks }: Props): ReactElement {
         onScroll={onScroll}
         scrollEventThrottle={16}
         initialNumToRender={9}
-        windowSize={2}
+        windowSize={1.6}
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
         contentContainerStyle={[

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
 import { Touchable } from '../../../components/Touchable';
@@ -24,6 +24,30 @@ function differentShapes(steps: Step[]): Step[] {
   return [...firsts.values()];
 }
 
+const ShapeBox = memo(function ShapeBox({
+  step,
+  isCurrent,
+  onOpen,
+}: {
+  step: Step;
+  isCurrent: boolean;
+  onOpen: (id: string) => void;
+}): ReactElement {
+  const styles = useStyles();
+  const leftHanded = useData((data) => data.settings.leftHanded);
+  const { id, voicing } = step;
+  return (
+    <Touchable
+      testID="chart-box"
+      aria-label={`${labelOf(step)}, ${voicing ? formatShape(voicing.frets) : 'no voicing'}`}
+      onPress={() => onOpen(id)}
+      style={isCurrent && styles.current}
+    >
+      <ChordBox name={labelOf(step)} voicing={voicing} blank="No voicing" leftHanded={leftHanded} />
+    </Touchable>
+  );
+});
+
 type Props = {
   song: Progression;
   step: Step;
@@ -41,9 +65,12 @@ export function ChartView({
   onOpen,
 }: Props): ReactElement {
   const styles = useStyles();
-  const leftHanded = useData((data) => data.settings.leftHanded);
   const shapes = useMemo(() => differentShapes(steps), [steps]);
   const current = shapes.findIndex((own) => shapeKey(own) === shapeKey(step));
+  const isFaulty = useCallback(
+    (own: Step) => isMisnamed(own, pitches) || (own.chordName !== null && !own.voicing),
+    [pitches],
+  );
   const [measured, onLayout] = useSize();
   const { width: length } = CHORD_BOX;
   const { list, onScroll } = useFollow<Step>(
@@ -58,28 +85,21 @@ export function ChartView({
           ref={list}
           horizontal
           data={shapes}
-          keyExtractor={shapeKey}
+          // By place, so that transposing redraws the boxes and does not rebuild them.
+          keyExtractor={(_, index) => String(index)}
           renderItem={({ item, index }) => (
-            <Touchable
-              testID="chart-box"
-              aria-label={`${labelOf(item)}, ${item.voicing ? formatShape(item.voicing.frets) : 'no voicing'}`}
-              onPress={() => onOpen(index === current ? step.id : item.id)}
-              style={index === current && styles.current}
-            >
-              <ChordBox
-                name={labelOf(item)}
-                voicing={item.voicing}
-                blank="No voicing"
-                leftHanded={leftHanded}
-              />
-            </Touchable>
+            <ShapeBox
+              step={index === current ? step : item}
+              isCurrent={index === current}
+              onOpen={onOpen}
+            />
           )}
           getItemLayout={(_, index) => ({ index, length, offset: index * length })}
           contentContainerStyle={{ width: shapes.length * length }}
           onScroll={onScroll}
           scrollEventThrottle={16}
           initialNumToRender={5}
-          windowSize={3}
+          windowSize={2}
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
         />
@@ -87,7 +107,7 @@ export function ChartView({
       <Bars
         {...{ steps, beatsPerBar, soundingId, onSelect }}
         selectedId={step.id}
-        isFaulty={(own) => isMisnamed(own, pitches) || (own.chordName !== null && !own.voicing)}
+        isFaulty={isFaulty}
       />
     </>
   );

@@ -7,21 +7,32 @@ export const BARS_A_ROW = 4;
 export const ROW_HEIGHT = size.touch;
 export const HEADING_HEIGHT = 22;
 
-/** About the width of a character at each point of type size. */
-const CHARACTER = 0.6;
+const LETTER_EMS: [letters: string, ems: number][] = [
+  ['mMΔ', 0.92],
+  ['ABCDEFGN', 0.76],
+  ['ijl/()-,.', 0.38],
+];
 const CELL_PADDING = 7;
 const TYPE = { large: 18, small: 13 };
 
 export type ChartCell = Cell<Step> & { text: string; minWidth: number; fontSize: number };
 export type ChartRow = { section?: string; bars: ChartCell[][]; top: number; height: number };
 
-const widthOf = (cells: ChartCell[]): number =>
+/** The width of a name at one point of bold type, erring wide: rows are laid out before it is drawn. */
+function ems(text: string): number {
+  let sum = 0;
+  for (const letter of text)
+    sum += LETTER_EMS.find(([letters]) => letters.includes(letter))?.[1] ?? 0.62;
+  return sum;
+}
+
+export const widthOf = (cells: ChartCell[]): number =>
   cells.reduce((sum, { minWidth }) => sum + minWidth, 0);
 
 /** `scale` is the phone's text size. Type is as large as the cell's share of a plain bar allows. */
 function sized(cell: Cell<Step>, share: number, scale: number): ChartCell {
   const text = cell.isStart ? labelOf(cell.step) : '/';
-  const across = text.length * CHARACTER * scale;
+  const across = ems(text) * scale;
   const fontSize = Math.max(
     TYPE.small,
     Math.min(TYPE.large, Math.floor((share - CELL_PADDING) / across)),
@@ -30,7 +41,7 @@ function sized(cell: Cell<Step>, share: number, scale: number): ChartCell {
     ...cell,
     text,
     fontSize,
-    minWidth: Math.max(size.touch, Math.ceil(across * TYPE.small) + CELL_PADDING),
+    minWidth: Math.max(size.touch, Math.ceil(across * fontSize) + CELL_PADDING),
   };
 }
 

@@ -66,6 +66,8 @@ export function EntryField({
         onKeyPress={submitOnEnter}
         fills={isPage}
         style={!isPage && styles.line}
+        // Small and capital roots may not be mixed, and the chips type capitals.
+        autoCapitalize="words"
         autoFocus
         error={error}
         hint={promptFor(purpose)}

@@ -21,7 +21,7 @@ export function promptFor(purpose: Purpose): string {
   if (!('step' in purpose))
     return purpose.kind === 'append'
       ? 'Type a chord or a line, or paste a whole sheet'
-      : 'Chords that you keep, keep their shapes and pins';
+      : 'Unchanged chords keep their shapes and pins';
   const verb = purpose.kind === 'replace' ? 'Replace' : `Insert ${purpose.kind}`;
   return `${verb} ${labelOf(purpose.step)}`;
 }
