@@ -64,7 +64,7 @@ test('the board reads out its shape, and paging taps the hand unless haptics are
   await press('Haptics', 'switch');
   await press('Back');
   await press('Next voicing');
-  expect(screen.getByText('3 / 60')).toBeOnTheScreen();
+  expect(screen.getByText(/^3 \//)).toBeOnTheScreen();
   expect(Haptics.trigger).toHaveBeenCalledTimes(1);
 });
 

@@ -16,7 +16,6 @@ Am I on it\r
 `;
 
 const setup = (app) => app.page.getByRole('button', { name: /^Key, capo and time/ });
-const guitar = (app) => app.page.getByRole('button', { name: /^Tuning and capo/ });
 const pitchesHeard = async (page) => (await heardNotes(page)).map(({ pitch }) => Math.round(pitch));
 
 test('a pasted sheet is a playing chart in five taps, at its true pitch, and is kept', async ({
@@ -160,11 +159,11 @@ test('a 32-bar tune fits a screen, and a long one draws only what is near and is
 
 test('with a capo on Chords and Identify, a name is what sounds', async ({ app, page }) => {
   await listen(page);
-  await guitar(app).tap();
+  await app.guitar().tap();
   await app.tap('Increase Capo', 2);
   await app.closeSheet();
   await app.type('D');
-  await expect(app.text('D · C shape, capo 2 · x32010')).toBeVisible();
+  await expect(app.text('D · C shape, capo 2 · x32010 · open')).toBeVisible();
   await expect(app.part('capo')).toBeVisible();
   await app.tap('Play Strum');
   await expect.poll(() => startedCount(page)).toBe(5);
@@ -176,13 +175,13 @@ test('with a capo on Chords and Identify, a name is what sounds', async ({ app, 
   await app.tab('Identify');
   await app.tapShape('x-0-2-2-1-0');
   await expect(app.part('match').first()).toHaveText('Bm');
-  await guitar(app).tap();
+  await app.guitar().tap();
   await app.option('Eb Standard').tap();
   await app.closeSheet();
   await expect(app.part('match').first()).toHaveText('Bbm');
 
   await app.relaunch();
-  await expect(guitar(app)).toHaveAccessibleName(/Eb Standard, no capo/);
+  await expect(app.guitar()).toHaveAccessibleName(/Eb Standard, no capo/);
   await app.openProgression('Untitled');
   expect(await app.cards()).toEqual(['1. C, x32010']);
   await expect(setup(app)).toHaveText('Sounds in D · capo 2');

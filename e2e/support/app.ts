@@ -33,6 +33,7 @@ export class App {
   option = (name) => this.page.getByRole('radio', { name });
   toggle = (name) => this.page.getByRole('switch', { name });
   text = (text) => this.page.getByText(text, { exact: true }).filter({ visible: true }).first();
+  guitar = () => this.page.getByRole('button', { name: /^Tuning and capo/ });
   part = (id) => this.page.getByTestId(id).filter({ visible: true });
   board = () => this.page.getByRole('img').and(this.page.getByTestId('board'));
   row = (name) => this.page.getByRole('button', { name }).filter({ hasText: /chords? ·/ });
@@ -58,7 +59,8 @@ export class App {
 
   /** A real touch that moves in steps, which Playwright's own API lacks. */
   async drag(locator, dx, holdMs = 0, restMs = 120) {
-    await locator.tap({ trial: true });
+    // The board lies under its own buttons, so Playwright would never find it free.
+    if ((await locator.getAttribute('data-testid')) !== 'board') await locator.tap({ trial: true });
     const { x, y } = await centreOf(locator);
     const session = await this.page.context().newCDPSession(this.page);
     const touch = (type, touchPoints) =>

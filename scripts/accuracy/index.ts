@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { publishedChords, publishedShapeCount } from './chordsDb';
 import { identifyFigures, publishedNameFigures } from './naming';
+import { playedShapeFigures } from './playedShapes';
 import { progressionFigures } from './progressions';
 import { songFigures } from './songs';
 import { fingerFigures, voicingFigures } from './voicings';
@@ -13,7 +14,7 @@ const figures = [
   ...fingerFigures(),
   ...identifyFigures(),
   ...progressionFigures(),
-  ...(songFolder ? songFigures(songFolder) : []),
+  ...(songFolder ? [...songFigures(songFolder), ...playedShapeFigures(songFolder)] : []),
   ...(nameTable ? publishedNameFigures(nameTable) : []),
 ];
 

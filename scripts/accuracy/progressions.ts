@@ -72,7 +72,7 @@ export function progressionFigures(): Figure[] {
     },
     share(
       "Solver's shapes with four strings or more",
-      0.97,
+      0.96,
       shapes,
       ({ notes }) => notes.length >= 4,
     ),

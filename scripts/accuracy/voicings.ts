@@ -1,4 +1,4 @@
-import { findVoicings, fingerShape, formatShape } from '../../src/lib/music';
+import { findVoicings, fingerShape, formatShape, type Frets } from '../../src/lib/music';
 import { chord, readTable, shape, STANDARD } from './cases';
 import { publishedChords } from './chordsDb';
 import { share, type Figure } from './figure';
@@ -15,6 +15,13 @@ function taughtFirst(file: string, target: number): Figure {
   );
 }
 
+/** Whether `part` is `whole`, or `whole` with outer strings muted. */
+function isTrimmed(part: Frets, whole: Frets): boolean {
+  const strings = part.flatMap((fret, string) => (fret === null ? [] : string));
+  const inner = (frets: Frets): string => frets.slice(strings[0], strings.at(-1)! + 1).join();
+  return inner(part) === inner(whole);
+}
+
 export function voicingFigures(): Figure[] {
   // For each chord, where each of its published shapes stands in our list.
   const places = publishedChords.map((published) => {
@@ -25,10 +32,19 @@ export function voicingFigures(): Figure[] {
     taughtFirst('first-voicings.tsv', 0.95),
     taughtFirst('other-first-voicings.tsv', 0.85),
     taughtFirst('held-out-first-voicings.tsv', 0.85),
+    share(
+      'Staples in the first 20, staples.tsv',
+      1,
+      readTable('cases/staples.tsv'),
+      ([name, staple]) =>
+        findVoicings(chord(name), STANDARD)
+          .slice(0, 20)
+          .some(({ frets }) => isTrimmed(shape(staple), frets)),
+    ),
     share('chords-db chords with a shape in our top 3', 0.85, places, (own) =>
       own.some((place) => place >= 0 && place < 3),
     ),
-    share('chords-db shapes in our 60', 0.85, places.flat(), (place) => place >= 0),
+    share('chords-db shapes in our list', 0.85, places.flat(), (place) => place >= 0),
   ];
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -40,11 +40,21 @@ export function Chip({ label, ending, isOn, opensSheet, style, ...rest }: Props)
 }
 
 /** Chips in one line, which scrolls if they do not fit. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({
+  role,
+  label,
+  children,
+}: {
+  role?: 'radiogroup';
+  label?: string;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
+      role={role}
+      aria-label={label}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
@@ -52,6 +62,47 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
     >
       {children}
     </ScrollView>
+  );
+}
+
+/** Chips on as many lines as they need. */
+export function ChipWrap(props: ViewProps): ReactElement {
+  return <View {...props} style={useStyles().wrapped} />;
+}
+
+type ChoiceProps<T> = {
+  label: string;
+  options: readonly T[];
+  value?: T;
+  describe: (option: T) => string;
+  speak?: (option: T) => string;
+  onChange: (option: T) => void;
+};
+
+/** Chips to choose one from. */
+export function ChipChoice<T>({
+  label,
+  options,
+  value,
+  describe,
+  speak,
+  onChange,
+}: ChoiceProps<T>): ReactElement {
+  return (
+    <ChipWrap role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={describe(option)}
+          role="radio"
+          label={describe(option)}
+          aria-label={speak?.(option)}
+          aria-checked={option === value}
+          isOn={option === value}
+          repeats
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </ChipWrap>
   );
 }
 
@@ -76,4 +127,5 @@ const useStyles = themedStyles((color) => ({
   ending: { flexShrink: 0 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: 6 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 }));

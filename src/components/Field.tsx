@@ -19,6 +19,8 @@ type Props = TextInputProps & {
   error: string | null;
   /** Shown under the field when there is no error. */
   hint?: string;
+  /** Controls beside the message. */
+  remedies?: ReactNode;
   /** Controls at the end of the field. */
   children?: ReactNode;
 };
@@ -30,6 +32,7 @@ export function Field({
   error,
   hint,
   fills,
+  remedies,
   children,
   ...input
 }: Props): ReactElement {
@@ -64,17 +67,19 @@ export function Field({
         />
         {children}
       </View>
-      <View style={(!!error || hint !== undefined) && styles.message}>
+      <View style={!!error || hint !== undefined ? styles.message : styles.noMessage}>
         <LiveText
           role={error ? 'alert' : undefined}
           variant="caption"
           tone={error ? 'danger' : 'muted'}
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={1.15}
           spoken={error ?? ''}
+          style={layout.fill}
         >
           {error ?? hint ?? ''}
         </LiveText>
+        {remedies}
       </View>
     </View>
   );
@@ -100,5 +105,6 @@ const useStyles = themedStyles((color) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  message: { minHeight: 36, justifyContent: 'center' },
+  noMessage: { display: 'none' },
+  message: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

@@ -35,6 +35,7 @@ const PATHS = {
   copy: 'M9 9h11v11H9zM15 9V4H4v11h5',
   edit: 'M4 20l1-4L16.5 4.5l3 3L8 19zM14 7l3 3',
   text: 'M4 6h16M4 10h10M4 14h16M4 18h10',
+  grid: 'M4 4h6v6H4zM14 4h6v6h-6zM4 14h6v6H4zM14 14h6v6h-6z',
   trash: 'M4 7h16M9 7V4h6v3M6 7l1 13h10l1-13',
 };
 

@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { tapFeedback } from '../lib/haptics';
-import { MAX_CONTROL_TEXT_SCALE } from '../lib/theme';
+import { layout, MAX_CONTROL_TEXT_SCALE } from '../lib/theme';
 import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 import { LiveText } from './LiveText';
 import { Text } from './Text';
 
@@ -18,9 +20,14 @@ function turn({ index, count, onChange }: Paging, step: number): void {
   onChange(index + step);
 }
 
-type Props = { paging: Paging; noun: string; caption: string };
+type Props = {
+  paging: Paging;
+  noun: string;
+  caption: string;
+  /** Opens all the pages at once. */ onOpen?: () => void;
+};
 
-export function Pager({ paging, noun, caption }: Props): ReactElement {
+export function Pager({ paging, noun, caption, onOpen }: Props): ReactElement {
   const { index, count } = paging;
   return (
     <View style={styles.pager}>
@@ -32,10 +39,20 @@ export function Pager({ paging, noun, caption }: Props): ReactElement {
         onPress={() => turn(paging, -1)}
         style={styles.arrow}
       />
-      <View style={styles.middle}>
-        <Text testID="page" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE} style={styles.count}>
-          {`${index < 0 ? '–' : index + 1} / ${count}`}
-        </Text>
+      <Touchable
+        aria-label={onOpen && `Show all ${count} ${noun}s`}
+        role={onOpen && 'button'}
+        focusable={!!onOpen}
+        onPress={onOpen}
+        style={styles.middle}
+      >
+        <View style={layout.row}>
+          {' '}
+          <Text testID="page" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE} style={styles.count}>
+            {`${index < 0 ? '–' : index + 1} / ${count}`}
+          </Text>
+          {onOpen && <Icon name="grid" tone="accent" size={16} />}
+        </View>
         <LiveText
           spoken={`${index + 1} of ${count}, ${caption}`}
           variant="caption"
@@ -45,7 +62,7 @@ export function Pager({ paging, noun, caption }: Props): ReactElement {
         >
           {caption}
         </LiveText>
-      </View>
+      </Touchable>
       <IconButton
         label={`Next ${noun}`}
         icon="right"
@@ -85,6 +102,6 @@ export function SwipeToPage({
 const styles = StyleSheet.create({
   pager: { flexDirection: 'row', alignItems: 'center' },
   arrow: { minWidth: 52, minHeight: 52 },
-  middle: { flex: 1 },
+  middle: { flex: 1, flexDirection: 'column' },
   count: { textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

@@ -1,36 +1,76 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
-  bassOf,
+  describeVoicing,
   formatShape,
-  soundingPitches,
-  toneAt,
+  isPlayable,
   type ChordSpec,
   type Voicing,
 } from '../lib/music';
+import { FamilyChips, type FamilyChoice } from './FamilyChips';
 import { Pager, type Paging } from './Pager';
+import { Sheet } from './Sheet';
+import { VoicingGrid } from './VoicingGrid';
 
-type Props = {
+type Props = FamilyChoice & {
+  /** The chord that the list is for. */
   chord: ChordSpec;
+  voicings: Voicing[];
   voicing: Voicing;
+  /** The chord that the shape on the board is, which an edit can change. Null if it has no name. */
+  named: ChordSpec | null;
   pitches: readonly number[];
+  leftHanded: boolean;
   paging: Paging;
   /** What the capo makes of the name: "C shape, capo 2". */
   underCapo?: string;
-  remark?: string;
 };
 
-/** "3 / 27" over the chord's name, its shape and, for an inversion, its bass. */
+/** "3 / 27" over what the shape is. The count opens the grid. */
 export function VoicingPager({
   chord,
+  voicings,
   voicing,
+  named,
   pitches,
+  leftHanded,
   paging,
   underCapo,
-  remark,
+  ...choice
 }: Props): ReactElement {
-  const bass = toneAt(chord, Math.min(...soundingPitches(voicing.frets, pitches)));
-  const parts = [chord.display, ...(underCapo ? [underCapo] : []), formatShape(voicing.frets)];
-  if (bass.pitchClass !== bassOf(chord)) parts.push(`${bass.note} in bass`);
-  if (remark) parts.push(remark);
-  return <Pager paging={paging} noun="voicing" caption={parts.join(' · ')} />;
+  const [isOpen, setIsOpen] = useState(false);
+  const kind = !isPlayable(voicing.frets)
+    ? ['too hard for one hand']
+    : named
+      ? describeVoicing(voicing, named, pitches)
+      : [];
+  const caption = [
+    named?.display ?? 'No named chord',
+    underCapo,
+    formatShape(voicing.frets),
+    ...kind,
+  ];
+
+  function choose(index: number): void {
+    paging.onChange(index);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Pager
+        paging={paging}
+        noun="voicing"
+        caption={caption.filter(Boolean).join(' · ')}
+        onOpen={() => setIsOpen(true)}
+      />
+      <Sheet title={chord.display} visible={isOpen} onClose={() => setIsOpen(false)}>
+        <FamilyChips chord={chord} {...choice} />
+        <VoicingGrid
+          {...{ chord, voicings, pitches, leftHanded }}
+          index={paging.index}
+          onChoose={choose}
+        />
+      </Sheet>
+    </>
+  );
 }

@@ -21,6 +21,7 @@ test.each(['text', 'muted', 'accent', 'bass', 'danger', 'capo'])(
 test.each([
   ['outline', 'surface'],
   ['ghost', 'wood'],
+  ['ghostRoot', 'wood'],
   ['ghostBass', 'wood'],
 ])('%s marks meet WCAG AA on %s', (mark, ground) => {
   expect(contrast(mark, ground)).toBeGreaterThanOrEqual(3);

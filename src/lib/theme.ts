@@ -19,6 +19,7 @@ export const DARK = {
   barre: '#b4c2be',
   capo: '#e0b76a',
   ghost: '#5f7470',
+  ghostRoot: '#3b8d7d',
   ghostBass: '#7f6fab',
 };
 

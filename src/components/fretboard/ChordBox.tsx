@@ -16,6 +16,8 @@ export const CHORD_BOX = { width: BOX.width, height: NAME_HEIGHT + BOX.height };
 type Props = {
   name: string;
   tone?: Role;
+  /** The name is only a remark, as when every box is the same chord. */
+  isNote?: boolean;
   voicing: Voicing | null;
   blank?: string;
   leftHanded: boolean;
@@ -25,6 +27,7 @@ type Props = {
 export const ChordBox = memo(function ChordBox({
   name,
   tone,
+  isNote,
   voicing,
   blank,
   leftHanded,
@@ -38,7 +41,7 @@ export const ChordBox = memo(function ChordBox({
         tone={tone}
         numberOfLines={1}
         allowFontScaling={false}
-        style={[styles.name, { fontSize }]}
+        style={[styles.name, isNote ? styles.note : { fontSize }]}
       >
         {name}
       </Text>
@@ -70,5 +73,6 @@ export const ChordBox = memo(function ChordBox({
 
 const styles = StyleSheet.create({
   name: { height: NAME_HEIGHT, lineHeight: NAME_HEIGHT, fontWeight: '600', textAlign: 'center' },
+  note: { fontSize: 12, fontWeight: '400' },
   blank: { lineHeight: BOX.height - NAME_HEIGHT, textAlign: 'center' },
 });

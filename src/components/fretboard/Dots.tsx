@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 import type { Barre } from '../../lib/music';
 import { useColors } from '../../lib/theme';
@@ -50,7 +50,7 @@ function Dot({ geometry, radius, mark }: Drawn & { mark: Mark }): ReactElement {
     return (
       <Path
         testID={`muted-${string}`}
-        d={crossPath(geometry.x(0), y, 5.5)}
+        d={crossPath(geometry.x(0) - 9 * geometry.toBridge, y, 5.5)}
         stroke={color.muted}
         strokeWidth={1.8}
         strokeLinecap="round"
@@ -68,6 +68,7 @@ function Dot({ geometry, radius, mark }: Drawn & { mark: Mark }): ReactElement {
   const isOpen = fret === 0;
   return (
     <G testID={`dot-${string}`}>
+      {isOpen && <Rect x={x - 21} y={y - 12} width={42} height={24} fill={color.background} />}
       {isBass && (
         <Path
           d={tonePath(x, y, radius + 3, isRoot)}
@@ -97,11 +98,17 @@ function Dot({ geometry, radius, mark }: Drawn & { mark: Mark }): ReactElement {
 
 type Props = Drawn & { marks: Mark[]; barres?: Barre[] };
 
-/** A shape with labelled dots. */
-export function Dots({ marks, barres, ...drawn }: Props): ReactElement {
+/** A shape with labelled dots. `children` go over its barres and under its dots. */
+export function Dots({
+  marks,
+  barres,
+  children,
+  ...drawn
+}: Props & { children?: ReactNode }): ReactElement {
   return (
     <>
       <Barres geometry={drawn.geometry} radius={drawn.radius - 2} barres={barres} />
+      {children}
       {marks.map((mark) => (
         <Dot key={mark.string} {...drawn} mark={mark} />
       ))}

@@ -1,6 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import type { LabelMode } from '../../lib/model/ranges';
-import type { ChordSpec } from '../../lib/music';
+import { tapFeedback } from '../../lib/haptics';
+import { isSameShape, type ChordSpec, type Frets } from '../../lib/music';
+import { useLatest } from '../useLatest';
 import { SwipeToPage, type Paging } from '../Pager';
 import { Board, dotRadius } from './Board';
 import { BoardFrame, type BoardSize } from './BoardFrame';
@@ -12,69 +14,105 @@ import { FRET_NUMBERS_HEIGHT } from './Neck';
 import { NeckStrip, stripHeight } from './NeckStrip';
 import { TapGrid } from './TapGrid';
 
+/** How many frets a swipe moves a board that has no pages. */
+const SWIPE_FRETS = 4;
+const GHOST = { radius: 5.5, labelledRadius: 10, openShift: 10 };
+
 type Props = {
   pitches: readonly number[];
   leftHanded: boolean;
   maxFret: number;
-  /** Null draws no marks. */
-  shape: Shape | null;
-  chord: ChordSpec | null;
-  labelMode: LabelMode;
-  showGhosts?: boolean;
   /** Frets count from it. */
   capo: number;
+  /** Null draws no marks. */
+  shape: Shape | null;
+  /** Names the dots. */
+  chord: ChordSpec | null;
+  labelMode: LabelMode;
+  /** The chord whose tones can be tapped. Without one, any fret can. */
+  tones?: ChordSpec | null;
+  ghosts?: 'plain' | 'labelled';
+  /** Without pages, a swipe moves the board along the neck. */
   paging?: Paging;
-  /** Makes the board an input. Its window then stays put instead of following the shape. */
-  onPressFret?: (string: number, fret: number) => void;
+  /** Makes the board an editor: a tap mutes a dot's string, or moves the string's note there. */
+  onEdit?: (frets: Frets) => void;
 };
 
 function SizedFretboard(props: Props & BoardSize): ReactElement {
-  const { pitches, leftHanded, shape, chord, labelMode, capo, onPressFret } = props;
-  const strings = pitches.length;
+  const {
+    pitches,
+    leftHanded,
+    shape,
+    chord,
+    labelMode,
+    capo,
+    tones = null,
+    ghosts,
+    onEdit,
+  } = props;
   const { width, gutter, stringGap, minFrets } = props;
-  const followed = onPressFret ? null : shape;
+  const strings = pitches.length;
+  const frets = shape?.frets ?? pitches.map(() => null);
   // A stored voicing may lie beyond a neck that was shortened since.
-  const lastFret = Math.max(props.maxFret, ...(shape?.frets ?? []).map((fret) => fret ?? 0));
-  const { firstFret: ownFirstFret, fretCount } = windowFor(
-    followed?.frets ?? [],
-    minFrets,
-    lastFret,
-  );
+  const lastFret = Math.max(props.maxFret, ...frets.map((fret) => fret ?? 0));
 
-  const [moved, setMoved] = useState<{ from: Shape | null; centre: number }>();
-  if (moved && moved.from !== followed) setMoved(undefined);
-  const firstFret = moved ? windowAround(moved.centre, fretCount, lastFret) : ownFirstFret;
+  // The window follows each new shape, but stays where the player put it through their own edits.
+  const [held, setHeld] = useState<{ frets: Frets; centre: number }>();
+  const isHeld = held && (!props.paging || isSameShape(held.frets, frets));
+  const followed = windowFor(isHeld || !props.paging ? [] : frets, minFrets, lastFret);
+  const { fretCount } = followed;
+  const firstFret = isHeld ? windowAround(held.centre, fretCount, lastFret) : followed.firstFret;
+  const centre = firstFret + (fretCount - 1) / 2;
+  const centreOn = (fret: number): void => setHeld({ frets, centre: fret });
+  const toBridge = leftHanded ? -1 : 1;
+  const paging = props.paging ?? {
+    index: 1,
+    count: 3,
+    onChange: (page: number) => centreOn(centre + (page - 1) * toBridge * SWIPE_FRETS),
+  };
 
   const geometry = useMemo(
     () =>
       neckGeometry({ width, gutter, strings, stringGap, firstFret, fretCount, leftHanded, capo }),
     [width, gutter, strings, stringGap, firstFret, fretCount, leftHanded, capo],
   );
+  const press = useLatest((string: number, fret: number) => {
+    const edited = frets.map((own, at) => (at !== string ? own : own === fret ? null : fret));
+    if (tones && edited.every((own) => own === null)) return;
+    tapFeedback();
+    setHeld({ frets: edited, centre });
+    onEdit?.(edited);
+  });
   const marks = shape ? markShape(shape, pitches, chord, labelMode) : [];
-  const ghostChord = props.showGhosts ? chord : null;
+  const ghostChord = ghosts ? tones : null;
+  const isLabelled = ghosts === 'labelled';
   const drawn = { marks, barres: shape?.barres };
 
   return (
     <>
-      <SwipeToPage paging={props.paging}>
+      <SwipeToPage paging={paging}>
         <Board
           geometry={geometry}
           description={`${chord?.display ?? 'Fretboard'}. ${describeMarks(marks)}`}
         >
-          {ghostChord && (
-            <GhostMap geometry={geometry} chord={ghostChord} pitches={pitches} radius={5.5} />
-          )}
-          <Dots geometry={geometry} radius={dotRadius(geometry)} {...drawn} />
+          <Dots geometry={geometry} radius={dotRadius(geometry)} {...drawn}>
+            {ghostChord && (
+              <GhostMap
+                {...{ geometry, pitches }}
+                chord={ghostChord}
+                radius={isLabelled ? GHOST.labelledRadius : GHOST.radius}
+                openShift={GHOST.openShift}
+                label={isLabelled ? (labelMode === 'degrees' ? 'degree' : 'note') : undefined}
+              />
+            )}
+          </Dots>
         </Board>
-        {onPressFret && <TapGrid geometry={geometry} onPress={onPressFret} />}
+        {onEdit && <TapGrid {...{ geometry, pitches }} only={tones} onPress={press} />}
       </SwipeToPage>
       <NeckStrip
         window={geometry}
-        lastFret={lastFret}
-        pitches={pitches}
-        ghostChord={ghostChord}
-        {...drawn}
-        onCentre={(centre) => centre !== moved?.centre && setMoved({ from: followed, centre })}
+        {...{ lastFret, pitches, ghostChord, ...drawn }}
+        onCentre={(fret) => (!isHeld || fret !== held.centre) && centreOn(fret)}
       />
     </>
   );
@@ -87,7 +125,7 @@ export function Fretboard(props: Props): ReactElement {
     <BoardFrame
       strings={strings}
       below={FRET_NUMBERS_HEIGHT + stripHeight(strings)}
-      isInput={!!props.onPressFret}
+      isInput={!props.paging}
     >
       {(size) => <SizedFretboard {...props} {...size} />}
     </BoardFrame>

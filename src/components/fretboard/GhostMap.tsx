@@ -1,8 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { bassOf, type ChordSpec } from '../../lib/music';
+import { toneAt, type ChordSpec } from '../../lib/music';
 import { useColors } from '../../lib/theme';
+import { BoardText } from './BoardText';
 import type { Geometry } from './geometry';
+import { hasTone } from './marks';
 import { tonePath } from './paths';
 
 type Props = {
@@ -10,35 +12,62 @@ type Props = {
   chord: ChordSpec;
   pitches: readonly number[];
   radius: number;
-  withOpen?: boolean;
+  /** How far toward the nut an open string's ghost sits, to leave room for a cross. */
+  openShift?: number;
+  label?: 'note' | 'degree';
 };
 
-/** Every place in view where a tone of the chord sits, with the bass note tinted. */
+/** Every place in view where a tone of the chord sits, each in a faint shade of its own colour. */
 export const GhostMap = memo(function GhostMap({
   geometry,
   chord,
   pitches,
   radius,
-  withOpen,
+  openShift = 0,
+  label,
 }: Props): ReactElement {
   const color = useColors();
-  const own = chord.tones.map((tone) => tone.pitchClass);
-  const bass = bassOf(chord);
-  let tones = '';
-  let basses = '';
-  for (const fret of withOpen ? [0, ...geometry.frets] : geometry.frets) {
+  const paths = { tones: '', root: '', slash: '' };
+  const labels: ReactElement[] = [];
+  for (const fret of [0, ...geometry.frets]) {
     pitches.forEach((open, string) => {
       const note = (open + fret) % 12;
-      if (note !== bass && !own.includes(note)) return;
-      const ghost = tonePath(geometry.x(fret), geometry.y(string), radius, note === chord.root);
-      if (note === bass) basses += ghost;
-      else tones += ghost;
+      if (!hasTone(chord, note)) return;
+      const [x, y] = [
+        geometry.x(fret) + (fret === 0 ? openShift * geometry.toBridge : 0),
+        geometry.y(string),
+      ];
+      const isRoot = note === chord.root;
+      paths[isRoot ? 'root' : note === chord.bass ? 'slash' : 'tones'] += tonePath(
+        x,
+        y,
+        radius,
+        isRoot,
+      );
+      if (!label) return;
+      const text = toneAt(chord, note)[label];
+      labels.push(
+        <BoardText
+          key={labels.length}
+          testID="ghost-label"
+          {...{ x, y }}
+          size={text.length > 2 ? 8.5 : 11}
+          fill={color.text}
+        >
+          {text}
+        </BoardText>,
+      );
     });
   }
+  // Under a label a ghost is an outline, which keeps the text's contrast.
+  const paint = (tint: string): object =>
+    label ? { fill: color.wood, stroke: tint, strokeWidth: 1.5 } : { fill: tint };
   return (
     <>
-      <Path testID="ghost-tones" d={tones} fill={color.ghost} />
-      <Path testID="ghost-bass" d={basses} fill={color.ghostBass} />
+      <Path testID="ghost-tones" d={paths.tones} {...paint(color.ghost)} />
+      <Path testID="ghost-root" d={paths.root} {...paint(color.ghostRoot)} />
+      <Path testID="ghost-bass" d={paths.slash} {...paint(color.ghostBass)} />
+      {labels}
     </>
   );
 });

@@ -80,13 +80,7 @@ export function NeckStrip({
           <Neck geometry={geometry} small />
           <FretNumbers geometry={geometry} size={10} />
           {ghostChord && (
-            <GhostMap
-              geometry={geometry}
-              chord={ghostChord}
-              pitches={pitches}
-              radius={2.3}
-              withOpen
-            />
+            <GhostMap geometry={geometry} chord={ghostChord} pitches={pitches} radius={2.3} />
           )}
           <SmallDots geometry={geometry} radius={3.5} marks={marks} barres={barres} />
           <Rect

@@ -1,40 +1,56 @@
 import { memo, type ReactElement } from 'react';
 import { RectButton } from 'react-native-gesture-handler';
 import { stringName } from '../../lib/model/tunings';
+import type { ChordSpec } from '../../lib/music';
 import { useColors } from '../../lib/theme';
 import type { Geometry } from './geometry';
+import { hasTone } from './marks';
 
-type Props = { geometry: Geometry; onPress: (string: number, fret: number) => void };
+type Props = {
+  geometry: Geometry;
+  pitches: readonly number[];
+  /** Leaves out the places that are not its tones. */
+  only: ChordSpec | null;
+  onPress: (string: number, fret: number) => void;
+};
 
 /** A button over each string at the nut and at each fret, so that screen readers can tap too. */
-export const TapGrid = memo(function TapGrid({ geometry, onPress }: Props): ReactElement {
+export const TapGrid = memo(function TapGrid({
+  geometry,
+  pitches,
+  only,
+  onPress,
+}: Props): ReactElement {
   const color = useColors();
   const { strings, stringGap: height, x, y } = geometry;
+  const places = pitches.flatMap((open, string) =>
+    [0, ...geometry.frets]
+      .filter((fret) => !only || hasTone(only, open + fret))
+      .map((fret) => ({ string, fret })),
+  );
   return (
     <>
-      {Array.from({ length: strings }, (_, string) =>
-        [0, ...geometry.frets].map((fret, column) => {
-          const width = fret === 0 ? geometry.gutter : geometry.fretWidth;
-          return (
-            <RectButton
-              key={column}
-              accessible
-              accessibilityRole="button"
-              accessibilityLabel={`${stringName(string, strings)}, ${fret === 0 ? 'nut' : `fret ${fret}`}`}
-              underlayColor={color.text}
-              rippleColor={color.outline}
-              onPress={() => onPress(string, fret)}
-              style={{
-                position: 'absolute',
-                left: x(fret) - width / 2,
-                top: y(string) - height / 2,
-                width,
-                height,
-              }}
-            />
-          );
-        }),
-      )}
+      {places.map(({ string, fret }, slot) => {
+        const width = fret === 0 ? geometry.gutter : geometry.fretWidth;
+        return (
+          <RectButton
+            key={slot}
+            accessible
+            accessibilityRole="button"
+            accessibilityLabel={`${stringName(string, strings)}, ${fret === 0 ? 'nut' : `fret ${fret}`}`}
+            underlayColor={color.text}
+            rippleColor={color.outline}
+            onPress={() => onPress(string, fret)}
+            style={{
+              position: 'absolute',
+              left: x(fret) - width / 2,
+              top: y(string) - height / 2,
+              width,
+              height,
+            }}
+          />
+        );
+      })}
     </>
   );
 });

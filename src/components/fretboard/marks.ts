@@ -26,6 +26,10 @@ export type Mark = {
   isBass: boolean;
 };
 
+export function hasTone({ tones, bass }: ChordSpec, pitch: number): boolean {
+  return pitch % 12 === bass || tones.some((tone) => tone.pitchClass === pitch % 12);
+}
+
 export function markShape(
   shape: Shape,
   pitches: readonly number[],

@@ -27,6 +27,7 @@ export const DEFAULT_SETTINGS: Settings = {
   haptics: true,
   maxFret: DEFAULT_FILTERS.maxFret,
   maxStretch: DEFAULT_FILTERS.maxStretch,
+  recentChords: [],
 };
 
 export const EMPTY_DATA: AppData = {

@@ -1,3 +1,5 @@
+import { MAX_SPAN } from '../music';
+
 export const LABEL_MODES = ['notes', 'degrees', 'fingers'] as const;
 export type LabelMode = (typeof LABEL_MODES)[number];
 
@@ -9,7 +11,7 @@ export const RANGES = {
   strumMs: { min: 10, max: 80, step: 5 },
   arpMs: { min: 80, max: 500, step: 20 },
   maxFret: { min: 12, max: 24 },
-  maxStretch: { min: 3, max: 6 },
+  maxStretch: { min: 3, max: MAX_SPAN },
 } satisfies Record<string, Range>;
 
 export function isWithin(value: number, { min, max }: Range): boolean {

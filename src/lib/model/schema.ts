@@ -34,6 +34,8 @@ export const SettingsSchema = v.object({
   haptics: v.boolean(),
   maxFret: within(RANGES.maxFret),
   maxStretch: within(RANGES.maxStretch),
+  /** Latest first. */
+  recentChords: v.array(text),
 });
 
 export const TuningSchema = v.object({ id: text, name: text, pitches });

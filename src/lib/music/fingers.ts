@@ -37,6 +37,8 @@ export const UNTAUGHT = 10_000;
 /** The strings above the bass strings, which alone the ring and little fingers may barre. */
 const UPPER_STRINGS = 4;
 
+const OPEN_POSITION = 3;
+
 const [INDEX, MIDDLE, RING, LITTLE] = [1, 2, 3, 4];
 
 export type Fingering = Pick<Voicing, 'fingers' | 'barres'> & { effort: number };
@@ -122,7 +124,7 @@ export function easiestFingering(frets: Frets, effortLimit: number): Fingering |
   const lowFret = frets[strings[0]] ?? 0;
   const highFret = frets[strings[count - 1]] ?? 0;
   const isCompact = count <= 4 && highFret - lowFret <= 1;
-  const isOpenPosition = highFret <= 3 && frets.includes(0);
+  const isOpenPosition = highFret <= OPEN_POSITION && frets.includes(0);
   const trial = strings.slice();
   let chosen = trial;
   let leastEffort = effortLimit;
@@ -190,6 +192,31 @@ export function easiestFingering(frets: Frets, effortLimit: number): Fingering |
   }
   place(0, 0, 0, distinctFrets);
   return leastEffort === effortLimit ? null : readFingering(frets, strings, chosen, leastEffort);
+}
+
+/** More than the grips of a few hundred chords. */
+const MAX_REMEMBERED = 30_000;
+const grips = new Map<number, Fingering | null>();
+
+/** The easiest grip that a teacher would show. A form is fingered once, and then slid along the neck. */
+export function taughtFingering(frets: Frets, baseFret: number): Fingering | null {
+  // Only in the open position does a grip depend on its frets.
+  let key = frets.length * 4 + (baseFret <= OPEN_POSITION && frets.includes(0) ? baseFret : 0);
+  for (let string = 0; string < frets.length; string++) {
+    const fret = frets[string];
+    key = key * 32 + (fret === null ? 0 : fret === 0 ? 1 : fret - baseFret + 2);
+  }
+  let grip = grips.get(key);
+  if (grip === undefined) {
+    if (grips.size === MAX_REMEMBERED) grips.clear();
+    grips.set(key, (grip = easiestFingering(frets, UNTAUGHT)));
+  } else if (grip && grip.barres.length > 0) {
+    return {
+      ...grip,
+      barres: grip.barres.map((barre) => ({ ...barre, fret: frets[barre.fromString]! })),
+    };
+  }
+  return grip;
 }
 
 /** `xx0211` is fingered `xx0211`, with an index barre. Null when no hand can play the shape. */

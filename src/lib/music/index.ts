@@ -1,8 +1,16 @@
 export { fingerShape } from './fingers';
-export { bassOf, soundsChord, toneAt, withPlainNotes } from './names/chord';
+export { bassOf, soundsChord, spelledLike, toneAt, withPlainNotes } from './names/chord';
 export { parseChord } from './names/parseChord';
-export { octaveOf, pitchClass, pitchName, spellTogether } from './notes';
-export { bassString, formatShape, isSameShape, soundingPitches, voicingOf } from './shapes';
+export { octaveOf, pitchClass, pitchName, plainNoteName, spellTogether } from './notes';
+export {
+  bassString,
+  formatShape,
+  isPlayable,
+  isSameShape,
+  MAX_SPAN,
+  soundingPitches,
+  voicingOf,
+} from './shapes';
 export type * from './types';
 export { bestVoicings, DEFAULT_FILTERS, findVoicings } from './voicings/findVoicings';
 export { identifyShape, type IdentifyMatch } from './identify/identifyShape';
@@ -17,3 +25,5 @@ export { writeChart } from './charts/writeChart';
 export { CAPO_RANGE, suggestCapos } from './key/capo';
 export { findKey, keyName, moveKey, type Key } from './key/findKey';
 export { transposeNames } from './key/transpose';
+export { describeVoicing } from './voicings/describe';
+export { familiesOf, isInFamily } from './voicings/families';

@@ -3,7 +3,12 @@ import type { Frets, Voicing } from './types';
 
 /** The MIDI pitches of a shape, in string order. */
 export function soundingPitches(frets: Frets, pitches: readonly number[]): number[] {
-  return frets.flatMap((fret, string) => (fret === null ? [] : [pitches[string] + fret]));
+  const sounding: number[] = [];
+  for (let string = 0; string < frets.length; string++) {
+    const fret = frets[string];
+    if (fret !== null) sounding.push(pitches[string] + fret);
+  }
+  return sounding;
 }
 
 /** The string with the lowest pitch, which is not always the lowest string, or -1. */
@@ -30,4 +35,16 @@ export function voicingOf(frets: Frets): Voicing {
     barres: [],
   };
   return { frets, ...grip, baseFret: fretted.length > 0 ? Math.min(...fretted) : 0, score: 0 };
+}
+
+/** The widest span that any setting allows. */
+export const MAX_SPAN = 6;
+
+export function spanOf(frets: Frets): number {
+  const fretted = frets.filter((fret): fret is number => !!fret);
+  return fretted.length > 0 ? Math.max(...fretted) - Math.min(...fretted) : 0;
+}
+
+export function isPlayable(frets: Frets): boolean {
+  return spanOf(frets) <= MAX_SPAN && fingerShape(frets) !== null;
 }

@@ -40,4 +40,17 @@ export type Voicing = {
   score: number;
 };
 
-export type Filters = { minFret: number; maxFret: number; maxStretch: number; rootInBass: boolean };
+export type Family = 'open' | 'easy' | 'movable' | 'triad' | 'shell' | 'drop2' | 'drop3';
+
+/** All that describes a search for voicings, beside the chord and the tuning. */
+export type Filters = {
+  minFret: number;
+  maxFret: number;
+  maxStretch: number;
+  rootInBass: boolean;
+  family: Family | null;
+  /** The lowest and highest string that may sound, counted like `Frets`. */
+  strings: readonly [number, number] | null;
+  /** Pitch class of the lowest note. */
+  bass: number | null;
+};

@@ -2,52 +2,64 @@ import { useMemo } from 'react';
 import { create } from 'zustand';
 import { aboveCapo, withCapo } from '../model/capo';
 import { RANGES, type LabelMode } from '../model/ranges';
-import { parseChord, type ChordSpec, type Filters, type Frets } from '../music';
+import { familiesOf, parseChord, type ChordSpec, type Filters, type Frets } from '../music';
 import { currentTuning, useData } from './data';
 
 /** The Chords tab, which lasts until the app closes. */
-type Lookup = {
+type Lookup = Omit<Filters, 'maxStretch'> & {
   text: string;
   error: string | null;
+  /** What an ambiguous name may mean. */
+  readings: string[];
   /** The last name that parsed, so that a typing slip leaves the board alone. */
   chord: ChordSpec | null;
   /** The voicing paged to. It is kept with its name, so that it returns once a slip is deleted. */
   page: { name: string; frets: Frets } | null;
-  /** A shape brought from Identify, which is listed whatever the search finds. */
+  /** A shape tapped in here or on Identify, which is listed whatever the search finds. */
   own: { name: string; frets: Frets; pitches: readonly number[] } | null;
   /** Null follows the default in Settings. */
   labelMode: LabelMode | null;
   showGhosts: boolean;
+  labelGhosts: boolean;
   /** Shared with Identify. */
   capo: number;
-  minFret: number;
-  maxFret: number;
-  rootInBass: boolean;
 };
 
-export const WHOLE_NECK = { minFret: 0, maxFret: RANGES.maxFret.max, rootInBass: false };
+export const NO_FILTER = {
+  minFret: 0,
+  maxFret: RANGES.maxFret.max,
+  rootInBass: false,
+  strings: null,
+  bass: null,
+};
 
 export const useLookup = create<Lookup>(() => ({
   text: '',
   error: null,
+  readings: [],
   chord: null,
   page: null,
   own: null,
   labelMode: null,
   showGhosts: true,
+  labelGhosts: false,
   capo: 0,
-  ...WHOLE_NECK,
+  family: null,
+  ...NO_FILTER,
 }));
 
 export function lookUp(text: string): void {
   const parsed = parseChord(text);
-  if (parsed.ok) useLookup.setState({ text, error: null, chord: parsed.chord });
-  else if (text.trim()) useLookup.setState({ text, error: parsed.error });
-  else useLookup.setState({ text, error: null, chord: null, page: null, own: null });
+  const typed = { text, error: null, readings: [] };
+  if (parsed.ok) useLookup.setState({ ...typed, chord: parsed.chord });
+  else if (text.trim())
+    useLookup.setState({ text, error: parsed.error, readings: parsed.readings ?? [] });
+  else useLookup.setState({ ...typed, chord: null, page: null, own: null });
 }
 
-export function lookUpShape(name: string, frets: Frets, pitches: readonly number[]): void {
-  lookUp(name);
+/** Shows the player's own frets under the chord that is on screen. */
+export function showShape(frets: Frets, pitches: readonly number[]): void {
+  const name = useLookup.getState().chord?.display ?? '';
   useLookup.setState({ page: { name, frets }, own: { name, frets, pitches } });
 }
 
@@ -64,15 +76,25 @@ export function useNeckLength(): number {
   return useData(({ settings }) => aboveCapo(settings, capo).maxFret);
 }
 
-/** The Filter sheet's values, with the fret range cut to the neck. */
+/** The filters in force: cut to the guitar, and without a family or bass that the chord cannot have. */
 export function useFilters(): Filters {
   const neckLength = useNeckLength();
   const maxStretch = useData((data) => data.settings.maxStretch);
+  const stringCount = useData((data) => data.settings.stringCount);
   const maxFret = useLookup((lookup) => Math.min(lookup.maxFret, neckLength));
   const minFret = useLookup((lookup) => Math.min(lookup.minFret, maxFret));
   const rootInBass = useLookup((lookup) => lookup.rootInBass);
+  const strings = useLookup((lookup) =>
+    lookup.strings && lookup.strings[1] < stringCount ? lookup.strings : null,
+  );
+  const family = useLookup(({ chord, family: own }) =>
+    chord && own && familiesOf(chord).includes(own) ? own : null,
+  );
+  const bass = useLookup(({ chord, bass: own }) =>
+    chord?.bass === null && chord.tones.some(({ pitchClass }) => pitchClass === own) ? own : null,
+  );
   return useMemo(
-    () => ({ minFret, maxFret, maxStretch, rootInBass }),
-    [minFret, maxFret, maxStretch, rootInBass],
+    () => ({ minFret, maxFret, maxStretch, rootInBass, family, strings, bass }),
+    [minFret, maxFret, maxStretch, rootInBass, family, strings, bass],
   );
 }

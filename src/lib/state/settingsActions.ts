@@ -26,6 +26,13 @@ export function changeSettings(change: Partial<Settings>): Promise<boolean> {
   return edit((data) => settle(data, change));
 }
 
+const RECENT_CHORDS = 10;
+
+export function rememberChord(name: string): Promise<boolean> {
+  const others = useData.getState().settings.recentChords.filter((own) => own !== name);
+  return changeSettings({ recentChords: [name, ...others].slice(0, RECENT_CHORDS) });
+}
+
 /** Adds a tuning and switches to it. */
 export function addTuning(name: string, pitches: readonly number[]): Promise<boolean> {
   const tuning = { id: newId(), name: tidyName(name), pitches };

@@ -25,6 +25,7 @@ test('format 1 migrates whole, with four beats a step and its one tempo on each 
     haptics: false,
     maxFret: 17,
     maxStretch: 5,
+    recentChords: [],
   });
   expect(tunings).toMatchObject([{ name: 'Open C', pitches: [36, 43, 48, 55, 60, 64] }]);
   const usual = { capo: 0, tempoBpm: 96, beatsPerBar: 4, style: 'familiar', pattern: 'chord' };

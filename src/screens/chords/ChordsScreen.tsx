@@ -1,43 +1,71 @@
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
+import { IconButton } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { ChordField } from '../../components/ChordField';
+import { FamilyChips } from '../../components/FamilyChips';
 import { Fretboard } from '../../components/fretboard/Fretboard';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { Segmented } from '../../components/Segmented';
-import { Text } from '../../components/Text';
 import { VoicingPager } from '../../components/VoicingPager';
-import { LABEL_MODES } from '../../lib/model/ranges';
-import { spellTuning } from '../../lib/model/tunings';
-import type { ChordSpec } from '../../lib/music';
+import type { ChordSpec, Family } from '../../lib/music';
 import { currentTuning, useData } from '../../lib/state/data';
-import { lookUp, useLookup, useNeckLength, useOpenStrings } from '../../lib/state/lookup';
+import {
+  lookUp,
+  showShape,
+  useFilters,
+  useLookup,
+  useNeckLength,
+  useOpenStrings,
+} from '../../lib/state/lookup';
+import { rememberChord } from '../../lib/state/settingsActions';
 import { layout, space } from '../../lib/theme';
 import type { TabScreen } from '../../navigation/routes';
+import { AddToProgression } from '../guitar/AddToProgression';
 import { GuitarChip } from '../guitar/GuitarChip';
 import { shapeUnderCapo } from '../guitar/shapeUnderCapo';
-import { AddToProgression } from './AddToProgression';
+import { ChordPicker } from './ChordPicker';
 import { Filter } from './Filter';
+import { GhostButtons, LabelChoice } from './LabelControls';
 import { NoVoicing } from './NoVoicing';
 import { PlayButtons } from './PlayButtons';
 import { useVoicings } from './useVoicings';
+
+/** A chord that stays this long was looked up, and not just passed while typing. */
+const DWELL_MS = 2000;
 
 /** "C E G B", then any slash bass. */
 function spellOut({ tones, bassTone }: ChordSpec): string {
   return tones.map((tone) => tone.note).join('  ') + (bassTone ? `  over ${bassTone.note}` : '');
 }
 
+const onFamily = (family: Family | null): void => useLookup.setState({ family, page: null });
+
 export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement {
-  const { text, error, chord, showGhosts, capo, labelMode: chosenLabels } = useLookup();
-  const settings = useData((data) => data.settings);
+  const {
+    text,
+    error,
+    readings,
+    chord,
+    showGhosts,
+    labelGhosts,
+    capo,
+    labelMode: chosenLabels,
+  } = useLookup();
+  const leftHanded = useData((data) => data.settings.leftHanded);
+  const labelMode = useData((data) => chosenLabels ?? data.settings.labelMode);
   const tuning = useData(currentTuning);
   const pitches = useOpenStrings();
-  const neckLength = useNeckLength();
-  const labelMode = chosenLabels ?? settings.labelMode;
-
-  const { voicing, paging, remark } = useVoicings(pitches);
+  const maxFret = useNeckLength();
+  const { family } = useFilters();
+  const { voicings, voicing, named, paging } = useVoicings(pitches);
   const openStrings = useMemo(() => ({ frets: pitches.map(() => 0) }), [pitches]);
+
+  const name = chord?.display;
+  useEffect(() => {
+    const timer = name ? setTimeout(() => rememberChord(name), DWELL_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [name]);
 
   return (
     <Screen
@@ -48,14 +76,18 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
           onSettings={() => navigation.navigate('Settings')}
         />
       }
-      footer={<PlayButtons voicing={voicing} pitches={pitches} />}
+      footer={chord && <PlayButtons voicing={voicing} pitches={pitches} />}
     >
       <ChordField
         label="Chord name"
         variant="chord"
         value={text}
-        onChangeText={(typed) => lookUp(typed)}
-        error={error}
+        onChangeText={lookUp}
+        // The chips spell out what the rest of the message would.
+        error={readings.length > 1 ? error!.split(':')[0] : error}
+        remedies={readings.map((reading) => (
+          <Chip key={reading} label={reading} isOn onPress={() => lookUp(reading)} />
+        ))}
         hint={chord ? spellOut(chord) : 'Type a chord, e.g. Cmaj7'}
       >
         {text !== '' && (
@@ -64,60 +96,55 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
         <Filter />
       </ChordField>
       <Fretboard
-        pitches={pitches}
-        leftHanded={settings.leftHanded}
-        maxFret={neckLength}
+        {...{ pitches, leftHanded, maxFret, capo, paging }}
         shape={chord ? (voicing ?? null) : openStrings}
-        chord={chord}
+        chord={named ?? chord}
+        tones={chord}
         labelMode={chord ? labelMode : 'notes'}
-        showGhosts={showGhosts}
-        capo={capo}
-        paging={paging}
+        ghosts={showGhosts ? (labelGhosts ? 'labelled' : 'plain') : undefined}
+        onEdit={chord ? (frets) => showShape(frets, pitches) : undefined}
       />
-      <View style={styles.controls}>
-        {!chord && (
-          <Text
-            tone="muted"
-            style={styles.tuning}
-          >{`${tuning.name} · ${spellTuning(tuning.pitches)}`}</Text>
-        )}
-        {chord && voicing && (
-          <VoicingPager
-            {...{ chord, voicing, pitches, paging, remark }}
-            underCapo={shapeUnderCapo(chord.display, capo)}
-          />
-        )}
-        {chord && !voicing && <NoVoicing chord={chord} pitches={pitches} />}
-        <Segmented
-          label="Dot labels"
-          options={LABEL_MODES}
-          value={labelMode}
-          onChange={(mode) => useLookup.setState({ labelMode: mode })}
-        />
-        <View style={layout.row}>
-          <Button
-            label="Ghost map"
-            role="switch"
-            repeats
-            aria-checked={showGhosts}
-            variant={showGhosts ? 'active' : 'outlined'}
-            onPress={() => useLookup.setState({ showGhosts: !showGhosts })}
-            style={layout.fill}
-          />
-          <AddToProgression
-            shown={
-              chord && voicing && !error
-                ? { name: chord.display, voicing, pitches: tuning.pitches, capo }
-                : null
-            }
-          />
+      {chord ? (
+        <View style={styles.controls}>
+          {voicing ? (
+            <VoicingPager
+              {...{
+                chord,
+                voicings,
+                voicing,
+                named,
+                pitches,
+                leftHanded,
+                paging,
+                family,
+                onFamily,
+              }}
+              underCapo={named ? shapeUnderCapo(named.display, capo) : undefined}
+            />
+          ) : (
+            <NoVoicing chord={chord} pitches={pitches} />
+          )}
+          <FamilyChips {...{ chord, family, onFamily }} />
+          <LabelChoice value={labelMode} />
+          <View style={[layout.row, styles.buttons]}>
+            <GhostButtons />
+            <AddToProgression
+              shown={
+                named && voicing && !error
+                  ? { name: named.display, voicing, pitches: tuning.pitches, capo }
+                  : null
+              }
+            />
+          </View>
         </View>
-      </View>
+      ) : (
+        <ChordPicker />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { flexGrow: 1, justifyContent: 'space-between', gap: space.s },
-  tuning: { paddingVertical: space.l, textAlign: 'center' },
+  controls: { flexGrow: 1, justifyContent: 'space-between' },
+  buttons: { marginTop: space.s },
 });

@@ -1,17 +1,18 @@
 import { useMemo, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FAMILY_NAMES } from '../../components/FamilyChips';
 import { aboveCapo } from '../../lib/model/capo';
 import { RANGES } from '../../lib/model/ranges';
-import { relaxLimits, type ChordSpec, type HandLimits } from '../../lib/music';
+import { relaxLimits, toneAt, type ChordSpec, type HandLimits } from '../../lib/music';
 import { useData } from '../../lib/state/data';
-import { useFilters, useLookup, WHOLE_NECK } from '../../lib/state/lookup';
+import { useFilters, useLookup, NO_FILTER } from '../../lib/state/lookup';
 import { changeSettings } from '../../lib/state/settingsActions';
 
 const LIMITS = { maxFret: RANGES.maxFret.max, maxStretch: RANGES.maxStretch.max };
 
 function relaxTo(limits: HandLimits): void {
-  useLookup.setState(WHOLE_NECK);
+  useLookup.setState({ ...NO_FILTER, family: null });
   void changeSettings(limits);
 }
 
@@ -23,7 +24,7 @@ export function NoVoicing({
   pitches: readonly number[];
 }): ReactElement {
   const neckLength = useData((data) => data.settings.maxFret);
-  const { minFret, maxFret, maxStretch, rootInBass } = useFilters();
+  const { minFret, maxFret, maxStretch, rootInBass, family, strings, bass } = useFilters();
   const capo = useLookup((lookup) => lookup.capo);
   const relaxed = useMemo(() => {
     const from = aboveCapo({ maxFret: neckLength, maxStretch }, capo);
@@ -37,7 +38,12 @@ export function NoVoicing({
       />
     );
   }
-  const bassRule = rootInBass && chord.bass === null ? ' with the root in the bass' : '';
+  const rules = [
+    family && ` among ${FAMILY_NAMES[family]} shapes`,
+    strings && ' on those strings',
+    bass !== null && ` over ${toneAt(chord, bass).note}`,
+    rootInBass && chord.bass === null && ' with the root in the bass',
+  ];
   const saved = [
     relaxed.maxFret !== neckLength && `neck length to ${relaxed.maxFret}`,
     relaxed.maxStretch !== maxStretch && `stretch to ${relaxed.maxStretch}`,
@@ -45,7 +51,7 @@ export function NoVoicing({
   const warning = saved.length > 0 ? `. Relaxing also sets your saved ${saved.join(' and ')}.` : '';
   return (
     <Banner
-      message={`No voicing within frets ${minFret}–${maxFret} and span ${maxStretch}${bassRule}${warning}`}
+      message={`No voicing within frets ${minFret}–${maxFret} and span ${maxStretch}${rules.filter(Boolean).join('')}${warning}`}
     >
       <Button label="Relax filters" onPress={() => relaxTo(relaxed)} />
     </Banner>

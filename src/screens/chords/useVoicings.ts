@@ -1,37 +1,47 @@
 import { useMemo } from 'react';
 import type { Paging } from '../../components/Pager';
+import { nameOfShape } from '../../lib/model/progression/steps';
 import { isSameTuning } from '../../lib/model/tunings';
-import { findVoicings, isSameShape, voicingOf, type Voicing } from '../../lib/music';
+import {
+  findVoicings,
+  isSameShape,
+  voicingOf,
+  type ChordSpec,
+  type Voicing,
+} from '../../lib/music';
 import { useFilters, useLookup } from '../../lib/state/lookup';
 
-type Listing = { voicing: Voicing | undefined; paging: Paging; remark?: string };
+type Listing = {
+  voicings: Voicing[];
+  voicing: Voicing | undefined;
+  named: ChordSpec | null;
+  paging: Paging;
+};
 
-/** The pages of the chord on screen, with the player's own shape first if the search lacks it. */
+/** The pages of the chord on screen. The player's own shape, if the search lacks it, is on none of them. */
 export function useVoicings(pitches: readonly number[]): Listing {
   const { chord, page, own } = useLookup();
   const filters = useFilters();
   const name = chord?.display ?? '';
-  const found = useMemo(
+  const voicings = useMemo(
     () => (chord ? findVoicings(chord, pitches, filters) : []),
     [chord, pitches, filters],
   );
-  const extra = useMemo(() => {
-    const applies = own?.name === name && isSameTuning(own.pitches, pitches);
-    const isMissing = applies && !found.some(({ frets }) => isSameShape(frets, own.frets));
-    return isMissing ? voicingOf(own.frets) : undefined;
-  }, [own, name, pitches, found]);
 
-  const voicings = extra ? [extra, ...found] : found;
   const paged = page?.name === name ? page.frets : undefined;
-  const index = Math.max(
-    0,
-    voicings.findIndex(({ frets }) => isSameShape(frets, paged)),
-  );
+  const found = voicings.findIndex(({ frets }) => isSameShape(frets, paged));
+  const isOwn =
+    found < 0 &&
+    own?.name === name &&
+    isSameShape(own.frets, paged) &&
+    isSameTuning(own.pitches, pitches);
+  const index = isOwn ? -1 : Math.max(0, found);
   const onChange = (to: number): void =>
     useLookup.setState({ page: { name, frets: voicings[to].frets } });
   return {
-    voicing: voicings.at(index),
+    voicings,
+    voicing: isOwn ? voicingOf(own.frets) : voicings.at(index),
+    named: isOwn && chord ? nameOfShape(own.frets, pitches, chord) : chord,
     paging: { index, count: voicings.length, onChange },
-    remark: extra && index === 0 ? 'your shape' : undefined,
   };
 }

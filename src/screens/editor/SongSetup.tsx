@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CapoStepper } from '../../components/CapoStepper';
-import { Chip } from '../../components/Chip';
+import { Chip, ChipChoice } from '../../components/Chip';
 import { StepperRow } from '../../components/Row';
 import { Segmented } from '../../components/Segmented';
 import { Sheet } from '../../components/Sheet';
@@ -15,7 +15,7 @@ import { setBeatsPerBar } from '../../lib/model/progression/stepEdits';
 import type { Progression } from '../../lib/model/schema';
 import { BAR_RANGE } from '../../lib/music';
 import { editSong } from '../../lib/state/songEdits';
-import { layout, space } from '../../lib/theme';
+import { layout } from '../../lib/theme';
 
 const PAUSE_MS = 300;
 const KEEPS = ['sound', 'shapes'] as const;
@@ -81,20 +81,14 @@ function SetupForm({ song, onDone }: { song: Progression; onDone: () => void }):
       <Text variant="section" tone="muted">
         Beats a bar
       </Text>
-      <View role="radiogroup" aria-label="Beats a bar" style={styles.choices}>
-        {BAR_LENGTHS.map((beats) => (
-          <Chip
-            key={beats}
-            role="radio"
-            label={String(beats)}
-            aria-label={`${beats} beats a bar`}
-            aria-checked={beats === beatsPerBar}
-            isOn={beats === beatsPerBar}
-            repeats
-            onPress={() => editSong(id, setBeatsPerBar(beats))}
-          />
-        ))}
-      </View>
+      <ChipChoice
+        label="Beats a bar"
+        options={BAR_LENGTHS}
+        value={beatsPerBar}
+        describe={String}
+        speak={(beats) => `${beats} beats a bar`}
+        onChange={(beats) => editSong(id, setBeatsPerBar(beats))}
+      />
     </ScrollView>
   );
 }
@@ -122,7 +116,3 @@ export function SongSetup({ song }: { song: Progression }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
-});

@@ -1,13 +1,22 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Fretboard } from '../../components/fretboard/Fretboard';
 import { VoicingPager } from '../../components/VoicingPager';
 import { aboveCapo } from '../../lib/model/capo';
 import { changeStep } from '../../lib/model/progression/stepEdits';
-import { chordOf, isMisnamed } from '../../lib/model/progression/steps';
+import { chordOf, firstVoicing, isMisnamed, nameOfShape } from '../../lib/model/progression/steps';
 import type { Progression, Step } from '../../lib/model/schema';
-import { findVoicings, isSameShape, transposeNames } from '../../lib/music';
+import {
+  familiesOf,
+  findVoicings,
+  isSameShape,
+  transposeNames,
+  voicingOf,
+  type Family,
+  type Voicing,
+} from '../../lib/music';
 import { useData } from '../../lib/state/data';
+import { useLookup } from '../../lib/state/lookup';
 import { editSong } from '../../lib/state/songEdits';
 
 function troubleWith(step: Step, pitches: readonly number[], canBeVoiced: boolean): string | null {
@@ -28,43 +37,68 @@ function troubleWith(step: Step, pitches: readonly number[], canBeVoiced: boolea
 
 type Props = { song: Progression; step: Step; onTouch: (stepId: string) => void };
 
-/** A step on the full fretboard. Paging overrides the step, and pins any voicing but the first. */
+/** A step on the full fretboard. Paging or tapping overrides it, and pins any shape but voicing 1. */
 export function StepBoard({ song: { id, pitches, capo }, step, onTouch }: Props): ReactElement {
   const settings = useData((data) => data.settings);
+  const labelGhosts = useLookup((lookup) => lookup.labelGhosts);
   const { leftHanded, labelMode } = settings;
   const { maxFret, maxStretch } = aboveCapo(settings, capo);
   const { chordName, voicing } = step;
-  const chord = useMemo(() => chordOf(chordName), [chordName]);
+
+  // Tapping can rename the step, but the ghosts stay those of the chord that it began as.
+  const [renamed, setRenamed] = useState<{ id: string; from: string; to: string }>();
+  const usualName = renamed?.id === step.id && renamed.to === chordName ? renamed.from : chordName;
+  const chord = useMemo(() => chordOf(usualName), [usualName]);
+  const [chosenFamily, onFamily] = useState<Family | null>(null);
+  const family =
+    chord && chosenFamily && familiesOf(chord).includes(chosenFamily) ? chosenFamily : null;
   const voicings = useMemo(
-    () => (chord ? findVoicings(chord, pitches, { maxFret, maxStretch }) : []),
-    [chord, pitches, maxFret, maxStretch],
+    () => (chord ? findVoicings(chord, pitches, { maxFret, maxStretch, family }) : []),
+    [chord, pitches, maxFret, maxStretch, family],
   );
+
+  function choose(chosen: Voicing): void {
+    if (!chord || !usualName) return;
+    const named = nameOfShape(chosen.frets, pitches, chord) ?? chord;
+    const name = named === chord ? usualName : named.display;
+    const pinned = !isSameShape(
+      chosen.frets,
+      firstVoicing(name, pitches, { maxFret, maxStretch })?.frets,
+    );
+    onTouch(step.id);
+    setRenamed({ id: step.id, from: usualName, to: name });
+    editSong(
+      id,
+      changeStep(step.id, { chordName: name, voicing: chosen, pinned }),
+      `shape ${step.id}`,
+    );
+  }
+
   const paging = {
     index: voicings.findIndex(({ frets }) => isSameShape(frets, voicing?.frets)),
     count: voicings.length,
-    onChange(page: number) {
-      onTouch(step.id);
-      editSong(
-        id,
-        changeStep(step.id, { voicing: voicings[page], pinned: page > 0 }),
-        `page ${step.id}`,
-      );
-    },
+    onChange: (page: number) => choose(voicings[page]),
   };
+  const named = isMisnamed(step, pitches) ? null : chordOf(chordName);
   const trouble = troubleWith(step, pitches, voicings.length > 0);
 
   return (
     <>
       <Fretboard
-        {...{ pitches, leftHanded, maxFret, capo, chord, labelMode, paging }}
+        {...{ pitches, leftHanded, maxFret, capo, labelMode, paging }}
         shape={voicing}
-        showGhosts
+        chord={named ?? chord}
+        tones={chord}
+        ghosts={labelGhosts ? 'labelled' : 'plain'}
+        onEdit={chord ? (frets) => choose(voicingOf(frets)) : undefined}
       />
       {chord && voicing && (
         <VoicingPager
-          {...{ chord, voicing, pitches, paging }}
+          {...{ chord, voicings, voicing, named, pitches, leftHanded, paging, family, onFamily }}
           underCapo={
-            capo === 0 ? undefined : `sounds as ${transposeNames([chord.display], capo)[0]}`
+            named && capo !== 0
+              ? `sounds as ${transposeNames([named.display], capo)[0]}`
+              : undefined
           }
         />
       )}

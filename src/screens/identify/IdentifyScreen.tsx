@@ -1,36 +1,43 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button, IconButton } from '../../components/Button';
 import { Fretboard } from '../../components/fretboard/Fretboard';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { tapFeedback } from '../../lib/haptics';
+import { strum } from '../../lib/audio/patterns';
+import { playBar } from '../../lib/audio/player';
 import { RANGES } from '../../lib/model/ranges';
 import {
   identifyShape,
   soundingPitches,
+  spelledLike,
   spellTogether,
   voicingOf,
   withPlainNotes,
   type IdentifyMatch,
 } from '../../lib/music';
-import { useData } from '../../lib/state/data';
+import { currentTuning, useData } from '../../lib/state/data';
 import { UNTOUCHED, useIdentify } from '../../lib/state/identify';
-import { lookUpShape, useLookup, useOpenStrings } from '../../lib/state/lookup';
+import { lookUp, showShape, useLookup, useOpenStrings } from '../../lib/state/lookup';
 import { layout } from '../../lib/theme';
 import type { TabScreen } from '../../navigation/routes';
+import { AddToProgression } from '../guitar/AddToProgression';
 import { GuitarChip } from '../guitar/GuitarChip';
 import { shapeUnderCapo } from '../guitar/shapeUnderCapo';
 import { MatchRow } from './MatchRow';
 
-/** Repeats the best name, because a small phone shows the list only after a scroll. */
+/** A longer name would squeeze the tuning out of the header. */
+const MAX_TITLE = 9;
+
+/** Repeats the chosen name, because a small phone shows the list only after a scroll. */
 function titleFor(best: IdentifyMatch | undefined): string {
-  if (!best) return 'Identify';
+  if (!best || best.display.length > MAX_TITLE) return 'Identify';
   return `${best.missing.length + best.extra.length > 0 ? 'near ' : ''}${best.display}`;
 }
 
 export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElement {
-  const { leftHanded, labelMode } = useData((data) => data.settings);
+  const { leftHanded, labelMode, strumMs } = useData((data) => data.settings);
+  const tuning = useData(currentTuning);
   const pitches = useOpenStrings();
   const capo = useLookup((lookup) => lookup.capo);
   const { tapped } = useIdentify();
@@ -39,23 +46,15 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
   const matches = useMemo(() => identifyShape(frets, pitches), [frets, pitches]);
   const sounding = soundingPitches(frets, pitches);
   const notes = [...new Set(spellTogether(sounding))];
-  const best = matches.at(0);
-  const spelling = best ? withPlainNotes(best.chord) : null;
-
-  const toggle = useCallback(
-    (string: number, fret: number) => {
-      tapFeedback();
-      useIdentify.setState((before) => ({
-        tapped: before.tapped.map((own, at) =>
-          at !== string + unused ? own : own === fret ? null : fret,
-        ),
-      }));
-    },
-    [unused],
-  );
+  const [choice, setChoice] = useState({ frets, rank: 1 });
+  const best = matches.at(choice.frets === frets ? choice.rank - 1 : 0);
+  const spelling = best ? withPlainNotes(matches[0].chord) : null;
+  const voicing = voicingOf(frets);
 
   function openInChords(): void {
-    if (best) lookUpShape(best.display, frets, pitches);
+    if (!best) return;
+    lookUp(best.display);
+    showShape(frets, pitches);
     navigation.navigate('Chords');
   }
 
@@ -76,6 +75,17 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
             onPress={() => useIdentify.setState({ tapped: UNTOUCHED })}
             style={layout.grow}
           />
+          <IconButton
+            label="Play"
+            icon="play"
+            repeats
+            disabled={sounding.length === 0}
+            onPress={() => playBar(strum(sounding, strumMs))}
+          />
+          <AddToProgression
+            isSmall
+            shown={best ? { name: best.display, voicing, pitches: tuning.pitches, capo } : null}
+          />
           <Button
             label="Open in Chords"
             variant="filled"
@@ -91,10 +101,12 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
         leftHanded={leftHanded}
         maxFret={RANGES.maxFret.max - Math.max(0, capo)}
         capo={capo}
-        shape={voicingOf(frets)}
-        chord={spelling}
+        shape={voicing}
+        chord={best && spelling ? spelledLike(best.chord, spelling) : null}
         labelMode={labelMode}
-        onPressFret={toggle}
+        onEdit={(edited) =>
+          useIdentify.setState({ tapped: [...tapped.slice(0, unused), ...edited] })
+        }
       />
       {notes.length < 2 && (
         <Notice
@@ -108,6 +120,8 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
           <MatchRow
             key={match.rank}
             {...{ match, sounding, spelling }}
+            isChosen={match === best}
+            onChoose={() => setChoice({ frets, rank: match.rank })}
             underCapo={shapeUnderCapo(match.display, capo)}
           />
         ))}

@@ -40,6 +40,17 @@ export function isMisnamed({ chordName, voicing }: Step, pitches: readonly numbe
   return !!voicing && !soundsChord(soundingPitches(voicing.frets, pitches), chord);
 }
 
+/** What to call an edited shape: `usual` while it is that chord, or else its best exact name. */
+export function nameOfShape(
+  frets: Frets,
+  pitches: readonly number[],
+  usual: ChordSpec,
+): ChordSpec | null {
+  if (soundsChord(soundingPitches(frets, pitches), usual)) return usual;
+  const best = identifyShape(frets, pitches).at(0);
+  return best && best.missing.length + best.extra.length === 0 ? best.chord : null;
+}
+
 /** The step's own name, unless that is not what it plays. */
 export function playedName(step: Step, pitches: readonly number[]): string | null {
   const named =

@@ -69,3 +69,11 @@ test('every name spells a note as the first one does', () => {
   const anyShape = fc.array(fc.option(fc.nat(5)), { minLength: 6, maxLength: 6 });
   fc.assert(fc.property(anyShape, check), { numRuns: 1500 });
 });
+
+test('added tones are named as players name them', () => {
+  expect(['x54030', 'x24440', 'x32033'].map((frets) => names(frets)[0])).toEqual([
+    'Dadd9(add11)',
+    'Badd11',
+    'Cadd9',
+  ]);
+});

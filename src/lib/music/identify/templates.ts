@@ -10,6 +10,7 @@ const QUALITIES = [
   ...['add11', 'madd11', '(b5)', 'maj7#11', 'maj7b5', 'maj7#5', '9b5', '9#5', '9#11', '7#11'],
   ...['7b13', '13b9', '13#11', '7#5#9', '7#5b9', '7b5b9', 'm9b5', 'maj9#11', '7sus4b9'],
   ...['m(maj9)', 'm(maj11)', 'm(maj7)b5'],
+  ...['add9(add11)', 'madd9add11', '6add11', '7add11', 'add#11'],
 ];
 
 const TRIADS = ['', 'm', 'dim', 'aug'];

@@ -5,7 +5,7 @@ import { bestVoicings } from '../voicings/findVoicings';
 /** Below 0 the guitar is tuned down by that many semitones. */
 export const CAPO_RANGE = { min: -2, max: 9 };
 
-/** What each term costs. `npm run fit:capo` prints them. */
+/** What each term costs. `npm run fit:capo` rewrites the numbers. */
 export const CAPO_WEIGHTS = {
   openStrings: -1.38,
   awkwardness: 6.44,

@@ -35,6 +35,12 @@ export function withPlainNotes(chord: ChordSpec): ChordSpec {
   return { ...chord, tones: chord.tones.map(plain) };
 }
 
+/** The chord, with its notes named as `model` names them. */
+export function spelledLike(chord: ChordSpec, model: ChordSpec): ChordSpec {
+  const tones = chord.tones.map((tone) => ({ ...tone, note: toneAt(model, tone.pitchClass).note }));
+  return { ...chord, tones };
+}
+
 /** Whether these pitches are the chord: all that it needs, over its bass, and nothing else. */
 export function soundsChord(pitches: readonly number[], chord: ChordSpec): boolean {
   const { root, bass, intervals, required } = chord;

@@ -6,7 +6,9 @@ import { readQuality } from './grammar';
 import { tidyWords, typedLength } from './tidy';
 import { tokenize } from './tokenize';
 
-export type ParseResult = { ok: true; chord: ChordSpec } | { ok: false; error: string };
+export type ParseResult =
+  | { ok: true; chord: ChordSpec }
+  | { ok: false; error: string; /** What an ambiguous name may mean. */ readings?: string[] };
 
 const MAX_NAME_LENGTH = 16;
 /** Leaves room for "sharp" and "flat" as words, which count as one character. */
@@ -31,16 +33,20 @@ function punctuationFault(quality: string): string | null {
 }
 
 /** German and Nordic charts write H for B, and then B for Bb. */
-function germanFault(name: string): string | null {
+function germanFault(name: string): ParseResult | null {
   const english = name.replace(/(^|\/)h(?=[^b]|$)/gi, '$1B');
   if (english === name || !parseWord(english).ok) return null;
-  return `For H type B, as in ${english}. For a German B type Bb`;
+  return {
+    ok: false,
+    error: `For H type B, as in ${english}. For a German B type Bb`,
+    readings: [english],
+  };
 }
 
 function parseWord(word: string): ParseResult {
   const name = word.replace(/♭/g, 'b');
   const german = germanFault(name);
-  if (german) return fail(german);
+  if (german) return german;
   const root = ROOT.exec(name)?.[0];
   if (!root) return fail(`Unknown root '${[...word][0]}': use A to G`);
   const bass = BASS.exec(name);
@@ -50,7 +56,12 @@ function parseWord(word: string): ParseResult {
   if (fault) return fail(fault);
   const plainQuality = typedQuality.replace(/[[{]/g, '(').replace(/[\]}]/g, ')');
   const readings = readingsOf(asNote(root), plainQuality).map((own) => own + (bass?.[0] ?? ''));
-  if (readings.length > 0) return fail(`${name} has two meanings: type ${readings.join(' or ')}`);
+  if (readings.length > 0)
+    return {
+      ok: false,
+      error: `${name} has two meanings: type ${readings.join(' or ')}`,
+      readings,
+    };
   const tokens = tokenize(plainQuality);
   if (!tokens) return fail(`Unknown quality '${typedQuality}'`);
   const quality = readQuality(tokens);

@@ -1,6 +1,6 @@
 import { pitchMask } from '../notes';
 import type { ChordSpec, Filters } from '../types';
-import { handCost, type Scorer } from './score';
+import type { Scorer } from './score';
 
 /** What the hand can reach with its lowest finger on `baseFret`. At 0 it frets nothing. */
 type Position = {
@@ -60,7 +60,8 @@ export function listRegions(
 ): Region[] {
   const required = requiredMask(chord);
   const allowed = pitchMask(chord.intervals, chord.root) | required;
-  const onlyBass = chord.bass ?? (filters.rootInBass ? chord.root : null);
+  const onlyBass = chord.bass ?? (filters.rootInBass ? chord.root : filters.bass);
+  if (filters.bass !== null && filters.bass !== onlyBass) return [];
   const regions: Region[] = [];
   for (let baseFret = filters.minFret; baseFret <= filters.maxFret; baseFret++) {
     const position = positionAt(baseFret, allowed, pitches, filters);
@@ -69,7 +70,8 @@ export function listRegions(
       frets.forEach((fret) => {
         const bass = pitches[bassString] + fret;
         if (onlyBass !== null && bass % 12 !== onlyBass) return;
-        const floor = scorer.bassCost(bass) + handCost(baseFret, fret || baseFret, fret === 0);
+        const floor =
+          scorer.bassCost(bass) + scorer.handCost(baseFret, fret || baseFret, fret === 0);
         regions.push({ position, bass, bassString, floor });
       });
     });

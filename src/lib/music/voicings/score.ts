@@ -1,140 +1,164 @@
-import { easiestFingering, UNTAUGHT } from '../fingers';
+import { taughtFingering, type Fingering } from '../fingers';
 import { MASK_SIZE, pitchMask } from '../notes';
+import { bassString, soundingPitches } from '../shapes';
 import type { Barre, ChordSpec, Frets, Voicing } from '../types';
-import { WEIGHT } from './weights';
-
-/** The cost of what the rules forbid. A small integer, since Infinity is slower without a JIT. */
-export const NEVER = 1_000_000;
+import { muteTreeFor, type StringRules } from './mutes';
+import { WEIGHT, type Weights } from './weights';
 
 /** A legal set of notes, costed in all but its fingering. `bass` is its lowest pitch. */
 export type Shape = { frets: Frets; baseFret: number; bass: number; cost: number };
 
 export type Candidate = { voicing: Voicing; bass: number; cost: number };
 
-/** The parts of a shape's cost that depend on the chord. */
+/** The parts of a shape's cost. None is negative, so the sum so far bounds a search. */
 export type Scorer = {
   bassCost: (bass: number) => number;
-  /**
-   * The least that muted strings can cost, given those chosen so far. Node 1 is the root, and from
-   * node n the next string leads to 2n if it sounds and 2n + 1 if it is muted.
-   */
+  handCost: (baseFret: number, topFret: number, hasOpen: boolean) => number;
   muteTree: number[];
-  noteCost: (frets: Frets, baseFret: number, bass: number) => number;
+  crossingCost: number;
+  /** For a note above the lowest string that sounds, given the pitch classes and the note below it. */
+  voiceCost: (pitch: number, mask: number, previous: number, voices: number) => number;
+  /** What only the whole shape shows. `mask` holds its pitch classes. */
+  wholeCost: (
+    frets: Frets,
+    mask: number,
+    baseFret: number,
+    topFret: number,
+    bassFret: number,
+  ) => number;
+  gripCost: (shape: Shape, fingering: Fingering) => number;
 };
 
-type Kind = 'power' | 'triad' | 'larger';
-
-export function handCost(baseFret: number, topFret: number, hasOpen: boolean): number {
-  const span = topFret - baseFret;
-  let cost = baseFret * WEIGHT.position + span * WEIGHT.span;
-  if (span >= 3) cost += WEIGHT.thirdFretOfSpan + (span - 3) * WEIGHT.widerSpan;
-  if (hasOpen && topFret >= 4)
-    cost += topFret === 4 ? WEIGHT.openAtFourthFret : WEIGHT.openUpTheNeck;
-  return cost;
-}
-
-function muteCost(isMuted: boolean[], kind: Kind): number {
-  const first = isMuted.indexOf(false);
-  const last = isMuted.lastIndexOf(false);
-  const sounding = isMuted.filter((muted) => !muted).length;
-  const gaps = isMuted.filter(
-    (muted, string) => muted && string < last && isMuted[string - 1] === false,
-  );
-  if (gaps.length > 1 || sounding < (kind === 'power' ? 2 : 3)) return NEVER;
-
-  const stringCost = (string: number): number => {
-    if (string < first) return kind === 'power' ? WEIGHT.powerBassMute : WEIGHT.mute;
-    if (string < last)
-      return WEIGHT.mute + (string === first + 1 ? WEIGHT.muteAfterBass : WEIGHT.innerMute);
-    if (kind === 'power') return 0;
-    const isTop = kind === 'larger' && string === isMuted.length - 1;
-    return WEIGHT.mute + (isTop ? WEIGHT.topMuteOfSeventhChord : WEIGHT.trebleMute);
-  };
-  let cost = isMuted.reduce((sum, muted, string) => sum + (muted ? stringCost(string) : 0), 0);
-  if (kind === 'power') return cost + Math.abs(sounding - 3) * WEIGHT.powerSize;
-  if (isMuted.length === 7 && first === 0) cost += WEIGHT.seventhString;
-  return cost + (sounding < 4 ? WEIGHT.fewerThanFourStrings : 0);
-}
-
-// Six constant tables at most, each built when first needed.
-const muteTrees: Record<string, number[]> = {};
-
-function buildMuteTree(strings: number, kind: Kind): number[] {
-  const tree = new Array<number>(2 << strings).fill(0);
-  const fill = (node: number, isMuted: boolean[]): number =>
-    (tree[node] =
-      isMuted.length === strings
-        ? muteCost(isMuted, kind)
-        : Math.min(fill(2 * node, [...isMuted, false]), fill(2 * node + 1, [...isMuted, true])));
-  fill(1, []);
-  return tree;
-}
-
-export function createScorer(chord: ChordSpec, pitches: readonly number[]): Scorer {
+export function createScorer(
+  chord: ChordSpec,
+  pitches: readonly number[],
+  { strings = null, voices }: Partial<StringRules> = {},
+  weight: Weights = WEIGHT,
+): Scorer {
   const { root, intervals, optional, implied, anyOf } = chord;
   const maskOf = (semitones: number[]): number => pitchMask(semitones, root);
   const kind = intervals.join() === '0,7' ? 'power' : intervals.length > 3 ? 'larger' : 'triad';
   const missed = maskOf(optional) & ~maskOf([0, ...implied, ...anyOf]);
-  const missingCost = kind === 'triad' ? WEIGHT.missingFifthOfTriad : WEIGHT.missingTone;
-  const clash = implied.includes(5) && intervals.includes(4) ? maskOf([5]) : 0;
+  const missingCost = kind === 'triad' ? weight.missingFifthOfTriad : weight.missingTone;
+  const unasked = maskOf(implied);
   const colours = ~maskOf([0, 3, 4, 7]);
   const foreign = ~maskOf(intervals);
   const tensions = maskOf([1, 2, 5]);
 
-  function noteCost(frets: Frets, baseFret: number, bass: number): number {
-    let cost = 0;
-    let mask = 0;
-    let voices = 0;
-    let previous = 0;
-    let bassFret = 0;
-    let hasOpen = false;
-    for (let string = 0; string < frets.length; string++) {
+  function handCost(baseFret: number, topFret: number, hasOpen: boolean): number {
+    const span = topFret - baseFret;
+    let cost = baseFret * weight.position + span * weight.span;
+    if (baseFret > 9) cost += (baseFret - 9) * weight.highPosition;
+    if (span >= 3) cost += weight.thirdFretOfSpan + (span - 3) * weight.widerSpan;
+    if (hasOpen && topFret >= 4)
+      cost += weight.openAtFourthFret + (topFret > 4 ? weight.openUpTheNeck : 0);
+    return cost;
+  }
+
+  function voiceCost(pitch: number, mask: number, previous: number, voices: number): number {
+    const bit = 1 << (pitch % 12);
+    let cost =
+      mask & bit & colours ? (bit & foreign ? weight.doubledForeignBass : weight.doubledColour) : 0;
+    if (pitch <= previous) cost += weight.crossing;
+    if (voices === 1) return bit & tensions ? cost + weight.lowTension : cost;
+    return pitch - previous > 7 ? cost + weight.leap : cost;
+  }
+
+  function wholeCost(
+    frets: Frets,
+    mask: number,
+    baseFret: number,
+    topFret: number,
+    bassFret: number,
+  ): number {
+    let cost =
+      MASK_SIZE[missed & ~mask] * missingCost + MASK_SIZE[mask & unasked] * weight.unaskedTone;
+    if (bassFret - baseFret >= 2) cost += weight.farBass;
+    if (!(mask & (1 << root))) cost += weight.missingRoot;
+    if (baseFret === 0 || !frets.includes(0)) return cost;
+
+    let fingerRuns = 0;
+    let isSplit = false;
+    for (let string = 0, before = 0; string < frets.length; string++) {
       const fret = frets[string];
       if (fret === null) continue;
-      const pitch = pitches[string] + fret;
-      const bit = 1 << (pitch % 12);
-      if (fret === 0) hasOpen = true;
-      if (pitch === bass) bassFret = fret;
-      if (mask & bit & foreign) cost += WEIGHT.doubledForeignBass;
-      else if (mask & bit & colours) cost += WEIGHT.doubledColour;
-      if (voices === 1 && bit & tensions) cost += WEIGHT.lowTension;
-      if (voices > 1 && pitch - previous > 7) cost += WEIGHT.leap;
-      mask |= bit;
-      previous = pitch;
-      voices++;
+      if (fret > 0 && before === 0) fingerRuns++;
+      if (fret === 0 && before === baseFret && frets[string + 1] === baseFret) isSplit = true;
+      before = fret;
     }
-    if (hasOpen && baseFret > 0 && bassFret === baseFret) cost += WEIGHT.openBesideBass;
-    if (bassFret - baseFret >= 2) cost += WEIGHT.farBass;
-    if (mask & clash) cost += WEIGHT.clash;
-    if (!(mask & (1 << root))) cost += WEIGHT.missingRoot;
-    return cost + MASK_SIZE[missed & ~mask] * missingCost;
+    if (bassFret === baseFret) cost += weight.openBesideBass;
+    if (isSplit && topFret - baseFret >= 2) cost += weight.splitBarre;
+    return fingerRuns > 2 ? cost + (fingerRuns - 2) * weight.openGap : cost;
   }
 
   function bassCost(bass: number): number {
     const interval = (bass - root) % 12;
     if (chord.bass !== null || interval === 0) return 0;
-    return interval === 7 ? WEIGHT.fifthInBass : WEIGHT.otherInversion;
+    return interval === 7 ? weight.fifthInBass : weight.otherInversion;
   }
 
-  const muteTree = (muteTrees[kind + pitches.length] ??= buildMuteTree(pitches.length, kind));
-  return { bassCost, muteTree, noteCost };
+  function barreCost({ frets, baseFret }: Shape, { fret, fromString, toString }: Barre): number {
+    let string = fromString;
+    while (string < toString && frets[string] === fret) string++;
+    if (string === toString) return weight.flatBarre;
+    if (fret > baseFret) return weight.buriedBarre;
+    return frets.findIndex(Boolean) < fromString ? weight.barreBehindBass : weight.fullBarre;
+  }
+
+  function gripCost(shape: Shape, { barres, effort, fingers }: Fingering): number {
+    let cost = (effort * weight.effort) / 10;
+    for (let at = 0; at < barres.length; at++) cost += barreCost(shape, barres[at]);
+    if (barres.length === 0 && fingers.includes(4) && shape.frets.includes(0))
+      cost += weight.littleFingerWithOpen;
+    return cost;
+  }
+
+  const muteTree = muteTreeFor({ count: pitches.length, kind, strings, voices }, weight);
+  return {
+    bassCost,
+    handCost,
+    muteTree,
+    crossingCost: weight.crossing,
+    voiceCost,
+    wholeCost,
+    gripCost,
+  };
 }
 
-function barreCost({ frets, baseFret }: Shape, { fret, fromString, toString }: Barre): number {
-  let string = fromString;
-  while (string < toString && frets[string] === fret) string++;
-  if (string === toString) return WEIGHT.barre;
-  if (fret > baseFret) return WEIGHT.barre + WEIGHT.buriedBarre;
-  return WEIGHT.barre + (frets.findIndex(Boolean) < fromString ? WEIGHT.barreBehindBass : 0);
+/** Costs a shape that no search has built. */
+export function costShape(frets: Frets, pitches: readonly number[], scorer: Scorer): Shape {
+  const fretted = frets.filter((fret): fret is number => !!fret);
+  const baseFret = fretted.length > 0 ? Math.min(...fretted) : 0;
+  const bass = Math.min(...soundingPitches(frets, pitches));
+  const muteNode = frets.reduce<number>((node, fret) => 2 * node + Number(fret === null), 1);
+  const topFret = Math.max(0, ...fretted);
+  const notes = soundingPitches(frets, pitches);
+  const voices = notes
+    .slice(1)
+    .map((pitch, at) =>
+      scorer.voiceCost(pitch, pitchMask(notes.slice(0, at + 1)), notes[at], at + 1),
+    );
+  const cost =
+    scorer.bassCost(bass) +
+    scorer.handCost(baseFret, topFret, frets.includes(0)) +
+    scorer.muteTree[muteNode] +
+    voices.reduce((sum, own) => sum + own, 0) +
+    scorer.wholeCost(
+      frets,
+      pitchMask(notes),
+      baseFret,
+      topFret,
+      frets[bassString(frets, pitches)]!,
+    );
+  return { frets, baseFret, bass, cost };
 }
 
 /** Adds the fingering and its cost. Null if the shape has no grip that a teacher would show. */
-export function finishShape(shape: Shape): Candidate | null {
+export function finishShape(shape: Shape, scorer: Scorer): Candidate | null {
   const { frets, baseFret, bass } = shape;
-  const fingering = easiestFingering(frets, UNTAUGHT);
+  const fingering = taughtFingering(frets, baseFret);
   if (!fingering) return null;
-  const { fingers, barres, effort } = fingering;
-  let cost = shape.cost + effort;
-  for (let at = 0; at < barres.length; at++) cost += barreCost(shape, barres[at]);
+  const { fingers, barres } = fingering;
+  const cost = shape.cost + Math.round(scorer.gripCost(shape, fingering));
   return { voicing: { frets, fingers, barres, baseFret, score: cost / 10 }, bass, cost };
 }

@@ -1,19 +1,22 @@
-import type { ChordSpec, Voicing } from '../types';
-import type { Candidate } from './score';
+import type { ChordSpec, Frets, Voicing } from '../types';
+import type { Candidate, Shape } from './score';
 
-/** How many voicings to keep, and how many of those places each zone and inversion is sure of. */
-export type Places = { cap: number; zone: number; inversion: number };
-
-const PAGER_PLACES: Places = { cap: 60, zone: 4, inversion: 3 };
-
-/** Frets 0 to 3, 4 to 7, 8 to 11, and 12 up. */
-const zoneOf = (baseFret: number): number => (baseFret >= 12 ? 3 : baseFret >> 2);
+export const MAX_VOICINGS = 60;
+/** A list ends with the last shape that costs less than this over its first. */
+const GOOD_MARGIN = 83;
+/** For a shape that is an earlier one without its bass. It is a new inversion, but less of a new idea. */
+const FRAGMENT_COST = 20;
+/** How many shapes a list may repeat with the string after the bass muted. */
+const MAX_RELIEFS = 2;
 
 export type Shortlist = {
-  /** Whether a voicing from here could still get a place. Once false, it stays false. */
-  wants: (baseFret: number, bass: number) => boolean;
-  /** Candidates must come best first. */
-  offer: (candidate: Candidate) => void;
+  isLong: boolean;
+  /** No shape that costs this much, or more, can get a place. It only ever falls. */
+  ceiling: () => number;
+  /** Whether a shape is worth fingering. */
+  wants: (shape: Shape) => boolean;
+  /** Candidates must come best first. Returns one that is to be offered again, at its new cost. */
+  offer: (candidate: Candidate) => Candidate | undefined;
   result: () => Voicing[];
 };
 
@@ -26,48 +29,88 @@ export function byRank(one: Candidate, other: Candidate): number {
   return rankedFret(one, string) - rankedFret(other, string);
 }
 
-/** Whether `shape` is only `better` with outer strings muted. Dropping a barre is a new idea. */
-function isTrimmedFrom({ frets, barres }: Voicing, better: Voicing): boolean {
-  let first = 0;
-  let last = frets.length - 1;
-  while (frets[first] === null) first++;
-  while (frets[last] === null) last--;
-  for (let string = first; string <= last; string++) {
-    if (frets[string] !== better.frets[string]) return false;
+/** Whether `frets` is only `whole` with some strings muted. */
+export function isPartOf(frets: Frets, whole: Frets): boolean {
+  for (let string = frets.length - 1; string >= 0; string--) {
+    const fret = frets[string];
+    if (fret !== whole[string] && fret !== null) return false;
   }
-  return barres.length > 0 || better.barres.length === 0;
+  return true;
 }
 
-/** Keeps the best different ideas, with places reserved for each part of the neck and inversion. */
-export function createShortlist(chord: ChordSpec, places = PAGER_PLACES): Shortlist {
-  const kept: Voicing[] = [];
-  const unreserved: Voicing[] = [];
-  const byBass: Voicing[][] = [];
-  const zoneRoom = new Array<number>(4).fill(places.zone);
-  const bassRoom = new Array<number>(12).fill(0);
-  for (const interval of chord.intervals) {
-    if (!chord.implied.includes(interval))
-      bassRoom[(chord.root + interval) % 12] = places.inversion;
-  }
+/** Whether the finger on the bass note mutes the next string, as in `3x343x`. */
+function skipsAfterBass(frets: Frets): boolean {
+  const first = frets.findIndex((fret) => fret !== null);
+  return frets[first] !== 0 && frets[first + 1] === null;
+}
 
-  const wants = (baseFret: number, bass: number): boolean =>
-    kept.length < places.cap || zoneRoom[zoneOf(baseFret)] > 0 || bassRoom[bass % 12] > 0;
+/**
+ * Keeps the best different ideas, and ends when the good ones do. An earlier shape with strings
+ * muted and the same bass is no new idea, except as a jazz or slash grip: `3x343x` after `353433`.
+ */
+export function listIdeas(cap: number, chord: ChordSpec): Shortlist {
+  const kept: Candidate[] = [];
+  const byBass: Frets[][] = [];
+  const demoted = new Set<Frets>();
+  let reliefs = chord.tones.length > 3 || chord.bass !== null ? MAX_RELIEFS : 0;
+
+  const ceiling = (): number =>
+    kept.length === cap ? 0 : kept.length > 0 ? kept[0].cost + GOOD_MARGIN : Infinity;
+  const wholesOf = (frets: Frets, bass: number): Frets[] =>
+    frets.includes(null) ? (byBass[bass]?.filter((better) => isPartOf(frets, better)) ?? []) : [];
+  const isRelief = (frets: Frets, wholes: Frets[]): boolean =>
+    reliefs > 0 &&
+    skipsAfterBass(frets) &&
+    (chord.bass !== null || !frets.includes(0)) &&
+    !wholes.some(skipsAfterBass);
 
   return {
+    isLong: cap === MAX_VOICINGS,
+    ceiling,
+    wants({ frets, bass }) {
+      const wholes = wholesOf(frets, bass);
+      return wholes.length === 0 || isRelief(frets, wholes);
+    },
+    offer(candidate) {
+      const { voicing, bass } = candidate;
+      const { frets } = voicing;
+      if (candidate.cost >= ceiling()) return undefined;
+      const wholes = wholesOf(frets, bass);
+      if (wholes.length > 0) {
+        if (!isRelief(frets, wholes)) return undefined;
+        reliefs--;
+      } else if (
+        frets.includes(null) &&
+        !demoted.has(frets) &&
+        kept.some((better) => isPartOf(frets, better.voicing.frets))
+      ) {
+        demoted.add(frets);
+        const cost = candidate.cost + FRAGMENT_COST;
+        return { voicing: { ...voicing, score: cost / 10 }, bass, cost };
+      }
+      (byBass[bass] ??= []).push(frets);
+      kept.push(candidate);
+      return undefined;
+    },
+    result: () => kept.map(({ voicing }) => voicing),
+  };
+}
+
+/** Keeps every shape that passes, up to the cap. */
+export function listAll(
+  cap: number,
+  wants: Shortlist['wants'],
+  hasGrip?: (voicing: Voicing) => boolean,
+): Shortlist {
+  const kept: Voicing[] = [];
+  return {
+    isLong: cap === MAX_VOICINGS,
+    ceiling: () => (kept.length === cap ? 0 : Infinity),
     wants,
-    offer({ voicing, bass }) {
-      if (!wants(voicing.baseFret, bass)) return;
-      const sameBass = (byBass[bass] ??= []);
-      if (sameBass.some((better) => isTrimmedFrom(voicing, better))) return;
-      sameBass.push(voicing);
-      kept.push(voicing);
-      const room = Math.max(zoneRoom[zoneOf(voicing.baseFret)]--, bassRoom[bass % 12]--);
-      if (room <= 0) unreserved.push(voicing);
+    offer({ voicing }) {
+      if (kept.length < cap && (hasGrip?.(voicing) ?? true)) kept.push(voicing);
+      return undefined;
     },
-    result() {
-      const excess = Math.max(0, kept.length - places.cap);
-      const dropped = unreserved.slice(unreserved.length - excess);
-      return kept.filter((voicing) => !dropped.includes(voicing));
-    },
+    result: () => kept,
   };
 }

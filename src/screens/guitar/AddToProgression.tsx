@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { ProgressionLabel } from '../../components/ProgressionLabel';
 import { Row } from '../../components/Row';
@@ -74,7 +74,13 @@ function Choices({ shown, onChoose }: ChoiceProps): ReactElement {
 }
 
 /** The button, and the sheet that asks which progression. */
-export function AddToProgression({ shown }: { shown: ShownChord | null }): ReactElement {
+export function AddToProgression({
+  shown,
+  isSmall,
+}: {
+  shown: ShownChord | null;
+  isSmall?: boolean;
+}): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   async function add(id: string, name: string): Promise<void> {
@@ -84,14 +90,14 @@ export function AddToProgression({ shown }: { shown: ShownChord | null }): React
     showToast(refusal ?? `Added ${shown.name} to ${name}`);
   }
 
+  const button = { label: 'Add to progression', disabled: !shown, onPress: () => setIsOpen(true) };
   return (
     <>
-      <Button
-        label="Add to progression"
-        disabled={!shown}
-        onPress={() => setIsOpen(true)}
-        style={layout.fill}
-      />
+      {isSmall ? (
+        <IconButton {...button} icon="plus" />
+      ) : (
+        <Button {...button} style={layout.grow} />
+      )}
       <Sheet title="Add to progression" visible={isOpen} onClose={() => setIsOpen(false)}>
         {shown && <Choices shown={shown} onChoose={add} />}
       </Sheet>

@@ -1,0 +1,48 @@
+import { findVoicings, formatShape, soundingPitches, type Frets } from '../../src/lib/music';
+import { isPartOf } from '../../src/lib/music/voicings/shortlist';
+import { shape, STANDARD } from './cases';
+import { share, type Figure } from './figure';
+import { byTrack, readChanges, usageOf } from './songData';
+
+const COMMON = 10;
+
+const bassOf = (frets: Frets): number => Math.min(...soundingPitches(frets, STANDARD));
+
+/** Our lists against the shapes that transcribers wrote, on tracks that were not fitted to. */
+export function playedShapeFigures(folder: string): Figure[] {
+  const usages = usageOf(byTrack(readChanges(folder)).heldOut.map(({ to }) => to)).map((usage) => ({
+    ...usage,
+    ours: findVoicings(usage.chord, STANDARD)
+      .slice(0, 20)
+      .map(({ frets }) => frets),
+  }));
+  const covered = usages.flatMap(({ shapes, ours }) =>
+    [...shapes].flatMap(([played, count]) =>
+      Array<boolean>(count).fill(ours.some((own) => isPartOf(shape(played), own))),
+    ),
+  );
+  const common = usages.filter(({ count }) => count >= COMMON);
+  const areNew = common.flatMap(({ ours }) =>
+    ours.map(
+      (own, at) =>
+        !ours
+          .slice(0, at)
+          .some((earlier) => isPartOf(own, earlier) && bassOf(own) === bassOf(earlier)),
+    ),
+  );
+  const places = common.map(({ shapes, ours }) => {
+    const [[favourite]] = [...shapes].sort(([, one], [, other]) => other - one);
+    return ours.map(formatShape).indexOf(favourite);
+  });
+  return [
+    share('Played shapes covered by our first 20, held out', 0.97, covered, Boolean),
+    share('Of those 20, shapes that repeat no earlier one', 0.92, areNew, Boolean),
+    share('The most played shape is first', 0.66, places, (place) => place === 0),
+    share(
+      'The most played shape is in the top three',
+      0.82,
+      places,
+      (place) => place >= 0 && place < 3,
+    ),
+  ];
+}

@@ -1,0 +1,76 @@
+import type { Filters } from '../types';
+import type { Weights } from './weights';
+
+/** The cost of what the rules forbid. A small integer, since Infinity is slower without a JIT. */
+export const NEVER = 1_000_000;
+
+export type Kind = 'power' | 'triad' | 'larger';
+
+/** What decides which strings may sound. `voices` fixes how many do. */
+export type StringRules = {
+  count: number;
+  kind: Kind;
+  strings: Filters['strings'];
+  voices?: number;
+};
+
+function muteCost(
+  isMuted: boolean[],
+  { kind, strings, voices }: StringRules,
+  weight: Weights,
+): number {
+  const first = isMuted.indexOf(false);
+  const last = isMuted.lastIndexOf(false);
+  const sounding = isMuted.filter((muted) => !muted).length;
+  const gaps = isMuted.filter(
+    (muted, string) => muted && string < last && isMuted[string - 1] === false,
+  );
+  if (gaps.length > 1 || sounding < (kind === 'power' ? 2 : 3)) return NEVER;
+  if (sounding !== (voices ?? sounding) || (strings && (first < strings[0] || last > strings[1])))
+    return NEVER;
+
+  const stringCost = (string: number): number => {
+    if (string < first) {
+      if (kind === 'power') return string < isMuted.length - 5 ? 0 : weight.powerBassMute;
+      return string < isMuted.length - 5 ? weight.lowestMute : weight.bassMute;
+    }
+    if (string < last) {
+      if (string > first + 1) return weight.innerMute;
+      if (first > isMuted.length - 6) return weight.muteAfterBass;
+      return kind === 'larger' ? weight.jazzMute : weight.muteAfterSixthString;
+    }
+    if (kind === 'power') return 0;
+    if (string < isMuted.length - 1) return weight.trebleMute;
+    if (kind !== 'larger') return weight.topMute;
+    return isMuted[first + 1] ? weight.jazzTopMute : weight.topMuteOfSeventhChord;
+  };
+  let cost = isMuted.reduce((sum, muted, string) => sum + (muted ? stringCost(string) : 0), 0);
+  if (kind === 'power') return cost + Math.abs(sounding - 3) * weight.powerSize;
+  if (isMuted.length === 7) cost += first === 0 ? SEVENTH_STRING : -weight.lowestMute;
+  return cost + (sounding < 4 ? weight.fewerThanFourStrings : 0);
+}
+
+/** Keeps the shapes that every guitarist knows first on seven strings. No data has seven to fit to. */
+const SEVENTH_STRING = 35;
+
+const trees = new WeakMap<Weights, Record<string, number[]>>();
+
+/**
+ * The least that muted strings can cost, given those chosen so far. Node 1 is the root, and from
+ * node n the next string leads to 2n if it sounds and 2n + 1 if it is muted.
+ */
+export function muteTreeFor(rules: StringRules, weight: Weights): number[] {
+  const { count, kind, strings, voices } = rules;
+  function build(): number[] {
+    const tree = new Array<number>(2 << count).fill(0);
+    const fill = (node: number, isMuted: boolean[]): number =>
+      (tree[node] =
+        isMuted.length === count
+          ? muteCost(isMuted, rules, weight)
+          : Math.min(fill(2 * node, [...isMuted, false]), fill(2 * node + 1, [...isMuted, true])));
+    fill(1, []);
+    return tree;
+  }
+  if (!trees.has(weight)) trees.set(weight, {});
+  return (trees.get(weight)![`${count} ${kind} ${strings} ${voices}`] ??= build());
+}
