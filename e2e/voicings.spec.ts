@@ -73,7 +73,7 @@ test('one drag sets the fret range, with a string set and a bass, and Reset clea
 }) => {
   await app.type('C');
   await app.tap('Filter');
-  await app.drag(app.part('fret-range'), 92);
+  await app.drag(app.part('fret-range'), 102);
   await app.option('Strings 1 to 3').tap();
   await app.option(/^E in the bass/).tap();
   await expect(app.page.getByRole('group', { name: 'Highest fret' })).toHaveText('12');

@@ -18,3 +18,14 @@ export function share<T>(
     text: `${percent(value)} (${count} of ${items.length}), target ${percent(target)}`,
   };
 }
+
+/** The mean of some shares. */
+export function mean(label: string, target: number, shares: number[]): Figure {
+  const value = shares.reduce((sum, own) => sum + own) / shares.length;
+  return {
+    label,
+    value,
+    target,
+    text: `${percent(value)} over ${shares.length}, target ${percent(target)}`,
+  };
+}

@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { publishedChords, publishedShapeCount } from './chordsDb';
 import { identifyFigures, publishedNameFigures } from './naming';
 import { playedShapeFigures } from './playedShapes';
+import { playedSongFigures } from './playedSongs';
 import { progressionFigures } from './progressions';
 import { songFigures } from './songs';
 import { fingerFigures, voicingFigures } from './voicings';
@@ -14,7 +15,13 @@ const figures = [
   ...fingerFigures(),
   ...identifyFigures(),
   ...progressionFigures(),
-  ...(songFolder ? [...songFigures(songFolder), ...playedShapeFigures(songFolder)] : []),
+  ...(songFolder
+    ? [
+        ...songFigures(songFolder),
+        ...playedShapeFigures(songFolder),
+        ...playedSongFigures(songFolder),
+      ]
+    : []),
   ...(nameTable ? publishedNameFigures(nameTable) : []),
 ];
 

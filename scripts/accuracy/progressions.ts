@@ -1,12 +1,18 @@
 import {
+  bassOf,
   describeTransition,
-  findVoicings,
+  bestVoicings,
+  formatShape,
+  isInFamily,
   optimizeVoicings,
-  pitchClass,
   soundingPitches,
+  type ChordSpec,
+  type Style,
   type Voicing,
 } from '../../src/lib/music';
-import { chord, ROOTS, STANDARD } from './cases';
+import { poseSong } from '../../src/lib/music/optimize/optimizeVoicings';
+import { loopCost, settleLoop } from '../../src/lib/music/optimize/settle';
+import { chord, readTable, ROOTS, STANDARD } from './cases';
 import { share, type Figure } from './figure';
 
 const IN_C = [
@@ -35,52 +41,106 @@ function movement(voicings: Voicing[]): number {
     .reduce((sum, to, from) => sum + describeTransition(voicings[from], to).cost, 0);
 }
 
-export function progressionFigures(): Figure[] {
-  const runs = IN_C.flatMap((names) => ROOTS.map((_, key) => transposed(names, key))).map(
-    (names) => {
-      const chords = names.split(' ').map(chord);
-      const smooth = optimizeVoicings(
-        chords.map((own) => ({ chord: own })),
-        STANDARD,
-      ) as Voicing[];
-      const shapes = smooth.map(({ frets }, step) => ({
-        root: chords[step].root,
-        notes: soundingPitches(frets, STANDARD),
-      }));
-      return {
-        shapes,
-        before: movement(chords.map((own) => findVoicings(own, STANDARD)[0])),
-        after: movement(smooth),
-      };
-    },
+function solve(chords: ChordSpec[], style: Style, pitches = STANDARD): Voicing[] {
+  return optimizeVoicings(
+    chords.map((own) => ({ chord: own })),
+    pitches,
+    {},
+    style,
+  ) as Voicing[];
+}
+
+function isRooted({ frets }: Voicing, own: ChordSpec): boolean {
+  return !frets.includes(0) && Math.min(...soundingPitches(frets, STANDARD)) % 12 === bassOf(own);
+}
+
+const RULES: [Style, (voicing: Voicing, own: ChordSpec) => boolean][] = [
+  ['easy', (voicing, own) => isInFamily('easy', voicing, own, STANDARD)],
+  ['barre', isRooted],
+  [
+    'jazz',
+    (voicing, own) =>
+      isRooted(voicing, own) &&
+      soundingPitches(voicing.frets, STANDARD).length <= 4 &&
+      voicing.frets.findIndex(Boolean) <= 1,
+  ],
+];
+
+/** How far the solver's cost is above the least of every combination of its options. */
+function gapToBest(chords: ChordSpec[], style: Style): number {
+  const { problem } = poseSong(
+    chords.map((own) => ({ chord: own })),
+    STANDARD,
+    {},
+    style,
   );
-  const total = (side: 'before' | 'after'): number => runs.reduce((sum, run) => sum + run[side], 0);
-  const cut = total('before') / total('after');
-  const shapes = runs.flatMap((run) => run.shapes);
+  const every = problem.unknowns.reduce<number[][]>(
+    (so, costs) => so.flatMap((chosen) => costs.map((_, option) => [...chosen, option])),
+    [[]],
+  );
+  const least = every.reduce((best, chosen) => Math.min(best, loopCost(problem, chosen)), Infinity);
+  return loopCost(problem, settleLoop(problem)) - least;
+}
+
+const plain = (chords: ChordSpec[]): number =>
+  movement(chords.flatMap((own) => bestVoicings(1, own, STANDARD)));
+
+export function closestCut(label: string, songs: ChordSpec[][], target: number): Figure {
+  const total = (cost: (chords: ChordSpec[]) => number): number =>
+    songs.reduce((sum, chords) => sum + cost(chords), 0);
+  const value =
+    total(plain) / total((chords) => movement(solve(chords, 'closest').filter(Boolean)));
+  return {
+    label: `Closest's cut in transition cost, ${label}`,
+    value,
+    target,
+    text: `${value.toFixed(2)} times, target ${target}`,
+  };
+}
+
+export function progressionFigures(): Figure[] {
+  const songs = IN_C.flatMap((names) =>
+    ROOTS.map((_, key) => transposed(names, key).split(' ').map(chord)),
+  );
+  const gaps = songs
+    .filter(({ length }) => length <= 4)
+    .flatMap((chords) =>
+      (['familiar', 'easy', 'barre', 'jazz'] as const).map((style) => gapToBest(chords, style)),
+    );
+
   return [
     share(
-      'Progressions no worse than voicing 1 throughout',
+      'Taught progressions, progressions.tsv',
+      10 / 11,
+      readTable('cases/progressions.tsv'),
+      ([tuning, style, names, shapes]) =>
+        solve(names.split(' ').map(chord), style as Style, tuning.split(' ').map(Number)).every(
+          ({ frets }, step) => shapes.split(' ')[step].split(',').includes(formatShape(frets)),
+        ),
+    ),
+    share(
+      'Familiar moves no more than voicing 1 throughout',
       1,
-      runs,
-      ({ before, after }) => after <= before,
+      songs,
+      (chords) => movement(solve(chords, 'familiar')) <= plain(chords),
     ),
-    {
-      label: 'Summed transition cost cut by',
-      value: cut,
-      target: 1.8,
-      text: `${cut.toFixed(2)} times, target 1.8`,
-    },
-    share(
-      "Solver's shapes with four strings or more",
-      0.96,
-      shapes,
-      ({ notes }) => notes.length >= 4,
+    // A floor against regressions. The aim, which real tracks are measured against, is 3.
+    closestCut('short progressions', songs, 2.5),
+    ...RULES.map(([style, keeps]) =>
+      share(
+        `Steps that keep the rule of ${style}`,
+        0.95,
+        songs.flatMap((chords) =>
+          solve(chords, style).map((voicing, step) => keeps(voicing, chords[step])),
+        ),
+        Boolean,
+      ),
     ),
     share(
-      "Solver's shapes with the root in the bass",
+      `Solved as well as by brute force (worst gap ${Math.max(...gaps).toFixed(2)})`,
       0.9,
-      shapes,
-      ({ root, notes }) => pitchClass(Math.min(...notes)) === root,
+      gaps,
+      (gap) => gap < 1e-6,
     ),
   ];
 }

@@ -68,3 +68,12 @@ export function usageOf(uses: Use[]): Usage[] {
   }
   return [...usages.values()];
 }
+
+export function readTracks(folder: string): { track: number; uses: Use[] }[] {
+  return readTable(join(folder, 'tracks.tsv')).map(([track, names, shapes]) => ({
+    track: Number(track),
+    uses: names
+      .split(' ')
+      .map((name, at) => ({ chord: chord(name), shape: shapes.split(' ')[at] })),
+  }));
+}

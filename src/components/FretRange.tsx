@@ -44,6 +44,7 @@ export function FretRange({ lastFret, value, leftHanded, onChange }: Props): Rea
         start.current = { left: pageX - locationX, fret: fretAt(locationX) };
       }}
       onResponderMove={follow}
+      onResponderRelease={follow}
       style={[styles.line, leftHanded && styles.mirrored]}
     >
       {frets.map((fret) => {

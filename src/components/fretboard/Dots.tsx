@@ -68,7 +68,8 @@ function Dot({ geometry, radius, mark }: Drawn & { mark: Mark }): ReactElement {
   const isOpen = fret === 0;
   return (
     <G testID={`dot-${string}`}>
-      {isOpen && <Rect x={x - 21} y={y - 12} width={42} height={24} fill={color.background} />}
+      {/* Hides the ghost that an open string has beside it. */}
+      {isOpen && <Rect x={x - 18.5} y={y - 12} width={37} height={24} fill={color.background} />}
       {isBass && (
         <Path
           d={tonePath(x, y, radius + 3, isRoot)}

@@ -16,7 +16,7 @@ import { TapGrid } from './TapGrid';
 
 /** How many frets a swipe moves a board that has no pages. */
 const SWIPE_FRETS = 4;
-const GHOST = { radius: 5.5, labelledRadius: 10, openShift: 10 };
+const GHOST = { radius: 5.5, labelledRadius: 10, openShift: 7 };
 
 type Props = {
   pitches: readonly number[];

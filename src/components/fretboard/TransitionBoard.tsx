@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
-import { gripOf, type Finger, type Transition, type Voicing } from '../../lib/music';
+import { gripOf, type Barre, type Finger, type Transition, type Voicing } from '../../lib/music';
 import { useColors } from '../../lib/theme';
 import { SwipeToPage, type Paging } from '../Pager';
 import { Board, dotRadius } from './Board';
@@ -21,53 +21,90 @@ const LOOKS = {
   placed: { fill: 'text', stroke: 'background', label: 'background', badge: '+' },
 } as const;
 
-type FingerProps = {
-  geometry: Geometry;
-  voicing: Voicing;
-  finger: Finger;
-  role: keyof typeof LOOKS;
-  other?: Voicing;
-};
+export type Look = keyof typeof LOOKS;
 
-function FingerMark({ geometry, voicing, finger, role, other }: FingerProps): ReactElement {
+/** One finger, as an outline with its number at the foot. */
+export function FingerMark({
+  box,
+  look,
+  finger,
+}: {
+  box: ReturnType<typeof fingerBox>;
+  look: Look;
+  finger: Finger;
+}): ReactElement {
   const color = useColors();
-  const grip = gripOf(voicing, finger)!;
-  const look = LOOKS[role];
-  const radius = dotRadius(geometry) - 2;
-  const [x, y] = [geometry.x(grip.fret), geometry.y(grip.fromString)];
-  // Where the next chord puts a finger on the same spot, the old one peeps out from behind it.
-  const isCovered = other?.frets[grip.fromString] === grip.fret;
-  const [labelX, labelY] = isCovered
-    ? [x - geometry.toBridge * (radius + 8), y - radius + 4]
-    : [x, y];
+  const { fill, stroke, label, badge } = LOOKS[look];
   return (
-    <G testID={`${role}-${finger}`}>
-      {role === 'held' && (
+    <>
+      <Rect
+        {...box}
+        fill={color[fill]}
+        stroke={color[stroke]}
+        strokeWidth={1.5}
+        strokeDasharray={look === 'lifted' ? '3 3' : undefined}
+      />
+      {look === 'held' && (
         <Rect
-          {...fingerBox(geometry, grip, radius + 3.5)}
-          fill={color.background}
-          stroke={color.accent}
-          strokeWidth={1.5}
+          x={box.x + 2.5}
+          y={box.y + 2.5}
+          width={box.width - 5}
+          height={box.height - 5}
+          rx={box.rx - 2.5}
+          fill="none"
+          stroke={color[stroke]}
         />
       )}
-      <Rect
-        {...fingerBox(geometry, grip, isCovered ? radius + 3.5 : radius)}
-        fill={color[look.fill]}
-        stroke={color[look.stroke]}
-        strokeWidth={1.5}
-        strokeDasharray={role === 'lifted' ? '3 3' : undefined}
-      />
       <BoardText
-        x={labelX}
-        y={labelY}
-        size={isCovered ? 11 : radius + 1}
-        fill={color[look.label]}
+        x={box.x + box.rx}
+        y={box.y + box.height - box.rx}
+        size={box.rx + (badge || look === 'held' ? 0 : 2)}
+        fill={color[label]}
         bold
       >
-        {look.badge + finger}
+        {badge + finger}
       </BoardText>
-    </G>
+    </>
   );
+}
+
+type Placed = { look: Look; finger: Finger; grip: Barre; isOld: boolean };
+
+function placeFingers(
+  from: Voicing,
+  to: Voicing,
+  { held, moved, lifted, placed }: Transition,
+): Placed[] {
+  const movers = moved.map(({ finger }) => finger);
+  const place = (look: Look, fingers: Finger[], isOld: boolean): Placed[] =>
+    fingers.map((finger) => ({ look, finger, isOld, grip: gripOf(isOld ? from : to, finger)! }));
+  return [
+    ...place('lifted', lifted, true),
+    ...place('left', movers, true),
+    ...place('held', held, false),
+    ...place('arrived', movers, false),
+    ...place('placed', placed, false),
+  ];
+}
+
+/** Where an old and a new finger would cover each other, they share their fret side by side. */
+function boxOf(
+  geometry: Geometry,
+  { grip, isOld }: Placed,
+  all: Placed[],
+): ReturnType<typeof fingerBox> {
+  const isCrowded = all.some(
+    (other) =>
+      other.isOld !== isOld &&
+      other.grip.fret === grip.fret &&
+      other.grip.fromString <= grip.toString &&
+      grip.fromString <= other.grip.toString,
+  );
+  const radius = Math.min(dotRadius(geometry) - 1, geometry.fretWidth / (isCrowded ? 4 : 2) - 1);
+  const box = fingerBox(geometry, grip, radius);
+  return isCrowded
+    ? { ...box, x: box.x + (isOld ? -1 : 1) * geometry.toBridge * (radius + 1) }
+    : box;
 }
 
 function nutMarks({ x, y, toBridge }: Geometry, { frets }: Voicing, shift: number): string {
@@ -109,58 +146,37 @@ function SizedTransition({
   const strings = from.frets.length;
   const window = windowFor([...from.frets, ...to.frets], MIN_FRETS, Infinity);
   const geometry = neckGeometry({ width, gutter, strings, stringGap, leftHanded, capo, ...window });
-  const { held, moved, lifted, placed } = transition;
-  const movers = moved.map(({ finger }) => finger);
-  const spot = (string: number, fret: number): { x: number; y: number } => ({
-    x: geometry.x(fret),
-    y: geometry.y(string),
-  });
-  // A fingertip that becomes a barre is drawn on top of it, where it can still be seen.
-  const grown = moved
-    .filter(({ reshape }) => reshape === 'flatten' || reshape === 'extend')
-    .map(({ finger }) => finger);
-  const arrows = moved
+  const fingers = placeFingers(from, to, transition);
+  const marks = fingers.map((own) => ({ ...own, box: boxOf(geometry, own, fingers) }));
+  const arrows = transition.moved
     .filter(({ reshape }) => !reshape)
-    .map((move) =>
-      arrowPath(
-        spot(move.fromString, move.fromFret),
-        spot(move.toString, move.toFret),
-        dotRadius(geometry),
-        geometry.toBridge,
-      ),
-    )
+    .map(({ finger }) => {
+      const ends = marks.filter((mark) => mark.finger === finger).map(({ box }) => box);
+      const [start, end] = ends.map(({ x, y, height, rx }) => ({ x: x + rx, y: y + height - rx }));
+      return arrowPath(start, end, Math.max(ends[0].rx, ends[1].rx) + 2, geometry.toBridge);
+    })
     .join('');
-  const draw = (
-    role: FingerProps['role'],
-    fingers: Finger[],
-    voicing: Voicing,
-    other?: Voicing,
-  ): ReactElement[] =>
-    fingers.map((finger) => (
-      <FingerMark key={finger} {...{ geometry, voicing, finger, role, other }} />
-    ));
 
   return (
     <SwipeToPage paging={paging}>
       <Board geometry={geometry} description={description}>
         <Path d={nutMarks(geometry, from, -10)} fill="none" stroke={color.bass} strokeWidth={1.5} />
         <Path d={nutMarks(geometry, to, 8)} fill="none" stroke={color.text} strokeWidth={1.5} />
-        {draw('lifted', lifted, from, to)}
-        {draw(
-          'left',
-          movers.filter((finger) => !grown.includes(finger)),
-          from,
-          to,
-        )}
-        {draw('held', held, to)}
-        {draw('arrived', movers, to)}
-        {draw('left', grown, from)}
-        {draw('placed', placed, to)}
-        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          {/* The dark casing keeps an arrow clear where it crosses a barre. */}
-          <Path d={arrows} stroke={color.background} strokeWidth={4.5} />
-          <Path testID="arrows" d={arrows} stroke={color.bass} strokeWidth={2} />
-        </G>
+        {/* Arrows go under the fingers, so that they cross no number. */}
+        <Path
+          testID="arrows"
+          d={arrows}
+          fill="none"
+          stroke={color.bass}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+        {marks.map(({ look, finger, box }) => (
+          <G key={`${look}-${finger}`} testID={`${look}-${finger}`}>
+            <FingerMark {...{ look, finger, box }} />
+          </G>
+        ))}
       </Board>
     </SwipeToPage>
   );

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { BAR_RANGE, BEATS_RANGE, CAPO_RANGE, MAX_STEPS, TEMPO_RANGE } from '../music';
+import { BAR_RANGE, BEATS_RANGE, CAPO_RANGE, MAX_STEPS, STYLES, TEMPO_RANGE } from '../music';
 import { LABEL_MODES, RANGES, STRING_COUNTS, type Range } from './ranges';
 import { pitchFaults } from './tunings';
 
@@ -69,7 +69,7 @@ export const ProgressionSchema = v.object({
   capo: within(CAPO_RANGE),
   tempoBpm: within(TEMPO_RANGE),
   beatsPerBar: within(BAR_RANGE),
-  style: v.picklist(['familiar', 'easy', 'barre', 'jazz', 'closest']),
+  style: v.picklist(STYLES),
   pattern: v.picklist(['chord', 'beat', 'downUp', 'picking']),
   createdAt: time,
   updatedAt: time,

@@ -39,12 +39,12 @@ const UPPER_STRINGS = 4;
 
 const OPEN_POSITION = 3;
 
-const [INDEX, MIDDLE, RING, LITTLE] = [1, 2, 3, 4];
+export const [INDEX, MIDDLE, RING, LITTLE] = [1, 2, 3, 4];
 
 export type Fingering = Pick<Voicing, 'fingers' | 'barres'> & { effort: number };
 
 /** The fretted strings by fret, then string. Sorted by hand, as this is the hottest path. */
-function frettedStrings(frets: Frets): number[] {
+export function frettedStrings(frets: Frets): number[] {
   const strings: number[] = [];
   for (let string = 0; string < frets.length; string++) {
     const fret = frets[string];
@@ -116,9 +116,13 @@ function readFingering(
 /**
  * Tries every fingering in which a higher finger is never on a lower fret: each finger takes the
  * next note, or bars the next few. Ties go to the lowest fingers. Null if none takes less effort
- * than the limit.
+ * than the limit. Given `all`, it instead puts there every fingering under the limit.
  */
-export function easiestFingering(frets: Frets, effortLimit: number): Fingering | null {
+export function easiestFingering(
+  frets: Frets,
+  effortLimit: number,
+  all?: Fingering[],
+): Fingering | null {
   const strings = frettedStrings(frets);
   const count = strings.length;
   const lowFret = frets[strings[0]] ?? 0;
@@ -157,6 +161,7 @@ export function easiestFingering(frets: Frets, effortLimit: number): Fingering |
   // Each fret still to be played needs a finger of its own, which bounds the choice here.
   function place(first: number, lastFinger: number, spent: number, fretsLeft: number): void {
     if (first === count) {
+      if (all) return void all.push(readFingering(frets, strings, trial, spent));
       leastEffort = spent;
       chosen = trial.slice();
       return;

@@ -11,10 +11,11 @@ export {
   soundingPitches,
   voicingOf,
 } from './shapes';
-export type * from './types';
+export * from './types';
 export { bestVoicings, DEFAULT_FILTERS, findVoicings } from './voicings/findVoicings';
 export { identifyShape, type IdentifyMatch } from './identify/identifyShape';
-export { optimizeVoicings } from './optimize';
+export { optimizeVoicings } from './optimize/optimizeVoicings';
+export { effortOf, hardestChanges, type Effort } from './optimize/effort';
 export { countLine, describeTransition, fingerLine, gripOf, type Transition } from './transition';
 export { relaxLimits, type HandLimits } from './voicings/relax';
 export { chordKey } from './names/print';

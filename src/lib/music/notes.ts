@@ -95,3 +95,13 @@ export const MASK_SIZE = new Uint8Array(1 << 12);
 for (let mask = 1; mask < MASK_SIZE.length; mask++) {
   MASK_SIZE[mask] = MASK_SIZE[mask >> 1] + (mask & 1);
 }
+
+export const STANDARD_TUNING = [40, 45, 50, 55, 59, 64];
+
+/** Whether the top six strings are as far apart as in Standard, so that the usual shapes hold. */
+export function hasUsualIntervals(pitches: readonly number[]): boolean {
+  const top = pitches.slice(-STANDARD_TUNING.length);
+  return STANDARD_TUNING.every(
+    (pitch, string) => top[string] - pitch === top[0] - STANDARD_TUNING[0],
+  );
+}

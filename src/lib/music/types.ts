@@ -54,3 +54,6 @@ export type Filters = {
   /** Pitch class of the lowest note. */
   bass: number | null;
 };
+
+export const STYLES = ['familiar', 'easy', 'barre', 'jazz', 'closest'] as const;
+export type Style = (typeof STYLES)[number];

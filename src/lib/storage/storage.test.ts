@@ -4,7 +4,7 @@ import { contents, fixture, idOf, launch, settle, state, summary } from '../../.
 import { STANDARD } from '../../../scripts/accuracy/cases';
 import { DEFAULT_SETTINGS } from '../model/appData';
 import { appendChart, rewriteChart } from '../model/progression/chartEdits';
-import { moveCapo, optimize, revoice, transpose } from '../model/progression/shapeEdits';
+import { moveCapo, restyle, revoice, transpose } from '../model/progression/shapeEdits';
 import { moveStep, setBeatsPerBar } from '../model/progression/stepEdits';
 import { readChart } from '../music';
 import { currentTuning, openData } from '../state/data';
@@ -37,7 +37,7 @@ const SONG_EDITS = [
   ['transposing', transpose(2)],
   ['moving the capo', moveCapo(2, 'shapes')],
   ['changing the time', setBeatsPerBar(3)],
-  ['optimizing', optimize],
+  ['optimizing in another style', restyle('barre')],
   ['re-voicing', revoice({ id: 'other', pitches: [38, 45, 50, 55, 57, 62] })],
 ];
 

@@ -17,6 +17,7 @@ import { SongSetup } from './SongSetup';
 import { StepBar } from './StepBar';
 import { StepBoard } from './StepBoard';
 import { StepCards } from './StepCards';
+import { StyleChoice } from './StyleChoice';
 import { TransitionView } from './TransitionView';
 import { Transport } from './Transport';
 import { useSelection } from './useSelection';
@@ -69,7 +70,10 @@ function Editor({ song, ...header }: Props): ReactElement {
         <View style={styles.controls}>
           <View style={styles.setup}>
             <SongSetup song={song} />
-            <OptimizeButton id={id} disabled={!step} />
+            <View style={styles.optimize}>
+              <OptimizeButton id={id} disabled={!step} />
+              <StyleChoice song={song} />
+            </View>
           </View>
           <RevoiceBanner song={song} />
           <View style={layout.row}>
@@ -129,7 +133,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.s,
     paddingTop: space.xs,
-    paddingRight: space.xs,
   },
+  optimize: { flexDirection: 'row' },
   content: { flex: 1, overflow: 'hidden' },
 });

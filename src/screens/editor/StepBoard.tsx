@@ -1,8 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { Chip } from '../../components/Chip';
 import { Fretboard } from '../../components/fretboard/Fretboard';
 import { VoicingPager } from '../../components/VoicingPager';
 import { aboveCapo } from '../../lib/model/capo';
+import { othersLike, spreadShape, type Reach } from '../../lib/model/progression/shapeEdits';
 import { changeStep } from '../../lib/model/progression/stepEdits';
 import { chordOf, firstVoicing, isMisnamed, nameOfShape } from '../../lib/model/progression/steps';
 import type { Progression, Step } from '../../lib/model/schema';
@@ -18,6 +21,7 @@ import {
 import { useData } from '../../lib/state/data';
 import { useLookup } from '../../lib/state/lookup';
 import { editSong } from '../../lib/state/songEdits';
+import { layout, size } from '../../lib/theme';
 
 function troubleWith(step: Step, pitches: readonly number[], canBeVoiced: boolean): string | null {
   const { chordName, voicing } = step;
@@ -38,7 +42,9 @@ function troubleWith(step: Step, pitches: readonly number[], canBeVoiced: boolea
 type Props = { song: Progression; step: Step; onTouch: (stepId: string) => void };
 
 /** A step on the full fretboard. Paging or tapping overrides it, and pins any shape but voicing 1. */
-export function StepBoard({ song: { id, pitches, capo }, step, onTouch }: Props): ReactElement {
+export function StepBoard({ song, step, onTouch }: Props): ReactElement {
+  const { id, pitches, capo } = song;
+  const [chosenId, setChosenId] = useState<string>();
   const settings = useData((data) => data.settings);
   const labelGhosts = useLookup((lookup) => lookup.labelGhosts);
   const { leftHanded, labelMode } = settings;
@@ -66,12 +72,18 @@ export function StepBoard({ song: { id, pitches, capo }, step, onTouch }: Props)
       firstVoicing(name, pitches, { maxFret, maxStretch })?.frets,
     );
     onTouch(step.id);
+    setChosenId(step.id);
     setRenamed({ id: step.id, from: usualName, to: name });
     editSong(
       id,
       changeStep(step.id, { chordName: name, voicing: chosen, pinned }),
       `shape ${step.id}`,
     );
+  }
+
+  function spread(reach: Reach): void {
+    editSong(id, spreadShape(step.id, reach));
+    setChosenId(undefined);
   }
 
   const paging = {
@@ -102,6 +114,20 @@ export function StepBoard({ song: { id, pitches, capo }, step, onTouch }: Props)
           }
         />
       )}
+      {/* Its room is kept from the start, or the pager would move from under the finger. */}
+      <View style={[layout.row, { minHeight: size.touch }]}>
+        {chosenId === step.id && othersLike(song, step).length > 0 && (
+          <>
+            <Chip
+              label="Everywhere in this song"
+              isOn
+              onPress={() => spread('everywhere')}
+              style={layout.grow}
+            />
+            <Chip label="Only here" onPress={() => spread('here')} style={layout.grow} />
+          </>
+        )}
+      </View>
       {trouble && <Banner message={trouble} />}
     </>
   );

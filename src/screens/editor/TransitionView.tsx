@@ -1,13 +1,16 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TransitionBoard } from '../../components/fretboard/TransitionBoard';
+import { TransitionLegend } from '../../components/fretboard/TransitionLegend';
 import { Notice } from '../../components/Notice';
 import { Pager } from '../../components/Pager';
+import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { Progression } from '../../lib/model/schema';
 import { countLine, describeTransition, fingerLine } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { layout, space } from '../../lib/theme';
+import { ChangeList } from './ChangeList';
 
 type Props = {
   song: Progression;
@@ -18,6 +21,7 @@ type Props = {
 /** The change from the selected chord to the next that has a voicing. */
 export function TransitionView({ song: { steps, capo }, position, onSelect }: Props): ReactElement {
   const leftHanded = useData((data) => data.settings.leftHanded);
+  const [isListing, setIsListing] = useState(false);
   const voiced = steps.flatMap(({ chordName, voicing }, at) =>
     voicing ? [{ chordName, voicing, at }] : [],
   );
@@ -35,6 +39,11 @@ export function TransitionView({ song: { steps, capo }, position, onSelect }: Pr
     onChange: (page: number) => onSelect(steps[starts[page].at].id),
   };
 
+  function jump(page: number): void {
+    paging.onChange(page);
+    setIsListing(false);
+  }
+
   return (
     <>
       <TransitionBoard
@@ -43,6 +52,7 @@ export function TransitionView({ song: { steps, capo }, position, onSelect }: Pr
         description={`${title}. ${fingerLine(transition)}`}
         {...{ transition, leftHanded, capo, paging }}
       />
+      <TransitionLegend />
       <View style={styles.summary}>
         <Text variant="title" style={layout.centred}>
           {countLine(transition)}
@@ -51,7 +61,10 @@ export function TransitionView({ song: { steps, capo }, position, onSelect }: Pr
           {fingerLine(transition)}
         </Text>
       </View>
-      <Pager paging={paging} noun="change" caption={title} />
+      <Pager paging={paging} noun="change" caption={title} onOpen={() => setIsListing(true)} />
+      <Sheet title="Changes" visible={isListing} onClose={() => setIsListing(false)}>
+        <ChangeList voiced={voiced} onChoose={jump} />
+      </Sheet>
     </>
   );
 }

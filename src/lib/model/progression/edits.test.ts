@@ -8,7 +8,15 @@ import { ProgressionSchema } from '../schema';
 import { bestCapos, shapesUnder } from './capoOffers';
 import { appendChart, rewriteChart } from './chartEdits';
 import { keysOf, newProgression, toChart } from './progression';
-import { moveCapo, optimize, revoice, transpose } from './shapeEdits';
+import {
+  inStyle,
+  moveCapo,
+  optimize,
+  restyle,
+  spreadShape,
+  revoice,
+  transpose,
+} from './shapeEdits';
 import { placeIn } from './shownChord';
 import {
   changeStep,
@@ -177,4 +185,30 @@ test('search finds every word, in the name or the first chords, however it is ty
     [],
     ['Café Blues', 'Don’t'],
   ]);
+});
+
+test('new chords, transposing and re-voicing keep to the style', () => {
+  const song = songOf('Am Dm', restyle('barre'));
+  const added = edited(song, inStyle(appendChart(chartOf('E Am'))));
+  expect(added.steps.slice(0, 2)).toEqual(song.steps);
+  expect(added.steps[3].voicing.frets).toEqual(song.steps[0].voicing.frets);
+  for (const result of [
+    added,
+    edited(song, transpose(-5)),
+    edited(song, revoice({ id: 'open-g', pitches: [38, 43, 50, 55, 59, 62] })),
+  ])
+    expect(result.steps.flatMap(({ voicing }) => voicing.frets)).not.toContain(0);
+});
+
+test('a shape goes everywhere, or stays only here through Optimize', () => {
+  const spread = (reach) =>
+    summary(
+      songOf(
+        'G C G',
+        pin(0, '355433'),
+        at(0, (id) => spreadShape(id, reach)),
+        optimize,
+      ),
+    )[2];
+  expect(['everywhere', 'here'].map(spread)).toEqual(['G 355433 pinned', 'G 320003 pinned']);
 });

@@ -67,6 +67,19 @@ export function differentNames(steps: Step[]): string[] {
   return [...new Set(steps.flatMap(({ chordName }) => chordName ?? []))];
 }
 
+export const shapeKey = ({ chordName, voicing }: Step): string =>
+  `${chordName} ${voicing?.frets.join()}`;
+
+/** The first step with each different shape. */
+export function differentShapes(steps: Step[]): Step[] {
+  const firsts = new Map<string, Step>();
+  for (const step of steps) {
+    const key = shapeKey(step);
+    if (step.chordName !== null && !firsts.has(key)) firsts.set(key, step);
+  }
+  return [...firsts.values()];
+}
+
 export function toChart({ name, capo, tempoBpm, beatsPerBar, steps }: Progression): Chart {
   return {
     title: name === UNTITLED ? undefined : name,

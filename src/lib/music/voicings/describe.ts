@@ -1,10 +1,9 @@
 import { bassOf, toneAt } from '../names/chord';
-import { degreeNumber, plainNoteName } from '../notes';
+import { degreeNumber, hasUsualIntervals, plainNoteName, STANDARD_TUNING } from '../notes';
 import { bassString, soundingPitches } from '../shapes';
 import type { ChordSpec, Family, Voicing } from '../types';
 import { isInFamily } from './families';
 
-const STANDARD = [40, 45, 50, 55, 59, 64];
 const INVERSIONS: Record<number, string> = { 3: '1st', 5: '2nd', 7: '3rd' };
 const NAMED: [Family, string][] = [
   ['triad', 'triad'],
@@ -15,13 +14,11 @@ const NAMED: [Family, string][] = [
 
 /** The open chord that a movable shape would be at the nut, where the strings are tuned as usual. */
 function openChordOf({ frets, baseFret }: Voicing, pitches: readonly number[]): string | undefined {
-  const extra = pitches.length - STANDARD.length;
-  const isUsual = STANDARD.every(
-    (pitch, string) => pitches[string + extra] - pitch === pitches[extra] - STANDARD[0],
-  );
+  const extra = pitches.length - STANDARD_TUNING.length;
   const string = bassString(frets, pitches);
-  if (!isUsual || string < extra || soundingPitches(frets, pitches).length < 4) return undefined;
-  const letter = plainNoteName(STANDARD[string - extra] + frets[string]! - baseFret);
+  if (!hasUsualIntervals(pitches) || string < extra || soundingPitches(frets, pitches).length < 4)
+    return undefined;
+  const letter = plainNoteName(STANDARD_TUNING[string - extra] + frets[string]! - baseFret);
   return /^[CAGED]$/.test(letter) ? letter : undefined;
 }
 

@@ -28,11 +28,15 @@ export function search(
   pitches: readonly number[],
   query: Partial<Filters>,
   shortlist: Shortlist,
+  voices?: number,
 ): Voicing[] {
   const asked = { ...DEFAULT_FILTERS, ...query };
   const rule = asked.family ? FAMILY_RULES[asked.family] : undefined;
   const filters = { ...asked, ...rule?.narrow?.(asked) };
-  const scorer = createScorer(chord, pitches, { strings: filters.strings, voices: rule?.voices });
+  const scorer = createScorer(chord, pitches, {
+    strings: filters.strings,
+    voices: voices ?? rule?.voices,
+  });
   const explore = createExplorer(chord, pitches, scorer);
   const { isLong, ceiling, wants, offer, result } = shortlist;
   let regions = listRegions(chord, pitches, filters, scorer);

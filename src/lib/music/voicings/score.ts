@@ -1,9 +1,12 @@
 import { taughtFingering, type Fingering } from '../fingers';
-import { MASK_SIZE, pitchMask } from '../notes';
+import { hasUsualIntervals, MASK_SIZE, pitchMask } from '../notes';
 import { bassString, soundingPitches } from '../shapes';
 import type { Barre, ChordSpec, Frets, Voicing } from '../types';
 import { muteTreeFor, type StringRules } from './mutes';
 import { WEIGHT, type Weights } from './weights';
+
+/** Each string that could ring open in an altered tuning, and does not. The data is all in Standard. */
+const LOST_DRONE = 6;
 
 /** A legal set of notes, costed in all but its fingering. `bass` is its lowest pitch. */
 export type Shape = { frets: Frets; baseFret: number; bass: number; cost: number };
@@ -45,12 +48,18 @@ export function createScorer(
   const foreign = ~maskOf(intervals);
   const tensions = maskOf([1, 2, 5]);
 
+  // Players choose another tuning for its open strings, and the unisons that they bring.
+  const hasDrones = kind !== 'power' && !hasUsualIntervals(pitches);
+  const drones = hasDrones
+    ? [...pitches.keys()].filter((string) => !((1 << (pitches[string] % 12)) & foreign))
+    : [];
+
   function handCost(baseFret: number, topFret: number, hasOpen: boolean): number {
     const span = topFret - baseFret;
     let cost = baseFret * weight.position + span * weight.span;
     if (baseFret > 9) cost += (baseFret - 9) * weight.highPosition;
     if (span >= 3) cost += weight.thirdFretOfSpan + (span - 3) * weight.widerSpan;
-    if (hasOpen && topFret >= 4)
+    if (hasOpen && topFret >= 4 && !hasDrones)
       cost += weight.openAtFourthFret + (topFret > 4 ? weight.openUpTheNeck : 0);
     return cost;
   }
@@ -59,7 +68,7 @@ export function createScorer(
     const bit = 1 << (pitch % 12);
     let cost =
       mask & bit & colours ? (bit & foreign ? weight.doubledForeignBass : weight.doubledColour) : 0;
-    if (pitch <= previous) cost += weight.crossing;
+    if (pitch < previous || (pitch === previous && !hasDrones)) cost += weight.crossing;
     if (voices === 1) return bit & tensions ? cost + weight.lowTension : cost;
     return pitch - previous > 7 ? cost + weight.leap : cost;
   }
@@ -75,6 +84,12 @@ export function createScorer(
       MASK_SIZE[missed & ~mask] * missingCost + MASK_SIZE[mask & unasked] * weight.unaskedTone;
     if (bassFret - baseFret >= 2) cost += weight.farBass;
     if (!(mask & (1 << root))) cost += weight.missingRoot;
+    for (let at = 0; at < drones.length; at++) {
+      const fret = frets[drones[at]];
+      // The bass note has a better use for its string.
+      if (fret === null || (fret > 0 && frets.findIndex((own) => own !== null) < drones[at]))
+        cost += LOST_DRONE;
+    }
     if (baseFret === 0 || !frets.includes(0)) return cost;
 
     let fingerRuns = 0;
@@ -94,7 +109,11 @@ export function createScorer(
   function bassCost(bass: number): number {
     const interval = (bass - root) % 12;
     if (chord.bass !== null || interval === 0) return 0;
-    return interval === 7 ? weight.fifthInBass : weight.otherInversion;
+    // Leaving a drone in the bass is no excuse for an inversion.
+    return (
+      (interval === 7 ? weight.fifthInBass : weight.otherInversion) +
+      (hasDrones ? 2 * LOST_DRONE : 0)
+    );
   }
 
   function barreCost({ frets, baseFret }: Shape, { fret, fromString, toString }: Barre): number {

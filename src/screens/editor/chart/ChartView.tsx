@@ -4,25 +4,13 @@ import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
 import { Touchable } from '../../../components/Touchable';
 import { useFollow } from '../../../components/useFollow';
 import { useSize } from '../../../components/useSize';
-import { labelOf } from '../../../lib/model/progression/progression';
+import { differentShapes, labelOf, shapeKey } from '../../../lib/model/progression/progression';
 import { isMisnamed } from '../../../lib/model/progression/steps';
 import type { Progression, Step } from '../../../lib/model/schema';
 import { formatShape } from '../../../lib/music';
 import { useData } from '../../../lib/state/data';
 import { size, space, themedStyles } from '../../../lib/theme';
 import { Bars } from './Bars';
-
-const shapeKey = ({ chordName, voicing }: Step): string => `${chordName} ${voicing?.frets.join()}`;
-
-/** The first step with each different shape. */
-function differentShapes(steps: Step[]): Step[] {
-  const firsts = new Map<string, Step>();
-  for (const step of steps) {
-    const key = shapeKey(step);
-    if (step.chordName !== null && !firsts.has(key)) firsts.set(key, step);
-  }
-  return [...firsts.values()];
-}
 
 const ShapeBox = memo(function ShapeBox({
   step,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { toChart } from '../../../lib/model/progression/progression';
+import { inStyle } from '../../../lib/model/progression/shapeEdits';
 import type { Progression } from '../../../lib/model/schema';
 import { readChart, writeChart, type Chart, type Unread } from '../../../lib/music';
 import { useData } from '../../../lib/state/data';
@@ -63,7 +64,7 @@ export function useEntry(song: Progression, onAdded: (stepId: string) => void): 
     if (!checked.review || (!draft.review && (checked.review.unread.length > 0 || !isPlain)))
       return setDraft(checked);
 
-    const error = editSong(song.id, editFor(purpose, checked.review.chart));
+    const error = editSong(song.id, inStyle(editFor(purpose, checked.review.chart)));
     if (error) return setDraft({ ...draft, review: null, error });
     const staysOpen = purpose.kind === 'append' && isPlain;
     const known = new Set(song.steps.map(({ id }) => id));

@@ -1,0 +1,69 @@
+import { expect, test } from './support/app';
+
+const shapes = async (app) => (await app.cards()).map((card) => card.split(', ')[1]).join(' ');
+
+test('a style is previewed with what it gains, saved, and used for new chords', async ({
+  app,
+  page,
+}) => {
+  await app.createProgression('Song', ['C', 'Am', 'F', 'G']);
+  await app.tap('Style: Familiar');
+  await app.option('Easy').tap();
+  await expect(app.part('style-box').nth(2)).toHaveAccessibleName('F, xx3211');
+  await expect(page.getByText('Barre chords to play: 0, from 1 now')).toBeVisible();
+  await app.option('Jazz').tap();
+  await app.tap('Use Jazz');
+  await app.relaunch();
+  await app.openProgression('Song');
+  await expect(app.button('Style: Jazz')).toBeVisible();
+  await app.tap('Add chords');
+  await app.addChords(['D7']);
+  expect(await shapes(app)).toMatch(/^[^0]*x5453x$/);
+});
+
+test('a chosen shape can go everywhere, leads Optimize, and is blamed when it holds the rest', async ({
+  app,
+  page,
+}) => {
+  await app.createProgression('Song', ['D', 'A', 'Bm', 'G', 'D']);
+  await page.getByRole('button', { name: /^Show all/ }).tap();
+  await page.getByRole('button', { name: /^x57775,/ }).tap();
+  await app.tap('Everywhere in this song');
+  await app.optimize();
+  expect(await shapes(app)).toMatch(/^x57775 577655 (799777|x24432) 355433 x57775$/);
+  await app.tap('Optimize voicings');
+  await expect(page.getByText('unpin a chord')).toBeVisible();
+});
+
+test('the hardest changes are listed and jumped to, and no two fingers overlap', async ({
+  app,
+  page,
+}) => {
+  await app.createProgression('Song', ['C', 'Am', 'C', 'A', 'F#m', 'Bb']);
+  await app.option('Transition').tap();
+  await expect(app.text('Hold')).toBeVisible();
+  await page.getByRole('button', { name: /^Show all/ }).tap();
+  await expect(app.part('change')).toHaveCount(3 + 5);
+  await app.part('change').filter({ hasText: 'C to A' }).last().tap();
+  await expect(app.part('page')).toHaveText('3 / 5');
+  for (const next of [true, true, false]) {
+    const boxes = await app
+      .board()
+      .locator('g[data-testid] > rect:first-child')
+      .evaluateAll((all) =>
+        all
+          .map((rect) => rect.getBBox())
+          .map(({ x, y, width, height }) => [x, y, x + width, y + height]),
+      );
+    const overlaps = boxes.filter((one, at) =>
+      boxes
+        .slice(at + 1)
+        .some(
+          (other) =>
+            one[0] < other[2] && other[0] < one[2] && one[1] < other[3] && other[1] < one[3],
+        ),
+    );
+    expect([boxes.length >= 5, overlaps]).toEqual([true, []]);
+    if (next) await app.tap('Next change');
+  }
+});

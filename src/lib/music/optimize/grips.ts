@@ -1,0 +1,119 @@
+import { bassOf } from '../names/chord';
+import { MASK_SIZE } from '../notes';
+import { transitionCost } from '../transition';
+import type { ChordSpec, Voicing } from '../types';
+import { hasNotesOf } from '../voicings/families';
+import { bestVoicings } from '../voicings/findVoicings';
+import type { ChangeWeights } from './changeWeights';
+
+/** The kinds of shape that players keep to. Each is a bit of `Grip.kinds`, in this order. */
+export const KINDS = [
+  'innerMute',
+  'inverted',
+  'thin',
+  'ringing',
+  'fullBarre',
+  'movable',
+  'triad',
+  'twoNotes',
+  'openPosition',
+  'full',
+  'trimmed',
+] as const;
+
+/** A voicing, with what the solver compares it by. */
+export type Grip = {
+  voicing: Voicing;
+  kinds: number;
+  /** For a pin, the kinds that its chord's voicing 1 is not, and that the player so chose. */
+  chosenKinds: number;
+  /** The lowest and highest strings that sound. */
+  low: number;
+  top: number;
+  voices: number;
+  /** A bit for each string that sounds. */
+  strings: number;
+  /** Equal for one form at different frets. */
+  form: number;
+};
+
+export function gripFor(voicing: Voicing, chord: ChordSpec, pitches: readonly number[]): Grip {
+  const { frets, baseFret, barres } = voicing;
+  let [low, top, voices, strings, form, topFret, bass] = [-1, 0, 0, 0, 0, 0, Infinity];
+  frets.forEach((fret, string) => {
+    form = form * 32 + (fret === null ? 0 : fret === 0 ? 1 : fret - baseFret + 2);
+    if (fret === null) return;
+    if (low < 0) low = string;
+    top = string;
+    voices++;
+    strings |= 1 << string;
+    if (fret > topFret) topFret = fret;
+    if (pitches[string] + fret < bass) bass = pitches[string] + fret;
+  });
+  const hasOpen = frets.includes(0);
+  const is: Record<(typeof KINDS)[number], boolean> = {
+    innerMute: top - low + 1 > voices,
+    inverted: bass % 12 !== bassOf(chord),
+    thin: voices <= 3,
+    ringing: hasOpen && topFret > 4,
+    fullBarre: !hasOpen && voices >= 5 && barres.length > 0,
+    movable: !hasOpen,
+    triad: voices === 3 && hasNotesOf('triad', frets, chord, pitches),
+    full: voices === frets.length,
+    trimmed: top < frets.length - 1,
+    twoNotes: voices === 2,
+    openPosition: hasOpen && topFret <= 4,
+  };
+  const kinds = KINDS.reduce((bits, kind, bit) => bits | (Number(is[kind]) << bit), 0);
+  return { voicing, kinds, chosenKinds: 0, low, top, voices, strings, form };
+}
+
+export function pinFor(voicing: Voicing, chord: ChordSpec, pitches: readonly number[]): Grip {
+  const grip = gripFor(voicing, chord, pitches);
+  const usual = bestVoicings(1, chord, pitches).at(0);
+  return usual
+    ? { ...grip, chosenKinds: grip.kinds & ~gripFor(usual, chord, pitches).kinds }
+    : grip;
+}
+
+export const isKind = ({ kinds }: Grip, kind: (typeof KINDS)[number]): boolean =>
+  !!(kinds & (1 << KINDS.indexOf(kind)));
+
+/** Makes the cost of a change. A weight that is left out is 0, and one below 0 is a reward. */
+export function changeCoster(weight: Partial<ChangeWeights>): (from: Grip, to: Grip) => number {
+  const {
+    movement = 0,
+    shift = 0,
+    sameForm = 0,
+    sameLow = 0,
+    sameTop = 0,
+    sameStrings = 0,
+    commonNote = 0,
+    sameVoices = 0,
+    sameTopNote = 0,
+    muteChange = 0,
+    chosenKind = 0,
+  } = weight;
+  const shared = [0];
+  for (const kind of KINDS) shared.push(...shared.map((sum) => sum + (weight[kind] ?? 0)));
+
+  return (from, to) => {
+    const [before, after] = [from.voicing, to.voicing];
+    let cost =
+      shared[from.kinds & to.kinds] +
+      movement * transitionCost(before, after) +
+      shift * Math.abs(before.baseFret - after.baseFret);
+    if (from.form === to.form) cost += sameForm;
+    if (from.low === to.low) cost += from.top === to.top ? sameLow + sameStrings : sameLow;
+    if (from.top === to.top)
+      cost += before.frets[from.top] === after.frets[to.top] ? sameTop + sameTopNote : sameTop;
+    if (from.voices === to.voices) cost += sameVoices;
+    cost +=
+      chosenKind * MASK_SIZE[from.chosenKinds & to.kinds] +
+      muteChange * MASK_SIZE[from.strings ^ to.strings];
+    for (let string = from.low; commonNote && string <= from.top; string++) {
+      if (before.frets[string] && before.frets[string] === after.frets[string]) cost += commonNote;
+    }
+    return cost;
+  };
+}

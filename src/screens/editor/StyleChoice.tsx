@@ -1,0 +1,127 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { ChipChoice } from '../../components/Chip';
+import { CHORD_BOX, ChordBox } from '../../components/fretboard/ChordBox';
+import { LiveText } from '../../components/LiveText';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { differentShapes, labelOf, shapeKey } from '../../lib/model/progression/progression';
+import { restyle } from '../../lib/model/progression/shapeEdits';
+import type { Progression } from '../../lib/model/schema';
+import { effortOf, formatShape, STYLES, type Effort, type Style } from '../../lib/music';
+import { useData } from '../../lib/state/data';
+import { editSong } from '../../lib/state/songEdits';
+import { space, useColors } from '../../lib/theme';
+
+const WORDS: Record<Style, [name: string, promise: string]> = {
+  familiar: ['Familiar', 'The shapes that players use, of the same kind as any that you pin.'],
+  easy: ['Easy', 'No big barres or stretches, low on the neck.'],
+  barre: ['Barre', 'Movable shapes with the root in the bass, in one part of the neck.'],
+  jazz: ['Jazz', 'Grips of three or four notes, with the root on a low string.'],
+  closest: ['Closest', 'The least movement: any inversion, on adjacent strings.'],
+};
+const MEASURES: [keyof Effort, string][] = [
+  ['barres', 'Barre chords to play'],
+  ['held', 'Fingers held through changes'],
+  ['travel', 'Frets that the hand travels'],
+];
+
+const effortIn = ({ steps }: Progression): Effort =>
+  effortOf(steps.flatMap(({ voicing }) => voicing ?? []));
+
+function StyleForm({ song, onDone }: { song: Progression; onDone: () => void }): ReactElement {
+  const color = useColors();
+  const settings = useData((data) => data.settings);
+  const [style, setStyle] = useState(song.style);
+  // The choice and a spinner are drawn before the solver takes the thread.
+  const solved = useDeferredValue<Style | null>(style, null);
+  const preview = useMemo(
+    () => solved && restyle(solved)(song, settings),
+    [solved, song, settings],
+  );
+  const isReady = !!preview && solved === style;
+  const [now, then] = useMemo(() => [effortIn(song), effortIn(preview ?? song)], [song, preview]);
+  const [name, promise] = WORDS[style];
+
+  function accept(): void {
+    if (preview) editSong(song.id, () => preview);
+    onDone();
+  }
+
+  return (
+    <>
+      <ChipChoice
+        label="Style"
+        options={STYLES}
+        value={style}
+        describe={(own) => WORDS[own][0]}
+        onChange={setStyle}
+      />
+      <Text variant="caption" tone="muted" style={styles.promise}>
+        {promise}
+      </Text>
+      <View style={styles.boxes}>
+        {isReady ? (
+          <FlatList
+            horizontal
+            data={differentShapes(preview.steps)}
+            keyExtractor={shapeKey}
+            renderItem={({ item }) => (
+              <View
+                accessible
+                role="img"
+                testID="style-box"
+                aria-label={`${labelOf(item)}, ${formatShape(item.voicing?.frets ?? [])}`}
+              >
+                <ChordBox
+                  name={labelOf(item)}
+                  voicing={item.voicing}
+                  blank="No voicing"
+                  leftHanded={settings.leftHanded}
+                />
+              </View>
+            )}
+            initialNumToRender={5}
+            windowSize={3}
+          />
+        ) : (
+          <ActivityIndicator color={color.accent} />
+        )}
+      </View>
+      <LiveText variant="caption" style={styles.gains}>
+        {MEASURES.map(
+          ([measure, label]) =>
+            `${label}: ${then[measure]}${then[measure] === now[measure] ? ', as now' : `, from ${now[measure]} now`}`,
+        ).join('\n')}
+      </LiveText>
+      <Button label={`Use ${name}`} variant="filled" disabled={!isReady} onPress={accept} />
+    </>
+  );
+}
+
+/** The button beside Optimize, and the sheet that previews each style. */
+export function StyleChoice({ song }: { song: Progression }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const close = (): void => setIsOpen(false);
+  return (
+    <>
+      <IconButton
+        label={`Style: ${WORDS[song.style][0]}`}
+        icon="filter"
+        tone="accent"
+        disabled={song.steps.length === 0}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title="Style of shapes" visible={isOpen} onClose={close}>
+        <StyleForm song={song} onDone={close} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  promise: { minHeight: 32 },
+  boxes: { height: CHORD_BOX.height + space.xs, justifyContent: 'center' },
+  gains: { lineHeight: 20 },
+});
