@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import type { LabelMode } from '../../lib/model/ranges';
 import { tapFeedback } from '../../lib/haptics';
 import { isSameShape, type ChordSpec, type Frets } from '../../lib/music';
@@ -83,6 +83,14 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
     setHeld({ frets: edited, centre });
     onEdit?.(edited);
   });
+  // The buttons are unseen and dear to set up, so the board is drawn first.
+  const isEditor = !!onEdit;
+  const targets = useDeferredValue(
+    useMemo(
+      () => isEditor && { geometry, pitches, only: tones },
+      [isEditor, geometry, pitches, tones],
+    ),
+  );
   const marks = shape ? markShape(shape, pitches, chord, labelMode) : [];
   const ghostChord = ghosts ? tones : null;
   const isLabelled = ghosts === 'labelled';
@@ -107,7 +115,7 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
             )}
           </Dots>
         </Board>
-        {onEdit && <TapGrid {...{ geometry, pitches }} only={tones} onPress={press} />}
+        {targets && <TapGrid {...targets} onPress={press} />}
       </SwipeToPage>
       <NeckStrip
         window={geometry}
