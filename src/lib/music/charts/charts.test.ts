@@ -31,6 +31,9 @@ describe.each([
 
 test.each([
   ['C7(b9,#11), A-7-D7 - (G) G->C', 'C7(b9,#11):4 A-7:4 D7:4 G:4 G:4 C:4'],
+  ['G D let it ring out slowly\nC', 'G:4 D:4 C:4'],
+  ['G C (x32013) D\nEm 022000 Am x02210\nC', 'G:4 C:4 D:4 C:4'],
+  ['C G\n(repeat 2 times)', 'C:4 G:4 C:4 G:4'],
   ['am-f-c', 'Am:4 F:4 C:4'],
   ['B flat', 'Bb:4'],
   ['C / G / (Am F)', 'C:4 G:4 Am:4 F:4'],

@@ -25,7 +25,7 @@ const TABLATURE =
 /** "A = G", which says what a shape sounds as. */
 const CAPO_TABLE = /^\S+ ?= ?\S+$/;
 const TUNING = /\btun(?:ing|ed?)\b|^e\W+a\W+d\W+g\W+b\W+e$/i;
-const DIAGRAM = /(?:^|[^\w#/])(?:[\dx]{6,7}|(?:[\dx]{1,2}[-. ]){5,6}[\dx]{1,2})(?![\w])/i;
+const DIAGRAM = /(?:^|[^\w#/])(?:[\dx]{6,7}|(?:[\dx]{1,2}[-. ]){5,6}[\dx]{1,2})(?!\w)/gi;
 const BRACKETED = /\[([^[\]]*)\]/g;
 /** Chords that are also words. */
 const WORDLIKE = /^(A|Am|[a-g].*)$/;
@@ -77,7 +77,10 @@ function isChordLine(tokens: ChartToken[]): boolean {
   }
   if (words === 0) return chords > 0 || tokens.every(({ kind }) => kind !== 'remark');
   const hasBars = tokens.some(({ kind }) => kind === 'bar');
-  return sure > 0 && (hasBars || chords > words || words === 1);
+  const opensWithChords =
+    tokens.length > 1 &&
+    tokens.slice(0, 2).every(({ kind, text }) => kind === 'chord' && !SMALL_CHORD.test(text));
+  return sure > 0 && (hasBars || opensWithChords || chords > words || words === 1);
 }
 
 /** The chords of `[G]Amazing [C]grace`, with any bar lines and repeat marks between them. */
@@ -91,8 +94,12 @@ function bracketedTokens(line: string, tokenize: Tokenizer): ChartToken[] {
 }
 
 function readBody(line: string, tokenize: Tokenizer): Line {
-  if (isTablature(line) || DIAGRAM.test(line) || CAPO_TABLE.test(line)) return {};
+  if (isTablature(line) || CAPO_TABLE.test(line)) return {};
   const outside = tokenize(line.replace(BRACKETED, ' '));
+  // A legend has a diagram for each chord, where a chord line may only note one in passing.
+  const diagrams = line.match(DIAGRAM)?.length ?? 0;
+  const isLegend = !isChordLine(outside) || outside.filter(isMeantAsChord).length <= diagrams;
+  if (diagrams > 0 && isLegend && !line.includes('[')) return {};
   if (line.includes('[') && !(outside.some(isMeantAsChord) && isChordLine(outside))) {
     const inline = bracketedTokens(line, tokenize);
     if (inline.some(isMeantAsChord)) return { tokens: inline };

@@ -11,7 +11,8 @@ export type ChartToken = { text: string; beats?: number } & (
 
 export type Tokenizer = (line: string) => ChartToken[];
 
-const TIMES = /^(?:[x×](\d+)|(\d+)[x×])$/i;
+/** With six or seven characters it is a shape, such as x32010. */
+const TIMES = /^(?!.{6,7}$)(?:[x×](\d+)|(\d+)[x×])$/i;
 const SILENT = /^(n\.?c\.?|n\/c|tacet)$/i;
 const FILLER = /^[-–—~_*>→=;:!^↓↑()[\]]*$/;
 /** A bar line, or a word, which may hold commas between its own brackets. */
@@ -83,6 +84,7 @@ export function createTokenizer(): Tokenizer {
   return (line) =>
     line
       .replace(/\b[x×] (?=\d)|\b(\d+) ?times\b/gi, 'x$1')
+      .replace(/\brepeat:? (?=[x×]\d|\d+[x×])/gi, '')
       .split(IN_BRACKETS)
       .flatMap((text, at) => (at % 2 === 1 ? bracketTokens(text) : plainTokens(text)));
 }
