@@ -41,6 +41,27 @@ beforeEach(async () => {
   jest.clearAllMocks();
 });
 
+// A browser draws text anywhere, but on a phone it is an error outside a Text.
+const strayText = (node) =>
+  (node.children ?? []).flatMap((child) =>
+    typeof child !== 'string' ? strayText(child) : node.type.endsWith('Text') ? [] : [child],
+  );
+const expectNoStrayText = () => expect([screen.toJSON()].flat().flatMap(strayText)).toEqual([]);
+
+test('all text is inside a Text', async () => {
+  await launch();
+  fireEvent.changeText(screen.getByLabelText('Chord name'), 'C');
+  expectNoStrayText();
+  await press(/^Identify/);
+  await createProgression('C', 'Am');
+  for (const view of ['Voicing', 'Transition', 'Chart']) {
+    await press(view, 'radio');
+    expectNoStrayText();
+  }
+  await press('Settings');
+  expectNoStrayText();
+});
+
 test('a left-handed player gets no board until it can be the mirrored one', async () => {
   await relaunch();
   await changeSettings({ leftHanded: true });

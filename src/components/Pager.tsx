@@ -47,7 +47,6 @@ export function Pager({ paging, noun, caption, onOpen }: Props): ReactElement {
         style={styles.middle}
       >
         <View style={layout.row}>
-          {' '}
           <Text testID="page" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE} style={styles.count}>
             {`${index < 0 ? '–' : index + 1} / ${count}`}
           </Text>
