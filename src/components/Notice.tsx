@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../lib/theme';
+import { layout, space } from '../lib/theme';
 import { Text } from './Text';
 
 type Props = { title: string; detail: string };
@@ -9,10 +9,10 @@ type Props = { title: string; detail: string };
 export function Notice({ title, detail }: Props): ReactElement {
   return (
     <View style={styles.notice}>
-      <Text variant="title" style={styles.centred}>
+      <Text variant="title" style={layout.centred}>
         {title}
       </Text>
-      <Text tone="muted" style={styles.centred}>
+      <Text tone="muted" style={layout.centred}>
         {detail}
       </Text>
     </View>
@@ -27,5 +27,4 @@ const styles = StyleSheet.create({
     gap: space.m,
     padding: space.l,
   },
-  centred: { textAlign: 'center' },
 });

@@ -24,7 +24,8 @@ type Props = {
   paging: Paging;
   noun: string;
   caption: string;
-  /** Opens all the pages at once. */ onOpen?: () => void;
+  /** Opens all the pages at once. */
+  onOpen: () => void;
 };
 
 export function Pager({ paging, noun, caption, onOpen }: Props): ReactElement {
@@ -39,18 +40,12 @@ export function Pager({ paging, noun, caption, onOpen }: Props): ReactElement {
         onPress={() => turn(paging, -1)}
         style={styles.arrow}
       />
-      <Touchable
-        aria-label={onOpen && `Show all ${count} ${noun}s`}
-        role={onOpen && 'button'}
-        focusable={!!onOpen}
-        onPress={onOpen}
-        style={styles.middle}
-      >
+      <Touchable aria-label={`Show all ${count} ${noun}s`} onPress={onOpen} style={styles.middle}>
         <View style={layout.row}>
           <Text testID="page" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE} style={styles.count}>
             {`${index < 0 ? '–' : index + 1} / ${count}`}
           </Text>
-          {onOpen && <Icon name="grid" tone="accent" size={16} />}
+          <Icon name="grid" tone="accent" size={16} />
         </View>
         <LiveText
           spoken={`${index + 1} of ${count}, ${caption}`}
@@ -79,16 +74,15 @@ export function SwipeToPage({
   paging,
   children,
 }: {
-  paging?: Paging;
+  paging: Paging;
   children: ReactNode;
 }): ReactElement {
   const swipe = Gesture.Pan()
-    .enabled(!!paging)
     .runOnJS(true)
     .activeOffsetX([-12, 12])
     .failOffsetY([-24, 24])
     .onEnd(({ translationX }, isComplete) => {
-      if (paging && isComplete && Math.abs(translationX) > SWIPE_DISTANCE)
+      if (isComplete && Math.abs(translationX) > SWIPE_DISTANCE)
         turn(paging, -Math.sign(translationX));
     });
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { space, themedStyles } from '../lib/theme';
+import { layout, space, themedStyles } from '../lib/theme';
 
 type Props = { header: ReactNode; children: ReactNode; footer?: ReactNode };
 
@@ -21,9 +21,8 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
 
 /** A scrolling page, with its main actions fixed in reach of a thumb. */
 export function Screen({ header, children, footer }: Props): ReactElement {
-  const styles = useStyles();
   return (
-    <View style={styles.screen}>
+    <View style={layout.fill}>
       {header}
       <Page>{children}</Page>
       {footer && <Footer>{footer}</Footer>}
@@ -33,9 +32,8 @@ export function Screen({ header, children, footer }: Props): ReactElement {
 
 /** A screen above the tabs, which has no tab bar to keep it clear of the home bar. */
 export function PushedScreen(props: Props): ReactElement {
-  const styles = useStyles();
   return (
-    <SafeAreaView edges={['bottom']} style={styles.screen}>
+    <SafeAreaView edges={['bottom']} style={layout.fill}>
       <Screen {...props} />
     </SafeAreaView>
   );
@@ -47,7 +45,6 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = themedStyles((color) => ({
-  screen: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: space.l },
   footer: {
     flexDirection: 'row',

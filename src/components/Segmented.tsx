@@ -12,7 +12,7 @@ type Props<T> = {
   describe?: (value: T) => string;
 };
 
-const capitalised = (value: unknown): string =>
+export const capitalised = (value: unknown): string =>
   String(value).replace(/^./, (first) => first.toUpperCase());
 
 export function Segmented<T>({

@@ -27,4 +27,4 @@ export { CAPO_RANGE, suggestCapos } from './key/capo';
 export { findKey, keyName, moveKey, type Key } from './key/findKey';
 export { transposeNames } from './key/transpose';
 export { describeVoicing } from './voicings/describe';
-export { familiesOf, isInFamily } from './voicings/families';
+export { familiesOf, familyFor, isInFamily } from './voicings/families';

@@ -27,14 +27,24 @@ export function isSameShape(one: Frets | undefined, other: Frets | undefined): b
   return one?.join() === other?.join();
 }
 
+/** The lowest fret that is pressed, or 0 if none is. */
+export function baseFretOf(frets: Frets): number {
+  const fretted = frets.filter((fret): fret is number => !!fret);
+  return fretted.length > 0 ? Math.min(...fretted) : 0;
+}
+
+/** Whether one finger lies across more than two strings. */
+export function hasWideBarre({ barres }: Voicing): boolean {
+  return barres.some(({ fromString, toString }) => toString - fromString > 1);
+}
+
 /** A shape that no search found, such as one tapped in. If no hand can play it, it has no fingers. */
 export function voicingOf(frets: Frets): Voicing {
-  const fretted = frets.filter((fret): fret is number => !!fret);
   const grip = fingerShape(frets) ?? {
     fingers: frets.map((fret) => (fret === 0 ? 0 : null)),
     barres: [],
   };
-  return { frets, ...grip, baseFret: fretted.length > 0 ? Math.min(...fretted) : 0, score: 0 };
+  return { frets, ...grip, baseFret: baseFretOf(frets), score: 0 };
 }
 
 /** The widest span that any setting allows. */

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { create } from 'zustand';
 import { aboveCapo, withCapo } from '../model/capo';
 import { RANGES, type LabelMode } from '../model/ranges';
-import { familiesOf, parseChord, type ChordSpec, type Filters, type Frets } from '../music';
+import { familyFor, parseChord, type ChordSpec, type Filters, type Frets } from '../music';
 import { currentTuning, useData } from './data';
 
 /** The Chords tab, which lasts until the app closes. */
@@ -87,9 +87,7 @@ export function useFilters(): Filters {
   const strings = useLookup((lookup) =>
     lookup.strings && lookup.strings[1] < stringCount ? lookup.strings : null,
   );
-  const family = useLookup(({ chord, family: own }) =>
-    chord && own && familiesOf(chord).includes(own) ? own : null,
-  );
+  const family = useLookup(({ chord, family: own }) => familyFor(chord, own));
   const bass = useLookup(({ chord, bass: own }) =>
     chord?.bass === null && chord.tones.some(({ pitchClass }) => pitchClass === own) ? own : null,
   );

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { CapoStepper } from '../../components/CapoStepper';
 import { Chip, ChipChoice } from '../../components/Chip';
 import { StepperRow } from '../../components/Row';
-import { Segmented } from '../../components/Segmented';
+import { capitalised, Segmented } from '../../components/Segmented';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { capoLabel } from '../../lib/model/capo';
@@ -25,18 +25,17 @@ const BAR_LENGTHS = Array.from(
   (_, at) => BAR_RANGE.min + at,
 );
 
-const capitalised = (text: string): string => text[0].toUpperCase() + text.slice(1);
-
 function SetupForm({ song, onDone }: { song: Progression; onDone: () => void }): ReactElement {
   const { id, capo, beatsPerBar } = song;
   const [keeps, setKeeps] = useState<CapoKeeps>('sound');
   const keys = keysOf(song);
   // Ranking searches every chord under every capo, so it waits for a pause in the edits.
-  const [capos, setCapos] = useState(() => bestCapos(song));
+  const [settled, setSettled] = useState(song);
   useEffect(() => {
-    const timer = setTimeout(() => setCapos(bestCapos(song)), PAUSE_MS);
+    const timer = setTimeout(() => setSettled(song), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [song]);
+  const capos = useMemo(() => bestCapos(settled), [settled]);
   const offers = capos.filter((fret) => fret !== capo);
 
   function accept(fret: number): void {

@@ -10,7 +10,7 @@ import { changeStep } from '../../lib/model/progression/stepEdits';
 import { chordOf, firstVoicing, isMisnamed, nameOfShape } from '../../lib/model/progression/steps';
 import type { Progression, Step } from '../../lib/model/schema';
 import {
-  familiesOf,
+  familyFor,
   findVoicings,
   isSameShape,
   transposeNames,
@@ -56,8 +56,7 @@ export function StepBoard({ song, step, onTouch }: Props): ReactElement {
   const usualName = renamed?.id === step.id && renamed.to === chordName ? renamed.from : chordName;
   const chord = useMemo(() => chordOf(usualName), [usualName]);
   const [chosenFamily, onFamily] = useState<Family | null>(null);
-  const family =
-    chord && chosenFamily && familiesOf(chord).includes(chosenFamily) ? chosenFamily : null;
+  const family = familyFor(chord, chosenFamily);
   const voicings = useMemo(
     () => (chord ? findVoicings(chord, pitches, { maxFret, maxStretch, family }) : []),
     [chord, pitches, maxFret, maxStretch, family],

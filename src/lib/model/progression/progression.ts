@@ -44,7 +44,7 @@ export function fitTitle(name: string, ending = ''): string {
   );
 }
 
-export function chordsOf(steps: Step[]): ChordSpec[] {
+function chordsOf(steps: Step[]): ChordSpec[] {
   return steps.flatMap(({ chordName }) => chordOf(chordName) ?? []);
 }
 

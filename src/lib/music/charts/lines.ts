@@ -98,8 +98,9 @@ function readBody(line: string, tokenize: Tokenizer): Line {
   const outside = tokenize(line.replace(BRACKETED, ' '));
   // A legend has a diagram for each chord, where a chord line may only note one in passing.
   const diagrams = line.match(DIAGRAM)?.length ?? 0;
-  const isLegend = !isChordLine(outside) || outside.filter(isMeantAsChord).length <= diagrams;
-  if (diagrams > 0 && isLegend && !line.includes('[')) return {};
+  const isLegend =
+    diagrams > 0 && (!isChordLine(outside) || outside.filter(isMeantAsChord).length <= diagrams);
+  if (isLegend && !line.includes('[')) return {};
   if (line.includes('[') && !(outside.some(isMeantAsChord) && isChordLine(outside))) {
     const inline = bracketedTokens(line, tokenize);
     if (inline.some(isMeantAsChord)) return { tokens: inline };

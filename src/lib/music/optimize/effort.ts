@@ -1,11 +1,9 @@
+import { hasWideBarre } from '../shapes';
 import { describeTransition, transitionCost } from '../transition';
 import type { Voicing } from '../types';
 
 /** What a song asks of the hand: steps with a barre, fingers held through changes, and frets travelled. */
 export type Effort = { barres: number; held: number; travel: number };
-
-const hasWideBarre = ({ barres }: Voicing): boolean =>
-  barres.some(({ fromString, toString }) => toString - fromString > 1);
 
 /** The hand does not leave the first position to play open strings. */
 const travelOf = (from: Voicing, to: Voicing): number =>

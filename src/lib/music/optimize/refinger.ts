@@ -11,7 +11,7 @@ export function isFingertip({ fingers }: Voicing, string: number): boolean {
   return !!finger && fingers.indexOf(finger) === fingers.lastIndexOf(finger);
 }
 
-export function fingertipsHeld(from: Voicing, to: Voicing): number {
+function fingertipsHeld(from: Voicing, to: Voicing): number {
   let held = 0;
   for (let string = 0; string < from.frets.length; string++) {
     const stays =

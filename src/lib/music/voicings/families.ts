@@ -1,5 +1,5 @@
 import { MASK_SIZE, pitchMask } from '../notes';
-import { soundingPitches, spanOf } from '../shapes';
+import { hasWideBarre, soundingPitches, spanOf } from '../shapes';
 import type { ChordSpec, Family, Filters, Frets, Voicing } from '../types';
 
 const OPEN_POSITION_FRETS = 4;
@@ -47,7 +47,7 @@ export const FAMILY_RULES: Record<Family, Rule> = {
   easy: {
     narrow: ({ maxStretch }) => ({ maxStretch: Math.min(maxStretch, EASY_SPAN) }),
     hasNotes: ({ frets }) => spanOf(frets) <= EASY_SPAN,
-    hasGrip: ({ barres }) => barres.every(({ fromString, toString }) => toString - fromString < 2),
+    hasGrip: (voicing) => !hasWideBarre(voicing),
   },
   movable: {
     narrow: ({ minFret }) => ({ minFret: Math.max(minFret, 1) }),
@@ -106,4 +106,9 @@ export function familiesOf(chord: ChordSpec): Family[] {
   return (Object.keys(FAMILY_RULES) as Family[]).filter(
     (family) => FAMILY_RULES[family].suits?.(chord) ?? true,
   );
+}
+
+/** A chosen family applies only while the chord can have it. */
+export function familyFor(chord: ChordSpec | null, chosen: Family | null): Family | null {
+  return chord && chosen && familiesOf(chord).includes(chosen) ? chosen : null;
 }

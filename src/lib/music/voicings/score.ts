@@ -1,6 +1,6 @@
 import { taughtFingering, type Fingering } from '../fingers';
 import { hasUsualIntervals, MASK_SIZE, pitchMask } from '../notes';
-import { bassString, soundingPitches } from '../shapes';
+import { baseFretOf, bassString, soundingPitches } from '../shapes';
 import type { Barre, ChordSpec, Frets, Voicing } from '../types';
 import { muteTreeFor, type StringRules } from './mutes';
 import { WEIGHT, type Weights } from './weights';
@@ -146,12 +146,11 @@ export function createScorer(
 
 /** Costs a shape that no search has built. */
 export function costShape(frets: Frets, pitches: readonly number[], scorer: Scorer): Shape {
-  const fretted = frets.filter((fret): fret is number => !!fret);
-  const baseFret = fretted.length > 0 ? Math.min(...fretted) : 0;
-  const bass = Math.min(...soundingPitches(frets, pitches));
-  const muteNode = frets.reduce<number>((node, fret) => 2 * node + Number(fret === null), 1);
-  const topFret = Math.max(0, ...fretted);
+  const baseFret = baseFretOf(frets);
   const notes = soundingPitches(frets, pitches);
+  const bass = Math.min(...notes);
+  const muteNode = frets.reduce<number>((node, fret) => 2 * node + Number(fret === null), 1);
+  const topFret = Math.max(0, ...frets.map((fret) => fret ?? 0));
   const voices = notes
     .slice(1)
     .map((pitch, at) =>
