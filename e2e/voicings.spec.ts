@@ -102,6 +102,8 @@ test('in Identify any name can be chosen, played and added, and a swipe moves th
   await app.tab('Identify');
   await app.drag(app.button('String 3, fret 5'), -120);
   await expect(app.board().getByTestId('fret-number').first()).toHaveText('5');
+  // The buttons follow the drawing, and until then "fret 7" is at its old place.
+  await expect(app.button('String 3, fret 11')).toBeVisible();
   await app.tapShape('x-x-7-9-8-8');
   await app.option(/^C6\/A/).tap();
   await app.tap('Play');
