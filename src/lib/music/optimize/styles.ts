@@ -1,3 +1,4 @@
+import { spanOf } from '../shapes';
 import type { Filters, Style } from '../types';
 import { CHANGE_WEIGHT, SHAPE_WEIGHT, type ChangeWeights } from './changeWeights';
 import { isKind, KINDS, type Grip } from './grips';
@@ -50,7 +51,8 @@ export const STYLE_RULES: Record<Style, StyleRules> = {
     query: { family: 'movable', rootInBass: true },
     allows: (grip) => grip.voices <= 4 && bassString(grip) >= 5,
     options: 8,
-    shapeCost: (grip) => 0.5 * scoreCost(grip),
+    // A comping player shifts sooner than stretch over four frets.
+    shapeCost: (grip) => 0.5 * scoreCost(grip) + 1.5 * Number(spanOf(grip.voicing.frets) > 2),
     change: { shift: 0.25, movement: 0.04, commonNote: -0.15 },
     pull: 1,
   },
