@@ -37,7 +37,7 @@ const FORBIDDEN = {
 function importRules(files, patterns, ownPackage) {
   const paths = Object.entries(ADAPTERS)
     .filter(([name]) => name !== ownPackage)
-    .map(([name, file]) => ({ name, message: `Use it through ${file}.` }));
+    .map(([name, file]) => ({ name, allowTypeImports: true, message: `Use it through ${file}.` }));
   return {
     files: [files],
     ignores: TESTS,

@@ -37,11 +37,17 @@ export class AudioContext {
 
   suspend = async () => {};
   close = async () => void (this.isClosed = true);
-  createGain = () => ({ gain: { setTargetAtTime() {} }, connect() {}, disconnect() {} });
+  sampleRate = 1000;
+  createBuffer = () => ({ duration: 0.06, isClick: true, copyToChannel() {} });
+  createGain = () => ({
+    gain: { setTargetAtTime() {}, cancelScheduledValues() {} },
+    connect() {},
+    disconnect() {},
+  });
 
   async decodeAudioData() {
     if (speaker.decodeFails) throw new Error('Failed to decode audio data.');
-    return { sampleRate: 1000, getChannelData: () => Float32Array.of(0, 0, 0, 0.5) };
+    return { sampleRate: 1000, duration: 3, getChannelData: () => Float32Array.of(0, 0, 0, 0.5) };
   }
 
   createBufferSource() {

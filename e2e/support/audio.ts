@@ -89,3 +89,54 @@ export function renderedPeak(page) {
     return wave.reduce((peak, level) => Math.max(peak, Math.abs(level)), 0);
   });
 }
+
+/**
+ * Makes the app play into an offline context, whose clock `renderFast` runs half a second for each
+ * of the player's ticks. It also counts the nodes that are connected.
+ */
+export function goFast(page, seconds) {
+  return page.evaluate((length) => {
+    window.AudioContext = class extends OfflineAudioContext {
+      constructor() {
+        super(1, length * 22050, 22050);
+        window.offline = this;
+      }
+      async resume() {}
+    };
+    window.connected = new Set();
+    const { connect, disconnect } = GainNode.prototype;
+    GainNode.prototype.connect = function (to) {
+      window.connected.add(this);
+      return connect.call(this, to);
+    };
+    GainNode.prototype.disconnect = function () {
+      window.connected.delete(this);
+      disconnect.call(this);
+    };
+  }, seconds);
+}
+
+/** The peak level, the times at which sound follows silence, and the nodes held at each pause. */
+export function renderFast(page) {
+  return page.evaluate(async () => {
+    const { offline } = window;
+    const { sampleRate, length } = offline;
+    const nodes = [];
+    for (let at = 0.5; at < length / sampleRate; at += 0.5)
+      offline.suspend(at).then(async () => {
+        await new Promise((resolve) => setTimeout(resolve, 45));
+        nodes.push(window.connected.size);
+        OfflineAudioContext.prototype.resume.call(offline);
+      });
+    const wave = (await offline.startRendering()).getChannelData(0);
+    const onsets = [];
+    let [peak, lastLoud] = [0, -Infinity];
+    wave.forEach((level, at) => {
+      peak = Math.max(peak, Math.abs(level));
+      if (Math.abs(level) < 0.01) return;
+      if (at - lastLoud > sampleRate / 10) onsets.push(at / sampleRate);
+      lastLoud = at;
+    });
+    return { peak, onsets, nodes };
+  });
+}

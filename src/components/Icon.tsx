@@ -36,6 +36,11 @@ const PATHS = {
   edit: 'M4 20l1-4L16.5 4.5l3 3L8 19zM14 7l3 3',
   text: 'M4 6h16M4 10h10M4 14h16M4 18h10',
   grid: 'M4 4h6v6H4zM14 4h6v6h-6zM4 14h6v6H4zM14 14h6v6h-6z',
+  metronome: 'M9.5 3h5L19 21H5zM6.3 16h11.4M12 16l7.5-10',
+  loop: 'M4 12a5 5 0 0 1 5-5h11M16.5 3.5L20 7l-3.5 3.5M20 12a5 5 0 0 1-5 5H4M7.5 13.5L4 17l3.5 3.5',
+  share: 'M12 15V3M8 6.5L12 3l4 3.5M8 10H5v11h14V10h-3',
+  file: 'M6 3h8l4 4v14H6zM14 3v4h4',
+  print: 'M7 8V3h10v5M7 17H3V8h18v9h-4M7 13h10v8H7z',
   trash: 'M4 7h16M9 7V4h6v3M6 7l1 13h10l1-13',
 };
 

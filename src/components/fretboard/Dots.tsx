@@ -4,8 +4,8 @@ import type { Barre } from '../../lib/music';
 import { useColors } from '../../lib/theme';
 import { BoardText } from './BoardText';
 import type { Geometry } from './geometry';
-import type { Mark } from './marks';
-import { crossPath, tonePath } from './paths';
+import type { Mark, Shape } from './marks';
+import { circlePath, crossPath, tonePath } from './paths';
 
 type Drawn = { geometry: Geometry; radius: number };
 
@@ -114,6 +114,30 @@ export function Dots({
         <Dot key={mark.string} {...drawn} mark={mark} />
       ))}
     </>
+  );
+}
+
+/** Where the fingers go next. A ring shows round a dot that stays. */
+export function ComingDots({ geometry, radius, shape }: Drawn & { shape: Shape }): ReactElement {
+  const color = useColors();
+  const places = shape.frets.flatMap((fret, string) =>
+    fret ? [{ x: geometry.x(fret), y: geometry.y(string), finger: shape.fingers?.[string] }] : [],
+  );
+  return (
+    <G testID="coming-shape">
+      <Path
+        d={places.map(({ x, y }) => circlePath(x, y, radius + 2.5)).join('')}
+        fill={color.wood}
+        stroke={color.text}
+        strokeWidth={1.5}
+        strokeDasharray="4 3"
+      />
+      {places.map(({ x, y, finger }, slot) => (
+        <BoardText key={slot} {...{ x, y }} size={radius} fill={color.text}>
+          {finger ?? ''}
+        </BoardText>
+      ))}
+    </G>
   );
 }
 

@@ -6,7 +6,7 @@ import { useLatest } from '../useLatest';
 import { SwipeToPage, type Paging } from '../Pager';
 import { Board, dotRadius } from './Board';
 import { BoardFrame, type BoardSize } from './BoardFrame';
-import { Dots } from './Dots';
+import { ComingDots, Dots } from './Dots';
 import { neckGeometry, windowAround, windowFor } from './geometry';
 import { GhostMap } from './GhostMap';
 import { describeMarks, markShape, type Shape } from './marks';
@@ -26,6 +26,8 @@ type Props = {
   capo: number;
   /** Null draws no marks. */
   shape: Shape | null;
+  /** The next shape of a song that is playing, drawn in outline. */
+  coming?: Shape | null;
   /** Names the dots. */
   chord: ChordSpec | null;
   labelMode: LabelMode;
@@ -43,6 +45,7 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
     pitches,
     leftHanded,
     shape,
+    coming,
     chord,
     labelMode,
     capo,
@@ -53,13 +56,14 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
   const { width, gutter, stringGap, minFrets } = props;
   const strings = pitches.length;
   const frets = shape?.frets ?? pitches.map(() => null);
+  const inView = [...frets, ...(coming?.frets ?? [])];
   // A stored voicing may lie beyond a neck that was shortened since.
-  const lastFret = Math.max(props.maxFret, ...frets.map((fret) => fret ?? 0));
+  const lastFret = Math.max(props.maxFret, ...inView.map((fret) => fret ?? 0));
 
   // The window follows each new shape, but stays where the player put it through their own edits.
   const [held, setHeld] = useState<{ frets: Frets; centre: number }>();
-  const isHeld = held && (!props.paging || isSameShape(held.frets, frets));
-  const followed = windowFor(isHeld || !props.paging ? [] : frets, minFrets, lastFret);
+  const isHeld = held && !coming && (!props.paging || isSameShape(held.frets, frets));
+  const followed = windowFor(isHeld || !props.paging ? [] : inView, minFrets, lastFret);
   const { fretCount } = followed;
   const firstFret = isHeld ? windowAround(held.centre, fretCount, lastFret) : followed.firstFret;
   const centre = firstFret + (fretCount - 1) / 2;
@@ -104,6 +108,9 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
           description={`${chord?.display ?? 'Fretboard'}. ${describeMarks(marks)}`}
         >
           <Dots geometry={geometry} radius={dotRadius(geometry)} {...drawn}>
+            {coming && (
+              <ComingDots geometry={geometry} radius={dotRadius(geometry)} shape={coming} />
+            )}
             {ghostChord && (
               <GhostMap
                 {...{ geometry, pitches }}

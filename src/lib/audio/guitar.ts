@@ -1,35 +1,30 @@
-import {
-  AudioContext,
-  AudioManager,
-  type AudioBuffer,
-  type AudioBufferSourceNode,
-  type GainNode,
-} from 'react-native-audio-api';
-import type { Note } from './patterns';
+import { AudioContext, AudioManager } from 'react-native-audio-api';
 import { locateRecordings } from './recordings';
+import { createTake, type Instrument, type Sample, type Take } from './take';
 
-/** Leaves room for seven strings at once. */
-const MASTER_GAIN = 0.22;
 const ONSET_LEVEL = 0.02;
-const DAMP_TIME_CONSTANT = 0.015;
-const DAMP_SECONDS = 0.12;
-
-type Sample = { pitch: number; buffer: AudioBuffer; onset: number };
-
-/** One play's notes, on the audio clock. */
-export type Take = {
-  now: () => number;
-  /** Returns a function that takes the note back, if it has not yet sounded. */
-  pluck: (note: Note, barStart: number) => () => void;
-  damp: () => void;
-};
+const CLICK_TONE = { pitch: 81, hertz: 880, seconds: 0.06, level: 0.9 };
 
 let context: AudioContext | undefined;
-let samples: Promise<Sample[]> | undefined;
+let instrument: Promise<Instrument> | undefined;
 
-async function decodeSamples(audio: AudioContext): Promise<Sample[]> {
+/** A tone that dies at once, like a wood block. */
+function makeClick(audio: AudioContext): Sample {
+  const { pitch, hertz, seconds, level } = CLICK_TONE;
+  const { sampleRate } = audio;
+  const length = Math.round(seconds * sampleRate);
+  const wave = Float32Array.from(
+    { length },
+    (_, at) => level * Math.sin((2 * Math.PI * hertz * at) / sampleRate) * (1 - at / length) ** 3,
+  );
+  const buffer = audio.createBuffer(1, length, sampleRate);
+  buffer.copyToChannel(wave, 0);
+  return { pitch, buffer, onset: 0 };
+}
+
+async function loadInstrument(audio: AudioContext): Promise<Instrument> {
   const recordings = await locateRecordings();
-  return Promise.all(
+  const strings = await Promise.all(
     recordings.map(async ({ pitch, uri }) => {
       const buffer = await audio.decodeAudioData(uri);
       // MP3 pads the start with silence, which would make a strum uneven.
@@ -37,52 +32,7 @@ async function decodeSamples(audio: AudioContext): Promise<Sample[]> {
       return { pitch, buffer, onset: Math.max(0, first) / buffer.sampleRate };
     }),
   );
-}
-
-function nearest(all: Sample[], pitch: number): Sample {
-  return all.reduce((best, sample) =>
-    Math.abs(sample.pitch - pitch) < Math.abs(best.pitch - pitch) ? sample : best,
-  );
-}
-
-function fadeOut(node: GainNode, at: number): void {
-  node.gain.setTargetAtTime(0, at, DAMP_TIME_CONSTANT);
-}
-
-function createTake(audio: AudioContext, all: Sample[]): Take {
-  const master = audio.createGain();
-  master.gain.value = MASTER_GAIN;
-  master.connect(audio.destination);
-  let ringing: { source: AudioBufferSourceNode; end: number }[] = [];
-
-  return {
-    now: () => audio.currentTime,
-    pluck({ pitch, at, until }, barStart) {
-      const sample = nearest(all, pitch);
-      const source = audio.createBufferSource();
-      const string = audio.createGain();
-      const end = barStart + until + DAMP_SECONDS;
-      source.buffer = sample.buffer;
-      source.playbackRate.value = 2 ** ((pitch - sample.pitch) / 12);
-      source.connect(string);
-      string.connect(master);
-      source.start(barStart + at, sample.onset);
-      fadeOut(string, barStart + until);
-      source.stop(end);
-      // On a phone each source holds its own copy of the recording, so finished ones are let go.
-      ringing = [...ringing.filter((note) => note.end > audio.currentTime), { source, end }];
-      return () => {
-        string.disconnect();
-        source.stop(0);
-        ringing = ringing.filter((note) => note.source !== source);
-      };
-    },
-    damp() {
-      const now = audio.currentTime;
-      fadeOut(master, now);
-      ringing.forEach(({ source, end }) => source.stop(Math.min(end, now + DAMP_SECONDS)));
-    },
-  };
+  return { strings, click: makeClick(audio) };
 }
 
 async function startOnContext(): Promise<Take> {
@@ -97,8 +47,8 @@ async function startOnContext(): Promise<Take> {
   }
   const audio = context;
   try {
-    const [decoded] = await Promise.all([(samples ??= decodeSamples(audio)), audio.resume()]);
-    return createTake(audio, decoded);
+    const [loaded] = await Promise.all([(instrument ??= loadInstrument(audio)), audio.resume()]);
+    return createTake(audio, loaded);
   } catch (error) {
     if (context === audio) discardAudio();
     throw error;
@@ -116,7 +66,7 @@ export function startTake(): Promise<Take> {
 /** Gives up on the context, so that the next take makes another. */
 export function discardAudio(): void {
   context?.close().catch(() => {});
-  context = samples = undefined;
+  context = instrument = undefined;
 }
 
 /** Only iOS reports this. Other changes of route, such as our own choice of category, are harmless. */

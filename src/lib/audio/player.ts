@@ -1,9 +1,10 @@
 import { AppState } from 'react-native';
 import { isRingerSilenced } from '../haptics';
 import { showToast } from '../state/toast';
-import { discardAudio, onHeadphonesLost, restAudio, startTake, type Take } from './guitar';
-import type { Bar } from './patterns';
+import { discardAudio, onHeadphonesLost, restAudio, startTake } from './guitar';
+import type { Phrase } from './phrases';
 import { createSchedule, type Cue } from './schedule';
+import type { Take } from './take';
 
 const TICK_MS = 40;
 /** A call or an alarm freezes the audio clock on iOS. Slow outputs take up to a second to start it. */
@@ -13,9 +14,11 @@ export type Performance = {
   /** Null if there is nothing to play. */
   first: () => Cue | null;
   /** Called as each cue begins to sound. */
-  onCue?: (id: string) => void;
+  onCue?: (cue: Cue) => void;
   /** Called once, however it ends. */
   onEnd?: () => void;
+  /** The player did not ask for sound, so is not told why there is none. */
+  isUnasked?: boolean;
 };
 
 type Playback = { performance: Performance; take?: Take };
@@ -29,9 +32,14 @@ export function stopPlayback(): void {
   ending?.take?.damp();
 }
 
+function excuse({ performance }: Playback, message: string): void {
+  if (!performance.isUnasked) showToast(message);
+}
+
 async function perform(playback: Playback): Promise<void> {
-  if (await isRingerSilenced()) return showToast('Your phone is on silent');
+  if (await isRingerSilenced()) return excuse(playback, 'Your phone is on silent');
   const take = (playback.take = await startTake());
+  if (current !== playback) return take.damp();
   const { first, onCue } = playback.performance;
   const advance = createSchedule(take, first, onCue);
 
@@ -51,12 +59,17 @@ async function perform(playback: Playback): Promise<void> {
 export async function play(performance: Performance): Promise<void> {
   stopPlayback();
   const playback = (current = { performance });
-  await perform(playback).catch(() => showToast('Audio unavailable'));
+  await perform(playback).catch(() => excuse(playback, 'Audio unavailable'));
   if (current === playback) stopPlayback();
 }
 
-export function playBar(bar: Bar): Promise<void> {
-  return play({ first: () => ({ id: '', bar, next: () => null }) });
+export function playPhrase(phrase: Phrase, isUnasked?: boolean): Promise<void> {
+  return play({ first: () => ({ phrase, next: () => null }), isUnasked });
+}
+
+/** Sounds a shape as it is chosen, unless that would stop a song. */
+export function audition(phrase: Phrase): void {
+  if (!current?.performance.onCue) void playPhrase(phrase, true);
 }
 
 onHeadphonesLost(stopPlayback);

@@ -1,46 +1,46 @@
-import type { Take } from './guitar';
-import type { Bar } from './patterns';
+import type { Phrase } from './phrases';
+import type { Take } from './take';
 
-/** Time to build the first notes before they are due. */
+/** Time to build notes before they are due. A phrase this near can no longer be changed. */
 const LEAD_SECONDS = 0.05;
-/** Bars go onto the audio clock this far ahead, so that a busy screen cannot make them late. */
+/** Phrases go onto the audio clock this far ahead, so that a busy screen cannot make them late. */
 const LOOKAHEAD_SECONDS = 1;
 
-/** A bar, and the way to the one after it. `next` is asked repeatedly, so that edits are heard. */
-export type Cue = { id: string; bar: Bar; next: () => Cue | null };
+/** The steps to show while a cue sounds. */
+export type Showing = { soundingId: string | null; comingId: string | null };
 
-type Booking = { cue: Cue; start: number; cancels: (() => void)[] };
+/** A phrase, and the way to the one after it. `next` is asked repeatedly, so that edits are heard. */
+export type Cue = { phrase: Phrase; showing?: Showing; next: () => Cue | null };
 
-const endOf = ({ start, cue }: Booking): number => start + cue.bar.seconds;
+type Booking = { cue: Cue; start: number; cancel: () => void };
 
-/** Returns a function that books the bars soon due, and says whether any is still to end. */
+const endOf = ({ start, cue }: Booking): number => start + cue.phrase.seconds;
+
+/** Returns a function that books the phrases soon due, and says whether any is still to end. */
 export function createSchedule(
   take: Take,
   first: () => Cue | null,
-  onCue?: (id: string) => void,
+  onCue?: (cue: Cue) => void,
 ): () => boolean {
-  const opening = take.now() + LEAD_SECONDS;
   const booked: Booking[] = [];
   let sounding: Booking | undefined;
 
-  function book(cue: Cue, start: number): void {
-    booked.push({ cue, start, cancels: cue.bar.notes.map((note) => take.pluck(note, start)) });
-  }
-
   return () => {
     const now = take.now();
-    while (booked.length > 0 && booked[0].start <= now) {
+    while (booked.length > 0 && booked[0].start <= now + LEAD_SECONDS) {
       sounding = booked.shift()!;
-      onCue?.(sounding.cue.id);
+      onCue?.(sounding.cue);
     }
     for (let slot = 0, last = sounding; !last || endOf(last) < now + LOOKAHEAD_SECONDS; slot++) {
       const cue = last ? last.cue.next() : first();
-      if (JSON.stringify(cue) !== JSON.stringify(booked.at(slot)?.cue)) {
-        booked.splice(slot).forEach(({ cancels }) => cancels.forEach((cancel) => cancel()));
-        if (cue) book(cue, Math.max(last ? endOf(last) : opening, now));
+      if (JSON.stringify(cue?.phrase) !== JSON.stringify(booked.at(slot)?.cue.phrase)) {
+        for (const { cancel } of booked.splice(slot).reverse()) cancel();
+        // Each phrase starts where the last one ends, never by a timer, so nothing drifts.
+        const start = last ? Math.max(endOf(last), now) : now + LEAD_SECONDS;
+        if (cue) booked.push({ cue, start, cancel: take.book(cue.phrase, start) });
       }
       if (!cue) break;
-      last = booked[slot];
+      last = Object.assign(booked[slot], { cue });
     }
     return booked.length > 0 || (!!sounding && now < endOf(sounding));
   };

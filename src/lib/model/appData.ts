@@ -25,6 +25,8 @@ export const DEFAULT_SETTINGS: Settings = {
   strumMs: 30,
   arpMs: 180,
   haptics: true,
+  countIn: false,
+  click: false,
   maxFret: DEFAULT_FILTERS.maxFret,
   maxStretch: DEFAULT_FILTERS.maxStretch,
   recentChords: [],

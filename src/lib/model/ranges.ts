@@ -3,6 +3,9 @@ import { MAX_SPAN } from '../music';
 export const LABEL_MODES = ['notes', 'degrees', 'fingers'] as const;
 export type LabelMode = (typeof LABEL_MODES)[number];
 
+export const PATTERNS = ['chord', 'beat', 'downUp', 'picking'] as const;
+export type Pattern = (typeof PATTERNS)[number];
+
 export const STRING_COUNTS = [6, 7] as const;
 
 export type Range = { min: number; max: number; step?: number };

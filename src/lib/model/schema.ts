@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { BAR_RANGE, BEATS_RANGE, CAPO_RANGE, MAX_STEPS, STYLES, TEMPO_RANGE } from '../music';
-import { LABEL_MODES, RANGES, STRING_COUNTS, type Range } from './ranges';
+import { LABEL_MODES, PATTERNS, RANGES, STRING_COUNTS, type Range } from './ranges';
 import { pitchFaults } from './tunings';
 
 // All that is stored. The types come from here, and whatever is read back is checked here.
@@ -32,6 +32,8 @@ export const SettingsSchema = v.object({
   strumMs: within(RANGES.strumMs),
   arpMs: within(RANGES.arpMs),
   haptics: v.boolean(),
+  countIn: v.boolean(),
+  click: v.boolean(),
   maxFret: within(RANGES.maxFret),
   maxStretch: within(RANGES.maxStretch),
   /** Latest first. */
@@ -70,7 +72,7 @@ export const ProgressionSchema = v.object({
   tempoBpm: within(TEMPO_RANGE),
   beatsPerBar: within(BAR_RANGE),
   style: v.picklist(STYLES),
-  pattern: v.picklist(['chord', 'beat', 'downUp', 'picking']),
+  pattern: v.picklist(PATTERNS),
   createdAt: time,
   updatedAt: time,
   steps: v.pipe(v.array(StepSchema), v.maxLength(MAX_STEPS)),

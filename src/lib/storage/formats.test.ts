@@ -15,6 +15,7 @@ test('format 1 migrates whole, with four beats a step and its one tempo on each 
   const migrated = await launch(fixture(1));
   const { settings, tunings, songs } = migrated;
   expect(settings).toEqual({
+    ...DEFAULT_SETTINGS,
     stringCount: 6,
     tuningId: tunings[0].id,
     otherTuningId: '',

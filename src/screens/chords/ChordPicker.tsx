@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipChoice, ChipRow, ChipWrap } from '../../components/Chip';
-import { Text } from '../../components/Text';
+import { SectionHeading } from '../../components/Text';
 import { plainNoteName } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { lookUp } from '../../lib/state/lookup';
-import { space } from '../../lib/theme';
 
 const ROOTS = Array.from({ length: 12 }, (_, pitch) => plainNoteName(pitch));
 const QUALITIES = ['', 'm', '7', 'm7', 'maj7', 'sus2', 'sus4', 'add9', '5', '6', '9', 'dim'];
@@ -14,11 +13,6 @@ const QUALITIES = ['', 'm', '7', 'm7', 'maj7', 'sus2', 'sus4', 'add9', '5', '6',
 export function ChordPicker(): ReactElement {
   const recent = useData((data) => data.settings.recentChords);
   const [root, setRoot] = useState('C');
-  const heading = (text: string): ReactElement => (
-    <Text role="heading" variant="section" tone="muted" style={{ marginTop: space.xs }}>
-      {text}
-    </Text>
-  );
   return (
     <View>
       {recent.length > 0 && (
@@ -33,7 +27,7 @@ export function ChordPicker(): ReactElement {
           ))}
         </ChipRow>
       )}
-      {heading('Root')}
+      <SectionHeading>Root</SectionHeading>
       <ChipChoice
         label="Root"
         options={ROOTS}
@@ -42,7 +36,7 @@ export function ChordPicker(): ReactElement {
         speak={(note) => `Root ${note}`}
         onChange={setRoot}
       />
-      {heading('Chord')}
+      <SectionHeading>Chord</SectionHeading>
       <ChipWrap>
         {QUALITIES.map((quality) => (
           <Chip key={quality} label={root + quality} onPress={() => lookUp(root + quality)} />

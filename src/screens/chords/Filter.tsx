@@ -5,32 +5,18 @@ import { ChipChoice } from '../../components/Chip';
 import { FretRange } from '../../components/FretRange';
 import { StepperRow, SwitchRow } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { SectionHeading } from '../../components/Text';
 import { RANGES, type Range } from '../../lib/model/ranges';
 import { toneAt, type Filters } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { NO_FILTER, useFilters, useLookup, useNeckLength } from '../../lib/state/lookup';
 import { changeSettings } from '../../lib/state/settingsActions';
-import { space } from '../../lib/theme';
 
 /** Every run of three or four adjacent strings, from the top. */
 function stringSets(count: number): Filters['strings'][] {
   const runs = (size: number): [number, number][] =>
     Array.from({ length: count - size + 1 }, (_, at) => [count - size - at, count - 1 - at]);
   return [null, ...runs(3), ...runs(4)];
-}
-
-function Heading({ children }: { children: string }): ReactElement {
-  return (
-    <Text
-      role="heading"
-      variant="section"
-      tone="muted"
-      style={{ marginTop: space.m, marginBottom: space.xs }}
-    >
-      {children}
-    </Text>
-  );
 }
 
 function FilterForm(): ReactElement {
@@ -46,7 +32,7 @@ function FilterForm(): ReactElement {
 
   return (
     <ScrollView>
-      <Heading>Drag across the frets you want</Heading>
+      <SectionHeading>Drag across the frets you want</SectionHeading>
       <FretRange
         lastFret={neckLength}
         value={{ min: minFret, max: maxFret }}
@@ -66,7 +52,7 @@ function FilterForm(): ReactElement {
         range={{ min: minFret, max: neckLength }}
         onChange={(max) => setFrets({ min: minFret, max })}
       />
-      <Heading>Strings</Heading>
+      <SectionHeading>Strings</SectionHeading>
       <ChipChoice
         label="Strings"
         options={sets}
@@ -79,7 +65,7 @@ function FilterForm(): ReactElement {
       />
       {chord?.bass === null && (
         <>
-          <Heading>Bass note</Heading>
+          <SectionHeading>Bass note</SectionHeading>
           <ChipChoice
             label="Bass note"
             options={[null, ...chord.tones.map(({ pitchClass }) => pitchClass)]}

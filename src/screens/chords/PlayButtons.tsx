@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { arpeggio, strum } from '../../lib/audio/patterns';
-import { playBar } from '../../lib/audio/player';
+import { arpeggio, strum } from '../../lib/audio/phrases';
+import { playPhrase } from '../../lib/audio/player';
 import { soundingPitches, type Voicing } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { layout } from '../../lib/theme';
@@ -18,13 +18,13 @@ export function PlayButtons({ voicing, pitches }: Props): ReactElement {
         label="Play Strum"
         icon="play"
         variant="filled"
-        onPress={() => playBar(strum(notes, strumMs))}
+        onPress={() => playPhrase(strum(notes, strumMs))}
         {...shared}
       />
       <Button
         label="Play Arpeggio"
         icon="arpeggio"
-        onPress={() => playBar(arpeggio(notes, arpMs))}
+        onPress={() => playPhrase(arpeggio(notes, arpMs))}
         {...shared}
       />
     </>

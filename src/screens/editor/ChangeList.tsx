@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { SectionList } from 'react-native';
 import { Row, RowLabel } from '../../components/Row';
-import { Text } from '../../components/Text';
+import { SectionHeading } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { countLine, describeTransition, hardestChanges, type Voicing } from '../../lib/music';
-import { layout, space } from '../../lib/theme';
+import { layout } from '../../lib/theme';
 
 const HARDEST = 3;
 
@@ -24,11 +24,7 @@ export function ChangeList({ voiced, onChoose }: Props): ReactElement {
     <SectionList
       sections={sections}
       stickySectionHeadersEnabled={false}
-      renderSectionHeader={({ section }) => (
-        <Text role="heading" variant="section" tone="muted" style={{ marginTop: space.m }}>
-          {section.title}
-        </Text>
-      )}
+      renderSectionHeader={({ section }) => <SectionHeading>{section.title}</SectionHeading>}
       renderItem={({ item: index }) => {
         const [from, to] = [voiced[index], voiced[index + 1]];
         return (

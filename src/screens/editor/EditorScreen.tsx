@@ -12,6 +12,8 @@ import { ChartView } from './chart/ChartView';
 import { EditorHeader } from './EditorHeader';
 import { EntryPanel } from './entry/EntryPanel';
 import { fillsScreen, useEntry } from './entry/useEntry';
+import { Transport } from './practice/Transport';
+import { usePractice } from './practice/usePractice';
 import { OptimizeButton, RevoiceBanner } from './SolverControls';
 import { SongSetup } from './SongSetup';
 import { StepBar } from './StepBar';
@@ -19,7 +21,6 @@ import { StepBoard } from './StepBoard';
 import { StepCards } from './StepCards';
 import { StyleChoice } from './StyleChoice';
 import { TransitionView } from './TransitionView';
-import { Transport } from './Transport';
 import { useSelection } from './useSelection';
 
 const VIEWS = ['Chart', 'Voicing', 'Transition'] as const;
@@ -29,16 +30,18 @@ type Props = { song: Progression; onBack: () => void; onSettings: () => void };
 function Editor({ song, ...header }: Props): ReactElement {
   const { id, name, steps } = song;
   const [view, setView] = useState<(typeof VIEWS)[number]>('Chart');
-  const { position, soundingId, select, ...playback } = useSelection(steps);
-  const entry = useEntry(song, select);
+  const selection = useSelection(steps);
+  const { position, soundingId, comingId, coming, select, hold } = selection;
+  const playing = usePractice(song, selection);
+  const entry = useEntry(song, hold);
   const { draft } = entry;
   const step = steps.at(position);
   const openShape = useCallback(
     (stepId: string) => {
-      select(stepId);
+      hold(stepId);
       setView('Voicing');
     },
-    [select],
+    [hold],
   );
 
   function content(): ReactElement {
@@ -50,14 +53,16 @@ function Editor({ song, ...header }: Props): ReactElement {
         />
       );
     if (view === 'Chart')
-      return <ChartView {...{ song, step, soundingId }} onSelect={select} onOpen={openShape} />;
+      return (
+        <ChartView {...{ song, step, soundingId, comingId }} onSelect={select} onOpen={openShape} />
+      );
     return (
       <Page>
-        <StepCards {...{ song, position, soundingId }} onSelect={select} />
+        <StepCards {...{ song, position, soundingId, comingId }} onSelect={select} />
         {view === 'Voicing' ? (
-          <StepBoard {...{ song, step }} onTouch={select} />
+          <StepBoard {...{ song, step, coming }} onTouch={hold} />
         ) : (
-          <TransitionView {...{ song, position }} onSelect={select} />
+          <TransitionView {...{ song, position, coming }} onSelect={select} />
         )}
       </Page>
     );
@@ -90,7 +95,7 @@ function Editor({ song, ...header }: Props): ReactElement {
       )}
       {!(draft && fillsScreen(draft)) && <View style={styles.content}>{content()}</View>}
       {draft && <EntryPanel song={song} entry={entry} />}
-      {!draft && step && <StepBar id={id} step={step} onTouch={select} onType={entry.open} />}
+      {!draft && step && <StepBar id={id} step={step} onTouch={hold} onType={entry.open} />}
       {!draft && !step && (
         <Footer>
           <Button
@@ -102,7 +107,11 @@ function Editor({ song, ...header }: Props): ReactElement {
           />
         </Footer>
       )}
-      <Transport id={id} tempoBpm={song.tempoBpm} isHidden={!!draft || !step} {...playback} />
+      {!draft && step && (
+        <View style={styles.transport}>
+          <Transport id={id} tempoBpm={song.tempoBpm} {...playing} />
+        </View>
+      )}
     </View>
   );
 }
@@ -134,6 +143,7 @@ const styles = StyleSheet.create({
     gap: space.s,
     paddingTop: space.xs,
   },
+  transport: { paddingVertical: space.s, paddingLeft: space.l, paddingRight: space.xs },
   optimize: { flexDirection: 'row' },
   content: { flex: 1, overflow: 'hidden' },
 });

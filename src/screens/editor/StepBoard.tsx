@@ -3,8 +3,12 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { Fretboard } from '../../components/fretboard/Fretboard';
+import { Text } from '../../components/Text';
 import { VoicingPager } from '../../components/VoicingPager';
-import { aboveCapo } from '../../lib/model/capo';
+import { strum } from '../../lib/audio/phrases';
+import { audition } from '../../lib/audio/player';
+import { aboveCapo, withCapo } from '../../lib/model/capo';
+import { labelOf } from '../../lib/model/progression/progression';
 import { othersLike, spreadShape, type Reach } from '../../lib/model/progression/shapeEdits';
 import { changeStep } from '../../lib/model/progression/stepEdits';
 import { chordOf, firstVoicing, isMisnamed, nameOfShape } from '../../lib/model/progression/steps';
@@ -13,6 +17,7 @@ import {
   familyFor,
   findVoicings,
   isSameShape,
+  soundingPitches,
   transposeNames,
   voicingOf,
   type Family,
@@ -39,10 +44,10 @@ function troubleWith(step: Step, pitches: readonly number[], canBeVoiced: boolea
   return `${fault}. It still plays, and Optimize leaves it alone.`;
 }
 
-type Props = { song: Progression; step: Step; onTouch: (stepId: string) => void };
+type Props = { song: Progression; step: Step; coming?: Step; onTouch: (stepId: string) => void };
 
 /** A step on the full fretboard. Paging or tapping overrides it, and pins any shape but voicing 1. */
-export function StepBoard({ song, step, onTouch }: Props): ReactElement {
+export function StepBoard({ song, step, coming, onTouch }: Props): ReactElement {
   const { id, pitches, capo } = song;
   const [chosenId, setChosenId] = useState<string>();
   const settings = useData((data) => data.settings);
@@ -70,6 +75,7 @@ export function StepBoard({ song, step, onTouch }: Props): ReactElement {
       chosen.frets,
       firstVoicing(name, pitches, { maxFret, maxStretch })?.frets,
     );
+    audition(strum(soundingPitches(chosen.frets, withCapo(pitches, capo)), settings.strumMs));
     onTouch(step.id);
     setChosenId(step.id);
     setRenamed({ id: step.id, from: usualName, to: name });
@@ -100,7 +106,8 @@ export function StepBoard({ song, step, onTouch }: Props): ReactElement {
         shape={voicing}
         chord={named ?? chord}
         tones={chord}
-        ghosts={labelGhosts ? 'labelled' : 'plain'}
+        coming={coming?.voicing}
+        ghosts={coming ? undefined : labelGhosts ? 'labelled' : 'plain'}
         onEdit={chord ? (frets) => choose(voicingOf(frets)) : undefined}
       />
       {chord && voicing && (
@@ -115,7 +122,21 @@ export function StepBoard({ song, step, onTouch }: Props): ReactElement {
       )}
       {/* Its room is kept from the start, or the pager would move from under the finger. */}
       <View style={[layout.row, { minHeight: size.touch }]}>
-        {chosenId === step.id && othersLike(song, step).length > 0 && (
+        {coming && (
+          <Text
+            testID="coming"
+            variant="title"
+            tone="muted"
+            numberOfLines={1}
+            style={[layout.fill, layout.centred]}
+          >
+            <Text variant="title" tone="accent">
+              {labelOf(step)}
+            </Text>
+            {`, then ${labelOf(coming)}`}
+          </Text>
+        )}
+        {!coming && chosenId === step.id && othersLike(song, step).length > 0 && (
           <>
             <Chip
               label="Everywhere in this song"

@@ -29,6 +29,7 @@ type CardProps = {
   position: number;
   look?: 'selected' | 'dragged';
   isSounding: boolean;
+  isComing: boolean;
   onSelect: (stepId: string) => void;
 };
 
@@ -39,6 +40,7 @@ const StepCard = memo(function StepCard({
   position,
   look,
   isSounding,
+  isComing,
   onSelect,
 }: CardProps): ReactElement {
   const styles = useStyles();
@@ -53,6 +55,7 @@ const StepCard = memo(function StepCard({
     pinned && 'pinned',
     hasBadName && 'name does not match',
     isSounding && 'playing',
+    isComing && 'next',
   ];
 
   function act({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
@@ -67,7 +70,12 @@ const StepCard = memo(function StepCard({
       accessibilityActions={ACTIONS}
       onAccessibilityAction={act}
       onPress={() => onSelect(step.id)}
-      style={[styles.card, isSounding && styles.sounding, look && styles[look]]}
+      style={[
+        styles.card,
+        isSounding && styles.sounding,
+        isComing && styles.coming,
+        look && styles[look],
+      ]}
     >
       <ChordBox
         name={hasBadName ? `${name} ?` : name}
@@ -87,12 +95,14 @@ type Props = Pick<CardProps, 'onSelect'> & {
   song: Progression;
   position: number;
   soundingId: string | null;
+  comingId: string | null;
 };
 
 export function StepCards({
   song: { id, pitches, steps },
   position,
   soundingId,
+  comingId,
   onSelect,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -114,6 +124,7 @@ export function StepCards({
             {...{ id, pitches, step, onSelect }}
             position={index}
             isSounding={step.id === soundingId}
+            isComing={step.id === comingId}
             look={isDragged ? 'dragged' : step === steps[position] ? 'selected' : undefined}
           />
         )}
@@ -134,6 +145,7 @@ const useStyles = themedStyles((color) => ({
   },
   selected: { borderColor: color.accent },
   sounding: { backgroundColor: color.accentWash },
+  coming: { borderStyle: 'dashed', borderColor: color.text },
   dragged: { borderColor: color.text },
   pin: { position: 'absolute', bottom: 2, right: 1 },
 }));

@@ -6,37 +6,43 @@ import { Notice } from '../../components/Notice';
 import { Pager } from '../../components/Pager';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import type { Progression } from '../../lib/model/schema';
-import { countLine, describeTransition, fingerLine } from '../../lib/music';
+import { changeAt, timelineOf } from '../../lib/model/progression/timeline';
+import type { Progression, Step } from '../../lib/model/schema';
+import { countLine, describeTransition, fingerLine, type Voicing } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { layout, space } from '../../lib/theme';
 import { ChangeList } from './ChangeList';
 
+type Voiced = Step & { voicing: Voicing };
+
+const isVoiced = (step?: Step): step is Voiced => !!step?.voicing;
+
 type Props = {
   song: Progression;
   position: number;
+  /** What playback goes to next, which a loop can make an earlier chord. */
+  coming?: Step;
   onSelect: (stepId: string) => void;
 };
 
 /** The change from the selected chord to the next that has a voicing. */
-export function TransitionView({ song: { steps, capo }, position, onSelect }: Props): ReactElement {
+export function TransitionView({ song, position, coming, onSelect }: Props): ReactElement {
+  const { steps, capo } = song;
   const leftHanded = useData((data) => data.settings.leftHanded);
   const [isListing, setIsListing] = useState(false);
-  const voiced = steps.flatMap(({ chordName, voicing }, at) =>
-    voicing ? [{ chordName, voicing, at }] : [],
-  );
-  const starts = voiced.slice(0, -1);
-  if (starts.length === 0)
+  const voiced = steps.filter(isVoiced);
+  if (voiced.length < 2)
     return <Notice title="No change to show" detail="It takes two chords with voicings." />;
 
-  const index = Math.max(0, starts.filter(({ at }) => at <= position).length - 1);
-  const [from, to] = voiced.slice(index);
+  const index = changeAt(timelineOf(song), position);
+  const played = [steps[position], coming];
+  const [from, to] = played.every(isVoiced) ? played : voiced.slice(index, index + 2);
   const transition = describeTransition(from.voicing, to.voicing);
   const title = `${from.chordName} to ${to.chordName}`;
   const paging = {
     index,
-    count: starts.length,
-    onChange: (page: number) => onSelect(steps[starts[page].at].id),
+    count: voiced.length - 1,
+    onChange: (page: number) => onSelect(voiced[page].id),
   };
 
   function jump(page: number): void {

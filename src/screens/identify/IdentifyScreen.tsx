@@ -4,8 +4,8 @@ import { Fretboard } from '../../components/fretboard/Fretboard';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { strum } from '../../lib/audio/patterns';
-import { playBar } from '../../lib/audio/player';
+import { strum } from '../../lib/audio/phrases';
+import { playPhrase } from '../../lib/audio/player';
 import { RANGES } from '../../lib/model/ranges';
 import {
   identifyShape,
@@ -80,7 +80,7 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
             icon="play"
             repeats
             disabled={sounding.length === 0}
-            onPress={() => playBar(strum(sounding, strumMs))}
+            onPress={() => playPhrase(strum(sounding, strumMs))}
           />
           <AddToProgression
             isSmall

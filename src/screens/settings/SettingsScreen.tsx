@@ -6,7 +6,7 @@ import { Header } from '../../components/Header';
 import { StepperRow, SwitchRow } from '../../components/Row';
 import { PushedScreen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
-import { Text } from '../../components/Text';
+import { SectionHeading, Text } from '../../components/Text';
 import { LABEL_MODES, RANGES } from '../../lib/model/ranges';
 import { useData } from '../../lib/state/data';
 import { changeSettings, clearAllData } from '../../lib/state/settingsActions';
@@ -19,9 +19,7 @@ import { OwnTuningActions } from './OwnTuningActions';
 function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View style={styles.section}>
-      <Text role="heading" variant="section" tone="muted">
-        {title}
-      </Text>
+      <SectionHeading>{title}</SectionHeading>
       {children}
     </View>
   );
@@ -120,6 +118,6 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactEle
 }
 
 const styles = StyleSheet.create({
-  section: { paddingVertical: space.m },
+  section: { paddingBottom: space.m },
   spaced: { marginTop: space.m },
 });

@@ -93,13 +93,3 @@ export function slid(voicing: Voicing, by: number, maxFret: number): Voicing | n
   const barres = voicing.barres.map((barre) => ({ ...barre, fret: barre.fret + by }));
   return { ...voicing, frets, barres, baseFret: voicing.baseFret + by };
 }
-
-/** The step to play after `earlier[position]`, whatever was moved or removed since. */
-export function positionAfter(steps: Step[], earlier: Step[], position: number): number {
-  if (steps === earlier) return position + 1;
-  const places = new Map(steps.map(({ id }, at) => [id, at]));
-  const own = places.get(earlier[position].id);
-  if (own !== undefined) return own + 1;
-  const survivor = earlier.slice(position).find(({ id }) => places.has(id));
-  return survivor ? places.get(survivor.id)! : steps.length;
-}

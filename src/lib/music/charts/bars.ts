@@ -1,5 +1,5 @@
-/** The part of a step that lies in one bar. */
-export type Cell<Step> = { step: Step; beats: number; isStart: boolean };
+/** The part of a step that lies in one bar, `offset` beats into the step. */
+export type Cell<Step> = { step: Step; beats: number; offset: number; isStart: boolean };
 
 export type ChartBar<Step> = { section?: string; cells: Cell<Step>[] };
 
@@ -19,7 +19,7 @@ export function intoBars<Step extends { beats: number; section?: string }>(
         room = beatsPerBar;
       }
       const beats = Math.min(left, room);
-      bars[bars.length - 1].cells.push({ step, beats, isStart });
+      bars[bars.length - 1].cells.push({ step, beats, offset: step.beats - left, isStart });
       left -= beats;
       room -= beats;
     }

@@ -18,7 +18,7 @@ type CellProps = Omit<ChartCell, 'step'> & {
   isFaulty: boolean;
   isSelected: boolean;
   isSounding: boolean;
-  onSelect?: (id: string) => void;
+  onSelect?: (id: string, beat: number) => void;
 };
 
 /** Bare text, since one edit can shift every cell in view and a `Touchable` is several views. */
@@ -32,7 +32,7 @@ const ChordCell = memo(function ChordCell(props: CellProps): ReactElement {
       aria-label={
         onSelect && props.spoken + (isSounding ? ', playing' : isSelected ? ', selected' : '')
       }
-      onPress={onSelect && (() => onSelect(id))}
+      onPress={onSelect && (() => onSelect(id, props.offset))}
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
       style={[
@@ -60,19 +60,19 @@ type Props = {
   selectedId?: string;
   soundingId?: string | null;
   isFaulty?: (step: ChartCell['step']) => boolean;
-  onSelect?: (id: string) => void;
+  onSelect?: (id: string, beat: number) => void;
 };
 
 function isSameRow({ row: one, ...before }: Props, { row: other, ...after }: Props): boolean {
   const [cells, otherCells] = [one.bars.flat(), other.bars.flat()];
-  const isSameCell = ({ step, beats, isStart, fontSize }: ChartCell, at: number): boolean => {
+  const isSameCell = ({ step, beats, offset, fontSize }: ChartCell, at: number): boolean => {
     const twin = otherCells[at];
     const isMarkedAlike = (mark: 'selectedId' | 'soundingId'): boolean =>
       (before[mark] === step.id) === (after[mark] === step.id);
     return (
       step === twin.step &&
       beats === twin.beats &&
-      isStart === twin.isStart &&
+      offset === twin.offset &&
       fontSize === twin.fontSize &&
       isMarkedAlike('selectedId') &&
       isMarkedAlike('soundingId')

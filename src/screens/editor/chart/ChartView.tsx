@@ -14,11 +14,11 @@ import { Bars } from './Bars';
 
 const ShapeBox = memo(function ShapeBox({
   step,
-  isCurrent,
+  look,
   onOpen,
 }: {
   step: Step;
-  isCurrent: boolean;
+  look?: 'current' | 'coming';
   onOpen: (id: string) => void;
 }): ReactElement {
   const styles = useStyles();
@@ -29,7 +29,7 @@ const ShapeBox = memo(function ShapeBox({
       testID="chart-box"
       aria-label={`${labelOf(step)}, ${voicing ? formatShape(voicing.frets) : 'no voicing'}`}
       onPress={() => onOpen(id)}
-      style={isCurrent && styles.current}
+      style={look && styles[look]}
     >
       <ChordBox name={labelOf(step)} voicing={voicing} blank="No voicing" leftHanded={leftHanded} />
     </Touchable>
@@ -40,7 +40,8 @@ type Props = {
   song: Progression;
   step: Step;
   soundingId: string | null;
-  onSelect: (id: string) => void;
+  comingId: string | null;
+  onSelect: (id: string, beat: number) => void;
   onOpen: (id: string) => void;
 };
 
@@ -49,12 +50,15 @@ export function ChartView({
   song: { steps, beatsPerBar, pitches },
   step,
   soundingId,
+  comingId,
   onSelect,
   onOpen,
 }: Props): ReactElement {
   const styles = useStyles();
   const shapes = useMemo(() => differentShapes(steps), [steps]);
-  const current = shapes.findIndex((own) => shapeKey(own) === shapeKey(step));
+  const [current, coming] = [step, steps.find(({ id }) => id === comingId)].map((wanted) =>
+    shapes.findIndex((own) => wanted && shapeKey(own) === shapeKey(wanted)),
+  );
   const isFaulty = useCallback(
     (own: Step) => isMisnamed(own, pitches) || (own.chordName !== null && !own.voicing),
     [pitches],
@@ -78,7 +82,7 @@ export function ChartView({
           renderItem={({ item, index }) => (
             <ShapeBox
               step={index === current ? step : item}
-              isCurrent={index === current}
+              look={index === current ? 'current' : index === coming ? 'coming' : undefined}
               onOpen={onOpen}
             />
           )}
@@ -107,6 +111,13 @@ const useStyles = themedStyles((color) => ({
     marginLeft: space.l,
     borderBottomWidth: 1,
     borderColor: color.divider,
+  },
+  coming: {
+    borderRadius: size.radius,
+    outlineWidth: 1,
+    outlineOffset: -1,
+    outlineStyle: 'dashed',
+    outlineColor: color.text,
   },
   current: { borderRadius: size.radius, backgroundColor: color.accentWash },
 }));

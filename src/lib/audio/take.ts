@@ -1,0 +1,125 @@
+import type {
+  AudioBuffer,
+  AudioBufferSourceNode,
+  AudioContext,
+  GainNode,
+} from 'react-native-audio-api';
+import { CLICK, type Note, type Phrase } from './phrases';
+
+/** Leaves room for seven strings and the click at once. */
+const MASTER_GAIN = 0.22;
+const DAMP_TIME_CONSTANT = 0.015;
+const DAMP_SECONDS = 0.12;
+
+export type Sample = { pitch: number; buffer: AudioBuffer; onset: number };
+export type Instrument = { strings: Sample[]; click: Sample };
+
+/** One play's notes, on the audio clock. */
+export type Take = {
+  now: () => number;
+  /** Returns a function that takes the phrase back. Later phrases must be taken back first. */
+  book: (phrase: Phrase, start: number) => () => void;
+  damp: () => void;
+};
+
+type Sound = {
+  voice: number;
+  source: AudioBufferSourceNode;
+  gain: GainNode;
+  /** When the recording runs out. */
+  end: number;
+  dampedAt: number;
+};
+
+const silentAt = ({ end, dampedAt }: Sound): number => Math.min(end, dampedAt + DAMP_SECONDS);
+
+function nearest(all: Sample[], pitch: number): Sample {
+  return all.reduce((best, sample) =>
+    Math.abs(sample.pitch - pitch) < Math.abs(best.pitch - pitch) ? sample : best,
+  );
+}
+
+function fadeOut(node: GainNode, at: number): void {
+  node.gain.setTargetAtTime(0, at, DAMP_TIME_CONSTANT);
+}
+
+/** Infinity lets the sound ring again. */
+function dampAt(sound: Sound, at: number): void {
+  if (at === Infinity) sound.gain.gain.cancelScheduledValues(sound.dampedAt);
+  else fadeOut(sound.gain, at);
+  sound.dampedAt = at;
+  sound.source.stop(silentAt(sound));
+}
+
+export function createTake(audio: AudioContext, { strings, click }: Instrument): Take {
+  const master = audio.createGain();
+  master.gain.value = MASTER_GAIN;
+  master.connect(audio.destination);
+  // On a phone each source holds its own copy of the recording, so finished ones are let go.
+  const sounds = new Set<Sound>();
+
+  function release(sound: Sound): void {
+    if (sounds.delete(sound)) sound.gain.disconnect();
+  }
+
+  function pluck({ voice, pitch, level = 1 }: Note, at: number): Sound {
+    const sample = voice === CLICK ? click : nearest(strings, pitch);
+    const rate = 2 ** ((pitch - sample.pitch) / 12);
+    const [source, gain] = [audio.createBufferSource(), audio.createGain()];
+    const sound = {
+      voice,
+      source,
+      gain,
+      end: at + sample.buffer.duration / rate,
+      dampedAt: Infinity,
+    };
+    source.buffer = sample.buffer;
+    source.playbackRate.value = rate;
+    gain.gain.value = level;
+    source.connect(gain);
+    gain.connect(master);
+    source.start(at, sample.onset);
+    source.stop(sound.end);
+    sounds.add(sound);
+    return sound;
+  }
+
+  return {
+    now: () => audio.currentTime,
+    book({ notes, damps }, start) {
+      const now = audio.currentTime;
+      for (const sound of sounds) if (silentAt(sound) < now) release(sound);
+
+      const damped: Sound[] = [];
+      function dampStrings(at: number, voice?: number): void {
+        for (const sound of sounds) {
+          const isRinging = sound.dampedAt === Infinity && at < sound.end;
+          if (!isRinging || sound.voice !== (voice ?? sound.voice)) continue;
+          dampAt(sound, at);
+          damped.push(sound);
+        }
+      }
+      if (damps) dampStrings(start);
+      const plucked = notes.map((note) => {
+        dampStrings(start + note.at, note.voice);
+        return pluck(note, start + note.at);
+      });
+      return () => {
+        for (const sound of damped) dampAt(sound, Infinity);
+        for (const sound of plucked) {
+          sound.source.stop(0);
+          release(sound);
+        }
+      };
+    },
+    damp() {
+      const now = audio.currentTime;
+      fadeOut(master, now);
+      for (const sound of sounds) sound.source.stop(Math.min(silentAt(sound), now + DAMP_SECONDS));
+      setTimeout(() => {
+        sounds.forEach(release);
+        master.disconnect();
+      }, 2000 * DAMP_SECONDS);
+    },
+  };
+}
