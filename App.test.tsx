@@ -3,6 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo, AppState } from 'react-native';
 import Haptics from 'react-native-haptic-feedback';
 import { App } from './App';
+import { phone } from './jest/files';
 import { quit, relaunch } from './jest/launch';
 import { disk } from './jest/sqlite';
 import { changeSettings } from './src/lib/state/settingsActions';
@@ -37,6 +38,7 @@ const cards = () => screen.getAllByTestId('card').map((card) => card.props.acces
 beforeEach(async () => {
   jest.useRealTimers();
   await disk.reset();
+  phone.reset();
   jest.useFakeTimers();
   jest.clearAllMocks();
 });
@@ -58,6 +60,14 @@ test('all text is inside a Text', async () => {
     await press(view, 'radio');
     expectNoStrayText();
   }
+  for (const sheet of [/^Practice/, 'Print or share']) {
+    await press(sheet);
+    expectNoStrayText();
+    await press('Close');
+  }
+  await press('Voicing', 'radio');
+  await press('Play');
+  expectNoStrayText();
   await press('Settings');
   expectNoStrayText();
 });
@@ -179,4 +189,66 @@ test('an edit during playback acts on the tapped chord, and playback skips nothi
   expect(playing()).toBe('1. Am');
   await wait(1500);
   expect(playing()).toBe('2. F');
+});
+
+test('a song is shared as a PDF and as ChordPro, and the copies go at the next launch', async () => {
+  await launch();
+  await createProgression('C', 'Am');
+  fireEvent.changeText(screen.getByLabelText('Progression name'), 'AC/DC <3 🎸');
+  await press('Print or share');
+  await press('A4', 'radio');
+  for (const action of ['Share as PDF', 'Share as PDF', 'Share as ChordPro']) await press(action);
+  expect(phone.shared).toMatchObject([
+    { name: 'AC DC 3 🎸.pdf', mimeType: 'application/pdf', text: '%PDF' },
+    { name: 'AC DC 3 🎸.pdf' },
+    { name: 'AC DC 3 🎸.cho', text: expect.stringContaining('{title: AC/DC <3 🎸}') },
+  ]);
+  expect(phone.printed[0]).toMatchObject({ width: 595, height: 842, margins: { left: 40 } });
+  screen.unmount();
+  await launch();
+  expect(phone.files.size).toBe(0);
+});
+
+test('cancelling the print dialog is no failure, though iOS reports it as one', async () => {
+  await launch();
+  await createProgression('C');
+  await press('Print or share');
+  await press('Print');
+  expect(phone.printed[0].html).toContain('<figure>');
+  phone.printError = 'ERR_PRINT_INCOMPLETE';
+  await press('Print');
+  expect(screen.queryAllByText("Couldn't print")).toEqual([]);
+  phone.printError = 'ERR_PRINTING_JOB_FAILED';
+  await press('Print');
+  expect(screen.getAllByText("Couldn't print")).not.toEqual([]);
+});
+
+test('a file is previewed and opened under its own name, and cancelling opens nothing', async () => {
+  await launch();
+  await press(/^Progressions/);
+  await press('Open a file');
+  expect(screen.getByText('No progressions yet')).toBeOnTheScreen();
+  const content = Buffer.from('\ufeff{define: G frets 355433}\r\n[G]la [C]la', 'utf16le');
+  phone.chosen = { name: 'Für Anna.cho', content };
+  await press('Open a file');
+  await press('Add 2 chords');
+  await press('Voicing', 'radio');
+  expect(cards()).toEqual(['1. G, 355433, pinned', '2. C, x32010']);
+  expect(screen.getByLabelText('Progression name')).toHaveDisplayValue('Für Anna');
+});
+
+test('Clear all data offers a backup, which restores', async () => {
+  await launch();
+  await createProgression('C');
+  await press('Settings');
+  for (const action of ['Clear all data', 'Back up first', 'Delete everything'])
+    await press(action);
+  expect(disk.dump().progressions).toEqual([]);
+  phone.chosen = { name: phone.shared[0].name, content: phone.shared[0].text };
+  await press('Restore');
+  await press('Choose a file');
+  expect(screen.getByText('1 new: Untitled')).toBeOnTheScreen();
+  expectNoStrayText();
+  await press('Add to this app');
+  expect(disk.dump().progressions).toMatchObject([{ opening: 'C' }]);
 });

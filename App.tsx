@@ -5,6 +5,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from './src/components/Banner';
 import { Shield } from './src/components/Shield';
 import { Toast } from './src/components/Toast';
+import { forgetSharedFiles } from './src/lib/files';
 import { openData, useData } from './src/lib/state/data';
 import { size, themedStyles } from './src/lib/theme';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -20,7 +21,11 @@ export function App(): ReactElement {
   const styles = useStyles();
   const status = useData((data) => data.status);
   const isUnsaved = useData((data) => data.isUnsaved);
-  useEffect(() => void openData(), []);
+  useEffect(() => {
+    void openData();
+    // The cache is also the system's to clear, so a failure loses nothing.
+    forgetSharedFiles().catch(() => {});
+  }, []);
 
   return (
     <GestureHandlerRootView style={styles.window}>

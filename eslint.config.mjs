@@ -5,9 +5,13 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.*', 'e2e/**', 'jest/**'];
 
-/** Each of these packages is imported in one file only. */
+/** Each of these packages is imported in one adapter only. */
 const ADAPTERS = {
   'expo-asset': 'src/lib/audio/recordings.ts',
+  'expo-document-picker': 'src/lib/files/index*.ts',
+  'expo-file-system': 'src/lib/files/index*.ts',
+  'expo-print': 'src/lib/files/index*.ts',
+  'expo-sharing': 'src/lib/files/index*.ts',
   'expo-keep-awake': 'src/lib/keepAwake.ts',
   'expo-sqlite': 'src/lib/storage/database.ts',
   'react-native-audio-api': 'src/lib/audio/guitar.ts',
@@ -34,9 +38,9 @@ const FORBIDDEN = {
   'src/lib/music/*/*': [pure('^(?!\\.)|^\\.\\./\\.\\.')],
 };
 
-function importRules(files, patterns, ownPackage) {
+function importRules(files, patterns) {
   const paths = Object.entries(ADAPTERS)
-    .filter(([name]) => name !== ownPackage)
+    .filter(([, file]) => file !== files)
     .map(([name, file]) => ({ name, allowTypeImports: true, message: `Use it through ${file}.` }));
   return {
     files: [files],
@@ -71,7 +75,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   Object.entries(FORBIDDEN).map(([files, patterns]) => importRules(files, patterns)),
-  Object.entries(ADAPTERS).map(([name, file]) =>
-    importRules(file, FORBIDDEN[`src/${file.split('/')[1]}/**`], name),
+  Object.values(ADAPTERS).map((file) =>
+    importRules(file, FORBIDDEN[`src/${file.split('/')[1]}/**`]),
   ),
 );

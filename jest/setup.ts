@@ -19,3 +19,11 @@ jest.mock('expo-keep-awake', () => ({
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///note.mp3' }) }) },
 }));
+// A phone has no Buffer. With Node's, the library would take Expo's UTF-8 decoder for a full one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});

@@ -136,6 +136,32 @@ export class App {
     await this.page.getByRole('button', { name: /^Add \d+ chords?$/ }).tap();
   }
 
+  /** The file that a button saves. */
+  async download(button) {
+    const [file] = await Promise.all([this.page.waitForEvent('download'), this.tap(button)]);
+    return { name: file.suggestedFilename(), path: await file.path() };
+  }
+
+  /** `file` is a path, or the contents of a file called `name`. */
+  async upload(button, file, name = 'file') {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button)]);
+    await chooser.setFiles(
+      typeof file === 'string' ? file : { name, mimeType: 'text/plain', buffer: file },
+    );
+  }
+
+  /** Prints the song that is open, and returns the page that went to the printer. */
+  async print(paper) {
+    await this.tap('Print or share');
+    await this.option(paper).tap();
+    await this.tap('Print or save as PDF');
+    const html = await this.page
+      .locator('iframe')
+      .evaluate((frame) => (frame.remove(), frame.srcdoc));
+    await this.closeSheet();
+    return html;
+  }
+
   chart = () => this.part('chart-chord').allTextContents();
 
   async optimize() {

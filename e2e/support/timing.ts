@@ -9,7 +9,7 @@ export async function time({ page }, selector, act) {
   await page.evaluate((watched) => {
     const look = () =>
       [...document.querySelectorAll(watched)]
-        .map((part) => part.ariaLabel ?? part.textContent)
+        .map((part) => part.ariaLabel ?? (part.textContent || part.tagName))
         .join();
     const before = look();
     let start;

@@ -7,7 +7,7 @@ import { tuningLabel } from '../lib/model/tunings';
 import { space } from '../lib/theme';
 import { Text } from './Text';
 
-const EDITED = new Intl.DateTimeFormat(undefined, {
+export const TIME_FORMAT = new Intl.DateTimeFormat(undefined, {
   year: 'numeric',
   month: 'short',
   day: 'numeric',
@@ -34,7 +34,7 @@ export function ProgressionLabel({ listing, tunings, remark }: Props): ReactElem
       <Text
         variant="caption"
         tone="muted"
-      >{`${counted(stepCount, 'chord')} · ${guitar} · ${remark ?? EDITED.format(updatedAt)}`}</Text>
+      >{`${counted(stepCount, 'chord')} · ${guitar} · ${remark ?? TIME_FORMAT.format(updatedAt)}`}</Text>
     </View>
   );
 }

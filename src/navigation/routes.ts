@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { SongFile } from '../lib/model/songFile';
 
 export type RootRoutes = {
   Tabs: undefined;
@@ -8,7 +9,10 @@ export type RootRoutes = {
   TuningEditor: { id: string } | undefined;
 };
 export type TabRoutes = { Chords: undefined; Progressions: undefined; Identify: undefined };
-export type ProgressionRoutes = { ProgressionList: undefined; ProgressionEditor: { id: string } };
+export type ProgressionRoutes = {
+  ProgressionList: undefined;
+  ProgressionEditor: { id: string; file?: SongFile };
+};
 
 export type RootScreen<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;
 

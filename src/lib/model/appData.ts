@@ -16,6 +16,8 @@ export type AppData = {
   clearings: number;
 };
 
+const LETTER_COUNTRIES = /-(US|CA|MX|PH|CL|CO|VE)\b/;
+
 export const DEFAULT_SETTINGS: Settings = {
   stringCount: 6,
   tuningId: 'standard',
@@ -27,6 +29,9 @@ export const DEFAULT_SETTINGS: Settings = {
   haptics: true,
   countIn: false,
   click: false,
+  paper: LETTER_COUNTRIES.test(new Intl.DateTimeFormat().resolvedOptions().locale)
+    ? 'letter'
+    : 'a4',
   maxFret: DEFAULT_FILTERS.maxFret,
   maxStretch: DEFAULT_FILTERS.maxStretch,
   recentChords: [],

@@ -19,6 +19,20 @@ export function nameLengthFault(name: string, limit: number): string | null {
   return length > limit ? `A name can have at most ${limit} characters. This has ${length}.` : null;
 }
 
+/** With its ending, still under the 255 bytes that file systems allow. */
+const MAX_FILE_CHARACTERS = 60;
+
+/** A name that is safe on any phone or computer, and stays one file in one folder. */
+export function fileName(name: string, extension: string): string {
+  const plain = tidyName(name.replace(/[<>:"/\\|?*%^`{}[\]\p{Cc}]/gu, ' '));
+  const stem = [...plain]
+    .slice(0, MAX_FILE_CHARACTERS)
+    .join('')
+    .replace(/^[. ]+|[. ]+$/g, '');
+  const isReserved = /^(con|prn|aux|nul|com\d|lpt\d|)$/i.test(stem);
+  return `${isReserved ? `${stem} song`.trim() : stem}.${extension}`;
+}
+
 export function newId(): string {
   return Date.now().toString(36) + Math.random().toString(36).slice(2, 10);
 }

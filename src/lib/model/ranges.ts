@@ -6,6 +6,9 @@ export type LabelMode = (typeof LABEL_MODES)[number];
 export const PATTERNS = ['chord', 'beat', 'downUp', 'picking'] as const;
 export type Pattern = (typeof PATTERNS)[number];
 
+export const PAPERS = ['a4', 'letter'] as const;
+export type Paper = (typeof PAPERS)[number];
+
 export const STRING_COUNTS = [6, 7] as const;
 
 export type Range = { min: number; max: number; step?: number };

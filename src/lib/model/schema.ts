@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { BAR_RANGE, BEATS_RANGE, CAPO_RANGE, MAX_STEPS, STYLES, TEMPO_RANGE } from '../music';
-import { LABEL_MODES, PATTERNS, RANGES, STRING_COUNTS, type Range } from './ranges';
-import { pitchFaults } from './tunings';
+import { LABEL_MODES, PAPERS, PATTERNS, RANGES, STRING_COUNTS, type Range } from './ranges';
+import { isTuning } from './tunings';
 
 // All that is stored. The types come from here, and whatever is read back is checked here.
 
@@ -15,10 +15,7 @@ const string = within({ min: 0, max: 6 });
 
 const pitches = v.pipe(
   v.array(v.number()),
-  v.check(
-    (list) =>
-      STRING_COUNTS.some((count) => count === list.length) && !pitchFaults(list).some(Boolean),
-  ),
+  v.check((list) => isTuning(list)),
   v.readonly(),
 );
 
@@ -34,6 +31,7 @@ export const SettingsSchema = v.object({
   haptics: v.boolean(),
   countIn: v.boolean(),
   click: v.boolean(),
+  paper: v.picklist(PAPERS),
   maxFret: within(RANGES.maxFret),
   maxStretch: within(RANGES.maxStretch),
   /** Latest first. */

@@ -1,9 +1,9 @@
 import { octaveOf, pitchName, spellTogether } from '../music';
 import { nameKey, nameLengthFault } from './names';
-import { isWithin } from './ranges';
+import { isWithin, STRING_COUNTS } from './ranges';
 import type { Listing, Settings, Tuning } from './schema';
 
-const MAX_NAME_LENGTH = 30;
+export const MAX_TUNING_NAME = 30;
 const PITCH_RANGE = { min: 28, max: 72 };
 const MAX_STRING_GAP = 12;
 
@@ -50,13 +50,13 @@ export function isSameTuning(one: readonly number[], other: readonly number[]): 
   return one.join() === other.join();
 }
 
-/** The name of the tuning that a progression is in, or its notes if that tuning has changed or gone. */
+/** The name of the tuning that a progression is in, or its notes if no tuning here has them. */
 export function tuningLabel(
   { tuningId, pitches }: Pick<Listing, 'tuningId' | 'pitches'>,
   own: Tuning[],
 ): string {
-  const tuning = allTunings(own).find(({ id }) => id === tuningId);
-  return tuning && isSameTuning(tuning.pitches, pitches) ? tuning.name : spellTuning(pitches);
+  const alike = allTunings(own).filter((tuning) => isSameTuning(tuning.pitches, pitches));
+  return (alike.find(({ id }) => id === tuningId) ?? alike.at(0))?.name ?? spellTuning(pitches);
 }
 
 /** Guitarists count strings from the highest, so index 0 of six is "String 6". */
@@ -70,7 +70,7 @@ export function tuningNameFault(name: string, own: Tuning[], edited?: Tuning): s
   if (!wanted) return 'Give the tuning a name.';
   const isKept = !!edited && nameKey(edited.name) === wanted;
   const isTaken = !isKept && allTunings(own).some((tuning) => nameKey(tuning.name) === wanted);
-  return isTaken ? 'Another tuning has this name.' : nameLengthFault(name, MAX_NAME_LENGTH);
+  return isTaken ? 'Another tuning has this name.' : nameLengthFault(name, MAX_TUNING_NAME);
 }
 
 /** For each string, what is wrong with its pitch, or null. */
@@ -86,4 +86,10 @@ export function pitchFaults(pitches: readonly number[]): (string | null)[] {
       ? `${describe(string)} is more than an octave from ${describe(string - 1).replace('S', 's')}.`
       : null;
   });
+}
+
+export function isTuning(pitches: readonly number[]): boolean {
+  return (
+    STRING_COUNTS.some((count) => count === pitches.length) && !pitchFaults(pitches).some(Boolean)
+  );
 }

@@ -23,6 +23,7 @@ export { intoBars, type Cell, type ChartBar } from './charts/bars';
 export * from './charts/chart';
 export { readChart, type ChartResult } from './charts/readChart';
 export { writeChart } from './charts/writeChart';
+export { numberShapes, writeChordPro } from './charts/writeChordPro';
 export { CAPO_RANGE, suggestCapos } from './key/capo';
 export { findKey, keyName, moveKey, type Key } from './key/findKey';
 export { transposeNames } from './key/transpose';

@@ -86,6 +86,13 @@ export function pitchName(pitch: number): string {
   return plainNoteName(pitch) + String(octaveOf(pitch));
 }
 
+/** `'E2'` is 40, and anything but a note and its octave is NaN. */
+export function pitchOfName(name: string): number {
+  const [, letter, accidental, octave] = /^([A-G])([#b]?)(\d)$/.exec(name) ?? [];
+  if (!letter) return NaN;
+  return 12 * (Number(octave) + 1) + notePitchClass(letter) + shiftOf(accidental);
+}
+
 /** A set of pitch classes as twelve bits, which keeps the searches fast without a JIT. */
 export function pitchMask(semitones: readonly number[], root = 0): number {
   return semitones.reduce((mask, above) => mask | (1 << ((root + above) % 12)), 0);

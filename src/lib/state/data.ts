@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 import { EMPTY_DATA, type AppData } from '../model/appData';
-import type { Tuning } from '../model/schema';
+import type { Listing, Progression, Tuning } from '../model/schema';
 import { chosenTuning } from '../model/tunings';
 import { deleteDatabase, openStorage, type Storage, type StorageFault } from '../storage';
+import { reportProgress } from './progress';
 import { showToast } from './toast';
 
 const RETRY_MS = 2000;
@@ -23,7 +24,7 @@ let storage: Storage | null = null;
 let retry: ReturnType<typeof setTimeout> | undefined;
 
 async function connect(): Promise<boolean> {
-  const opened = await openStorage();
+  const opened = await openStorage(reportProgress);
   storage = typeof opened === 'string' ? null : opened;
   useData.setState(
     typeof opened === 'string' ? { status: opened } : { ...opened.data, status: 'stored' },
@@ -62,6 +63,25 @@ export function edit(change: (data: AppData) => Partial<AppData>): Promise<boole
   return save();
 }
 
+/** Stores a change, with the steps of the songs that it lists, and shows it only if that succeeds. */
+export function commit(
+  change: (data: AppData) => Partial<AppData>,
+  songs: Progression[],
+): Promise<void> {
+  return storage!.commit(change, songs, () => void edit(change));
+}
+
+/** A progression with its steps, without keeping it in the store. */
+export async function loadSong(listing: Listing): Promise<Progression> {
+  const { stepCount: _count, opening: _opening, deletedAt: _deleted, ...details } = listing;
+  return (
+    useData.getState().opened[listing.id] ?? {
+      ...details,
+      steps: await storage!.loadSteps(listing),
+    }
+  );
+}
+
 /** Resolves to whether the progression is now in the store, with its steps. */
 export async function openProgression(id: string): Promise<boolean> {
   const { opened, listings } = useData.getState();
@@ -69,8 +89,7 @@ export async function openProgression(id: string): Promise<boolean> {
   const listing = listings.find((own) => own.id === id);
   if (!listing || !storage) return false;
   try {
-    const { stepCount: _count, opening: _opening, deletedAt: _deleted, ...details } = listing;
-    const song = { ...details, steps: await storage.loadSteps(listing) };
+    const song = await loadSong(listing);
     useData.setState((data) => ({ opened: { [id]: song, ...data.opened } }));
     return true;
   } catch {

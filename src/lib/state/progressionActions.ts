@@ -1,8 +1,11 @@
+import { pickText } from '../files';
 import { newId } from '../model/names';
 import { fitTitle, newProgression } from '../model/progression/progression';
+import { MAX_SONG_BYTES, songFileFault, type SongFile } from '../model/songFile';
 import { currentTuning, edit, openProgression, useData } from './data';
 import { useLookup } from './lookup';
 import { storeSong } from './songEdits';
+import { showToast } from './toast';
 
 const UNDO_MS = 5000;
 
@@ -24,6 +27,14 @@ export function createProgression(): string {
   );
   useData.setState(({ opened }) => ({ opened: { ...opened, [song.id]: song } }));
   return song.id;
+}
+
+/** Null if the player cancels, or has been told why the file will not do. */
+export async function pickSong(): Promise<SongFile | null> {
+  const file = await pickText(MAX_SONG_BYTES);
+  const fault = file && songFileFault(file.text);
+  if (fault) showToast(fault);
+  return file && !fault ? { title: file.name.replace(/\.\w+$/, ''), text: file.text! } : null;
 }
 
 export async function duplicateProgression(id: string): Promise<boolean> {

@@ -5,6 +5,7 @@ import { chosenTuning } from '../model/tunings';
 import { edit, startAfresh, useData } from './data';
 import { useIdentify } from './identify';
 import { useLookup } from './lookup';
+import { withProgress } from './progress';
 import { useHistory } from './songEdits';
 
 /**
@@ -61,5 +62,7 @@ export function clearAllData(): Promise<boolean> {
   useIdentify.setState(useIdentify.getInitialState());
   useHistory.setState({}, true);
   if (useData.getState().status !== 'stored') return startAfresh();
-  return edit(({ clearings }) => ({ ...EMPTY_DATA, clearings: clearings + 1 }));
+  return withProgress('Clearing', () =>
+    edit(({ clearings }) => ({ ...EMPTY_DATA, clearings: clearings + 1 })),
+  );
 }

@@ -1,5 +1,5 @@
 import type { AppData } from '../model/appData';
-import type { Listing, Step } from '../model/schema';
+import type { Listing, Progression, Step } from '../model/schema';
 import { openDatabase } from './database';
 import { readData, readSteps } from './read';
 import { writeChanges } from './write';
@@ -11,12 +11,21 @@ export type Storage = {
   data: AppData;
   /** Writes all that differs from the last save that succeeded, so each call retries any failure. */
   save: (data: AppData) => Promise<void>;
+  /** Writes a change that is not yet on screen. `onStored` must apply it, before any later save. */
+  commit: (
+    change: (data: AppData) => Partial<AppData>,
+    songs: Progression[],
+    onStored: () => void,
+  ) => Promise<void>;
   loadSteps: (listing: Listing) => Promise<Step[]>;
 };
 
 export type StorageFault = 'newer' | 'unreadable';
 
-export async function openStorage(): Promise<Storage | StorageFault> {
+/** `onProgress` is told what share of each write is done. */
+export async function openStorage(
+  onProgress: (share: number) => void,
+): Promise<Storage | StorageFault> {
   try {
     const database = await openDatabase();
     if (database === 'newer') return database;
@@ -37,10 +46,21 @@ export async function openStorage(): Promise<Storage | StorageFault> {
         latest = data;
         return enqueue(async () => {
           const target = latest;
-          await writeChanges(database, saved, target);
+          await writeChanges(database, saved, target, onProgress);
           saved = target;
         });
       },
+      commit: (change, songs, onStored) =>
+        enqueue(async () => {
+          const target = { ...saved, ...change(saved) };
+          const opened = {
+            ...saved.opened,
+            ...Object.fromEntries(songs.map((song) => [song.id, song])),
+          };
+          await writeChanges(database, saved, { ...target, opened }, onProgress);
+          saved = target;
+          onStored();
+        }),
       loadSteps: (listing) => enqueue(() => readSteps(database, listing)),
     };
   } catch {

@@ -9,6 +9,7 @@ type Statement = [sql: string, values: Value[]];
 type Table = 'settings' | 'tunings' | 'progressions';
 
 const TABLES: Table[] = ['settings', 'tunings', 'progressions'];
+const CLEAR_BATCH = 100;
 
 const slots = (count: number): string => `(${Array(count).fill('?').join(', ')})`;
 
@@ -59,7 +60,12 @@ function settingChanges(before: Settings, after: Settings): Statement[] {
 function changes(before: AppData, after: AppData): Statement[] {
   if (before.clearings !== after.clearings) {
     const clear = TABLES.map((table): Statement => [`DELETE FROM ${table}`, []]);
-    return [...clear, ...changes({ ...EMPTY_DATA, clearings: after.clearings }, after)];
+    // In batches first, so that progress can be shown.
+    const batches = Array<Statement>(Math.floor(before.listings.length / CLEAR_BATCH)).fill([
+      'DELETE FROM progressions WHERE rowid IN (SELECT rowid FROM progressions LIMIT ?)',
+      [CLEAR_BATCH],
+    ]);
+    return [...batches, ...clear, ...changes({ ...EMPTY_DATA, clearings: after.clearings }, after)];
   }
   return [
     ...deletions('tunings', before.tunings, after.tunings),
@@ -83,10 +89,14 @@ export async function writeChanges(
   database: Database,
   before: AppData,
   after: AppData,
+  onProgress: (share: number) => void,
 ): Promise<void> {
   const statements = changes(before, after);
   if (statements.length === 0) return;
   await database.withTransactionAsync(async () => {
-    for (const [sql, values] of statements) await database.runAsync(sql, values);
+    for (const [done, [sql, values]] of statements.entries()) {
+      onProgress(done / statements.length);
+      await database.runAsync(sql, values);
+    }
   });
 }

@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { Footer, Page } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import type { Progression } from '../../lib/model/schema';
+import type { SongFile } from '../../lib/model/songFile';
 import { useData } from '../../lib/state/data';
 import { layout, space } from '../../lib/theme';
 import type { ProgressionScreen } from '../../navigation/routes';
@@ -14,6 +15,7 @@ import { EntryPanel } from './entry/EntryPanel';
 import { fillsScreen, useEntry } from './entry/useEntry';
 import { Transport } from './practice/Transport';
 import { usePractice } from './practice/usePractice';
+import { ShareButton } from './share/ShareButton';
 import { OptimizeButton, RevoiceBanner } from './SolverControls';
 import { SongSetup } from './SongSetup';
 import { StepBar } from './StepBar';
@@ -25,15 +27,15 @@ import { useSelection } from './useSelection';
 
 const VIEWS = ['Chart', 'Voicing', 'Transition'] as const;
 
-type Props = { song: Progression; onBack: () => void; onSettings: () => void };
+type Props = { song: Progression; file?: SongFile; onBack: () => void; onSettings: () => void };
 
-function Editor({ song, ...header }: Props): ReactElement {
+function Editor({ song, file, ...header }: Props): ReactElement {
   const { id, name, steps } = song;
   const [view, setView] = useState<(typeof VIEWS)[number]>('Chart');
   const selection = useSelection(steps);
   const { position, soundingId, comingId, coming, select, hold } = selection;
   const playing = usePractice(song, selection);
-  const entry = useEntry(song, hold);
+  const entry = useEntry(song, hold, file);
   const { draft } = entry;
   const step = steps.at(position);
   const openShape = useCallback(
@@ -90,6 +92,7 @@ function Editor({ song, ...header }: Props): ReactElement {
               icon="text"
               onPress={() => entry.open({ kind: 'rewrite' })}
             />
+            <ShareButton id={id} />
           </View>
         </View>
       )}
@@ -120,7 +123,7 @@ export function EditorScreen({
   navigation,
   route,
 }: ProgressionScreen<'ProgressionEditor'>): ReactElement | null {
-  const { id } = route.params;
+  const { id, file } = route.params;
   const song = useData((data) => data.opened[id]);
 
   // "Clear all data" can remove the progression while its editor is open behind Settings.
@@ -132,7 +135,9 @@ export function EditorScreen({
   const openSettings = useCallback(() => navigation.navigate('Settings'), [navigation]);
 
   if (!song) return null;
-  return <Editor key={id} song={song} onBack={navigation.goBack} onSettings={openSettings} />;
+  return (
+    <Editor key={id} song={song} file={file} onBack={navigation.goBack} onSettings={openSettings} />
+  );
 }
 
 const styles = StyleSheet.create({

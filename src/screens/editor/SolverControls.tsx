@@ -1,6 +1,7 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { useTask } from '../../components/useTask';
 import { counted } from '../../lib/model/progression/progression';
 import { isHeldByPins, optimize, revoice } from '../../lib/model/progression/shapeEdits';
 import type { Progression } from '../../lib/model/schema';
@@ -8,22 +9,6 @@ import { isSameTuning, spellTuning } from '../../lib/model/tunings';
 import { currentTuning, useData } from '../../lib/state/data';
 import { editSong } from '../../lib/state/songEdits';
 import { showToast } from '../../lib/state/toast';
-
-/** Button props that draw a spinner first, since the solver then holds the JavaScript thread. */
-function useSlowPress(work: () => void): { busy: boolean; onPress: () => void } {
-  const [busy, setBusy] = useState(false);
-  function onPress(): void {
-    if (busy) return;
-    setBusy(true);
-    requestAnimationFrame(() =>
-      setTimeout(() => {
-        work();
-        setBusy(false);
-      }),
-    );
-  }
-  return { busy, onPress };
-}
 
 function optimizeAndReport(id: string): void {
   editSong(id, (song, limits) => {
@@ -44,7 +29,7 @@ export const OptimizeButton = memo(function OptimizeButton({
   id: string;
   disabled: boolean;
 }): ReactElement {
-  const press = useSlowPress(() => optimizeAndReport(id));
+  const press = useTask(() => optimizeAndReport(id), "Couldn't optimize");
   return (
     <Button
       label="Optimize"
@@ -58,7 +43,7 @@ export const OptimizeButton = memo(function OptimizeButton({
 
 export function RevoiceBanner({ song }: { song: Progression }): ReactElement | null {
   const tuning = useData(currentTuning);
-  const press = useSlowPress(() => editSong(song.id, revoice(tuning)));
+  const press = useTask(() => editSong(song.id, revoice(tuning)), "Couldn't re-voice");
   if (isSameTuning(song.pitches, tuning.pitches)) return null;
   return (
     <Banner message={`These shapes are for ${spellTuning(song.pitches)}. New ones clear the pins.`}>

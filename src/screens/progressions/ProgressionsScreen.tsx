@@ -8,13 +8,16 @@ import { Notice } from '../../components/Notice';
 import { Footer } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { UndoBar } from '../../components/UndoBar';
+import { useTask } from '../../components/useTask';
 import { listed } from '../../lib/model/listings';
 import type { Listing } from '../../lib/model/schema';
+import type { SongFile } from '../../lib/model/songFile';
 import { openProgression, useData } from '../../lib/state/data';
 import {
   createProgression,
   deleteProgression,
   duplicateProgression,
+  pickSong,
   undoDelete,
 } from '../../lib/state/progressionActions';
 import { raiseShield } from '../../lib/state/shield';
@@ -50,12 +53,17 @@ export function ProgressionsScreen({
   // Setting up each row's gestures takes longer than drawing it, so the list is drawn first.
   const canSwipe = useDeferredValue(true, false);
   const open = useCallback(
-    async (id: string) => {
+    async (id: string, file?: SongFile) => {
       raiseShield('screen');
-      if (await openProgression(id)) navigation.navigate('ProgressionEditor', { id });
+      if (await openProgression(id)) navigation.navigate('ProgressionEditor', { id, file });
     },
     [navigation],
   );
+
+  const openFile = useTask(async () => {
+    const file = await pickSong();
+    if (file) await open(createProgression(), file);
+  }, "Couldn't read the file");
 
   return (
     <View style={layout.fill}>
@@ -88,7 +96,7 @@ export function ProgressionsScreen({
           detail={
             search
               ? 'Try fewer words.'
-              : 'Paste a chord sheet or type a few chords, and get a chart with its shapes.'
+              : 'Paste a chord sheet, open a file or type a few chords, and get a chart with its shapes.'
           }
         />
       ) : (
@@ -124,6 +132,7 @@ export function ProgressionsScreen({
         />
       ))}
       <Footer>
+        <Button label="Open a file" icon="file" {...openFile} style={layout.fill} />
         <Button
           label="Create"
           icon="plus"

@@ -1,7 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Header } from '../../components/Header';
 import { StepperRow, SwitchRow } from '../../components/Row';
 import { PushedScreen } from '../../components/Screen';
@@ -9,11 +8,11 @@ import { Segmented } from '../../components/Segmented';
 import { SectionHeading, Text } from '../../components/Text';
 import { LABEL_MODES, RANGES } from '../../lib/model/ranges';
 import { useData } from '../../lib/state/data';
-import { changeSettings, clearAllData } from '../../lib/state/settingsActions';
-import { showToast } from '../../lib/state/toast';
+import { changeSettings } from '../../lib/state/settingsActions';
 import { space } from '../../lib/theme';
 import type { RootScreen } from '../../navigation/routes';
 import { TuningList } from '../guitar/TuningList';
+import { YourData } from './data/YourData';
 import { OwnTuningActions } from './OwnTuningActions';
 
 function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
@@ -25,14 +24,8 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
   );
 }
 
-async function clearEverything(): Promise<void> {
-  showToast((await clearAllData()) ? 'All data cleared' : "Couldn't clear the data");
-}
-
 export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactElement {
   const settings = useData((data) => data.settings);
-  const isOpen = useData((data) => data.status === 'stored');
-  const [isClearing, setIsClearing] = useState(false);
   const speed = (key: 'strumMs' | 'arpMs', label: string): ReactElement => (
     <StepperRow
       label={label}
@@ -87,16 +80,11 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactEle
         />
       </Section>
       <Section title="Your data">
-        <Text variant="caption" tone="muted" style={styles.spaced}>
-          The app sends nothing anywhere. An iPhone’s own backup includes your data; Android’s does
-          not.
+        <Text variant="caption" tone="muted" style={styles.note}>
+          The app sends nothing unless you share it. An iPhone’s own backup includes your data;
+          Android’s does not.
         </Text>
-        <Button
-          label="Clear all data"
-          variant="danger"
-          onPress={() => setIsClearing(true)}
-          style={styles.spaced}
-        />
+        <YourData />
       </Section>
       <Section title="Credit">
         <Text variant="caption" tone="muted" style={styles.spaced}>
@@ -105,19 +93,12 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactEle
           (creativecommons.org/licenses/by/3.0), and were trimmed for this app.
         </Text>
       </Section>
-      <ConfirmSheet
-        title="Clear all data?"
-        message={`${isOpen ? 'This deletes your progressions and tunings and restores the default settings.' : 'This deletes the saved data that could not be opened, with all that is in it, and starts afresh.'} It cannot be undone.`}
-        action="Delete everything"
-        visible={isClearing}
-        onConfirm={clearEverything}
-        onClose={() => setIsClearing(false)}
-      />
     </PushedScreen>
   );
 }
 
 const styles = StyleSheet.create({
   section: { paddingBottom: space.m },
+  note: { marginVertical: space.m },
   spaced: { marginTop: space.m },
 });

@@ -1,5 +1,6 @@
-import type { Chart } from '../../music';
+import { readChart, type Chart, type ChartResult } from '../../music';
 import type { Progression, Step } from '../schema';
+import { isSameTuning, isTuning } from '../tunings';
 import { fitTitle, UNTITLED } from './progression';
 import { newSteps, withSteps, type Edit } from './stepEdits';
 import { identityOf } from './steps';
@@ -41,12 +42,24 @@ function withDetails(song: Progression, { title, capo, tempo, beatsPerBar }: Cha
   return keys.every((key) => details[key] === song[key]) ? song : { ...song, ...details };
 }
 
-/** An empty song also takes the chart's capo, tempo and time, and its title if it has none. */
+function withTuning(song: Progression, { pitches = song.pitches }: Chart): Progression {
+  return isSameTuning(pitches, song.pitches) ? song : { ...song, tuningId: '', pitches };
+}
+
+/** Reads text that is meant for a song. Only an empty one can take the tuning that the text gives. */
+export function readFor({ steps, pitches, beatsPerBar }: Progression, text: string): ChartResult {
+  return readChart(text, beatsPerBar, (given) =>
+    given && steps.length === 0 && isTuning(given) ? given : pitches,
+  );
+}
+
+/** An empty song also takes the chart's tuning, capo, tempo and time, and its title if it has none. */
 export const appendChart =
   (chart: Chart): Edit =>
   (song, limits) => {
     const title = song.name === UNTITLED ? chart.title : undefined;
-    const set = song.steps.length === 0 ? withDetails(song, { ...chart, title }) : song;
+    const set =
+      song.steps.length === 0 ? withDetails(withTuning(song, chart), { ...chart, title }) : song;
     return withSteps(set, [...set.steps, ...newSteps(set, limits, chart.steps)]);
   };
 
@@ -54,7 +67,7 @@ export const appendChart =
 export const rewriteChart =
   (chart: Chart): Edit =>
   (song, limits) => {
-    const set = withDetails(song, { ...chart, capo: chart.capo ?? 0 });
+    const set = withDetails(withTuning(song, chart), { ...chart, capo: chart.capo ?? 0 });
     const before = song.steps.map(({ chordName }) => identityOf(chordName));
     const after = chart.steps.map(({ name }) => identityOf(name));
     const partners = align(before, after);
@@ -66,7 +79,7 @@ export const rewriteChart =
 
     const steps = newSteps(set, limits, chart.steps).map((fresh, at) => {
       const old = partners[at] >= 0 ? song.steps[partners[at]] : spare.get(after[at])?.shift();
-      if (!old) return fresh;
+      if (!old || fresh.pinned) return fresh;
       const { chordName, beats, section } = fresh;
       const isSame = chordName === old.chordName && beats === old.beats && section === old.section;
       return isSame ? old : { ...old, chordName, beats, section };

@@ -1,7 +1,7 @@
 import { findKey, keyName, moveKey, SILENCE, type Chart, type ChordSpec } from '../../music';
 import { nameLengthFault, newId, tidyName } from '../names';
 import type { Progression, Step, Tuning } from '../schema';
-import { chordOf } from './steps';
+import { chordOf, playedName } from './steps';
 
 export const UNTITLED = 'Untitled';
 const MAX_NAME_LENGTH = 60;
@@ -35,10 +35,10 @@ export function titleFault(name: string): string | null {
 }
 
 /** Shortens a name that was not typed here, such as a sheet's title, to leave room for `ending`. */
-export function fitTitle(name: string, ending = ''): string {
+export function fitTitle(name: string, ending = '', limit = MAX_NAME_LENGTH): string {
   return (
     [...tidyName(name)]
-      .slice(0, MAX_NAME_LENGTH - ending.length)
+      .slice(0, limit - ending.length)
       .join('')
       .trim() + ending
   );
@@ -88,6 +88,16 @@ export function toChart({ name, capo, tempoBpm, beatsPerBar, steps }: Progressio
     beatsPerBar,
     steps: steps.map(({ chordName, beats, section }) => ({ name: chordName, beats, section })),
   };
+}
+
+/** With the tuning and every shape, each under the name of what it plays. */
+export function toShapedChart(song: Progression): Chart {
+  const { pitches } = song;
+  const steps = song.steps.map((step) => {
+    const { beats, section, voicing } = step;
+    return { name: playedName(step, pitches), beats, section, shape: voicing ?? undefined };
+  });
+  return { ...toChart(song), title: song.name, pitches, steps };
 }
 
 /** "1 chord", "4 chords" */

@@ -53,14 +53,15 @@ export const inStyle =
     const song = edit(before, limits);
     const names = new Map(before.steps.map(({ id, chordName }) => [id, chordName]));
     const isOld = ({ id, chordName, pinned }: Step): boolean =>
-      pinned || names.get(id) === chordName;
+      names.has(id) && (pinned || names.get(id) === chordName);
     const newCount = song.steps.filter((step) => !isOld(step)).length;
     // A new chord already has the song's own shape or voicing 1, which is what Familiar asks for.
     if (newCount === 0 || (song.style === 'familiar' && before.steps.length > 0)) return song;
+    // A shape that a file defines does not lead: its author meant the other chords to be as usual.
     const { steps } = solve(song, limits, isOld);
     return withSteps(
       song,
-      song.steps.map((step, at) => (isOld(step) ? step : steps[at])),
+      song.steps.map((step, at) => (isOld(step) || step.pinned ? step : steps[at])),
     );
   };
 

@@ -17,16 +17,16 @@ export function withSteps(song: Progression, steps: Step[]): Progression {
   return isSame ? song : { ...song, steps };
 }
 
-/** Steps for chords that are new to a song, each with a shape. */
+/** Steps for chords that are new to a song, each with a shape. One that the text defines is pinned. */
 export function newSteps(song: Progression, limits: HandLimits, written: ChartStep[]): Step[] {
   const voice = createVoicer(song.pitches, aboveCapo(limits, song.capo), song.steps);
-  return written.map(({ name, beats, section }) => ({
+  return written.map(({ name, beats, section, shape }) => ({
     id: newId(),
     chordName: name,
     beats,
     ...(section && { section: fitTitle(section) }),
-    voicing: voice(name),
-    pinned: false,
+    voicing: shape ?? voice(name),
+    pinned: !!shape,
   }));
 }
 

@@ -1,15 +1,21 @@
+import type { Voicing } from '../types';
+
 export type ChartStep = {
   /** Null is silence, written N.C. */
   name: string | null;
   beats: number;
   /** The section that starts here. */
   section?: string;
+  /** From a ChordPro `{define}` that fits the chord. */
+  shape?: Voicing;
 };
 
 export type Chart = {
   title?: string;
   capo?: number;
   tempo?: number;
+  /** The tuning that its shapes are for, if the text gives one. */
+  pitches?: readonly number[];
   beatsPerBar: number;
   steps: ChartStep[];
 };

@@ -1,7 +1,7 @@
 import { CAPO_RANGE } from '../key/capo';
 import { BAR_RANGE, TEMPO_RANGE, type Chart } from './chart';
 
-export type Details = Partial<Omit<Chart, 'steps'>>;
+export type Details = Partial<Omit<Chart, 'steps' | 'pitches'>>;
 
 const ORDINALS = [
   'first',
@@ -41,6 +41,15 @@ const NUMBERS = {
 } as const;
 
 export type DetailName = 'title' | keyof typeof NUMBERS;
+
+export const DETAIL_NAMES: Record<string, DetailName> = {
+  t: 'title',
+  title: 'title',
+  capo: 'capo',
+  tempo: 'tempo',
+  bpm: 'tempo',
+  time: 'time',
+};
 
 /** Records a detail such as the capo. Returns why not, if it cannot. */
 export function setDetail(details: Details, name: DetailName, value: string): string | null {

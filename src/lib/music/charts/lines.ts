@@ -1,20 +1,8 @@
-import type { DetailName } from './details';
+import { DETAIL_NAMES } from './details';
+import { readDirective } from './directives';
+import { SECTION, type Line } from './line';
 import type { ChartToken, Tokenizer } from './tokens';
 
-/** What one line of a sheet holds. Words, tablature and diagram legends hold nothing. */
-export type Line = {
-  detail?: [name: DetailName, value: string];
-  section?: string;
-  tokens?: ChartToken[];
-  /** Opens or closes a block that is passed over. */
-  block?: 'tab' | 'legend' | 'end';
-  isWords?: boolean;
-};
-
-const SECTION_WORDS =
-  'intro|verse|chorus|pre[- ]?chorus|post[- ]?chorus|bridge|outro|solo|interlude|instrumental|refrain|ending|coda|tag|break|riff|turnaround|hook';
-const SECTION = new RegExp(`^(?:${SECTION_WORDS})(?: ?\\d+)?(?![\\w'’])`, 'i');
-const DIRECTIVE = /^\{\s*([a-z_]+)[:\s]*([^]*)\}$/i;
 const DETAIL = /^[-*([ ]*(?:(title|time)(?: signature)? ?:|(capo|tempo|bpm)\b ?[:=]?)(.*)$/i;
 const OTHER_DETAIL =
   /^(?:\w+ )?(?:key|tuning|artist|author|album|book|flow|notes?|strumming|ccli|copyright)\b[^:]{0,12}:/i;
@@ -36,32 +24,6 @@ const MARKS: ChartToken['kind'][] = ['bar', 'open', 'close', 'times', 'hold', 's
 
 const isMeantAsChord = ({ kind, text }: ChartToken): boolean =>
   kind === 'chord' || kind === 'silence' || (kind === 'unread' && CHORDLIKE.test(text));
-
-const DETAIL_NAMES: Record<string, DetailName> = {
-  t: 'title',
-  title: 'title',
-  capo: 'capo',
-  tempo: 'tempo',
-  bpm: 'tempo',
-  time: 'time',
-};
-const SHORT_SECTIONS: Record<string, string> = { soc: 'chorus', sov: 'verse', sob: 'bridge' };
-
-function readDirective(name: string, value: string): Line {
-  if (Object.hasOwn(DETAIL_NAMES, name)) return { detail: [DETAIL_NAMES[name], value] };
-  if (name === 'sot' || name === 'start_of_tab') return { block: 'tab' };
-  if (name === 'eot' || name === 'end_of_tab') return { block: 'end' };
-  const kind = Object.hasOwn(SHORT_SECTIONS, name)
-    ? SHORT_SECTIONS[name]
-    : /^start_of_(?!grid)(.+)/.exec(name)?.[1];
-  if (kind)
-    return {
-      section: value.replace(/^label="(.*)"$/, '$1') || kind[0].toUpperCase() + kind.slice(1),
-    };
-  const isComment = /^(c|ci|cb|comment.*)$/.test(name);
-  if (isComment && /^capo\b/i.test(value)) return { detail: ['capo', value.slice(4)] };
-  return isComment && SECTION.test(value) ? { section: value.replace(/:$/, '') } : {};
-}
 
 const isTablature = (line: string): boolean =>
   (line.match(/[-–—]/g)?.length ?? 0) >= 4 && TABLATURE.test(line);
@@ -85,12 +47,16 @@ function isChordLine(tokens: ChartToken[]): boolean {
 
 /** The chords of `[G]Amazing [C]grace`, with any bar lines and repeat marks between them. */
 function bracketedTokens(line: string, tokenize: Tokenizer): ChartToken[] {
-  return line.split(BRACKETED).flatMap((part, at) => {
-    if (at % 2 === 1) return part.startsWith('*') ? [] : tokenize(part);
-    const tokens = tokenize(part);
-    const marks = tokens.filter(({ kind }) => MARKS.includes(kind));
-    return marks.length === tokens.length ? marks : marks.filter(({ kind }) => kind !== 'hold');
-  });
+  // ChordPro has no lengths, so ours stand outside the brackets: `[G]:1.5`.
+  return line
+    .replace(/\](:\d+(?:\.5)?)(?![^ |])/g, '$1]')
+    .split(BRACKETED)
+    .flatMap((part, at) => {
+      if (at % 2 === 1) return part.startsWith('*') ? [] : tokenize(part);
+      const tokens = tokenize(part);
+      const marks = tokens.filter(({ kind }) => MARKS.includes(kind));
+      return marks.length === tokens.length ? marks : marks.filter(({ kind }) => kind !== 'hold');
+    });
 }
 
 function readBody(line: string, tokenize: Tokenizer): Line {
@@ -111,8 +77,8 @@ function readBody(line: string, tokenize: Tokenizer): Line {
 
 /** Sorts a line, which has no space at either end, by what it holds. */
 export function readLine(line: string, tokenize: Tokenizer): Line {
-  const directive = DIRECTIVE.exec(line);
-  if (directive) return readDirective(directive[1].toLowerCase(), directive[2].trim());
+  const directive = readDirective(line);
+  if (directive) return directive;
   const detail = DETAIL.exec(line);
   if (detail)
     return { detail: [DETAIL_NAMES[(detail[1] ?? detail[2]).toLowerCase()], detail[3].trim()] };

@@ -1,60 +1,17 @@
-import { parseChord } from '../names/parseChord';
-import { MAX_STEPS, MAX_TEXT_LENGTH, type Chart, type Unread } from './chart';
+import { STANDARD_TUNING } from '../notes';
+import { MAX_STEPS, MAX_TEXT_LENGTH, type Chart, type ChartStep, type Unread } from './chart';
+import { createDefinitions } from './definitions';
 import { setDetail, type Details } from './details';
-import { hasSmallRoot, readLine, type Line } from './lines';
+import type { Line } from './line';
+import { hasSmallRoot } from './lines';
+import { faultOf, hasChords, sortLines, splitLines } from './sheet';
 import { createStepWriter } from './steps';
-import { createTokenizer, type ChartToken, type Tokenizer } from './tokens';
+import type { ChartToken } from './tokens';
 
 export type ChartResult =
   { ok: true; chart: Chart; unread: Unread[] } | { ok: false; error: string };
 
 const MAX_TITLE_LENGTH = 60;
-
-function splitLines(text: string): string[] {
-  return text
-    .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]|\[\/?(?:ch|tab)\]/g, '')
-    .replace(/[｜│¦‖]/g, '|')
-    .split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)
-    .map((line) => line.replace(/\s+/g, ' ').trim());
-}
-
-const hasChords = ({ tokens = [] }: Line): boolean => tokens.some(({ kind }) => kind === 'chord');
-
-/** With no sheet around it a line is meant as chords, or as one name with spaces, like "B flat". */
-function readAlone(text: string, line: Line, tokenize: Tokenizer): Line {
-  const tokens = hasChords(line) ? line.tokens! : tokenize(text);
-  const whole = tokens.some((token) => faultOf(token, true)) && parseChord(text);
-  return whole && whole.ok
-    ? { tokens: [{ kind: 'chord', text, name: whole.chord.display }] }
-    : { section: line.section, tokens };
-}
-
-/** Reads each line, then settles what depends on the lines around it. */
-function sortLines(texts: string[]): Line[] {
-  const tokenize = createTokenizer();
-  const isAlone = texts.filter(Boolean).length === 1;
-  const read = texts.map((text) => (text ? readLine(text, tokenize) : {}));
-  let block: Line['block'];
-  const lines = read.map((line, at): Line => {
-    if (isAlone && !line.detail) return readAlone(texts[at], line, tokenize);
-    const isGap = !texts[at] && read[at - 1]?.block !== 'legend';
-    const endsLegend = line.section || line.isWords || read[at + 1]?.isWords || isGap;
-    block = line.block ?? (block === 'legend' && endsLegend ? 'end' : block);
-    const isTuning =
-      /tuning\W*$/i.test(texts[at - 1] || texts[at - 2] || '') &&
-      /^([A-G][#b]?\W*){6,7}$/i.test(texts[at]);
-    return isTuning || block === 'tab' || (block === 'legend' && !line.detail) ? {} : line;
-  });
-
-  const isBracketSheet = texts.some((text, at) => hasChords(lines[at]) && /\]\w/.test(text));
-  return lines.map((line, at) => {
-    // Lead sheets letter their sections, where a sheet with chords in brackets would mean a chord.
-    const letter = /^\[([A-F]\d?)\]$|^([A-F]):$/.exec(texts[at]);
-    const isHeading =
-      letter && !isBracketSheet && hasChords(lines[at + 1] ?? {}) && !texts[at + 1].startsWith('[');
-    return isHeading ? { section: letter[1] ?? letter[2] } : line;
-  });
-}
 
 /** An OnSong file starts with its title, above its "Key:" line. */
 function onSongTitle(texts: string[], lines: Line[]): string | undefined {
@@ -62,23 +19,29 @@ function onSongTitle(texts: string[], lines: Line[]): string | undefined {
   return isOnSong && texts[0].length <= MAX_TITLE_LENGTH ? texts[0] : undefined;
 }
 
-function faultOf(token: ChartToken, hasCapitals: boolean): string | undefined {
-  if ('error' in token) return token.error;
-  if (!hasCapitals || !hasSmallRoot(token)) return undefined;
-  const root = token.text[0].toUpperCase();
-  return `A small letter among capitals can mean minor: type ${root} or ${root}m`;
+function firstSong(lines: Line[], unread: Unread[]): Line[] {
+  const opening = lines.findIndex(hasChords);
+  const end = lines.findIndex(({ startsSong }, at) => startsSong && at > opening);
+  if (end < 0) return lines;
+  unread.push({ line: end + 1, token: '{new_song}', error: 'Only the first song is read' });
+  return lines.slice(0, end);
 }
 
 /**
  * Reads a chord, a line of them or a whole sheet: `'| Am7 D7 | G |'` is steps of 2, 2 and 4 beats.
- * `usualBeats` is the length of a bar unless the text gives one. Never throws.
+ * `usualBeats` is the length of a bar unless the text gives one. `tuningFor` is told any tuning that
+ * the text gives, and says which its shapes must fit. Never throws.
  */
-export function readChart(text: string, usualBeats = 4): ChartResult {
+export function readChart(
+  text: string,
+  usualBeats = 4,
+  tuningFor = (given?: readonly number[]) => given ?? STANDARD_TUNING,
+): ChartResult {
   if (text.length > MAX_TEXT_LENGTH)
     return { ok: false, error: `The text is over the limit of ${MAX_TEXT_LENGTH / 1000} KB` };
   const texts = splitLines(text);
-  const lines = sortLines(texts);
   const unread: Unread[] = [];
+  const lines = firstSong(sortLines(texts), unread);
 
   const details: Details = {};
   lines.forEach(({ detail }, at) => {
@@ -86,20 +49,47 @@ export function readChart(text: string, usualBeats = 4): ChartResult {
     if (error) unread.push({ line: at + 1, token: texts[at], error });
   });
   const title = details.title ?? onSongTitle(texts, lines);
+  lines.forEach(({ section }, at) => {
+    if (texts[at].includes('\ufffd') && (section || (title && texts[at].includes(title))))
+      unread.push({
+        line: at + 1,
+        token: '\ufffd',
+        error: 'A letter is lost: save the file as UTF-8',
+      });
+  });
   const beatsPerBar = details.beatsPerBar ?? usualBeats;
 
   const hasCapitals = lines.some(({ tokens }) =>
     tokens?.some((token) => token.kind === 'chord' && !hasSmallRoot(token)),
   );
-  const { steps, startSection, addLine } = createStepWriter(beatsPerBar);
+  const given = lines.find(({ tuning }) => tuning)?.tuning;
+  const pitches = tuningFor(given);
+  const definitions = createDefinitions(
+    lines.map(({ definition }) => definition),
+    pitches,
+    unread,
+  );
+
+  function accept(token: ChartToken, at: number): ChartToken[] {
+    const error = faultOf(token, hasCapitals);
+    if (error) unread.push({ line: at + 1, token: token.text, error });
+    if (error || token.kind !== 'chord') return error ? [] : [token];
+    return [{ ...token, shape: definitions.shapeFor(token.name + (token.variant ?? '')) }];
+  }
+
+  const { steps, startSection, addLine, replay } = createStepWriter(beatsPerBar);
+  let chorus = { start: 0, steps: [] as ChartStep[] };
   lines.forEach((line, at) => {
-    const tokens = (line.tokens ?? []).flatMap((token): ChartToken[] => {
-      const error = faultOf(token, hasCapitals);
-      if (error) unread.push({ line: at + 1, token: token.text, error });
-      return error ? [] : [token];
-    });
+    definitions.reach(at);
+    const tokens = (line.tokens ?? []).flatMap((token) => accept(token, at));
     const [first] = tokens;
     if (line.section) startSection(line.section, first?.kind === 'times' ? first.count : 1);
+    if (line.chorus === 'start') chorus = { start: steps.length, steps: [] };
+    if (line.chorus === 'end') chorus.steps = steps.slice(chorus.start);
+    if (line.chorus === 'again') {
+      replay(chorus.steps);
+      startSection('Verse', 1);
+    }
     addLine(tokens);
   });
   startSection(undefined, 1);
@@ -111,5 +101,6 @@ export function readChart(text: string, usualBeats = 4): ChartResult {
     };
   if (steps.length === 0) return { ok: false, error: unread[0]?.error ?? 'No chords were found' };
   unread.sort((one, other) => one.line - other.line);
-  return { ok: true, chart: { ...details, ...(title && { title }), beatsPerBar, steps }, unread };
+  const named = { ...(title && { title }), ...(pitches === given && { pitches }) };
+  return { ok: true, chart: { ...details, ...named, beatsPerBar, steps }, unread };
 }

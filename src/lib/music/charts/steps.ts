@@ -7,6 +7,8 @@ export type StepWriter = {
   /** `times` repeats the whole section, once it has ended. */
   startSection: (name: string | undefined, times: number) => void;
   addLine: (tokens: ChartToken[]) => void;
+  /** Adds steps again, as they were. */
+  replay: (passage: ChartStep[]) => void;
 };
 
 /** Turns chord lines into timed steps, with repeats written out. It stops just past the limit. */
@@ -17,16 +19,22 @@ export function createStepWriter(beatsPerBar: number): StepWriter {
   /** Where the latest line, and the latest `|:`, began. */
   let [lineStart, repeatStart] = [0, 0];
 
-  function push(name: string | null, beats: number): void {
+  function push({ name, shape }: Pick<ChartStep, 'name' | 'shape'>, beats: number): void {
     if (steps.length > MAX_STEPS) return;
-    const isOpening = section.name && steps.length === section.start;
-    steps.push(isOpening ? { name, beats, section: section.name } : { name, beats });
+    const step: ChartStep = { name, beats };
+    if (section.name && steps.length === section.start) step.section = section.name;
+    if (shape) step.shape = shape;
+    steps.push(step);
+  }
+
+  function replay(passage: ChartStep[]): void {
+    if (steps.length <= MAX_STEPS) for (const step of passage) push(step, step.beats);
   }
 
   function repeat(from: number, times: number): void {
     const passage = steps.slice(from);
     for (let pass = 1; pass < times && passage.length > 0 && steps.length <= MAX_STEPS; pass++)
-      passage.forEach(({ name, beats }) => push(name, beats));
+      replay(passage);
   }
 
   function addBar(tokens: ChartToken[]): void {
@@ -38,10 +46,10 @@ export function createStepWriter(beatsPerBar: number): StepWriter {
     for (const token of bar) {
       const beats = token.beats ?? shares.pop()!;
       const last = steps.at(-1);
-      if (token.kind === 'chord') push(token.name, beats);
-      else if (token.kind === 'silence' || !last) push(null, beats);
+      if (token.kind === 'chord') push(token, beats);
+      else if (token.kind === 'silence' || !last) push({ name: null }, beats);
       else if (steps.length === section.start || last.beats + beats > BEATS_RANGE.max)
-        push(last.name, beats);
+        push(last, beats);
       else last.beats += beats;
     }
     lastBar = bar;
@@ -81,5 +89,5 @@ export function createStepWriter(beatsPerBar: number): StepWriter {
     lineStart = repeatStart = steps.length;
   }
 
-  return { steps, startSection, addLine };
+  return { steps, startSection, addLine, replay };
 }

@@ -1,9 +1,13 @@
 import { parseChord, type ParseResult } from '../names/parseChord';
+import type { Voicing } from '../types';
 import { BEATS_RANGE } from './chart';
 
-/** One piece of a chord line. `beats` is a length written out, as in `G:3`. */
-export type ChartToken = { text: string; beats?: number } & (
-  | { kind: 'chord'; name: string }
+/**
+ * One piece of a chord line. `beats` is a length written out, as in `G:3`, and `variant` is the mark
+ * of another shape for the chord, as in `G*` and `G(v2)`.
+ */
+export type ChartToken = { text: string; beats?: number; variant?: string } & (
+  | { kind: 'chord'; name: string; shape?: Voicing }
   | { kind: 'times'; count: number }
   | { kind: 'unread' | 'remark'; error: string }
   | { kind: 'silence' | 'hold' | 'sameBar' | 'bar' | 'open' | 'close' }
@@ -21,6 +25,7 @@ const DASH_BEFORE_ROOT = /[-–—−]+>?(?=\(?[A-G])|[-–—]{2,}|[>→]/;
 const DASH_BEFORE_SMALL_ROOT = /[-–—−](?=[a-g])/;
 const IN_BRACKETS = /(?:^| )(\([^()]*\)|\*\w[^*]{0,40}\*)(?![^ |])/;
 const LENGTH = /^(.+):(\d+(?:\.5)?)$/;
+export const VARIANT = /^([A-G][^*]*)(\*{1,9}|\(v\d{1,4}\))$/;
 
 function barTokens(text: string): ChartToken[] {
   const tokens: ChartToken[] = [{ kind: text.startsWith(':') ? 'close' : 'bar', text }];
@@ -44,6 +49,8 @@ export function createTokenizer(): Tokenizer {
 
   function wordTokens(word: string): ChartToken[] {
     if (FILLER.test(word)) return [];
+    const [, plain, variant] = VARIANT.exec(word) ?? [];
+    if (variant) return wordTokens(plain).map((token) => ({ ...token, variant }));
     const text = unwrapped(word);
     if (SILENT.test(text)) return [{ kind: 'silence', text }];
     if (text === '%') return [{ kind: 'sameBar', text }];

@@ -1,5 +1,6 @@
 import { intoBars, shareBeats, type ChartBar } from './bars';
 import { SILENCE, type Chart, type ChartStep } from './chart';
+import { writeDirective } from './directives';
 import { readLine } from './lines';
 import { createTokenizer } from './tokens';
 
@@ -24,24 +25,37 @@ function writeHeading(section: string): string {
   const plain = `[${section}]`;
   const isSafe =
     !/^\/?(ch|tab)$/.test(section) && readLine(plain, createTokenizer()).section === section;
-  return isSafe ? plain : `{start_of_part: ${section}}`;
+  return isSafe ? plain : writeDirective('start_of_part', section);
 }
 
-/** A chart as text with bar lines, which `readChart` reads back the same. */
-export function writeChart({ title, capo, tempo, beatsPerBar, steps }: Chart): string {
-  const details = Object.entries({ title, capo, tempo, time: `${beatsPerBar}/4` });
-  const lines = details.flatMap(([name, value]) =>
-    value === undefined ? [] : `{${name}: ${value}}`,
+export function writeDetails({ title, capo, tempo, beatsPerBar }: Chart): string[] {
+  const time = `${beatsPerBar}/${beatsPerBar > 3 && beatsPerBar % 3 === 0 ? 8 : 4}`;
+  return Object.entries({ title, capo, tempo, time }).flatMap(([name, value]) =>
+    value === undefined ? [] : writeDirective(name, value),
   );
-  let barsOnLine = BARS_A_LINE;
+}
+
+/** Each section as lines of four bars. Only the first can be without a name. */
+export function writeSections({ steps, beatsPerBar }: Chart): { name?: string; lines: string[] }[] {
+  const sections: { name?: string; lines: string[] }[] = [];
+  let barsOnLine = 0;
   for (const bar of intoBars(steps, beatsPerBar)) {
-    if (bar.section) lines.push('', writeHeading(bar.section));
-    if (bar.section || barsOnLine === BARS_A_LINE) {
+    if (bar.section || sections.length === 0) sections.push({ name: bar.section, lines: [] });
+    const { lines } = sections[sections.length - 1];
+    if (lines.length === 0 || barsOnLine === BARS_A_LINE) {
       lines.push('|');
       barsOnLine = 0;
     }
     lines[lines.length - 1] += ` ${writeBar(bar, beatsPerBar)} |`;
     barsOnLine++;
   }
-  return `${lines.join('\n')}\n`;
+  return sections;
+}
+
+/** A chart as text with bar lines, which `readChart` reads back the same. */
+export function writeChart(chart: Chart): string {
+  const body = writeSections(chart).flatMap(({ name, lines }) =>
+    name ? ['', writeHeading(name), ...lines] : lines,
+  );
+  return `${[...writeDetails(chart), ...body].join('\n')}\n`;
 }

@@ -4,6 +4,7 @@ import { LiveText } from '../../../components/LiveText';
 import { Text } from '../../../components/Text';
 import { capoLabel } from '../../../lib/model/capo';
 import { counted } from '../../../lib/model/progression/progression';
+import { spellTuning } from '../../../lib/model/tunings';
 import type { Chart, Unread } from '../../../lib/music';
 import { space, themedStyles } from '../../../lib/theme';
 import { Bars } from '../chart/Bars';
@@ -15,7 +16,7 @@ type Props = { chart: Chart; unread: Unread[]; takesDetails: boolean };
 /** What was read from a sheet, and what was not. */
 export function Preview({ chart, unread, takesDetails }: Props): ReactElement {
   const styles = useStyles();
-  const { title, capo, tempo, beatsPerBar } = chart;
+  const { title, capo, tempo, pitches, beatsPerBar } = chart;
   const steps = useMemo(
     () =>
       chart.steps.map(({ name, ...step }, at) => ({
@@ -28,10 +29,13 @@ export function Preview({ chart, unread, takesDetails }: Props): ReactElement {
     [chart],
   );
   const sections = steps.filter(({ section }) => section).length;
+  const shapes = new Set(chart.steps.flatMap(({ shape }) => shape ?? [])).size;
   const facts = [
     title,
     counted(steps.length, 'chord'),
     sections > 0 && counted(sections, 'section'),
+    shapes > 0 && `${counted(shapes, 'shape')} to pin`,
+    pitches && spellTuning(pitches),
     !!capo && capoLabel(capo),
     tempo && `${tempo} BPM`,
     `${beatsPerBar} beats a bar`,
@@ -44,7 +48,7 @@ export function Preview({ chart, unread, takesDetails }: Props): ReactElement {
         </LiveText>
         {!takesDetails && (
           <Text variant="caption" tone="muted">
-            This song keeps its own name, capo, tempo and time.
+            This song keeps its own name, tuning, capo, tempo and time.
           </Text>
         )}
       </View>

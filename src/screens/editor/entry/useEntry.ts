@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { readFor } from '../../../lib/model/progression/chartEdits';
 import { toChart } from '../../../lib/model/progression/progression';
 import { inStyle } from '../../../lib/model/progression/shapeEdits';
 import type { Progression } from '../../../lib/model/schema';
-import { readChart, writeChart, type Chart, type Unread } from '../../../lib/music';
+import type { SongFile } from '../../../lib/model/songFile';
+import { writeChart, type Chart, type Unread } from '../../../lib/music';
 import { useData } from '../../../lib/state/data';
 import { editSong } from '../../../lib/state/songEdits';
 import { editFor, type Purpose } from './purposes';
@@ -11,6 +13,8 @@ type Draft = {
   purpose: Purpose;
   start: string;
   text: string;
+  /** For a sheet that gives none. */
+  title?: string;
   error: string | null;
   review: { chart: Chart; unread: Unread[] } | null;
 };
@@ -39,15 +43,22 @@ function draftFor(purpose: Purpose, song: Progression): Draft {
 }
 
 /** Text on its way into a song. A sheet, or anything with a part left unread, is previewed first. */
-export function useEntry(song: Progression, onAdded: (stepId: string) => void): Entry {
-  const [draft, setDraft] = useState(() =>
-    song.steps.length === 0 ? draftFor({ kind: 'append' }, song) : null,
-  );
-
+export function useEntry(
+  song: Progression,
+  onAdded: (stepId: string) => void,
+  file?: SongFile,
+): Entry {
   function read(current: Draft): Draft {
-    const result = readChart(current.text, song.beatsPerBar);
-    return result.ok ? { ...current, review: result } : { ...current, error: result.error };
+    const result = readFor(song, current.text);
+    if (!result.ok) return { ...current, error: result.error };
+    return { ...current, review: { ...result, chart: { title: current.title, ...result.chart } } };
   }
+
+  const [draft, setDraft] = useState(() => {
+    if (song.steps.length > 0) return null;
+    const blank = draftFor({ kind: 'append' }, song);
+    return file ? read({ ...blank, ...file }) : blank;
+  });
 
   function type(text: string): void {
     if (!draft) return;
@@ -66,7 +77,7 @@ export function useEntry(song: Progression, onAdded: (stepId: string) => void): 
 
     const error = editSong(song.id, inStyle(editFor(purpose, checked.review.chart)));
     if (error) return setDraft({ ...draft, review: null, error });
-    const staysOpen = purpose.kind === 'append' && isPlain;
+    const staysOpen = purpose.kind === 'append' && isPlain && !draft.title;
     const known = new Set(song.steps.map(({ id }) => id));
     const added = useData.getState().opened[song.id]!.steps.filter(({ id }) => !known.has(id));
     if (added.length > 0) onAdded(added.at(staysOpen ? -1 : 0)!.id);

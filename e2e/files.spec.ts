@@ -1,0 +1,139 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { expect, test } from './support/app';
+import { FORMAT_1, launchWith } from './support/seed';
+import { sheetOf } from './support/sheets';
+
+const TITLE = '<i>R&B</i> "live" } 🎸';
+const SECTION = '</h2><img src=x> & }';
+const SONG = `{title: ${TITLE}}\n{capo: 2}\n{tempo: 96}\n{define: G* frets 3 5 5 4 3 3}
+  {start_of_verse: ${SECTION}}\n| G | D/F# | Em7 C | G* |\n[Chorus]\n| C:3 Bm:1 | N.C. | Am7 | / |`;
+const BACKUP = readFileSync('src/lib/storage/fixtures/backup-1.json');
+
+/** Renders the page to a PDF, which is kept with the test's results. */
+async function onPaper({ page }, html, name) {
+  const paper = await page.context().newPage();
+  await paper.setContent(html);
+  const path = test.info().outputPath(`${name}.pdf`);
+  const pdf = (await paper.pdf({ path, preferCSSPageSize: true })).toString('latin1');
+  const sizes = [...pdf.matchAll(/\/MediaBox \[0 0 (\S+) (\S+)\]/g)];
+  return { paper, sizes: sizes.map((size) => size.slice(1).map(Math.round).join(' x ')) };
+}
+
+test('a song prints on one A4 page, with its names as text and a box for each shape', async ({
+  app,
+}) => {
+  await app.pasteSong(SONG);
+  const { paper, sizes } = await onPaper(app, await app.print('A4'), 'short');
+  expect(sizes).toEqual(['595 x 842']);
+  await expect(paper.getByRole('heading')).toHaveText([TITLE, SECTION, 'Chorus']);
+  await expect(paper.locator('p')).toHaveText(
+    'Tuning: Standard (E A D G B E) · capo 2 · sounds in A · 96 BPM · 4 beats a bar',
+  );
+  expect((await paper.locator('figcaption').allTextContents()).join(' ')).toBe(
+    'G D/F# Em7 C G[2] Bm Am7',
+  );
+  expect((await paper.locator('.bar').allTextContents()).join('|')).toBe(
+    'G|D/F#|Em7C|G[2]|CBm|N.C.|Am7|/',
+  );
+});
+
+test('300 chords print on Letter pages, mirrored for the left hand', async ({ app }) => {
+  const fingerAt = async ({ paper }) =>
+    Number(await paper.locator('text').first().getAttribute('x'));
+  await app.pasteSong(sheetOf(300));
+  const right = await onPaper(app, await app.print('Letter'), 'right');
+  await app.inSettings(() => app.toggle('Left-handed').tap());
+  const left = await onPaper(app, await app.print('Letter'), 'long');
+  expect(left.sizes).toEqual(Array(4).fill('612 x 792'));
+  await expect(left.paper.locator('.bar')).toHaveCount(300);
+  expect([await fingerAt(right), await fingerAt(left)]).toEqual([0, 50]);
+});
+
+test('a song goes out as ChordPro, and opens the same on a guitar in another tuning', async ({
+  app,
+}) => {
+  await app.pasteSong(SONG);
+  const chart = await app.chart();
+  const boxes = () => app.part('chart-box').evaluateAll((all) => all.map((box) => box.ariaLabel));
+  const shapes = await boxes();
+  await app.tap('Print or share');
+  const { name, path } = await app.download('Share as ChordPro');
+  expect(name).toBe('i R&B i live 🎸.cho');
+  await app.closeSheet();
+  await app.inSettings(() => app.option('DADGAD').tap());
+  await app.tap('Back');
+
+  await app.upload('Open a file', path);
+  await expect(app.page.getByText('7 shapes to pin · E A D G B E · capo 2')).toBeVisible();
+  await app.tap('Add 9 chords');
+  await expect(app.field('Progression name')).toHaveValue(TITLE);
+  await expect(app.button('Unpin G')).toBeVisible();
+  await expect.poll(boxes).toEqual(shapes);
+  expect(await app.chart()).toEqual(chart);
+});
+
+test('a file that is not a song gets a message', async ({ app }) => {
+  await app.tab('Progressions');
+  await app.upload('Open a file', Buffer.from('%PDF-1.7'));
+  await expect(app.part('toast')).toContainText('not plain text');
+  await app.upload('Open a file', Buffer.from('Just some\nwords here'));
+  await expect(app.text('No chords were found')).toBeVisible();
+});
+
+async function everything(app) {
+  await app.tap('Settings');
+  await app.tap('Back up');
+  const { path } = await app.download('Save or send the file');
+  await app.closeSheet();
+  await app.tap('Back');
+  return { ...JSON.parse(readFileSync(path, 'utf8')), createdAt: 0 };
+}
+
+test('back up, clear, restore and relaunch leave everything equal', async ({ app }) => {
+  const shown = async () => {
+    await app.relaunch();
+    await app.tab('Progressions');
+    await expect(app.row(/./)).toHaveCount(3);
+    return [await app.row(/./).allTextContents(), await everything(app)];
+  };
+  await launchWith(app, FORMAT_1);
+  await app.pasteSong(SONG);
+  const before = await shown();
+  await app.tap('Settings');
+  await app.tap('Clear all data');
+  const { name, path } = await app.download('Back up first');
+  expect(name).toMatch(/^Guitar Chord Finder \d{4}-\d\d-\d\d\.json$/);
+  await app.tap('Delete everything');
+  await expect(app.text('All data cleared')).toBeVisible();
+  await expect(app.toggle('Left-handed')).not.toBeChecked();
+
+  await app.tap('Restore');
+  await app.upload('Choose a file', path);
+  await expect(app.page.getByText(/^3 new: /)).toBeVisible();
+  await app.doubleTap(app.button('Add to this app'));
+  await expect(app.text('Restored 3 progressions')).toBeVisible();
+  await app.tap('Restore');
+  await app.upload('Choose a file', path);
+  await expect(app.button('Nothing to add')).toBeDisabled();
+  expect(await shown()).toEqual(before);
+});
+
+test('a backup that cannot be used names the cause and changes nothing', async ({ app }) => {
+  const huge = test.info().outputPath('huge.json');
+  writeFileSync(huge, Buffer.alloc(50_000_001));
+  await app.createProgression('Mine', ['C']);
+  const before = await everything(app);
+  await app.tap('Settings');
+  await app.tap('Restore');
+  for (const [file, cause] of [
+    [BACKUP.subarray(0, 900), 'cut short'],
+    [Buffer.from('{"songs": []}'), 'not a Guitar Chord Finder backup'],
+    [Buffer.from(String(BACKUP).replace('"version":1', '"version":2')), 'newer version'],
+    [huge, 'over the limit of 50 MB'],
+  ]) {
+    await app.upload('Choose a file', file);
+    await expect(app.page.getByRole('dialog').getByRole('alert')).toContainText(cause);
+  }
+  await app.relaunch();
+  expect(await everything(app)).toEqual(before);
+});

@@ -1,0 +1,19 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import type { Paper } from '../model/ranges';
+
+/** In points, as is the margin. */
+export const PAPER_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
+export const PAGE_MARGIN = 40;
+
+export type Printable = { html: string; paper: Paper };
+
+/** `text` is null if the file is over the limit. */
+export type PickedText = { name: string; text: string | null };
+
+export async function readPicked(
+  name: string,
+  file: Pick<Blob, 'size' | 'arrayBuffer'>,
+  maxBytes: number,
+): Promise<PickedText> {
+  return { name, text: file.size > maxBytes ? null : legacyHookDecode(await file.arrayBuffer()) };
+}

@@ -1,0 +1,192 @@
+import { readFileSync } from 'node:fs';
+import { phone } from '../../../jest/files';
+import { relaunch } from '../../../jest/launch';
+import { disk } from '../../../jest/sqlite';
+import { contents, fixture, idOf, launch, settle, state } from '../../../jest/stored';
+import { appendChart } from '../model/progression/chartEdits';
+import { readChart } from '../music';
+import { backUp, pickBackup, restore } from '../state/backupActions';
+import { createProgression, deleteProgression } from '../state/progressionActions';
+import { addTuning, changeSettings, changeTuning, clearAllData } from '../state/settingsActions';
+import { editSong } from '../state/songEdits';
+import { useToast } from '../state/toast';
+
+const RELEASED = readFileSync('src/lib/storage/fixtures/backup-1.json', 'utf8');
+
+const names = () =>
+  state()
+    .listings.map(({ name }) => name)
+    .sort();
+const add = (text) => appendChart(readChart(text).chart);
+
+async function backupText() {
+  await backUp();
+  return phone.shared.at(-1).text;
+}
+
+function pick(content) {
+  phone.chosen = { name: 'backup.json', content };
+  return pickBackup();
+}
+
+async function restoreAll(content) {
+  const { plan } = await pick(content);
+  await restore({ ...plan, songs: [...plan.songs, ...plan.versions] });
+  return plan;
+}
+
+async function emptyPhone() {
+  await disk.reset();
+  return launch();
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: 1_900_000_000_000 });
+  phone.reset();
+});
+
+test.each([1, 2])('data of format %d is backed up, cleared and restored whole', async (format) => {
+  await launch(fixture(format));
+  editSong(createProgression(), add('{title: <a> & "b\\} 🎸}\n[Über]\n| C:0.5 N.C. |'));
+  await settle();
+  const before = await launch();
+  await relaunch();
+  const text = await backupText();
+  await clearAllData();
+  await restoreAll(text);
+  expect(await launch()).toEqual(before);
+});
+
+test('backup format 1 opens whole', async () => {
+  const expected = await launch(fixture(2));
+  await emptyPhone();
+  await restoreAll(RELEASED);
+  expect(await launch()).toEqual(expected);
+});
+
+test.each([
+  ['a BOM and CRLF', (text) => `\ufeff${text.replace(/\n/g, '\r\n')}`],
+  ['UTF-16', (text) => Buffer.from(`\ufeff${text}`, 'utf16le')],
+  ['indents', (text) => JSON.stringify(JSON.parse(text), null, 2)],
+])('a backup saved again with %s is the same', async (_, saved) => {
+  await emptyPhone();
+  expect(await pick(saved(RELEASED))).toEqual(await pick(RELEASED));
+  expect(phone.files.size).toBe(0);
+});
+
+test('restoring adds what is missing, once, and keeps what is here', async () => {
+  await launch(fixture(2));
+  const all = names();
+  await deleteProgression(idOf('Evening song'));
+  editSong(createProgression(), add('{title: Zither}\nC'));
+  await restoreAll(RELEASED);
+  await jest.advanceTimersByTimeAsync(6000);
+  expect(await restoreAll(RELEASED)).toMatchObject({ songs: [], versions: [], tunings: [] });
+  await launch();
+  expect([names(), state().tunings.length]).toEqual([[...all, 'Zither'].sort(), 1]);
+});
+
+test('a song that differs comes only as a copy, and one that is equal again not at all', async () => {
+  await launch(fixture(2));
+  const id = idOf('Evening song');
+  editSong(id, (song) => ({ ...song }));
+  expect((await pick(RELEASED)).plan).toMatchObject({ songs: [], versions: [] });
+  editSong(id, add('F#m'));
+  const mine = state().opened[id];
+  expect(await restoreAll(RELEASED)).toMatchObject({
+    versions: [{ name: 'Evening song (backup)' }],
+    hasLaterVersion: false,
+  });
+  expect((await pick(RELEASED)).plan.versions).toEqual([]);
+  await launch();
+  expect(state().opened[id]).toEqual(mine);
+
+  const later = await backupText();
+  await launch(fixture(2));
+  expect((await pick(later)).plan.hasLaterVersion).toBe(true);
+});
+
+test('settings that were changed here stay, and a tuning never replaces its namesake', async () => {
+  const { settings, tunings } = await launch(fixture(2));
+  const [{ id, name, pitches }] = tunings;
+  const other = pitches.map((pitch) => pitch + 1);
+  await emptyPhone();
+  await changeSettings({ arpMs: 500 });
+  await addTuning(name, other);
+  await restoreAll(RELEASED);
+  const found = await launch();
+  expect(found.settings).toMatchObject({
+    arpMs: 500,
+    leftHanded: settings.leftHanded,
+    tuningId: found.tunings[0].id,
+  });
+  expect(found.tunings).toMatchObject([{ pitches: other }, { id, name: `${name} 2`, pitches }]);
+
+  await launch(fixture(2));
+  await changeTuning(id, 'Edited', other);
+  await restoreAll(RELEASED);
+  expect((await launch()).tunings).toMatchObject([
+    { id, pitches: other },
+    { name, pitches },
+  ]);
+});
+
+test('if any statement fails nothing is restored, then or later', async () => {
+  const empty = await emptyPhone();
+  disk.statements = [];
+  await restoreAll(RELEASED);
+  const { length } = disk.statements;
+  expect(length).toBeGreaterThan(6);
+  for (let failing = 1; failing <= length; failing++) {
+    await emptyPhone();
+    let count = 0;
+    disk.fails = () => ++count === failing;
+    await expect(restoreAll(RELEASED)).rejects.toThrow();
+    await jest.advanceTimersByTimeAsync(5000);
+    expect([contents(), await launch()]).toEqual([empty, empty]);
+  }
+});
+
+test('an edit made while a restore is being written loses neither', async () => {
+  await emptyPhone();
+  const restored = restore((await pick(RELEASED)).plan);
+  await Promise.resolve();
+  editSong(createProgression(), add('{title: Meanwhile}\nC'));
+  await restored;
+  await settle();
+  expect((await launch()).songs).toHaveLength(4);
+});
+
+const changed = (change) => {
+  const backup = JSON.parse(RELEASED);
+  change(
+    backup,
+    backup.progressions.find(({ steps }) => steps.length > 0),
+  );
+  return JSON.stringify(backup);
+};
+
+test.each([
+  ['cut short', RELEASED.slice(0, -40)],
+  ['empty', ' \n'],
+  ['not a Guitar Chord Finder backup', '{"name": "something else", "version": 1}'],
+  ['not a Guitar Chord Finder backup', 'null'],
+  ['not a Guitar Chord Finder backup', fixture(2)],
+  ['newer version', changed((backup) => Object.assign(backup, { version: 2, progressions: 0 }))],
+  ['over the limit of 50 MB', Buffer.alloc(50_000_001)],
+  ['damaged, at settings.maxFret', changed((backup) => (backup.settings.maxFret = 99))],
+  ['damaged, in 1 progression', changed((_, song) => (song.steps[0][3] = 99))],
+  ['damaged, in 1 progression', changed((_, song) => song.shapes[0].frets.pop())],
+  ['something twice', changed((backup, song) => backup.progressions.push(song))],
+])('file %# is refused as "%s"', async (message, content) => {
+  await launch(fixture(1));
+  const stored = disk.dump();
+  expect(await pick(content)).toContain(message);
+  expect(disk.dump()).toEqual(stored);
+});
+
+test('a song that cannot be read is left out of a backup, and the player is told', async () => {
+  await launch(fixture(2), "UPDATE progressions SET steps = 'oops' WHERE name = 'Evening song'");
+  expect(JSON.parse(await backupText()).progressions).toHaveLength(2);
+  expect(useToast.getState().message).toContain('lacks 1 progression');
+});

@@ -1,0 +1,108 @@
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { LiveText } from '../../../components/LiveText';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { useTask } from '../../../components/useTask';
+import { counted } from '../../../lib/model/progression/progression';
+import { backUp, pickBackup, restore, type Found } from '../../../lib/state/backupActions';
+import { useData } from '../../../lib/state/data';
+import { useProgress } from '../../../lib/state/progress';
+import { clearAllData } from '../../../lib/state/settingsActions';
+import { showToast } from '../../../lib/state/toast';
+import { layout } from '../../../lib/theme';
+import { Progress } from './Progress';
+import { RestoreForm } from './RestoreForm';
+
+const TITLES = { backUp: 'Back up', restore: 'Restore a backup', clear: 'Clear all data?' };
+
+/**
+ * Backing up, restoring and clearing. One sheet serves each from start to end: it keeps other edits
+ * out meanwhile, and iOS cannot show its picker or share sheet while one of ours opens or closes.
+ */
+export function YourData(): ReactElement {
+  const isStored = useData((data) => data.status === 'stored');
+  const isWorking = useProgress(({ label }) => label !== null);
+  const [job, setJob] = useState<keyof typeof TITLES>('backUp');
+  const [isOpen, setIsOpen] = useState(false);
+  const [found, setFound] = useState<Found | string | null>(null);
+  const saving = useTask(backUp, "Couldn't make the backup");
+  const picking = useTask(async () => setFound(await pickBackup()), "Couldn't read the file");
+
+  function open(wanted: typeof job): void {
+    setJob(wanted);
+    setIsOpen(true);
+  }
+
+  function close(message?: string): void {
+    setIsOpen(false);
+    setFound(null);
+    if (message) showToast(message);
+  }
+
+  const add: ComponentProps<typeof RestoreForm>['onRestore'] = (additions) =>
+    void restore(additions).then(
+      () => close(`Restored ${counted(additions.songs.length, 'progression')}`),
+      () => setFound("The backup couldn't be saved. The phone may be full."),
+    );
+
+  async function clear(): Promise<void> {
+    close((await clearAllData()) ? 'All data cleared' : "Couldn't clear the data");
+  }
+
+  const forms = {
+    backUp: (
+      <>
+        <Text tone="muted">
+          One file holds your progressions, tunings and settings. Keep it somewhere other than this
+          phone.
+        </Text>
+        <Button label="Save or send the file" icon="share" variant="filled" {...saving} />
+      </>
+    ),
+    restore: (
+      <>
+        {typeof found === 'string' ? (
+          <LiveText role="alert" tone="danger">{`${found} Nothing was changed.`}</LiveText>
+        ) : (
+          <Text tone="muted">You will see what it holds before anything is added.</Text>
+        )}
+        <Button label="Choose a file" icon="file" variant="filled" {...picking} />
+      </>
+    ),
+    clear: (
+      <>
+        <Text tone="muted">
+          {isStored
+            ? 'This deletes your progressions and tunings and restores the default settings. Only a backup can bring them back.'
+            : 'This deletes the saved data that could not be opened, with all that is in it, and starts afresh. It cannot be undone.'}
+        </Text>
+        {isStored && <Button label="Back up first" icon="share" variant="filled" {...saving} />}
+        <View style={layout.row}>
+          <Button label="Cancel" onPress={() => close()} style={layout.fill} />
+          <Button label="Delete everything" variant="danger" onPress={clear} style={layout.grow} />
+        </View>
+      </>
+    ),
+  };
+
+  return (
+    <View style={layout.stack}>
+      <View style={layout.row}>
+        <Button label="Back up" icon="share" onPress={() => open('backUp')} style={layout.fill} />
+        <Button label="Restore" icon="file" onPress={() => open('restore')} style={layout.fill} />
+      </View>
+      <Button label="Clear all data" variant="danger" onPress={() => open('clear')} />
+      <Sheet title={TITLES[job]} visible={isOpen} onClose={() => isWorking || close()}>
+        {isWorking ? (
+          <Progress />
+        ) : found && typeof found === 'object' ? (
+          <RestoreForm {...found} onRestore={add} />
+        ) : (
+          <ScrollView contentContainerStyle={layout.stack}>{forms[job]}</ScrollView>
+        )}
+      </Sheet>
+    </View>
+  );
+}
