@@ -77,11 +77,10 @@ export function toListing(row: Row, own: Tuning[]): Listing {
 
 /** Only the frets must be whole, as the rest can be worked out from them. */
 function toVoicing(stored: unknown, strings: number): Voicing | undefined {
-  const fields = soundFields(VoicingSchema, Object(stored));
-  if (fields.frets?.length !== strings) return undefined;
-  return v.is(VoicingSchema, fields) && fields.fingers.length === strings
-    ? (fields as Voicing)
-    : voicingOf(fields.frets);
+  const whole = v.safeParse(VoicingSchema, stored);
+  const { frets } = whole.success ? whole.output : soundFields(VoicingSchema, Object(stored));
+  if (frets?.length !== strings) return undefined;
+  return whole.success && whole.output.fingers.length === strings ? whole.output : voicingOf(frets);
 }
 
 /** Reads a progression's steps. A song has few different shapes, so each is checked once. */
