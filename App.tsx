@@ -1,13 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StatusBar } from 'react-native';
+import { KeyboardAvoidingView, StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from './src/components/Banner';
 import { Shield } from './src/components/Shield';
-import { Toast } from './src/components/Toast';
+import { showTheme } from './src/lib/appearance';
 import { forgetSharedFiles } from './src/lib/files';
 import { openData, useData } from './src/lib/state/data';
-import { size, themedStyles } from './src/lib/theme';
+import { DARK, LIGHT, size, Theme, themedStyles, useColors } from './src/lib/theme';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
 const STORAGE_FAULTS = {
@@ -17,10 +17,34 @@ const STORAGE_FAULTS = {
     "Your saved data is from a newer version, so changes won't be kept. Update the app to open it.",
 };
 
-export function App(): ReactElement {
+function Window(): ReactElement {
   const styles = useStyles();
   const status = useData((data) => data.status);
   const isUnsaved = useData((data) => data.isUnsaved);
+  const choice = useData((data) => data.settings.theme);
+  useEffect(() => showTheme(choice), [choice]);
+
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <StatusBar barStyle={useColors() === DARK ? 'light-content' : 'dark-content'} />
+      <KeyboardAvoidingView behavior="padding" style={styles.app}>
+        <SafeAreaView edges={['top', 'left', 'right']} style={styles.window}>
+          {(status === 'unreadable' || status === 'newer') && (
+            <Banner message={STORAGE_FAULTS[status]} />
+          )}
+          {isUnsaved && <Banner message="Couldn't save your last change. Trying again…" />}
+          <RootNavigator />
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+      <Shield />
+    </GestureHandlerRootView>
+  );
+}
+
+export function App(): ReactElement {
+  const isReady = useData(({ status }) => status !== 'closed' && status !== 'opening');
+  const choice = useData((data) => data.settings.theme);
+  const system = useColorScheme();
   useEffect(() => {
     void openData();
     // The cache is also the system's to clear, so a failure loses nothing.
@@ -28,23 +52,10 @@ export function App(): ReactElement {
   }, []);
 
   return (
-    <GestureHandlerRootView style={styles.window}>
-      <StatusBar barStyle="light-content" />
-      <SafeAreaProvider>
-        <KeyboardAvoidingView behavior="padding" style={styles.app}>
-          <SafeAreaView edges={['top']} style={styles.window}>
-            {(status === 'unreadable' || status === 'newer') && (
-              <Banner message={STORAGE_FAULTS[status]} />
-            )}
-            {isUnsaved && <Banner message="Couldn't save your last change. Trying again…" />}
-            {/* Waiting for the settings keeps a left-handed player from seeing the wrong board. */}
-            {status !== 'closed' && status !== 'opening' && <RootNavigator />}
-          </SafeAreaView>
-        </KeyboardAvoidingView>
-        <Toast />
-        <Shield />
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <Theme value={(choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT}>
+      {/* Waiting for the settings keeps a player from seeing the wrong theme or hand. */}
+      <SafeAreaProvider>{isReady && <Window />}</SafeAreaProvider>
+    </Theme>
   );
 }
 

@@ -13,6 +13,7 @@ const ADAPTERS = {
   'expo-print': 'src/lib/files/index*.ts',
   'expo-sharing': 'src/lib/files/index*.ts',
   'expo-keep-awake': 'src/lib/keepAwake.ts',
+  'expo-splash-screen': 'src/lib/appearance.ts',
   'expo-sqlite': 'src/lib/storage/database.ts',
   'react-native-audio-api': 'src/lib/audio/guitar.ts',
   'react-native-haptic-feedback': 'src/lib/haptics.ts',

@@ -39,7 +39,7 @@ test('a song prints on one A4 page, with its names as text and a box for each sh
 
 test('300 chords print on Letter pages, mirrored for the left hand', async ({ app }) => {
   const fingerAt = async ({ paper }) =>
-    Number(await paper.locator('text').first().getAttribute('x'));
+    parseFloat((await paper.locator('.numbers').first().getAttribute('d')).slice(1)) + 2;
   await app.pasteSong(sheetOf(300));
   const right = await onPaper(app, await app.print('Letter'), 'right');
   await app.inSettings(() => app.toggle('Left-handed').tap());

@@ -7,7 +7,7 @@ test('check 9: x-0-2-2-1-0 is Am, and opens in Chords', async ({ app }) => {
   await expect(app.text('Add more notes')).toBeVisible();
   await app.tapShape('x-0-2-2-1-0');
   await expect(app.part('match').first()).toHaveText('Am');
-  await expect(app.text('1 b3 5')).toBeVisible();
+  await expect(app.option('Am 1 b3 5')).toBeVisible();
   await expect(app.text('missing G')).toBeVisible();
   await app.tap('Open in Chords');
   await expect(app.field('Chord name')).toHaveValue('Am');

@@ -99,7 +99,7 @@ for (const pattern of ['Each beat', 'Down-up', 'Picking']) {
   test(`${pattern} on seven strings, with the click, does not clip`, async ({ app, page }) => {
     await app.inSettings(async () => {
       await app.option('7 strings').tap();
-      await app.tap('Decrease Strum speed', 4);
+      await app.tap('Increase Strum speed', 4);
     });
     await app.pasteSong(`{define: Em/B frets 0 0 2 2 0 0 0}
       {define: Bm frets 0 2 2 4 4 3 2}

@@ -133,7 +133,8 @@ test('Eb Bb Cm Ab offers capo 3 in one tap, and can be transposed', async ({ app
   await app.closeSheet();
   expect(await app.chart()).toEqual(['D', 'A', 'Bm', 'G']);
   await expect(app.button('G, 3 beats')).toBeVisible();
-  await expect(setup(app)).toHaveText('Sounds in Db · half step down');
+  await expect(setup(app)).toHaveText('Db · down ½');
+  await expect(setup(app)).toHaveAccessibleName(/Sounds in Db · half step down/);
 });
 
 test('a 32-bar tune fits a screen, and a long one draws only what is near and is followed', async ({
@@ -187,19 +188,15 @@ test('with a capo on Chords and Identify, a name is what sounds', async ({ app, 
   await expect(setup(app)).toHaveText('Sounds in D · capo 2');
 });
 
-test('a chord box mirrors for the left hand, and its numbers do not', async ({ app }) => {
-  await app.pasteSong('C\nC');
-  const fingers = async () => {
-    const labels = await app.part('chart-box').locator('text').all();
-    const placed = await Promise.all(
-      labels.map(async (label) => [(await centreOf(label)).x, await label.textContent()]),
-    );
-    return placed
-      .sort(([one], [other]) => one - other)
-      .map(([, text]) => text)
-      .join('');
-  };
-  expect(await fingers()).toBe('321');
+test("the chart's boxes mirror for the left hand", async ({ app }) => {
+  const dots = async () =>
+    [
+      ...(await app.part('chart-box').first().locator('path').nth(2).getAttribute('d')).matchAll(
+        /M(\d+) /g,
+      ),
+    ].map(([, x]) => Number(x));
+  await app.pasteSong('C\nG');
+  expect(await dots()).toEqual([10, 20, 40]);
   await app.inSettings(() => app.toggle('Left-handed').tap());
-  expect(await fingers()).toBe('123');
+  expect(await dots()).toEqual([40, 30, 10]);
 });

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 fc.configureGlobal({ seed: 20270105 });
 
 jest.mock(
@@ -27,3 +29,4 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   globalThis.Buffer = Buffer;
   return library;
 });
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));

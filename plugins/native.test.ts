@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { DARK, LIGHT } from '../src/lib/theme';
 
 // `npm run check` shows that these generated files match app.json and the plugins.
 const source = (path) => readFileSync(path, 'utf8');
@@ -16,8 +17,25 @@ test("iOS explains the audio library's recording code", () => {
   );
 });
 
-test('Android is in night mode before its window is made', () => {
-  expect(source('android/app/src/main/java/app/guitarchordfinder/MainApplication.kt')).toContain(
-    'MODE_NIGHT_YES',
+test('each launch screen, and the page, has the ground of the theme that follows it', () => {
+  const ground = (folder) =>
+    /"splashscreen_background">(#\w+)/.exec(
+      source(`android/app/src/main/res/${folder}/colors.xml`),
+    )[1];
+  expect(['values', 'values-night'].map(ground)).toEqual([LIGHT.background, DARK.background]);
+  expect(source('public/index.html')).toContain(
+    `light-dark(${LIGHT.background}, ${DARK.background})`,
+  );
+  expect(source('ios/GuitarChordFinder/Info.plist')).toMatch(
+    /UIUserInterfaceStyle<\/key>\s*<string>Automatic/,
+  );
+});
+
+test('both phones turn, and Android keeps its activity when they do', () => {
+  const manifest = source('android/app/src/main/AndroidManifest.xml');
+  expect(manifest).toContain('android:screenOrientation="unspecified"');
+  expect(manifest).toMatch(/configChanges="[^"]*orientation\|screenSize[^"]*uiMode/);
+  expect(source('ios/GuitarChordFinder/Info.plist')).toContain(
+    'UIInterfaceOrientationLandscapeLeft',
   );
 });

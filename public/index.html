@@ -12,13 +12,24 @@
         margin: 0;
         overflow: hidden;
         overscroll-behavior: none;
-        background: #070d0c;
+      }
+      html {
+        color-scheme: light dark;
+        background: light-dark(#fcfbf7, #070d0c);
+      }
+      html[data-theme='light'] {
+        color-scheme: light;
+      }
+      html[data-theme='dark'] {
         color-scheme: dark;
       }
       #root {
         display: flex;
       }
     </style>
+    <script>
+      document.documentElement.dataset.theme = localStorage.getItem('theme');
+    </script>
   </head>
   <body>
     <div id="root"></div>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { layout, size, space, themedStyles } from '../lib/theme';
+import { layout, MAX_CONTROL_TEXT_SCALE, size, space, themedStyles } from '../lib/theme';
 import { LiveText } from './LiveText';
 
 /** A standing message, with the button that deals with it. */
@@ -14,7 +14,12 @@ export function Banner({
   const styles = useStyles();
   return (
     <View style={styles.banner}>
-      <LiveText role="alert" variant="caption" style={layout.fill}>
+      <LiveText
+        role="alert"
+        variant="caption"
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+        style={layout.fill}
+      >
         {message}
       </LiveText>
       {children && <View style={styles.action}>{children}</View>}

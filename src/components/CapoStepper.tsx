@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { capoLabel } from '../lib/model/capo';
+import { briefCapo, capoLabel } from '../lib/model/capo';
 import { CAPO_RANGE } from '../lib/music';
 import { StepperRow } from './Row';
+import { capitalised } from './Segmented';
 
 export function CapoStepper({
   capo,
@@ -21,7 +22,7 @@ export function CapoStepper({
             : 'Frets count from it'
       }
       value={capo}
-      text={capo === 0 ? 'None' : capo > 0 ? `Fret ${capo}` : `Down ${capo === -1 ? '½' : '1'}`}
+      text={capo === 0 ? 'None' : capo > 0 ? `Fret ${capo}` : capitalised(briefCapo(capo))}
       range={CAPO_RANGE}
       onChange={onChange}
     />

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View, type ViewProps } from 'react-native';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -66,8 +66,12 @@ export function ChipRow({
 }
 
 /** Chips on as many lines as they need. */
-export function ChipWrap(props: ViewProps): ReactElement {
-  return <View {...props} style={useStyles().wrapped} />;
+export function ChipWrap({ role, label, children }: ComponentProps<typeof ChipRow>): ReactElement {
+  return (
+    <View role={role} aria-label={label} style={useStyles().wrapped}>
+      {children}
+    </View>
+  );
 }
 
 type ChoiceProps<T> = {
@@ -77,6 +81,7 @@ type ChoiceProps<T> = {
   describe: (option: T) => string;
   speak?: (option: T) => string;
   onChange: (option: T) => void;
+  Holder?: typeof ChipWrap;
 };
 
 /** Chips to choose one from. */
@@ -87,9 +92,10 @@ export function ChipChoice<T>({
   describe,
   speak,
   onChange,
+  Holder = ChipWrap,
 }: ChoiceProps<T>): ReactElement {
   return (
-    <ChipWrap role="radiogroup" aria-label={label}>
+    <Holder role="radiogroup" label={label}>
       {options.map((option) => (
         <Chip
           key={describe(option)}
@@ -102,7 +108,7 @@ export function ChipChoice<T>({
           onPress={() => onChange(option)}
         />
       ))}
-    </ChipWrap>
+    </Holder>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { space } from '../lib/theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -20,7 +21,9 @@ export function ConfirmSheet({ message, action, onConfirm, ...sheet }: Props): R
   };
   return (
     <Sheet {...sheet}>
-      <Text tone="muted">{message}</Text>
+      <ScrollView>
+        <Text tone="muted">{message}</Text>
+      </ScrollView>
       <Button label={action} variant="danger" onPress={confirm} style={{ marginTop: space.s }} />
       <Button label="Cancel" onPress={sheet.onClose} />
     </Sheet>

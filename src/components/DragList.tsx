@@ -24,7 +24,7 @@ export function DragList<T extends { id: string }>(props: Props<T>): ReactElemen
   const { list, offset, onScroll } = useFollow<T>(
     { start: focusIndex * itemWidth, length: itemWidth },
     width,
-    isHeld,
+    { isPaused: isHeld, viewKey: width },
   );
   const { drag, gesture, left } = useDrag({ list, offset, width, itemWidth, count, onMove });
 

@@ -16,6 +16,8 @@ type Props = TextInputProps & {
   variant?: 'chord' | 'title' | 'body';
   /** Takes all the height there is, for a page of text. */
   fills?: boolean;
+  /** Puts the message beside the field, where height is short. */
+  isInline?: boolean;
   error: string | null;
   /** Shown under the field when there is no error. */
   hint?: string;
@@ -32,6 +34,7 @@ export function Field({
   error,
   hint,
   fills,
+  isInline,
   remedies,
   children,
   ...input
@@ -40,11 +43,12 @@ export function Field({
   const styles = useStyles();
   const [hasFocus, setHasFocus] = useState(false);
   return (
-    <View style={fills && layout.fill}>
+    <View style={[fills && layout.fill, isInline && layout.row]}>
       <View
         style={[
           styles.line,
           fills && styles.page,
+          isInline && layout.fill,
           hasFocus && styles.focused,
           !!error && styles.faulty,
         ]}
@@ -55,7 +59,8 @@ export function Field({
           autoComplete="off"
           spellCheck={false}
           returnKeyType="done"
-          keyboardAppearance="dark"
+          // Or Android, on its side, would replace the screen with a bare field.
+          disableFullscreenUI
           placeholderTextColor={color.muted}
           selectionColor={color.outline}
           cursorColor={color.accent}
@@ -63,11 +68,22 @@ export function Field({
           onFocus={() => setHasFocus(true)}
           onBlur={() => setHasFocus(false)}
           {...input}
-          style={[type[variant], styles.input, fills && styles.pageText, input.style]}
+          style={[
+            type[variant],
+            styles.input,
+            !input.value && styles.empty,
+            fills && styles.pageText,
+            input.style,
+          ]}
         />
         {children}
       </View>
-      <View style={!!error || hint !== undefined ? styles.message : styles.noMessage}>
+      <View
+        style={[
+          !!error || hint !== undefined ? styles.message : styles.noMessage,
+          isInline && (error ? layout.fill : styles.inline),
+        ]}
+      >
         <LiveText
           role={error ? 'alert' : undefined}
           variant="caption"
@@ -94,6 +110,8 @@ const useStyles = themedStyles((color) => ({
   },
   page: { flex: 1, alignItems: 'stretch' },
   pageText: { paddingVertical: space.s, lineHeight: 24, textAlignVertical: 'top' },
+  // Or the placeholder would look as if it had been typed.
+  empty: { fontWeight: '400' },
   focused: { borderColor: color.accent },
   faulty: { borderColor: color.danger },
   input: {
@@ -105,6 +123,7 @@ const useStyles = themedStyles((color) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  inline: { flex: 0.6 },
   noMessage: { display: 'none' },
   message: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

@@ -18,7 +18,7 @@ export function Header({ title, onBack, onSettings, children, actions }: Props):
   return (
     <View style={styles.header}>
       {onBack && <IconButton label="Back" icon="left" onPress={onBack} style={styles.button} />}
-      <View style={[styles.title, onBack ? styles.fluid : styles.flush]}>
+      <View style={[styles.title, !onBack && styles.flush, !!(onBack || children) && styles.fluid]}>
         {children ?? (
           <Text
             role="heading"

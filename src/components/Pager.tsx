@@ -2,12 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { tapFeedback } from '../lib/haptics';
-import { layout, MAX_CONTROL_TEXT_SCALE } from '../lib/theme';
+import { layout, MAX_CONTROL_TEXT_SCALE, space } from '../lib/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { LiveText } from './LiveText';
 import { Text } from './Text';
+import { useRoom } from './useRoom';
 
 const SWIPE_DISTANCE = 40;
 
@@ -24,47 +25,63 @@ type Props = {
   paging: Paging;
   noun: string;
   caption: string;
+  /** For the column beside a board, where the caption goes below. */
+  isNarrow?: boolean;
   /** Opens all the pages at once. */
   onOpen: () => void;
 };
 
-export function Pager({ paging, noun, caption, onOpen }: Props): ReactElement {
+export function Pager({ paging, noun, caption, isNarrow, onOpen }: Props): ReactElement {
   const { index, count } = paging;
+  const { isCramped } = useRoom();
+  const place = `${index < 0 ? '–' : index + 1} / ${count}`;
+  const captionText = (
+    <LiveText
+      spoken={`${index + 1} of ${count}, ${caption}`}
+      variant="caption"
+      tone="muted"
+      numberOfLines={isNarrow ? 3 : 2}
+      maxFontSizeMultiplier={isCramped ? 1 : MAX_CONTROL_TEXT_SCALE}
+      style={[styles.count, isNarrow && styles.below]}
+    >
+      {caption}
+    </LiveText>
+  );
+  const arrow = (step: number): ReactElement => (
+    <IconButton
+      label={`${step < 0 ? 'Previous' : 'Next'} ${noun}`}
+      icon={step < 0 ? 'left' : 'right'}
+      repeats
+      disabled={step < 0 ? index <= 0 : index >= count - 1}
+      onPress={() => turn(paging, step)}
+      style={!isNarrow && styles.arrow}
+    />
+  );
   return (
-    <View style={styles.pager}>
-      <IconButton
-        label={`Previous ${noun}`}
-        icon="left"
-        repeats
-        disabled={index <= 0}
-        onPress={() => turn(paging, -1)}
-        style={styles.arrow}
-      />
-      <Touchable aria-label={`Show all ${count} ${noun}s`} onPress={onOpen} style={styles.middle}>
-        <View style={layout.row}>
-          <Text testID="page" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE} style={styles.count}>
-            {`${index < 0 ? '–' : index + 1} / ${count}`}
-          </Text>
-          <Icon name="grid" tone="accent" size={16} />
-        </View>
-        <LiveText
-          spoken={`${index + 1} of ${count}, ${caption}`}
-          variant="caption"
-          tone="muted"
-          maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
-          style={styles.count}
+    <View>
+      <View style={styles.pager}>
+        {arrow(-1)}
+        <Touchable
+          aria-label={`Show all ${count} ${noun}s. ${place}, ${caption}`}
+          onPress={onOpen}
+          style={styles.middle}
         >
-          {caption}
-        </LiveText>
-      </Touchable>
-      <IconButton
-        label={`Next ${noun}`}
-        icon="right"
-        repeats
-        disabled={index >= count - 1}
-        onPress={() => turn(paging, 1)}
-        style={styles.arrow}
-      />
+          <View style={[layout.row, { gap: space.xs }]}>
+            <Text
+              testID="page"
+              maxFontSizeMultiplier={isCramped ? 1 : MAX_CONTROL_TEXT_SCALE}
+              style={styles.count}
+            >
+              {/* The space parts it from the caption, for voice control. */}
+              {`${place} `}
+            </Text>
+            <Icon name="grid" tone="accent" size={16} />
+          </View>
+          {!isNarrow && captionText}
+        </Touchable>
+        {arrow(1)}
+      </View>
+      {isNarrow && captionText}
     </View>
   );
 }
@@ -95,6 +112,7 @@ export function SwipeToPage({
 const styles = StyleSheet.create({
   pager: { flexDirection: 'row', alignItems: 'center' },
   arrow: { minWidth: 52, minHeight: 52 },
+  below: { minHeight: 46 },
   middle: { flex: 1, flexDirection: 'column' },
   count: { textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

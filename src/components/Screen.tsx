@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { layout, space, themedStyles } from '../lib/theme';
+import { Toast } from './Toast';
+import { useRoom } from './useRoom';
 
 type Props = { header: ReactNode; children: ReactNode; footer?: ReactNode };
 
@@ -9,11 +11,7 @@ type Props = { header: ReactNode; children: ReactNode; footer?: ReactNode };
 export function Page({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      indicatorStyle="white"
-      contentContainerStyle={styles.content}
-    >
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {children}
     </ScrollView>
   );
@@ -25,6 +23,7 @@ export function Screen({ header, children, footer }: Props): ReactElement {
     <View style={layout.fill}>
       {header}
       <Page>{children}</Page>
+      <Toast />
       {footer && <Footer>{footer}</Footer>}
     </View>
   );
@@ -33,9 +32,27 @@ export function Screen({ header, children, footer }: Props): ReactElement {
 /** A screen above the tabs, which has no tab bar to keep it clear of the home bar. */
 export function PushedScreen(props: Props): ReactElement {
   return (
-    <SafeAreaView edges={['bottom']} style={layout.fill}>
+    <SafeAreaView edges={['bottom']} style={layout.column}>
       <Screen {...props} />
     </SafeAreaView>
+  );
+}
+
+/** A board over what goes with it, or beside that when the phone is on its side. */
+export function BoardWith({
+  board,
+  children,
+}: {
+  board: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  const { isSideways } = useRoom();
+  return (
+    <View style={[styles.rest, isSideways && styles.beside]}>
+      {board}
+      <View style={isSideways ? styles.side : styles.rest}>{children}</View>
+    </View>
   );
 }
 
@@ -46,6 +63,9 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = themedStyles((color) => ({
   content: { flexGrow: 1, paddingHorizontal: space.l },
+  rest: { flexGrow: 1 },
+  beside: { flexDirection: 'row', gap: space.l + space.s },
+  side: { width: '22%', minWidth: 150, justifyContent: 'center' },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../lib/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useRoom } from './useRoom';
 
 type Props<T> = {
   label: string;
@@ -23,6 +24,7 @@ export function Segmented<T>({
   describe = capitalised,
 }: Props<T>): ReactElement {
   const styles = useStyles();
+  const { isNarrow } = useRoom();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -37,7 +39,7 @@ export function Segmented<T>({
           <Text
             variant="action"
             tone={option === value ? 'accent' : 'muted'}
-            maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+            maxFontSizeMultiplier={isNarrow ? 1 : MAX_CONTROL_TEXT_SCALE}
           >
             {describe(option)}
           </Text>
@@ -51,7 +53,7 @@ const useStyles = themedStyles((color) => ({
   group: { flexDirection: 'row', flexShrink: 0, minWidth: 0 },
   option: {
     flexGrow: 1,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.xs + 1,
     borderBottomWidth: 2,
     borderColor: color.divider,
   },

@@ -3,10 +3,12 @@ import { BackHandler, Keyboard, Platform, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShield } from '../lib/state/shield';
-import { size, space, themedStyles } from '../lib/theme';
+import { hideToast } from '../lib/state/toast';
+import { MAX_CONTROL_TEXT_SCALE, size, space, themedStyles } from '../lib/theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { Toast } from './Toast';
+import { useRoom } from './useRoom';
 
 // The modal always listens for Android's back button, which react-native-web logs as an error.
 if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove: () => {} });
@@ -22,12 +24,16 @@ function ShownSheet({
 }: Props & { onHidden: () => void }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const { isCramped } = useRoom();
   // A modal lies above the app's shield, so the whole sheet waits for that to drop.
   const takesTaps = useShield(({ over }) => !over) && visible;
   return (
     <Modal
       isVisible={visible}
-      onModalWillShow={Keyboard.dismiss}
+      onModalWillShow={() => {
+        Keyboard.dismiss();
+        hideToast();
+      }}
       // The built-in backdrop reads `element.ref`, which React 19 logs as an error in a browser.
       customBackdrop={
         <Pressable
@@ -42,6 +48,8 @@ function ShownSheet({
       animationInTiming={220}
       animationOutTiming={180}
       backdropTransitionOutTiming={1}
+      backdropOpacity={0.6}
+      aria-label={title}
       statusBarTranslucent
       avoidKeyboard
       style={styles.modal}
@@ -49,19 +57,29 @@ function ShownSheet({
       <View
         style={[
           styles.sheet,
-          { paddingBottom: bottom + space.l, pointerEvents: takesTaps ? 'auto' : 'none' },
+          isCramped && styles.tall,
+          {
+            paddingBottom: bottom + (isCramped ? space.s : space.l),
+            pointerEvents: takesTaps ? 'auto' : 'none',
+          },
         ]}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="title" style={styles.title}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton label="Close" icon="close" onPress={onClose} />
         </View>
+        {/* The sheet grows upward, so its buttons stay where they are. */}
+        {visible && <Toast />}
         {children}
       </View>
-      {/* A modal covers the app's own toast. */}
-      {visible && <Toast />}
     </Modal>
   );
 }
@@ -79,7 +97,7 @@ const useStyles = themedStyles((color) => ({
   sheet: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: size.maxWidth,
+    maxWidth: size.column,
     maxHeight: '85%',
     gap: space.s,
     paddingTop: space.s,
@@ -88,6 +106,7 @@ const useStyles = themedStyles((color) => ({
     borderColor: color.outline,
     backgroundColor: color.surface,
   },
+  tall: { maxHeight: '94%', gap: space.xs, paddingTop: 0 },
   header: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0, paddingVertical: space.xs },
 }));

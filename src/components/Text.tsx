@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { space, type, useColors, type Role } from '../lib/theme';
+import { MAX_TEXT_SCALE, space, type, useColors, type Role } from '../lib/theme';
 
 type Props = TextProps & { variant?: keyof typeof type; tone?: Role };
 
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
   const color = useColors();
-  return <NativeText {...rest} style={[type[variant], { color: color[tone] }, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      {...rest}
+      style={[type[variant], { color: color[tone] }, style]}
+    />
+  );
 }
 
 export function SectionHeading({ children }: { children: string }): ReactElement {

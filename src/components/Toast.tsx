@@ -1,19 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToast } from '../lib/state/toast';
-import { size, space, themedStyles } from '../lib/theme';
+import { MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../lib/theme';
 import { Text } from './Text';
 
-/** At the top, where neither the keyboard nor a sheet can cover it. */
+/** A passing message. It takes its room from the part that scrolls, so it covers nothing. */
 export function Toast(): ReactElement | null {
   const styles = useStyles();
   const message = useToast((state) => state.message);
-  const { top } = useSafeAreaInsets();
-  if (!message) return null;
+  if (!useIsFocused() || !message) return null;
   return (
-    <View testID="toast" role="status" style={[styles.toast, { top: top + space.s }]}>
-      <Text variant="action" tone="background" numberOfLines={3}>
+    <View testID="toast" role="status" style={styles.toast}>
+      <Text variant="action" tone="background" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
         {message}
       </Text>
     </View>
@@ -21,14 +20,5 @@ export function Toast(): ReactElement | null {
 }
 
 const useStyles = themedStyles((color) => ({
-  toast: {
-    position: 'absolute',
-    alignSelf: 'center',
-    maxWidth: '92%',
-    paddingVertical: space.m,
-    paddingHorizontal: space.l,
-    borderRadius: size.radius,
-    backgroundColor: color.text,
-    pointerEvents: 'none',
-  },
+  toast: { paddingVertical: 6, paddingHorizontal: space.l, backgroundColor: color.text },
 }));

@@ -9,7 +9,9 @@ import {
 import { FamilyChips, type FamilyChoice } from './FamilyChips';
 import { Pager, type Paging } from './Pager';
 import { Sheet } from './Sheet';
-import { VoicingGrid } from './VoicingGrid';
+import { useLatest } from './useLatest';
+import { useRoom } from './useRoom';
+import { VoicingGrid, VoicingShelf } from './VoicingGrid';
 
 type Props = FamilyChoice & {
   /** The chord that the list is for. */
@@ -23,6 +25,7 @@ type Props = FamilyChoice & {
   paging: Paging;
   /** What the capo makes of the name: "C shape, capo 2". */
   underCapo?: string;
+  isNarrow?: boolean;
 };
 
 /** "3 / 27" over what the shape is. The count opens the grid. */
@@ -35,9 +38,11 @@ export function VoicingPager({
   leftHanded,
   paging,
   underCapo,
+  isNarrow,
   ...choice
 }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const { isWide } = useRoom();
   const kind = !isPlayable(voicing.frets)
     ? ['too hard for one hand']
     : named
@@ -50,10 +55,11 @@ export function VoicingPager({
     ...kind,
   ];
 
-  function choose(index: number): void {
+  const choose = useLatest((index: number) => {
     paging.onChange(index);
     setIsOpen(false);
-  }
+  });
+  const grid = { chord, voicings, pitches, leftHanded, chosen: paging.index, onChoose: choose };
 
   return (
     <>
@@ -61,15 +67,13 @@ export function VoicingPager({
         paging={paging}
         noun="voicing"
         caption={caption.filter(Boolean).join(' · ')}
+        isNarrow={isNarrow}
         onOpen={() => setIsOpen(true)}
       />
+      {isWide && <VoicingShelf {...grid} />}
       <Sheet title={chord.display} visible={isOpen} onClose={() => setIsOpen(false)}>
         <FamilyChips chord={chord} {...choice} />
-        <VoicingGrid
-          {...{ chord, voicings, pitches, leftHanded }}
-          index={paging.index}
-          onChoose={choose}
-        />
+        <VoicingGrid {...grid} />
       </Sheet>
     </>
   );

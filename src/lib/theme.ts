@@ -26,7 +26,29 @@ export const DARK = {
 export type Colors = typeof DARK;
 export type Role = keyof Colors;
 
-const Theme = createContext<Colors>(DARK);
+export const LIGHT: Colors = {
+  background: '#fcfbf7',
+  surface: '#f0f1ea',
+  divider: '#d5d9d1',
+  outline: '#74827d',
+  text: '#13201d',
+  muted: '#4a5a56',
+  accent: '#00665a',
+  accentWash: '#d5efe7',
+  bass: '#5b35b8',
+  danger: '#a8261a',
+  wood: '#f0dfb9',
+  inlay: '#d9c08a',
+  fretWire: '#8d8a80',
+  string: '#5d5a52',
+  barre: '#4a5a56',
+  capo: '#8a4700',
+  ghost: '#7f7c6c',
+  ghostRoot: '#2b8a7a',
+  ghostBass: '#8468c9',
+};
+
+export const Theme = createContext<Colors>(DARK);
 
 export function useColors(): Colors {
   return useContext(Theme);
@@ -50,19 +72,24 @@ export const size = {
   touch: 44,
   radius: 4,
   /** A wider browser window centres the app. */
-  maxWidth: 480,
+  maxWidth: 1366,
+  /** The widest that a list, a form or a sheet gets. */
+  column: 600,
 } as const;
 
 export const opacity = { pressed: 0.55, disabled: 0.35 } as const;
 
 export const type = {
-  chord: { fontSize: 32, fontWeight: '300' },
-  title: { fontSize: 22, fontWeight: '300' },
-  body: { fontSize: 16 },
-  action: { fontSize: 15, fontWeight: '500' },
-  caption: { fontSize: 13 },
-  section: { fontSize: 12, fontWeight: '500', letterSpacing: 1.4, textTransform: 'uppercase' },
+  chord: { fontSize: 32, fontWeight: '600' },
+  title: { fontSize: 22, fontWeight: '600' },
+  body: { fontSize: 16, fontWeight: '500' },
+  action: { fontSize: 15, fontWeight: '600' },
+  caption: { fontSize: 13, fontWeight: '500' },
+  section: { fontSize: 12, fontWeight: '700', letterSpacing: 1.4, textTransform: 'uppercase' },
 } as const satisfies Record<string, TextStyle>;
+
+/** How far text follows the phone's text size at all. */
+export const MAX_TEXT_SCALE = 2;
 
 /** How far text follows the phone's text size where it sits in a row of controls. */
 export const MAX_CONTROL_TEXT_SCALE = 1.3;
@@ -75,5 +102,6 @@ export const layout = StyleSheet.create({
   grow: { flexGrow: 1, flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   stack: { gap: space.s },
+  column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
   centred: { textAlign: 'center' },
 });

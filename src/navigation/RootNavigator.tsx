@@ -1,7 +1,7 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { useColors } from '../lib/theme';
+import { DARK, useColors } from '../lib/theme';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TuningEditorScreen } from '../screens/settings/TuningEditorScreen';
 import type { RootRoutes } from './routes';
@@ -13,7 +13,11 @@ const Stack = createStackNavigator<RootRoutes>();
 export function RootNavigator(): ReactElement {
   const { accent, background, text, divider } = useColors();
   const colors = { primary: accent, background, card: background, text, border: divider };
-  const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, ...colors } };
+  const theme = {
+    ...DefaultTheme,
+    dark: useColors() === DARK,
+    colors: { ...DefaultTheme.colors, ...colors },
+  };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={stackOptions}>

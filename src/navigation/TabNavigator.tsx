@@ -2,16 +2,30 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import {
+  getFocusedRouteNameFromRoute,
+  useIsFocused,
+  type RouteProp,
+} from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
-import { useColors } from '../lib/theme';
+import { useRoom } from '../components/useRoom';
+import { layout, useColors } from '../lib/theme';
 import { ChordsScreen } from '../screens/chords/ChordsScreen';
 import { IdentifyScreen } from '../screens/identify/IdentifyScreen';
 import { ProgressionsNavigator } from './ProgressionsNavigator';
 import type { TabRoutes } from './routes';
 
 const BAR_HEIGHT = 56;
+const LABEL = { fontSize: 12, fontWeight: '600' } as const;
+const RAIL = {
+  tabBarPosition: 'left',
+  tabBarVariant: 'material',
+  tabBarLabelStyle: { ...LABEL, fontSize: 11, marginHorizontal: -10, maxWidth: 88 },
+  tabBarStyle: { width: 88, minWidth: 0, paddingStart: 0, paddingEnd: 0 },
+} as const;
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -21,19 +35,45 @@ function withIcon(name: IconName): BottomTabNavigationOptions {
   };
 }
 
+/** In a browser, a hidden tab's buttons would still take the keyboard's focus. */
+function Scene({ children }: { children: ReactNode }): ReactElement {
+  const web: object = { inert: !useIsFocused() };
+  return (
+    <View {...(Platform.OS === 'web' && web)} style={layout.fill}>
+      {children}
+    </View>
+  );
+}
+
 export function TabNavigator(): ReactElement {
   const color = useColors();
   const { bottom } = useSafeAreaInsets();
+  const { isSideways, isCramped } = useRoom();
+
+  // On its side a phone has width to spare, and a small one gives the editor all of its height.
+  function placeBar(route: RouteProp<TabRoutes>): BottomTabNavigationOptions {
+    const sceneStyle = { paddingBottom: bottom };
+    if (isCramped && getFocusedRouteNameFromRoute(route) === 'ProgressionEditor')
+      return { sceneStyle, tabBarStyle: { display: 'none' } };
+    return isSideways
+      ? { sceneStyle, ...RAIL }
+      : { tabBarHideOnKeyboard: true, tabBarStyle: { height: BAR_HEIGHT + bottom } };
+  }
+
   return (
     <Tabs.Navigator
-      screenOptions={{
+      // The app is already inside the other edges.
+      safeAreaInsets={{ top: 0, right: 0, left: 0 }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenOptions={({ route }) => ({
         headerShown: false,
-        tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: color.muted,
+        tabBarActiveBackgroundColor: 'transparent',
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 12 },
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
-      }}
+        tabBarLabelStyle: LABEL,
+        ...placeBar(route),
+      })}
     >
       <Tabs.Screen name="Chords" component={ChordsScreen} options={withIcon('chords')} />
       <Tabs.Screen

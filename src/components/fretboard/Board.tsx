@@ -8,7 +8,7 @@ import { FRET_NUMBERS_HEIGHT, FretNumbers, Neck } from './Neck';
 
 /** Leaves room for the ring of a bass note on the top string. */
 export function dotRadius({ stringGap, fretWidth }: Geometry): number {
-  return Math.max(11, Math.min(stringGap / 2 - 3, fretWidth / 2 - 4, 16));
+  return Math.max(11, Math.min(stringGap / 2 - 3, fretWidth / 2 - 4, Math.max(16, stringGap / 3)));
 }
 
 type Props = { geometry: Geometry; description: string; children: ReactNode };

@@ -1,35 +1,43 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { clamp } from '../../lib/model/ranges';
 import { size, space } from '../../lib/theme';
+import { useRoom } from '../useRoom';
 import { useSize } from '../useSize';
 
-const STRING_GAP = { min: 28, max: size.touch + 4 };
+const STRING_GAP = { min: 26, max: size.touch + 4, onTablet: 60 };
 const GUTTER = size.touch + 4;
-const WINDOW_FRETS = 7;
+const WINDOW_FRETS = { upright: 7, turned: 12 };
+/** A board that is wide enough shows as many more frets as there is this much room for. */
+const ROOMY_FRET = 58;
 
-export type BoardSize = { width: number; gutter: number; stringGap: number; minFrets: number };
+export type BoardSize = {
+  width: number;
+  gutter: number;
+  stringGap: number;
+  minFrets: number;
+  roomyFrets: number;
+};
 
 type Props = {
   strings: number;
   /** The height of all that is drawn below the strings. */
   below: number;
-  /** Fixes the strings a thumb apart. */
+  /** Keeps the strings a thumb apart. */
   isInput?: boolean;
   children: (size: BoardSize) => ReactNode;
 };
 
 /** Runs edge to edge, takes the height that the screen has left, and sizes the board to it. */
 export function BoardFrame({ strings, below, isInput, children }: Props): ReactElement {
-  const window = useWindowDimensions();
+  const room = useRoom();
   const [measured, onLayout] = useSize();
-  const gaps = isInput ? { min: size.touch, max: size.touch } : STRING_GAP;
+  const max = room.isWide ? STRING_GAP.onTablet : isInput ? size.touch : STRING_GAP.max;
+  const gaps = { min: isInput && !room.isSideways ? size.touch : STRING_GAP.min, max };
   const [minHeight, maxHeight] = [gaps.min, gaps.max].map((gap) => strings * gap + below);
   // Drawn unseen at a likely size first, so that measuring only adjusts it.
-  const { width, height } = measured ?? {
-    width: Math.min(window.width, size.maxWidth),
-    height: maxHeight,
-  };
+  const { width, height } = measured ?? { width: room.width, height: maxHeight };
+  const fitting = (fretWidth: number): number => Math.floor((width - GUTTER) / fretWidth);
   return (
     <View onLayout={onLayout} style={[styles.frame, { minHeight, maxHeight }]}>
       <View style={[styles.drawing, !measured && styles.unseen]}>
@@ -37,7 +45,10 @@ export function BoardFrame({ strings, below, isInput, children }: Props): ReactE
           width,
           gutter: GUTTER,
           stringGap: clamp(Math.floor((height - below) / strings), gaps),
-          minFrets: Math.min(WINDOW_FRETS, Math.floor((width - GUTTER) / size.touch)),
+          minFrets: room.isLandscape
+            ? WINDOW_FRETS.turned
+            : Math.min(WINDOW_FRETS.upright, fitting(size.touch)),
+          roomyFrets: fitting(ROOMY_FRET),
         })}
       </View>
     </View>

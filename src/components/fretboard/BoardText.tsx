@@ -19,7 +19,7 @@ export function BoardText({ y, size, bold, ...rest }: Props): ReactElement {
       y={y + size * 0.35}
       fontSize={size}
       fontFamily={boardFont}
-      fontWeight={bold ? '700' : '400'}
+      fontWeight={bold ? '700' : '500'}
       textAnchor="middle"
       {...rest}
     />

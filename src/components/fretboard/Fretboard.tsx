@@ -3,6 +3,7 @@ import type { LabelMode } from '../../lib/model/ranges';
 import { tapFeedback } from '../../lib/haptics';
 import { isSameShape, type ChordSpec, type Frets } from '../../lib/music';
 import { useLatest } from '../useLatest';
+import { useRoom } from '../useRoom';
 import { SwipeToPage, type Paging } from '../Pager';
 import { Board, dotRadius } from './Board';
 import { BoardFrame, type BoardSize } from './BoardFrame';
@@ -34,13 +35,15 @@ type Props = {
   /** The chord whose tones can be tapped. Without one, any fret can. */
   tones?: ChordSpec | null;
   ghosts?: 'plain' | 'labelled';
+  /** The screen has so much else that a small phone has no room for the strip. */
+  isCrowded?: boolean;
   /** Without pages, a swipe moves the board along the neck. */
   paging?: Paging;
   /** Makes the board an editor: a tap mutes a dot's string, or moves the string's note there. */
   onEdit?: (frets: Frets) => void;
 };
 
-function SizedFretboard(props: Props & BoardSize): ReactElement {
+function SizedFretboard(props: Props & BoardSize & { hasStrip: boolean }): ReactElement {
   const {
     pitches,
     leftHanded,
@@ -53,12 +56,13 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
     ghosts,
     onEdit,
   } = props;
-  const { width, gutter, stringGap, minFrets } = props;
+  const { width, gutter, stringGap } = props;
+  const minFrets = Math.max(props.minFrets, Math.min(props.roomyFrets, props.maxFret));
   const strings = pitches.length;
   const frets = shape?.frets ?? pitches.map(() => null);
   const inView = [...frets, ...(coming?.frets ?? [])];
   // A stored voicing may lie beyond a neck that was shortened since.
-  const lastFret = Math.max(props.maxFret, ...inView.map((fret) => fret ?? 0));
+  const lastFret = Math.max(props.maxFret, minFrets, ...inView.map((fret) => fret ?? 0));
 
   // The window follows each new shape, but stays where the player put it through their own edits.
   const [held, setHeld] = useState<{ frets: Frets; centre: number }>();
@@ -124,25 +128,29 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
         </Board>
         {targets && <TapGrid {...targets} onPress={press} />}
       </SwipeToPage>
-      <NeckStrip
-        window={geometry}
-        {...{ lastFret, pitches, ghostChord, ...drawn }}
-        onCentre={(fret) => (!isHeld || fret !== held.centre) && centreOn(fret)}
-      />
+      {props.hasStrip && (
+        <NeckStrip
+          window={geometry}
+          {...{ lastFret, pitches, ghostChord, ...drawn }}
+          onCentre={(fret) => (!isHeld || fret !== held.centre) && centreOn(fret)}
+        />
+      )}
     </>
   );
 }
 
-/** A window of about seven frets over a strip of the whole neck. */
+/** A window on the neck, over a strip of all of it where there is room. */
 export function Fretboard(props: Props): ReactElement {
   const strings = props.pitches.length;
+  const { isCramped, isSideways } = useRoom();
+  const hasStrip = !isCramped || !(isSideways || props.isCrowded || strings > 6);
   return (
     <BoardFrame
       strings={strings}
-      below={FRET_NUMBERS_HEIGHT + stripHeight(strings)}
+      below={FRET_NUMBERS_HEIGHT + (hasStrip ? stripHeight(strings) : 0)}
       isInput={!props.paging}
     >
-      {(size) => <SizedFretboard {...props} {...size} />}
+      {(size) => <SizedFretboard {...props} {...size} hasStrip={hasStrip} />}
     </BoardFrame>
   );
 }

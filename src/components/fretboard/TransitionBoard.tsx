@@ -3,6 +3,7 @@ import { G, Path, Rect } from 'react-native-svg';
 import { gripOf, type Barre, type Finger, type Transition, type Voicing } from '../../lib/music';
 import { useColors } from '../../lib/theme';
 import { SwipeToPage, type Paging } from '../Pager';
+import { useRoom } from '../useRoom';
 import { Board, dotRadius } from './Board';
 import { BoardFrame, type BoardSize } from './BoardFrame';
 import { BoardText } from './BoardText';
@@ -141,10 +142,14 @@ function SizedTransition({
   width,
   gutter,
   stringGap,
+  minFrets,
+  roomyFrets,
 }: Props & BoardSize): ReactElement {
   const color = useColors();
   const strings = from.frets.length;
-  const window = windowFor([...from.frets, ...to.frets], MIN_FRETS, Infinity);
+  // Upright, it shows fewer frets than other boards, to leave room for two fingers on each.
+  const fretCount = useRoom().isLandscape ? minFrets : Math.max(MIN_FRETS, roomyFrets - 2);
+  const window = windowFor([...from.frets, ...to.frets], fretCount, Infinity);
   const geometry = neckGeometry({ width, gutter, strings, stringGap, leftHanded, capo, ...window });
   const fingers = placeFingers(from, to, transition);
   const marks = fingers.map((own) => ({ ...own, box: boxOf(geometry, own, fingers) }));

@@ -21,7 +21,7 @@ export const TransitionLegend = memo(function TransitionLegend(): ReactElement {
           <Svg width={20} height={20}>
             <FingerMark box={BOX} look={look} finger={1} />
           </Svg>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" allowFontScaling={false}>
             {word}
           </Text>
         </View>
@@ -31,6 +31,6 @@ export const TransitionLegend = memo(function TransitionLegend(): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: 8 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -1,12 +1,12 @@
 import type { Voicing } from '../../lib/music';
 import { boxGeometry, windowFor } from './geometry';
-import { circlePath, crossPath } from './paths';
+import { circlePath, crossPath, numberPath } from './paths';
 
 export const BOX = { width: 84, height: 80 };
 const GRID = { width: 50, height: 52, left: 17, top: 13 };
 const MIN_FRETS = 4;
 
-/** A chord box as bare paths and labels, with no colours, so that any medium can draw it. */
+/** A chord box as bare paths, with no colours, so that any medium can draw it. */
 export type BoxDrawing = {
   viewBox: string;
   grid: string;
@@ -14,7 +14,9 @@ export type BoxDrawing = {
   marks: string;
   /** The nut, fingertips and barres, to be filled. */
   solids: string;
-  labels: { x: number; y: number; text: string; isFret: boolean }[];
+  /** Numbers, to be stroked. */
+  fingers: string;
+  fret: string;
 };
 
 export function drawBox(
@@ -39,27 +41,15 @@ export function drawBox(
     grid: [...strings, ...wires].join(''),
     marks: '',
     solids: window.firstFret === 1 ? `M-0.5 -2V0.5H${GRID.width + 0.5}V-2z` : '',
-    labels: [],
+    fingers: '',
+    fret: window.firstFret > 1 ? numberPath(x(0) + 11 * toBass, y(baseFret), baseFret) : '',
   };
-  if (window.firstFret > 1)
-    drawing.labels.push({
-      x: x(0) + 11 * toBass,
-      y: y(baseFret),
-      text: String(baseFret),
-      isFret: true,
-    });
 
   frets.forEach((fret, string) => {
     if (fret === null) drawing.marks += crossPath(x(string), -8, 2.4);
     else if (fret === 0) drawing.marks += circlePath(x(string), -8, 2.8);
     else drawing.solids += circlePath(x(string), y(fret), radius);
-    if (fingers[string])
-      drawing.labels.push({
-        x: x(string),
-        y: GRID.height + 8,
-        text: String(fingers[string]),
-        isFret: false,
-      });
+    if (fingers[string]) drawing.fingers += numberPath(x(string), GRID.height + 8, fingers[string]);
   });
   for (const { fret, fromString, toString } of barres) {
     // Wound the same way as the circles, or their overlaps would be left unfilled.
@@ -68,3 +58,5 @@ export function drawBox(
   }
   return drawing;
 }
+
+export const NUMBER_STROKE = 1.3;

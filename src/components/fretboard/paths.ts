@@ -46,3 +46,27 @@ export function arrowPath(from: Point, to: Point, clear: number, toBridge: numbe
   const tip = toward(to, clear);
   return `M${at(toward(from, clear))}Q${at(control)} ${at(tip)}M${at(toward(tip, 8, 0.5))}L${at(tip)}L${at(toward(tip, 8, -0.5))}`;
 }
+
+/** The digits as strokes, 4 wide and 7 high. */
+const DIGITS = [
+  'm2 0c-2.7 0-2.7 7 0 7s2.7-7 0-7',
+  'm0.6 1.5l1.9-1.5v7',
+  'm0.1 1.8c0-2.4 3.8-2.4 3.8 0c0 1.7-2 2.8-3.9 5.2h4.1',
+  'm0.2 1.2c0.8-2 3.6-1.3 3.5 0.5c0 1.1-0.9 1.6-1.9 1.6c1.2 0 2.2 0.6 2.2 1.8c0 2.2-3.3 2.6-4 0.5',
+  'm3.1 7v-7l-3.3 4.9h4.6',
+  'm3.7 0h-3.1l-0.4 3.2c1.3-1 3.8-0.7 3.8 1.5c0 2.7-3.2 2.9-4 1.1',
+  'm3.6 0.7c-1.8-1.8-3.6 0-3.6 3.3c0 4.1 4 3.8 4 0.8c0-2.7-3.4-2.8-4-0.3',
+  'm0 0h4l-2.6 7',
+  'm2 3.2c-2.3 0-2.3-3.2 0-3.2s2.3 3.2 0 3.2c-2.7 0-2.7 3.8 0 3.8s2.7-3.8 0-3.8',
+  'm0.4 6.3c1.8 1.8 3.6 0 3.6-3.3c0-4.1-4-3.8-4-0.8c0 2.7 3.4 2.8 4 0.3',
+];
+const DIGIT_STEP = 5.6;
+
+/** A small number centred on a point, to be stroked. */
+export function numberPath(x: number, y: number, number: number): string {
+  const digits = [...String(number)];
+  const left = x - 2 - ((digits.length - 1) * DIGIT_STEP) / 2;
+  return digits
+    .map((digit, at) => `M${left + at * DIGIT_STEP} ${y - 3.5}${DIGITS[Number(digit)]}`)
+    .join('');
+}

@@ -29,6 +29,7 @@ export const DEFAULT_SETTINGS: Settings = {
   haptics: true,
   countIn: false,
   click: false,
+  theme: 'system',
   paper: LETTER_COUNTRIES.test(new Intl.DateTimeFormat().resolvedOptions().locale)
     ? 'letter'
     : 'a4',

@@ -6,6 +6,11 @@ export function capoLabel(capo: number): string {
   return capo === 0 ? 'no capo' : `capo ${capo}`;
 }
 
+/** "capo 2", "no capo", "down ½" */
+export function briefCapo(capo: number): string {
+  return capo < 0 ? `down ${capo === -1 ? '½' : '1'}` : capoLabel(capo);
+}
+
 /** What the open strings sound. */
 export function withCapo(pitches: readonly number[], capo: number): number[] {
   return pitches.map((pitch) => pitch + capo);

@@ -9,6 +9,9 @@ export type Pattern = (typeof PATTERNS)[number];
 export const PAPERS = ['a4', 'letter'] as const;
 export type Paper = (typeof PAPERS)[number];
 
+export const THEMES = ['system', 'light', 'dark'] as const;
+export type ThemeChoice = (typeof THEMES)[number];
+
 export const STRING_COUNTS = [6, 7] as const;
 
 export type Range = { min: number; max: number; step?: number };

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { BAR_RANGE, BEATS_RANGE, CAPO_RANGE, MAX_STEPS, STYLES, TEMPO_RANGE } from '../music';
-import { LABEL_MODES, PAPERS, PATTERNS, RANGES, STRING_COUNTS, type Range } from './ranges';
+import { LABEL_MODES, PAPERS, PATTERNS, RANGES, STRING_COUNTS, THEMES, type Range } from './ranges';
 import { isTuning } from './tunings';
 
 // All that is stored. The types come from here, and whatever is read back is checked here.
@@ -31,6 +31,7 @@ export const SettingsSchema = v.object({
   haptics: v.boolean(),
   countIn: v.boolean(),
   click: v.boolean(),
+  theme: v.picklist(THEMES),
   paper: v.picklist(PAPERS),
   maxFret: within(RANGES.maxFret),
   maxStretch: within(RANGES.maxStretch),

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipChoice, ChipRow, ChipWrap } from '../../components/Chip';
 import { SectionHeading } from '../../components/Text';
+import { useRoom } from '../../components/useRoom';
 import { plainNoteName } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { lookUp } from '../../lib/state/lookup';
@@ -13,6 +14,8 @@ const QUALITIES = ['', 'm', '7', 'm7', 'maj7', 'sus2', 'sus4', 'add9', '5', '6',
 export function ChordPicker(): ReactElement {
   const recent = useData((data) => data.settings.recentChords);
   const [root, setRoot] = useState('C');
+  const { isCramped } = useRoom();
+  const Holder = isCramped ? ChipRow : ChipWrap;
   return (
     <View>
       {recent.length > 0 && (
@@ -27,7 +30,7 @@ export function ChordPicker(): ReactElement {
           ))}
         </ChipRow>
       )}
-      <SectionHeading>Root</SectionHeading>
+      {!isCramped && <SectionHeading>Root</SectionHeading>}
       <ChipChoice
         label="Root"
         options={ROOTS}
@@ -35,13 +38,14 @@ export function ChordPicker(): ReactElement {
         describe={String}
         speak={(note) => `Root ${note}`}
         onChange={setRoot}
+        Holder={Holder}
       />
-      <SectionHeading>Chord</SectionHeading>
-      <ChipWrap>
+      {!isCramped && <SectionHeading>Chord</SectionHeading>}
+      <Holder>
         {QUALITIES.map((quality) => (
           <Chip key={quality} label={root + quality} onPress={() => lookUp(root + quality)} />
         ))}
-      </ChipWrap>
+      </Holder>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { FamilyChips } from '../../components/FamilyChips';
 import { Fretboard } from '../../components/fretboard/Fretboard';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { useRoom } from '../../components/useRoom';
 import { VoicingPager } from '../../components/VoicingPager';
 import type { ChordSpec, Family } from '../../lib/music';
 import { currentTuning, useData } from '../../lib/state/data';
@@ -52,6 +53,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
     capo,
     labelMode: chosenLabels,
   } = useLookup();
+  const { isSideways, isLandscape, isWide } = useRoom();
   const leftHanded = useData((data) => data.settings.leftHanded);
   const labelMode = useData((data) => chosenLabels ?? data.settings.labelMode);
   const tuning = useData(currentTuning);
@@ -67,6 +69,34 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
     return () => clearTimeout(timer);
   }, [name]);
 
+  const field = (
+    <ChordField
+      label="Chord name"
+      variant={isSideways ? 'title' : 'chord'}
+      isInline={isSideways}
+      value={text}
+      onChangeText={lookUp}
+      // The chips spell out what the rest of the message would.
+      error={readings.length > 1 ? error!.split(':')[0] : error}
+      remedies={readings.map((reading) => (
+        <Chip
+          key={reading}
+          label={reading}
+          isOn
+          onPress={() => lookUp(reading)}
+          style={styles.reading}
+        />
+      ))}
+      hint={chord ? spellOut(chord) : 'Type a chord, e.g. Cmaj7'}
+    >
+      {text !== '' && (
+        <IconButton label="Clear name" icon="close" tone="muted" onPress={() => lookUp('')} />
+      )}
+      {!(isSideways && readings.length > 1) && <Filter />}
+    </ChordField>
+  );
+  const playButtons = <PlayButtons voicing={voicing} pitches={pitches} />;
+
   return (
     <Screen
       header={
@@ -74,27 +104,13 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
           title="Chords"
           actions={<GuitarChip />}
           onSettings={() => navigation.navigate('Settings')}
-        />
+        >
+          {isSideways ? field : undefined}
+        </Header>
       }
-      footer={chord && <PlayButtons voicing={voicing} pitches={pitches} />}
+      footer={chord && !isSideways && playButtons}
     >
-      <ChordField
-        label="Chord name"
-        variant="chord"
-        value={text}
-        onChangeText={lookUp}
-        // The chips spell out what the rest of the message would.
-        error={readings.length > 1 ? error!.split(':')[0] : error}
-        remedies={readings.map((reading) => (
-          <Chip key={reading} label={reading} isOn onPress={() => lookUp(reading)} />
-        ))}
-        hint={chord ? spellOut(chord) : 'Type a chord, e.g. Cmaj7'}
-      >
-        {text !== '' && (
-          <IconButton label="Clear name" icon="close" tone="muted" onPress={() => lookUp('')} />
-        )}
-        <Filter />
-      </ChordField>
+      {!isSideways && field}
       <Fretboard
         {...{ pitches, leftHanded, maxFret, capo, paging }}
         shape={chord ? (voicing ?? null) : openStrings}
@@ -106,35 +122,45 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
       />
       {chord ? (
         <View style={styles.controls}>
-          {voicing ? (
-            <VoicingPager
-              {...{
-                chord,
-                voicings,
-                voicing,
-                named,
-                pitches,
-                leftHanded,
-                paging,
-                family,
-                onFamily,
-              }}
-              underCapo={named ? shapeUnderCapo(named.display, capo) : undefined}
-            />
-          ) : (
-            <NoVoicing chord={chord} pitches={pitches} />
-          )}
-          <FamilyChips {...{ chord, family, onFamily }} />
-          <LabelChoice value={labelMode} />
-          <View style={[layout.row, styles.buttons]}>
-            <GhostButtons />
-            <AddToProgression
-              shown={
-                named && voicing && !error
-                  ? { name: named.display, voicing, pitches: tuning.pitches, capo }
-                  : null
-              }
-            />
+          <View style={[isSideways && layout.row, isWide && styles.controls]}>
+            <View style={[isSideways && layout.fill, isWide && styles.controls]}>
+              {voicing ? (
+                <VoicingPager
+                  {...{
+                    chord,
+                    voicings,
+                    voicing,
+                    named,
+                    pitches,
+                    leftHanded,
+                    paging,
+                    family,
+                    onFamily,
+                  }}
+                  underCapo={named ? shapeUnderCapo(named.display, capo) : undefined}
+                />
+              ) : (
+                <NoVoicing chord={chord} pitches={pitches} />
+              )}
+            </View>
+            {isSideways && <View style={[layout.row, styles.play]}>{playButtons}</View>}
+          </View>
+          <View style={isLandscape ? styles.inLine : styles.choices}>
+            <View style={isLandscape && layout.fill}>
+              <FamilyChips {...{ chord, family, onFamily }} />
+            </View>
+            <LabelChoice value={labelMode} />
+            <View style={[layout.row, !isLandscape && styles.buttons]}>
+              <GhostButtons />
+              <AddToProgression
+                isSmall={isSideways}
+                shown={
+                  named && voicing && !error
+                    ? { name: named.display, voicing, pitches: tuning.pitches, capo }
+                    : null
+                }
+              />
+            </View>
           </View>
         </View>
       ) : (
@@ -146,5 +172,9 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
 
 const styles = StyleSheet.create({
   controls: { flexGrow: 1, justifyContent: 'space-between' },
-  buttons: { marginTop: space.s },
+  choices: { gap: space.xs },
+  inLine: { ...layout.row, paddingVertical: space.xs },
+  reading: { flexShrink: 0 },
+  play: { width: '47%' },
+  buttons: { marginTop: space.xs },
 });

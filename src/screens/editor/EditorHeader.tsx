@@ -1,10 +1,12 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Header } from '../../components/Header';
 import { tidyName } from '../../lib/model/names';
 import { titleFault, UNTITLED } from '../../lib/model/progression/progression';
 import { editSong, travel, useHistory } from '../../lib/state/songEdits';
+import { space } from '../../lib/theme';
 
 const nameFrom = (typed: string): string => tidyName(typed) || UNTITLED;
 const textFor = (name: string): string => (name === UNTITLED ? '' : name);
@@ -32,7 +34,13 @@ function NameField({ id, name }: { id: string; name: string }): ReactElement {
   );
 }
 
-type Props = { id: string; name: string; onBack: () => void; onSettings: () => void };
+type Props = {
+  id: string;
+  name: string;
+  onBack: () => void;
+  onSettings: () => void;
+  children: ReactNode;
+};
 
 const TravelButton = memo(function TravelButton({
   id,
@@ -56,6 +64,7 @@ const TravelButton = memo(function TravelButton({
 export const EditorHeader = memo(function EditorHeader({
   id,
   name,
+  children,
   ...header
 }: Props): ReactElement {
   return (
@@ -63,6 +72,7 @@ export const EditorHeader = memo(function EditorHeader({
       {...header}
       actions={
         <>
+          {children && <View style={{ flexShrink: 1, marginLeft: space.m }}>{children}</View>}
           <TravelButton id={id} way="undo" />
           <TravelButton id={id} way="redo" />
         </>

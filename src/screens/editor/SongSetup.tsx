@@ -7,7 +7,8 @@ import { StepperRow } from '../../components/Row';
 import { capitalised, Segmented } from '../../components/Segmented';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { capoLabel } from '../../lib/model/capo';
+import { useRoom, useTextScale } from '../../components/useRoom';
+import { briefCapo, capoLabel } from '../../lib/model/capo';
 import { bestCapos, shapesUnder } from '../../lib/model/progression/capoOffers';
 import { keysOf } from '../../lib/model/progression/progression';
 import { moveCapo, transpose, type CapoKeeps } from '../../lib/model/progression/shapeEdits';
@@ -18,6 +19,8 @@ import { editSong } from '../../lib/state/songEdits';
 import { layout } from '../../lib/theme';
 
 const PAUSE_MS = 300;
+/** In points: what else is on the chip's line, and a letter of its label. */
+const [BESIDE_CHIP, LETTER_WIDTH] = [185, 8];
 const KEEPS = ['sound', 'shapes'] as const;
 const EITHER_WAY = { min: -1, max: 1 };
 const BAR_LENGTHS = Array.from(
@@ -99,11 +102,14 @@ export function SongSetup({ song }: { song: Progression }): ReactElement {
   const keys = useMemo(() => keysOf({ capo, steps }), [capo, steps]);
   const key = keys && `${capo === 0 ? 'Key' : 'Sounds in'} ${keys.sounding}`;
   const label = key ? `${key} · ${capoLabel(capo)}` : capitalised(capoLabel(capo));
+  const { width, isWide, isSideways } = useRoom();
+  const roomyLabel =
+    (width / (isWide || isSideways ? 2.1 : 1) - BESIDE_CHIP) / (LETTER_WIDTH * useTextScale());
   const close = (): void => setIsOpen(false);
   return (
     <>
       <Chip
-        label={label}
+        label={keys && label.length > roomyLabel ? `${keys.sounding} · ${briefCapo(capo)}` : label}
         aria-label={`Key, capo and time: ${label}`}
         isOn={capo !== 0}
         opensSheet

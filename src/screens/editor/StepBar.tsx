@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
+import { useRoom } from '../../components/useRoom';
 import { labelOf } from '../../lib/model/progression/progression';
 import { changeStep, removeStep } from '../../lib/model/progression/stepEdits';
 import type { Step } from '../../lib/model/schema';
@@ -22,6 +23,8 @@ type Props = {
 export function StepBar({ id, step, onTouch, onType }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const name = labelOf(step);
+  // The button shares a line with four others.
+  const roomyName = useRoom().isNarrow ? 0 : 6;
   const hold = (): void => onTouch(step.id);
   const close = (): void => setIsOpen(false);
   return (
@@ -34,7 +37,8 @@ export function StepBar({ id, step, onTouch, onType }: Props): ReactElement {
         style={styles.add}
       />
       <Button
-        label={`Replace ${name}`}
+        label={name.length > roomyName ? 'Replace' : `Replace ${name}`}
+        aria-label={`Replace ${name}`}
         onPressIn={hold}
         onPress={() => onType({ kind: 'replace', step })}
         style={layout.fill}
@@ -68,12 +72,6 @@ export function StepBar({ id, step, onTouch, onType }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingTop: space.xs,
-    paddingLeft: space.l,
-    paddingRight: space.xs,
-  },
+  bar: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   add: { marginRight: space.s, paddingHorizontal: space.s + 2 },
 });

@@ -1,8 +1,10 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { Fretboard } from '../../components/fretboard/Fretboard';
+import { BoardWith } from '../../components/Screen';
+import { useRoom, useTextScale } from '../../components/useRoom';
 import { Text } from '../../components/Text';
 import { VoicingPager } from '../../components/VoicingPager';
 import { strum } from '../../lib/audio/phrases';
@@ -27,6 +29,7 @@ import { useData } from '../../lib/state/data';
 import { useLookup } from '../../lib/state/lookup';
 import { editSong } from '../../lib/state/songEdits';
 import { layout, size } from '../../lib/theme';
+import { CARDS_PADDING } from './StepCards';
 
 function troubleWith(step: Step, pitches: readonly number[], canBeVoiced: boolean): string | null {
   const { chordName, voicing } = step;
@@ -44,11 +47,19 @@ function troubleWith(step: Step, pitches: readonly number[], canBeVoiced: boolea
   return `${fault}. It still plays, and Optimize leaves it alone.`;
 }
 
-type Props = { song: Progression; step: Step; coming?: Step; onTouch: (stepId: string) => void };
+type Props = {
+  song: Progression;
+  step: Step;
+  coming?: Step;
+  cards: ReactNode;
+  onTouch: (stepId: string) => void;
+};
 
 /** A step on the full fretboard. Paging or tapping overrides it, and pins any shape but voicing 1. */
-export function StepBoard({ song, step, coming, onTouch }: Props): ReactElement {
+export function StepBoard({ song, step, coming, cards, onTouch }: Props): ReactElement {
   const { id, pitches, capo } = song;
+  const { isSideways, isCramped } = useRoom();
+  const isLargeText = useTextScale() > 1;
   const [chosenId, setChosenId] = useState<string>();
   const settings = useData((data) => data.settings);
   const labelGhosts = useLookup((lookup) => lookup.labelGhosts);
@@ -99,56 +110,78 @@ export function StepBoard({ song, step, coming, onTouch }: Props): ReactElement 
   const named = isMisnamed(step, pitches) ? null : chordOf(chordName);
   const trouble = troubleWith(step, pitches, voicings.length > 0);
 
+  const isAsking = !coming && chosenId === step.id && othersLike(song, step).length > 0;
+  const prompt = (
+    <View style={[styles.prompt, isSideways && styles.stacked]}>
+      {coming && (
+        <Text
+          testID="coming"
+          variant="title"
+          tone="muted"
+          numberOfLines={isSideways ? 2 : 1}
+          allowFontScaling={false}
+          style={[layout.grow, layout.centred]}
+        >
+          <Text variant="title" tone="accent" allowFontScaling={false}>
+            {labelOf(step)}
+          </Text>
+          {`, then ${labelOf(coming)}`}
+        </Text>
+      )}
+      {isAsking && (
+        <>
+          <Chip
+            label={isCramped || isLargeText ? 'Everywhere' : 'Everywhere in this song'}
+            isOn
+            onPress={() => spread('everywhere')}
+            style={layout.grow}
+          />
+          <Chip label="Only here" onPress={() => spread('here')} style={layout.grow} />
+        </>
+      )}
+    </View>
+  );
+  // The prompt's room is kept from the start, or the pager would move from under the finger. A small
+  // phone has none to keep, so there it takes the place of the cards.
+  const lacksRoom = isCramped && !isSideways;
+
   return (
     <>
-      <Fretboard
-        {...{ pitches, leftHanded, maxFret, capo, labelMode, paging }}
-        shape={voicing}
-        chord={named ?? chord}
-        tones={chord}
-        coming={coming?.voicing}
-        ghosts={coming ? undefined : labelGhosts ? 'labelled' : 'plain'}
-        onEdit={chord ? (frets) => choose(voicingOf(frets)) : undefined}
-      />
-      {chord && voicing && (
-        <VoicingPager
-          {...{ chord, voicings, voicing, named, pitches, leftHanded, paging, family, onFamily }}
-          underCapo={
-            named && capo !== 0
-              ? `sounds as ${transposeNames([named.display], capo)[0]}`
-              : undefined
-          }
-        />
-      )}
-      {/* Its room is kept from the start, or the pager would move from under the finger. */}
-      <View style={[layout.row, { minHeight: size.touch }]}>
-        {coming && (
-          <Text
-            testID="coming"
-            variant="title"
-            tone="muted"
-            numberOfLines={1}
-            style={[layout.fill, layout.centred]}
-          >
-            <Text variant="title" tone="accent">
-              {labelOf(step)}
-            </Text>
-            {`, then ${labelOf(coming)}`}
-          </Text>
+      {lacksRoom && isAsking ? <View style={styles.forCards}>{prompt}</View> : cards}
+      <BoardWith
+        board={
+          <Fretboard
+            {...{ pitches, leftHanded, maxFret, capo, labelMode, paging }}
+            shape={voicing}
+            chord={named ?? chord}
+            tones={chord}
+            isCrowded
+            coming={coming?.voicing}
+            ghosts={coming ? undefined : labelGhosts ? 'labelled' : 'plain'}
+            onEdit={chord ? (frets) => choose(voicingOf(frets)) : undefined}
+          />
+        }
+      >
+        {trouble && <Banner message={trouble} />}
+        {chord && voicing && (
+          <VoicingPager
+            {...{ chord, voicings, voicing, named, pitches, leftHanded, paging, family, onFamily }}
+            isNarrow={isSideways}
+            underCapo={
+              named && capo !== 0
+                ? `sounds as ${transposeNames([named.display], capo)[0]}`
+                : undefined
+            }
+          />
         )}
-        {!coming && chosenId === step.id && othersLike(song, step).length > 0 && (
-          <>
-            <Chip
-              label="Everywhere in this song"
-              isOn
-              onPress={() => spread('everywhere')}
-              style={layout.grow}
-            />
-            <Chip label="Only here" onPress={() => spread('here')} style={layout.grow} />
-          </>
-        )}
-      </View>
-      {trouble && <Banner message={trouble} />}
+        {!lacksRoom && prompt}
+      </BoardWith>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  prompt: { ...layout.row, minHeight: size.touch },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0, minHeight: 2 * size.touch },
+  forCards: { paddingVertical: CARDS_PADDING },
+});

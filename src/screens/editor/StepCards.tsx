@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { DragList } from '../../components/DragList';
-import { CHORD_BOX, ChordBox } from '../../components/fretboard/ChordBox';
+import { CHORD_BOX, ChordBox, ChordName } from '../../components/fretboard/ChordBox';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { useRoom } from '../../components/useRoom';
 import { labelOf } from '../../lib/model/progression/progression';
 import { moveStep, removeStep } from '../../lib/model/progression/stepEdits';
 import { isMisnamed } from '../../lib/model/progression/steps';
@@ -11,11 +12,13 @@ import type { Progression, Step } from '../../lib/model/schema';
 import { formatShape } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { editSong } from '../../lib/state/songEdits';
-import { size, space, themedStyles } from '../../lib/theme';
+import { size, themedStyles } from '../../lib/theme';
 
 // Four cards fit across a 390 pt phone.
 const CARD_WIDTH = CHORD_BOX.width + 2;
 const CARD_GAP = 3;
+export const CARDS_PADDING = 6;
+const ROOM_FOR_BOXES = 740;
 const ACTIONS = [
   { name: 'earlier', label: 'Move earlier' },
   { name: 'later', label: 'Move later' },
@@ -30,6 +33,8 @@ type CardProps = {
   look?: 'selected' | 'dragged';
   isSounding: boolean;
   isComing: boolean;
+  /** Only the name, where the chart's boxes are in view too, or the board needs the height. */
+  isBrief: boolean;
   onSelect: (stepId: string) => void;
 };
 
@@ -41,6 +46,7 @@ const StepCard = memo(function StepCard({
   look,
   isSounding,
   isComing,
+  isBrief,
   onSelect,
 }: CardProps): ReactElement {
   const styles = useStyles();
@@ -49,6 +55,7 @@ const StepCard = memo(function StepCard({
   const name = labelOf(step);
   const hasBadName = isMisnamed(step, pitches);
   const blank = chordName === null ? 'Rest' : 'No voicing';
+  const title = hasBadName ? ({ name: `${name} ?`, tone: 'danger' } as const) : { name };
   const facts = [
     `${position + 1}. ${name}`,
     voicing ? formatShape(voicing.frets) : blank.toLowerCase(),
@@ -77,11 +84,11 @@ const StepCard = memo(function StepCard({
         look && styles[look],
       ]}
     >
-      <ChordBox
-        name={hasBadName ? `${name} ?` : name}
-        tone={hasBadName ? 'danger' : 'text'}
-        {...{ voicing, blank, leftHanded }}
-      />
+      {isBrief ? (
+        <ChordName {...title} />
+      ) : (
+        <ChordBox {...title} {...{ voicing, blank, leftHanded }} />
+      )}
       {pinned && (
         <View style={styles.pin}>
           <Icon name="pin" tone="accent" size={13} />
@@ -106,6 +113,8 @@ export function StepCards({
   onSelect,
 }: Props): ReactElement {
   const styles = useStyles();
+  const { height, isSideways, isWide } = useRoom();
+  const isBrief = isWide || height < ROOM_FOR_BOXES;
   // A slow tap arrives as a move to the same place, and selects the card too.
   function move(from: number, to: number): void {
     editSong(id, moveStep(from, to));
@@ -113,7 +122,7 @@ export function StepCards({
   }
 
   return (
-    <View style={styles.row}>
+    <View style={!isSideways && styles.row}>
       <DragList
         items={steps}
         itemWidth={CARD_WIDTH + CARD_GAP}
@@ -121,7 +130,7 @@ export function StepCards({
         onMove={move}
         renderItem={(step, index, isDragged) => (
           <StepCard
-            {...{ id, pitches, step, onSelect }}
+            {...{ id, pitches, step, isBrief, onSelect }}
             position={index}
             isSounding={step.id === soundingId}
             isComing={step.id === comingId}
@@ -134,7 +143,7 @@ export function StepCards({
 }
 
 const useStyles = themedStyles((color) => ({
-  row: { paddingVertical: space.s },
+  row: { paddingVertical: CARDS_PADDING },
   card: {
     width: CARD_WIDTH,
     marginRight: CARD_GAP,

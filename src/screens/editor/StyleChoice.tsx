@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { ChipChoice } from '../../components/Chip';
 import { CHORD_BOX, ChordBox } from '../../components/fretboard/ChordBox';
@@ -12,7 +12,7 @@ import type { Progression } from '../../lib/model/schema';
 import { effortOf, formatShape, STYLES, type Effort, type Style } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { editSong } from '../../lib/state/songEdits';
-import { space, useColors } from '../../lib/theme';
+import { layout, space, useColors } from '../../lib/theme';
 
 const WORDS: Record<Style, [name: string, promise: string]> = {
   familiar: ['Familiar', 'The shapes that players use, of the same kind as any that you pin.'],
@@ -51,50 +51,53 @@ function StyleForm({ song, onDone }: { song: Progression; onDone: () => void }):
 
   return (
     <>
-      <ChipChoice
-        label="Style"
-        options={STYLES}
-        value={style}
-        describe={(own) => WORDS[own][0]}
-        onChange={setStyle}
-      />
-      <Text variant="caption" tone="muted" style={styles.promise}>
-        {promise}
-      </Text>
-      <View style={styles.boxes}>
-        {isReady ? (
-          <FlatList
-            horizontal
-            data={differentShapes(preview.steps)}
-            keyExtractor={shapeKey}
-            renderItem={({ item }) => (
-              <View
-                accessible
-                role="img"
-                testID="style-box"
-                aria-label={`${labelOf(item)}, ${formatShape(item.voicing?.frets ?? [])}`}
-              >
-                <ChordBox
-                  name={labelOf(item)}
-                  voicing={item.voicing}
-                  blank="No voicing"
-                  leftHanded={settings.leftHanded}
-                />
-              </View>
-            )}
-            initialNumToRender={5}
-            windowSize={3}
-          />
-        ) : (
-          <ActivityIndicator color={color.accent} />
-        )}
-      </View>
-      <LiveText variant="caption" style={styles.gains}>
-        {MEASURES.map(
-          ([measure, label]) =>
-            `${label}: ${then[measure]}${then[measure] === now[measure] ? ', as now' : `, from ${now[measure]} now`}`,
-        ).join('\n')}
-      </LiveText>
+      <ScrollView contentContainerStyle={layout.stack}>
+        <ChipChoice
+          label="Style"
+          options={STYLES}
+          value={style}
+          describe={(own) => WORDS[own][0]}
+          onChange={setStyle}
+        />
+        <Text variant="caption" tone="muted" style={styles.promise}>
+          {promise}
+        </Text>
+        <View style={styles.boxes}>
+          {isReady ? (
+            <FlatList
+              horizontal
+              tabIndex={0}
+              data={differentShapes(preview.steps)}
+              keyExtractor={shapeKey}
+              renderItem={({ item }) => (
+                <View
+                  accessible
+                  role="img"
+                  testID="style-box"
+                  aria-label={`${labelOf(item)}, ${formatShape(item.voicing?.frets ?? [])}`}
+                >
+                  <ChordBox
+                    name={labelOf(item)}
+                    voicing={item.voicing}
+                    blank="No voicing"
+                    leftHanded={settings.leftHanded}
+                  />
+                </View>
+              )}
+              initialNumToRender={5}
+              windowSize={3}
+            />
+          ) : (
+            <ActivityIndicator color={color.accent} />
+          )}
+        </View>
+        <LiveText variant="caption" style={styles.gains}>
+          {MEASURES.map(
+            ([measure, label]) =>
+              `${label}: ${then[measure]}${then[measure] === now[measure] ? ', as now' : `, from ${now[measure]} now`}`,
+          ).join('\n')}
+        </LiveText>
+      </ScrollView>
       <Button label={`Use ${name}`} variant="filled" disabled={!isReady} onPress={accept} />
     </>
   );

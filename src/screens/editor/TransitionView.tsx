@@ -4,6 +4,8 @@ import { TransitionBoard } from '../../components/fretboard/TransitionBoard';
 import { TransitionLegend } from '../../components/fretboard/TransitionLegend';
 import { Notice } from '../../components/Notice';
 import { Pager } from '../../components/Pager';
+import { BoardWith } from '../../components/Screen';
+import { useRoom } from '../../components/useRoom';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { changeAt, timelineOf } from '../../lib/model/progression/timeline';
@@ -29,6 +31,7 @@ type Props = {
 export function TransitionView({ song, position, coming, onSelect }: Props): ReactElement {
   const { steps, capo } = song;
   const leftHanded = useData((data) => data.settings.leftHanded);
+  const { isSideways, isCramped } = useRoom();
   const [isListing, setIsListing] = useState(false);
   const voiced = steps.filter(isVoiced);
   if (voiced.length < 2)
@@ -45,36 +48,59 @@ export function TransitionView({ song, position, coming, onSelect }: Props): Rea
     onChange: (page: number) => onSelect(voiced[page].id),
   };
 
+  // On a small phone the pager comes before the details, and says the count.
+  const lacksRoom = isCramped && !isSideways;
+  const pager = (
+    <Pager
+      paging={paging}
+      noun="change"
+      caption={lacksRoom ? `${title} · ${countLine(transition)}` : title}
+      isNarrow={isSideways}
+      onOpen={() => setIsListing(true)}
+    />
+  );
+
   function jump(page: number): void {
     paging.onChange(page);
     setIsListing(false);
   }
 
   return (
-    <>
-      <TransitionBoard
-        from={from.voicing}
-        to={to.voicing}
-        description={`${title}. ${fingerLine(transition)}`}
-        {...{ transition, leftHanded, capo, paging }}
-      />
-      <TransitionLegend />
-      <View style={styles.summary}>
-        <Text variant="title" style={layout.centred}>
-          {countLine(transition)}
-        </Text>
-        <Text variant="caption" tone="muted" style={layout.centred}>
+    <BoardWith
+      board={
+        <TransitionBoard
+          from={from.voicing}
+          to={to.voicing}
+          description={`${title}. ${fingerLine(transition)}`}
+          {...{ transition, leftHanded, capo, paging }}
+        />
+      }
+    >
+      {lacksRoom && pager}
+      {!lacksRoom && <TransitionLegend />}
+      <View style={[styles.summary, isCramped && styles.tight]}>
+        {!lacksRoom && (
+          <Text
+            variant={isCramped ? 'action' : 'title'}
+            maxFontSizeMultiplier={1.15}
+            style={layout.centred}
+          >
+            {countLine(transition)}
+          </Text>
+        )}
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.15} style={layout.centred}>
           {fingerLine(transition)}
         </Text>
       </View>
-      <Pager paging={paging} noun="change" caption={title} onOpen={() => setIsListing(true)} />
+      {lacksRoom ? <TransitionLegend /> : pager}
       <Sheet title="Changes" visible={isListing} onClose={() => setIsListing(false)}>
         <ChangeList voiced={voiced} onChoose={jump} />
       </Sheet>
-    </>
+    </BoardWith>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { minHeight: 64, justifyContent: 'center', gap: space.xs },
+  tight: { minHeight: 0, paddingVertical: space.s },
 });

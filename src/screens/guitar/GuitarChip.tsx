@@ -8,6 +8,9 @@ import { currentTuning, useData } from '../../lib/state/data';
 import { useLookup } from '../../lib/state/lookup';
 import { TuningList } from './TuningList';
 
+/** A long name would crowd the rest of the header out. */
+const MAX_WIDTH = 220;
+
 /** Shows the tuning and capo of Chords and Identify, and opens the sheet that changes them. */
 export const GuitarChip = memo(function GuitarChip(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -21,6 +24,7 @@ export const GuitarChip = memo(function GuitarChip(): ReactElement {
         aria-label={`Tuning and capo: ${name}, ${capoLabel(capo)}`}
         isOn={capo !== 0}
         opensSheet
+        style={{ maxWidth: MAX_WIDTH }}
         onPress={() => setIsOpen(true)}
       />
       <Sheet title="Tuning and capo" visible={isOpen} onClose={() => setIsOpen(false)}>

@@ -1,9 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Fretboard } from '../../components/fretboard/Fretboard';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
+import { BoardWith, Screen } from '../../components/Screen';
+import { useRoom } from '../../components/useRoom';
 import { strum } from '../../lib/audio/phrases';
 import { playPhrase } from '../../lib/audio/player';
 import { RANGES } from '../../lib/model/ranges';
@@ -19,7 +21,7 @@ import {
 import { currentTuning, useData } from '../../lib/state/data';
 import { UNTOUCHED, useIdentify } from '../../lib/state/identify';
 import { lookUp, showShape, useLookup, useOpenStrings } from '../../lib/state/lookup';
-import { layout } from '../../lib/theme';
+import { layout, space } from '../../lib/theme';
 import type { TabScreen } from '../../navigation/routes';
 import { AddToProgression } from '../guitar/AddToProgression';
 import { GuitarChip } from '../guitar/GuitarChip';
@@ -40,6 +42,7 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
   const tuning = useData(currentTuning);
   const pitches = useOpenStrings();
   const capo = useLookup((lookup) => lookup.capo);
+  const { isNarrow, isSideways } = useRoom();
   const { tapped } = useIdentify();
   const unused = UNTOUCHED.length - pitches.length;
   const frets = useMemo(() => tapped.slice(unused), [tapped, unused]);
@@ -58,73 +61,86 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
     navigation.navigate('Chords');
   }
 
+  const buttons = (
+    <>
+      <Button
+        label="Clear"
+        disabled={notes.length === 0}
+        onPress={() => useIdentify.setState({ tapped: UNTOUCHED })}
+        style={layout.grow}
+      />
+      <IconButton
+        label="Play"
+        icon="play"
+        repeats
+        disabled={sounding.length === 0}
+        onPress={() => playPhrase(strum(sounding, strumMs))}
+      />
+      <AddToProgression
+        isSmall
+        shown={best ? { name: best.display, voicing, pitches: tuning.pitches, capo } : null}
+      />
+      <Button
+        label={isNarrow ? 'In Chords' : 'Open in Chords'}
+        aria-label="Open in Chords"
+        variant="filled"
+        disabled={!best}
+        onPress={openInChords}
+        style={layout.grow}
+      />
+    </>
+  );
+
   return (
     <Screen
       header={
         <Header
           title={titleFor(best)}
-          actions={<GuitarChip />}
+          actions={
+            <>
+              {isSideways && <View style={[layout.row, { marginRight: space.s }]}>{buttons}</View>}
+              <GuitarChip />
+            </>
+          }
           onSettings={() => navigation.navigate('Settings')}
         />
       }
-      footer={
-        <>
-          <Button
-            label="Clear"
-            disabled={notes.length === 0}
-            onPress={() => useIdentify.setState({ tapped: UNTOUCHED })}
-            style={layout.grow}
-          />
-          <IconButton
-            label="Play"
-            icon="play"
-            repeats
-            disabled={sounding.length === 0}
-            onPress={() => playPhrase(strum(sounding, strumMs))}
-          />
-          <AddToProgression
-            isSmall
-            shown={best ? { name: best.display, voicing, pitches: tuning.pitches, capo } : null}
-          />
-          <Button
-            label="Open in Chords"
-            variant="filled"
-            disabled={!best}
-            onPress={openInChords}
-            style={layout.grow}
-          />
-        </>
-      }
+      footer={!isSideways && buttons}
     >
-      <Fretboard
-        pitches={pitches}
-        leftHanded={leftHanded}
-        maxFret={RANGES.maxFret.max - Math.max(0, capo)}
-        capo={capo}
-        shape={voicing}
-        chord={best && spelling ? spelledLike(best.chord, spelling) : null}
-        labelMode={labelMode}
-        onEdit={(edited) =>
-          useIdentify.setState({ tapped: [...tapped.slice(0, unused), ...edited] })
-        }
-      />
-      {notes.length < 2 && (
-        <Notice
-          title="Add more notes"
-          detail="Tap a fret to place a finger, or beside the nut for an open string."
-        />
-      )}
-      {notes.length >= 2 && !best && <Notice title="No named chord" detail={notes.join('  ')} />}
-      {spelling &&
-        matches.map((match) => (
-          <MatchRow
-            key={match.rank}
-            {...{ match, sounding, spelling }}
-            isChosen={match === best}
-            onChoose={() => setChoice({ frets, rank: match.rank })}
-            underCapo={shapeUnderCapo(match.display, capo)}
+      <BoardWith
+        board={
+          <Fretboard
+            pitches={pitches}
+            leftHanded={leftHanded}
+            maxFret={RANGES.maxFret.max - Math.max(0, capo)}
+            capo={capo}
+            shape={voicing}
+            chord={best && spelling ? spelledLike(best.chord, spelling) : null}
+            labelMode={labelMode}
+            onEdit={(edited) =>
+              useIdentify.setState({ tapped: [...tapped.slice(0, unused), ...edited] })
+            }
           />
-        ))}
+        }
+      >
+        {notes.length < 2 && (
+          <Notice
+            title="Add more notes"
+            detail="Tap a fret to place a finger, or beside the nut for an open string."
+          />
+        )}
+        {notes.length >= 2 && !best && <Notice title="No named chord" detail={notes.join('  ')} />}
+        {spelling &&
+          matches.map((match) => (
+            <MatchRow
+              key={match.rank}
+              {...{ match, sounding, spelling }}
+              isChosen={match === best}
+              onChoose={() => setChoice({ frets, rank: match.rank })}
+              underCapo={shapeUnderCapo(match.display, capo)}
+            />
+          ))}
+      </BoardWith>
     </Screen>
   );
 }

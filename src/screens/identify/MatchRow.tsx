@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useRoom } from '../../components/useRoom';
 import { pitchClass, toneAt, type ChordSpec, type IdentifyMatch } from '../../lib/music';
-import { layout, space } from '../../lib/theme';
+import { layout, MAX_CONTROL_TEXT_SCALE, space } from '../../lib/theme';
 
-const LONG_NAME = 10;
+const LONG_NAME = 7;
 
 /** A name, the degrees that the shape sounds of it, and what keeps it from being exact. */
 export function MatchRow({
@@ -26,6 +27,7 @@ export function MatchRow({
   onChoose: () => void;
 }): ReactElement {
   const { chord, display, rank, missing, extra } = match;
+  const { isSideways } = useRoom();
   const played = sounding.map(pitchClass);
   const degrees = chord.tones
     .filter((tone) => played.includes(tone.pitchClass))
@@ -46,21 +48,36 @@ export function MatchRow({
         onPress={onChoose}
         style={layout.fill}
       >
-        <Text
-          testID="match"
-          variant={rank === 1 && display.length <= LONG_NAME ? 'chord' : 'title'}
-          tone={isChosen ? 'accent' : faults.length > 0 ? 'muted' : 'text'}
-          style={styles.name}
-        >
-          {display}
-        </Text>
-        <View style={styles.detail}>
-          <Text tone={faults.length > 0 ? 'muted' : 'text'}>{degrees.join('  ')}</Text>
-          {(faults.length > 0 || underCapo) && (
-            <Text variant="caption" tone="muted">
-              {faults.join(', ') || underCapo}
-            </Text>
-          )}
+        <View style={[styles.match, isSideways && styles.stacked]}>
+          <Text
+            testID="match"
+            variant={rank === 1 && display.length <= LONG_NAME && !isSideways ? 'chord' : 'title'}
+            tone={isChosen ? 'accent' : faults.length > 0 ? 'muted' : 'text'}
+            maxFontSizeMultiplier={1.15}
+            style={[!isSideways && styles.name, display.length > LONG_NAME && styles.long]}
+          >
+            {display}
+          </Text>
+          <View style={!isSideways && layout.fill}>
+            <View style={styles.degrees}>
+              {degrees.map((degree) => (
+                <Text
+                  key={degree}
+                  variant="action"
+                  tone={faults.length > 0 ? 'muted' : 'text'}
+                  allowFontScaling={false}
+                  style={styles.degree}
+                >
+                  {degree}
+                </Text>
+              ))}
+            </View>
+            {(faults.length > 0 || underCapo) && (
+              <Text variant="caption" tone="muted" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
+                {faults.join(', ') || underCapo}
+              </Text>
+            )}
+          </View>
         </View>
       </Touchable>
     </Row>
@@ -68,6 +85,11 @@ export function MatchRow({
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexShrink: 0, maxWidth: '70%' },
-  detail: { flexShrink: 1, marginLeft: 'auto', alignItems: 'flex-end', paddingVertical: space.xs },
+  match: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  name: { width: '46%', paddingRight: space.xs },
+  long: { fontSize: 17 },
+  // Cells of one width, so that the degrees of every row stand in columns.
+  degrees: { flexDirection: 'row', flexWrap: 'wrap' },
+  degree: { minWidth: 29 },
 });

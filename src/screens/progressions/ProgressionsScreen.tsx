@@ -5,8 +5,9 @@ import { Button, IconButton } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
-import { Footer } from '../../components/Screen';
+import { Footer, Page } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { Toast } from '../../components/Toast';
 import { UndoBar } from '../../components/UndoBar';
 import { useTask } from '../../components/useTask';
 import { listed } from '../../lib/model/listings';
@@ -66,7 +67,7 @@ export function ProgressionsScreen({
   }, "Couldn't read the file");
 
   return (
-    <View style={layout.fill}>
+    <View style={layout.column}>
       <Header title="Progressions" onSettings={() => navigation.navigate('Settings')} />
       {(rows.length > 0 || search !== '') && (
         <View style={styles.search}>
@@ -91,14 +92,16 @@ export function ProgressionsScreen({
         </View>
       )}
       {rows.length === 0 ? (
-        <Notice
-          title={search ? 'No match' : 'No progressions yet'}
-          detail={
-            search
-              ? 'Try fewer words.'
-              : 'Paste a chord sheet, open a file or type a few chords, and get a chart with its shapes.'
-          }
-        />
+        <Page>
+          <Notice
+            title={search ? 'No match' : 'No progressions yet'}
+            detail={
+              search
+                ? 'Try fewer words.'
+                : 'Paste a chord sheet, open a file or type a few chords, and get a chart with its shapes.'
+            }
+          />
+        </Page>
       ) : (
         <FlatList
           data={rows}
@@ -115,7 +118,6 @@ export function ProgressionsScreen({
           )}
           keyboardShouldPersistTaps="handled"
           windowSize={5}
-          indicatorStyle="white"
           ListFooterComponent={
             <Text variant="caption" tone="muted" style={styles.tip}>
               Swipe a row left to delete it.
@@ -123,6 +125,7 @@ export function ProgressionsScreen({
           }
         />
       )}
+      <Toast />
       {undoable.map(({ id, name }) => (
         <UndoBar
           key={id}

@@ -6,7 +6,7 @@ import { StepperRow, SwitchRow } from '../../components/Row';
 import { PushedScreen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { SectionHeading, Text } from '../../components/Text';
-import { LABEL_MODES, RANGES } from '../../lib/model/ranges';
+import { LABEL_MODES, RANGES, THEMES } from '../../lib/model/ranges';
 import { useData } from '../../lib/state/data';
 import { changeSettings } from '../../lib/state/settingsActions';
 import { space } from '../../lib/theme';
@@ -26,16 +26,20 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
 
 export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactElement {
   const settings = useData((data) => data.settings);
-  const speed = (key: 'strumMs' | 'arpMs', label: string): ReactElement => (
-    <StepperRow
-      label={label}
-      detail="Time between strings"
-      value={settings[key]}
-      text={`${settings[key]} ms`}
-      range={RANGES[key]}
-      onChange={(ms) => changeSettings({ [key]: ms })}
-    />
-  );
+  // What is stored is the time between strings, which falls as the speed rises.
+  function speed(key: 'strumMs' | 'arpMs', label: string): ReactElement {
+    const { min, max, step } = RANGES[key];
+    const levelOf = (ms: number): number => 1 + Math.round((max - ms) / step);
+    return (
+      <StepperRow
+        label={label}
+        detail={`${settings[key]} ms between strings`}
+        value={levelOf(settings[key])}
+        range={{ min: 1, max: levelOf(min) }}
+        onChange={(level) => changeSettings({ [key]: max - (level - 1) * step })}
+      />
+    );
+  }
 
   return (
     <PushedScreen header={<Header title="Settings" onBack={navigation.goBack} />}>
@@ -44,6 +48,14 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactEle
           label="Left-handed"
           value={settings.leftHanded}
           onChange={(leftHanded) => changeSettings({ leftHanded })}
+        />
+      </Section>
+      <Section title="Theme">
+        <Segmented
+          label="Theme"
+          options={THEMES}
+          value={settings.theme}
+          onChange={(theme) => changeSettings({ theme })}
         />
       </Section>
       <Section title="Tuning">

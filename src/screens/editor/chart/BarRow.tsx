@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { counted, labelOf } from '../../../lib/model/progression/progression';
-import { MAX_CONTROL_TEXT_SCALE, size, space, themedStyles } from '../../../lib/theme';
+import { size, space, themedStyles } from '../../../lib/theme';
 import {
   BARS_A_ROW,
   HEADING_HEIGHT,
@@ -34,7 +34,8 @@ const ChordCell = memo(function ChordCell(props: CellProps): ReactElement {
       }
       onPress={onSelect && (() => onSelect(id, props.offset))}
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+      // Its size is already scaled. A phone would scale the line's height too, past the row's.
+      allowFontScaling={false}
       style={[
         styles.cell,
         !isStart && styles.held,
@@ -105,7 +106,7 @@ export const BarRow = memo(function BarRow({
           variant="section"
           tone="accent"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+          allowFontScaling={false}
           style={styles.heading}
         >
           {section}
@@ -156,7 +157,7 @@ const useStyles = themedStyles((color) => ({
     paddingLeft: space.xs,
     lineHeight: 24,
     textAlign: 'left',
-    fontWeight: '600',
+    fontWeight: '700',
     color: color.text,
     borderWidth: 1,
     borderRadius: size.radius,

@@ -1,9 +1,10 @@
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useFollow } from '../../../components/useFollow';
+import { useRoom, useTextScale } from '../../../components/useRoom';
 import { useSize } from '../../../components/useSize';
 import type { Step } from '../../../lib/model/schema';
-import { layout, MAX_CONTROL_TEXT_SCALE, size, space } from '../../../lib/theme';
+import { layout, space } from '../../../lib/theme';
 import { BarRow } from './BarRow';
 import { chartRows, ROW_HEIGHT, type ChartRow } from './chartRows';
 
@@ -14,10 +15,10 @@ type Props = Omit<ComponentProps<typeof BarRow>, 'row' | 'isLast'> & {
 
 /** A song as a lead sheet, scrolled to the selected step. Only the rows near the screen are drawn. */
 export function Bars({ steps, beatsPerBar, ...marks }: Props): ReactElement {
-  const window = useWindowDimensions();
+  const room = useRoom();
   const [measured, onLayout] = useSize();
-  const width = (measured?.width ?? Math.min(window.width, size.maxWidth)) - 2 * space.l;
-  const scale = Math.min(window.fontScale, MAX_CONTROL_TEXT_SCALE);
+  const width = (measured?.width ?? room.width) - 2 * space.l;
+  const scale = useTextScale();
   const rows = useMemo(
     () => chartRows(steps, beatsPerBar, width, scale),
     [steps, beatsPerBar, width, scale],
@@ -32,6 +33,7 @@ export function Bars({ steps, beatsPerBar, ...marks }: Props): ReactElement {
   const { list, onScroll } = useFollow<ChartRow>(
     { start: focus?.top ?? -1, length },
     measured?.height ?? 0,
+    { viewKey: width },
   );
 
   return (
@@ -39,6 +41,8 @@ export function Bars({ steps, beatsPerBar, ...marks }: Props): ReactElement {
       <FlatList
         ref={list}
         testID="chart"
+        // A preview has no buttons for a keyboard to scroll by.
+        tabIndex={marks.onSelect ? undefined : 0}
         data={rows}
         renderItem={({ item, index }) => (
           <BarRow row={item} isLast={!rows[index + 1] || !!rows[index + 1].section} {...marks} />
@@ -53,7 +57,6 @@ export function Bars({ steps, beatsPerBar, ...marks }: Props): ReactElement {
         initialNumToRender={9}
         windowSize={1.6}
         keyboardShouldPersistTaps="handled"
-        indicatorStyle="white"
         contentContainerStyle={[
           styles.content,
           { minHeight: (rows.at(-1)?.top ?? 0) + ROW_HEIGHT },

@@ -3,14 +3,17 @@ import { FlatList, View } from 'react-native';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
 import { Touchable } from '../../../components/Touchable';
 import { useFollow } from '../../../components/useFollow';
+import { useRoom } from '../../../components/useRoom';
 import { useSize } from '../../../components/useSize';
 import { differentShapes, labelOf, shapeKey } from '../../../lib/model/progression/progression';
 import { isMisnamed } from '../../../lib/model/progression/steps';
 import type { Progression, Step } from '../../../lib/model/schema';
 import { formatShape } from '../../../lib/music';
 import { useData } from '../../../lib/state/data';
-import { size, space, themedStyles } from '../../../lib/theme';
+import { layout, size, space, themedStyles } from '../../../lib/theme';
 import { Bars } from './Bars';
+
+const SIDE_WIDTH = 3 * CHORD_BOX.width;
 
 const ShapeBox = memo(function ShapeBox({
   step,
@@ -63,19 +66,29 @@ export function ChartView({
     (own: Step) => isMisnamed(own, pitches) || (own.chordName !== null && !own.voicing),
     [pitches],
   );
+  // A line above the bars, or a grid: beside them on a phone that is on its side, and above on a tablet.
+  const { isSideways, isWide } = useRoom();
   const [measured, onLayout] = useSize();
-  const { width: length } = CHORD_BOX;
+  const isGrid = isSideways || isWide;
+  const columns = isGrid ? Math.floor((measured?.width ?? SIDE_WIDTH) / CHORD_BOX.width) : 1;
+  const length = isGrid ? CHORD_BOX.height : CHORD_BOX.width;
   const { list, onScroll } = useFollow<Step>(
-    { start: current * length, length },
-    measured?.width ?? 0,
+    { start: Math.floor(current / columns) * length, length },
+    (isGrid ? measured?.height : measured?.width) ?? 0,
+    { viewKey: measured?.width },
   );
 
   return (
-    <>
-      <View onLayout={onLayout} style={styles.boxes}>
+    <View style={[layout.fill, isSideways && styles.beside]}>
+      <View
+        onLayout={onLayout}
+        style={isSideways ? styles.side : [styles.boxes, isWide && styles.grid]}
+      >
         <FlatList
+          key={columns}
           ref={list}
-          horizontal
+          horizontal={!isGrid}
+          numColumns={columns}
           data={shapes}
           // By place, so that transposing redraws the boxes and does not rebuild them.
           keyExtractor={(_, index) => String(index)}
@@ -87,7 +100,7 @@ export function ChartView({
             />
           )}
           getItemLayout={(_, index) => ({ index, length, offset: index * length })}
-          contentContainerStyle={{ width: shapes.length * length }}
+          contentContainerStyle={!isGrid && { width: shapes.length * length }}
           onScroll={onScroll}
           scrollEventThrottle={16}
           initialNumToRender={5}
@@ -101,7 +114,7 @@ export function ChartView({
         selectedId={step.id}
         isFaulty={isFaulty}
       />
-    </>
+    </View>
   );
 }
 
@@ -112,6 +125,9 @@ const useStyles = themedStyles((color) => ({
     borderBottomWidth: 1,
     borderColor: color.divider,
   },
+  beside: { flexDirection: 'row' },
+  side: { width: SIDE_WIDTH, marginLeft: space.l, paddingTop: space.xs },
+  grid: { maxHeight: '38%' },
   coming: {
     borderRadius: size.radius,
     outlineWidth: 1,

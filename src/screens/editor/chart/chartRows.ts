@@ -40,7 +40,7 @@ function sized(cell: Cell<Step>, share: number, scale: number): ChartCell {
   return {
     ...cell,
     text,
-    fontSize,
+    fontSize: fontSize * scale,
     minWidth: Math.max(size.touch, Math.ceil(across * fontSize) + CELL_PADDING),
   };
 }

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { ChordField } from '../../../components/ChordField';
+import { useRoom } from '../../../components/useRoom';
 import { layout, space } from '../../../lib/theme';
 import { KeyRow } from './KeyRow';
 import { actionFor, promptFor } from './purposes';
@@ -17,6 +18,7 @@ export function EntryField({
 }: Props): ReactElement {
   const { purpose, text, error } = draft!;
   const isPage = fillsScreen(draft!);
+  const { isSideways } = useRoom();
   const caret = useRef({ start: text.length, end: text.length });
   // Set only to place the caret after a key of ours: a selection that is always set fights typing.
   const [selection, setSelection] = useState<{ start: number; end: number }>();
@@ -70,27 +72,33 @@ export function EntryField({
         autoCapitalize="words"
         autoFocus
         error={error}
-        hint={promptFor(purpose)}
+        // On its side, a phone's keyboard leaves room for little more than the field and the keys.
+        isInline={isSideways && !isPage}
+        hint={isSideways && isPage ? undefined : promptFor(purpose)}
       >
         {!isPage && action}
         {!isPage && <IconButton label="Stop typing" icon="close" tone="muted" onPress={onClose} />}
       </ChordField>
-      <KeyRow
-        chords={chords}
-        onKey={(key) => insert(key, false)}
-        onWord={(word) => insert(word, true)}
-      />
-      {isPage && (
-        <View style={layout.row}>
-          <Button label="Cancel" onPress={onClose} style={layout.fill} />
-          {action}
-        </View>
-      )}
+      <View style={isSideways && layout.row}>
+        <KeyRow
+          chords={chords}
+          onKey={(key) => insert(key, false)}
+          onWord={(word) => insert(word, true)}
+        />
+        {isPage && (
+          <View style={[layout.row, isSideways ? styles.beside : styles.below]}>
+            <Button label="Cancel" onPress={onClose} style={layout.fill} />
+            {action}
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: space.l, paddingBottom: space.s },
+  beside: { width: 190 },
+  below: { marginTop: space.xs },
   line: { height: 52, paddingTop: space.m, textAlignVertical: 'top' },
 });

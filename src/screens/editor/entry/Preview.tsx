@@ -53,7 +53,12 @@ export function Preview({ chart, unread, takesDetails }: Props): ReactElement {
         )}
       </View>
       {unread.length > 0 && (
-        <ScrollView testID="unread" style={styles.unread} contentContainerStyle={styles.summary}>
+        <ScrollView
+          testID="unread"
+          tabIndex={0}
+          style={styles.unread}
+          contentContainerStyle={styles.summary}
+        >
           <Text variant="section" tone="danger">{`Not read, and left out: ${unread.length}`}</Text>
           {unread.slice(0, MAX_LISTED).map(({ line, token, error }, at) => (
             <Text key={at} variant="caption" tone="muted" numberOfLines={3}>

@@ -20,14 +20,14 @@ const LOOP_HINTS: Record<Loop, string> = {
 };
 
 const PATTERN_NAMES: Record<Pattern, string> = {
-  chord: 'Once a chord',
+  chord: 'Once',
   beat: 'Each beat',
   downUp: 'Down-up',
   picking: 'Picking',
 };
 
 function patternHint(pattern: Pattern, beatsPerBar: number): string {
-  if (pattern === 'chord') return 'One strum, held until the next chord.';
+  if (pattern === 'chord') return 'One strum for each chord, held until the next.';
   const strokes = [...strokesOf(pattern, beatsPerBar)].map(
     (stroke) => ({ D: '↓', U: '↑', '.': '·', B: 'bass' })[stroke] ?? stroke,
   );

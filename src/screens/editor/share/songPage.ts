@@ -1,4 +1,4 @@
-import { BOX, drawBox } from '../../../components/fretboard/boxDrawing';
+import { BOX, drawBox, NUMBER_STROKE } from '../../../components/fretboard/boxDrawing';
 import { PAGE_MARGIN, PAPER_SIZES, type Printable } from '../../../lib/files/shared';
 import { capoLabel } from '../../../lib/model/capo';
 import { differentShapes, keysOf, labelOf } from '../../../lib/model/progression/progression';
@@ -18,7 +18,7 @@ const STYLE = `
   sup { font-size: 0.65em; line-height: 0 }
   figure { display: inline-block; width: ${BOX.width}px; margin: 0 0 10px; text-align: center; vertical-align: top }
   figcaption { font-weight: 700; line-height: 20px; white-space: nowrap }
-  text { font-size: 10.5px; text-anchor: middle }
+  .numbers { fill: none; stroke: #000; stroke-width: ${NUMBER_STROKE}; stroke-linecap: round; stroke-linejoin: round }
   figure, section { break-inside: avoid; page-break-inside: avoid }
   .row { display: flex; padding: 6px 0 }
   .bar { display: flex; flex: 1 1 0; box-sizing: border-box; border-left: 1px solid }
@@ -29,14 +29,11 @@ const escaped = (text: string): string =>
   text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
 function boxSvg(voicing: Voicing, leftHanded: boolean): string {
-  const { viewBox, grid, marks, solids, labels } = drawBox(voicing, leftHanded);
-  const texts = labels.map(
-    ({ x, y, text, isFret }) =>
-      `<text x="${x}" y="${y + 3.7}" font-weight="${isFret ? 700 : 400}">${text}</text>`,
-  );
+  const { viewBox, grid, marks, solids, fingers, fret } = drawBox(voicing, leftHanded);
   return `<svg width="${BOX.width}" height="${BOX.height}" viewBox="${viewBox}">
     <path d="${grid}" stroke="#000" stroke-width="0.7"/>
-    <path d="${marks}" fill="none" stroke="#000"/><path d="${solids}"/>${texts.join('')}</svg>`;
+    <path d="${marks}" fill="none" stroke="#000"/><path d="${solids}"/>
+    <path class="numbers" d="${fingers}${fret}"/></svg>`;
 }
 
 function rowHtml(

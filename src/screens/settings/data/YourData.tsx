@@ -80,7 +80,7 @@ export function YourData(): ReactElement {
         </Text>
         {isStored && <Button label="Back up first" icon="share" variant="filled" {...saving} />}
         <View style={layout.row}>
-          <Button label="Cancel" onPress={() => close()} style={layout.fill} />
+          <Button label="Cancel" onPress={() => close()} style={layout.grow} />
           <Button label="Delete everything" variant="danger" onPress={clear} style={layout.grow} />
         </View>
       </>

@@ -1,0 +1,120 @@
+import { centreOf, expect, test } from './support/app';
+import { listen } from './support/audio';
+import { sheetOf } from './support/sheets';
+
+const [DARK, LIGHT] = ['rgb(7, 13, 12)', 'rgb(252, 251, 247)'];
+const UPRIGHT = { width: 390, height: 844 };
+const SIDEWAYS = { width: 844, height: 390 };
+
+const fretCount = (app) => app.board().getByTestId('fret-number').count();
+
+test('the theme follows the system unless Settings says otherwise, from the first frame', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.ground = () => {
+      const clear = 'rgba(0, 0, 0, 0)';
+      const colors = document
+        .elementsFromPoint(2, 2)
+        .map((part) => getComputedStyle(part).backgroundColor);
+      return colors.find((color) => color !== clear);
+    };
+    window.grounds = new Set();
+    (function watch() {
+      if (document.body) window.grounds.add(window.ground());
+      requestAnimationFrame(watch);
+    })();
+  });
+  const ground = () => page.evaluate(() => window.ground());
+  async function groundsAtLaunch() {
+    await app.relaunch();
+    return page.evaluate(() => [...window.grounds]);
+  }
+
+  expect(await groundsAtLaunch()).toEqual([LIGHT]);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect.poll(ground).toBe(DARK);
+  expect(await groundsAtLaunch()).toEqual([DARK]);
+  await app.inSettings(() => app.option('Light').tap());
+  expect(await groundsAtLaunch()).toEqual([LIGHT]);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await app.inSettings(() => app.option('Dark').tap());
+  expect(await groundsAtLaunch()).toEqual([DARK]);
+});
+
+test('turned sideways, every board shows twelve frets and keeps its shape', async ({
+  app,
+  page,
+}) => {
+  await app.type('Bm7');
+  await app.tap('Next voicing', 2);
+  const frets = await app.frets();
+  await page.setViewportSize(SIDEWAYS);
+  await expect.poll(() => fretCount(app)).toBe(12);
+  expect(await app.frets()).toEqual(frets);
+  await expect(app.field('Chord name')).toHaveValue('Bm7');
+  await app.tab('Identify');
+  await app.tap('String 1, fret 12');
+  await app.createProgression('Song', ['C', 'G']);
+  await expect.poll(() => fretCount(app)).toBe(12);
+  await app.option('Transition').tap();
+  await expect.poll(() => fretCount(app)).toBe(12);
+});
+
+test('turning keeps the place in a long song, the playback and typed text', async ({
+  app,
+  page,
+}) => {
+  await app.pasteSong(`Tempo: 200\n${sheetOf(300)}`);
+  await app.part('chart').evaluate((chart) => (chart.scrollTop = 2000));
+  await expect(app.text('Verse 8')).toBeVisible();
+  await app.part('chart-row').filter({ hasText: 'Verse 8' }).getByRole('button').first().tap();
+  await listen(page);
+  await app.tap('Play from bar 169');
+  const playing = page.getByRole('button', { name: /playing$/ });
+  for (const size of [SIDEWAYS, UPRIGHT, SIDEWAYS]) {
+    await page.setViewportSize(size);
+    await page.waitForTimeout(700);
+    await expect(playing).toBeInViewport();
+  }
+  await app.tap('Stop');
+  await expect(page.getByRole('button', { name: /selected$/ })).toBeInViewport();
+  await expect(app.button('Play from bar 169')).toBeVisible();
+  const lateness = await page.evaluate(() =>
+    window.sources.map(({ when }) => (when - window.sources[0].when + 0.001) % 1.2),
+  );
+  expect(Math.max(...lateness)).toBeLessThan(0.16);
+
+  await app.tap('Add chords');
+  await app.field('Chords to add').fill('Am F');
+  await page.setViewportSize(UPRIGHT);
+  await expect(app.field('Chords to add')).toHaveValue('Am F');
+});
+
+test('sideways, the field and its keys fit above a keyboard', async ({ app, page }) => {
+  await app.createProgression('Song', ['C', 'G']);
+  await page.setViewportSize({ ...SIDEWAYS, height: 180 });
+  await app.tap('Add chords');
+  for (const part of [app.field('Chords to add'), app.button('Add'), app.button('Type C')])
+    await expect(part).toBeInViewport({ ratio: 1 });
+  await app.tap('Stop typing');
+  await app.tap('Edit as text');
+  await expect(app.button('Apply')).toBeInViewport({ ratio: 1 });
+  expect((await app.field('Chart as text').boundingBox()).height).toBeGreaterThan(100);
+});
+
+for (const viewport of [
+  { width: 820, height: 1180 },
+  { width: 1180, height: 820 },
+]) {
+  test(`a tablet ${viewport.width} wide has the chart beside the board`, async ({ app, page }) => {
+    await page.setViewportSize(viewport);
+    await app.pasteSong('C G\nAm F');
+    await app.part('chart-chord').nth(2).tap();
+    await expect.poll(() => app.frets()).toEqual([null, 0, 2, 2, 1, 0]);
+    expect((await centreOf(app.part('chart'))).x).toBeLessThan((await app.board().boundingBox()).x);
+    await app.part('grid-box').nth(1).tap();
+    await expect(app.part('page')).toHaveText(/^2 \//);
+  });
+}

@@ -1,0 +1,52 @@
+import { expect, test } from './support/app';
+import { accessibilityFaults, enlargeText, layoutFaults } from './support/inspect';
+import { tour } from './support/tour';
+
+const SIZES = ['320x568', '390x844', '844x390', '820x1180'];
+const WAYS = ['dark', 'light', 'dark demanding', 'light demanding large'];
+/** With SHOTS set to a folder, every size is toured in every way, and each screen is saved there. */
+const TOURS = process.env.SHOTS
+  ? SIZES.flatMap((size) => WAYS.map((way) => `${size} ${way}`))
+  : [
+      '390x844 dark',
+      '390x844 light demanding large',
+      '320x568 dark demanding',
+      '844x390 light demanding',
+      '820x1180 dark',
+    ];
+
+for (const name of TOURS) {
+  const [size, colorScheme] = name.split(' ');
+  const [width, height] = size.split('x').map(Number);
+
+  test.describe(() => {
+    test.use({ viewport: { width, height }, colorScheme });
+    test(`${name}: every screen and sheet fits, and passes axe`, async ({ app, page }) => {
+      test.setTimeout(240_000);
+      if (name.includes('large')) {
+        await enlargeText(app, 2);
+        await app.relaunch();
+      }
+      const faults = [];
+      let count = 10;
+      await tour(app, name.includes('demanding'), async (screen, ...actions) => {
+        const buttons = actions.map((action) =>
+          page.getByRole('button', { name: action, exact: true }).last(),
+        );
+        for (const button of buttons) await expect(button).toBeAttached();
+        // Sheets slide in, and boards are measured and then drawn.
+        await page.waitForTimeout(500);
+        const note = (fault) => faults.push(`${screen}: ${fault}`);
+        if (process.env.SHOTS)
+          await page.screenshot({ path: `${process.env.SHOTS}/${name}/${count++} ${screen}.png` });
+        for (const [at, button] of buttons.entries())
+          await expect(button)
+            .toBeInViewport({ ratio: 0.95, timeout: 2000 })
+            .catch(() => note(`${actions[at]} is out of view`));
+        (await layoutFaults(page)).forEach(note);
+        (await accessibilityFaults(page)).forEach(note);
+      });
+      expect(faults).toEqual([]);
+    });
+  });
+}
