@@ -1,4 +1,4 @@
-import { centreOf, expect, test } from './support/app';
+import { expect, test } from './support/app';
 import { heardNotes, listen, startedCount } from './support/audio';
 
 const SHEET = `Title: Long road\r
@@ -73,7 +73,7 @@ test('the key row and the chips type at the caret', async ({ app, page }) => {
   await app.createProgression('Song', ['Am']);
   await app.tap('Add chords');
   await page.keyboard.type('F');
-  for (const key of ['sharp', 'seven']) await app.tap(`Type ${key}`);
+  for (const key of ['sharp', '7']) await app.tap(`Type ${key}`);
   await page.keyboard.press('ArrowLeft');
   await app.tap('Type minor');
   await page.keyboard.press('End');

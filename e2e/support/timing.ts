@@ -3,7 +3,7 @@ export async function slowDown({ page }) {
   await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
 }
 
-/** Milliseconds from the key or touch to the frame after `selector` shows something new. */
+/** Milliseconds from the key, touch or turn to the frame after `selector` shows something new. */
 export async function time({ page }, selector, act) {
   await page.waitForTimeout(800);
   await page.evaluate((watched) => {
@@ -13,7 +13,7 @@ export async function time({ page }, selector, act) {
         .join();
     const before = look();
     let start;
-    for (const type of ['keydown', 'pointerup'])
+    for (const type of ['keydown', 'pointerup', 'resize'])
       addEventListener(type, (event) => (start ??= event.timeStamp), { capture: true, once: true });
     window.elapsed = new Promise((resolve) => {
       const observer = new MutationObserver(() => {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { afterPaint } from '../lib/afterPaint';
 import { showToast } from '../lib/state/toast';
 
 /** Button props for work that takes a while. It runs once at a time, and `failure` says if it fails. */
@@ -11,7 +12,7 @@ export function useTask(
     if (busy) return;
     setBusy(true);
     // The spinner is drawn first, since the work may hold the JavaScript thread.
-    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    await afterPaint();
     try {
       await work();
     } catch {

@@ -109,10 +109,10 @@ test('a note that an edit no longer cuts short rings on', async () => {
 test('a shape that is chosen sounds, but never over a song or with a message', async () => {
   Haptics.getSystemHapticStatus.mockResolvedValueOnce({ ringerMode: 'silent' });
   audition(strum([40], 30));
-  await wait(0);
+  await wait(50);
   expect([onsets(), useToast.getState().message]).toEqual([[], null]);
   audition(strum([40], 30));
-  await wait(0);
+  await wait(50);
   play({ first: () => cueOf([barOf([])]), onCue() {} });
   audition(strum([45], 30));
   await wait(100);

@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { afterPaint } from '../afterPaint';
 import { isRingerSilenced } from '../haptics';
 import { showToast } from '../state/toast';
 import { discardAudio, onHeadphonesLost, restAudio, startTake } from './guitar';
@@ -69,7 +70,8 @@ export function playPhrase(phrase: Phrase, isUnasked?: boolean): Promise<void> {
 
 /** Sounds a shape as it is chosen, unless that would stop a song. */
 export function audition(phrase: Phrase): void {
-  if (!current?.performance.onCue) void playPhrase(phrase, true);
+  // The shape is drawn first, as the first sound has to start the audio.
+  void afterPaint().then(() => (current?.performance.onCue ? undefined : playPhrase(phrase, true)));
 }
 
 onHeadphonesLost(stopPlayback);

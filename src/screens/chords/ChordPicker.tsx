@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipChoice, ChipRow, ChipWrap } from '../../components/Chip';
 import { SectionHeading } from '../../components/Text';
@@ -11,7 +11,7 @@ const ROOTS = Array.from({ length: 12 }, (_, pitch) => plainNoteName(pitch));
 const QUALITIES = ['', 'm', '7', 'm7', 'maj7', 'sus2', 'sus4', 'add9', '5', '6', '9', 'dim'];
 
 /** A common chord in two taps and no keyboard, or a recent one in one. */
-export function ChordPicker(): ReactElement {
+export const ChordPicker = memo(function ChordPicker(): ReactElement {
   const recent = useData((data) => data.settings.recentChords);
   const [root, setRoot] = useState('C');
   const { isCramped } = useRoom();
@@ -48,4 +48,4 @@ export function ChordPicker(): ReactElement {
       </Holder>
     </View>
   );
-}
+});

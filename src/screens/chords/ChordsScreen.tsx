@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -63,6 +63,9 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
   const { voicings, voicing, named, paging } = useVoicings(pitches);
   const openStrings = useMemo(() => ({ frets: pitches.map(() => 0) }), [pitches]);
 
+  // The first chord is drawn before its controls, which take longer to set up than the board.
+  const hasControls = useDeferredValue(!!chord);
+
   const name = chord?.display;
   useEffect(() => {
     const timer = name ? setTimeout(() => rememberChord(name), DWELL_MS) : undefined;
@@ -108,7 +111,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
           {isSideways ? field : undefined}
         </Header>
       }
-      footer={chord && !isSideways && playButtons}
+      footer={chord && hasControls && !isSideways && playButtons}
     >
       {!isSideways && field}
       <Fretboard
@@ -120,7 +123,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
         ghosts={showGhosts ? (labelGhosts ? 'labelled' : 'plain') : undefined}
         onEdit={chord ? (frets) => showShape(frets, pitches) : undefined}
       />
-      {chord ? (
+      {chord && hasControls ? (
         <View style={styles.controls}>
           <View style={[isSideways && layout.row, isWide && styles.controls]}>
             <View style={[isSideways && layout.fill, isWide && styles.controls]}>

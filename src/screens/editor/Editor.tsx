@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Footer, Page } from '../../components/Screen';
 import { Toast } from '../../components/Toast';
+import { useLatest } from '../../components/useLatest';
 import { useRoom } from '../../components/useRoom';
 import type { Progression } from '../../lib/model/schema';
 import type { SongFile } from '../../lib/model/songFile';
@@ -45,6 +46,8 @@ export function Editor({ song, file, ...header }: Props): ReactElement {
     },
     [hold],
   );
+
+  const openText = useLatest(() => entry.open({ kind: 'rewrite' }));
 
   const controls = <SongControls song={song} />;
   const cards = step && view !== 'Chart' && (
@@ -88,20 +91,15 @@ export function Editor({ song, file, ...header }: Props): ReactElement {
       {!(isSideways && draft && fillsScreen(draft) && !draft.review) && (
         <EditorHeader {...{ id, name, ...header }}>{isSideways && !draft && controls}</EditorHeader>
       )}
-      {!draft && (
-        <>
-          {!isSideways && !isWide && <View style={styles.inset}>{controls}</View>}
-          <RevoiceBanner song={song} />
-          <ViewBar
-            {...{ id, view }}
-            onView={setView}
-            onText={() => entry.open({ kind: 'rewrite' })}
-          >
-            {isWide ? controls : cards}
-          </ViewBar>
-        </>
-      )}
-      {!(draft && fillsScreen(draft)) && <View style={styles.panes}>{panes}</View>}
+      {/* Hidden and not removed, so that the song comes back at once, scrolled as it was. */}
+      <View style={!!draft && styles.hidden}>
+        {!isSideways && !isWide && <View style={styles.inset}>{controls}</View>}
+        <RevoiceBanner song={song} />
+        <ViewBar {...{ id, view }} onView={setView} onText={openText}>
+          {isWide ? controls : isSideways && cards}
+        </ViewBar>
+      </View>
+      <View style={[styles.panes, draft && fillsScreen(draft) && styles.hidden]}>{panes}</View>
       <Toast />
       {draft && <EntryPanel song={song} entry={entry} />}
       {!draft && step && (
@@ -127,6 +125,7 @@ export function Editor({ song, file, ...header }: Props): ReactElement {
 
 const useStyles = themedStyles((color) => ({
   inset: { paddingTop: space.xs, paddingLeft: space.l, paddingRight: space.xs },
+  hidden: { display: 'none' },
   panes: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
   chartPane: { width: CHART_PANE, borderRightWidth: 1, borderColor: color.divider },
   foot: { gap: space.s, paddingBottom: space.s },

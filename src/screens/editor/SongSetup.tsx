@@ -1,15 +1,14 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { CapoStepper } from '../../components/CapoStepper';
 import { Chip, ChipChoice } from '../../components/Chip';
 import { StepperRow } from '../../components/Row';
 import { capitalised, Segmented } from '../../components/Segmented';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { SectionHeading } from '../../components/Text';
+import { useLatest } from '../../components/useLatest';
 import { useRoom, useTextScale } from '../../components/useRoom';
 import { briefCapo, capoLabel } from '../../lib/model/capo';
-import { bestCapos, shapesUnder } from '../../lib/model/progression/capoOffers';
 import { keysOf } from '../../lib/model/progression/progression';
 import { moveCapo, transpose, type CapoKeeps } from '../../lib/model/progression/shapeEdits';
 import { setBeatsPerBar } from '../../lib/model/progression/stepEdits';
@@ -17,8 +16,8 @@ import type { Progression } from '../../lib/model/schema';
 import { BAR_RANGE } from '../../lib/music';
 import { editSong } from '../../lib/state/songEdits';
 import { layout } from '../../lib/theme';
+import { CapoOffers } from './CapoOffers';
 
-const PAUSE_MS = 300;
 /** In points: what else is on the chip's line, and a letter of its label. */
 const [BESIDE_CHIP, LETTER_WIDTH] = [185, 8];
 const KEEPS = ['sound', 'shapes'] as const;
@@ -28,38 +27,39 @@ const BAR_LENGTHS = Array.from(
   (_, at) => BAR_RANGE.min + at,
 );
 
+const BarChoice = memo(function BarChoice({
+  id,
+  beatsPerBar,
+}: Pick<Progression, 'id' | 'beatsPerBar'>): ReactElement {
+  return (
+    <View>
+      <SectionHeading>Beats a bar</SectionHeading>
+      <ChipChoice
+        label="Beats a bar"
+        options={BAR_LENGTHS}
+        value={beatsPerBar}
+        describe={String}
+        speak={(beats) => `${beats} beats a bar`}
+        onChange={(beats) => editSong(id, setBeatsPerBar(beats))}
+      />
+    </View>
+  );
+});
+
 function SetupForm({ song, onDone }: { song: Progression; onDone: () => void }): ReactElement {
   const { id, capo, beatsPerBar } = song;
   const [keeps, setKeeps] = useState<CapoKeeps>('sound');
   const keys = keysOf(song);
-  // Ranking searches every chord under every capo, so it waits for a pause in the edits.
-  const [settled, setSettled] = useState(song);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(song), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [song]);
-  const capos = useMemo(() => bestCapos(settled), [settled]);
-  const offers = capos.filter((fret) => fret !== capo);
-
-  function accept(fret: number): void {
+  const accept = useLatest((fret: number) => {
     editSong(id, moveCapo(fret, 'sound'));
     onDone();
-  }
+  });
+  // The chart is drawn before the offers.
+  const offered = useDeferredValue(song);
 
   return (
     <ScrollView contentContainerStyle={layout.stack}>
-      {offers.length > 0 && (
-        <Text variant="section" tone="muted">
-          The same sound, in these shapes
-        </Text>
-      )}
-      {offers.map((offer) => (
-        <Button
-          key={offer}
-          label={`${capitalised(capoLabel(offer))}: ${shapesUnder(song, offer).join(' ')}`}
-          onPress={() => accept(offer)}
-        />
-      ))}
+      <CapoOffers song={offered} onAccept={accept} />
       <View>
         <CapoStepper capo={capo} onChange={(fret) => editSong(id, moveCapo(fret, keeps), 'capo')} />
         <Segmented
@@ -80,17 +80,7 @@ function SetupForm({ song, onDone }: { song: Progression; onDone: () => void }):
           />
         )}
       </View>
-      <Text variant="section" tone="muted">
-        Beats a bar
-      </Text>
-      <ChipChoice
-        label="Beats a bar"
-        options={BAR_LENGTHS}
-        value={beatsPerBar}
-        describe={String}
-        speak={(beats) => `${beats} beats a bar`}
-        onChange={(beats) => editSong(id, setBeatsPerBar(beats))}
-      />
+      <BarChoice id={id} beatsPerBar={beatsPerBar} />
     </ScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Segmented } from '../../components/Segmented';
@@ -19,7 +19,13 @@ type Props = {
 };
 
 /** Chooses the view. A tablet always shows the chart, so it chooses only what is beside that. */
-export function ViewBar({ id, view, onView, onText, children }: Props): ReactElement {
+export const ViewBar = memo(function ViewBar({
+  id,
+  view,
+  onView,
+  onText,
+  children,
+}: Props): ReactElement {
   const { isSideways, isWide } = useRoom();
   return (
     <View style={[styles.bar, isSideways && styles.spaced]}>
@@ -37,7 +43,7 @@ export function ViewBar({ id, view, onView, onText, children }: Props): ReactEle
       <ShareButton id={id} />
     </View>
   );
-}
+});
 
 export const CHART_PANE = '46%';
 

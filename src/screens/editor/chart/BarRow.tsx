@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { counted, labelOf } from '../../../lib/model/progression/progression';
@@ -14,6 +14,7 @@ import {
 
 type CellProps = Omit<ChartCell, 'step'> & {
   id: string;
+  share: number;
   spoken: string;
   isFaulty: boolean;
   isSelected: boolean;
@@ -23,7 +24,7 @@ type CellProps = Omit<ChartCell, 'step'> & {
 
 /** Bare text, since one edit can shift every cell in view and a `Touchable` is several views. */
 const ChordCell = memo(function ChordCell(props: CellProps): ReactElement {
-  const { id, text, beats, minWidth, fontSize, isStart, isSelected, isSounding, onSelect } = props;
+  const { id, text, share, minWidth, fontSize, isStart, isSelected, isSounding, onSelect } = props;
   const styles = useStyles();
   return (
     <NativeText
@@ -42,7 +43,7 @@ const ChordCell = memo(function ChordCell(props: CellProps): ReactElement {
         props.isFaulty && styles.faulty,
         isSelected && styles.selected,
         isSounding && styles.sounding,
-        { flexGrow: beats, minWidth, fontSize },
+        { flexGrow: share, minWidth, fontSize },
       ]}
     >
       {text}
@@ -113,26 +114,34 @@ export const BarRow = memo(function BarRow({
         </Text>
       )}
       <View style={styles.row}>
-        {bars.map((cells, bar) => (
-          <View key={bar} style={[styles.bar, { minWidth: widthOf(cells) }]}>
-            <BarLine />
-            {cells.map(({ step, ...cell }, slot) => (
-              <ChordCell
-                key={slot}
-                {...cell}
-                id={step.id}
-                spoken={`${labelOf(step)}, ${cell.isStart ? counted(step.beats, 'beat') : 'held'}`}
-                isFaulty={!!isFaulty?.(step)}
-                isSelected={step.id === selectedId}
-                isSounding={step.id === soundingId}
-                onSelect={onSelect}
-              />
-            ))}
-          </View>
-        ))}
-        <View style={{ flexGrow: isLast ? BARS_A_ROW - bars.length : 0 }}>
-          <BarLine />
-        </View>
+        {bars.map((cells, bar) => {
+          const drawn = cells.map(({ step, ...cell }, slot) => (
+            <ChordCell
+              key={slot}
+              {...cell}
+              share={cells.length === 1 ? 1 : cell.beats}
+              id={step.id}
+              spoken={`${labelOf(step)}, ${cell.isStart ? counted(step.beats, 'beat') : 'held'}`}
+              isFaulty={!!isFaulty?.(step)}
+              isSelected={step.id === selectedId}
+              isSounding={step.id === soundingId}
+              onSelect={onSelect}
+            />
+          ));
+          // Most bars are one chord, which needs no view around it.
+          return (
+            <Fragment key={bar}>
+              <BarLine />
+              {cells.length === 1 ? (
+                drawn
+              ) : (
+                <View style={[styles.bar, { minWidth: widthOf(cells) }]}>{drawn}</View>
+              )}
+            </Fragment>
+          );
+        })}
+        <BarLine />
+        {isLast && <View style={{ flexGrow: BARS_A_ROW - bars.length }} />}
       </View>
     </View>
   );
@@ -142,14 +151,7 @@ const useStyles = themedStyles((color) => ({
   heading: { height: HEADING_HEIGHT, lineHeight: HEADING_HEIGHT + space.xs },
   row: { flexDirection: 'row', height: ROW_HEIGHT },
   bar: { flexDirection: 'row', flexGrow: 1, flexBasis: 0 },
-  barLine: {
-    position: 'absolute',
-    top: 9,
-    bottom: 9,
-    left: -0.5,
-    width: 1,
-    backgroundColor: color.outline,
-  },
+  barLine: { width: 1, marginHorizontal: -0.5, marginVertical: 9, backgroundColor: color.outline },
   cell: {
     flexBasis: 0,
     height: ROW_HEIGHT,

@@ -1,43 +1,11 @@
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
-import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
-import { Touchable } from '../../../components/Touchable';
-import { useFollow } from '../../../components/useFollow';
+import { useCallback, useDeferredValue, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useRoom } from '../../../components/useRoom';
-import { useSize } from '../../../components/useSize';
-import { differentShapes, labelOf, shapeKey } from '../../../lib/model/progression/progression';
 import { isMisnamed } from '../../../lib/model/progression/steps';
 import type { Progression, Step } from '../../../lib/model/schema';
-import { formatShape } from '../../../lib/music';
-import { useData } from '../../../lib/state/data';
-import { layout, size, space, themedStyles } from '../../../lib/theme';
+import { layout } from '../../../lib/theme';
 import { Bars } from './Bars';
-
-const SIDE_WIDTH = 3 * CHORD_BOX.width;
-
-const ShapeBox = memo(function ShapeBox({
-  step,
-  look,
-  onOpen,
-}: {
-  step: Step;
-  look?: 'current' | 'coming';
-  onOpen: (id: string) => void;
-}): ReactElement {
-  const styles = useStyles();
-  const leftHanded = useData((data) => data.settings.leftHanded);
-  const { id, voicing } = step;
-  return (
-    <Touchable
-      testID="chart-box"
-      aria-label={`${labelOf(step)}, ${voicing ? formatShape(voicing.frets) : 'no voicing'}`}
-      onPress={() => onOpen(id)}
-      style={look && styles[look]}
-    >
-      <ChordBox name={labelOf(step)} voicing={voicing} blank="No voicing" leftHanded={leftHanded} />
-    </Touchable>
-  );
-});
+import { ShapeBoxes } from './ShapeBoxes';
 
 type Props = {
   song: Progression;
@@ -48,7 +16,7 @@ type Props = {
   onOpen: (id: string) => void;
 };
 
-/** The song's chord boxes over its bars. A box opens its shape on the board. */
+/** The song's chord boxes over its bars. */
 export function ChartView({
   song: { steps, beatsPerBar, pitches },
   step,
@@ -57,58 +25,15 @@ export function ChartView({
   onSelect,
   onOpen,
 }: Props): ReactElement {
-  const styles = useStyles();
-  const shapes = useMemo(() => differentShapes(steps), [steps]);
-  const [current, coming] = [step, steps.find(({ id }) => id === comingId)].map((wanted) =>
-    shapes.findIndex((own) => wanted && shapeKey(own) === shapeKey(wanted)),
-  );
   const isFaulty = useCallback(
     (own: Step) => isMisnamed(own, pitches) || (own.chordName !== null && !own.voicing),
     [pitches],
   );
-  // A line above the bars, or a grid: beside them on a phone that is on its side, and above on a tablet.
-  const { isSideways, isWide } = useRoom();
-  const [measured, onLayout] = useSize();
-  const isGrid = isSideways || isWide;
-  const columns = isGrid ? Math.floor((measured?.width ?? SIDE_WIDTH) / CHORD_BOX.width) : 1;
-  const length = isGrid ? CHORD_BOX.height : CHORD_BOX.width;
-  const { list, onScroll } = useFollow<Step>(
-    { start: Math.floor(current / columns) * length, length },
-    (isGrid ? measured?.height : measured?.width) ?? 0,
-    { viewKey: measured?.width },
-  );
-
+  // After an edit the bars are drawn first.
+  const boxes = { steps: useDeferredValue(steps), step: useDeferredValue(step), comingId, onOpen };
   return (
-    <View style={[layout.fill, isSideways && styles.beside]}>
-      <View
-        onLayout={onLayout}
-        style={isSideways ? styles.side : [styles.boxes, isWide && styles.grid]}
-      >
-        <FlatList
-          key={columns}
-          ref={list}
-          horizontal={!isGrid}
-          numColumns={columns}
-          data={shapes}
-          // By place, so that transposing redraws the boxes and does not rebuild them.
-          keyExtractor={(_, index) => String(index)}
-          renderItem={({ item, index }) => (
-            <ShapeBox
-              step={index === current ? step : item}
-              look={index === current ? 'current' : index === coming ? 'coming' : undefined}
-              onOpen={onOpen}
-            />
-          )}
-          getItemLayout={(_, index) => ({ index, length, offset: index * length })}
-          contentContainerStyle={!isGrid && { width: shapes.length * length }}
-          onScroll={onScroll}
-          scrollEventThrottle={16}
-          initialNumToRender={5}
-          windowSize={2}
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-        />
-      </View>
+    <View style={[layout.fill, useRoom().isSideways && { flexDirection: 'row' }]}>
+      <ShapeBoxes {...boxes} />
       <Bars
         {...{ steps, beatsPerBar, soundingId, onSelect }}
         selectedId={step.id}
@@ -117,23 +42,3 @@ export function ChartView({
     </View>
   );
 }
-
-const useStyles = themedStyles((color) => ({
-  boxes: {
-    paddingVertical: space.xs,
-    marginLeft: space.l,
-    borderBottomWidth: 1,
-    borderColor: color.divider,
-  },
-  beside: { flexDirection: 'row' },
-  side: { width: SIDE_WIDTH, marginLeft: space.l, paddingTop: space.xs },
-  grid: { maxHeight: '38%' },
-  coming: {
-    borderRadius: size.radius,
-    outlineWidth: 1,
-    outlineOffset: -1,
-    outlineStyle: 'dashed',
-    outlineColor: color.text,
-  },
-  current: { borderRadius: size.radius, backgroundColor: color.accentWash },
-}));
