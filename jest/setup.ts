@@ -21,12 +21,12 @@ jest.mock('expo-keep-awake', () => ({
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///note.mp3' }) }) },
 }));
-// A phone has no Buffer. With Node's, the library would take Expo's UTF-8 decoder for a full one.
+// It loads as on Hermes. With Node's Buffer it would take Expo's UTF-8 decoder for a full one.
 jest.mock('@exodus/bytes/encoding-lite.js', () => {
   const { Buffer } = globalThis;
-  globalThis.Buffer = undefined;
+  Object.assign(globalThis, { Buffer: undefined, HermesInternal: {} });
   const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
-  globalThis.Buffer = Buffer;
+  Object.assign(globalThis, { Buffer, HermesInternal: undefined });
   return library;
 });
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));

@@ -1,5 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShield } from '../lib/state/shield';
@@ -24,6 +31,7 @@ function ShownSheet({
 }: Props & { onHidden: () => void }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const window = useWindowDimensions();
   const { isCramped } = useRoom();
   // A modal lies above the app's shield, so the whole sheet waits for that to drop.
   const takesTaps = useShield(({ over }) => !over) && visible;
@@ -48,6 +56,9 @@ function ShownSheet({
       animationInTiming={220}
       animationOutTiming={180}
       backdropTransitionOutTiming={1}
+      // Its own measure of the window would go stale when the screen turns.
+      deviceWidth={window.width}
+      deviceHeight={window.height}
       backdropOpacity={0.6}
       aria-label={title}
       statusBarTranslucent

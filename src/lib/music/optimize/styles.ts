@@ -1,4 +1,4 @@
-import { spanOf } from '../shapes';
+import { hasWideBarre, spanOf } from '../shapes';
 import type { Filters, Style } from '../types';
 import { CHANGE_WEIGHT, SHAPE_WEIGHT, type ChangeWeights } from './changeWeights';
 import { isKind, KINDS, type Grip } from './grips';
@@ -30,6 +30,14 @@ export function costAfterPin(grip: Grip): number {
 /** Counted from the highest, as guitarists do: 6 is the low E. */
 const bassString = ({ voicing, low }: Grip): number => voicing.frets.length - low;
 
+/** A barre with the bass three frets above it, as in the C and G shapes. */
+const isFarFromBarre = ({ voicing, low }: Grip): boolean =>
+  voicing.frets[low]! - voicing.baseFret >= 3 && hasWideBarre(voicing);
+
+/** A muted string that the finger on the bass note cannot damp, as in `x54x35`. */
+const hasHighGap = ({ voicing, low, top }: Grip): boolean =>
+  voicing.frets.slice(low + 2, top).includes(null);
+
 export const STYLE_RULES: Record<Style, StyleRules> = {
   familiar: { query: {}, options: 6, shapeCost: scoreCost, change: CHANGE_WEIGHT, pull: 0.1 },
   easy: {
@@ -43,7 +51,11 @@ export const STYLE_RULES: Record<Style, StyleRules> = {
   barre: {
     query: { family: 'movable', rootInBass: true },
     options: 8,
-    shapeCost: (grip) => 0.5 * scoreCost(grip) - 1.5 * Number(isKind(grip, 'fullBarre')),
+    // Players jump between the E and A shapes sooner than stay put in a C or G shape.
+    shapeCost: (grip) =>
+      0.5 * scoreCost(grip) -
+      1.5 * Number(isKind(grip, 'fullBarre')) +
+      2.5 * Number(isFarFromBarre(grip)),
     change: { shift: 0.18, movement: 0.02 },
     pull: 1,
   },
@@ -52,7 +64,10 @@ export const STYLE_RULES: Record<Style, StyleRules> = {
     allows: (grip) => grip.voices <= 4 && bassString(grip) >= 5,
     options: 8,
     // A comping player shifts sooner than stretch over four frets.
-    shapeCost: (grip) => 0.5 * scoreCost(grip) + 1.5 * Number(spanOf(grip.voicing.frets) > 2),
+    shapeCost: (grip) =>
+      0.5 * scoreCost(grip) +
+      2.5 * Number(spanOf(grip.voicing.frets) > 2) +
+      1.5 * Number(hasHighGap(grip)),
     change: { shift: 0.25, movement: 0.04, commonNote: -0.15 },
     pull: 1,
   },
