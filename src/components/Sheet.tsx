@@ -56,7 +56,7 @@ function ShownSheet({
       animationInTiming={220}
       animationOutTiming={180}
       backdropTransitionOutTiming={1}
-      // Its own measure of the window would go stale when the screen turns.
+      // In a browser, its own measure of the window goes stale when the screen turns.
       deviceWidth={window.width}
       deviceHeight={window.height}
       backdropOpacity={0.6}

@@ -11,7 +11,8 @@ import { listingOf } from '../model/listings';
 import { counted } from '../model/progression/progression';
 import type { Listing, Progression } from '../model/schema';
 import { chosenTuning } from '../model/tunings';
-import { commit, loadSong, useData } from './data';
+import { inBatches } from '../storage';
+import { commit, loadSongs, useData } from './data';
 import { walk, withProgress } from './progress';
 import { showToast } from './toast';
 
@@ -20,8 +21,10 @@ async function forEachSong(
   listings: Listing[],
   work: (song: Progression) => string,
 ): Promise<string[]> {
-  const results = await walk(listings, (listing) => loadSong(listing).then(work, () => null));
-  return results.filter((result) => result !== null);
+  const batches = await walk(inBatches(listings), async (batch) =>
+    (await loadSongs(batch)).flatMap((song) => (song ? work(song) : [])),
+  );
+  return batches.flat();
 }
 
 function today(): string {

@@ -71,14 +71,15 @@ export function commit(
   return storage!.commit(change, songs, () => void edit(change));
 }
 
-/** A progression with its steps, without keeping it in the store. */
-export async function loadSong(listing: Listing): Promise<Progression> {
-  const { stepCount: _count, opening: _opening, deletedAt: _deleted, ...details } = listing;
-  return (
-    useData.getState().opened[listing.id] ?? {
-      ...details,
-      steps: await storage!.loadSteps(listing),
-    }
+/** A batch of progressions with their steps, which are not kept in the store. Null if unreadable. */
+export async function loadSongs(listings: Listing[]): Promise<(Progression | null)[]> {
+  const stored = await storage?.loadSteps(listings);
+  const { opened } = useData.getState();
+  return listings.map(
+    ({ stepCount: _count, opening: _opening, deletedAt: _deleted, ...details }, at) => {
+      const steps = stored?.[at];
+      return opened[details.id] ?? (steps ? { ...details, steps } : null);
+    },
   );
 }
 
@@ -87,15 +88,11 @@ export async function openProgression(id: string): Promise<boolean> {
   const { opened, listings } = useData.getState();
   if (opened[id]) return true;
   const listing = listings.find((own) => own.id === id);
-  if (!listing || !storage) return false;
-  try {
-    const song = await loadSong(listing);
-    useData.setState((data) => ({ opened: { [id]: song, ...data.opened } }));
-    return true;
-  } catch {
-    showToast("Couldn't open the progression");
-    return false;
-  }
+  if (!listing) return false;
+  const [song] = await loadSongs([listing]).catch(() => []);
+  if (song) useData.setState((data) => ({ opened: { ...data.opened, [id]: song } }));
+  else showToast("Couldn't open the progression");
+  return !!song;
 }
 
 export function currentTuning({ settings, tunings }: AppData): Tuning {

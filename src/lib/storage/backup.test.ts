@@ -57,6 +57,25 @@ test.each([1, 2])('data of format %d is backed up, cleared and restored whole', 
   expect(await launch()).toEqual(before);
 });
 
+test('more songs than fit in one statement are backed up, cleared and restored', async () => {
+  await emptyPhone();
+  for (let song = 0; song < 100; song++) {
+    jest.advanceTimersByTime(1);
+    editSong(
+      createProgression(),
+      add(`{title: Song ${song}}\n{capo: ${song % 9}}\nC G:${1 + (song % 7)}`),
+    );
+  }
+  await settle();
+  const before = await launch();
+  await relaunch();
+  const text = await backupText();
+  await clearAllData();
+  expect(disk.dump().progressions).toEqual([]);
+  await restoreAll(text);
+  expect([before.songs.length, await launch()]).toEqual([100, before]);
+});
+
 test('backup format 1 opens whole', async () => {
   const expected = await launch(fixture(2));
   await emptyPhone();

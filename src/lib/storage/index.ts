@@ -4,6 +4,7 @@ import { openDatabase } from './database';
 import { readData, readSteps } from './read';
 import { writeChanges } from './write';
 
+export { inBatches } from './batches';
 export { deleteDatabase } from './database';
 
 export type Storage = {
@@ -17,7 +18,8 @@ export type Storage = {
     songs: Progression[],
     onStored: () => void,
   ) => Promise<void>;
-  loadSteps: (listing: Listing) => Promise<Step[]>;
+  /** Takes one of `inBatches` at most. */
+  loadSteps: (listings: Listing[]) => Promise<(Step[] | null)[]>;
 };
 
 export type StorageFault = 'newer' | 'unreadable';
@@ -61,7 +63,7 @@ export async function openStorage(
           saved = target;
           onStored();
         }),
-      loadSteps: (listing) => enqueue(() => readSteps(database, listing)),
+      loadSteps: (listings) => enqueue(() => readSteps(database, listings)),
     };
   } catch {
     return 'unreadable';

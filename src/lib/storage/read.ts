@@ -1,7 +1,8 @@
 import { EMPTY_DATA, type AppData } from '../model/appData';
 import { ListingSchema, type Listing, type Step } from '../model/schema';
+import { slots } from './batches';
 import type { Database } from './database';
-import { createStepReader, toListing, toSettings, toTuning, type Row } from './rows';
+import { json, toListing, toSettings, toStep, toTuning, type Row } from './rows';
 
 /** What each step was read from, to be written back as it was until the step is edited. */
 export const storedSteps = new WeakMap<Step, unknown>();
@@ -21,16 +22,26 @@ export async function readData(database: Database): Promise<AppData> {
   };
 }
 
-/** Rejects if the steps are not a list, so that such a progression is never opened and overwritten. */
-export async function readSteps(database: Database, listing: Listing): Promise<Step[]> {
-  const [{ steps }] = await database.getAllAsync<{ steps: string }>(
-    'SELECT steps FROM progressions WHERE id = ?',
-    [listing.id],
-  );
-  const toStep = createStepReader(listing);
-  return (JSON.parse(steps) as unknown[]).map((stored) => {
-    const step = toStep(Object(stored));
+function toSteps(text: unknown, listing: Listing): Step[] | null {
+  const list = json(text);
+  if (!Array.isArray(list)) return null;
+  return list.map((stored) => {
+    const step = toStep(Object(stored), listing);
     storedSteps.set(step, stored);
     return step;
   });
+}
+
+/** Null where the steps are not a list, so that such a progression is never opened and overwritten. */
+export async function readSteps(
+  database: Database,
+  listings: Listing[],
+): Promise<(Step[] | null)[]> {
+  const rows = await database.getAllAsync<Row>(
+    `SELECT id, steps FROM progressions WHERE id IN ${slots(listings.length)}`,
+    listings.map(({ id }) => id),
+  );
+  return listings.map((listing) =>
+    toSteps(rows.find(({ id }) => id === listing.id)?.steps, listing),
+  );
 }

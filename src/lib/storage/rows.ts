@@ -32,7 +32,7 @@ function soundFields<Schema extends v.ObjectSchema<v.ObjectEntries, undefined>>(
   return fields;
 }
 
-function json(value: unknown): unknown {
+export function json(value: unknown): unknown {
   try {
     return JSON.parse(String(value));
   } catch {
@@ -83,25 +83,26 @@ function toVoicing(stored: unknown, strings: number): Voicing | undefined {
   return whole.success && whole.output.fingers.length === strings ? whole.output : voicingOf(frets);
 }
 
-/** Reads a progression's steps. A song has few different shapes, so each is checked once. */
-export function createStepReader({ pitches, beatsPerBar }: Listing): (stored: Row) => Step {
-  const voicings = new Map<string, Voicing | undefined>();
-  return (stored) => {
-    const fields = soundFields(StepSchema, { ...stored, voicing: null });
-    const step = {
-      id: fields.id ?? newId(),
-      chordName: '?',
-      beats: beatsPerBar,
-      pinned: false,
-      ...fields,
-      voicing: null,
-    };
-    if (stored.voicing === null) return step;
-    const key = JSON.stringify(stored.voicing);
-    if (!voicings.has(key)) voicings.set(key, toVoicing(stored.voicing, pitches.length));
-    const voicing = voicings.get(key);
-    return voicing
-      ? { ...step, voicing }
-      : { ...step, voicing: firstVoicing(step.chordName, pitches), pinned: false };
+const MAX_REMEMBERED = 5000;
+/** Songs share a few hundred shapes between them, so each is checked once. */
+const voicings = new Map<string, Voicing | undefined>();
+
+export function toStep(stored: Row, { pitches, beatsPerBar }: Listing): Step {
+  const fields = soundFields(StepSchema, { ...stored, voicing: null });
+  const step = {
+    id: fields.id ?? newId(),
+    chordName: '?',
+    beats: beatsPerBar,
+    pinned: false,
+    ...fields,
+    voicing: null,
   };
+  if (stored.voicing === null) return step;
+  const key = `${pitches.length} ${JSON.stringify(stored.voicing)}`;
+  if (voicings.size === MAX_REMEMBERED) voicings.clear();
+  if (!voicings.has(key)) voicings.set(key, toVoicing(stored.voicing, pitches.length));
+  const voicing = voicings.get(key);
+  return voicing
+    ? { ...step, voicing }
+    : { ...step, voicing: firstVoicing(step.chordName, pitches), pinned: false };
 }

@@ -1,5 +1,6 @@
 import { EMPTY_DATA, type AppData } from '../model/appData';
 import type { Listing, Settings, Tuning } from '../model/schema';
+import { inBatches, slots } from './batches';
 import type { Database } from './database';
 import { storedSteps } from './read';
 
@@ -9,23 +10,21 @@ type Statement = [sql: string, values: Value[]];
 type Table = 'settings' | 'tunings' | 'progressions';
 
 const TABLES: Table[] = ['settings', 'tunings', 'progressions'];
-const CLEAR_BATCH = 100;
-
-const slots = (count: number): string => `(${Array(count).fill('?').join(', ')})`;
 
 /**
  * Updates only the columns that differ from `before`, so that a value that could not be read is
  * not overwritten by its stand-in.
  */
-function upsert(table: Table, row: Columns, before?: Columns): Statement[] {
-  const columns = Object.keys(row);
+function upsert(table: Table, rows: Columns[], before?: Columns): Statement[] {
+  const columns = Object.keys(rows[0]);
   const updates = columns
-    .filter((column) => row[column] !== before?.[column])
+    .filter((column) => rows[0][column] !== before?.[column])
     .map((column) => `${column} = excluded.${column}`);
   if (updates.length === 0) return [];
-  const sql = `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${slots(columns.length)}
+  const sql = `INSERT INTO ${table} (${columns.join(', ')})
+               VALUES ${rows.map(() => slots(columns.length)).join(', ')}
                ON CONFLICT (id) DO UPDATE SET ${updates.join(', ')}`;
-  return [[sql, Object.values(row)]];
+  return [[sql, rows.flatMap((row) => columns.map((column) => row[column]))]];
 }
 
 function rowOf<Item extends Tuning | Listing>(item: Item): Columns {
@@ -38,9 +37,11 @@ function rowOf<Item extends Tuning | Listing>(item: Item): Columns {
 
 function deletions(table: Table, before: { id: string }[], after: { id: string }[]): Statement[] {
   const kept = new Set(after.map(({ id }) => id));
-  return before
-    .filter(({ id }) => !kept.has(id))
-    .map(({ id }) => [`DELETE FROM ${table} WHERE id = ?`, [id]]);
+  const gone = before.map(({ id }) => id).filter((id) => !kept.has(id));
+  return inBatches(gone).map((ids) => [
+    `DELETE FROM ${table} WHERE id IN ${slots(ids.length)}`,
+    ids,
+  ]);
 }
 
 /** Each item that is new or changed, with what it was before. */
@@ -54,17 +55,28 @@ function edited<Item extends { id: string }>(before: Item[], after: Item[]): [It
 function settingChanges(before: Settings, after: Settings): Statement[] {
   return (Object.keys(after) as (keyof Settings)[])
     .filter((id) => before[id] !== after[id])
-    .flatMap((id) => upsert('settings', { id, value: JSON.stringify(after[id]) }));
+    .flatMap((id) => upsert('settings', [{ id, value: JSON.stringify(after[id]) }]));
+}
+
+function songChanges(before: AppData, after: AppData): Statement[] {
+  const added: Columns[] = [];
+  const updates = edited(before.listings, after.listings).flatMap(([listing, earlier]) => {
+    const row = rowOf(listing);
+    const steps = after.opened[listing.id]?.steps;
+    if (steps && (!earlier || steps !== before.opened[listing.id]?.steps))
+      row.steps = JSON.stringify(steps.map((step) => storedSteps.get(step) ?? step));
+    if (earlier) return upsert('progressions', [row], rowOf(earlier));
+    added.push(row);
+    return [];
+  });
+  return [...updates, ...inBatches(added).flatMap((rows) => upsert('progressions', rows))];
 }
 
 function changes(before: AppData, after: AppData): Statement[] {
   if (before.clearings !== after.clearings) {
     const clear = TABLES.map((table): Statement => [`DELETE FROM ${table}`, []]);
     // In batches first, so that progress can be shown.
-    const batches = Array<Statement>(Math.floor(before.listings.length / CLEAR_BATCH)).fill([
-      'DELETE FROM progressions WHERE rowid IN (SELECT rowid FROM progressions LIMIT ?)',
-      [CLEAR_BATCH],
-    ]);
+    const batches = deletions('progressions', before.listings, []);
     return [...batches, ...clear, ...changes({ ...EMPTY_DATA, clearings: after.clearings }, after)];
   }
   return [
@@ -72,15 +84,9 @@ function changes(before: AppData, after: AppData): Statement[] {
     ...deletions('progressions', before.listings, after.listings),
     ...settingChanges(before.settings, after.settings),
     ...edited(before.tunings, after.tunings).flatMap(([tuning]) =>
-      upsert('tunings', rowOf(tuning)),
+      upsert('tunings', [rowOf(tuning)]),
     ),
-    ...edited(before.listings, after.listings).flatMap(([listing, earlier]) => {
-      const row = rowOf(listing);
-      const steps = after.opened[listing.id]?.steps;
-      if (steps && (!earlier || steps !== before.opened[listing.id]?.steps))
-        row.steps = JSON.stringify(steps.map((step) => storedSteps.get(step) ?? step));
-      return upsert('progressions', row, earlier && rowOf(earlier));
-    }),
+    ...songChanges(before, after),
   ];
 }
 
