@@ -38,6 +38,9 @@ export function PushedScreen(props: Props): ReactElement {
   );
 }
 
+/** The least width beside a board. */
+export const SIDE_WIDTH = 150;
+
 /** A board over what goes with it, or beside that when the phone is on its side. */
 export function BoardWith({
   board,
@@ -65,7 +68,7 @@ const useStyles = themedStyles((color) => ({
   content: { flexGrow: 1, paddingHorizontal: space.l },
   rest: { flexGrow: 1 },
   beside: { flexDirection: 'row', gap: space.l + space.s },
-  side: { width: '22%', minWidth: 150, justifyContent: 'center' },
+  side: { width: '22%', minWidth: SIDE_WIDTH, justifyContent: 'center' },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,11 +4,9 @@ import Svg, { Path } from 'react-native-svg';
 import type { Voicing } from '../../lib/music';
 import { useColors, type Role } from '../../lib/theme';
 import { Text } from '../Text';
-import { BOX, drawBox, NUMBER_STROKE } from './boxDrawing';
+import { BOX, boxNameSize, drawBox, NUMBER_STROKE } from './boxDrawing';
 
 const NAME_HEIGHT = 20;
-/** The characters that fit across the box at the full size of type. */
-const ROOMY_NAME = 8;
 const NUMBERS = {
   fill: 'none',
   strokeWidth: NUMBER_STROKE,
@@ -33,7 +31,7 @@ export function ChordName({
   tone,
   isNote,
 }: Pick<Props, 'name' | 'tone' | 'isNote'>): ReactElement {
-  const fontSize = 15 * Math.min(1, ROOMY_NAME / name.length);
+  const fontSize = boxNameSize(name);
   return (
     <Text
       tone={tone}

@@ -1,4 +1,5 @@
 import type { Voicing } from '../../lib/music';
+import { fittingSize } from '../textWidth';
 import { boxGeometry, windowFor } from './geometry';
 import { circlePath, crossPath, numberPath } from './paths';
 
@@ -60,3 +61,5 @@ export function drawBox(
 }
 
 export const NUMBER_STROKE = 1.3;
+
+export const boxNameSize = (name: string): number => fittingSize(name, BOX.width, 15);

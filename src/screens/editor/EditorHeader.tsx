@@ -3,10 +3,14 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Header } from '../../components/Header';
+import { fittingSize } from '../../components/textWidth';
+import { useRoom } from '../../components/useRoom';
 import { tidyName } from '../../lib/model/names';
 import { titleFault, UNTITLED } from '../../lib/model/progression/progression';
 import { editSong, travel, useHistory } from '../../lib/state/songEdits';
-import { space } from '../../lib/theme';
+import { size, space, type } from '../../lib/theme';
+
+const HEADER_BUTTONS = 4;
 
 const nameFrom = (typed: string): string => tidyName(typed) || UNTITLED;
 const textFor = (name: string): string => (name === UNTITLED ? '' : name);
@@ -16,6 +20,12 @@ function NameField({ id, name }: { id: string; name: string }): ReactElement {
   const [typed, setTyped] = useState({ text: textFor(name), name });
   // Undo, or a pasted sheet, can rename the song.
   if (typed.name !== name) setTyped({ text: textFor(name), name });
+
+  const fontSize = fittingSize(
+    name,
+    useRoom().width - HEADER_BUTTONS * size.touch,
+    type.title.fontSize,
+  );
 
   function change(text: string): void {
     const next = titleFault(text) ? name : nameFrom(text);
@@ -30,6 +40,7 @@ function NameField({ id, name }: { id: string; name: string }): ReactElement {
       value={typed.text}
       onChangeText={change}
       error={titleFault(typed.text)}
+      style={{ fontSize: Math.max(type.body.fontSize, fontSize) }}
     />
   );
 }

@@ -24,7 +24,8 @@ export function StepBar({ id, step, onTouch, onType }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const name = labelOf(step);
   // The button shares a line with four others.
-  const roomyName = useRoom().isNarrow ? 0 : 6;
+  const { isNarrow } = useRoom();
+  const roomyName = isNarrow ? 0 : 6;
   const hold = (): void => onTouch(step.id);
   const close = (): void => setIsOpen(false);
   return (
@@ -32,7 +33,7 @@ export function StepBar({ id, step, onTouch, onType }: Props): ReactElement {
       <Button
         label="Add"
         aria-label="Add chords"
-        icon="plus"
+        icon={isNarrow ? undefined : 'plus'}
         onPress={() => onType({ kind: 'append' })}
         style={styles.add}
       />

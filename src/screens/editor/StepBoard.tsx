@@ -1,16 +1,13 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { Chip } from '../../components/Chip';
 import { Fretboard } from '../../components/fretboard/Fretboard';
 import { BoardWith } from '../../components/Screen';
-import { useRoom, useTextScale } from '../../components/useRoom';
-import { Text } from '../../components/Text';
+import { useRoom } from '../../components/useRoom';
 import { VoicingPager } from '../../components/VoicingPager';
 import { strum } from '../../lib/audio/phrases';
 import { audition } from '../../lib/audio/player';
 import { aboveCapo, withCapo } from '../../lib/model/capo';
-import { labelOf } from '../../lib/model/progression/progression';
 import { othersLike, spreadShape, type Reach } from '../../lib/model/progression/shapeEdits';
 import { changeStep } from '../../lib/model/progression/stepEdits';
 import { chordOf, firstVoicing, isMisnamed, nameOfShape } from '../../lib/model/progression/steps';
@@ -28,8 +25,8 @@ import {
 import { useData } from '../../lib/state/data';
 import { useLookup } from '../../lib/state/lookup';
 import { editSong } from '../../lib/state/songEdits';
-import { layout, size } from '../../lib/theme';
 import { CARDS_PADDING } from './StepCards';
+import { StepPrompt } from './StepPrompt';
 
 function troubleWith(step: Step, pitches: readonly number[], canBeVoiced: boolean): string | null {
   const { chordName, voicing } = step;
@@ -59,7 +56,6 @@ type Props = {
 export function StepBoard({ song, step, coming, cards, onTouch }: Props): ReactElement {
   const { id, pitches, capo } = song;
   const { isSideways, isCramped } = useRoom();
-  const isLargeText = useTextScale() > 1;
   const [chosenId, setChosenId] = useState<string>();
   const settings = useData((data) => data.settings);
   const labelGhosts = useLookup((lookup) => lookup.labelGhosts);
@@ -111,43 +107,18 @@ export function StepBoard({ song, step, coming, cards, onTouch }: Props): ReactE
   const trouble = troubleWith(step, pitches, voicings.length > 0);
 
   const isAsking = !coming && chosenId === step.id && othersLike(song, step).length > 0;
-  const prompt = (
-    <View style={[styles.prompt, isSideways && styles.stacked]}>
-      {coming && (
-        <Text
-          testID="coming"
-          variant="title"
-          tone="muted"
-          numberOfLines={isSideways ? 2 : 1}
-          allowFontScaling={false}
-          style={[layout.grow, layout.centred]}
-        >
-          <Text variant="title" tone="accent" allowFontScaling={false}>
-            {labelOf(step)}
-          </Text>
-          {`, then ${labelOf(coming)}`}
-        </Text>
-      )}
-      {isAsking && (
-        <>
-          <Chip
-            label={isCramped || isLargeText ? 'Everywhere' : 'Everywhere in this song'}
-            isOn
-            onPress={() => spread('everywhere')}
-            style={layout.grow}
-          />
-          <Chip label="Only here" onPress={() => spread('here')} style={layout.grow} />
-        </>
-      )}
-    </View>
-  );
+  const prompt = <StepPrompt {...{ step, coming }} onSpread={isAsking ? spread : undefined} />;
   // The prompt's room is kept from the start, or the pager would move from under the finger. A small
   // phone has none to keep, so there it takes the place of the cards.
   const lacksRoom = isCramped && !isSideways;
 
   return (
     <>
-      {lacksRoom && isAsking ? <View style={styles.forCards}>{prompt}</View> : cards}
+      {lacksRoom && isAsking ? (
+        <View style={{ paddingVertical: CARDS_PADDING }}>{prompt}</View>
+      ) : (
+        cards
+      )}
       <BoardWith
         board={
           <Fretboard
@@ -179,9 +150,3 @@ export function StepBoard({ song, step, coming, cards, onTouch }: Props): ReactE
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: { ...layout.row, minHeight: size.touch },
-  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0, minHeight: 2 * size.touch },
-  forCards: { paddingVertical: CARDS_PADDING },
-});

@@ -3,7 +3,8 @@ import { ScrollView } from 'react-native';
 import { CapoStepper } from '../../components/CapoStepper';
 import { Chip } from '../../components/Chip';
 import { Sheet } from '../../components/Sheet';
-import { capoLabel } from '../../lib/model/capo';
+import { useRoom } from '../../components/useRoom';
+import { briefCapo, capoLabel } from '../../lib/model/capo';
 import { currentTuning, useData } from '../../lib/state/data';
 import { useLookup } from '../../lib/state/lookup';
 import { TuningList } from './TuningList';
@@ -14,13 +15,14 @@ const MAX_WIDTH = 220;
 /** Shows the tuning and capo of Chords and Identify, and opens the sheet that changes them. */
 export const GuitarChip = memo(function GuitarChip(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const { isNarrow } = useRoom();
   const { name } = useData(currentTuning);
   const capo = useLookup((lookup) => lookup.capo);
   return (
     <>
       <Chip
         label={name}
-        ending={`· ${capoLabel(capo)}`}
+        ending={isNarrow && capo === 0 ? undefined : `· ${briefCapo(capo)}`}
         aria-label={`Tuning and capo: ${name}, ${capoLabel(capo)}`}
         isOn={capo !== 0}
         opensSheet

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Row';
+import { SIDE_WIDTH } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { fittingSize } from '../../components/textWidth';
 import { Touchable } from '../../components/Touchable';
 import { useRoom } from '../../components/useRoom';
 import { pitchClass, toneAt, type ChordSpec, type IdentifyMatch } from '../../lib/music';
-import { layout, MAX_CONTROL_TEXT_SCALE, space } from '../../lib/theme';
-
-const LONG_NAME = 7;
+import { layout, MAX_CONTROL_TEXT_SCALE, space, type } from '../../lib/theme';
 
 /** A name, the degrees that the shape sounds of it, and what keeps it from being exact. */
 export function MatchRow({
@@ -27,7 +27,10 @@ export function MatchRow({
   onChoose: () => void;
 }): ReactElement {
   const { chord, display, rank, missing, extra } = match;
-  const { isSideways } = useRoom();
+  const { width, isSideways } = useRoom();
+  const nameWidth = isSideways ? SIDE_WIDTH : 0.41 * width;
+  const largest = type[rank === 1 && !isSideways ? 'chord' : 'title'].fontSize;
+  const fontSize = fittingSize(display, nameWidth, largest);
   const played = sounding.map(pitchClass);
   const degrees = chord.tones
     .filter((tone) => played.includes(tone.pitchClass))
@@ -51,10 +54,10 @@ export function MatchRow({
         <View style={[styles.match, isSideways && styles.stacked]}>
           <Text
             testID="match"
-            variant={rank === 1 && display.length <= LONG_NAME && !isSideways ? 'chord' : 'title'}
+            variant="title"
             tone={isChosen ? 'accent' : faults.length > 0 ? 'muted' : 'text'}
-            maxFontSizeMultiplier={1.15}
-            style={[!isSideways && styles.name, display.length > LONG_NAME && styles.long]}
+            allowFontScaling={false}
+            style={[{ fontSize }, !isSideways && { width: nameWidth + space.xs }]}
           >
             {display}
           </Text>
@@ -87,8 +90,6 @@ export function MatchRow({
 const styles = StyleSheet.create({
   match: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
-  name: { width: '46%', paddingRight: space.xs },
-  long: { fontSize: 17 },
   // Cells of one width, so that the degrees of every row stand in columns.
   degrees: { flexDirection: 'row', flexWrap: 'wrap' },
   degree: { minWidth: 29 },

@@ -12,6 +12,8 @@ export type ChartResult =
   { ok: true; chart: Chart; unread: Unread[] } | { ok: false; error: string };
 
 const MAX_TITLE_LENGTH = 60;
+/** What a byte that is not UTF-8 is read as. */
+const LOST_LETTER = '\ufffd';
 
 /** An OnSong file starts with its title, above its "Key:" line. */
 function onSongTitle(texts: string[], lines: Line[]): string | undefined {
@@ -27,22 +29,7 @@ function firstSong(lines: Line[], unread: Unread[]): Line[] {
   return lines.slice(0, end);
 }
 
-/**
- * Reads a chord, a line of them or a whole sheet: `'| Am7 D7 | G |'` is steps of 2, 2 and 4 beats.
- * `usualBeats` is the length of a bar unless the text gives one. `tuningFor` is told any tuning that
- * the text gives, and says which its shapes must fit. Never throws.
- */
-export function readChart(
-  text: string,
-  usualBeats = 4,
-  tuningFor = (given?: readonly number[]) => given ?? STANDARD_TUNING,
-): ChartResult {
-  if (text.length > MAX_TEXT_LENGTH)
-    return { ok: false, error: `The text is over the limit of ${MAX_TEXT_LENGTH / 1000} KB` };
-  const texts = splitLines(text);
-  const unread: Unread[] = [];
-  const lines = firstSong(sortLines(texts), unread);
-
+function readDetails(texts: string[], lines: Line[], unread: Unread[]): Details {
   const details: Details = {};
   lines.forEach(({ detail }, at) => {
     const error = detail && setDetail(details, ...detail);
@@ -50,24 +37,29 @@ export function readChart(
   });
   const title = details.title ?? onSongTitle(texts, lines);
   lines.forEach(({ section }, at) => {
-    if (texts[at].includes('\ufffd') && (section || (title && texts[at].includes(title))))
+    if (texts[at].includes(LOST_LETTER) && (section || (title && texts[at].includes(title))))
       unread.push({
         line: at + 1,
-        token: '\ufffd',
+        token: LOST_LETTER,
         error: 'A letter is lost: save the file as UTF-8',
       });
   });
-  const beatsPerBar = details.beatsPerBar ?? usualBeats;
+  return title ? { ...details, title } : details;
+}
 
-  const hasCapitals = lines.some(({ tokens }) =>
-    tokens?.some((token) => token.kind === 'chord' && !hasSmallRoot(token)),
-  );
-  const given = lines.find(({ tuning }) => tuning)?.tuning;
-  const pitches = tuningFor(given);
+function readSteps(
+  lines: Line[],
+  beatsPerBar: number,
+  pitches: readonly number[],
+  unread: Unread[],
+): ChartStep[] {
   const definitions = createDefinitions(
     lines.map(({ definition }) => definition),
     pitches,
     unread,
+  );
+  const hasCapitals = lines.some(({ tokens }) =>
+    tokens?.some((token) => token.kind === 'chord' && !hasSmallRoot(token)),
   );
 
   function accept(token: ChartToken, at: number): ChartToken[] {
@@ -93,6 +85,29 @@ export function readChart(
     addLine(tokens);
   });
   startSection(undefined, 1);
+  return steps;
+}
+
+/**
+ * Reads a chord, a line of them or a whole sheet: `'| Am7 D7 | G |'` is steps of 2, 2 and 4 beats.
+ * `usualBeats` is the length of a bar unless the text gives one. `tuningFor` is told any tuning that
+ * the text gives, and says which its shapes must fit. Never throws.
+ */
+export function readChart(
+  text: string,
+  usualBeats = 4,
+  tuningFor = (given?: readonly number[]) => given ?? STANDARD_TUNING,
+): ChartResult {
+  if (text.length > MAX_TEXT_LENGTH)
+    return { ok: false, error: `The text is over the limit of ${MAX_TEXT_LENGTH / 1000} KB` };
+  const texts = splitLines(text);
+  const unread: Unread[] = [];
+  const lines = firstSong(sortLines(texts), unread);
+  const details = readDetails(texts, lines, unread);
+  const beatsPerBar = details.beatsPerBar ?? usualBeats;
+  const given = lines.find(({ tuning }) => tuning)?.tuning;
+  const pitches = tuningFor(given);
+  const steps = readSteps(lines, beatsPerBar, pitches, unread);
 
   if (steps.length > MAX_STEPS)
     return {
@@ -101,6 +116,6 @@ export function readChart(
     };
   if (steps.length === 0) return { ok: false, error: unread[0]?.error ?? 'No chords were found' };
   unread.sort((one, other) => one.line - other.line);
-  const named = { ...(title && { title }), ...(pitches === given && { pitches }) };
-  return { ok: true, chart: { ...details, ...named, beatsPerBar, steps }, unread };
+  const chart = { ...details, ...(pitches === given && { pitches }), beatsPerBar, steps };
+  return { ok: true, chart, unread };
 }

@@ -12,6 +12,9 @@ import {
   type ChartRow,
 } from './chartRows';
 
+/** A cell's padding and borders. Every bar starts from this width, so that bar lines align. */
+const CELL_EDGES = space.xs + 2;
+
 type CellProps = Omit<ChartCell, 'step'> & {
   id: string;
   share: number;
@@ -99,6 +102,7 @@ export const BarRow = memo(function BarRow({
   onSelect,
 }: Props): ReactElement {
   const styles = useStyles();
+  const blanks = isLast ? BARS_A_ROW - bars.length : 0;
   return (
     <View testID="chart-row">
       {section && (
@@ -141,7 +145,7 @@ export const BarRow = memo(function BarRow({
           );
         })}
         <BarLine />
-        {isLast && <View style={{ flexGrow: BARS_A_ROW - bars.length }} />}
+        {blanks > 0 && <View style={{ flexGrow: blanks, flexBasis: blanks * CELL_EDGES }} />}
       </View>
     </View>
   );
@@ -150,10 +154,10 @@ export const BarRow = memo(function BarRow({
 const useStyles = themedStyles((color) => ({
   heading: { height: HEADING_HEIGHT, lineHeight: HEADING_HEIGHT + space.xs },
   row: { flexDirection: 'row', height: ROW_HEIGHT },
-  bar: { flexDirection: 'row', flexGrow: 1, flexBasis: 0 },
+  bar: { flexDirection: 'row', flexGrow: 1, flexBasis: CELL_EDGES },
   barLine: { width: 1, marginHorizontal: -0.5, marginVertical: 9, backgroundColor: color.outline },
   cell: {
-    flexBasis: 0,
+    flexBasis: CELL_EDGES,
     height: ROW_HEIGHT,
     paddingVertical: 9,
     paddingLeft: space.xs,

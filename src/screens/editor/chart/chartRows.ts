@@ -1,3 +1,4 @@
+import { ems } from '../../../components/textWidth';
 import { labelOf } from '../../../lib/model/progression/progression';
 import type { Step } from '../../../lib/model/schema';
 import { intoBars, type Cell } from '../../../lib/music';
@@ -7,24 +8,11 @@ export const BARS_A_ROW = 4;
 export const ROW_HEIGHT = size.touch;
 export const HEADING_HEIGHT = 22;
 
-const LETTER_EMS: [letters: string, ems: number][] = [
-  ['mMΔ', 0.92],
-  ['ABCDEFGN', 0.76],
-  ['ijl/()-,.', 0.38],
-];
 const CELL_PADDING = 7;
 const TYPE = { large: 18, small: 13 };
 
 export type ChartCell = Cell<Step> & { text: string; minWidth: number; fontSize: number };
 export type ChartRow = { section?: string; bars: ChartCell[][]; top: number; height: number };
-
-/** The width of a name at one point of bold type, erring wide: rows are laid out before it is drawn. */
-function ems(text: string): number {
-  let sum = 0;
-  for (const letter of text)
-    sum += LETTER_EMS.find(([letters]) => letters.includes(letter))?.[1] ?? 0.62;
-  return sum;
-}
 
 export const widthOf = (cells: ChartCell[]): number =>
   cells.reduce((sum, { minWidth }) => sum + minWidth, 0);

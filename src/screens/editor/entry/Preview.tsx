@@ -6,7 +6,7 @@ import { capoLabel } from '../../../lib/model/capo';
 import { counted } from '../../../lib/model/progression/progression';
 import { spellTuning } from '../../../lib/model/tunings';
 import type { Chart, Unread } from '../../../lib/music';
-import { space, themedStyles } from '../../../lib/theme';
+import { MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../../../lib/theme';
 import { Bars } from '../chart/Bars';
 
 const MAX_LISTED = 100;
@@ -43,7 +43,12 @@ export function Preview({ chart, unread, takesDetails }: Props): ReactElement {
   return (
     <>
       <View style={styles.summary}>
-        <LiveText role="alert" variant="action" numberOfLines={3}>
+        <LiveText
+          role="alert"
+          variant="action"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+        >
           {facts.filter(Boolean).join(' · ')}
         </LiveText>
         {!takesDetails && (

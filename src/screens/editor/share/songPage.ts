@@ -1,4 +1,4 @@
-import { BOX, drawBox, NUMBER_STROKE } from '../../../components/fretboard/boxDrawing';
+import { BOX, boxNameSize, drawBox, NUMBER_STROKE } from '../../../components/fretboard/boxDrawing';
 import { PAGE_MARGIN, PAPER_SIZES, type Printable } from '../../../lib/files/shared';
 import { capoLabel } from '../../../lib/model/capo';
 import { differentShapes, keysOf, labelOf } from '../../../lib/model/progression/progression';
@@ -82,7 +82,7 @@ export function songPage(
     escaped(labelOf(step)) + (numberOf.get(step)! > 1 ? `<sup>[${numberOf.get(step)}]</sup>` : '');
 
   const boxes = differentShapes(steps).map((step) => {
-    const fontSize = Math.min(15, 120 / labelOf(step).length);
+    const fontSize = boxNameSize(labelOf(step));
     const drawing = step.voicing ? boxSvg(step.voicing, leftHanded) : 'No voicing';
     return `<figure><figcaption style="font-size: ${fontSize}px">${nameOf(step)}</figcaption>${drawing}</figure>`;
   });
