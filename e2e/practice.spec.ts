@@ -116,3 +116,21 @@ for (const pattern of ['Each beat', 'Down-up', 'Picking']) {
     expect(peak).toBeLessThan(1);
   });
 }
+
+test('a loop plays on through edits, and ends when the last chord goes', async ({ app, page }) => {
+  await app.pasteSong('Tempo: 200\n| G | D | C |');
+  await setUp(app, 'Loop song', 'Count-in', 'Picking');
+  const played = await watchChart(page);
+  await app.doubleTap(app.button('Loop song'));
+  await expect.poll(played).toMatch(/^G D/);
+  await app.part('chart-chord').nth(1).tap();
+  await app.tap('Remove D');
+  await expect.poll(played).toMatch(/C G C/);
+  await app.tap('Undo');
+  await expect.poll(played).toMatch(/C G D$/);
+  for (let left = 3; left > 0; left--) await page.getByRole('button', { name: /^Remove/ }).tap();
+  await expect(app.text('No chords yet')).toBeVisible();
+  await page.waitForTimeout(500);
+  await app.tap('Undo');
+  await expect(app.button('Loop song')).toBeVisible();
+});

@@ -10,7 +10,16 @@ import { newProgression, toShapedChart } from './progression';
 import { inStyle, restyle } from './shapeEdits';
 
 const DADGAD = [38, 45, 50, 55, 57, 62];
-const AWKWARD = ['<b>R&B</b>', 'a}b{c}', '"It\'s" \\ 100%', '🎸👩‍🎤', '[G] x2', 'Chorus 2', 'A'];
+const AWKWARD = [
+  '<b>R&B</b>',
+  'a}b{c}',
+  '"It\'s" \\ 100%',
+  '🎸👩‍🎤',
+  '[G] x2',
+  'Chorus 2',
+  'A',
+  '[a] \\',
+];
 
 const blank = (pitches = STANDARD) => newProgression({ id: 'standard', pitches }, 0, 0);
 

@@ -47,6 +47,7 @@ test.each([
   ['[A]\n| C | G |\n[B]\n| F |', '[A] C:4 G:4 [B] F:4'],
   ['{soc}\n[G]la [D]\n{sot}\nA B\n{eot}\n[A]\n[C]la', '[Chorus] G:4 D:4 A:4 C:4'],
   ['Key: [G]\nG 320003\nD: x-x-0-2-3-2\nChords used: G D\n[ch]Em[/ch]', 'Em:4'],
+  ['[G]A-[D]men\n[C]A\n{soc}[Em]la [Am]la{eoc}', 'G:4 D:4 C:4 Em:4 Am:4'],
   ['Tuning:\nD A D G A D\n\nG\nA day, a be bad\nC', 'G:4 C:4'],
 ])('%j is %s', (text, steps) => {
   expect(stepsOf(text)).toBe(steps);

@@ -49,6 +49,9 @@ function read(name: string, value: string): Line {
 export function readDirective(line: string): Line | null {
   const [, written, value] = DIRECTIVE.exec(line) ?? [];
   const name = written?.toLowerCase();
+  // Some files put a sung line between two directives.
+  const end = line.search(/[^\\]\}/);
+  if (end >= 0 && line.includes('[', end + 1)) return null;
   return name
     ? read(SHORT_NAMES.get(name) ?? name, value.trim().replace(/\\([\\{}])/g, '$1'))
     : null;

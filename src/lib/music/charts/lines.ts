@@ -15,6 +15,7 @@ const CAPO_TABLE = /^\S+ ?= ?\S+$/;
 const TUNING = /\btun(?:ing|ed?)\b|^e\W+a\W+d\W+g\W+b\W+e$/i;
 const DIAGRAM = /(?:^|[^\w#/])(?:[\dx]{6,7}|(?:[\dx]{1,2}[-. ]){5,6}[\dx]{1,2})(?!\w)/gi;
 const BRACKETED = /\[([^[\]]*)\]/g;
+const ON_SYLLABLE = /\[([A-G][^[\]]{0,15})\](?![x×]\d)[A-Za-z]/;
 /** Chords that are also words. */
 const WORDLIKE = /^(A|Am|[a-g].*)$/;
 const CHORDLIKE = /^[A-H](?:[#b♭♯]?(?:m|maj|min|dim|aug|sus|add|M)?(?:[\d#+/(].*)?)$/;
@@ -60,6 +61,10 @@ function bracketedTokens(line: string, tokenize: Tokenizer): ChartToken[] {
 }
 
 function readBody(line: string, tokenize: Tokenizer): Line {
+  // A chord set against its syllable settles it, though the words look like chords: `[G]A-[D]men`.
+  const syllable = ON_SYLLABLE.exec(line);
+  if (syllable && tokenize(syllable[1]).some(isMeantAsChord))
+    return { tokens: bracketedTokens(line, tokenize) };
   if (isTablature(line) || CAPO_TABLE.test(line)) return {};
   const outside = tokenize(line.replace(BRACKETED, ' '));
   // A legend has a diagram for each chord, where a chord line may only note one in passing.
