@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { hide } from 'expo-splash-screen';
-import { AccessibilityInfo, Appearance, AppState, StatusBar } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, Dimensions, StatusBar } from 'react-native';
 import Haptics from 'react-native-haptic-feedback';
 import { App } from './App';
 import { phone } from './jest/files';
@@ -10,6 +10,8 @@ import { disk } from './jest/sqlite';
 import { changeSettings } from './src/lib/state/settingsActions';
 
 // These render the phone's components, where the browser tests render react-native-web's.
+
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 const appStateListeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
 const wait = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -40,6 +42,7 @@ beforeEach(async () => {
   jest.useRealTimers();
   await disk.reset();
   phone.reset();
+  Dimensions.set({ window: PHONE });
   jest.useFakeTimers();
   jest.clearAllMocks();
 });
@@ -51,14 +54,20 @@ const strayText = (node) =>
   );
 const expectNoStrayText = () => expect([screen.toJSON()].flat().flatMap(strayText)).toEqual([]);
 
-test('all text is inside a Text', async () => {
+test.each([
+  [390, 844],
+  [844, 390],
+  [820, 1180],
+])('at %d x %d, all text is inside a Text', async (width, height) => {
+  Dimensions.set({ window: { ...PHONE, width, height } });
   await launch();
   fireEvent.changeText(screen.getByLabelText('Chord name'), 'C');
   expectNoStrayText();
   await press(/^Identify/);
   await createProgression('C', 'Am');
-  for (const view of ['Voicing', 'Transition', 'Chart']) {
-    await press(view, 'radio');
+  for (const view of screen.getAllByRole('radio', { name: /^(Chart|Voicing|Transition)$/ })) {
+    fireEvent.press(view);
+    await wait();
     expectNoStrayText();
   }
   for (const sheet of [/^Practice/, 'Print or share']) {

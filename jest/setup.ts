@@ -1,9 +1,7 @@
 import fc from 'fast-check';
-import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
-Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 fc.configureGlobal({ seed: 20270105 });
 
 jest.mock(

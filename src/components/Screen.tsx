@@ -11,7 +11,11 @@ type Props = { header: ReactNode; children: ReactNode; footer?: ReactNode };
 export function Page({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={layout.fill}
+      contentContainerStyle={styles.content}
+    >
       {children}
     </ScrollView>
   );
