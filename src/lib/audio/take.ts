@@ -10,6 +10,8 @@ import { CLICK, type Note, type Phrase } from './phrases';
 const MASTER_GAIN = 0.22;
 const DAMP_TIME_CONSTANT = 0.015;
 const DAMP_SECONDS = 0.12;
+/** A take's nodes are let go once it has surely faded. */
+const RELEASE_MS = 250;
 
 export type Sample = { pitch: number; buffer: AudioBuffer; onset: number };
 export type Instrument = { strings: Sample[]; click: Sample };
@@ -119,7 +121,7 @@ export function createTake(audio: AudioContext, { strings, click }: Instrument):
       setTimeout(() => {
         sounds.forEach(release);
         master.disconnect();
-      }, 2000 * DAMP_SECONDS);
+      }, RELEASE_MS);
     },
   };
 }

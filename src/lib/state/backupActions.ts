@@ -51,7 +51,9 @@ export type Found = { backup: Backup; plan: Plan };
 
 /** What a picked backup holds and would add, or why it will not do. Null if the player cancels. */
 export async function pickBackup(): Promise<Found | string | null> {
-  if (useData.getState().status !== 'stored')
+  const { status, isUnsaved } = useData.getState();
+  // A clearing that is still being retried would take the restored songs with it.
+  if (status !== 'stored' || isUnsaved)
     return 'Nothing can be saved just now. Restart the app, or clear all data, and then restore.';
   const file = await pickText(MAX_BACKUP_BYTES);
   if (!file) return null;

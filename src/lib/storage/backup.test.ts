@@ -209,3 +209,13 @@ test('a song that cannot be read is left out of a backup, and the player is told
   expect(JSON.parse(await backupText()).progressions).toHaveLength(2);
   expect(useToast.getState().message).toContain('lacks 1 progression');
 });
+
+test('nothing is restored while a clearing is still to be saved', async () => {
+  await launch(fixture(2));
+  disk.fails = () => true;
+  await clearAllData();
+  disk.fails = () => false;
+  expect(await pick(RELEASED)).toContain('Nothing can be saved just now');
+  await jest.advanceTimersByTimeAsync(2000);
+  expect((await pick(RELEASED)).plan.songs).toHaveLength(3);
+});
