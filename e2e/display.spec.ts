@@ -116,15 +116,3 @@ for (const viewport of [
     expect((await centreOf(app.part('chart'))).x).toBeLessThan((await app.board().boundingBox()).x);
   });
 }
-
-test('an upright tablet lists voicings under the board, and turns with the pager', async ({
-  app,
-  page,
-}) => {
-  await page.setViewportSize({ width: 820, height: 1180 });
-  await app.type('Am7');
-  const first = await app.part('grid-box').first().getAttribute('aria-label');
-  await app.part('grid-box').last().tap();
-  await app.tap('Next voicing');
-  await expect(app.part('grid-box').first()).not.toHaveAttribute('aria-label', first);
-});

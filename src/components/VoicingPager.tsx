@@ -9,9 +9,7 @@ import {
 import { FamilyChips, type FamilyChoice } from './FamilyChips';
 import { Pager, type Paging } from './Pager';
 import { Sheet } from './Sheet';
-import { useLatest } from './useLatest';
-import { useRoom } from './useRoom';
-import { VoicingGrid, VoicingShelf } from './VoicingGrid';
+import { VoicingGrid } from './VoicingGrid';
 
 type Props = FamilyChoice & {
   /** The chord that the list is for. */
@@ -42,7 +40,6 @@ export function VoicingPager({
   ...choice
 }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const { isWide } = useRoom();
   const kind = !isPlayable(voicing.frets)
     ? ['too hard for one hand']
     : named
@@ -55,11 +52,10 @@ export function VoicingPager({
     ...kind,
   ];
 
-  const choose = useLatest((index: number) => {
+  function choose(index: number): void {
     paging.onChange(index);
     setIsOpen(false);
-  });
-  const grid = { chord, voicings, pitches, leftHanded, chosen: paging.index, onChoose: choose };
+  }
 
   return (
     <>
@@ -70,10 +66,13 @@ export function VoicingPager({
         isNarrow={isNarrow}
         onOpen={() => setIsOpen(true)}
       />
-      {isWide && <VoicingShelf {...grid} />}
       <Sheet title={chord.display} visible={isOpen} onClose={() => setIsOpen(false)}>
         <FamilyChips chord={chord} {...choice} />
-        <VoicingGrid {...grid} />
+        <VoicingGrid
+          {...{ chord, voicings, pitches, leftHanded }}
+          index={paging.index}
+          onChoose={choose}
+        />
       </Sheet>
     </>
   );

@@ -28,7 +28,7 @@ type Props = ReturnType<typeof useVoicings> & {
 /** All that is under the board while there is a chord. Turned sideways, it takes two lines. */
 export function ChordControls({ labelMode, children, ...list }: Props): ReactElement {
   const { chord, voicing, named, pitches } = list;
-  const { isSideways, isLandscape, isWide } = useRoom();
+  const { isSideways, isLandscape } = useRoom();
   const { capo, error } = useLookup();
   const { family } = useFilters();
   const tuning = useData(currentTuning);
@@ -38,8 +38,8 @@ export function ChordControls({ labelMode, children, ...list }: Props): ReactEle
       : null;
   return (
     <View style={styles.controls}>
-      <View style={[isSideways && layout.row, isWide && styles.controls]}>
-        <View style={[isSideways && layout.fill, isWide && styles.controls]}>
+      <View style={isSideways && layout.row}>
+        <View style={isSideways && layout.fill}>
           {voicing ? (
             <VoicingPager
               {...list}
