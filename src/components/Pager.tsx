@@ -26,12 +26,12 @@ type Props = {
   noun: string;
   caption: string;
   /** For the column beside a board, where the caption goes below. */
-  isNarrow?: boolean;
+  isBeside?: boolean;
   /** Opens all the pages at once. */
   onOpen: () => void;
 };
 
-export function Pager({ paging, noun, caption, isNarrow, onOpen }: Props): ReactElement {
+export function Pager({ paging, noun, caption, isBeside, onOpen }: Props): ReactElement {
   const { index, count } = paging;
   const { isCramped } = useRoom();
   const place = `${index < 0 ? '–' : index + 1} / ${count}`;
@@ -40,9 +40,9 @@ export function Pager({ paging, noun, caption, isNarrow, onOpen }: Props): React
       spoken={`${index + 1} of ${count}, ${caption}`}
       variant="caption"
       tone="muted"
-      numberOfLines={isNarrow ? 3 : 2}
+      numberOfLines={isBeside ? 3 : 2}
       maxFontSizeMultiplier={isCramped ? 1 : MAX_CONTROL_TEXT_SCALE}
-      style={[styles.count, isNarrow && styles.below]}
+      style={[styles.count, isBeside && styles.below]}
     >
       {caption}
     </LiveText>
@@ -54,7 +54,7 @@ export function Pager({ paging, noun, caption, isNarrow, onOpen }: Props): React
       repeats
       disabled={step < 0 ? index <= 0 : index >= count - 1}
       onPress={() => turn(paging, step)}
-      style={!isNarrow && styles.arrow}
+      style={!isBeside && styles.arrow}
     />
   );
   return (
@@ -77,11 +77,11 @@ export function Pager({ paging, noun, caption, isNarrow, onOpen }: Props): React
             </Text>
             <Icon name="grid" tone="accent" size={16} />
           </View>
-          {!isNarrow && captionText}
+          {!isBeside && captionText}
         </Touchable>
         {arrow(1)}
       </View>
-      {isNarrow && captionText}
+      {isBeside && captionText}
     </View>
   );
 }

@@ -23,7 +23,7 @@ type Props = FamilyChoice & {
   paging: Paging;
   /** What the capo makes of the name: "C shape, capo 2". */
   underCapo?: string;
-  isNarrow?: boolean;
+  isBeside?: boolean;
 };
 
 /** "3 / 27" over what the shape is. The count opens the grid. */
@@ -36,7 +36,7 @@ export function VoicingPager({
   leftHanded,
   paging,
   underCapo,
-  isNarrow,
+  isBeside,
   ...choice
 }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -63,7 +63,7 @@ export function VoicingPager({
         paging={paging}
         noun="voicing"
         caption={caption.filter(Boolean).join(' · ')}
-        isNarrow={isNarrow}
+        isBeside={isBeside}
         onOpen={() => setIsOpen(true)}
       />
       <Sheet title={chord.display} visible={isOpen} onClose={() => setIsOpen(false)}>

@@ -11,11 +11,12 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createStackNavigator<RootRoutes>();
 
 export function RootNavigator(): ReactElement {
-  const { accent, background, text, divider } = useColors();
+  const color = useColors();
+  const { accent, background, text, divider } = color;
   const colors = { primary: accent, background, card: background, text, border: divider };
   const theme = {
     ...DefaultTheme,
-    dark: useColors() === DARK,
+    dark: color === DARK,
     colors: { ...DefaultTheme.colors, ...colors },
   };
   return (

@@ -50,13 +50,22 @@ export function isSameTuning(one: readonly number[], other: readonly number[]): 
   return one.join() === other.join();
 }
 
+/** The tuning that has these pitches: the one with `id`, if several have them. */
+export function tuningWith(
+  pitches: readonly number[],
+  among: Tuning[],
+  id: string,
+): Tuning | undefined {
+  const alike = among.filter((tuning) => isSameTuning(tuning.pitches, pitches));
+  return alike.find((tuning) => tuning.id === id) ?? alike.at(0);
+}
+
 /** The name of the tuning that a progression is in, or its notes if no tuning here has them. */
 export function tuningLabel(
   { tuningId, pitches }: Pick<Listing, 'tuningId' | 'pitches'>,
   own: Tuning[],
 ): string {
-  const alike = allTunings(own).filter((tuning) => isSameTuning(tuning.pitches, pitches));
-  return (alike.find(({ id }) => id === tuningId) ?? alike.at(0))?.name ?? spellTuning(pitches);
+  return tuningWith(pitches, allTunings(own), tuningId)?.name ?? spellTuning(pitches);
 }
 
 /** Guitarists count strings from the highest, so index 0 of six is "String 6". */

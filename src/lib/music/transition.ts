@@ -20,7 +20,7 @@ export type Transition = {
   cost: number;
 };
 
-const FINGERS: Finger[] = [1, 2, 3, 4];
+export const FINGERS: Finger[] = [1, 2, 3, 4];
 const MUTE_CHANGE_COST = 2;
 const SHIFT_COST_PER_FRET = 3 / 12;
 

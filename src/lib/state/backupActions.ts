@@ -6,7 +6,13 @@ import {
   writeBackup,
   type Backup,
 } from '../model/backup/format';
-import { fingerprint, namesakes, planRestore, type Plan } from '../model/backup/plan';
+import {
+  fingerprint,
+  namesakes,
+  planRestore,
+  type Additions,
+  type Plan,
+} from '../model/backup/plan';
 import { listingOf } from '../model/listings';
 import { counted } from '../model/progression/progression';
 import type { Listing, Progression } from '../model/schema';
@@ -67,11 +73,7 @@ export async function pickBackup(): Promise<Found | string | null> {
 }
 
 /** Adds it all, or rejects having changed nothing. */
-export function restore({
-  songs,
-  tunings,
-  settings,
-}: Pick<Plan, 'songs' | 'tunings' | 'settings'>): Promise<void> {
+export function restore({ songs, tunings, settings }: Additions): Promise<void> {
   return withProgress('Restoring', () => {
     const listings = songs.map(listingOf);
     return commit((data) => {

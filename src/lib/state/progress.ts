@@ -11,7 +11,7 @@ export const useProgress = create<{ label: string | null; share: number }>(() =>
 }));
 
 export function reportProgress(share: number): void {
-  useProgress.setState({ share: Math.floor(share * 50) / 50 });
+  useProgress.setState({ share });
 }
 
 export async function withProgress<Result>(

@@ -137,7 +137,7 @@ export function StepBoard({ song, step, coming, cards, onTouch }: Props): ReactE
         {chord && voicing && (
           <VoicingPager
             {...{ chord, voicings, voicing, named, pitches, leftHanded, paging, family, onFamily }}
-            isNarrow={isSideways}
+            isBeside={isSideways}
             underCapo={
               named && capo !== 0
                 ? `sounds as ${transposeNames([named.display], capo)[0]}`

@@ -55,7 +55,7 @@ export function TransitionView({ song, position, coming, onSelect }: Props): Rea
       paging={paging}
       noun="change"
       caption={lacksRoom ? `${title} · ${countLine(transition)}` : title}
-      isNarrow={isSideways}
+      isBeside={isSideways}
       onOpen={() => setIsListing(true)}
     />
   );

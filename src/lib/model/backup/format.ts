@@ -108,8 +108,9 @@ export type Walk = <Item, Result>(
 /** The whole backup, or why the text is not one. Null text is a file that is too large. */
 export async function readBackup(text: string | null, walk: Walk): Promise<Backup | string> {
   if (text === null) return `This file is over the limit of ${MAX_BACKUP_BYTES / 1e6} MB.`;
-  if (text.trim() === '') return 'This file is empty.';
-  const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text.trim());
+  const trimmed = text.trim();
+  if (trimmed === '') return 'This file is empty.';
+  const json = v.safeParse(v.pipe(v.string(), v.parseJson()), trimmed);
   if (!json.success && isBackup(text)) return 'This backup is cut short or damaged.';
   const { format, version } = Object(json.success && json.output);
   if (format !== MARK) return 'This is not a Guitar Chord Finder backup.';

@@ -1,8 +1,9 @@
 import { DEFAULT_SETTINGS, type AppData } from '../appData';
+import { listed } from '../listings';
 import { nameKey, newId } from '../names';
 import { fitTitle } from '../progression/progression';
 import type { Listing, Progression, Settings, Tuning } from '../schema';
-import { isSameTuning, MAX_TUNING_NAME } from '../tunings';
+import { MAX_TUNING_NAME, tuningWith } from '../tunings';
 import type { Backup } from './format';
 
 /** What restoring would add. Nothing that is here is changed, but for settings still at their default. */
@@ -15,6 +16,8 @@ export type Plan = {
   tunings: Tuning[];
   settings: Partial<Settings>;
 };
+
+export type Additions = Pick<Plan, 'songs' | 'tunings' | 'settings'>;
 
 const GUITAR = ['stringCount', 'tuningId', 'otherTuningId'];
 
@@ -31,7 +34,7 @@ export function fingerprint(song: Progression): string {
 }
 
 const liveIn = ({ listings }: AppData): Map<string, Listing> =>
-  new Map(listings.flatMap((own) => (own.deletedAt === null ? [[own.id, own]] : [])));
+  new Map(listed(listings).map((own) => [own.id, own]));
 
 function unknownSongs({ songs }: Backup, data: AppData): Progression[] {
   const live = liveIn(data);
@@ -51,8 +54,7 @@ function placeTunings(tunings: Tuning[], own: Tuning[]): Map<string, Tuning> {
   const names = new Set(own.map(({ name }) => nameKey(name)));
   return new Map(
     tunings.map((tuning) => {
-      const alike = own.filter(({ pitches }) => isSameTuning(pitches, tuning.pitches));
-      const same = alike.find(({ id }) => id === tuning.id) ?? alike.at(0);
+      const same = tuningWith(tuning.pitches, own, tuning.id);
       if (same) return [tuning.id, same];
       let { name } = tuning;
       for (let number = 2; names.has(nameKey(name)); number++)

@@ -2,7 +2,8 @@ import { soundsChord } from '../names/chord';
 import { parseChord } from '../names/parseChord';
 import { chordKey } from '../names/print';
 import { baseFretOf, formatShape, soundingPitches, voicingOf } from '../shapes';
-import type { Barre, ChordSpec, Frets, Voicing } from '../types';
+import { FINGERS, gripOf } from '../transition';
+import type { ChordSpec, Finger, Frets, Voicing } from '../types';
 import type { Unread } from './chart';
 import { VARIANT } from './tokens';
 
@@ -30,23 +31,25 @@ function fretsOf(value: string): Frets {
 
 /** The written fingers, if they press every fret and each lies along one. */
 function withFingers(frets: Frets, written: string[]): Voicing | null {
-  const fingers = frets.map((fret, string) => fret && Number(written[string]));
-  if (frets.some((fret, string) => fret && ![1, 2, 3, 4].includes(fingers[string]!))) return null;
-  const barres: Barre[] = [];
-  for (const finger of [1, 2, 3, 4]) {
-    const [fromString, toString] = [fingers.indexOf(finger), fingers.lastIndexOf(finger)];
-    if (fromString === toString) continue;
-    const fret = frets[fromString]!;
+  const fingers = frets.map(
+    (fret, string) => fret && Number(written[string]),
+  ) as Voicing['fingers'];
+  if (frets.some((fret, string) => fret && !FINGERS.includes(fingers[string] as Finger)))
+    return null;
+  const voicing: Voicing = { frets, fingers, barres: [], baseFret: baseFretOf(frets), score: 0 };
+  for (const finger of FINGERS) {
+    const grip = gripOf(voicing, finger);
+    if (!grip || grip.fromString === grip.toString) continue;
+    const { fret, fromString, toString } = grip;
     const isFlat = frets.every((own, string) =>
       fingers[string] === finger
         ? own === fret
         : string < fromString || string > toString || (own ?? fret) >= fret,
     );
     if (!isFlat) return null;
-    barres.push({ fret, fromString, toString });
+    voicing.barres.push(grip);
   }
-  const baseFret = baseFretOf(frets);
-  return { frets, fingers: fingers as Voicing['fingers'], barres, baseFret, score: 0 };
+  return voicing;
 }
 
 /** The shape, or why it cannot be the chord's. */
@@ -90,26 +93,22 @@ export function createDefinitions(
   const byLine = values.map((value, at): Definition | undefined =>
     value ? { line: at + 1, label: value.split(' ', 1)[0].replace(/:$/, ''), value } : undefined,
   );
-  const current = new Map<string | undefined, Definition>();
+  const current = new Map<string, Definition>();
   function reach(at: number): void {
     const definition = byLine[at];
     const identity = definition && identityOf(definition.label);
     if (identity) current.set(identity.key, definition);
   }
   for (let at = values.length - 1; at >= 0; at--) reach(at);
-  const find = (label: string): Definition | undefined =>
-    current.size > 0 ? current.get(identityOf(label)?.key) : undefined;
 
   return {
     reach,
     shapeFor(label) {
-      const definition = find(label);
-      if (definition && !definition.shape) {
-        const shape = (definition.shape = shapeOf(
-          definition.value,
-          identityOf(label)!.chord,
-          pitches,
-        ));
+      const identity = current.size > 0 ? identityOf(label) : undefined;
+      const definition = identity && current.get(identity.key);
+      if (!definition) return undefined;
+      if (!definition.shape) {
+        const shape = (definition.shape = shapeOf(definition.value, identity.chord, pitches));
         if (typeof shape === 'string')
           unread.push({
             line: definition.line,
@@ -117,7 +116,7 @@ export function createDefinitions(
             error: shape,
           });
       }
-      return typeof definition?.shape === 'object' ? definition.shape : undefined;
+      return typeof definition.shape === 'object' ? definition.shape : undefined;
     },
   };
 }

@@ -48,13 +48,12 @@ function read(name: string, value: string): Line {
 /** Null if the line is not a directive. */
 export function readDirective(line: string): Line | null {
   const [, written, value] = DIRECTIVE.exec(line) ?? [];
-  const name = written?.toLowerCase();
+  if (!written) return null;
   // Some files put a sung line between two directives.
   const end = line.search(/[^\\]\}/);
   if (end >= 0 && line.includes('[', end + 1)) return null;
-  return name
-    ? read(SHORT_NAMES.get(name) ?? name, value.trim().replace(/\\([\\{}])/g, '$1'))
-    : null;
+  const name = written.toLowerCase();
+  return read(SHORT_NAMES.get(name) ?? name, value.trim().replace(/\\([\\{}])/g, '$1'));
 }
 
 /** Escaped, since other readers end a directive at its first `}`. */

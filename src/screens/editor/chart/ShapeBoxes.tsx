@@ -11,7 +11,7 @@ import { formatShape } from '../../../lib/music';
 import { useData } from '../../../lib/state/data';
 import { size, space, themedStyles } from '../../../lib/theme';
 
-const SIDE_WIDTH = 3 * CHORD_BOX.width;
+const GRID_WIDTH = 3 * CHORD_BOX.width;
 
 const ShapeBox = memo(function ShapeBox({
   step,
@@ -55,7 +55,7 @@ export const ShapeBoxes = memo(function ShapeBoxes({
   const { isSideways, isWide } = useRoom();
   const [measured, onLayout] = useSize();
   const isGrid = isSideways || isWide;
-  const columns = isGrid ? Math.floor((measured?.width ?? SIDE_WIDTH) / CHORD_BOX.width) : 1;
+  const columns = isGrid ? Math.floor((measured?.width ?? GRID_WIDTH) / CHORD_BOX.width) : 1;
   const length = isGrid ? CHORD_BOX.height : CHORD_BOX.width;
   const { list, onScroll } = useFollow<Step>(
     { start: Math.floor(current / columns) * length, length },
@@ -103,7 +103,7 @@ const useStyles = themedStyles((color) => ({
     borderBottomWidth: 1,
     borderColor: color.divider,
   },
-  side: { width: SIDE_WIDTH, marginLeft: space.l, paddingTop: space.xs },
+  side: { width: GRID_WIDTH, marginLeft: space.l, paddingTop: space.xs },
   grid: { maxHeight: '38%' },
   coming: {
     borderRadius: size.radius,

@@ -4,8 +4,9 @@ import { Button } from '../../../components/Button';
 import { TIME_FORMAT } from '../../../components/ProgressionLabel';
 import { Row, RowLabel, SwitchRow } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import type { Additions } from '../../../lib/model/backup/plan';
 import { counted } from '../../../lib/model/progression/progression';
-import type { Found, restore } from '../../../lib/state/backupActions';
+import type { Found } from '../../../lib/state/backupActions';
 
 const NAMES_SHOWN = 3;
 
@@ -22,7 +23,7 @@ function tally(fresh: { name: string }[], known: number): string | undefined {
   return parts.filter(Boolean).join('\n') || undefined;
 }
 
-type Props = Found & { onRestore: (additions: Parameters<typeof restore>[0]) => void };
+type Props = Found & { onRestore: (additions: Additions) => void };
 
 /** What a backup holds, and what of it will be added. */
 export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {

@@ -1,10 +1,11 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { LiveText } from '../../../components/LiveText';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useTask } from '../../../components/useTask';
+import type { Additions } from '../../../lib/model/backup/plan';
 import { counted } from '../../../lib/model/progression/progression';
 import { backUp, pickBackup, restore, type Found } from '../../../lib/state/backupActions';
 import { useData } from '../../../lib/state/data';
@@ -41,7 +42,7 @@ export function YourData(): ReactElement {
     if (message) showToast(message);
   }
 
-  const add: ComponentProps<typeof RestoreForm>['onRestore'] = (additions) =>
+  const add = (additions: Additions): void =>
     void restore(additions).then(
       () => close(`Restored ${counted(additions.songs.length, 'progression')}`),
       () => setFound("The backup couldn't be saved. The phone may be full."),
