@@ -58,9 +58,10 @@ export type Found = { backup: Backup; plan: Plan };
 /** What a picked backup holds and would add, or why it will not do. Null if the player cancels. */
 export async function pickBackup(): Promise<Found | string | null> {
   const { status, isUnsaved } = useData.getState();
-  // A clearing that is still being retried would take the restored songs with it.
-  if (status !== 'stored' || isUnsaved)
+  if (status !== 'stored')
     return 'Nothing can be saved just now. Restart the app, or clear all data, and then restore.';
+  // A clearing that is still being retried would take the restored songs with it.
+  if (isUnsaved) return 'Nothing can be saved just now. Try again once your last change is saved.';
   const file = await pickText(MAX_BACKUP_BYTES);
   if (!file) return null;
   const backup = await withProgress('Reading the backup', () => readBackup(file.text, walk));

@@ -215,7 +215,7 @@ test('nothing is restored while a clearing is still to be saved', async () => {
   disk.fails = () => true;
   await clearAllData();
   disk.fails = () => false;
-  expect(await pick(RELEASED)).toContain('Nothing can be saved just now');
+  expect(await pick(RELEASED)).toContain('Nothing can be saved just now. Try again');
   await jest.advanceTimersByTimeAsync(2000);
   expect((await pick(RELEASED)).plan.songs).toHaveLength(3);
 });
