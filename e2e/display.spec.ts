@@ -116,3 +116,14 @@ for (const viewport of [
     expect((await centreOf(app.part('chart'))).x).toBeLessThan((await app.board().boundingBox()).x);
   });
 }
+
+test("turning keeps the selected chord's box in view", async ({ app, page }) => {
+  await app.inSettings(() => app.toggle('Left-handed').tap());
+  await app.pasteSong('C D E F G A B Cm Dm Em\nFm Gm Am Bm C7 D7 E7 F7 G7 A7');
+  await app.part('chart-chord').last().tap();
+  for (const size of [UPRIGHT, SIDEWAYS, UPRIGHT, SIDEWAYS]) {
+    await page.setViewportSize(size);
+    await page.waitForTimeout(700);
+    await expect(app.part('chart-box').filter({ hasText: 'A7' })).toBeInViewport({ ratio: 0.9 });
+  }
+});
