@@ -261,7 +261,7 @@ test('Clear all data offers a backup, which restores', async () => {
   expect(screen.getByText('1 new: Untitled')).toBeOnTheScreen();
   expectNoStrayText();
   await press('Add to this app');
-  expect(disk.dump().progressions).toMatchObject([{ opening: 'C' }]);
+  expect(disk.dump().progressions).toMatchObject([{ chords: 'C' }]);
 });
 
 test("the launch screen stays until the player's theme is drawn, and the phone is told of it", async () => {

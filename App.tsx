@@ -3,10 +3,12 @@ import { KeyboardAvoidingView, StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from './src/components/Banner';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { Shield } from './src/components/Shield';
 import { showTheme } from './src/lib/appearance';
 import { forgetSharedFiles } from './src/lib/files';
 import { openData, useData } from './src/lib/state/data';
+import { resetScreens } from './src/lib/state/settingsActions';
 import { DARK, LIGHT, size, Theme, themedStyles, useColors } from './src/lib/theme';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
@@ -22,18 +24,21 @@ function Window(): ReactElement {
   const status = useData((data) => data.status);
   const isUnsaved = useData((data) => data.isUnsaved);
   const choice = useData((data) => data.settings.theme);
-  useEffect(() => showTheme(choice), [choice]);
+  const isDark = useColors() === DARK;
+  useEffect(() => showTheme(choice, isDark), [choice, isDark]);
 
   return (
     <GestureHandlerRootView style={styles.window}>
-      <StatusBar barStyle={useColors() === DARK ? 'light-content' : 'dark-content'} />
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <KeyboardAvoidingView behavior="padding" style={styles.app}>
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.window}>
           {(status === 'unreadable' || status === 'newer') && (
             <Banner message={STORAGE_FAULTS[status]} />
           )}
           {isUnsaved && <Banner message="Couldn't save your last change. Trying again…" />}
-          <RootNavigator />
+          <ErrorBoundary onReset={resetScreens}>
+            <RootNavigator />
+          </ErrorBoundary>
         </SafeAreaView>
       </KeyboardAvoidingView>
       <Shield />

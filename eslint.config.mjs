@@ -13,6 +13,7 @@ const ADAPTERS = {
   'expo-print': 'src/lib/files/index*.ts',
   'expo-sharing': 'src/lib/files/index*.ts',
   'expo-keep-awake': 'src/lib/keepAwake.ts',
+  'expo-navigation-bar': 'src/lib/appearance.ts',
   'expo-splash-screen': 'src/lib/appearance.ts',
   'expo-sqlite': 'src/lib/storage/database.ts',
   'react-native-audio-api': 'src/lib/audio/guitar.ts',
@@ -59,6 +60,23 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['App.tsx', 'src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: [
+            'MemberExpression[property.name=/^(toSorted|groupBy)$/]',
+            'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
+              '[object.callee.object.name!="Object"][property.name!="next"]',
+          ].join(),
+          message: "The phones' Hermes lacks toSorted, groupBy and iterator helpers.",
+        },
       ],
     },
   },

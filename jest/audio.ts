@@ -1,7 +1,33 @@
 // A stand-in for react-native-audio-api whose clock is Date.now. The browser tests use the real one.
 
+const cutAt = (node) => (node ? Math.min(node.cutAt ?? Infinity, cutAt(node.output)) : Infinity);
+
+/** A source finishes only if it is connected, and not emptied, when the clock passes its start and its stop. */
+const hasFinished = (source) =>
+  Math.min(cutAt(source), source.emptiedAt ?? Infinity, Date.now() / 1000) >
+  Math.max(source.at, source.end);
+
+const connectable = () => ({
+  connect(output) {
+    this.output = output;
+  },
+  disconnect() {
+    this.cutAt ??= Date.now() / 1000;
+  },
+});
+
 export const speaker = {
   routeListeners: [],
+
+  /** On a phone a source holds a copy of its recording until it has finished or is emptied. */
+  copiesHeld() {
+    return this.sources.filter((source) => source.buffer && !hasFinished(source)).length;
+  },
+
+  /** Sources that were cut off before they could finish, and so are never freed. */
+  stranded() {
+    return this.sources.filter((source) => cutAt(source) < Infinity && !hasFinished(source)).length;
+  },
 
   reset() {
     Object.assign(this, { calls: [], sources: [], contexts: [], decodeFails: false });
@@ -41,8 +67,7 @@ export class AudioContext {
   createBuffer = () => ({ duration: 0.06, isClick: true, copyToChannel() {} });
   createGain = () => ({
     gain: { setTargetAtTime() {}, cancelScheduledValues() {} },
-    connect() {},
-    disconnect() {},
+    ...connectable(),
   });
 
   async decodeAudioData() {
@@ -53,7 +78,13 @@ export class AudioContext {
   createBufferSource() {
     const source = {
       playbackRate: {},
-      connect() {},
+      get buffer() {
+        return this.emptiedAt === undefined ? this.recording : null;
+      },
+      set buffer(buffer) {
+        Object.assign(this, buffer ? { recording: buffer } : { emptiedAt: Date.now() / 1000 });
+      },
+      ...connectable(),
       start: (at, offset) => Object.assign(source, { at, offset }),
       stop: (end) => Object.assign(source, { end }),
     };

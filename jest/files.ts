@@ -21,6 +21,14 @@ export class Directory {
     return phone.folders.has(this.uri);
   }
 
+  static async pickDirectoryAsync() {
+    if (!phone.chosen) throw Object.assign(new Error(), { code: 'ERR_PICKER_CANCELLED' });
+    phone.folders.add(phone.chosen.name);
+    return new Directory(phone.chosen.name);
+  }
+
+  createFile = (name) => new File(this, name);
+
   create({ idempotent } = {}) {
     if (this.exists && !idempotent) throw new Error('It already exists');
     phone.folders.add(this.uri);
@@ -75,9 +83,16 @@ export async function shareAsync(uri, { mimeType }) {
   });
 }
 
-export async function getDocumentAsync() {
+/** `phone.chosen` is a file, or several. They are the player's own, and stay in `phone.files`. */
+export async function getDocumentAsync({ multiple, copyToCacheDirectory = true } = {}) {
   if (!phone.chosen) return { canceled: true, assets: null };
-  const uri = 'file:///cache/DocumentPicker/1';
-  phone.files.set(uri, Buffer.from(phone.chosen.content));
-  return { canceled: false, assets: [{ name: phone.chosen.name, uri }] };
+  const assets = [phone.chosen]
+    .flat()
+    .slice(0, multiple ? Infinity : 1)
+    .map(({ name, content }) => {
+      const uri = `${copyToCacheDirectory ? Paths.cache.uri : 'content://documents'}/${name}`;
+      phone.files.set(uri, Buffer.from(content));
+      return { name, uri };
+    });
+  return { canceled: false, assets };
 }

@@ -28,3 +28,4 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   return library;
 });
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setStyle: jest.fn() } }));

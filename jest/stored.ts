@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { formatShape } from '../src/lib/music';
+import { makeBackup, pickBackup, restore } from '../src/lib/state/backupActions';
 import { openProgression, useData } from '../src/lib/state/data';
+import { phone } from './files';
 import { relaunch } from './launch';
 import { disk } from './sqlite';
 
@@ -34,4 +36,19 @@ export async function launch(bytes, sql) {
   await relaunch();
   for (const { id } of state().listings) await openProgression(id);
   return contents();
+}
+
+export async function backupText() {
+  return (await makeBackup()).text;
+}
+
+export function pick(content) {
+  phone.chosen = { name: 'backup.json', content };
+  return pickBackup();
+}
+
+export async function restoreAll(content) {
+  const { plan } = await pick(content);
+  await restore({ ...plan, songs: [...plan.songs, ...plan.versions] });
+  return plan;
 }

@@ -5,7 +5,7 @@ export function listen(page) {
     const { start, stop } = AudioBufferSourceNode.prototype;
     AudioBufferSourceNode.prototype.start = function (when, offset, duration) {
       if (this.context instanceof AudioContext)
-        window.sources.push(Object.assign(this, { when, offset }));
+        window.sources.push(Object.assign(this, { when, offset, recording: this.buffer }));
       start.call(this, when, offset, duration);
     };
     AudioBufferSourceNode.prototype.stop = function (when) {
@@ -44,7 +44,7 @@ export function heardNotes(page) {
     }
 
     const notes = [];
-    for (const { buffer, playbackRate, when, offset } of window.sources) {
+    for (const { recording: buffer, playbackRate, when, offset } of window.sources) {
       const offline = new OfflineAudioContext(1, RATE / 2, RATE);
       const source = new AudioBufferSourceNode(offline, {
         buffer,

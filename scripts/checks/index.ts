@@ -5,7 +5,7 @@ import { checkBundles } from './bundles';
 import { checkAutolinking, checkNativeProjects } from './nativeProjects';
 import { checkAndroidPermissions, checkIosPermissions } from './permissions';
 
-const MAX_DEPENDENCIES = 29;
+const MAX_DEPENDENCIES = 30;
 
 function checkLayout(): string {
   const folders = readdirSync('src').sort();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { briefCapo, capoLabel } from '../lib/model/capo';
 import { CAPO_RANGE } from '../lib/music';
 import { StepperRow } from './Row';
-import { capitalised } from './Segmented';
+import { capitalised } from '../lib/wording';
 
 export function CapoStepper({
   capo,

@@ -4,6 +4,7 @@ import { MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../lib/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useRoom } from './useRoom';
+import { capitalised } from '../lib/wording';
 
 type Props<T> = {
   label: string;
@@ -12,9 +13,6 @@ type Props<T> = {
   onChange: (value: T) => void;
   describe?: (value: T) => string;
 };
-
-export const capitalised = (value: unknown): string =>
-  String(value).replace(/^./, (first) => first.toUpperCase());
 
 export function Segmented<T>({
   label,

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
+  KeyboardAvoidingView,
   Platform,
   Pressable,
   useWindowDimensions,
@@ -62,35 +63,37 @@ function ShownSheet({
       backdropOpacity={0.6}
       aria-label={title}
       statusBarTranslucent
-      avoidKeyboard
       style={styles.modal}
     >
-      <View
-        style={[
-          styles.sheet,
-          isCramped && styles.tall,
-          {
-            paddingBottom: bottom + (isCramped ? space.s : space.l),
-            pointerEvents: takesTaps ? 'auto' : 'none',
-          },
-        ]}
-      >
-        <View style={styles.header}>
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          <IconButton label="Close" icon="close" onPress={onClose} />
+      {/* The modal's own `avoidKeyboard` does nothing on Android. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.window}>
+        <View
+          style={[
+            styles.sheet,
+            isCramped && styles.tall,
+            {
+              paddingBottom: bottom + (isCramped ? space.s : space.l),
+              pointerEvents: takesTaps ? 'auto' : 'none',
+            },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            <IconButton label="Close" icon="close" onPress={onClose} />
+          </View>
+          {/* The sheet grows upward, so its buttons stay where they are. */}
+          {visible && <Toast />}
+          {children}
         </View>
-        {/* The sheet grows upward, so its buttons stay where they are. */}
-        {visible && <Toast />}
-        {children}
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
@@ -104,9 +107,11 @@ export function Sheet(props: Props): ReactElement | null {
 
 const useStyles = themedStyles((color) => ({
   backdrop: { flex: 1, backgroundColor: 'black' },
-  modal: { margin: 0, justifyContent: 'flex-end' },
+  modal: { margin: 0 },
+  window: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     alignSelf: 'center',
+    flexShrink: 1,
     width: '100%',
     maxWidth: size.column,
     maxHeight: '85%',

@@ -103,5 +103,6 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   stack: { gap: space.s },
   column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  hidden: { display: 'none' },
   centred: { textAlign: 'center' },
 });

@@ -151,3 +151,19 @@ test('unplugged headphones end playback, and other changes of route do not', asy
   route('OldDeviceUnavailable');
   expect(onEnd).toHaveBeenCalledTimes(1);
 });
+
+test('notes that a change of tempo takes back, or that Stop cuts off, are all freed', async () => {
+  let seconds = 0.3;
+  const cue = () => ({ phrase: { ...strum([40, 47, 52, 56], 10), seconds }, next: cue });
+  play({ first: cue });
+  let most = 0;
+  for (; seconds > 0.2; seconds -= 0.002) {
+    await wait(60);
+    most = Math.max(most, speaker.copiesHeld());
+  }
+  stopPlayback();
+  await wait(3000);
+  expect(speaker.sources.length).toBeGreaterThan(200);
+  expect(most).toBeLessThan(60);
+  expect([speaker.copiesHeld(), speaker.stranded()]).toEqual([0, 0]);
+});

@@ -5,6 +5,8 @@ import type { Take } from './take';
 const LEAD_SECONDS = 0.05;
 /** Phrases go onto the audio clock this far ahead, so that a busy screen cannot make them late. */
 const LOOKAHEAD_SECONDS = 1;
+/** Edits come in runs, and each note that one takes back holds its memory until it was due. */
+const AFTER_EDIT = { lookahead: 0.3, lastsSeconds: 0.5 };
 
 /** The steps to show while a cue sounds. */
 export type Showing = { soundingId: string | null; comingId: string | null };
@@ -24,6 +26,7 @@ export function createSchedule(
 ): () => boolean {
   const booked: Booking[] = [];
   let sounding: Booking | undefined;
+  let editedAt = -Infinity;
 
   return () => {
     const now = take.now();
@@ -31,9 +34,12 @@ export function createSchedule(
       sounding = booked.shift()!;
       onCue?.(sounding.cue);
     }
-    for (let slot = 0, last = sounding; !last || endOf(last) < now + LOOKAHEAD_SECONDS; slot++) {
+    const horizon = (): number =>
+      now + (now - editedAt < AFTER_EDIT.lastsSeconds ? AFTER_EDIT.lookahead : LOOKAHEAD_SECONDS);
+    for (let slot = 0, last = sounding; !last || endOf(last) < horizon(); slot++) {
       const cue = last ? last.cue.next() : first();
       if (JSON.stringify(cue?.phrase) !== JSON.stringify(booked.at(slot)?.cue.phrase)) {
+        if (slot < booked.length) editedAt = now;
         for (const { cancel } of booked.splice(slot).reverse()) cancel();
         // Each phrase starts where the last one ends, never by a timer, so nothing drifts.
         const start = last ? Math.max(endOf(last), now) : now + LEAD_SECONDS;

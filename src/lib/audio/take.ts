@@ -10,8 +10,10 @@ import { CLICK, type Note, type Phrase } from './phrases';
 const MASTER_GAIN = 0.22;
 const DAMP_TIME_CONSTANT = 0.015;
 const DAMP_SECONDS = 0.12;
-/** A take's nodes are let go once it has surely faded. */
+/** How often a take that has ended looks for notes to let go. */
 const RELEASE_MS = 250;
+/** The audio thread needs a few blocks to see that a note is over. */
+const FINISH_SECONDS = 0.03;
 
 export type Sample = { pitch: number; buffer: AudioBuffer; onset: number };
 export type Instrument = { strings: Sample[]; click: Sample };
@@ -28,7 +30,8 @@ type Sound = {
   voice: number;
   source: AudioBufferSourceNode;
   gain: GainNode;
-  /** When the recording runs out. */
+  start: number;
+  /** When the recording runs out, or 0 once the note is taken back. */
   end: number;
   dampedAt: number;
 };
@@ -57,11 +60,32 @@ export function createTake(audio: AudioContext, { strings, click }: Instrument):
   const master = audio.createGain();
   master.gain.value = MASTER_GAIN;
   master.connect(audio.destination);
-  // On a phone each source holds its own copy of the recording, so finished ones are let go.
   const sounds = new Set<Sound>();
 
-  function release(sound: Sound): void {
-    if (sounds.delete(sound)) sound.gain.disconnect();
+  // On a phone each source holds a copy of its recording. One that is cut off or emptied before
+  // the clock has passed both its start and its stop never finishes, and is never freed.
+  function releaseFinished(now: number): void {
+    for (const sound of sounds) {
+      if (Math.max(sound.start, silentAt(sound)) + FINISH_SECONDS > now) continue;
+      sounds.delete(sound);
+      sound.source.buffer = null;
+      sound.gain.disconnect();
+    }
+  }
+
+  function releaseAll(before: number): void {
+    setTimeout(() => {
+      const now = audio.currentTime;
+      // A clock that has stopped, as in the background, is not waited for.
+      releaseFinished(now === before ? Infinity : now);
+      if (sounds.size > 0) releaseAll(now);
+      else master.disconnect();
+    }, RELEASE_MS);
+  }
+
+  function endAt(sound: Sound, end: number): void {
+    sound.end = Math.min(sound.end, end);
+    sound.source.stop(silentAt(sound));
   }
 
   function pluck({ voice, pitch, level = 1 }: Note, at: number): Sound {
@@ -72,6 +96,7 @@ export function createTake(audio: AudioContext, { strings, click }: Instrument):
       voice,
       source,
       gain,
+      start: at,
       end: at + sample.buffer.duration / rate,
       dampedAt: Infinity,
     };
@@ -89,8 +114,7 @@ export function createTake(audio: AudioContext, { strings, click }: Instrument):
   return {
     now: () => audio.currentTime,
     book({ notes, damps }, start) {
-      const now = audio.currentTime;
-      for (const sound of sounds) if (silentAt(sound) < now) release(sound);
+      releaseFinished(audio.currentTime);
 
       const damped: Sound[] = [];
       function dampStrings(at: number, voice?: number): void {
@@ -108,20 +132,14 @@ export function createTake(audio: AudioContext, { strings, click }: Instrument):
       });
       return () => {
         for (const sound of damped) dampAt(sound, Infinity);
-        for (const sound of plucked) {
-          sound.source.stop(0);
-          release(sound);
-        }
+        for (const sound of plucked) endAt(sound, 0);
       };
     },
     damp() {
       const now = audio.currentTime;
       fadeOut(master, now);
-      for (const sound of sounds) sound.source.stop(Math.min(silentAt(sound), now + DAMP_SECONDS));
-      setTimeout(() => {
-        sounds.forEach(release);
-        master.disconnect();
-      }, RELEASE_MS);
+      for (const sound of sounds) endAt(sound, now + DAMP_SECONDS);
+      releaseAll(now);
     },
   };
 }

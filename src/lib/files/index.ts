@@ -2,7 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { PAGE_MARGIN, PAPER_SIZES, readPicked, type PickedText, type Printable } from './shared';
+import { Platform } from 'react-native';
+import { PAGE_MARGIN, PAPER_SIZES, pickedText, type PickedText, type Printable } from './shared';
 
 // The phone's printing, sharing and file picker. index.web.ts is a browser's.
 
@@ -18,6 +19,9 @@ function layoutOf({ html, paper }: Printable): FilePrintOptions {
   // iOS takes its margins from here, and Android from the page, which it would scale by the font size.
   return { html, ...PAPER_SIZES[paper], margins, textZoom: 100 };
 }
+
+/** Android's print dialog chooses its own paper. */
+export const printTakesPaper = Platform.OS !== 'android';
 
 export async function print(page: Printable): Promise<void> {
   await printAsync(layoutOf(page)).catch((error) => {
@@ -43,15 +47,33 @@ export async function shareText(name: string, text: string, mimeType: string): P
   await shareAsync(file.uri, { mimeType });
 }
 
+/**
+ * Null where the share sheet can save a file, which Android's cannot. Resolves to whether it was
+ * saved, as the player may cancel.
+ */
+export const saveToFolder =
+  Platform.OS === 'android'
+    ? async (name: string, text: string, mimeType: string): Promise<boolean> => {
+        const folder = await Directory.pickDirectoryAsync().catch((error) => {
+          if (error?.code !== 'ERR_PICKER_CANCELLED') throw error;
+        });
+        folder?.createFile(name, mimeType).write(text);
+        return !!folder;
+      }
+    : null;
+
 /** For launch, since another app may read a file long after it was shared. */
 export async function forgetSharedFiles(): Promise<void> {
   if (outbox().exists) outbox().delete();
 }
 
-/** Any type can be picked, as phones know none for ChordPro. Null if the player cancels. */
-export async function pickText(maxBytes: number): Promise<PickedText | null> {
-  const picked = (await getDocumentAsync()).assets?.at(0);
-  if (!picked) return null;
-  const copy = new File(picked.uri);
-  return readPicked(picked.name, copy, maxBytes).finally(() => copy.delete());
+/** Any type can be picked, as phones know none for ChordPro. Empty if the player cancels. */
+export async function pickTexts(maxBytes: number, count: 'one' | 'many'): Promise<PickedText[]> {
+  // Android would copy a file of any size on its main thread. Uncopied, it is the player's own,
+  // and so is never deleted. iOS always hands over a temporary copy, which it clears itself.
+  const { assets } = await getDocumentAsync({
+    multiple: count === 'many',
+    copyToCacheDirectory: false,
+  });
+  return (assets ?? []).map(({ name, uri }) => pickedText(name, new File(uri), maxBytes));
 }

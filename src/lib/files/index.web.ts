@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { readPicked, type PickedText, type Printable } from './shared';
+import { pickedText, type PickedText, type Printable } from './shared';
 
 const FRAME_ID = 'printed';
 /** Long enough for a browser to ask where a download should go. */
@@ -17,7 +17,9 @@ export async function print({ html }: Printable): Promise<void> {
   frame.contentWindow!.print();
 }
 
+export const printTakesPaper = true;
 export const sharePdf = null;
+export const saveToFolder = null;
 
 export async function shareText(name: string, text: string, type: string): Promise<void> {
   const href = URL.createObjectURL(new Blob([text], { type }));
@@ -27,9 +29,10 @@ export async function shareText(name: string, text: string, type: string): Promi
 
 export async function forgetSharedFiles(): Promise<void> {}
 
-export async function pickText(maxBytes: number): Promise<PickedText | null> {
-  const picked = (await getDocumentAsync({ base64: false })).assets?.at(0);
-  if (!picked) return null;
-  URL.revokeObjectURL(picked.uri);
-  return readPicked(picked.name, picked.file!, maxBytes);
+export async function pickTexts(maxBytes: number, count: 'one' | 'many'): Promise<PickedText[]> {
+  const { assets } = await getDocumentAsync({ multiple: count === 'many', base64: false });
+  return (assets ?? []).map(({ name, uri, file }) => {
+    URL.revokeObjectURL(uri);
+    return pickedText(name, file!, maxBytes);
+  });
 }

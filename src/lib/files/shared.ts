@@ -7,13 +7,16 @@ export const PAGE_MARGIN = 40;
 
 export type Printable = { html: string; paper: Paper };
 
-/** `text` is null if the file is over the limit. */
-export type PickedText = { name: string; text: string | null };
+/** `read` gives null, without reading, if the file is over the limit. */
+export type PickedText = { name: string; read: () => Promise<string | null> };
 
-export async function readPicked(
+export function pickedText(
   name: string,
   file: Pick<Blob, 'size' | 'arrayBuffer'>,
   maxBytes: number,
-): Promise<PickedText> {
-  return { name, text: file.size > maxBytes ? null : legacyHookDecode(await file.arrayBuffer()) };
+): PickedText {
+  return {
+    name,
+    read: async () => (file.size > maxBytes ? null : legacyHookDecode(await file.arrayBuffer())),
+  };
 }

@@ -1,11 +1,16 @@
 import { DEFAULT_FILTERS } from '../music';
-import type { Listing, Progression, Settings, Tuning } from './schema';
+import { listingOf } from './listings';
+import { chosenTuning } from './tunings';
+import type { Listing, Progression, Settings, SongSet, Star, Tuning } from './schema';
 
 /** Everything that is stored. It is never changed in place: saving finds edits by identity. */
 export type AppData = {
   settings: Settings;
   /** The user's own. */
   tunings: Tuning[];
+  /** Oldest first. */
+  stars: Star[];
+  sets: SongSet[];
   listings: Listing[];
   /**
    * The progressions that have been opened, so that launch need not read every step. A new one has
@@ -29,6 +34,11 @@ export const DEFAULT_SETTINGS: Settings = {
   haptics: true,
   countIn: false,
   click: false,
+  guitarPart: 'all',
+  thumb: false,
+  showsWords: true,
+  standTextSize: 24,
+  largeBoxes: false,
   theme: 'system',
   paper: LETTER_COUNTRIES.test(new Intl.DateTimeFormat().resolvedOptions().locale)
     ? 'letter'
@@ -41,7 +51,52 @@ export const DEFAULT_SETTINGS: Settings = {
 export const EMPTY_DATA: AppData = {
   settings: DEFAULT_SETTINGS,
   tunings: [],
+  stars: [],
+  sets: [],
   listings: [],
   opened: {},
   clearings: 0,
 };
+
+/** What a backup or some files bring. Nothing that is here is replaced, but for the settings named. */
+export type Additions = Pick<AppData, 'tunings' | 'stars' | 'sets'> & {
+  songs: Progression[];
+  settings: Partial<Settings>;
+};
+
+export const NO_ADDITIONS: Additions = {
+  songs: [],
+  tunings: [],
+  stars: [],
+  sets: [],
+  settings: {},
+};
+
+/** The songs are only listed. Their steps are read when they are opened. */
+export function withAdditions(data: AppData, additions: Additions): AppData {
+  const tunings = [...data.tunings, ...additions.tunings];
+  const settings = { ...data.settings, ...additions.settings };
+  return {
+    ...data,
+    tunings,
+    settings: { ...settings, tuningId: chosenTuning(settings, tunings).id },
+    // The player's own stars stay the latest, so that they still lead.
+    stars: [...additions.stars, ...data.stars],
+    sets: [...data.sets, ...additions.sets],
+    listings: [...data.listings, ...additions.songs.map(listingOf)],
+  };
+}
+
+/** Takes songs out for good, and out of every set. */
+export function withoutSongs(data: AppData, isGone: (listing: Listing) => boolean): AppData {
+  const gone = new Set(data.listings.filter(isGone).map(({ id }) => id));
+  const isKept = (id: string): boolean => !gone.has(id);
+  return {
+    ...data,
+    listings: data.listings.filter(({ id }) => isKept(id)),
+    opened: Object.fromEntries(Object.entries(data.opened).filter(([id]) => isKept(id))),
+    sets: data.sets.map((set) =>
+      set.songIds.every(isKept) ? set : { ...set, songIds: set.songIds.filter(isKept) },
+    ),
+  };
+}

@@ -1,13 +1,12 @@
 import { nameKey } from './names';
-import { differentNames } from './progression/progression';
 import type { Listing, Progression } from './schema';
 
-const OPENING_CHORDS = 8;
-
-export function listingOf({ steps, ...details }: Progression): Listing {
-  const opening = differentNames(steps).slice(0, OPENING_CHORDS).join(' ');
-  return { ...details, stepCount: steps.length, opening, deletedAt: null };
+export function listingOf({ steps, notes: _notes, ...details }: Progression): Listing {
+  const chords = steps.flatMap(({ chordName }) => chordName ?? []).join(' ');
+  return { ...details, stepCount: steps.length, chords, deletedAt: null };
 }
+
+export const differentChords = ({ chords }: Listing): string[] => [...new Set(chords.split(' '))];
 
 const searchKey = (text: string): string =>
   nameKey(text)
@@ -15,12 +14,16 @@ const searchKey = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/’/g, "'");
 
-/** Those not being deleted, last edited first. Each word of `search` is in the name or first chords. */
+// Each keystroke searches every song.
+const searchTexts = new WeakMap<Listing, string>();
+
+/** Those not being deleted, last edited first. Each word of `search` is in the name or the chords. */
 export function listed(listings: Listing[], search = ''): Listing[] {
   const words = searchKey(search).split(' ').filter(Boolean);
-  const matches = ({ name, opening }: Listing): boolean => {
-    const text = searchKey(`${name} ${opening}`);
-    return words.every((word) => text.includes(word));
+  const matches = (listing: Listing): boolean => {
+    if (!searchTexts.has(listing))
+      searchTexts.set(listing, searchKey([listing.name, ...differentChords(listing)].join(' ')));
+    return words.every((word) => searchTexts.get(listing)!.includes(word));
   };
   return listings
     .filter((listing) => listing.deletedAt === null && (words.length === 0 || matches(listing)))

@@ -32,7 +32,3 @@ export function fileName(name: string, extension: string): string {
   const isReserved = /^(con|prn|aux|nul|com\d|lpt\d|)$/i.test(stem);
   return `${isReserved ? `${stem} song`.trim() : stem}.${extension}`;
 }
-
-export function newId(): string {
-  return Date.now().toString(36) + Math.random().toString(36).slice(2, 10);
-}

@@ -1,10 +1,13 @@
-import { MAX_SPAN } from '../music';
+import { MAX_SPAN, TEMPO_RANGE } from '../music';
 
 export const LABEL_MODES = ['notes', 'degrees', 'fingers'] as const;
 export type LabelMode = (typeof LABEL_MODES)[number];
 
 export const PATTERNS = ['chord', 'beat', 'downUp', 'picking'] as const;
 export type Pattern = (typeof PATTERNS)[number];
+
+export const GUITAR_PARTS = ['all', 'bass', 'none'] as const;
+export type GuitarPart = (typeof GUITAR_PARTS)[number];
 
 export const PAPERS = ['a4', 'letter'] as const;
 export type Paper = (typeof PAPERS)[number];
@@ -21,6 +24,9 @@ export const RANGES = {
   arpMs: { min: 80, max: 500, step: 20 },
   maxFret: { min: 12, max: 24 },
   maxStretch: { min: 3, max: MAX_SPAN },
+  tempoBpm: { min: TEMPO_RANGE.min, max: 3 * TEMPO_RANGE.max },
+  scrollSpeed: { min: 1, max: 20 },
+  standTextSize: { min: 16, max: 56, step: 4 },
 } satisfies Record<string, Range>;
 
 export function isWithin(value: number, { min, max }: Range): boolean {

@@ -1,6 +1,15 @@
 import * as v from 'valibot';
-import { BAR_RANGE, BEATS_RANGE, CAPO_RANGE, MAX_STEPS, STYLES, TEMPO_RANGE } from '../music';
-import { LABEL_MODES, PAPERS, PATTERNS, RANGES, STRING_COUNTS, THEMES, type Range } from './ranges';
+import { BAR_RANGE, BEATS_RANGE, CAPO_RANGE, MAX_STEPS, MAX_TEXT_LENGTH, STYLES } from '../music';
+import {
+  GUITAR_PARTS,
+  LABEL_MODES,
+  PAPERS,
+  PATTERNS,
+  RANGES,
+  STRING_COUNTS,
+  THEMES,
+  type Range,
+} from './ranges';
 import { isTuning } from './tunings';
 
 // All that is stored. The types come from here, and whatever is read back is checked here.
@@ -31,6 +40,13 @@ export const SettingsSchema = v.object({
   haptics: v.boolean(),
   countIn: v.boolean(),
   click: v.boolean(),
+  /** How much of the guitar is heard while a song plays. */
+  guitarPart: v.picklist(GUITAR_PARTS),
+  thumb: v.boolean(),
+  /** Whether a song that has words is shown with them, or as bars. */
+  showsWords: v.boolean(),
+  standTextSize: within(RANGES.standTextSize),
+  largeBoxes: v.boolean(),
   theme: v.picklist(THEMES),
   paper: v.picklist(PAPERS),
   maxFret: within(RANGES.maxFret),
@@ -43,7 +59,7 @@ export const TuningSchema = v.object({ id: text, name: text, pitches });
 
 export const VoicingSchema = v.object({
   frets: v.pipe(v.array(v.nullable(fret)), v.readonly()),
-  fingers: v.array(v.nullable(v.picklist([0, 1, 2, 3, 4]))),
+  fingers: v.array(v.nullable(v.picklist([0, 1, 2, 3, 4, 5]))),
   barres: v.array(v.object({ fret, fromString: string, toString: string })),
   baseFret: fret,
   score: v.optional(v.number(), 0),
@@ -59,6 +75,14 @@ export const StepSchema = v.object({
   /** Null when the chord has no voicing. Frets count from the capo. */
   voicing: v.nullable(VoicingSchema),
   pinned: v.boolean(),
+  /** The pin is for this step alone, and not for its chord throughout the song. */
+  onlyHere: v.optional(v.boolean()),
+  /** The fingers are the player's, or came in a file. */
+  ownFingers: v.optional(v.boolean()),
+  /** What is sung from this chord up to the next, with its line ends. */
+  words: v.optional(text),
+  /** How many characters of `words` come before the chord, where it opens a section in mid-line. */
+  pickup: v.optional(within({ min: 1, max: MAX_TEXT_LENGTH })),
 });
 
 export const ProgressionSchema = v.object({
@@ -68,25 +92,38 @@ export const ProgressionSchema = v.object({
   /** Its own copy, so that changing or deleting the tuning cannot change it. */
   pitches,
   capo: within(CAPO_RANGE),
-  tempoBpm: within(TEMPO_RANGE),
+  /** Counts every beat, so in 6/8 it is three times the tempo that is shown. */
+  tempoBpm: within(RANGES.tempoBpm),
   beatsPerBar: within(BAR_RANGE),
   style: v.picklist(STYLES),
   pattern: v.picklist(PATTERNS),
+  swing: v.boolean(),
+  scrollSpeed: within(RANGES.scrollSpeed),
+  /** The pitches of the player's own tuning when this song's was last settled. */
+  settledUnder: v.string(),
   createdAt: time,
   updatedAt: time,
+  notes: v.string(),
   steps: v.pipe(v.array(StepSchema), v.maxLength(MAX_STEPS)),
 });
 
-/** What the list needs of a progression, without its steps. */
+/** What the list needs of a progression, without its notes and steps. */
 export const ListingSchema = v.object({
-  ...v.omit(ProgressionSchema, ['steps']).entries,
+  ...v.omit(ProgressionSchema, ['notes', 'steps']).entries,
   stepCount: within({ min: 0, max: MAX_STEPS }),
-  /** Its first few different chords. */
-  opening: v.string(),
+  /** The name of every chord, in order. */
+  chords: v.string(),
   /** Set while a delete can still be undone. */
   deletedAt: v.nullable(time),
 });
 
+/** A shape that the player starred. Its name is that of the shape, as if there were no capo. */
+export const StarSchema = v.object({ id: text, chordName: text, pitches, voicing: VoicingSchema });
+
+export const SetSchema = v.object({ id: text, name: text, songIds: v.array(text) });
+
+export type Star = v.InferOutput<typeof StarSchema>;
+export type SongSet = v.InferOutput<typeof SetSchema>;
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 export type Tuning = v.InferOutput<typeof TuningSchema>;
 export type Step = v.InferOutput<typeof StepSchema>;

@@ -87,7 +87,7 @@ export function pitchFaults(pitches: readonly number[]): (string | null)[] {
   const describe = (string: number): string =>
     `${stringName(string, pitches.length)} (${spellTogether(pitches)[string]}${octaveOf(pitches[string])})`;
   return pitches.map((pitch, string) => {
-    if (!Number.isInteger(pitch) || !isWithin(pitch, PITCH_RANGE)) {
+    if (!isWithin(pitch, PITCH_RANGE)) {
       return `${describe(string)} must be from ${pitchName(PITCH_RANGE.min)} to ${pitchName(PITCH_RANGE.max)}.`;
     }
     const isFar = string > 0 && Math.abs(pitch - pitches[string - 1]) > MAX_STRING_GAP;
@@ -99,6 +99,8 @@ export function pitchFaults(pitches: readonly number[]): (string | null)[] {
 
 export function isTuning(pitches: readonly number[]): boolean {
   return (
-    STRING_COUNTS.some((count) => count === pitches.length) && !pitchFaults(pitches).some(Boolean)
+    STRING_COUNTS.some((count) => count === pitches.length) &&
+    pitches.every(Number.isInteger) &&
+    !pitchFaults(pitches).some(Boolean)
   );
 }

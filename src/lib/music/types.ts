@@ -25,7 +25,8 @@ export type ChordSpec = {
   display: string;
 };
 
-export type Finger = 1 | 2 | 3 | 4;
+/** 5 is the thumb. */
+export type Finger = 1 | 2 | 3 | 4 | 5;
 
 export type Barre = { fret: number; fromString: number; toString: number };
 

@@ -1,89 +1,79 @@
-import { pickText, shareText } from '../files';
+import { pickTexts } from '../files';
+import type { Additions } from '../model/appData';
 import {
   MAX_BACKUP_BYTES,
-  packSong,
   readBackup,
   writeBackup,
+  writeSong,
   type Backup,
 } from '../model/backup/format';
-import {
-  fingerprint,
-  namesakes,
-  planRestore,
-  type Additions,
-  type Plan,
-} from '../model/backup/plan';
-import { listingOf } from '../model/listings';
-import { counted } from '../model/progression/progression';
-import type { Listing, Progression } from '../model/schema';
-import { chosenTuning } from '../model/tunings';
-import { inBatches } from '../storage';
-import { commit, loadSongs, useData } from './data';
+import { namesakes, planRestore, versionKey, type Plan } from '../model/backup/plan';
+import type { Listing } from '../model/schema';
+import { counted, someOf } from '../wording';
+import { addAll, addingFault, mapSongs, useData } from './data';
 import { walk, withProgress } from './progress';
-import { showToast } from './toast';
-
-/** Leaves out those that cannot be read. */
-async function forEachSong(
-  listings: Listing[],
-  work: (song: Progression) => string,
-): Promise<string[]> {
-  const batches = await walk(inBatches(listings), async (batch) =>
-    (await loadSongs(batch)).flatMap((song) => (song ? work(song) : [])),
-  );
-  return batches.flat();
-}
 
 function today(): string {
   const now = new Date();
   return new Date(+now - now.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
 }
 
-/** Hands everything to the phone's share sheet as one file. */
-export async function backUp(): Promise<void> {
-  const { settings, tunings, listings } = useData.getState();
+/** `lacks` says what had to be left out, which the player is to see before they take the file. */
+export type BackupFile = { name: string; text: string; lacks: string | null };
+
+function describeGaps(leftOut: Listing[]): string | null {
+  const { status, hidden } = useData.getState();
+  if (status !== 'stored')
+    return 'Your saved data could not be opened, so this file holds only what you made since the app started.';
+  const gaps = [
+    leftOut.length > 0 && `${counted(leftOut.length, 'progression')} (${someOf(leftOut)})`,
+    hidden > 0 && `${hidden} of your tunings, shapes and sets`,
+  ].filter(Boolean);
+  return gaps.length > 0 ? `This file lacks ${gaps.join(' and ')}, which could not be read.` : null;
+}
+
+/** A file that is sure to read back, or why there is none. */
+export async function makeBackup(): Promise<BackupFile | string> {
+  const { status, settings, tunings, stars, sets, listings } = useData.getState();
   const live = listings.filter(({ deletedAt }) => deletedAt === null);
-  const songs = await withProgress('Backing up', () => forEachSong(live, packSong));
-  const text = writeBackup({ createdAt: Date.now(), settings, tunings }, songs);
+  if (status !== 'stored' && live.length + tunings.length + stars.length === 0)
+    return 'Your saved data could not be opened, so there is nothing to back up.';
+  const songs = await withProgress('Backing up', () =>
+    mapSongs(live, (song) => song && writeSong(song)),
+  );
+  const text = writeBackup(
+    { createdAt: Date.now(), settings, tunings, stars, sets },
+    songs.filter((song) => song !== null),
+  );
   if (text.length > MAX_BACKUP_BYTES)
-    return showToast(`The backup would be over the limit of ${MAX_BACKUP_BYTES / 1e6} MB`);
-  await shareText(`Guitar Chord Finder ${today()}.json`, text, 'application/json');
-  if (songs.length < live.length)
-    showToast(
-      `The backup lacks ${counted(live.length - songs.length, 'progression')} that could not be read`,
-    );
+    return `The backup would be over the limit of ${MAX_BACKUP_BYTES / 1e6} MB.`;
+  const lacks = describeGaps(live.filter((_, at) => songs[at] === null));
+  return { name: `Guitar Chord Finder ${today()}.json`, text, lacks };
 }
 
 export type Found = { backup: Backup; plan: Plan };
 
 /** What a picked backup holds and would add, or why it will not do. Null if the player cancels. */
 export async function pickBackup(): Promise<Found | string | null> {
-  const { status, isUnsaved } = useData.getState();
-  if (status !== 'stored')
-    return 'Nothing can be saved just now. Restart the app, or clear all data, and then restore.';
-  // A clearing that is still being retried would take the restored songs with it.
-  if (isUnsaved) return 'Nothing can be saved just now. Try again once your last change is saved.';
-  const file = await pickText(MAX_BACKUP_BYTES);
+  const fault = addingFault();
+  if (fault) return fault;
+  const [file] = await pickTexts(MAX_BACKUP_BYTES, 'one');
   if (!file) return null;
-  const backup = await withProgress('Reading the backup', () => readBackup(file.text, walk));
+  const backup = await withProgress('Reading the backup', async () =>
+    readBackup(await file.read(), walk),
+  );
   if (typeof backup === 'string') return backup;
   const data = useData.getState();
-  const fingerprints = await withProgress('Comparing', () =>
-    forEachSong(namesakes(backup, data), fingerprint),
+  const twins = await withProgress('Comparing', () =>
+    mapSongs(
+      namesakes(backup, data),
+      (song, { id }) => [song ? versionKey(song) : '', id] as const,
+    ),
   );
-  return { backup, plan: planRestore(backup, data, new Set(fingerprints)) };
+  return { backup, plan: planRestore(backup, data, new Map(twins)) };
 }
 
 /** Adds it all, or rejects having changed nothing. */
-export function restore({ songs, tunings, settings }: Additions): Promise<void> {
-  return withProgress('Restoring', () => {
-    const listings = songs.map(listingOf);
-    return commit((data) => {
-      const [all, wanted] = [[...data.tunings, ...tunings], { ...data.settings, ...settings }];
-      return {
-        listings: [...data.listings, ...listings],
-        tunings: all,
-        settings: { ...wanted, tuningId: chosenTuning(wanted, all).id },
-      };
-    }, songs);
-  });
+export function restore(additions: Additions): Promise<void> {
+  return withProgress('Restoring', () => addAll(additions));
 }

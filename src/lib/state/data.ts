@@ -1,9 +1,21 @@
 import { create } from 'zustand';
-import { EMPTY_DATA, type AppData } from '../model/appData';
+import {
+  EMPTY_DATA,
+  withAdditions,
+  withoutSongs,
+  type Additions,
+  type AppData,
+} from '../model/appData';
 import type { Listing, Progression, Tuning } from '../model/schema';
 import { chosenTuning } from '../model/tunings';
-import { deleteDatabase, openStorage, type Storage, type StorageFault } from '../storage';
-import { reportProgress } from './progress';
+import {
+  deleteDatabase,
+  inBatches,
+  openStorage,
+  type Storage,
+  type StorageFault,
+} from '../storage';
+import { reportProgress, walk } from './progress';
 import { showToast } from './toast';
 
 const RETRY_MS = 2000;
@@ -12,12 +24,15 @@ type DataState = AppData & {
   status: 'closed' | 'opening' | 'stored' | StorageFault;
   /** Whether the screen holds an edit that the database refused. */
   isUnsaved: boolean;
+  /** How many stored tunings, stars and sets could not be read. */
+  hidden: number;
 };
 
 export const useData = create<DataState>(() => ({
   ...EMPTY_DATA,
   status: 'closed',
   isUnsaved: false,
+  hidden: 0,
 }));
 
 let storage: Storage | null = null;
@@ -27,7 +42,9 @@ async function connect(): Promise<boolean> {
   const opened = await openStorage(reportProgress);
   storage = typeof opened === 'string' ? null : opened;
   useData.setState(
-    typeof opened === 'string' ? { status: opened } : { ...opened.data, status: 'stored' },
+    typeof opened === 'string'
+      ? { status: opened }
+      : { ...opened.data, hidden: opened.hidden, status: 'stored' },
   );
   return !!storage;
 }
@@ -38,9 +55,7 @@ export async function openData(): Promise<void> {
   useData.setState({ status: 'opening' });
   await connect();
   // Deletes whose Undo window was open when the app closed.
-  await edit(({ listings }) => ({
-    listings: listings.filter(({ deletedAt }) => deletedAt === null),
-  }));
+  await edit((data) => withoutSongs(data, ({ deletedAt }) => deletedAt !== null));
 }
 
 /** Replaces a database that could not be opened with an empty one. Resolves to whether it did. */
@@ -63,34 +78,44 @@ export function edit(change: (data: AppData) => Partial<AppData>): Promise<boole
   return save();
 }
 
-/** Stores a change, with the steps of the songs that it lists, and shows it only if that succeeds. */
-export function commit(
-  change: (data: AppData) => Partial<AppData>,
-  songs: Progression[],
-): Promise<void> {
-  return storage!.commit(change, songs, () => void edit(change));
+/** Why nothing can be added just now, or null. */
+export function addingFault(): string | null {
+  const { status, isUnsaved } = useData.getState();
+  if (status !== 'stored')
+    return 'Nothing can be saved just now. Restart the app, or clear all data, and try again.';
+  // A clearing that is still being retried would take the additions with it.
+  return isUnsaved
+    ? 'Nothing can be saved just now. Try again once your last change is saved.'
+    : null;
 }
 
-/** A batch of progressions with their steps, which are not kept in the store. Null if unreadable. */
-export async function loadSongs(listings: Listing[]): Promise<(Progression | null)[]> {
-  const stored = await storage?.loadSteps(listings);
-  const { opened } = useData.getState();
-  return listings.map(
-    ({ stepCount: _count, opening: _opening, deletedAt: _deleted, ...details }, at) => {
-      const steps = stored?.[at];
-      return opened[details.id] ?? (steps ? { ...details, steps } : null);
-    },
-  );
+/** Stores it all and then shows it, or rejects having changed nothing. */
+export function addAll(additions: Additions): Promise<void> {
+  return storage!.add(additions, () => void edit((data) => withAdditions(data, additions)));
+}
+
+/** Calls `work` on each song, a batch at a time, and keeps none in the store. Null is unreadable. */
+export async function mapSongs<Result>(
+  listings: Listing[],
+  work: (song: Progression | null, listing: Listing) => Result,
+): Promise<Result[]> {
+  const batches = await walk(inBatches(listings), async (batch) => {
+    const stored = await storage?.peek(batch);
+    const { opened } = useData.getState();
+    return batch.map((listing, at) => work(opened[listing.id] ?? stored?.[at] ?? null, listing));
+  });
+  return batches.flat();
 }
 
 /** Resolves to whether the progression is now in the store, with its steps. */
 export async function openProgression(id: string): Promise<boolean> {
   const { opened, listings } = useData.getState();
   if (opened[id]) return true;
-  const listing = listings.find((own) => own.id === id);
+  const listing = listings.find((candidate) => candidate.id === id);
   if (!listing) return false;
-  const [song] = await loadSongs([listing]).catch(() => []);
-  if (song) useData.setState((data) => ({ opened: { ...data.opened, [id]: song } }));
+  const song = await storage?.open(listing).catch(() => null);
+  if (song)
+    useData.setState((data) => ({ opened: { ...data.opened, [id]: data.opened[id] ?? song } }));
   else showToast("Couldn't open the progression");
   return !!song;
 }

@@ -1,5 +1,6 @@
-import { pickText } from '../files';
-import { newId } from '../model/names';
+import { pickTexts } from '../files';
+import { withoutSongs } from '../model/appData';
+import { newId } from '../model/ids';
 import { fitTitle, newProgression } from '../model/progression/progression';
 import { MAX_SONG_BYTES, songFileFault, type SongFile } from '../model/songFile';
 import { currentTuning, edit, openProgression, useData } from './data';
@@ -14,7 +15,7 @@ const purgeTimers = new Map<string, ReturnType<typeof setTimeout>>();
 function markDeleted(id: string, deletedAt: number | null): Promise<boolean> {
   clearTimeout(purgeTimers.get(id));
   return edit(({ listings }) => ({
-    listings: listings.map((own) => (own.id === id ? { ...own, deletedAt } : own)),
+    listings: listings.map((listing) => (listing.id === id ? { ...listing, deletedAt } : listing)),
   }));
 }
 
@@ -31,7 +32,8 @@ export function createProgression(): string {
 
 /** Null if the player cancels, or has been told why the file will not do. */
 export async function pickSong(): Promise<SongFile | null> {
-  const file = await pickText(MAX_SONG_BYTES);
+  const [picked] = await pickTexts(MAX_SONG_BYTES, 'one');
+  const file = picked ? { name: picked.name, text: await picked.read() } : null;
   const fault = file && songFileFault(file.text);
   if (fault) showToast(fault);
   return file && !fault ? { title: file.name.replace(/\.\w+$/, ''), text: file.text! } : null;
@@ -45,11 +47,7 @@ export async function duplicateProgression(id: string): Promise<boolean> {
 }
 
 export function deleteProgression(id: string): Promise<boolean> {
-  const purge = (): void =>
-    void edit(({ listings, opened }) => ({
-      listings: listings.filter((own) => own.id !== id),
-      opened: { ...opened, [id]: undefined },
-    }));
+  const purge = (): void => void edit((data) => withoutSongs(data, (listing) => listing.id === id));
   const saved = markDeleted(id, Date.now());
   purgeTimers.set(id, setTimeout(purge, UNDO_MS));
   return saved;

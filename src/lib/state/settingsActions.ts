@@ -1,5 +1,6 @@
 import { EMPTY_DATA, type AppData } from '../model/appData';
-import { newId, tidyName } from '../model/names';
+import { newId } from '../model/ids';
+import { tidyName } from '../model/names';
 import type { Settings } from '../model/schema';
 import { chosenTuning } from '../model/tunings';
 import { edit, startAfresh, useData } from './data';
@@ -57,12 +58,17 @@ export function deleteTuning(id: string): Promise<boolean> {
   );
 }
 
-export function clearAllData(): Promise<boolean> {
+/** Puts every screen as it is at launch, and leaves the data alone. */
+export function resetScreens(): void {
   useLookup.setState(useLookup.getInitialState());
   useIdentify.setState(useIdentify.getInitialState());
+}
+
+export function clearAllData(): Promise<boolean> {
+  resetScreens();
   useHistory.setState({}, true);
   if (useData.getState().status !== 'stored') return startAfresh();
   return withProgress('Clearing', () =>
-    edit(({ clearings }) => ({ ...EMPTY_DATA, clearings: clearings + 1 })),
+    edit(({ clearings }) => ({ ...EMPTY_DATA, hidden: 0, clearings: clearings + 1 })),
   );
 }

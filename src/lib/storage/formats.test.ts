@@ -37,7 +37,7 @@ test('format 1 migrates whole, with four beats a step and its one tempo on each 
       tuningId: 'standard',
       pitches: STANDARD,
       stepCount: 4,
-      opening: 'C Am F C13b9#9#11b5#5',
+      chords: 'C Am F C13b9#9#11b5#5',
       createdAt: 1799150400000,
     },
     {
@@ -60,7 +60,7 @@ test('format 1 migrates whole, with four beats a step and its one tempo on each 
     barres: [{ fret: 1, fromString: 0, toString: 5 }],
     baseFret: 1,
   });
-  expect([format(), await launch()]).toEqual([2, migrated]);
+  expect([format(), await launch()]).toEqual([3, migrated]);
 });
 
 test('migrating keeps steps in their order, and copes with no settings and no steps', async () => {
@@ -70,14 +70,15 @@ test('migrating keeps steps in their order, and copes with no settings and no st
      DELETE FROM progression_steps WHERE progressionId IN (SELECT id FROM progressions WHERE stringCount = 7)`,
   );
   expect(songs).toMatchObject([
-    { tempoBpm: 80, opening: 'C13b9#9#11b5#5 F Am C' },
-    { steps: [], opening: '' },
+    { tempoBpm: 80, chords: 'C13b9#9#11b5#5 F Am C' },
+    { steps: [], chords: '' },
   ]);
   expect(summary(songs[0]).slice(1)).toEqual(['F 133211', 'Am 577555 pinned', 'C x32010']);
 });
 
 test.each([
-  ['a migration', fixture(1)],
+  ['the migration from format 1', fixture(1)],
+  ['the migration from format 2', fixture(2)],
   ['the first launch', undefined],
 ])(
   'a failure at any statement of %s loses nothing, and the next launch succeeds',
@@ -91,14 +92,14 @@ test.each([
       await disk.reset(bytes);
       disk.fails = () => disk.statements.length === failing;
       expect((await relaunch()).status).toBe('unreadable');
-      expect(disk.dump()).toEqual(format() === 2 ? migrated : untouched);
+      expect(disk.dump()).toEqual(format() === 3 ? migrated : untouched);
       expect((await relaunch()).status).toBe('stored');
-      expect([format(), disk.dump()]).toEqual([2, migrated]);
+      expect([format(), disk.dump()]).toEqual([3, migrated]);
     }
   },
 );
 
-test('format 2 opens whole, and opening writes nothing', async () => {
+test('format 2 migrates whole', async () => {
   const { settings, tunings, songs } = await launch(fixture(2));
   expect(settings).toMatchObject({
     stringCount: 7,
@@ -119,7 +120,7 @@ test('format 2 opens whole, and opening writes nothing', async () => {
     style: 'jazz',
     pattern: 'picking',
     stepCount: 5,
-    opening: 'C G/B Am F',
+    chords: 'C G/B Am F',
   });
   expect(songs[2].steps.map(({ beats, section }) => [beats, section])).toEqual([
     [2, 'Verse'],
@@ -135,7 +136,6 @@ test('format 2 opens whole, and opening writes nothing', async () => {
     'null none',
     'F 133211',
   ]);
-  expect(disk.statements).not.toContain('BEGIN');
 });
 
 describe('a damaged database', () => {

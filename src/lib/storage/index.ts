@@ -1,7 +1,7 @@
-import type { AppData } from '../model/appData';
+import { withAdditions, type Additions, type AppData } from '../model/appData';
 import type { Listing, Progression, Step } from '../model/schema';
 import { openDatabase } from './database';
-import { readData, readSteps } from './read';
+import { readData, readSongs } from './read';
 import { writeChanges } from './write';
 
 export { inBatches } from './batches';
@@ -10,16 +10,15 @@ export { deleteDatabase } from './database';
 export type Storage = {
   /** What was stored at launch. */
   data: AppData;
+  /** How many tunings, stars and sets could not be read. */
+  hidden: number;
   /** Writes all that differs from the last save that succeeded, so each call retries any failure. */
   save: (data: AppData) => Promise<void>;
-  /** Writes a change that is not yet on screen. `onStored` must apply it, before any later save. */
-  commit: (
-    change: (data: AppData) => Partial<AppData>,
-    songs: Progression[],
-    onStored: () => void,
-  ) => Promise<void>;
-  /** Takes one of `inBatches` at most. */
-  loadSteps: (listings: Listing[]) => Promise<(Step[] | null)[]>;
+  /** Writes what is not yet on screen. `onStored` must put it there, before any later save. */
+  add: (additions: Additions, onStored: () => void) => Promise<void>;
+  /** Reads songs that will not be edited. Takes one of `inBatches` at most. */
+  peek: (listings: Listing[]) => Promise<(Progression | null)[]>;
+  open: (listing: Listing) => Promise<Progression | null>;
 };
 
 export type StorageFault = 'newer' | 'unreadable';
@@ -31,8 +30,9 @@ export async function openStorage(
   try {
     const database = await openDatabase();
     if (database === 'newer') return database;
-    let saved = await readData(database);
-    let latest = saved;
+    const { data, hidden } = await readData(database);
+    let [saved, latest] = [data, data];
+    const sources = new Map<string, Map<Step, unknown>>();
 
     // One queue for every call: overlapping transactions would share the connection and mix.
     let queue: Promise<unknown> = Promise.resolve();
@@ -43,27 +43,31 @@ export async function openStorage(
     }
 
     return {
-      data: saved,
-      save(data) {
-        latest = data;
+      data,
+      hidden,
+      save(wanted) {
+        latest = wanted;
         return enqueue(async () => {
           const target = latest;
-          await writeChanges(database, saved, target, onProgress);
+          await writeChanges(database, saved, target, sources, onProgress);
           saved = target;
         });
       },
-      commit: (change, songs, onStored) =>
+      add: (additions, onStored) =>
         enqueue(async () => {
-          const target = { ...saved, ...change(saved) };
-          const opened = {
-            ...saved.opened,
-            ...Object.fromEntries(songs.map((song) => [song.id, song])),
-          };
-          await writeChanges(database, saved, { ...target, opened }, onProgress);
+          const target = withAdditions(saved, additions);
+          const opened = Object.fromEntries(additions.songs.map((song) => [song.id, song]));
+          await writeChanges(database, saved, { ...target, opened }, sources, onProgress);
           saved = target;
           onStored();
         }),
-      loadSteps: (listings) => enqueue(() => readSteps(database, listings)),
+      peek: async (listings) =>
+        (await enqueue(() => readSongs(database, listings))).map((read) => read?.song ?? null),
+      async open(listing) {
+        const [read] = await enqueue(() => readSongs(database, [listing]));
+        if (read) sources.set(listing.id, read.sources);
+        return read?.song ?? null;
+      },
     };
   } catch {
     return 'unreadable';

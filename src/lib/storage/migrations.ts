@@ -84,4 +84,46 @@ export const MIGRATIONS: string[][] = [
     ),
     'DROP TABLE old_settings',
   ],
+  [
+    // The table is built again to keep the long columns last.
+    'ALTER TABLE progressions RENAME TO old_progressions',
+    `CREATE TABLE progressions (
+       id TEXT PRIMARY KEY NOT NULL,
+       name TEXT NOT NULL,
+       tuningId TEXT NOT NULL,
+       stringCount INTEGER NOT NULL,
+       pitches TEXT NOT NULL,
+       createdAt INTEGER NOT NULL,
+       updatedAt INTEGER NOT NULL,
+       deletedAt INTEGER,
+       capo INTEGER NOT NULL,
+       tempoBpm INTEGER NOT NULL,
+       beatsPerBar INTEGER NOT NULL,
+       style TEXT NOT NULL,
+       pattern TEXT NOT NULL,
+       swing INTEGER NOT NULL,
+       scrollSpeed INTEGER NOT NULL,
+       settledUnder TEXT NOT NULL,
+       stepCount INTEGER NOT NULL,
+       chords TEXT NOT NULL,
+       notes TEXT NOT NULL DEFAULT '',
+       steps TEXT NOT NULL DEFAULT '[]'
+     )`,
+    `INSERT INTO progressions
+       SELECT id, name, tuningId, stringCount, pitches, createdAt, updatedAt, deletedAt, capo,
+         tempoBpm, beatsPerBar, style, pattern, 0, 5, '', stepCount,
+         coalesce((SELECT group_concat(json_extract(value, '$.chordName'), ' ')
+                   FROM json_each(iif(json_valid(steps), steps, '[]')) WHERE type = 'object'), opening),
+         '', steps
+       FROM old_progressions`,
+    'DROP TABLE old_progressions',
+    `CREATE TABLE stars (
+       id TEXT PRIMARY KEY NOT NULL,
+       chordName TEXT NOT NULL,
+       pitches TEXT NOT NULL,
+       voicing TEXT NOT NULL,
+       position INTEGER NOT NULL
+     )`,
+    'CREATE TABLE sets (id TEXT PRIMARY KEY NOT NULL, name TEXT NOT NULL, songIds TEXT NOT NULL)',
+  ],
 ];

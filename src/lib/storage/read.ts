@@ -1,47 +1,60 @@
 import { EMPTY_DATA, type AppData } from '../model/appData';
-import { ListingSchema, type Listing, type Step } from '../model/schema';
+import { withUniqueIds } from '../model/ids';
+import { ListingSchema, type Listing, type Progression, type Step } from '../model/schema';
 import { slots } from './batches';
 import type { Database } from './database';
-import { json, toListing, toSettings, toStep, toTuning, type Row } from './rows';
+import { json, toListing, toSet, toSettings, toStar, toStep, toTuning, type Row } from './rows';
 
-/** What each step was read from, to be written back as it was until the step is edited. */
-export const storedSteps = new WeakMap<Step, unknown>();
-
-export async function readData(database: Database): Promise<AppData> {
-  const tuningRows = await database.getAllAsync<Row>('SELECT * FROM tunings ORDER BY rowid');
-  const settingRows = await database.getAllAsync<Row>('SELECT * FROM settings');
+/** `hidden` counts the tunings, stars and sets that could not be read, and are left as they are. */
+export async function readData(database: Database): Promise<{ data: AppData; hidden: number }> {
+  let hidden = 0;
+  async function readAll<Item>(
+    from: string,
+    read: (row: Row) => Item | undefined,
+  ): Promise<Item[]> {
+    const rows = await database.getAllAsync<Row>(`SELECT * FROM ${from}`);
+    const items = rows.flatMap((row) => read(row) ?? []);
+    hidden += rows.length - items.length;
+    return items;
+  }
+  const tunings = await readAll('tunings ORDER BY rowid', toTuning);
+  const stars = await readAll('stars ORDER BY position', toStar);
+  const sets = await readAll('sets ORDER BY rowid', toSet);
+  const settings = toSettings(await database.getAllAsync<Row>('SELECT * FROM settings'), tunings);
   const listingRows = await database.getAllAsync<Row>(
     `SELECT stringCount, ${Object.keys(ListingSchema.entries).join(', ')} FROM progressions`,
   );
-  const tunings = tuningRows.flatMap((row) => toTuning(row) ?? []);
+  const listings = listingRows.map((row) => toListing(row, tunings));
+  return { data: { ...EMPTY_DATA, settings, tunings, stars, sets, listings }, hidden };
+}
+
+/** A song, and what each of its steps was read from. */
+export type StoredSong = { song: Progression; sources: Map<Step, unknown> };
+
+function toSong(row: Row | undefined, listing: Listing): StoredSong | null {
+  const list = json(row?.steps);
+  if (!Array.isArray(list)) return null;
+  const { stepCount: _count, chords: _chords, deletedAt: _deleted, ...details } = listing;
+  const read = list.map((stored) => toStep(Object(stored), listing));
   return {
-    ...EMPTY_DATA,
-    settings: toSettings(settingRows, tunings),
-    tunings,
-    listings: listingRows.map((row) => toListing(row, tunings)),
+    song: { ...details, notes: String(row!.notes), steps: withUniqueIds(read) },
+    sources: new Map(read.map((step, at) => [step, list[at]])),
   };
 }
 
-function toSteps(text: unknown, listing: Listing): Step[] | null {
-  const list = json(text);
-  if (!Array.isArray(list)) return null;
-  return list.map((stored) => {
-    const step = toStep(Object(stored), listing);
-    storedSteps.set(step, stored);
-    return step;
-  });
-}
-
 /** Null where the steps are not a list, so that such a progression is never opened and overwritten. */
-export async function readSteps(
+export async function readSongs(
   database: Database,
   listings: Listing[],
-): Promise<(Step[] | null)[]> {
+): Promise<(StoredSong | null)[]> {
   const rows = await database.getAllAsync<Row>(
-    `SELECT id, steps FROM progressions WHERE id IN ${slots(listings.length)}`,
+    `SELECT id, notes, steps FROM progressions WHERE id IN ${slots(listings.length)}`,
     listings.map(({ id }) => id),
   );
   return listings.map((listing) =>
-    toSteps(rows.find(({ id }) => id === listing.id)?.steps, listing),
+    toSong(
+      rows.find(({ id }) => id === listing.id),
+      listing,
+    ),
   );
 }

@@ -1,16 +1,20 @@
 import * as v from 'valibot';
 import { DEFAULT_SETTINGS } from '../model/appData';
-import { newId } from '../model/names';
-import { USUAL } from '../model/progression/progression';
+import { newId } from '../model/ids';
+import { UNTITLED, USUAL } from '../model/progression/progression';
 import { firstVoicing } from '../model/progression/steps';
 import {
   ListingSchema,
+  SetSchema,
   SettingsSchema,
+  StarSchema,
   StepSchema,
   TuningSchema,
   VoicingSchema,
   type Listing,
   type Settings,
+  type SongSet,
+  type Star,
   type Step,
   type Tuning,
 } from '../model/schema';
@@ -26,8 +30,9 @@ function soundFields<Schema extends v.ObjectSchema<v.ObjectEntries, undefined>>(
 ): Partial<v.InferOutput<Schema>> {
   const fields: Row = {};
   for (const key in schema.entries) {
+    if (row[key] === undefined) continue;
     const { success, output } = v.safeParse(schema.entries[key], row[key]);
-    if (success && output !== undefined) fields[key] = output;
+    if (success) fields[key] = output;
   }
   return fields;
 }
@@ -59,10 +64,14 @@ export function toSettings(rows: Row[], own: Tuning[]): Settings {
 }
 
 export function toListing(row: Row, own: Tuning[]): Listing {
-  const fields = soundFields(ListingSchema, { ...row, pitches: json(row.pitches) });
+  const fields = soundFields(ListingSchema, {
+    ...row,
+    pitches: json(row.pitches),
+    swing: row.swing === 1,
+  });
   const time = fields.createdAt ?? fields.updatedAt ?? 0;
   const { id: tuningId, pitches } = tuningOf(row, own);
-  const summary = { stepCount: 0, opening: '', deletedAt: null };
+  const summary = { stepCount: 0, chords: '', deletedAt: null };
   return {
     ...USUAL,
     ...summary,
@@ -81,6 +90,20 @@ function toVoicing(stored: unknown, strings: number): Voicing | undefined {
   const { frets } = whole.success ? whole.output : soundFields(VoicingSchema, Object(stored));
   if (frets?.length !== strings) return undefined;
   return whole.success && whole.output.fingers.length === strings ? whole.output : voicingOf(frets);
+}
+
+export function toStar(row: Row): Star | undefined {
+  const { chordName, pitches } = soundFields(StarSchema, { ...row, pitches: json(row.pitches) });
+  const voicing = pitches && toVoicing(json(row.voicing), pitches.length);
+  return chordName && voicing ? { id: String(row.id), chordName, pitches, voicing } : undefined;
+}
+
+export function toSet(row: Row): SongSet | undefined {
+  const { name = UNTITLED, songIds } = soundFields(SetSchema, {
+    ...row,
+    songIds: json(row.songIds),
+  });
+  return songIds && { id: String(row.id), name, songIds };
 }
 
 const MAX_REMEMBERED = 5000;

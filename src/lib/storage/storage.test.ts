@@ -114,7 +114,7 @@ test('a run of typing is undone at once, and an edit after Undo ends Redo', asyn
   travel(id, 'redo');
   expect(contents().songs[0]).toMatchObject({
     name: 'Evening song',
-    opening: expect.stringMatching(/^Am C/),
+    chords: expect.stringMatching(/^Am C/),
   });
 });
 

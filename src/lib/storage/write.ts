@@ -1,15 +1,17 @@
 import { EMPTY_DATA, type AppData } from '../model/appData';
-import type { Listing, Settings, Tuning } from '../model/schema';
+import type { Settings, Step } from '../model/schema';
 import { inBatches, slots } from './batches';
 import type { Database } from './database';
-import { storedSteps } from './read';
 
 type Value = string | number | boolean | null;
 type Columns = Record<string, Value>;
 type Statement = [sql: string, values: Value[]];
-type Table = 'settings' | 'tunings' | 'progressions';
+type Table = (typeof TABLES)[number];
 
-const TABLES: Table[] = ['settings', 'tunings', 'progressions'];
+const TABLES = ['settings', 'tunings', 'stars', 'sets', 'progressions'] as const;
+
+/** For each opened song, what its steps were read from. That is written back until a step is edited. */
+export type Sources = ReadonlyMap<string, Map<Step, unknown>>;
 
 /**
  * Updates only the columns that differ from `before`, so that a value that could not be read is
@@ -27,13 +29,21 @@ function upsert(table: Table, rows: Columns[], before?: Columns): Statement[] {
   return [[sql, rows.flatMap((row) => columns.map((column) => row[column]))]];
 }
 
-function rowOf<Item extends Tuning | Listing>(item: Item): Columns {
-  return {
-    ...item,
-    stringCount: item.pitches.length,
-    pitches: JSON.stringify(item.pitches),
-  } as Columns;
+/** Lists and objects are stored as JSON. */
+function rowOf(item: object): Columns {
+  return Object.fromEntries(
+    Object.entries(item).map(([column, value]) => [
+      column,
+      value && typeof value === 'object' ? JSON.stringify(value) : value,
+    ]),
+  );
 }
+
+const tunedRowOf = (item: { pitches: readonly number[] }): Columns =>
+  rowOf({ ...item, stringCount: item.pitches.length });
+
+const insertions = (table: Table, rows: Columns[]): Statement[] =>
+  inBatches(rows).flatMap((batch) => upsert(table, batch));
 
 function deletions(table: Table, before: { id: string }[], after: { id: string }[]): Statement[] {
   const kept = new Set(after.map(({ id }) => id));
@@ -58,35 +68,53 @@ function settingChanges(before: Settings, after: Settings): Statement[] {
     .flatMap((id) => upsert('settings', [{ id, value: JSON.stringify(after[id]) }]));
 }
 
-function songChanges(before: AppData, after: AppData): Statement[] {
+function songChanges(before: AppData, after: AppData, sources: Sources): Statement[] {
   const added: Columns[] = [];
   const updates = edited(before.listings, after.listings).flatMap(([listing, earlier]) => {
-    const row = rowOf(listing);
-    const steps = after.opened[listing.id]?.steps;
-    if (steps && (!earlier || steps !== before.opened[listing.id]?.steps))
-      row.steps = JSON.stringify(steps.map((step) => storedSteps.get(step) ?? step));
-    if (earlier) return upsert('progressions', [row], rowOf(earlier));
+    const row = tunedRowOf(listing);
+    const [song, old] = [after.opened[listing.id], earlier && before.opened[listing.id]];
+    if (song && song.notes !== old?.notes) row.notes = song.notes;
+    if (song && song.steps !== old?.steps)
+      row.steps = JSON.stringify(song.steps.map((step) => sources.get(song.id)?.get(step) ?? step));
+    if (earlier) return upsert('progressions', [row], tunedRowOf(earlier));
     added.push(row);
     return [];
   });
-  return [...updates, ...inBatches(added).flatMap((rows) => upsert('progressions', rows))];
+  return [...updates, ...insertions('progressions', added)];
 }
 
-function changes(before: AppData, after: AppData): Statement[] {
+/** A star's place in the list decides which of two leads. */
+function starChanges({ stars: before }: AppData, { stars: after }: AppData): Statement[] {
+  const rows = after.flatMap((star, position) =>
+    star === before[position] ? [] : [rowOf({ ...star, position })],
+  );
+  return insertions('stars', rows);
+}
+
+function changes(before: AppData, after: AppData, sources: Sources): Statement[] {
   if (before.clearings !== after.clearings) {
     const clear = TABLES.map((table): Statement => [`DELETE FROM ${table}`, []]);
     // In batches first, so that progress can be shown.
     const batches = deletions('progressions', before.listings, []);
-    return [...batches, ...clear, ...changes({ ...EMPTY_DATA, clearings: after.clearings }, after)];
+    const empty = { ...EMPTY_DATA, clearings: after.clearings };
+    return [...batches, ...clear, ...changes(empty, after, sources)];
   }
   return [
-    ...deletions('tunings', before.tunings, after.tunings),
+    ...(['tunings', 'stars', 'sets'] as const).flatMap((table) =>
+      deletions(table, before[table], after[table]),
+    ),
     ...deletions('progressions', before.listings, after.listings),
     ...settingChanges(before.settings, after.settings),
-    ...edited(before.tunings, after.tunings).flatMap(([tuning]) =>
-      upsert('tunings', [rowOf(tuning)]),
+    ...insertions(
+      'tunings',
+      edited(before.tunings, after.tunings).map(([tuning]) => tunedRowOf(tuning)),
     ),
-    ...songChanges(before, after),
+    ...insertions(
+      'sets',
+      edited(before.sets, after.sets).map(([set]) => rowOf(set)),
+    ),
+    ...starChanges(before, after),
+    ...songChanges(before, after, sources),
   ];
 }
 
@@ -95,9 +123,10 @@ export async function writeChanges(
   database: Database,
   before: AppData,
   after: AppData,
+  sources: Sources,
   onProgress: (share: number) => void,
 ): Promise<void> {
-  const statements = changes(before, after);
+  const statements = changes(before, after, sources);
   if (statements.length === 0) return;
   await database.withTransactionAsync(async () => {
     for (const [done, [sql, values]] of statements.entries()) {

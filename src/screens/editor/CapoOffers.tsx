@@ -1,10 +1,10 @@
 import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { capitalised } from '../../components/Segmented';
 import { SectionHeading } from '../../components/Text';
 import { capoLabel } from '../../lib/model/capo';
 import { bestCapos, shapesUnder } from '../../lib/model/progression/capoOffers';
 import type { Progression } from '../../lib/model/schema';
+import { capitalised } from '../../lib/wording';
 
 const PAUSE_MS = 300;
 

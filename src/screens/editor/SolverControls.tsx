@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useTask } from '../../components/useTask';
-import { counted } from '../../lib/model/progression/progression';
 import { isHeldByPins, optimize, revoice } from '../../lib/model/progression/shapeEdits';
 import type { Progression } from '../../lib/model/schema';
 import { isSameTuning, spellTuning } from '../../lib/model/tunings';
 import { currentTuning, useData } from '../../lib/state/data';
 import { editSong } from '../../lib/state/songEdits';
 import { showToast } from '../../lib/state/toast';
+import { counted } from '../../lib/wording';
 
 function optimizeAndReport(id: string): void {
   editSong(id, (song, limits) => {

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { CapoStepper } from '../../components/CapoStepper';
 import { Chip, ChipChoice } from '../../components/Chip';
 import { StepperRow } from '../../components/Row';
-import { capitalised, Segmented } from '../../components/Segmented';
+import { Segmented } from '../../components/Segmented';
 import { Sheet } from '../../components/Sheet';
 import { SectionHeading } from '../../components/Text';
 import { useLatest } from '../../components/useLatest';
@@ -16,6 +16,7 @@ import type { Progression } from '../../lib/model/schema';
 import { BAR_RANGE } from '../../lib/music';
 import { editSong } from '../../lib/state/songEdits';
 import { layout } from '../../lib/theme';
+import { capitalised } from '../../lib/wording';
 import { CapoOffers } from './CapoOffers';
 
 /** In points: what else is on the chip's line, and a letter of its label. */

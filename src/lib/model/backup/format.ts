@@ -1,46 +1,39 @@
 import * as v from 'valibot';
-import { MAX_STEPS } from '../../music';
-import { counted } from '../progression/progression';
+import type { Additions } from '../appData';
+import { withUniqueIds } from '../ids';
 import {
   ProgressionSchema,
+  SetSchema,
   SettingsSchema,
-  StepSchema,
+  StarSchema,
   TuningSchema,
   type Progression,
-  type Settings,
-  type Step,
-  type Tuning,
 } from '../schema';
-
-// A backup is JSON. Each progression lists its shapes once, and its steps are rows that point to them.
+import { fitsStrings, packSong, unpackSong } from './packedSong';
 
 const MARK = 'guitar-chord-finder-backup';
-const VERSION = 1;
+const VERSION = 2;
 export const MAX_BACKUP_BYTES = 50_000_000;
 
-export type Backup = {
+/** Its settings lack those that the release that made it did not have. */
+export type Backup = Additions & {
   createdAt: number;
-  /** Without those that the release that made it did not have. */
-  settings: Partial<Settings>;
-  tunings: Tuning[];
-  songs: Progression[];
+  /** How many progressions could not be read. */
+  damaged: number;
 };
+
+const WholeStarSchema = v.pipe(
+  StarSchema,
+  v.check(({ voicing, pitches }) => fitsStrings(voicing, pitches)),
+);
 
 const EnvelopeSchema = v.object({
   createdAt: ProgressionSchema.entries.createdAt,
   settings: v.partial(SettingsSchema),
   tunings: v.array(TuningSchema),
+  stars: v.optional(v.array(WholeStarSchema), []),
+  sets: v.optional(v.array(SetSchema), []),
   progressions: v.array(v.unknown()),
-});
-
-const { id, chordName, beats, pinned, section, voicing } = StepSchema.entries;
-const PackedSchema = v.object({
-  ...ProgressionSchema.entries,
-  shapes: v.array(voicing),
-  steps: v.pipe(
-    v.array(v.tuple([id, chordName, beats, v.number(), pinned, section])),
-    v.maxLength(MAX_STEPS),
-  ),
 });
 
 /** Only ASCII, which no mail program or editor can spoil. */
@@ -51,46 +44,15 @@ function toJson(value: unknown): string {
   );
 }
 
-export function packSong({ steps, ...song }: Progression): string {
-  const places = new Map<string, number>();
-  const shapes: Step['voicing'][] = [];
-  const rows = steps.map((step) => {
-    const key = JSON.stringify(step.voicing);
-    if (!places.has(key)) places.set(key, shapes.push(step.voicing) - 1);
-    const row = [step.id, step.chordName, step.beats, places.get(key), step.pinned];
-    return step.section ? [...row, step.section] : row;
-  });
-  return toJson({ ...song, shapes, steps: rows });
+/** A song as a line of the file. Null if it would not read back. */
+export function writeSong(song: Progression): string | null {
+  const packed = packSong(song);
+  return unpackSong(packed) && toJson(packed);
 }
 
-function unpackSong(packed: unknown): Progression | null {
-  const { success, output } = v.safeParse(PackedSchema, packed, { abortEarly: true });
-  if (!success) return null;
-  const { shapes, steps: rows, ...song } = output;
-  const strings = song.pitches.length;
-  const steps = rows.map(([id, chordName, beats, shape, pinned, section]): Step => ({
-    id,
-    chordName,
-    beats,
-    ...(section && { section }),
-    voicing: shapes[shape],
-    pinned,
-  }));
-  const isWhole =
-    shapes.every(
-      (own) => !own || (own.frets.length === strings && own.fingers.length === strings),
-    ) &&
-    steps.every((step) => step.voicing !== undefined) &&
-    hasOwnIds(steps);
-  return isWhole ? { ...song, steps } : null;
-}
-
-function hasOwnIds(items: { id: string }[]): boolean {
-  return new Set(items.map((item) => item.id)).size === items.length;
-}
-
-/** `songs` come from `packSong`. */
-export function writeBackup(rest: Omit<Backup, 'songs'>, songs: string[]): string {
+/** `songs` come from `writeSong`. Throws if the rest would not read back. */
+export function writeBackup(rest: Omit<Backup, 'songs' | 'damaged'>, songs: string[]): string {
+  v.assert(EnvelopeSchema, { ...rest, progressions: [] });
   const opening = toJson({ format: MARK, version: VERSION, ...rest }).slice(0, -1);
   return `${opening},"progressions":[\n${songs.join(',\n')}\n]}\n`;
 }
@@ -105,7 +67,7 @@ export type Walk = <Item, Result>(
   work: (item: Item) => Result | Promise<Result>,
 ) => Promise<Result[]>;
 
-/** The whole backup, or why the text is not one. Null text is a file that is too large. */
+/** The backup, or why the text is not one. Null text is a file that is too large. */
 export async function readBackup(text: string | null, walk: Walk): Promise<Backup | string> {
   if (text === null) return `This file is over the limit of ${MAX_BACKUP_BYTES / 1e6} MB.`;
   const trimmed = text.trim();
@@ -118,11 +80,13 @@ export async function readBackup(text: string | null, walk: Walk): Promise<Backu
   const envelope = v.safeParse(EnvelopeSchema, json.output, { abortEarly: true });
   if (!envelope.success) return `This backup is damaged, at ${v.getDotPath(envelope.issues[0])}.`;
 
-  const { progressions, ...rest } = envelope.output;
+  const { progressions, tunings, sets, ...rest } = envelope.output;
   const songs = (await walk(progressions, unpackSong)).filter((song) => song !== null);
-  const damaged = progressions.length - songs.length;
-  if (damaged > 0) return `This backup is damaged, in ${counted(damaged, 'progression')}.`;
-  return hasOwnIds(songs) && hasOwnIds(rest.tunings)
-    ? { ...rest, songs }
-    : 'This backup is damaged: it holds something twice.';
+  return {
+    ...rest,
+    tunings: withUniqueIds(tunings),
+    sets: withUniqueIds(sets),
+    songs: withUniqueIds(songs),
+    damaged: progressions.length - songs.length,
+  };
 }

@@ -1,108 +1,123 @@
-import { DEFAULT_SETTINGS, type AppData } from '../appData';
+import { DEFAULT_SETTINGS, type Additions, type AppData } from '../appData';
+import { newId } from '../ids';
 import { listed } from '../listings';
-import { nameKey, newId } from '../names';
+import { nameKey } from '../names';
+import { fingerprint } from '../progression/fingerprint';
 import { fitTitle } from '../progression/progression';
-import type { Listing, Progression, Settings, Tuning } from '../schema';
-import { MAX_TUNING_NAME, tuningWith } from '../tunings';
+import type { Listing, Progression, Settings, SongSet, Tuning } from '../schema';
+import { chosenTuning, MAX_TUNING_NAME, tuningWith } from '../tunings';
 import type { Backup } from './format';
 
 /** What restoring would add. Nothing that is here is changed, but for settings still at their default. */
-export type Plan = {
-  songs: Progression[];
+export type Plan = Additions & {
   /** The backup's versions of songs that are here and differ, as copies. */
   versions: Progression[];
   /** Whether any of those was edited later than the one here. */
   hasLaterVersion: boolean;
-  tunings: Tuning[];
-  settings: Partial<Settings>;
 };
 
-export type Additions = Pick<Plan, 'songs' | 'tunings' | 'settings'>;
+const COPY_ENDING = ' (backup)';
+const copyName = (name: string): string => fitTitle(name, COPY_ENDING);
 
-const GUITAR = ['stringCount', 'tuningId', 'otherTuningId'];
+/** Equal for a name and those of its copies. */
+const family = (name: string): string => copyName(name.replace(/( \(backup\))+$/, ''));
 
-/** The same for the same version, so that a second restore finds the first's copy. */
-const copyId = ({ id, updatedAt }: Progression): string => `${id}~${updatedAt}`;
-
-/** Equal for songs that a player could not tell apart. */
-export function fingerprint(song: Progression): string {
-  const { name, pitches, capo, tempoBpm, beatsPerBar, style, pattern } = song;
-  const steps = song.steps.map(({ chordName, beats, section, pinned, voicing }) =>
-    [chordName, beats, section, pinned, voicing?.frets, voicing?.fingers].join(),
-  );
-  return JSON.stringify([name, pitches, capo, tempoBpm, beatsPerBar, style, pattern, steps]);
-}
+/** Equal for a song and an unedited copy of it, on any phone. */
+export const versionKey = (song: Progression): string => family(song.name) + fingerprint(song);
 
 const liveIn = ({ listings }: AppData): Map<string, Listing> =>
-  new Map(listed(listings).map((own) => [own.id, own]));
+  new Map(listed(listings).map((listing) => [listing.id, listing]));
 
-function unknownSongs({ songs }: Backup, data: AppData): Progression[] {
-  const live = liveIn(data);
-  return songs.filter(
-    (song) => live.get(song.id)?.updatedAt !== song.updatedAt && !live.has(copyId(song)),
-  );
-}
-
-/** The songs here that one in the backup may repeat. Only their fingerprints can tell. */
+/** The songs here that one in the backup may repeat. Only their contents can tell. */
 export function namesakes(backup: Backup, data: AppData): Listing[] {
-  const names = new Set(unknownSongs(backup, data).map(({ name }) => name));
-  return [...liveIn(data).values()].filter(({ name }) => names.has(name));
+  const names = new Set(backup.songs.map(({ name }) => family(name)));
+  return listed(data.listings).filter(({ name }) => names.has(family(name)));
 }
 
 /** Each of the backup's tunings as it will be here, by its id in the backup. */
-function placeTunings(tunings: Tuning[], own: Tuning[]): Map<string, Tuning> {
-  const names = new Set(own.map(({ name }) => nameKey(name)));
+function placeTunings(tunings: Tuning[], here: Tuning[]): Map<string, Tuning> {
+  const names = new Set(here.map(({ name }) => nameKey(name)));
   return new Map(
     tunings.map((tuning) => {
-      const same = tuningWith(tuning.pitches, own, tuning.id);
+      const same = tuningWith(tuning.pitches, here, tuning.id);
       if (same) return [tuning.id, same];
       let { name } = tuning;
       for (let number = 2; names.has(nameKey(name)); number++)
         name = fitTitle(tuning.name, ` ${number}`, MAX_TUNING_NAME);
       names.add(nameKey(name));
-      const id = own.some((other) => other.id === tuning.id) ? newId() : tuning.id;
+      const id = here.some((other) => other.id === tuning.id) ? newId() : tuning.id;
       return [tuning.id, { ...tuning, id, name }];
     }),
   );
 }
 
-function untouchedSettings(wanted: Partial<Settings>, own: Settings): Partial<Settings> {
-  const isDefault = (key: string, value: unknown): boolean =>
+function untouchedSettings(
+  wanted: Partial<Settings>,
+  { settings, tunings }: AppData,
+): Partial<Settings> {
+  const isDefault = (key: string, value = settings[key as keyof Settings]): boolean =>
     String(value) === String(DEFAULT_SETTINGS[key as keyof Settings]);
-  // The string count and the tuning must agree, so they come together or not at all.
-  const isFree = (key: string): boolean =>
-    (GUITAR.includes(key) ? GUITAR : [key]).every((part) =>
-      isDefault(part, own[part as keyof Settings]),
-    );
+  // The string count and the tuning must agree. A look at seven strings has chosen nothing.
+  const isUsualGuitar = isDefault('stringCount') && isDefault('tuningId');
+  const other = chosenTuning({ stringCount: 7, tuningId: settings.otherTuningId }, tunings);
+  const isFree: Record<string, boolean> = {
+    stringCount: isUsualGuitar,
+    tuningId: isUsualGuitar,
+    otherTuningId: isUsualGuitar && other.id === 'standard-7',
+  };
   return Object.fromEntries(
-    Object.entries(wanted).filter(([key, value]) => isFree(key) && !isDefault(key, value)),
+    Object.entries(wanted).filter(
+      ([key, value]) => (isFree[key] ?? isDefault(key)) && !isDefault(key, value),
+    ),
   );
 }
 
-/** `fingerprints` are those of the `namesakes`. */
-export function planRestore(backup: Backup, data: AppData, fingerprints: Set<string>): Plan {
+/** A set that is here and differs comes as a copy. */
+function newSets(sets: SongSet[], here: SongSet[], idsHere: (id: string) => string[]): SongSet[] {
+  const keyOf = ({ name, songIds }: SongSet): string => family(name) + songIds.join();
+  const known = new Set(here.map(keyOf));
+  return sets
+    .map((set) => ({ ...set, songIds: set.songIds.flatMap(idsHere) }))
+    .filter((set) => !known.has(keyOf(set)))
+    .map((set) =>
+      here.some(({ id }) => id === set.id)
+        ? { ...set, id: newId(), name: copyName(set.name) }
+        : set,
+    );
+}
+
+/** `twins` gives the id of each of the `namesakes`, by its `versionKey`. */
+export function planRestore(backup: Backup, data: AppData, twins: Map<string, string>): Plan {
   const placed = placeTunings(backup.tunings, data.tunings);
-  const idHere = (id: string): string => placed.get(id)?.id ?? id;
+  const tuningHere = (id: string): string => placed.get(id)?.id ?? id;
   const { tuningId = DEFAULT_SETTINGS.tuningId, otherTuningId = '' } = backup.settings;
-  const guitar = { tuningId: idHere(tuningId), otherTuningId: idHere(otherTuningId) };
-  const plan: Plan = {
-    songs: [],
-    versions: [],
-    hasLaterVersion: false,
-    tunings: [...placed.values()].filter((tuning) => !data.tunings.includes(tuning)),
-    settings: untouchedSettings({ ...backup.settings, ...guitar }, data.settings),
-  };
+  const guitar = { tuningId: tuningHere(tuningId), otherTuningId: tuningHere(otherTuningId) };
 
   const live = liveIn(data);
   const taken = new Set(data.listings.map(({ id }) => id));
-  for (const found of unknownSongs(backup, data)) {
-    if (fingerprints.size > 0 && fingerprints.has(fingerprint(found))) continue;
-    const id = taken.has(found.id) ? copyId(found) : found.id;
-    const song = { ...found, id, tuningId: idHere(found.tuningId) };
-    const own = live.get(found.id);
-    if (own) plan.versions.push({ ...song, name: fitTitle(song.name, ' (backup)') });
-    else plan.songs.push(song);
-    if (own && song.updatedAt > own.updatedAt) plan.hasLaterVersion = true;
+  const songHere = new Map([...live.keys()].map((id) => [id, id]));
+  const [songs, versions]: Progression[][] = [[], []];
+  let hasLaterVersion = false;
+  for (const found of backup.songs) {
+    const twin = twins.size > 0 ? twins.get(versionKey(found)) : undefined;
+    const mine = live.get(found.id);
+    const id = twin ?? (taken.has(found.id) ? newId() : found.id);
+    if (!mine) songHere.set(found.id, id);
+    if (twin) continue;
+    const song = { ...found, id, tuningId: tuningHere(found.tuningId) };
+    if (mine) versions.push({ ...song, name: copyName(song.name) });
+    else songs.push(song);
+    hasLaterVersion ||= !!mine && song.updatedAt > mine.updatedAt;
   }
-  return plan;
+
+  const starred = new Set(data.stars.map(({ id }) => id));
+  return {
+    songs,
+    versions,
+    hasLaterVersion,
+    tunings: [...placed.values()].filter((tuning) => !data.tunings.includes(tuning)),
+    stars: backup.stars.filter(({ id }) => !starred.has(id)),
+    sets: newSets(backup.sets, data.sets, (id) => (songHere.has(id) ? [songHere.get(id)!] : [])),
+    settings: untouchedSettings({ ...backup.settings, ...guitar }, data),
+  };
 }

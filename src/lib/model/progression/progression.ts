@@ -1,5 +1,6 @@
 import { findKey, keyName, moveKey, SILENCE, type Chart, type ChordSpec } from '../../music';
-import { nameLengthFault, newId, tidyName } from '../names';
+import { newId } from '../ids';
+import { nameLengthFault, tidyName } from '../names';
 import type { Progression, Step, Tuning } from '../schema';
 import { chordOf, playedName } from './steps';
 
@@ -14,6 +15,9 @@ export const USUAL = {
   beatsPerBar: 4,
   style: 'familiar',
   pattern: 'chord',
+  swing: false,
+  scrollSpeed: 5,
+  settledUnder: '',
 } as const;
 
 export function newProgression(tuning: Tuning, capo: number, now: number): Progression {
@@ -24,7 +28,9 @@ export function newProgression(tuning: Tuning, capo: number, now: number): Progr
     tuningId: tuning.id,
     pitches: tuning.pitches,
     capo,
+    settledUnder: tuning.pitches.join(),
     ...times,
+    notes: '',
     steps: [],
   };
 }
@@ -98,9 +104,4 @@ export function toShapedChart(song: Progression): Chart {
     return { name: playedName(step, pitches), beats, section, shape: voicing ?? undefined };
   });
   return { ...toChart(song), title: song.name, pitches, steps };
-}
-
-/** "1 chord", "4 chords" */
-export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }

@@ -1,6 +1,6 @@
 import { isSameShape, transposeNames, type HandLimits, type Voicing } from '../../music';
 import { aboveCapo, withCapo } from '../capo';
-import { newId } from '../names';
+import { newId } from '../ids';
 import type { Listing, Step } from '../schema';
 import type { Edit } from './stepEdits';
 import { firstVoicing, slid } from './steps';

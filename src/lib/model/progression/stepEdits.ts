@@ -1,6 +1,6 @@
 import { BEATS_RANGE, type ChartStep, type HandLimits } from '../../music';
 import { aboveCapo } from '../capo';
-import { newId } from '../names';
+import { newId } from '../ids';
 import { clamp } from '../ranges';
 import type { Progression, Step } from '../schema';
 import { fitTitle } from './progression';

@@ -1,8 +1,9 @@
 import { Fragment, memo, type ReactElement } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import { Text } from '../../../components/Text';
-import { counted, labelOf } from '../../../lib/model/progression/progression';
+import { labelOf } from '../../../lib/model/progression/progression';
 import { size, space, themedStyles } from '../../../lib/theme';
+import { counted } from '../../../lib/wording';
 import {
   BARS_A_ROW,
   HEADING_HEIGHT,

@@ -3,10 +3,10 @@ import { ScrollView, View } from 'react-native';
 import { LiveText } from '../../../components/LiveText';
 import { Text } from '../../../components/Text';
 import { capoLabel } from '../../../lib/model/capo';
-import { counted } from '../../../lib/model/progression/progression';
 import { spellTuning } from '../../../lib/model/tunings';
 import type { Chart, Unread } from '../../../lib/music';
 import { MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../../../lib/theme';
+import { counted } from '../../../lib/wording';
 import { Bars } from '../chart/Bars';
 
 const MAX_LISTED = 100;

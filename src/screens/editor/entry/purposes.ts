@@ -1,8 +1,9 @@
 import { appendChart, rewriteChart } from '../../../lib/model/progression/chartEdits';
-import { counted, labelOf } from '../../../lib/model/progression/progression';
+import { labelOf } from '../../../lib/model/progression/progression';
 import { insertSteps, replaceStep, type Edit } from '../../../lib/model/progression/stepEdits';
 import type { Step } from '../../../lib/model/schema';
 import type { Chart } from '../../../lib/music';
+import { counted } from '../../../lib/wording';
 
 /** What the typed chords are for. */
 export type Purpose =

@@ -3,7 +3,6 @@ import { ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ChipChoice } from '../../../components/Chip';
 import { SwitchRow } from '../../../components/Row';
-import { capitalised } from '../../../components/Segmented';
 import { SectionHeading, Text } from '../../../components/Text';
 import { strokesOf } from '../../../lib/audio/patterns';
 import { LOOPS, type Loop } from '../../../lib/model/progression/route';
@@ -11,6 +10,7 @@ import { PATTERNS, type Pattern } from '../../../lib/model/ranges';
 import { useData } from '../../../lib/state/data';
 import { changeSettings } from '../../../lib/state/settingsActions';
 import { editSong } from '../../../lib/state/songEdits';
+import { capitalised } from '../../../lib/wording';
 
 const LOOP_HINTS: Record<Loop, string> = {
   off: 'Tap a chord to play from there to the end.',

@@ -1,23 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
-import { TIME_FORMAT } from '../../../components/ProgressionLabel';
 import { Row, RowLabel, SwitchRow } from '../../../components/Row';
 import { Text } from '../../../components/Text';
-import type { Additions } from '../../../lib/model/backup/plan';
-import { counted } from '../../../lib/model/progression/progression';
+import type { Additions } from '../../../lib/model/appData';
 import type { Found } from '../../../lib/state/backupActions';
-
-const NAMES_SHOWN = 3;
-
-function some(items: { name: string }[]): string {
-  const names = items.slice(0, NAMES_SHOWN).map(({ name }) => name);
-  return names.join(', ') + (items.length > NAMES_SHOWN ? '…' : '');
-}
+import { counted, someOf, TIME_FORMAT } from '../../../lib/wording';
 
 function tally(fresh: { name: string }[], known: number): string | undefined {
   const parts = [
-    fresh.length > 0 && `${fresh.length} new: ${some(fresh)}`,
+    fresh.length > 0 && `${fresh.length} new: ${someOf(fresh)}`,
     known > 0 && `${known} already here`,
   ];
   return parts.filter(Boolean).join('\n') || undefined;
@@ -27,16 +19,24 @@ type Props = Found & { onRestore: (additions: Additions) => void };
 
 /** What a backup holds, and what of it will be added. */
 export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {
-  const { versions, tunings } = plan;
+  const { versions, tunings, sets, stars } = plan;
   const [addsVersions, setAddsVersions] = useState(plan.hasLaterVersion);
   const [addsSettings, setAddsSettings] = useState(true);
   const songs = addsVersions ? [...plan.songs, ...versions] : plan.songs;
   const settings = addsSettings ? plan.settings : {};
-  const isEmpty = songs.length + tunings.length + Object.keys(settings).length === 0;
+  const isEmpty = [songs, tunings, sets, stars, Object.keys(settings)].flat().length === 0;
+  const others = [
+    ['set', backup.sets.length, sets],
+    ['starred shape', backup.stars.length, stars.map(({ chordName }) => ({ name: chordName }))],
+    ['tuning', backup.tunings.length, tunings],
+  ] as const;
   return (
     <>
       <ScrollView>
         <Text tone="muted">{`Made ${TIME_FORMAT.format(backup.createdAt)}. Nothing here is replaced.`}</Text>
+        {backup.damaged > 0 && (
+          <Text tone="danger">{`This backup is damaged, in ${counted(backup.damaged, 'progression')}. The rest can be added.`}</Text>
+        )}
         <Row>
           <RowLabel
             label={counted(backup.songs.length, 'progression')}
@@ -46,18 +46,21 @@ export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {
         {versions.length > 0 && (
           <SwitchRow
             label={`Keep both versions of ${versions.length}`}
-            detail={`Changed here or there. Adds ${some(versions)}`}
+            detail={`Changed here or there. Adds ${someOf(versions)}`}
             value={addsVersions}
             onChange={setAddsVersions}
           />
         )}
-        {backup.tunings.length > 0 && (
-          <Row>
-            <RowLabel
-              label={counted(backup.tunings.length, 'tuning')}
-              detail={tally(tunings, backup.tunings.length - tunings.length)}
-            />
-          </Row>
+        {others.map(
+          ([noun, count, fresh]) =>
+            count > 0 && (
+              <Row key={noun}>
+                <RowLabel
+                  label={counted(count, noun)}
+                  detail={tally(fresh, count - fresh.length)}
+                />
+              </Row>
+            ),
         )}
         {Object.keys(plan.settings).length > 0 && (
           <SwitchRow
@@ -72,7 +75,7 @@ export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {
         label={isEmpty ? 'Nothing to add' : 'Add to this app'}
         variant="filled"
         disabled={isEmpty}
-        onPress={() => onRestore({ songs, tunings, settings })}
+        onPress={() => onRestore({ songs, tunings, sets, stars, settings })}
       />
     </>
   );

@@ -2,18 +2,20 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { LiveText } from '../../../components/LiveText';
+import { Progress } from '../../../components/Progress';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useTask } from '../../../components/useTask';
-import type { Additions } from '../../../lib/model/backup/plan';
-import { counted } from '../../../lib/model/progression/progression';
-import { backUp, pickBackup, restore, type Found } from '../../../lib/state/backupActions';
+import { saveToFolder } from '../../../lib/files';
+import type { Additions } from '../../../lib/model/appData';
+import { pickBackup, restore, type Found } from '../../../lib/state/backupActions';
 import { useData } from '../../../lib/state/data';
 import { useProgress } from '../../../lib/state/progress';
 import { clearAllData } from '../../../lib/state/settingsActions';
 import { showToast } from '../../../lib/state/toast';
 import { layout } from '../../../lib/theme';
-import { Progress } from './Progress';
+import { counted } from '../../../lib/wording';
+import { BackupButtons } from './BackupButtons';
 import { RestoreForm } from './RestoreForm';
 
 const TITLES = { backUp: 'Back up', restore: 'Restore a backup', clear: 'Clear all data?' };
@@ -28,7 +30,6 @@ export function YourData(): ReactElement {
   const [job, setJob] = useState<keyof typeof TITLES>('backUp');
   const [isOpen, setIsOpen] = useState(false);
   const [found, setFound] = useState<Found | string | null>(null);
-  const saving = useTask(backUp, "Couldn't make the backup");
   const picking = useTask(async () => setFound(await pickBackup()), "Couldn't read the file");
 
   function open(wanted: typeof job): void {
@@ -56,10 +57,10 @@ export function YourData(): ReactElement {
     backUp: (
       <>
         <Text tone="muted">
-          One file holds your progressions, tunings and settings. Keep it somewhere other than this
-          phone.
+          One file holds your progressions, sets, shapes, tunings and settings. Keep it somewhere
+          other than this phone.
         </Text>
-        <Button label="Save or send the file" icon="share" variant="filled" {...saving} />
+        <BackupButtons label={saveToFolder ? 'Send the file' : 'Save or send the file'} />
       </>
     ),
     restore: (
@@ -76,10 +77,10 @@ export function YourData(): ReactElement {
       <>
         <Text tone="muted">
           {isStored
-            ? 'This deletes your progressions and tunings and restores the default settings. Only a backup can bring them back.'
+            ? 'This deletes your progressions, sets, shapes and tunings, and restores the default settings. Only a backup can bring them back.'
             : 'This deletes the saved data that could not be opened, with all that is in it, and starts afresh. It cannot be undone.'}
         </Text>
-        {isStored && <Button label="Back up first" icon="share" variant="filled" {...saving} />}
+        {isStored && <BackupButtons label="Back up first" />}
         <View style={layout.row}>
           <Button label="Cancel" onPress={() => close()} style={layout.grow} />
           <Button label="Delete everything" variant="danger" onPress={clear} style={layout.grow} />
@@ -96,12 +97,14 @@ export function YourData(): ReactElement {
       </View>
       <Button label="Clear all data" variant="danger" onPress={() => open('clear')} />
       <Sheet title={TITLES[job]} visible={isOpen} onClose={() => isWorking || close()}>
-        {isWorking ? (
-          <Progress />
-        ) : found && typeof found === 'object' ? (
-          <RestoreForm {...found} onRestore={add} />
+        <Progress />
+        {found && typeof found === 'object' ? (
+          !isWorking && <RestoreForm {...found} onRestore={add} />
         ) : (
-          <ScrollView contentContainerStyle={layout.stack}>{forms[job]}</ScrollView>
+          // Hidden and not removed, so that the backup's buttons keep what they have to say.
+          <ScrollView style={isWorking && layout.hidden} contentContainerStyle={layout.stack}>
+            {forms[job]}
+          </ScrollView>
         )}
       </Sheet>
     </View>

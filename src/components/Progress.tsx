@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LiveText } from '../../../components/LiveText';
-import { useProgress } from '../../../lib/state/progress';
-import { layout, space, themedStyles } from '../../../lib/theme';
+import { LiveText } from './LiveText';
+import { useProgress } from '../lib/state/progress';
+import { layout, space, themedStyles } from '../lib/theme';
 
 export function Progress(): ReactElement | null {
   const styles = useStyles();

@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { LiveText } from '../../../components/LiveText';
+import { useTask } from '../../../components/useTask';
+import { saveToFolder, shareText } from '../../../lib/files';
+import { makeBackup } from '../../../lib/state/backupActions';
+import { showToast } from '../../../lib/state/toast';
+
+const TYPE = 'application/json';
+const FAILURE = "Couldn't make the backup";
+
+/** A file that lacks anything is handed over only at a second press, after saying what it lacks. */
+export function BackupButtons({ label }: { label: string }): ReactElement {
+  const [warning, setWarning] = useState<string | null>(null);
+  const [isRefused, setIsRefused] = useState(false);
+
+  async function handOver(deliver: (name: string, text: string) => Promise<void>): Promise<void> {
+    const file = await makeBackup();
+    const isFault = typeof file === 'string';
+    setIsRefused(isFault);
+    setWarning(isFault ? file : file.lacks);
+    if (!isFault && (!file.lacks || file.lacks === warning)) await deliver(file.name, file.text);
+  }
+
+  const sharing = useTask(() => handOver((name, text) => shareText(name, text, TYPE)), FAILURE);
+  const saving = useTask(
+    () =>
+      handOver(async (name, text) => {
+        if (await saveToFolder!(name, text, TYPE)) showToast(`Saved ${name}`);
+      }),
+    FAILURE,
+  );
+  const ending = warning ? ' anyway' : '';
+  return (
+    <>
+      {warning && (
+        <LiveText role="alert" tone="danger">
+          {warning}
+        </LiveText>
+      )}
+      {!isRefused && <Button label={label + ending} icon="share" variant="filled" {...sharing} />}
+      {!isRefused && saveToFolder && (
+        <Button label={`Save to a folder${ending}`} icon="file" {...saving} />
+      )}
+    </>
+  );
+}
