@@ -6,17 +6,28 @@ export type ChartStep = {
   beats: number;
   /** The section that starts here. */
   section?: string;
-  /** From a ChordPro `{define}` that fits the chord. */
+  /** What is sung from this chord up to the next, with its line ends. */
+  words?: string;
+  /** How many characters of `words` come before the chord, where it opens a section in mid-line. */
+  pickup?: number;
+  /** Written out from a repeat, a recall or a bare heading, so the text has no chord here. */
+  implied?: boolean;
+  /** From a ChordPro `{define}`. */
   shape?: Voicing;
+  /** The definition gave the fingers too. */
+  ownFingers?: boolean;
 };
 
 export type Chart = {
   title?: string;
   capo?: number;
+  /** In 6/8, 9/8 and 12/8 it counts dotted quarters. */
   tempo?: number;
   /** The tuning that its shapes are for, if the text gives one. */
   pitches?: readonly number[];
   beatsPerBar: number;
+  /** Text that is not sung: the artist, a strumming hint, a remark. */
+  notes?: string;
   steps: ChartStep[];
 };
 
@@ -30,3 +41,7 @@ export const TEMPO_RANGE = { min: 40, max: 200 };
 export const BAR_RANGE = { min: 2, max: 12 };
 /** A step's length. Half beats come from bars with more chords than beats. */
 export const BEATS_RANGE = { min: 0.5, max: 64 };
+
+/** The beats in one count of the tempo: 6/8, 9/8 and 12/8 go in threes. */
+export const beatsPerCount = (beatsPerBar: number): number =>
+  beatsPerBar > 3 && beatsPerBar % 3 === 0 ? 3 : 1;

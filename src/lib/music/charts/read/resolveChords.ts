@@ -1,0 +1,93 @@
+import { transposeNames } from '../../key/transpose';
+import { pitchClass } from '../../notes';
+import { hasSmallRoot } from './chordLine';
+import type { Definitions } from './definitions';
+import { sectionKey } from './headings';
+import type { Notation } from './notation';
+import type { SheetLine } from './sheetLine';
+import type { ChartToken } from './tokens';
+
+/** For each line, how far `{transpose}` moves it. Each adds to the last, and an empty one takes that back. */
+function shiftsOf(lines: SheetLine[]): number[] {
+  const shifts = [0];
+  return lines.map(({ transpose }) => {
+    if (transpose === null && shifts.length > 1) shifts.pop();
+    else if (typeof transpose === 'number') shifts.push(pitchClass(shifts.at(-1)! + transpose));
+    return shifts.at(-1)!;
+  });
+}
+
+/** Puts a chord in place of each `[^]`: the one that the first section of its kind has there. */
+function withRecalls(lines: SheetLine[]): SheetLine[] {
+  const memories = new Map<string, ChartToken[]>();
+  let [memory, place, isFirst] = [[] as ChartToken[], 0, true];
+  memories.set('verse', memory);
+  return lines.map((line) => {
+    if (line.heading) {
+      const { name, memory: kind = sectionKey(name), remembered } = line.heading;
+      memory = remembered ?? memories.get(kind) ?? [];
+      [place, isFirst] = [0, memory.length === 0];
+      memories.set(kind, memory);
+    }
+    const tokens = line.tokens?.map((token): ChartToken => {
+      if (token.kind === 'chord' && isFirst) memory.push(token);
+      if (token.kind === 'chord' && !isFirst) place++;
+      if (token.kind !== 'recall') return token;
+      const chord = memory[place++];
+      return chord?.kind === 'chord'
+        ? { ...chord, implied: true }
+        : { kind: 'unread', text: '[^]', error: 'There is no earlier chord to recall' };
+    });
+    return tokens ? { ...line, tokens } : line;
+  });
+}
+
+function smallRootFault({ text }: ChartToken): string {
+  const root = text[0].toUpperCase();
+  return `A small letter among capitals can mean minor: type ${root} or ${root}m`;
+}
+
+/**
+ * Gives each chord its last name and any shape, and takes out the tokens that cannot be played.
+ * `refuse` is told of those.
+ */
+export function resolveChords(
+  written: SheetLine[],
+  notation: Notation,
+  definitions: Definitions,
+  refuse: (line: SheetLine, error: string, token: string) => void,
+): SheetLine[] {
+  const lines = withRecalls(written);
+  const shifts = shiftsOf(lines);
+  const chordsOf = ({ tokens = [] }: SheetLine): (ChartToken & { kind: 'chord' })[] =>
+    tokens.filter((token) => token.kind === 'chord');
+  const moved = new Map(
+    [...new Set(shifts)].filter(Boolean).map((shift) => {
+      const names = lines.flatMap((line, at) =>
+        shifts[at] === shift ? chordsOf(line).map(({ name }) => name) : [],
+      );
+      return [shift, new Map(transposeNames(names, shift).map((name, at) => [names[at], name]))];
+    }),
+  );
+  const mixesCase =
+    notation === 'letters' && lines.some((line) => !chordsOf(line).every(hasSmallRoot));
+
+  return lines.map((line, at) => {
+    definitions.reach(written[at]);
+    const tokens = line.tokens?.flatMap((token): ChartToken[] => {
+      const error =
+        token.kind === 'unread'
+          ? token.error
+          : mixesCase && hasSmallRoot(token) && smallRootFault(token);
+      if (error) refuse(line, error, token.text);
+      if (error || token.kind === 'remark') return [];
+      if (token.kind !== 'chord') return [token];
+      const name = moved.get(shifts[at])?.get(token.name);
+      const label = (name ?? token.text) + (token.variant ?? '');
+      return [
+        { ...token, name: name ?? token.name, ...definitions.shapeFor(label, name ?? token.name) },
+      ];
+    });
+    return tokens ? { ...line, tokens } : line;
+  });
+}
