@@ -29,3 +29,8 @@ export function mean(label: string, target: number, shares: number[]): Figure {
     text: `${percent(value)} over ${shares.length}, target ${percent(target)}`,
   };
 }
+
+/** Puts what the simplest method scores beside a figure. */
+export function beside(figure: Figure, baseline: Figure, name = 'voicing 1'): Figure {
+  return { ...figure, text: `${figure.text}; ${name} gets ${percent(baseline.value)}` };
+}

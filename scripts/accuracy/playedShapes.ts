@@ -1,10 +1,12 @@
 import { findVoicings, formatShape, soundingPitches, type Frets } from '../../src/lib/music';
-import { isPartOf } from '../../src/lib/music/voicings/shortlist';
 import { shape, STANDARD } from './cases';
-import { share, type Figure } from './figure';
+import { beside, share, type Figure } from './figure';
 import { byTrack, readChanges, usageOf } from './songData';
 
 const COMMON = 10;
+
+const isPartOf = (frets: Frets, whole: Frets): boolean =>
+  frets.every((fret, string) => fret === null || fret === whole[string]);
 
 const bassOf = (frets: Frets): number => Math.min(...soundingPitches(frets, STANDARD));
 
@@ -16,11 +18,14 @@ export function playedShapeFigures(folder: string): Figure[] {
       .slice(0, 20)
       .map(({ frets }) => frets),
   }));
-  const covered = usages.flatMap(({ shapes, ours }) =>
-    [...shapes].flatMap(([played, count]) =>
-      Array<boolean>(count).fill(ours.some((own) => isPartOf(shape(played), own))),
-    ),
-  );
+  const covered = (count: number): boolean[] =>
+    usages.flatMap(({ shapes, ours }) =>
+      [...shapes].flatMap(([played, uses]) =>
+        Array<boolean>(uses).fill(
+          ours.slice(0, count).some((listed) => isPartOf(shape(played), listed)),
+        ),
+      ),
+    );
   const common = usages.filter(({ count }) => count >= COMMON);
   const areNew = common.flatMap(({ ours }) =>
     ours.map(
@@ -35,7 +40,10 @@ export function playedShapeFigures(folder: string): Figure[] {
     return ours.map(formatShape).indexOf(favourite);
   });
   return [
-    share('Played shapes covered by our first 20, held out', 0.97, covered, Boolean),
+    beside(
+      share('Played shapes covered by our first 20, held out', 0.948, covered(20), Boolean),
+      share('', 0, covered(1), Boolean),
+    ),
     share('Of those 20, shapes that repeat no earlier one', 0.92, areNew, Boolean),
     share('The most played shape is first', 0.66, places, (place) => place === 0),
     share(

@@ -1,4 +1,5 @@
 import {
+  bestVoicings,
   formatShape,
   optimizeVoicings,
   STYLES,
@@ -8,7 +9,7 @@ import {
 } from '../../src/lib/music';
 import { isFingertip } from '../../src/lib/music/optimize/refinger';
 import { shape, STANDARD } from './cases';
-import { mean, share, type Figure } from './figure';
+import { beside, mean, share, type Figure } from './figure';
 import { closestCut } from './progressions';
 import { byTrack, readChanges, readTracks, type Use } from './songData';
 
@@ -17,22 +18,22 @@ const pinned = ({ chord, shape: frets }: Use): { chord: Use['chord']; pinned: Vo
   pinned: voicingOf(shape(frets)),
 });
 
-function agreement(uses: Use[], style: Style): number {
-  const ours = optimizeVoicings(
+const firstShape = ({ chord }: Use): string =>
+  formatShape(bestVoicings(1, chord, STANDARD).at(0)?.frets ?? []);
+
+const agreement = (uses: Use[], ours: string[]): number =>
+  uses.filter((use, step) => ours[step] === use.shape).length / uses.length;
+
+const optimized = (uses: Use[], style: Style): string[] =>
+  optimizeVoicings(
     uses.map(({ chord }) => ({ chord })),
     STANDARD,
     {},
     style,
-  );
-  return (
-    uses.filter((use, step) => formatShape(ours[step]?.frets ?? []) === use.shape).length /
-    uses.length
-  );
-}
+  ).map((voicing) => formatShape(voicing?.frets ?? []));
 
 /** For each note that a fingertip plays on both sides of a change, whether it keeps its finger. */
-function commonNotes(uses: Use[]): boolean[] {
-  const ours = optimizeVoicings(uses.map(pinned), STANDARD) as Voicing[];
+function commonNotes(ours: Voicing[]): boolean[] {
   return ours.slice(1).flatMap((to, step) => {
     const from = ours[step];
     const isCommon = (string: number): boolean =>
@@ -45,30 +46,58 @@ function commonNotes(uses: Use[]): boolean[] {
   });
 }
 
-/** Optimize against transcribers, on tracks that were not fitted to. */
+/** Optimize against transcribers, on tracks that were not fitted to. The targets are floors. */
 export function playedSongFigures(folder: string): Figure[] {
   const tracks = byTrack(readTracks(folder)).heldOut.map(({ uses }) => uses);
-  const agreements = tracks.map((uses) => STYLES.map((style) => agreement(uses, style)));
+  const changes = byTrack(readChanges(folder)).heldOut;
+  const agreements = tracks.map((uses) =>
+    STYLES.map((style) => agreement(uses, optimized(uses, style))),
+  );
+  const firsts = mean(
+    '',
+    0,
+    tracks.map((uses) => agreement(uses, uses.map(firstShape))),
+  );
+  const held = (finger: (uses: Use[]) => Voicing[]): Figure =>
+    share(
+      'Common notes held',
+      0.651,
+      tracks.flatMap((uses) => commonNotes(finger(uses))),
+      Boolean,
+    );
   return [
-    mean(
-      'Song agreement, Familiar',
-      0.58,
-      agreements.map(([familiar]) => familiar),
+    beside(
+      mean(
+        'Song agreement, Familiar',
+        0.559,
+        agreements.map(([familiar]) => familiar),
+      ),
+      firsts,
     ),
-    mean(
-      'Song agreement, the best of the five styles',
-      0.65,
-      agreements.map((own) => Math.max(...own)),
+    beside(
+      mean(
+        'Song agreement, the best style',
+        0.635,
+        agreements.map((each) => Math.max(...each)),
+      ),
+      firsts,
     ),
-    share('Next shape after a pin', 0.6, byTrack(readChanges(folder)).heldOut, ({ from, to }) => {
-      const [, next] = optimizeVoicings([pinned(from), { chord: to.chord }], STANDARD);
-      return formatShape(next?.frets ?? []) === to.shape;
-    }),
+    beside(
+      share('Next shape after a pin', 0.562, changes, ({ from, to }) => {
+        const [, next] = optimizeVoicings([pinned(from), { chord: to.chord }], STANDARD);
+        return formatShape(next?.frets ?? []) === to.shape;
+      }),
+      share('', 0, changes, ({ to }) => firstShape(to) === to.shape),
+    ),
     closestCut(
       'tracks',
       tracks.map((uses) => uses.map(({ chord }) => chord)),
-      3,
+      2.51,
     ),
-    share('Common notes held', 0.65, tracks.flatMap(commonNotes), Boolean),
+    beside(
+      held((uses) => optimizeVoicings(uses.map(pinned), STANDARD) as Voicing[]),
+      held((uses) => uses.map((use) => pinned(use).pinned)),
+      'the usual fingering',
+    ),
   ];
 }

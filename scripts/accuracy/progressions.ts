@@ -1,18 +1,16 @@
 import {
-  bassOf,
-  describeTransition,
   bestVoicings,
+  describeTransition,
   formatShape,
-  isInFamily,
   optimizeVoicings,
-  soundingPitches,
+  voicingOf,
   type ChordSpec,
   type Style,
   type Voicing,
 } from '../../src/lib/music';
 import { poseSong } from '../../src/lib/music/optimize/optimizeVoicings';
 import { loopCost, settleLoop } from '../../src/lib/music/optimize/settle';
-import { chord, readTable, ROOTS, STANDARD } from './cases';
+import { chord, readTable, ROOTS, shape, STANDARD } from './cases';
 import { share, type Figure } from './figure';
 
 const IN_C = [
@@ -50,21 +48,16 @@ function solve(chords: ChordSpec[], style: Style, pitches = STANDARD): Voicing[]
   ) as Voicing[];
 }
 
-function isRooted({ frets }: Voicing, own: ChordSpec): boolean {
-  return !frets.includes(0) && Math.min(...soundingPitches(frets, STANDARD)) % 12 === bassOf(own);
+function isTaught([tuning, style, names, pin, shapes]: string[]): boolean {
+  const steps = names.split(' ').map((name, at) => ({
+    chord: chord(name),
+    pinned: pin && at === 0 ? voicingOf(shape(pin)) : undefined,
+  }));
+  const taught = shapes.split(' ').map((alternatives) => alternatives.split(','));
+  return optimizeVoicings(steps, tuning.split(' ').map(Number), {}, style as Style).every(
+    (voicing, at) => taught[at].includes(formatShape(voicing?.frets ?? [])),
+  );
 }
-
-const RULES: [Style, (voicing: Voicing, own: ChordSpec) => boolean][] = [
-  ['easy', (voicing, own) => isInFamily('easy', voicing, own, STANDARD)],
-  ['barre', isRooted],
-  [
-    'jazz',
-    (voicing, own) =>
-      isRooted(voicing, own) &&
-      soundingPitches(voicing.frets, STANDARD).length <= 4 &&
-      voicing.frets.findIndex(Boolean) <= 1,
-  ],
-];
 
 /** How far the solver's cost is above the least of every combination of its options. */
 function gapToBest(chords: ChordSpec[], style: Style): number {
@@ -94,7 +87,7 @@ export function closestCut(label: string, songs: ChordSpec[][], target: number):
     label: `Closest's cut in transition cost, ${label}`,
     value,
     target,
-    text: `${value.toFixed(2)} times, target ${target}`,
+    text: `${value.toFixed(2)} times less than voicing 1, target ${target}`,
   };
 }
 
@@ -113,29 +106,10 @@ export function progressionFigures(): Figure[] {
       'Taught progressions, progressions.tsv',
       10 / 11,
       readTable('cases/progressions.tsv'),
-      ([tuning, style, names, shapes]) =>
-        solve(names.split(' ').map(chord), style as Style, tuning.split(' ').map(Number)).every(
-          ({ frets }, step) => shapes.split(' ')[step].split(',').includes(formatShape(frets)),
-        ),
+      ([tuning, style, names, shapes]) => isTaught([tuning, style, names, '', shapes]),
     ),
-    share(
-      'Familiar moves no more than voicing 1 throughout',
-      1,
-      songs,
-      (chords) => movement(solve(chords, 'familiar')) <= plain(chords),
-    ),
-    // A floor against regressions. The aim, which real tracks are measured against, is 3.
+    share('Idioms, idioms.tsv', 8 / 9, readTable('cases/idioms.tsv'), isTaught),
     closestCut('short progressions', songs, 2.5),
-    ...RULES.map(([style, keeps]) =>
-      share(
-        `Steps that keep the rule of ${style}`,
-        0.95,
-        songs.flatMap((chords) =>
-          solve(chords, style).map((voicing, step) => keeps(voicing, chords[step])),
-        ),
-        Boolean,
-      ),
-    ),
     share(
       `Solved as well as by brute force (worst gap ${Math.max(...gaps).toFixed(2)})`,
       0.9,

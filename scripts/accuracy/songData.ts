@@ -11,10 +11,10 @@ export function halves<T>(rows: T[]): { fitted: T[]; heldOut: T[] } {
   };
 }
 
-export type Sheet = { text: string; chords: string };
+export type SheetSample = { text: string; chords: string; notation?: string };
 
-export function readSheets(folder: string): Sheet[] {
-  const lines = readFileSync(join(folder, 'sheets.jsonl'), 'utf8').trim().split('\n');
+export function readSheets(folder: string, file = 'sheets.jsonl'): SheetSample[] {
+  const lines = readFileSync(join(folder, file), 'utf8').trim().split('\n');
   return lines.map((line) => JSON.parse(line));
 }
 

@@ -1,7 +1,7 @@
-import { formatShape, voicingOf } from '../../src/lib/music';
+import { DEFAULT_FILTERS, formatShape, voicingOf } from '../../src/lib/music';
 import { CHANGE_WEIGHT } from '../../src/lib/music/optimize/changeWeights';
-import { changeCoster, gripFor, isKind, KINDS, pinFor } from '../../src/lib/music/optimize/grips';
-import { styleVoicings } from '../../src/lib/music/optimize/options';
+import { styleProfiles } from '../../src/lib/music/optimize/options';
+import { changeCoster, isKind, KINDS, pinFor } from '../../src/lib/music/optimize/profiles';
 import { STYLE_RULES } from '../../src/lib/music/optimize/styles';
 import { shape, STANDARD } from '../accuracy/cases';
 import { byTrack, readChanges, type Change } from '../accuracy/songData';
@@ -21,22 +21,23 @@ for (const change of byTrack(readChanges(process.argv[2])).fitted) {
 const choices = [...alike.values()].map((changes) => {
   const [{ from, to }] = changes;
   const pin = pinFor(voicingOf(shape(from.shape)), from.chord, STANDARD);
-  const voicings = styleVoicings(to.chord, {
+  const profiles = styleProfiles(to.chord, {
+    chords: [to.chord],
     pitches: STANDARD,
-    filters: {},
+    filters: DEFAULT_FILTERS,
     rules: STYLE_RULES.familiar,
     pins: [pin],
   });
-  const options = voicings.map((voicing) => {
-    const grip = gripFor(voicing, to.chord, STANDARD);
+  const options = profiles.map((profile) => {
     return [
-      ...units.map((cost) => cost(pin, grip)),
-      voicing.score,
-      ...KINDS.map((kind) => Number(isKind(grip, kind))),
+      ...units.map((cost) => cost(pin, profile)),
+      profile.voicing.score,
+      ...KINDS.map((kind) => Number(isKind(profile, kind))),
     ];
   });
-  const taken = voicings.map(
-    ({ frets }) => changes.filter((change) => change.to.shape === formatShape(frets)).length,
+  const taken = profiles.map(
+    ({ voicing: { frets } }) =>
+      changes.filter((change) => change.to.shape === formatShape(frets)).length,
   );
   return { options, taken };
 });

@@ -1,8 +1,8 @@
-import { formatShape, type ChordSpec } from '../../src/lib/music';
+import { DEFAULT_FILTERS, formatShape, type ChordSpec } from '../../src/lib/music';
 import { easiestFingering, UNTAUGHT } from '../../src/lib/music/fingers';
-import { search } from '../../src/lib/music/voicings/findVoicings';
+import { fingeringCost } from '../../src/lib/music/voicings/finish';
 import { costShape, createScorer } from '../../src/lib/music/voicings/score';
-import { listAll } from '../../src/lib/music/voicings/shortlist';
+import { searchAll } from '../../src/lib/music/voicings/search';
 import { WEIGHT, type Weights } from '../../src/lib/music/voicings/weights';
 import { chord, readTable, STANDARD } from '../accuracy/cases';
 import { publishedChords } from '../accuracy/chordsDb';
@@ -26,18 +26,15 @@ const units = names.map(
 );
 
 function choiceOf(spec: ChordSpec, taken: (shape: string) => number, isAnyRight = false): Choice {
-  const voicings = search(
-    spec,
-    STANDARD,
-    {},
-    listAll(OPTIONS, () => true),
-  );
+  const voicings = searchAll(OPTIONS, spec, STANDARD, DEFAULT_FILTERS);
   const scorers = units.map((unit) => createScorer(spec, STANDARD, {}, unit));
   const options = voicings.map(({ frets }) => {
     const fingering = easiestFingering(frets, UNTAUGHT)!;
-    return scorers.map((scorer) => {
+    return scorers.map((scorer, term) => {
       const shape = costShape(frets, STANDARD, scorer);
-      return (shape.cost + scorer.gripCost(shape, fingering)) * (isAnyRight ? SHARPNESS : 1);
+      return (
+        (shape.cost + fingeringCost(frets, fingering, units[term])) * (isAnyRight ? SHARPNESS : 1)
+      );
     });
   });
   return { options, taken: voicings.map(({ frets }) => taken(formatShape(frets))), isAnyRight };

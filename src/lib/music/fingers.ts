@@ -1,7 +1,7 @@
 import type { Barre, Finger, Frets, Voicing } from './types';
 
 /** What makes one fingering harder than another, in tenths of a point of a voicing's score. */
-const EFFORT = {
+export const EFFORT = {
   /** Each fret by which two used fingers are further apart than their numbers. */
   stretch: 13,
   littleFinger: 7,
@@ -27,6 +27,7 @@ const EFFORT = {
   barreOverMute: 10,
   /** A barre under other fingers, in a compact shape that four fingertips could play. */
   needlessBarre: 15,
+  thumb: 5,
 };
 
 /**
@@ -37,9 +38,13 @@ export const UNTAUGHT = 10_000;
 /** The strings above the bass strings, which alone the ring and little fingers may barre. */
 const UPPER_STRINGS = 4;
 
-const OPEN_POSITION = 3;
+export const OPEN_POSITION = 3;
 
-export const [INDEX, MIDDLE, RING, LITTLE] = [1, 2, 3, 4];
+export const [INDEX, MIDDLE, RING, LITTLE, THUMB] = [1, 2, 3, 4, 5] as const;
+export const FINGERS: Finger[] = [INDEX, MIDDLE, RING, LITTLE, THUMB];
+
+/** As it is drawn and written. */
+export const fingerName = (finger: number): string => (finger === THUMB ? 'T' : String(finger));
 
 export type Fingering = Pick<Voicing, 'fingers' | 'barres'> & { effort: number };
 
@@ -199,33 +204,33 @@ export function easiestFingering(
   return leastEffort === effortLimit ? null : readFingering(frets, strings, chosen, leastEffort);
 }
 
-/** More than the grips of a few hundred chords. */
-const MAX_REMEMBERED = 30_000;
-const grips = new Map<number, Fingering | null>();
+/** With the thumb on the lowest string, if it lies within a fret of the index and the palm can reach round. */
+function thumbFingering(frets: Frets, effortLimit: number): Fingering | null {
+  const rest = frets[0]
+    ? easiestFingering([null, ...frets.slice(1)], effortLimit - EFFORT.thumb)
+    : null;
+  const indexFret = rest && frets[rest.fingers.indexOf(INDEX)];
+  if (!indexFret || Math.abs(indexFret - frets[0]!) > 1) return null;
+  if (rest.barres.some(({ fromString }) => fromString < frets.length - UPPER_STRINGS + 1))
+    return null;
+  return {
+    ...rest,
+    fingers: [THUMB, ...rest.fingers.slice(1)],
+    effort: rest.effort + EFFORT.thumb,
+  };
+}
 
-/** The easiest grip that a teacher would show. A form is fingered once, and then slid along the neck. */
-export function taughtFingering(frets: Frets, baseFret: number): Fingering | null {
-  // Only in the open position does a grip depend on its frets.
-  let key = frets.length * 4 + (baseFret <= OPEN_POSITION && frets.includes(0) ? baseFret : 0);
-  for (let string = 0; string < frets.length; string++) {
-    const fret = frets[string];
-    key = key * 32 + (fret === null ? 0 : fret === 0 ? 1 : fret - baseFret + 2);
-  }
-  let grip = grips.get(key);
-  if (grip === undefined) {
-    if (grips.size === MAX_REMEMBERED) grips.clear();
-    grips.set(key, (grip = easiestFingering(frets, UNTAUGHT)));
-  } else if (grip && grip.barres.length > 0) {
-    return {
-      ...grip,
-      barres: grip.barres.map((barre) => ({ ...barre, fret: frets[barre.fromString]! })),
-    };
-  }
-  return grip;
+/** The fingering of least effort under the limit, with the thumb if that is allowed and easier. */
+export function usualFingering(frets: Frets, effortLimit: number, thumb = false): Fingering | null {
+  const plain = easiestFingering(frets, effortLimit);
+  return (thumb && thumbFingering(frets, plain?.effort ?? effortLimit)) || plain;
 }
 
 /** `xx0211` is fingered `xx0211`, with an index barre. Null when no hand can play the shape. */
-export function fingerShape(frets: Frets): Pick<Voicing, 'fingers' | 'barres'> | null {
-  const fingering = easiestFingering(frets, Infinity);
+export function fingerShape(
+  frets: Frets,
+  hand?: { thumb: boolean },
+): Pick<Voicing, 'fingers' | 'barres'> | null {
+  const fingering = usualFingering(frets, Infinity, hand?.thumb);
   return fingering && { fingers: fingering.fingers, barres: fingering.barres };
 }

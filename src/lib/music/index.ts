@@ -1,31 +1,52 @@
-export { fingerShape } from './fingers';
+export { fingerName, FINGERS, fingerShape, THUMB } from './fingers';
 export { bassOf, soundsChord, spelledLike, toneAt, withPlainNotes } from './names/chord';
 export { parseChord } from './names/parseChord';
 export { octaveOf, pitchClass, pitchName, plainNoteName, spellTogether } from './notes';
 export {
   bassString,
+  fingeringRemark,
   formatShape,
-  isPlayable,
+  hasWideBarre,
+  spanOf,
   isSameShape,
   MAX_SPAN,
+  parseShape,
+  slid,
   soundingPitches,
   voicingOf,
+  withFingers,
 } from './shapes';
 export * from './types';
-export { bestVoicings, DEFAULT_FILTERS, findVoicings } from './voicings/findVoicings';
+export { bestVoicings, familiesOf, findVoicings } from './voicings/findVoicings';
+export { DEFAULT_FILTERS } from './voicings/search';
 export { identifyShape, type IdentifyMatch } from './identify/identifyShape';
 export { optimizeVoicings } from './optimize/optimizeVoicings';
 export { effortOf, hardestChanges, type Effort } from './optimize/effort';
-export { countLine, describeTransition, fingerLine, gripOf, type Transition } from './transition';
+export { countLine, describeTransition, fingerLine, placeOf, type Transition } from './transition';
 export { relaxLimits, type HandLimits } from './voicings/relax';
 export { chordKey } from './names/print';
 export { intoBars, type Cell, type ChartBar } from './charts/bars';
 export * from './charts/chart';
-export { readChart, type ChartResult } from './charts/readChart';
+export { numberShapes } from './charts/defineShapes';
+export { hasWords, intoPassages, type Passage, type Piece } from './charts/passages';
+export { NOTATIONS, type Notation } from './charts/read/notation';
+export {
+  readChart,
+  readSheet,
+  type ChartResult,
+  type ListedLine,
+  type ReadSheet,
+  type SheetResult,
+} from './charts/read/readSheet';
+export type { LineKind } from './charts/read/sheetLine';
+export { splitSongs } from './charts/read/text';
+export { BUILT_IN_TUNINGS, isSameTuning } from './tunings';
 export { writeChart } from './charts/writeChart';
-export { numberShapes, writeChordPro } from './charts/writeChordPro';
+export { writeChordPro } from './charts/writeChordPro';
 export { CAPO_RANGE, suggestCapos } from './key/capo';
-export { findKey, keyName, moveKey, type Key } from './key/findKey';
+export { simplerChords, type Simpler } from './key/simplify';
+export { chordsOfKey, findKey, keyName, moveKey, type Key } from './key/findKey';
 export { transposeNames } from './key/transpose';
 export { describeVoicing } from './voicings/describe';
-export { familiesOf, familyFor, isInFamily } from './voicings/families';
+export { familyFor, isInFamily } from './voicings/families';
+export { startsFromFirst } from './optimize/styles';

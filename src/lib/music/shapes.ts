@@ -1,5 +1,5 @@
-import { fingerShape } from './fingers';
-import type { Frets, Voicing } from './types';
+import { fingerName, FINGERS, fingerShape, THUMB } from './fingers';
+import type { Finger, Frets, Voicing } from './types';
 
 /** The MIDI pitches of a shape, in string order. */
 export function soundingPitches(frets: Frets, pitches: readonly number[]): number[] {
@@ -39,12 +39,27 @@ export function hasWideBarre({ barres }: Voicing): boolean {
 }
 
 /** A shape that no search found, such as one tapped in. If no hand can play it, it has no fingers. */
-export function voicingOf(frets: Frets): Voicing {
-  const grip = fingerShape(frets) ?? {
+export function voicingOf(frets: Frets, hand?: { thumb: boolean }): Voicing {
+  const fingering = fingerShape(frets, hand) ?? {
     fingers: frets.map((fret) => (fret === 0 ? 0 : null)),
     barres: [],
   };
-  return { frets, ...grip, baseFret: baseFretOf(frets), score: 0 };
+  return { frets, ...fingering, baseFret: baseFretOf(frets), score: 0 };
+}
+
+/** A shape with the fingers given. One that has several notes of a fret bars them, where it can lie flat. */
+export function withFingers(frets: Frets, fingers: Voicing['fingers']): Voicing {
+  const barres = FINGERS.flatMap((finger) => {
+    const [fromString, toString] = [fingers.indexOf(finger), fingers.lastIndexOf(finger)];
+    const fret = frets[fromString]!;
+    const liesFlat = frets.every((under, string) =>
+      fingers[string] === finger
+        ? under === fret
+        : string < fromString || string > toString || (under ?? fret) >= fret,
+    );
+    return fromString < toString && liesFlat ? { fret, fromString, toString } : [];
+  });
+  return { frets, fingers, barres, baseFret: baseFretOf(frets), score: 0 };
 }
 
 /** The widest span that any setting allows. */
@@ -55,6 +70,36 @@ export function spanOf(frets: Frets): number {
   return fretted.length > 0 ? Math.max(...fretted) - Math.min(...fretted) : 0;
 }
 
-export function isPlayable(frets: Frets): boolean {
-  return spanOf(frets) <= MAX_SPAN && fingerShape(frets) !== null;
+/** The same shape further along the neck. Null if it has an open string, or would leave the neck. */
+export function slid(voicing: Voicing, by: number, maxFret: number): Voicing | null {
+  if (by === 0) return voicing;
+  const frets: Frets = voicing.frets.map((fret) => fret && fret + by);
+  if (frets.some((fret) => fret !== null && (fret < 1 || fret > maxFret))) return null;
+  const barres = voicing.barres.map((barre) => ({ ...barre, fret: barre.fret + by }));
+  return { ...voicing, frets, barres, baseFret: voicing.baseFret + by };
+}
+
+/** Why a hand could hardly take these fingers, or null. The player's word stands all the same. */
+export function fingeringRemark({ frets, fingers, barres }: Voicing): string | null {
+  const fretOf = (finger: Finger): number | null => frets[fingers.indexOf(finger)] ?? null;
+  for (const finger of FINGERS) {
+    const isSplit =
+      fingers.indexOf(finger) !== fingers.lastIndexOf(finger) &&
+      !barres.some(({ fromString }) => fingers[fromString] === finger);
+    if (isSplit) return `Finger ${fingerName(finger)} is in two places at once`;
+    const crossed = FINGERS.find(
+      (lower) =>
+        lower < finger && finger !== THUMB && fretOf(lower)! > (fretOf(finger) ?? Infinity),
+    );
+    if (crossed) return `Fingers ${crossed} and ${finger} cross`;
+  }
+  return fingers.lastIndexOf(THUMB) > 1 ? 'The thumb can hardly reach that string' : null;
+}
+
+/** Reads `x54030`, or frets parted by dashes, spaces, commas or dots. Null if the text is no list of frets. */
+export function parseShape(text: string): Frets | null {
+  const plain = text.normalize('NFKC').trim().toLowerCase().replace(/[×✕]/g, 'x');
+  if (!/^[x\d][xo\d\s,.\-–—]{3,40}$/.test(plain)) return null;
+  const cells = /[^xo\d]/.test(plain) ? plain.match(/[xo]|\d+/g)! : [...plain];
+  return cells.map((cell) => (cell === 'x' ? null : cell === 'o' ? 0 : Number(cell)));
 }

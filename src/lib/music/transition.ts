@@ -1,3 +1,4 @@
+import { fingerName, FINGERS } from './fingers';
 import type { Barre, Finger, Voicing } from './types';
 
 export type Reshape = 'flatten' | 'extend' | 'release' | 'shorten';
@@ -20,15 +21,20 @@ export type Transition = {
   cost: number;
 };
 
-export const FINGERS: Finger[] = [1, 2, 3, 4];
 const MUTE_CHANGE_COST = 2;
 const SHIFT_COST_PER_FRET = 3 / 12;
 
 /** Where a finger lies. A fingertip is a barre over one string. */
-export function gripOf({ fingers, frets }: Voicing, finger: Finger): Barre | null {
+export function placeOf({ fingers, frets }: Voicing, finger: Finger): Barre | null {
   const fromString = fingers.indexOf(finger);
   if (fromString < 0) return null;
-  return { fret: frets[fromString]!, fromString, toString: fingers.lastIndexOf(finger) };
+  const toString = fingers.lastIndexOf(finger);
+  // A finger that the player has given two frets is taken to be on the first.
+  return {
+    fret: frets[fromString]!,
+    fromString,
+    toString: frets[toString] === frets[fromString] ? toString : fromString,
+  };
 }
 
 /** Voices are paired by string, so a voice moves as many semitones as its string moves frets. */
@@ -68,8 +74,8 @@ export function describeTransition(from: Voicing, to: Voicing): Transition {
     cost: transitionCost(from, to),
   };
   for (const finger of FINGERS) {
-    const before = gripOf(from, finger);
-    const after = gripOf(to, finger);
+    const before = placeOf(from, finger);
+    const after = placeOf(to, finger);
     if (!before || !after) {
       if (before) transition.lifted.push(finger);
       if (after) transition.placed.push(finger);
@@ -98,17 +104,17 @@ export function countLine({ held, moved, lifted, placed }: Transition): string {
 }
 
 const RESHAPE_WORDS: Record<Reshape, (finger: Finger) => string> = {
-  flatten: (finger) => `Flatten finger ${finger}`,
-  extend: (finger) => `Extend the barre of finger ${finger}`,
-  release: (finger) => `Release the barre of finger ${finger}`,
-  shorten: (finger) => `Shorten the barre of finger ${finger}`,
+  flatten: (finger) => `Flatten finger ${fingerName(finger)}`,
+  extend: (finger) => `Extend the barre of finger ${fingerName(finger)}`,
+  release: (finger) => `Release the barre of finger ${fingerName(finger)}`,
+  shorten: (finger) => `Shorten the barre of finger ${fingerName(finger)}`,
 };
 
 /** "Hold fingers 1, 2 · Move finger 3" */
 export function fingerLine({ held, moved, lifted, placed }: Transition): string {
   const phrase = (verb: string, fingers: Finger[]): string[] =>
     fingers.length > 0
-      ? [`${verb} finger${fingers.length > 1 ? 's' : ''} ${fingers.join(', ')}`]
+      ? [`${verb} finger${fingers.length > 1 ? 's' : ''} ${fingers.map(fingerName).join(', ')}`]
       : [];
   return [
     ...phrase('Hold', held),

@@ -54,7 +54,13 @@ export type Filters = {
   strings: readonly [number, number] | null;
   /** Pitch class of the lowest note. */
   bass: number | null;
+  /** The thumb may fret the lowest string. */
+  thumb: boolean;
+  /** The player's starred shapes for this tuning, latest first. */
+  mine: readonly MyShape[];
 };
 
-export const STYLES = ['familiar', 'easy', 'barre', 'jazz', 'closest'] as const;
+export type MyShape = { chord: ChordSpec; voicing: Voicing };
+
+export const STYLES = ['familiar', 'easy', 'ringing', 'barre', 'jazz', 'closest'] as const;
 export type Style = (typeof STYLES)[number];

@@ -96,8 +96,12 @@ function toMatch(
   };
 }
 
-/** The best five names for a shape, exact ones first: `x02210` is Am, then C6/A. */
-export function identifyShape(frets: Frets, pitches: readonly number[]): IdentifyMatch[] {
+/** The best five names for a shape, exact ones first: `x02210` is Am, then C6/A. Notes are spelled as `like` has them. */
+export function identifyShape(
+  frets: Frets,
+  pitches: readonly number[],
+  like?: ChordSpec,
+): IdentifyMatch[] {
   const sounding = soundingPitches(frets, pitches);
   const notes = pitchMask(sounding);
   if (MASK_SIZE[notes] < 2) return [];
@@ -117,6 +121,6 @@ export function identifyShape(frets: Frets, pitches: readonly number[]): Identif
   if (best.length === 0) return [];
   // Every name spells its notes as the first does, and so as the dots do.
   const [{ root, template }] = best;
-  const spelling = withPlainNotes(chordOn(usualRoot(root, template), template));
+  const spelling = withPlainNotes(like ?? chordOn(usualRoot(root, template), template));
   return best.map((reading, index) => toMatch(reading, bass, index + 1, spelling));
 }

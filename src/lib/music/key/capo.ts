@@ -1,6 +1,7 @@
 import { chordKey } from '../names/print';
-import type { ChordSpec } from '../types';
+import type { ChordSpec, MyShape } from '../types';
 import { bestVoicings } from '../voicings/findVoicings';
+import { starredFor } from '../voicings/mine';
 
 /** Below 0 the guitar is tuned down by that many semitones. */
 export const CAPO_RANGE = { min: -2, max: 9 };
@@ -24,7 +25,11 @@ const HARD_SCORE = 10;
  * The terms for no capo, then for each fret. The first two are means over the song's steps.
  * `closedChords` is a share of its different chords, since one barre is enough to put a player off.
  */
-export function capoTerms(sounding: ChordSpec[], pitches: readonly number[]): CapoTerms[] {
+export function capoTerms(
+  sounding: ChordSpec[],
+  pitches: readonly number[],
+  mine: readonly MyShape[] = [],
+): CapoTerms[] {
   const uses = new Map<string, { chord: ChordSpec; share: number }>();
   for (const chord of sounding) {
     const key = chordKey(chord);
@@ -41,19 +46,28 @@ export function capoTerms(sounding: ChordSpec[], pitches: readonly number[]): Ca
     };
     uses.forEach(({ chord, share }) => {
       const first = bestVoicings(1, chord, raised, OPEN_POSITION).at(0);
-      const openStrings = first?.frets.filter((fret) => fret === 0).length ?? 0;
+      // A shape that the player has starred is one that they find easy, barre or not.
+      const starred = starredFor(chord, mine, capo).at(0);
+      const openStrings = Math.max(
+        ...[first, starred].map((shape) => shape?.frets.filter((fret) => fret === 0).length ?? 0),
+      );
+      const score = starred ? 0 : Math.min(first?.score ?? HARD_SCORE, HARD_SCORE);
       terms.openStrings += share * openStrings;
-      if (openStrings === 0) terms.closedChords += 1 / uses.size;
-      terms.awkwardness += (share * Math.min(first?.score ?? HARD_SCORE, HARD_SCORE)) / HARD_SCORE;
+      if (openStrings === 0 && !starred) terms.closedChords += 1 / uses.size;
+      terms.awkwardness += (share * score) / HARD_SCORE;
     });
     return terms;
   });
 }
 
 /** Capo frets that give a song open shapes, best first, with 0 for none: Ab Eb Fm Db gets 1. */
-export function suggestCapos(sounding: ChordSpec[], pitches: readonly number[]): number[] {
+export function suggestCapos(
+  sounding: ChordSpec[],
+  pitches: readonly number[],
+  mine?: readonly MyShape[],
+): number[] {
   const names = Object.keys(CAPO_WEIGHTS) as (keyof CapoTerms)[];
-  const costs = capoTerms(sounding, pitches).map((terms) =>
+  const costs = capoTerms(sounding, pitches, mine).map((terms) =>
     names.reduce((sum, name) => sum + terms[name] * CAPO_WEIGHTS[name], 0),
   );
   return [...costs.keys()].sort((one, other) => costs[one] - costs[other]);

@@ -1,4 +1,4 @@
-import { everydayNote, noteAtFifths, pitchClass } from '../notes';
+import { everydayNote, noteAtFifths, pitchClass, pitchMask } from '../notes';
 import type { ChordSpec } from '../types';
 
 export type Key = { tonic: number; isMinor: boolean };
@@ -81,3 +81,35 @@ export function rootInKey(root: number, chord: ChordSpec, key: Key): string {
     noteAtFifths(fifthsOf(root, signatureOf(key) + FLATTEST_ROOT[triadOf(chord)])),
   );
 }
+
+/** The triads that a key's songs are made of, as semitones above the tonic and a quality. */
+const KEY_CHORDS: Record<'major' | 'minor', [number, string][]> = {
+  major: [
+    [0, ''],
+    [5, ''],
+    [7, ''],
+    [9, 'm'],
+    [2, 'm'],
+    [4, 'm'],
+  ],
+  minor: [
+    [0, 'm'],
+    [5, 'm'],
+    [7, ''],
+    [3, ''],
+    [8, ''],
+    [10, ''],
+  ],
+};
+
+/** G major has G C D Em Am Bm. */
+export function chordsOfKey(key: Key): string[] {
+  return KEY_CHORDS[key.isMinor ? 'minor' : 'major'].map(
+    ([above, quality]) =>
+      everydayNote(noteAtFifths(fifthsOf(key.tonic + above, signatureOf(key) - 1))) + quality,
+  );
+}
+
+/** The key's notes as a set of pitch classes. */
+export const scaleOf = ({ tonic, isMinor }: Key): number =>
+  pitchMask([0, 2, 4, 5, 7, 9, 11], tonic + (isMinor ? 3 : 0));

@@ -43,11 +43,12 @@ export function spelledLike(chord: ChordSpec, model: ChordSpec): ChordSpec {
 
 /** Whether these pitches are the chord: all that it needs, over its bass, and nothing else. */
 export function soundsChord(pitches: readonly number[], chord: ChordSpec): boolean {
-  const { root, bass, intervals, required } = chord;
+  const { root, bass, intervals, required, anyOf } = chord;
   const notes = pitchMask(pitches);
   const allowed = pitchMask(intervals, root) | (bass === null ? 0 : 1 << bass);
   const hasBass = bass === null || pitchClass(Math.min(...pitches)) === bass;
-  return hasBass && !(notes & ~allowed) && !(pitchMask(required, root) & ~notes);
+  const isAltered = anyOf.length === 0 || !!(notes & pitchMask(anyOf, root));
+  return hasBass && isAltered && !(notes & ~allowed) && !(pitchMask(required, root) & ~notes);
 }
 
 /** Spells a formula on a root: `'Eb'` and `'m7'` give Eb Gb Bb Db. */

@@ -1,11 +1,19 @@
-import { easiestFingering, frettedStrings, INDEX, UNTAUGHT, type Fingering } from '../fingers';
+import {
+  easiestFingering,
+  frettedStrings,
+  RING,
+  THUMB,
+  UNTAUGHT,
+  usualFingering,
+  type Fingering,
+} from '../fingers';
+import { isSameShape } from '../shapes';
 import type { Frets } from '../types';
 
 /** How much harder than the easiest a fingering may be, and still be one that a teacher would accept. */
 const ACCEPTED_EFFORT = 16;
 
-/** For the little finger inside the shape, as in a D played with 2, 4 and 3. It must hold two notes to pay. */
-const CRAMPED = 14;
+/** The little finger inside the shape, as in a D played with 2, 4 and 3. */
 const isCramped = ({ fingers }: Fingering): boolean =>
   fingers.includes(4) && fingers.slice(fingers.lastIndexOf(4) + 1).some(Boolean);
 
@@ -35,23 +43,35 @@ function withIndexTucked(frets: Frets, fingering: Fingering): Fingering[] {
   return [{ ...fingering, fingers, effort: fingering.effort + 1 }];
 }
 
-/** The fingerings that a teacher would accept, easiest first. None if the shape has no taught grip. */
-export function acceptedFingerings(frets: Frets): Fingering[] {
-  const easiest = easiestFingering(frets, UNTAUGHT);
+/**
+ * The usual fingering, then any others that books teach: the whole hand a finger higher in E, Am and C,
+ * the little finger in Dm, and any easy one for a shape that leaves the first fret free, such as G, A and Em. None if the shape
+ * has no taught fingering.
+ */
+export function acceptedFingerings(frets: Frets, thumb: boolean): Fingering[] {
+  const usual = usualFingering(frets, UNTAUGHT, thumb);
+  if (!usual) return [];
+  if (usual.barres.length > 0 || usual.fingers.includes(THUMB)) return [usual];
+  const isFull =
+    frets.filter(Boolean).length === 3 && frets.filter((fret) => fret !== null).length >= 5;
+  const isShifted = ({ fingers }: Fingering): boolean =>
+    new Set(fingers.flatMap((finger, string) => (finger ? finger - usual.fingers[string]! : [])))
+      .size === 1;
+  const savesRing = ({ fingers }: Fingering): boolean =>
+    frets.includes(0) &&
+    frets.includes(3) &&
+    fingers.every((finger, string) => Math.min(finger!, RING) === (usual.fingers[string] ?? 0));
   const all: Fingering[] = [];
-  if (easiest) easiestFingering(frets, easiest.effort + ACCEPTED_EFFORT, all);
-  // It must also lie the same way: the same barres of the index, no others added, and no wider reach.
-  const indexBarres = ({ fingers, barres }: Fingering): string =>
-    JSON.stringify(barres.filter(({ fromString }) => fingers[fromString] === INDEX));
-  const liesAlike = (own: Fingering): boolean =>
-    own.barres.length <= easiest!.barres.length &&
-    indexBarres(own) === indexBarres(easiest!) &&
-    reachOf(frets, own) <= reachOf(frets, easiest!);
+  easiestFingering(frets, usual.effort + ACCEPTED_EFFORT, all);
+  const liesAlike = (other: Fingering): boolean =>
+    other.barres.length === 0 &&
+    (!frets.includes(1) ||
+      isSameShape(other.fingers, usual.fingers) ||
+      (isFull ? isShifted(other) : savesRing(other))) &&
+    reachOf(frets, other) <= reachOf(frets, usual) &&
+    (isCramped(usual) || !isCramped(other) || frets.includes(1));
   return all
     .filter(liesAlike)
-    .flatMap((own) => [own, ...withIndexTucked(frets, own)])
-    .map((own) =>
-      isCramped(own) && !isCramped(easiest!) ? { ...own, effort: own.effort + CRAMPED } : own,
-    )
+    .flatMap((other) => [other, ...withIndexTucked(frets, other)])
     .sort((one, other) => one.effort - other.effort);
 }

@@ -1,14 +1,21 @@
 import { chordKey } from '../names/print';
 import { transitionCost } from '../transition';
 import type { ChordSpec, Filters, Style, Voicing } from '../types';
-import { CHANGE_WEIGHT } from './changeWeights';
-import { changeCoster, gripFor, pinFor, type Grip } from './grips';
-import { closeVoicings, orAny, styleVoicings, voicesFor, type Setting } from './options';
+import { queryOf } from '../voicings/search';
+import { createOptions } from './options';
+import { changeCoster, pinFor, profileOf, type Profile } from './profiles';
 import { refinger } from './refinger';
 import { settleLoop, settlePath, type Problem } from './settle';
 import { costAfterPin, STYLE_RULES, type StyleRules } from './styles';
 
-export type SolverStep = { chord: ChordSpec; pinned?: Voicing };
+export type SolverStep = {
+  chord: ChordSpec;
+  pinned?: Voicing;
+  /** The pin does not hold for the chord's other steps, nor lead the rest. */
+  onlyHere?: boolean;
+  /** The pin's fingers are kept too. */
+  ownFingers?: boolean;
+};
 
 const MAX_PINS_WEIGHED = 8;
 
@@ -19,7 +26,7 @@ function costerFor(weights: StyleRules['change']): ReturnType<typeof changeCoste
 }
 
 /** A song as the solver sees it. `places` is each step's unknown, or -1 if its chord has no voicing. */
-export type Posed = { problem: Problem; grips: Grip[][]; places: number[] };
+export type Posed = { problem: Problem; profiles: Profile[][]; places: number[] };
 
 export function poseSong(
   steps: SolverStep[],
@@ -30,64 +37,64 @@ export function poseSong(
   const rules = STYLE_RULES[style];
   const keys = new Map(steps.map(({ chord }) => [chord, '']));
   keys.forEach((_, chord) => keys.set(chord, chordKey(chord)));
-  const grips: Grip[][] = [];
+  const profiles: Profile[][] = [];
   const known = new Map<string, number>();
-  const placeOf = (key: string, find: () => Grip[]): number => {
+  const placeFor = (key: string, find: () => Profile[]): number => {
     if (!known.has(key)) {
       const found = find();
-      known.set(key, found.length > 0 ? grips.push(found) - 1 : -1);
+      known.set(key, found.length > 0 ? profiles.push(found) - 1 : -1);
     }
     return known.get(key)!;
   };
 
-  const pinChords: ChordSpec[] = [];
-  const pinPlaces = steps.map(({ chord, pinned }) => {
+  const leaders = new Map<number, SolverStep>();
+  const pinPlaces = steps.map((step) => {
+    const { chord, pinned, onlyHere } = step;
     if (!pinned) return undefined;
-    const place = placeOf(`${keys.get(chord)} ${pinned.frets}`, () => [
-      gripFor(pinned, chord, pitches),
+    const place = placeFor(`${keys.get(chord)} ${pinned.frets}`, () => [
+      profileOf(pinned, chord, pitches),
     ]);
-    pinChords[place] = chord;
+    if (!onlyHere) leaders.set(place, step);
     return place;
   });
-  const pins = grips.flat();
-  const setting: Setting = { pitches, filters, rules, pins };
-  const voices = rules.leadsVoices ? voicesFor([...keys.keys()], pins) : 0;
   // A free step takes the latest pin on its chord, or the first if none has come yet.
   const pinOfChord = new Map<string, number>();
-  const notePin = (step: number): unknown =>
-    pinPlaces[step] !== undefined && pinOfChord.set(keys.get(steps[step].chord)!, pinPlaces[step]);
+  const notePin = (at: number): unknown =>
+    steps[at].pinned &&
+    !steps[at].onlyHere &&
+    !rules.leadsVoices &&
+    pinOfChord.set(keys.get(steps[at].chord)!, pinPlaces[at]!);
   [...steps.keys()].reverse().forEach(notePin);
-  const places = steps.map(({ chord }, step) => {
-    notePin(step);
+
+  const hasFreeChord = steps.some(
+    ({ chord, pinned }) => !pinned && !pinOfChord.has(keys.get(chord)!),
+  );
+  const pins = [...leaders.values()]
+    .slice(0, hasFreeChord ? MAX_PINS_WEIGHED : 0)
+    .map(({ pinned, chord }) => pinFor(pinned!, chord, pitches));
+  const chords = [...new Map([...keys].map(([chord, key]) => [key, chord])).values()];
+  const optionsOf = hasFreeChord
+    ? createOptions({ chords, pitches, pins, filters: queryOf(filters), rules })
+    : () => [];
+  const places = steps.map(({ chord }, at) => {
+    notePin(at);
     const key = keys.get(chord)!;
-    const find = (): Grip[] =>
-      orAny(
-        voices ? closeVoicings(chord, voices, setting) : styleVoicings(chord, setting),
-        chord,
-        setting,
-      ).map((voicing) => gripFor(voicing, chord, pitches));
-    return pinPlaces[step] ?? (voices ? undefined : pinOfChord.get(key)) ?? placeOf(key, find);
+    return pinPlaces[at] ?? pinOfChord.get(key) ?? placeFor(key, () => optionsOf(chord));
   });
 
-  const [change, follow] = [costerFor(rules.change), costerFor(CHANGE_WEIGHT)];
-  const leaders =
-    style === 'familiar' && grips.length > pins.length
-      ? pins
-          .slice(0, MAX_PINS_WEIGHED)
-          .map(({ voicing }, at) => pinFor(voicing, pinChords[at], pitches))
-      : [];
-  const ownCost = (grip: Grip): number =>
-    leaders.length === 0
-      ? rules.shapeCost(grip)
-      : costAfterPin(grip) +
-        leaders.reduce((sum, pin) => sum + follow(pin, grip), 0) / leaders.length;
+  const change = costerFor(rules.change);
+  const ownCost = (profile: Profile): number =>
+    rules.followsPins && pins.length > 0
+      ? costAfterPin(profile) +
+        pins.reduce((sum, pin) => sum + change(pin, profile), 0) / pins.length
+      : rules.shapeCost(profile);
   const problem: Problem = {
-    unknowns: grips.map((options) => options.map(ownCost)),
+    unknowns: profiles.map((options) => options.map(ownCost)),
     order: places.filter((place) => place >= 0),
     pairCost: (one, option, other, otherOption) =>
-      rules.pull * change(grips[one][option], grips[other][otherOption]),
+      rules.pull * change(profiles[one][option], profiles[other][otherOption]),
   };
-  return { problem, grips, places };
+  return { problem, profiles, places };
 }
 
 function movementOf(voicings: Voicing[]): number {
@@ -107,17 +114,28 @@ export function optimizeVoicings(
   filters: Partial<Filters> = {},
   style: Style = 'familiar',
 ): (Voicing | null)[] {
-  const { problem, grips, places } = poseSong(steps, pitches, filters, style);
+  const { problem, profiles, places } = poseSong(steps, pitches, filters, style);
   const { order } = problem;
   if (order.length === 0) return steps.map(() => null);
 
   const byUnknown = STYLE_RULES[style].leadsVoices ? null : settleLoop(problem);
   const options = byUnknown ? order.map((place) => byUnknown[place]) : settlePath(problem);
-  let voicings = order.map((place, step) => grips[place][options[step]].voicing);
-  if (style === 'familiar' && !steps.some(({ pinned }) => pinned)) {
-    const firsts = order.map((place) => grips[place][0].voicing);
+  let voicings = order.map((place, step) => profiles[place][options[step]].voicing);
+  if (STYLE_RULES[style].startsFromFirst && !steps.some(({ pinned }) => pinned)) {
+    const firsts = order.map((place) => profiles[place][0].voicing);
     if (movementOf(voicings) > movementOf(firsts)) voicings = firsts;
   }
-  const fingered = refinger(voicings).reverse();
+  const solved = steps.filter((_, at) => places[at] >= 0);
+  const fingered = refinger(
+    solved.map(({ chord, pinned, ownFingers, onlyHere }, at) => ({
+      chord,
+      voicing: pinned ?? voicings[at],
+      ownFingers: !!pinned && ownFingers,
+      onlyHere,
+    })),
+    pitches,
+    queryOf(filters),
+    STYLE_RULES[style].keepsUsualFingers,
+  ).reverse();
   return places.map((place) => (place < 0 ? null : fingered.pop()!));
 }

@@ -1,104 +1,134 @@
-import { MASK_SIZE, pitchMask } from '../notes';
-import { isSameShape, soundingPitches } from '../shapes';
-import type { ChordSpec, Filters, Frets, Voicing } from '../types';
-import { FAMILY_RULES } from '../voicings/families';
-import { bestVoicings, search } from '../voicings/findVoicings';
-import { requiredMask } from '../voicings/regions';
-import { listAll } from '../voicings/shortlist';
-import { gripFor, isKind, type Grip } from './grips';
+import { MASK_SIZE } from '../notes';
+import type { ChordSpec, Filters, Voicing } from '../types';
+import { isInFamily } from '../voicings/families';
+import { bestVoicings } from '../voicings/findVoicings';
+import { myVoicings, starredFor } from '../voicings/mine';
+import { requiredMask } from '../voicings/position';
+import { searchAll, type Query } from '../voicings/search';
+import type { Idiom, Scene, Way } from './idioms';
+import { isKind, profileOf, type Profile } from './profiles';
 import type { StyleRules } from './styles';
 
 /** Beside a pin, how many more shapes are weighed: of any kind, and on the pin's own strings. */
 const AFTER_PIN = { any: 40, alike: 20 };
 /** Each different set of pinned strings is another search for every chord. */
 const MAX_LEADS = 2;
+/** A shape with a worse score is not worth an idiom, and a chord that has none costs this. */
+const BEYOND_IDIOM = 9;
 
-export type Setting = {
-  pitches: readonly number[];
-  filters: Partial<Filters>;
-  rules: StyleRules;
-  pins: Grip[];
-};
+export type Setting = Scene & { filters: Filters; rules: StyleRules };
 
-const isAdjacent = (frets: Frets): boolean =>
-  /^x*o+x*$/.test(frets.map((fret) => (fret === null ? 'x' : 'o')).join(''));
+const isAdjacent = ({ low, top, voices }: Profile): boolean => top - low + 1 === voices;
 
-/** The fewest voices that can play every chord, or as many as a pin has. */
-export function voicesFor(chords: ChordSpec[], pins: Grip[]): number {
-  return Math.max(
-    3,
-    pins[0]?.voices ?? 0,
-    ...chords.map((chord) => MASK_SIZE[requiredMask(chord)]),
+/** The best shapes that meet the player's filters and each of `ways`. */
+function find(
+  count: number,
+  chord: ChordSpec,
+  { pitches, filters }: Setting,
+  ...ways: Way[]
+): Profile[] {
+  const asked: Partial<Query> = Object.assign({}, ...ways.map(({ query }) => query));
+  const query: Query = {
+    ...filters,
+    ...asked,
+    minFret: Math.max(filters.minFret, asked.minFret ?? 0),
+    maxStretch: Math.min(filters.maxStretch, asked.maxStretch ?? Infinity),
+    rootInBass: filters.rootInBass || !!asked.rootInBass,
+    strings: filters.strings ?? asked.strings ?? null,
+    family: filters.family ?? asked.family ?? null,
+  };
+  const tests = ways.flatMap(({ allows }) => allows ?? []);
+  const passes = (voicing: Voicing): boolean =>
+    (!asked.family ||
+      asked.family === query.family ||
+      isInFamily(asked.family, voicing, chord, pitches)) &&
+    (tests.length === 0 || tests.every((test) => test(profileOf(voicing, chord, pitches))));
+  return searchAll(count, chord, pitches, query, passes).map((voicing) =>
+    profileOf(voicing, chord, pitches),
   );
 }
 
-/** Shapes of so many voices on adjacent strings, with as many of the chord's tones as they can hold. */
-export function closeVoicings(
-  chord: ChordSpec,
-  voices: number,
-  { pitches, filters, rules, pins }: Setting,
-): Voicing[] {
-  const tones = Math.min(
-    voices,
-    Math.max(MASK_SIZE[requiredMask(chord)], Math.min(chord.tones.length, 3)),
-  );
-  const isFull = ({ frets }: { frets: Frets }): boolean =>
-    isAdjacent(frets) && MASK_SIZE[pitchMask(soundingPitches(frets, pitches))] >= tones;
+/** Shapes on adjacent strings, with as many voices as a pin has, or else the fewest that can play every chord. */
+function closeProfiles(chord: ChordSpec, setting: Setting): Profile[] {
+  const { pitches, rules, pins, chords } = setting;
+  const needed = (other: ChordSpec): number => MASK_SIZE[requiredMask(other)];
+  const voices = Math.max(3, pins[0]?.voices ?? 0, ...chords.map(needed));
+  const tones = Math.min(voices, Math.max(needed(chord), Math.min(chord.tones.length, 3)));
+  const close: Way = {
+    query: { voices },
+    allows: (profile) => isAdjacent(profile) && profile.tones >= tones,
+  };
   // Close voices are muddy on the bass strings, so they go there only after a pin.
   const lowest = Math.max(0, Math.min(pitches.length - voices - 1, pins[0]?.low ?? Infinity));
-  const find = (query: Partial<Filters>): Voicing[] =>
-    search(chord, pitches, query, listAll(rules.options, isFull), voices);
-  const high = find({ strings: [lowest, pitches.length - 1], ...filters });
-  return high.length > 0 ? high : find(filters);
+  const high = find(rules.options, chord, setting, close, {
+    query: { strings: [lowest, pitches.length - 1] },
+  });
+  return high.length > 0 ? high : find(rules.options, chord, setting, close);
 }
 
 /** The shapes of a style. Unlike the list on screen, they include those with strings left out. */
-export function styleVoicings(
-  chord: ChordSpec,
-  { pitches, filters, rules, pins }: Setting,
-): Voicing[] {
-  const query = {
-    ...rules.query,
-    ...filters,
-    rootInBass: !!(rules.query.rootInBass || filters.rootInBass),
-  };
-  query.family ??= rules.query.family;
-  const hasGrip = query.family ? FAMILY_RULES[query.family].hasGrip : undefined;
-  const passes = (voicing: Voicing): boolean =>
-    (hasGrip?.(voicing) ?? true) && (rules.allows?.(gripFor(voicing, chord, pitches)) ?? true);
-  const find = (count: number, more?: Partial<Filters>, voices?: number): Voicing[] =>
-    search(
-      chord,
-      pitches,
-      { ...query, ...more },
-      listAll(count, () => true, passes),
-      voices,
-    );
-  if (pins.length === 0) return find(rules.options);
-
+export function styleProfiles(chord: ChordSpec, setting: Setting, ...ways: Way[]): Profile[] {
+  const { rules, pins } = setting;
+  if (rules.leadsVoices) return closeProfiles(chord, setting);
+  if (pins.length === 0) return find(rules.options, chord, setting, rules, ...ways);
   const leads = [
     ...new Map(pins.map((pin) => [`${pin.low} ${pin.top} ${pin.voices}`, pin])).values(),
   ];
   const alike = leads.slice(0, MAX_LEADS).flatMap((pin) => {
-    const minFret = Math.max(query.minFret ?? 0, Number(isKind(pin, 'movable')));
-    return find(
-      AFTER_PIN.alike,
-      { strings: filters.strings ?? [pin.low, pin.top], minFret },
-      pin.voices,
-    );
+    const query = {
+      strings: [pin.low, pin.top] as const,
+      voices: pin.voices,
+      minFret: Number(isKind(pin, 'movable')),
+    };
+    return find(AFTER_PIN.alike, chord, setting, { query }, rules, ...ways);
   });
-  const any = find(AFTER_PIN.any);
-  return [
-    ...any,
-    ...alike.filter((own) => !any.some(({ frets }) => isSameShape(frets, own.frets))),
-  ];
+  const any = find(AFTER_PIN.any, chord, setting, rules, ...ways);
+  const isNew = ({ form, voicing }: Profile): boolean =>
+    !any.some((other) => other.form === form && other.voicing.baseFret === voicing.baseFret);
+  return [...any, ...alike.filter(isNew)];
 }
 
-/** Empty only if the chord has no voicing at all. */
-export function orAny(
-  voicings: Voicing[],
-  chord: ChordSpec,
-  { pitches, filters, rules }: Setting,
-): Voicing[] {
-  return voicings.length > 0 ? voicings : bestVoicings(rules.options, chord, pitches, filters);
+/** The way of an idiom that gives the song's chords the best shapes. */
+function bestWay(idiom: Idiom, setting: Setting): Way | undefined {
+  const ways = idiom.ways(setting);
+  if (ways.length === 0 || (ways.length === 1 && !idiom.worth)) return ways[0];
+  const bound = setting.chords.filter((chord) => idiom.binds(chord, setting.pitches));
+  const costOf = (...way: Way[]): number =>
+    bound.reduce((sum, chord) => {
+      const score = find(1, chord, setting, ...way).at(0)?.voicing.score ?? Infinity;
+      // To keep the idiom in one more chord outweighs any difference of score.
+      return sum + (score < BEYOND_IDIOM ? score : 2 * BEYOND_IDIOM);
+    }, 0);
+  const costs = ways.map((way) => costOf(way));
+  const least = Math.min(...costs);
+  return idiom.worth && least > costOf() + idiom.worth(setting.pitches) * bound.length
+    ? undefined
+    : ways[costs.indexOf(least)];
+}
+
+/** Makes the list of shapes that the solver weighs for a chord. It is empty only if the chord has no voicing at all. */
+export function createOptions(setting: Setting): (chord: ChordSpec) => Profile[] {
+  const { pitches, filters, rules } = setting;
+  const idioms = (rules.idioms ?? []).map((idiom) => ({ idiom, way: bestWay(idiom, setting) }));
+  return (chord) => {
+    const way = idioms.find((chosen) => chosen.way && chosen.idiom.binds(chord, pitches))?.way;
+    const [mine] = rules.usesMine ? myVoicings(chord, pitches, filters) : [];
+    // A star outweighs the style, but gives way to a family that a pin has chosen. One that is only slid here gives way to both.
+    const family =
+      way?.query.family ??
+      (starredFor(chord, filters.mine).includes(mine) ? null : rules.query.family);
+    if (mine && (!family || isInFamily(family, mine, chord, pitches)))
+      return [profileOf(mine, chord, pitches)];
+
+    const idiomatic = way
+      ? styleProfiles(chord, setting, way).filter(({ voicing }) => voicing.score < BEYOND_IDIOM)
+      : [];
+    const styled = idiomatic.length > 0 ? idiomatic : styleProfiles(chord, setting);
+    const isNarrowed = !!(rules.query.family ?? rules.leadsVoices);
+    return styled.length > 0 || !isNarrowed
+      ? styled
+      : bestVoicings(rules.options, chord, pitches, filters).map((voicing) =>
+          profileOf(voicing, chord, pitches),
+        );
+  };
 }

@@ -1,9 +1,11 @@
+import { isSameShape } from '../shapes';
+import type { ChordSpec, Filters, Voicing } from '../types';
+import { myVoicings } from '../voicings/mine';
 import { acceptedFingerings } from './acceptedFingerings';
-import type { Voicing } from '../types';
 import { settleLoop } from './settle';
 
 /** What keeping one fingertip down through one change is worth, in a fingering's effort. */
-const HELD_REWARD = 16;
+const HELD_REWARD = 30;
 
 /** Whether a fingertip, and not a barre, plays this string. */
 export function isFingertip({ fingers }: Voicing, string: number): boolean {
@@ -21,26 +23,54 @@ function fingertipsHeld(from: Voicing, to: Voicing): number {
   return held;
 }
 
-/** Gives each shape of a song the one fingering that best keeps common notes down. */
-export function refinger(voicings: Voicing[]): Voicing[] {
+type Played = { chord: ChordSpec; voicing: Voicing; ownFingers?: boolean; onlyHere?: boolean };
+
+/**
+ * Gives each shape of a song the one fingering that best keeps common notes down. Fingers that the
+ * player set, in this song or on a starred shape, stay.
+ */
+export function refinger(
+  steps: Played[],
+  pitches: readonly number[],
+  filters: Filters,
+  keepsUsual = false,
+): Voicing[] {
+  const keys = new Map(steps.map(({ voicing }) => [voicing, '']));
+  keys.forEach((_, voicing) => keys.set(voicing, voicing.frets.join()));
+  const given = new Map(
+    steps.flatMap(({ voicing, ownFingers, onlyHere }) =>
+      ownFingers && !onlyHere ? [[keys.get(voicing)!, voicing]] : [],
+    ),
+  );
+
+  function choicesFor({
+    chord,
+    voicing,
+    ownFingers,
+  }: Played): { voicing: Voicing; effort: number }[] {
+    const isSame = ({ frets }: Voicing): boolean => isSameShape(frets, voicing.frets);
+    const fixed = ownFingers
+      ? voicing
+      : (given.get(keys.get(voicing)!) ?? myVoicings(chord, pitches, filters).find(isSame));
+    const accepted = fixed
+      ? []
+      : acceptedFingerings(voicing.frets, filters.thumb).slice(0, keepsUsual ? 1 : undefined);
+    if (accepted.length === 0) return [{ voicing: fixed ?? voicing, effort: 0 }];
+    return accepted.map(({ fingers, barres, effort }) => ({
+      voicing: { ...voicing, fingers, barres },
+      effort,
+    }));
+  }
+
   const places = new Map<string, number>();
-  const options: { voicing: Voicing; effort: number }[][] = [];
-  const seen = new Map<Voicing, number>();
-  const order = voicings.map((voicing) => {
-    if (seen.has(voicing)) return seen.get(voicing)!;
-    const key = voicing.frets.join();
-    if (!places.has(key)) {
-      const accepted = acceptedFingerings(voicing.frets).map(({ fingers, barres, effort }) => ({
-        voicing: { ...voicing, fingers, barres },
-        effort,
-      }));
-      places.set(key, options.push(accepted.length > 0 ? accepted : [{ voicing, effort: 0 }]) - 1);
-    }
-    seen.set(voicing, places.get(key)!);
+  const options: ReturnType<typeof choicesFor>[] = [];
+  const order = steps.map((step) => {
+    const key = keys.get(step.voicing)! + (step.ownFingers ? ` ${step.voicing.fingers}` : '');
+    if (!places.has(key)) places.set(key, options.push(choicesFor(step)) - 1);
     return places.get(key)!;
   });
   const chosen = settleLoop({
-    unknowns: options.map((own) => own.map(({ effort }) => effort)),
+    unknowns: options.map((choices) => choices.map(({ effort }) => effort)),
     order,
     pairCost: (one, option, other, otherOption) =>
       -HELD_REWARD *

@@ -1,82 +1,118 @@
-import { hasWideBarre, spanOf } from '../shapes';
-import type { Filters, Style } from '../types';
+import { LITTLE } from '../fingers';
+import type { ChordSpec, Filters, Style } from '../types';
 import { CHANGE_WEIGHT, SHAPE_WEIGHT, type ChangeWeights } from './changeWeights';
-import { isKind, KINDS, type Grip } from './grips';
+import { BARRE_LEADS, ONE_POWER_GRIP, RINGING_TOP, STRAIGHT_BARRE, type Idiom } from './idioms';
+import { hasHighGap, isFarFromBarre, isKind, isStretched, KINDS, type Profile } from './profiles';
 
 export type StyleRules = {
   /** The search for its shapes, and a test of each. A chord that has none takes any shape. */
   query: Partial<Filters>;
-  allows?: (grip: Grip) => boolean;
+  allows?: (profile: Profile) => boolean;
   /** How many shapes of each chord it weighs. */
   options: number;
-  shapeCost: (grip: Grip) => number;
+  shapeCost: (profile: Profile) => number;
   change: Partial<ChangeWeights>;
   /** How much a change between two free shapes counts. At full weight a song sticks in one odd kind. */
   pull: number;
+  /** What its chords have in common through a song. */
+  idioms?: Idiom[];
+  /** A chord's starred shape is the one that it takes. */
+  usesMine?: boolean;
+  /** Each shape has the fingers that it is first taught with, whatever comes next. */
+  keepsUsualFingers?: boolean;
+  /** Its shapes take after the pins. */
+  followsPins?: boolean;
   /** Every chord has as many voices, on adjacent strings, and may take a new shape each time. */
   leadsVoices?: boolean;
+  /** Without pins it is content with voicing 1, and never moves more than that would. */
+  startsFromFirst?: boolean;
 };
 
-const scoreCost = ({ voicing }: Grip): number => voicing.score * SHAPE_WEIGHT.perPointOfScore;
+const scoreCost = ({ voicing }: Profile): number => voicing.score * SHAPE_WEIGHT.perPointOfScore;
 
 /** A shape's own cost when it follows a pin. */
-export function costAfterPin(grip: Grip): number {
+export function costAfterPin(profile: Profile): number {
   return KINDS.reduce(
-    (sum, kind, bit) => sum + ((grip.kinds >> bit) & 1) * SHAPE_WEIGHT[`${kind}Alone`],
-    scoreCost(grip),
+    (sum, kind, bit) => sum + ((profile.kinds >> bit) & 1) * SHAPE_WEIGHT[`${kind}Alone`],
+    scoreCost(profile),
   );
 }
 
 /** Counted from the highest, as guitarists do: 6 is the low E. */
-const bassString = ({ voicing, low }: Grip): number => voicing.frets.length - low;
+const lowestStringNumber = ({ voicing, low }: Profile): number => voicing.frets.length - low;
 
-/** A barre with the bass three frets above it, as in the C and G shapes. */
-const isFarFromBarre = ({ voicing, low }: Grip): boolean =>
-  voicing.frets[low]! - voicing.baseFret >= 3 && hasWideBarre(voicing);
+/** For a shape that a player would sooner move the hand than take. */
+const AWKWARD = 2.5;
 
-/** A muted string that the finger on the bass note cannot damp, as in `x54x35`. */
-const hasHighGap = ({ voicing, low, top }: Grip): boolean =>
-  voicing.frets.slice(low + 2, top).includes(null);
+const USUAL = { query: {}, options: 6, shapeCost: scoreCost, change: CHANGE_WEIGHT, pull: 0.1 };
 
 export const STYLE_RULES: Record<Style, StyleRules> = {
-  familiar: { query: {}, options: 6, shapeCost: scoreCost, change: CHANGE_WEIGHT, pull: 0.1 },
+  familiar: {
+    ...USUAL,
+    idioms: [ONE_POWER_GRIP, BARRE_LEADS, STRAIGHT_BARRE],
+    usesMine: true,
+    followsPins: true,
+    startsFromFirst: true,
+  },
   easy: {
+    ...USUAL,
     query: { family: 'easy' },
-    options: 6,
-    shapeCost: (grip) =>
-      scoreCost(grip) + 0.3 * grip.voicing.baseFret + 0.6 * Number(isKind(grip, 'innerMute')),
-    change: { movement: 0.05, commonNote: -0.2 },
-    pull: 0.5,
+    // A child does best low on the neck, on the top strings, and without the little finger.
+    shapeCost: (profile) =>
+      scoreCost(profile) +
+      0.6 * profile.voicing.baseFret +
+      AWKWARD *
+        (Number(profile.voicing.fingers.includes(LITTLE)) +
+          Number(profile.voicing.frets.at(-2) === null)),
+    keepsUsualFingers: true,
+    usesMine: true,
+  },
+  ringing: {
+    ...USUAL,
+    idioms: [RINGING_TOP],
+    shapeCost: (profile) =>
+      scoreCost(profile) + AWKWARD * (2 * Number(isStretched(profile)) - profile.tones),
   },
   barre: {
     query: { family: 'movable', rootInBass: true },
     options: 8,
     // Players jump between the E and A shapes sooner than stay put in a C or G shape.
-    shapeCost: (grip) =>
-      0.5 * scoreCost(grip) -
-      1.5 * Number(isKind(grip, 'fullBarre')) +
-      2.5 * Number(isFarFromBarre(grip)),
-    change: { shift: 0.18, movement: 0.02 },
+    shapeCost: (profile) =>
+      0.5 * scoreCost(profile) -
+      1.5 * Number(isKind(profile, 'fullBarre')) +
+      AWKWARD * Number(isFarFromBarre(profile)),
+    change: { shift: 0.18 },
     pull: 1,
   },
   jazz: {
     query: { family: 'movable', rootInBass: true },
-    allows: (grip) => grip.voices <= 4 && bassString(grip) >= 5,
+    allows: (profile) => profile.voices <= 4 && lowestStringNumber(profile) >= 5,
     options: 8,
-    // A comping player shifts sooner than stretch over four frets.
-    shapeCost: (grip) =>
-      0.5 * scoreCost(grip) +
-      2.5 * Number(spanOf(grip.voicing.frets) > 2) +
-      1.5 * Number(hasHighGap(grip)),
-    change: { shift: 0.25, movement: 0.04, commonNote: -0.15 },
+    shapeCost: (profile) =>
+      0.5 * scoreCost(profile) +
+      AWKWARD *
+        (Number(isStretched(profile)) + Number(hasHighGap(profile)) + Number(profile.tones < 4)),
+    change: { shift: 0.25 },
     pull: 1,
   },
   closest: {
     query: {},
     options: 24,
-    shapeCost: (grip) => 0.02 * scoreCost(grip),
+    shapeCost: (profile) => 0.02 * scoreCost(profile),
     change: { movement: 1 },
     pull: 1,
     leadsVoices: true,
   },
 };
+
+/** Whether a chord that is added to a song with no pins can simply take voicing 1. */
+export function startsFromFirst(
+  style: Style,
+  chords: ChordSpec[],
+  pitches: readonly number[],
+): boolean {
+  const { startsFromFirst: starts, idioms = [] } = STYLE_RULES[style];
+  return (
+    !!starts && idioms.every((idiom) => idiom.ways({ chords, pitches, pins: [] }).length === 0)
+  );
+}

@@ -1,4 +1,4 @@
-import { bassOf, toneAt } from '../names/chord';
+import { toneAt } from '../names/chord';
 import { degreeNumber, hasUsualIntervals, plainNoteName, STANDARD_TUNING } from '../notes';
 import { bassString, soundingPitches } from '../shapes';
 import type { ChordSpec, Family, Voicing } from '../types';
@@ -22,12 +22,15 @@ function openChordOf({ frets, baseFret }: Voicing, pitches: readonly number[]): 
   return /^[CAGED]$/.test(letter) ? letter : undefined;
 }
 
-/** What a teacher would call a shape: `['E shape, fret 8']`, `['drop 2', '1st inversion']`. */
+/** `kind` is "E shape", "drop 2" or "open", if it has such a name, and `bass` is "root position" or "1st inversion". */
+export type Description = { kind?: string; place?: string; bass: string };
+
+/** What a teacher would call a shape. */
 export function describeVoicing(
   voicing: Voicing,
   chord: ChordSpec,
   pitches: readonly number[],
-): string[] {
+): Description {
   const { frets, baseFret, barres } = voicing;
   const bass = toneAt(chord, Math.min(...soundingPitches(frets, pitches)));
   const isMovable = !frets.includes(0);
@@ -37,14 +40,16 @@ export function describeVoicing(
     bass.pitchClass === chord.root &&
     openChordOf(voicing, pitches);
   const family = NAMED.find(([own]) => isInFamily(own, voicing, chord, pitches))?.[1];
-  const place = isMovable ? `fret ${baseFret}` : 'open strings';
-  const kind = openChord
-    ? `${openChord} shape, ${place}`
-    : isInFamily('open', voicing, chord, pitches)
-      ? 'open'
-      : (family ?? place);
-
-  if (bass.pitchClass === bassOf(chord)) return [kind];
-  const inversion = INVERSIONS[degreeNumber(bass.degree)];
-  return [kind, inversion ? `${inversion} inversion` : `${bass.note} in bass`];
+  const isOpen = isInFamily('open', voicing, chord, pitches);
+  const inversion = chord.tones.includes(bass) && INVERSIONS[degreeNumber(bass.degree)];
+  return {
+    kind: openChord ? `${openChord} shape` : isOpen ? 'open' : family,
+    place: isOpen ? undefined : isMovable ? `fret ${baseFret}` : 'open strings',
+    bass:
+      bass.pitchClass === chord.root
+        ? 'root position'
+        : inversion
+          ? `${inversion} inversion`
+          : `${bass.note} in bass`,
+  };
 }

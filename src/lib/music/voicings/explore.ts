@@ -1,102 +1,152 @@
+import { AT_BASE, MUTED, OPEN } from '../form';
 import { MASK_SIZE, pitchMask } from '../notes';
 import type { ChordSpec } from '../types';
+import { advance, emptyHand, type HandState } from './handState';
 import { NEVER } from './mutes';
-import { requiredMask, type Region } from './regions';
-import type { Scorer, Shape } from './score';
+import { fretsAllowed, ON_BASE, positionAt, requiredMask, type Position } from './position';
+import { createScorer, handIndex, WIDEST_GAP, type Found } from './score';
+import type { Query } from './search';
 
-/**
- * Adds to `found` the region's shapes whose cost so far is from the region's floor up to `limit`.
- * Then raises the floor to the cheapest branch that was cut.
- */
-export type Explore = (region: Region, limit: number, found: Shape[]) => void;
+/** Takes a shape, and returns the cost from which no other can be of use. That only ever falls. */
+export type OnFound = (shape: Found) => number;
 
-export function createExplorer(
+/** Walks the neck once, a position and a string at a time, and leaves each branch that reaches the ceiling. */
+export function explore(
   chord: ChordSpec,
   pitches: readonly number[],
-  scorer: Scorer,
-): Explore {
-  const { muteTree, crossingCost, voiceCost, wholeCost, handCost } = scorer;
-  const strings = pitches.length;
+  query: Query,
+  take: OnFound,
+): void {
+  const scorer = createScorer(chord, pitches, query);
+  const { muteTree, handCosts, doublingCosts, secondVoiceCosts, crossingCost, wholeCost } = scorer;
+  const [secondGaps, laterGaps] = scorer.gapCosts;
+  const onlyBass = chord.bass ?? (query.rootInBass ? chord.root : query.bass);
+  if (query.bass !== null && query.bass !== onlyBass) return;
+  const bassCosts = scorer.bassCosts.map((cost, note) =>
+    note === (onlyBass ?? note) ? cost : NEVER,
+  );
   const required = requiredMask(chord);
   const anyOf = pitchMask(chord.anyOf, chord.root) || ~0;
-  const frets: (number | null)[] = pitches.map(() => null);
+  const allowed = fretsAllowed(chord, pitches, query);
+  const last = pitches.length - 1;
+  const firstHeld = pitches.length - (query.top?.length ?? 0);
+  let ceiling = NEVER;
+  let [baseFret, belowBase, handAt, baseCode] = [0, 0, 0, OPEN];
+  let position: Position;
 
-  return (region, limit, found) => {
-    const { position, bass, bassString, floor } = region;
-    const { baseFret, choices, reach, lastAtBase } = position;
-    const baseBit = 1 << baseFret;
-    const bassFret = bass - pitches[bassString];
-    const bassBit = 1 << (bass % 12);
-    const handFor = (used: number): number =>
-      handCost(baseFret, 31 - Math.clz32(used | baseBit), (used & 1) === 1);
-    let nextFloor = NEVER;
+  function arrive(
+    form: number,
+    mask: number,
+    hand: HandState,
+    bassPlace: number,
+    bound: number,
+  ): void {
+    const bass = bassPlace >> 3;
+    const rest = wholeCost(form, mask, baseFret, hand.reach >> 1, bass - pitches[bassPlace & 7]);
+    if (bound + rest < ceiling && mask & anyOf)
+      ceiling = take({ form, baseFret, bass, cost: bound + rest - hand.leastCost });
+  }
 
-    // `mask` holds the pitch classes chosen so far, and `used` one bit for each fret, so bit 0
-    // means an open string and the highest bit is the top of the hand. Calls are dear without a JIT,
-    // so each branch is tested before it is entered.
-    function visit(
-      string: number,
-      muteNode: number,
-      mask: number,
-      used: number,
-      hand: number,
-      spent: number,
-      previous: number,
-      voices: number,
-    ): void {
-      if (string === strings) {
-        const cost = spent + hand + muteTree[muteNode];
-        if (cost < floor || !(mask & anyOf)) return;
-        const whole = wholeCost(frets, mask, baseFret, 31 - Math.clz32(used), bassFret);
-        found.push({ frets: frets.slice(), baseFret, bass, cost: cost + whole });
-        return;
-      }
-      const next = string + 1;
-      const isBass = string === bassString;
-      const options = choices[string];
+  // `mask` holds the pitch classes so far, and `bassPlace` is eight times the lowest pitch plus its
+  // string. `spent` is the cost of the voices alone. Calls are dear without a JIT, so each branch
+  // is tested before it is entered.
+  function visit(
+    string: number,
+    muteNode: number,
+    form: number,
+    mask: number,
+    hand: HandState,
+    bassPlace: number,
+    previous: number,
+    spent: number,
+  ): void {
+    const next = string + 1;
+    const lacking = (required | ON_BASE) & ~mask;
+    // The strings above this one cannot supply these, nor more tones than there are of them.
+    const neededNow = lacking & ~position.reach[next];
+    const isTight = MASK_SIZE[lacking & 0xfff] > last - string;
+    const belowAllToCome = (position.lowest[next] << 3) + 7;
+    // A later string may yet sound lower, and be a better bass, but then the voices cross.
+    let bassCost = mask === 0 ? 0 : bassCosts[(bassPlace >> 3) % 12];
+    if (bassPlace > belowAllToCome && bassCost > crossingCost) bassCost = crossingCost;
+    const leastMutes = muteTree[2 * muteNode];
+
+    if (spent + leastMutes < ceiling) {
+      const codes = position.choices[string];
       const open = pitches[string];
-      const unreachable = required & ~reach[next] & ~bassBit;
-      const needsBase = string >= lastAtBase && !(used & baseBit);
-      const sounded = spent + muteTree[2 * muteNode];
-      // A string that sounds below the bass string makes the voices cross further on.
-      const owed = string < bassString ? crossingCost : 0;
-      // Of two strings that share the lowest pitch, the lower one is the bass.
-      const lowest = string < bassString ? bass + 1 : bass;
+      const isSecond = next - MASK_SIZE[muteNode] === 1;
+      for (let at = 0, count = codes.length; at < count; at++) {
+        const code = codes[at];
+        const pitch = code === OPEN ? open : open + belowBase + code;
+        const note = pitch % 12;
+        const gained = code === baseCode ? (1 << note) | ON_BASE : 1 << note;
+        if (neededNow & ~gained || (isTight && !(lacking & (1 << note)))) continue;
 
-      for (let at = 0; at < options.length && sounded < NEVER; at++) {
-        const fret = options[at];
-        const pitch = open + fret;
-        if (isBass ? pitch !== bass : pitch < lowest) continue;
-        const nowMask = mask | (1 << (pitch % 12));
-        if (unreachable & ~nowMask || (needsBase && fret !== baseFret)) continue;
-        if (MASK_SIZE[required & ~nowMask] > strings - next) continue;
-        const nowUsed = used | (1 << fret);
-        const nowHand = (fret === 0 ? nowUsed !== used : 1 << fret > used)
-          ? handFor(nowUsed)
-          : hand;
-        const voice = voices > 0 ? voiceCost(pitch, mask, previous, voices) : 0;
-        const bound = sounded + nowHand + voice + owed;
-        if (bound < limit) {
-          frets[string] = fret;
-          visit(next, 2 * muteNode, nowMask, nowUsed, nowHand, spent + voice, pitch, voices + 1);
-        } else if (bound < nextFloor) nextFloor = bound;
+        let voices = spent;
+        if (mask !== 0) {
+          voices += isSecond
+            ? secondGaps[pitch - previous] + secondVoiceCosts[note]
+            : laterGaps[pitch - previous];
+          if (mask & (1 << note)) voices += doublingCosts[note];
+        }
+        let nowBass = bassPlace;
+        let nowBassCost = bassCost;
+        if (pitch < bassPlace >> 3) {
+          nowBass = (pitch << 3) | string;
+          nowBassCost =
+            nowBass > belowAllToCome && bassCosts[note] > crossingCost
+              ? crossingCost
+              : bassCosts[note];
+        }
+        const nowHand = hand.next[code] ?? advance(hand, code);
+        const bound =
+          leastMutes + voices + handCosts[handAt + nowHand.reach] + nowHand.leastCost + nowBassCost;
+        if (bound >= ceiling) continue;
+        if (string === last) arrive((form << 4) | code, mask | gained, nowHand, nowBass, bound);
+        else
+          visit(
+            next,
+            2 * muteNode,
+            (form << 4) | code,
+            mask | gained,
+            nowHand,
+            nowBass,
+            pitch - WIDEST_GAP,
+            voices,
+          );
       }
-
-      if (
-        isBass ||
-        needsBase ||
-        unreachable & ~mask ||
-        MASK_SIZE[required & ~mask] > strings - next
-      )
-        return;
-      const bound = spent + hand + muteTree[2 * muteNode + 1];
-      if (bound < limit) {
-        frets[string] = null;
-        visit(next, 2 * muteNode + 1, mask, used, hand, spent, previous, voices);
-      } else if (bound < nextFloor) nextFloor = bound;
     }
 
-    visit(0, 1, 0, 1 << bassFret, handFor(1 << bassFret), scorer.bassCost(bass), 0, 0);
-    region.floor = nextFloor;
-  };
+    if (neededNow || isTight || string >= firstHeld) return;
+    const bound =
+      spent +
+      muteTree[2 * muteNode + 1] +
+      handCosts[handAt + hand.reach] +
+      hand.leastCost +
+      bassCost;
+    if (bound >= ceiling) return;
+    if (string === last) arrive(form << 4, mask, hand, bassPlace, bound);
+    else
+      visit(
+        next,
+        2 * muteNode + 1,
+        form << 4,
+        mask,
+        hand.next[MUTED] ?? advance(hand, MUTED),
+        bassPlace,
+        previous,
+        spent,
+      );
+  }
+
+  if (MASK_SIZE[required] > pitches.length) return;
+  const hand = emptyHand(query.thumb);
+  for (baseFret = query.minFret; baseFret <= query.maxFret; baseFret++) {
+    handAt = handIndex(baseFret, 0, false);
+    belowBase = baseFret - AT_BASE;
+    baseCode = baseFret === 0 ? OPEN : AT_BASE;
+    if (handCosts[handAt] + muteTree[1] >= ceiling) return;
+    position = positionAt(baseFret, query.maxStretch, allowed, pitches);
+    if (!((required | ON_BASE) & ~position.reach[0])) visit(0, 1, 0, 0, hand, NEVER, 0, 0);
+  }
 }

@@ -1,9 +1,12 @@
+import { THUMB } from '../fingers';
+import { bassOf } from '../names/chord';
 import { MASK_SIZE, pitchMask } from '../notes';
-import { hasWideBarre, soundingPitches, spanOf } from '../shapes';
+import { soundingPitches, spanOf } from '../shapes';
 import type { ChordSpec, Family, Filters, Frets, Voicing } from '../types';
+import { requiredMask } from './position';
 
 const OPEN_POSITION_FRETS = 4;
-const EASY_SPAN = 2;
+const [EASY_SPAN, EASY_FINGERS] = [2, 3];
 
 /** The notes of a shape, lowest first, and the chord that they are to be. */
 type Notes = { frets: Frets; rising: number[]; chord: ChordSpec };
@@ -16,7 +19,7 @@ type Rule = {
   /** Whether the chord can have such shapes at all. */
   suits?: (chord: ChordSpec) => boolean;
   hasNotes: (notes: Notes) => boolean;
-  hasGrip?: (voicing: Voicing) => boolean;
+  hasFingers?: (voicing: Voicing) => boolean;
 };
 
 /** The root, 3rd and 7th (or 6th) as pitch classes, or 0 if the chord needs any other tone. */
@@ -31,7 +34,9 @@ function shellOf({ tones, root, required }: ChordSpec): number {
 /** Raised an octave, the bass lands just above voice `over` of a chord in close order. */
 const dropped = (over: number): Rule => ({
   voices: 4,
-  suits: ({ tones, required }) => tones.length >= 4 && required.length <= 4,
+  suits: (chord) =>
+    MASK_SIZE[pitchMask(chord.intervals, chord.root) | requiredMask(chord)] >= 4 &&
+    MASK_SIZE[requiredMask(chord)] <= 4,
   hasNotes: ({ rising }) =>
     rising[3] - rising[1] < 12 &&
     rising[over] < rising[0] + 12 &&
@@ -46,8 +51,14 @@ export const FAMILY_RULES: Record<Family, Rule> = {
   },
   easy: {
     narrow: ({ maxStretch }) => ({ maxStretch: Math.min(maxStretch, EASY_SPAN) }),
-    hasNotes: ({ frets }) => spanOf(frets) <= EASY_SPAN,
-    hasGrip: (voicing) => !hasWideBarre(voicing),
+    hasNotes({ frets, rising }) {
+      const first = frets.findIndex((fret) => fret !== null);
+      const isUnbroken = !frets.slice(first, first + rising.length).includes(null);
+      return (
+        isUnbroken && frets.filter(Boolean).length <= EASY_FINGERS && spanOf(frets) <= EASY_SPAN
+      );
+    },
+    hasFingers: ({ barres, fingers }) => barres.length === 0 && !fingers.includes(THUMB),
   },
   movable: {
     narrow: ({ minFret }) => ({ minFret: Math.max(minFret, 1) }),
@@ -68,7 +79,8 @@ export const FAMILY_RULES: Record<Family, Rule> = {
   },
   shell: {
     voices: 3,
-    suits: (chord) => shellOf(chord) !== 0,
+    suits: (chord) =>
+      shellOf(chord) !== 0 && chord.anyOf.length === 0 && bassOf(chord) === chord.root,
     hasNotes: ({ rising, chord }) =>
       rising[0] % 12 === chord.root && pitchMask(rising) === shellOf(chord),
   },
@@ -97,18 +109,13 @@ export function isInFamily(
 ): boolean {
   return (
     hasNotesOf(family, voicing.frets, chord, pitches) &&
-    (FAMILY_RULES[family].hasGrip?.(voicing) ?? true)
+    (FAMILY_RULES[family].hasFingers?.(voicing) ?? true)
   );
 }
 
-/** The families that a chord can have: a triad has no shells. */
-export function familiesOf(chord: ChordSpec): Family[] {
-  return (Object.keys(FAMILY_RULES) as Family[]).filter(
-    (family) => FAMILY_RULES[family].suits?.(chord) ?? true,
-  );
-}
+export const FAMILIES = Object.keys(FAMILY_RULES) as Family[];
 
-/** A chosen family applies only while the chord can have it. */
+/** A chosen family applies only while the chord can have it: a triad has no shells. */
 export function familyFor(chord: ChordSpec | null, chosen: Family | null): Family | null {
-  return chord && chosen && familiesOf(chord).includes(chosen) ? chosen : null;
+  return chord && chosen && (FAMILY_RULES[chosen].suits?.(chord) ?? true) ? chosen : null;
 }

@@ -1,19 +1,30 @@
 import fc from 'fast-check';
-import { chord, ROOTS, SEVEN_STRING, shape, STANDARD } from '../../../../scripts/accuracy/cases';
 import {
+  chord,
+  readTable,
+  ROOTS,
+  SEVEN_STRING,
+  shape,
+  STANDARD,
+} from '../../../../scripts/accuracy/cases';
+import { dotted } from '../../wording';
+import {
+  bestVoicings,
   describeVoicing,
   familiesOf,
-  toneAt,
-  voicingOf,
+  familyFor,
   findVoicings,
   fingerShape,
   formatShape,
   relaxLimits,
   soundingPitches,
+  toneAt,
+  voicingOf,
 } from '..';
 import { easiestFingering, UNTAUGHT } from '../fingers';
-import { costShape, createScorer, finishShape } from './score';
-import { byRank, listIdeas } from './shortlist';
+import { createFinisher } from './finish';
+import { costShape, createScorer } from './score';
+import { listIdeas } from './shortlist';
 
 /** The rules as the docs state them, written without the search's code. */
 function keepsRules(
@@ -141,16 +152,16 @@ function everyShape(spec, pitches, filters) {
     .filter((shape) => keepsRules(shape, spec, pitches, filters));
 }
 
+/** Gives the list every shape, with no ceiling. */
 function searchExhaustively(spec, pitches, filters) {
   const scorer = createScorer(spec, pitches);
-  const { offer, result } = listIdeas(60, spec);
-  const queue = everyShape(spec, pitches, filters)
-    .map((frets) => finishShape(costShape(frets, pitches, scorer), scorer))
-    .sort(byRank);
-  while (queue.length > 0) {
-    const again = offer(queue.shift());
-    if (again) queue.splice(0, queue.length, ...[again, ...queue].sort(byRank));
-  }
+  const { take, result } = listIdeas(
+    60,
+    spec,
+    pitches.length,
+    createFinisher(pitches.length, false),
+  );
+  for (const frets of everyShape(spec, pitches, filters)) take(costShape(frets, pitches, scorer));
   return result();
 }
 
@@ -172,7 +183,9 @@ function isMember(family, frets, spec, pitches) {
     open: () => frets.includes(0) && Math.max(...fretted) <= 4,
     easy: () =>
       Math.max(...fretted) - Math.min(...fretted) <= 2 &&
-      fingerShape(frets).barres.every((barre) => barre.toString - barre.fromString < 2),
+      fretted.length <= 3 &&
+      /^x*o+x*$/.test(frets.map((fret) => (fret === null ? 'x' : 'o')).join('')) &&
+      fingerShape(frets).barres.length === 0,
     movable: () => !frets.includes(0),
     triad: () =>
       spec.tones.length === 3 &&
@@ -212,7 +225,7 @@ test.each(ROOTS)(
         expect(
           found.every(({ baseFret }, at) => at === 0 || baseFret >= found[at - 1].baseFret),
         ).toBe(true);
-        if (wanted.size > 0) expect(familiesOf(spec)).toContain(family);
+        expect(familiesOf(spec, pitches, filters).includes(family)).toBe(wanted.size > 0);
         members += wanted.size;
       }
     };
@@ -242,22 +255,23 @@ test('a bass note binds the list', () => {
 });
 
 test.each([
-  ['C', '8-10-10-9-8-8', 'E shape, fret 8'],
-  ['C', 'x35553', 'A shape, fret 3'],
+  ['C', '8-10-10-9-8-8', 'E shape · fret 8 · root position'],
+  ['C', 'x35553', 'A shape · fret 3 · root position'],
   ['C', '032010', 'open · 1st inversion'],
-  ['G', 'xxx787', 'triad · 2nd inversion'],
-  ['G7', '3x34xx', 'shell'],
-  ['G7', 'xx3433', 'drop 2 · 3rd inversion'],
-  ['G7', '3x343x', 'drop 3'],
+  ['G', 'xxx787', 'triad · fret 7 · 2nd inversion'],
+  ['G7', '3x34xx', 'shell · fret 3 · root position'],
+  ['G7', 'xx3433', 'drop 2 · fret 3 · 3rd inversion'],
+  ['G7', '3x343x', 'drop 3 · fret 3 · root position'],
 ])('%s as %s is described as "%s"', (name, frets, words) => {
-  expect(describeVoicing(voicingOf(shape(frets)), chord(name), STANDARD).join(' · ')).toBe(words);
+  const { kind, place, bass } = describeVoicing(voicingOf(shape(frets)), chord(name), STANDARD);
+  expect(dotted(kind, place, bass)).toBe(words);
 });
 
 test('the pruned search returns what an exhaustive one would', () => {
   const check = (spec, pitches, filters) => {
-    expect(findVoicings(spec, pitches, filters)).toEqual(
-      searchExhaustively(spec, pitches, filters),
-    );
+    const all = searchExhaustively(spec, pitches, filters);
+    expect(bestVoicings(60, spec, pitches, filters)).toEqual(all);
+    expect(bestVoicings(1, spec, pitches, filters)).toEqual(all.slice(0, 1));
   };
   const qualities = ['', 'm', '5', '7', '9', '13', '7alt'];
   fc.assert(
@@ -332,4 +346,25 @@ describe('relaxing the limits', () => {
   test('gives null when nothing would help', () => {
     expect(relaxLimits(chord('C13b9#9#11b5#5'), STANDARD, from, widest)).toBeNull();
   });
+});
+
+test.each(readTable('cases/grips.tsv'))('All lists %s as %s', (name, frets) => {
+  expect(shapesOf(name)).toContain(frets);
+});
+
+test.each(ROOTS)('on %s, every inversion is listed, and the beginner has a shape', (root) => {
+  for (const quality of ['', 'm', 'dim', '7', 'maj7', 'm7', 'm7b5']) {
+    const spec = chord(root + quality);
+    const basses = findVoicings(spec, STANDARD).map(
+      ({ frets }) => Math.min(...soundingPitches(frets, STANDARD)) % 12,
+    );
+    expect(new Set(basses).size).toBe(spec.tones.length);
+  }
+  for (const quality of ['', 'm', '7'])
+    expect(familiesOf(chord(root + quality), STANDARD)).toContain('easy');
+});
+
+test('a family that can have no member is not offered', () => {
+  expect(familiesOf(chord('G7alt'), STANDARD)).not.toContain('shell');
+  expect(familyFor(chord('G7alt'), 'shell')).toBeNull();
 });

@@ -1,81 +1,53 @@
-import type { ChordSpec, Filters, Voicing } from '../types';
-import { createExplorer } from './explore';
-import { FAMILY_RULES, hasNotesOf } from './families';
-import { NEVER } from './mutes';
-import { listRegions } from './regions';
-import { createScorer, finishShape, type Candidate, type Shape } from './score';
-import { byRank, listAll, listIdeas, MAX_VOICINGS, type Shortlist } from './shortlist';
+import { degreeNumber } from '../notes';
+import { isSameShape, soundingPitches } from '../shapes';
+import type { ChordSpec, Family, Filters, Voicing } from '../types';
+import { FAMILIES } from './families';
+import { myVoicings } from './mine';
+import { queryOf, searchAll, searchIdeas, type Query } from './search';
+import { MAX_VOICINGS } from './shortlist';
 
-export const DEFAULT_FILTERS: Filters = {
-  minFret: 0,
-  maxFret: 15,
-  maxStretch: 4,
-  rootInBass: false,
-  family: null,
-  strings: null,
-  bass: null,
-};
-
-const FIRST_LIMIT = 30;
-const LIMIT_GROWTH = 1.4;
-
-/**
- * Each round raises a cost limit and finds all that is under it, so the shortlist gets shapes
- * in the order of an exhaustive search, while dearer ones are never built or fingered.
- */
-export function search(
-  chord: ChordSpec,
-  pitches: readonly number[],
-  query: Partial<Filters>,
-  shortlist: Shortlist,
-  voices?: number,
-): Voicing[] {
-  const asked = { ...DEFAULT_FILTERS, ...query };
-  const rule = asked.family ? FAMILY_RULES[asked.family] : undefined;
-  const filters = { ...asked, ...rule?.narrow?.(asked) };
-  const scorer = createScorer(chord, pitches, {
-    strings: filters.strings,
-    voices: voices ?? rule?.voices,
-  });
-  const explore = createExplorer(chord, pitches, scorer);
-  const { isLong, ceiling, wants, offer, result } = shortlist;
-  let regions = listRegions(chord, pitches, filters, scorer);
-  // Costs are small whole numbers, so an array indexed by cost is a queue with no sorting.
-  const shapes: Shape[][] = [];
-  const candidates: Candidate[][] = [];
-  const queue = (candidate?: Candidate | null | false): unknown =>
-    candidate && (candidates[candidate.cost] ??= []).push(candidate);
-
-  for (let cost = 0, limit = 0; cost < ceiling(); cost++) {
-    if (cost === limit) {
-      regions = regions.filter(({ floor }) => floor < NEVER);
-      if (regions.length === 0 && cost >= shapes.length && cost >= candidates.length) break;
-      // A long list will need nearly all that is under its ceiling, so one more round settles it.
-      limit =
-        isLong && ceiling() < Infinity
-          ? ceiling()
-          : Math.min(Math.max(FIRST_LIMIT, Math.ceil(limit * LIMIT_GROWTH)), ceiling());
-      const found: Shape[] = [];
-      regions.forEach((region) => region.floor < limit && explore(region, limit, found));
-      found.forEach((shape) => (shapes[shape.cost] ??= []).push(shape));
-    }
-    shapes[cost]?.forEach((shape) => queue(wants(shape) && finishShape(shape, scorer)));
-    candidates[cost]?.sort(byRank).forEach((candidate) => queue(offer(candidate)));
-  }
-  return result();
-}
-
-/** The best few voicings, best first, without the search for the rest. */
+/** The best few voicings, best first, without the search for the rest. The player's own lead. */
 export function bestVoicings(
   count: number,
   chord: ChordSpec,
   pitches: readonly number[],
   filters: Partial<Filters> = {},
 ): Voicing[] {
-  const { family } = filters;
-  if (!family) return search(chord, pitches, filters, listIdeas(count, chord));
-  const isMember = ({ frets }: Shape): boolean => hasNotesOf(family, frets, chord, pitches);
-  return search(chord, pitches, filters, listAll(count, isMember, FAMILY_RULES[family].hasGrip));
+  const query = queryOf(filters);
+  const mine = myVoicings(chord, pitches, query);
+  if (mine.length >= count) return mine.slice(0, count);
+  const found = (query.family ? searchAll : searchIdeas)(count, chord, pitches, query);
+  if (mine.length === 0) return found;
+  const isNew = ({ frets }: Voicing): boolean =>
+    !mine.some((starred) => isSameShape(starred.frets, frets));
+  return [...mine, ...found.filter(isNew)].slice(0, count);
+}
+
+/** A triad or a seventh chord gets its best shape over each of its tones, however dear that is. */
+function withEveryInversion(
+  voicings: Voicing[],
+  chord: ChordSpec,
+  pitches: readonly number[],
+  query: Query,
+): Voicing[] {
+  const isStacked = chord.tones.every(({ degree }) => [1, 3, 5, 7].includes(degreeNumber(degree)));
+  if (
+    !isStacked ||
+    chord.tones.length < 3 ||
+    chord.bass !== null ||
+    query.bass !== null ||
+    query.rootInBass
+  )
+    return voicings;
+  const basses = voicings.map(({ frets }) => Math.min(...soundingPitches(frets, pitches)));
+  const missing = chord.tones
+    .filter(({ pitchClass: tone }) => !basses.some((bass) => bass % 12 === tone))
+    .flatMap(({ pitchClass: bass }) => searchIdeas(1, chord, pitches, { ...query, bass }))
+    .sort((one, other) => one.score - other.score);
+  const last = voicings.at(-1)!.score;
+  // One that was only moved down the list still comes after it.
+  const placed = missing.map((voicing) => ({ ...voicing, score: Math.max(last, voicing.score) }));
+  return [...voicings.slice(0, MAX_VOICINGS - missing.length), ...placed];
 }
 
 /**
@@ -88,5 +60,17 @@ export function findVoicings(
   filters: Partial<Filters> = {},
 ): Voicing[] {
   const voicings = bestVoicings(MAX_VOICINGS, chord, pitches, filters);
-  return filters.family ? voicings.sort((one, other) => one.baseFret - other.baseFret) : voicings;
+  if (filters.family) return voicings.sort((one, other) => one.baseFret - other.baseFret);
+  return voicings.length > 0 ? withEveryInversion(voicings, chord, pitches, queryOf(filters)) : [];
+}
+
+/** The families that have a member within the limits. */
+export function familiesOf(
+  chord: ChordSpec,
+  pitches: readonly number[],
+  limits?: Partial<Filters>,
+): Family[] {
+  return FAMILIES.filter(
+    (family) => searchAll(1, chord, pitches, queryOf({ ...limits, family })).length > 0,
+  );
 }

@@ -1,7 +1,7 @@
-import { taughtFingering, type Fingering } from '../fingers';
+import { AT_BASE, formOf, hasOpenString, MUTED, OPEN } from '../form';
 import { hasUsualIntervals, MASK_SIZE, pitchMask } from '../notes';
-import { baseFretOf, bassString, soundingPitches } from '../shapes';
-import type { Barre, ChordSpec, Frets, Voicing } from '../types';
+import { baseFretOf, bassString, soundingPitches, spanOf } from '../shapes';
+import type { ChordSpec, Frets } from '../types';
 import { muteTreeFor, type StringRules } from './mutes';
 import { WEIGHT, type Weights } from './weights';
 
@@ -9,28 +9,65 @@ import { WEIGHT, type Weights } from './weights';
 const LOST_DRONE = 6;
 
 /** A legal set of notes, costed in all but its fingering. `bass` is its lowest pitch. */
-export type Shape = { frets: Frets; baseFret: number; bass: number; cost: number };
+export type Found = { form: number; baseFret: number; bass: number; cost: number };
 
-export type Candidate = { voicing: Voicing; bass: number; cost: number };
-
-/** The parts of a shape's cost. None is negative, so the sum so far bounds a search. */
-export type Scorer = {
-  bassCost: (bass: number) => number;
-  handCost: (baseFret: number, topFret: number, hasOpen: boolean) => number;
+/** The parts of a shape's cost, most as tables. None is negative, so the sum so far bounds a search. */
+export type Scorer = HandTables & {
   muteTree: number[];
   crossingCost: number;
-  /** For a note above the lowest string that sounds, given the pitch classes and the note below it. */
-  voiceCost: (pitch: number, mask: number, previous: number, voices: number) => number;
+  /** By pitch class: as the lowest note, as a repeat, and as the note straight above the lowest. */
+  bassCosts: number[];
+  doublingCosts: number[];
+  secondVoiceCosts: number[];
   /** What only the whole shape shows. `mask` holds its pitch classes. */
   wholeCost: (
-    frets: Frets,
+    form: number,
     mask: number,
     baseFret: number,
-    topFret: number,
+    span: number,
     bassFret: number,
   ) => number;
-  gripCost: (shape: Shape, fingering: Fingering) => number;
 };
+
+type HandTables = {
+  /** At `handIndex`. */
+  handCosts: number[];
+  /** By the semitones from the note below, plus `WIDEST_GAP`: for the second voice, and for later ones. */
+  gapCosts: [number[], number[]];
+};
+
+export const WIDEST_GAP = 72;
+const LAST_FRET = 24;
+
+export const handIndex = (baseFret: number, span: number, hasOpen: boolean): number =>
+  16 * baseFret + 2 * span + Number(hasOpen);
+
+const tables = new WeakMap<Weights, HandTables[]>();
+
+function buildTables(weight: Weights, hasDrones: boolean): HandTables {
+  function handCost(baseFret: number, span: number, hasOpen: boolean): number {
+    const topFret = baseFret + span;
+    let cost = baseFret * weight.position + span * weight.span;
+    if (baseFret > 9) cost += (baseFret - 9) * weight.highPosition;
+    if (span >= 3) cost += weight.thirdFretOfSpan + (span - 3) * weight.widerSpan;
+    if (hasOpen && topFret >= 4 && !hasDrones)
+      cost += weight.openAtFourthFret + (topFret > 4 ? weight.openUpTheNeck : 0);
+    return cost;
+  }
+  const gaps = (leap: number): number[] =>
+    Array.from({ length: 2 * WIDEST_GAP + 1 }, (_, at) => {
+      const gap = at - WIDEST_GAP;
+      return gap < 0 || (gap === 0 && !hasDrones) ? weight.crossing : gap > 7 ? leap : 0;
+    });
+  return {
+    handCosts: Array.from({ length: handIndex(LAST_FRET + 1, 0, false) }, (_, at) =>
+      handCost(at >> 4, (at >> 1) & 7, at % 2 === 1),
+    ),
+    gapCosts: [gaps(0), gaps(weight.leap)],
+  };
+}
+
+const PITCH_CLASSES = [...Array(12).keys()];
 
 export function createScorer(
   chord: ChordSpec,
@@ -54,30 +91,26 @@ export function createScorer(
     ? [...pitches.keys()].filter((string) => !((1 << (pitches[string] % 12)) & foreign))
     : [];
 
-  function handCost(baseFret: number, topFret: number, hasOpen: boolean): number {
-    const span = topFret - baseFret;
-    let cost = baseFret * weight.position + span * weight.span;
-    if (baseFret > 9) cost += (baseFret - 9) * weight.highPosition;
-    if (span >= 3) cost += weight.thirdFretOfSpan + (span - 3) * weight.widerSpan;
-    if (hasOpen && topFret >= 4 && !hasDrones)
-      cost += weight.openAtFourthFret + (topFret > 4 ? weight.openUpTheNeck : 0);
-    return cost;
-  }
-
-  function voiceCost(pitch: number, mask: number, previous: number, voices: number): number {
-    const bit = 1 << (pitch % 12);
-    let cost =
-      mask & bit & colours ? (bit & foreign ? weight.doubledForeignBass : weight.doubledColour) : 0;
-    if (pitch < previous || (pitch === previous && !hasDrones)) cost += weight.crossing;
-    if (voices === 1) return bit & tensions ? cost + weight.lowTension : cost;
-    return pitch - previous > 7 ? cost + weight.leap : cost;
+  function openStringCost(form: number, span: number): number {
+    let fingerRuns = 0;
+    let isSplit = false;
+    for (let shift = 4 * pitches.length - 4, before = OPEN; shift >= 0; shift -= 4) {
+      const code = (form >> shift) & 15;
+      if (code === MUTED) continue;
+      if (code !== OPEN && before === OPEN) fingerRuns++;
+      if (code === OPEN && before === AT_BASE && (((form << 4) >> shift) & 15) === AT_BASE)
+        isSplit = true;
+      before = code;
+    }
+    const cost = isSplit && span >= 2 ? weight.splitBarre : 0;
+    return fingerRuns > 2 ? cost + (fingerRuns - 2) * weight.openGap : cost;
   }
 
   function wholeCost(
-    frets: Frets,
+    form: number,
     mask: number,
     baseFret: number,
-    topFret: number,
+    span: number,
     bassFret: number,
   ): number {
     let cost =
@@ -85,98 +118,62 @@ export function createScorer(
     if (bassFret - baseFret >= 2) cost += weight.farBass;
     if (!(mask & (1 << root))) cost += weight.missingRoot;
     for (let at = 0; at < drones.length; at++) {
-      const fret = frets[drones[at]];
+      const upToDrone = form >> (4 * (pitches.length - 1 - drones[at]));
       // The bass note has a better use for its string.
-      if (fret === null || (fret > 0 && frets.findIndex((own) => own !== null) < drones[at]))
+      if ((upToDrone & 15) === MUTED || ((upToDrone & 15) !== OPEN && upToDrone > 15))
         cost += LOST_DRONE;
     }
-    if (baseFret === 0 || !frets.includes(0)) return cost;
-
-    let fingerRuns = 0;
-    let isSplit = false;
-    for (let string = 0, before = 0; string < frets.length; string++) {
-      const fret = frets[string];
-      if (fret === null) continue;
-      if (fret > 0 && before === 0) fingerRuns++;
-      if (fret === 0 && before === baseFret && frets[string + 1] === baseFret) isSplit = true;
-      before = fret;
-    }
-    if (bassFret === baseFret) cost += weight.openBesideBass;
-    if (isSplit && topFret - baseFret >= 2) cost += weight.splitBarre;
-    return fingerRuns > 2 ? cost + (fingerRuns - 2) * weight.openGap : cost;
+    if (baseFret === 0 || !hasOpenString(form)) return cost;
+    return cost + openStringCost(form, span) + (bassFret === baseFret ? weight.openBesideBass : 0);
   }
 
-  function bassCost(bass: number): number {
-    const interval = (bass - root) % 12;
-    if (chord.bass !== null || interval === 0) return 0;
+  function bassCost(note: number): number {
+    if (chord.bass !== null || note === root) return 0;
     // Leaving a drone in the bass is no excuse for an inversion.
     return (
-      (interval === 7 ? weight.fifthInBass : weight.otherInversion) +
+      (note === (root + 7) % 12 ? weight.fifthInBass : weight.otherInversion) +
       (hasDrones ? 2 * LOST_DRONE : 0)
     );
   }
+  const doublingCost = (note: number): number =>
+    (1 << note) & colours
+      ? (1 << note) & foreign
+        ? weight.doubledForeignBass
+        : weight.doubledColour
+      : 0;
 
-  function barreCost({ frets, baseFret }: Shape, { fret, fromString, toString }: Barre): number {
-    let string = fromString;
-    while (string < toString && frets[string] === fret) string++;
-    if (string === toString) return weight.flatBarre;
-    if (fret > baseFret) return weight.buriedBarre;
-    return frets.findIndex(Boolean) < fromString ? weight.barreBehindBass : weight.fullBarre;
-  }
-
-  function gripCost(shape: Shape, { barres, effort, fingers }: Fingering): number {
-    let cost = (effort * weight.effort) / 10;
-    for (let at = 0; at < barres.length; at++) cost += barreCost(shape, barres[at]);
-    if (barres.length === 0 && fingers.includes(4) && shape.frets.includes(0))
-      cost += weight.littleFingerWithOpen;
-    return cost;
-  }
-
-  const muteTree = muteTreeFor({ count: pitches.length, kind, strings, voices }, weight);
+  if (!tables.has(weight)) tables.set(weight, []);
   return {
-    bassCost,
-    handCost,
-    muteTree,
+    ...(tables.get(weight)![Number(hasDrones)] ??= buildTables(weight, hasDrones)),
+    muteTree: muteTreeFor({ count: pitches.length, kind, strings, voices }, weight),
     crossingCost: weight.crossing,
-    voiceCost,
+    bassCosts: PITCH_CLASSES.map(bassCost),
+    doublingCosts: PITCH_CLASSES.map(doublingCost),
+    secondVoiceCosts: PITCH_CLASSES.map((note) => ((1 << note) & tensions ? weight.lowTension : 0)),
     wholeCost,
-    gripCost,
   };
 }
 
 /** Costs a shape that no search has built. */
-export function costShape(frets: Frets, pitches: readonly number[], scorer: Scorer): Shape {
-  const baseFret = baseFretOf(frets);
+export function costShape(frets: Frets, pitches: readonly number[], scorer: Scorer): Found {
+  const [baseFret, span] = [baseFretOf(frets), spanOf(frets)];
+  const form = formOf(frets, baseFret);
   const notes = soundingPitches(frets, pitches);
   const bass = Math.min(...notes);
   const muteNode = frets.reduce<number>((node, fret) => 2 * node + Number(fret === null), 1);
-  const topFret = Math.max(0, ...frets.map((fret) => fret ?? 0));
-  const voices = notes
-    .slice(1)
-    .map((pitch, at) =>
-      scorer.voiceCost(pitch, pitchMask(notes.slice(0, at + 1)), notes[at], at + 1),
+  const voices = notes.slice(1).map((pitch, below) => {
+    const isRepeat = pitchMask(notes.slice(0, below + 1)) & (1 << (pitch % 12));
+    return (
+      scorer.gapCosts[Math.min(below, 1)][pitch - notes[below] + WIDEST_GAP] +
+      (isRepeat ? scorer.doublingCosts[pitch % 12] : 0) +
+      (below === 0 ? scorer.secondVoiceCosts[pitch % 12] : 0)
     );
+  });
   const cost =
-    scorer.bassCost(bass) +
-    scorer.handCost(baseFret, topFret, frets.includes(0)) +
+    scorer.bassCosts[bass % 12] +
+    scorer.handCosts[handIndex(baseFret, span, frets.includes(0))] +
     scorer.muteTree[muteNode] +
-    voices.reduce((sum, own) => sum + own, 0) +
-    scorer.wholeCost(
-      frets,
-      pitchMask(notes),
-      baseFret,
-      topFret,
-      frets[bassString(frets, pitches)]!,
-    );
-  return { frets, baseFret, bass, cost };
-}
-
-/** Adds the fingering and its cost. Null if the shape has no grip that a teacher would show. */
-export function finishShape(shape: Shape, scorer: Scorer): Candidate | null {
-  const { frets, baseFret, bass } = shape;
-  const fingering = taughtFingering(frets, baseFret);
-  if (!fingering) return null;
-  const { fingers, barres } = fingering;
-  const cost = shape.cost + Math.round(scorer.gripCost(shape, fingering));
-  return { voicing: { frets, fingers, barres, baseFret, score: cost / 10 }, bass, cost };
+    voices.reduce((sum, voice) => sum + voice, 0) +
+    scorer.wholeCost(form, pitchMask(notes), baseFret, span, frets[bassString(frets, pitches)]!);
+  return { form, baseFret, bass, cost };
 }

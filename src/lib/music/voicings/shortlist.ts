@@ -1,5 +1,9 @@
+import { fretsOfForm, hasMutedString, wholesOf } from '../form';
 import type { ChordSpec, Frets, Voicing } from '../types';
-import type { Candidate, Shape } from './score';
+import type { OnFound } from './explore';
+import type { Candidate, Finish } from './finish';
+import { NEVER } from './mutes';
+import type { Found } from './score';
 
 export const MAX_VOICINGS = 60;
 /** A list ends with the last shape that costs less than this over its first. */
@@ -9,34 +13,21 @@ const FRAGMENT_COST = 20;
 /** How many shapes a list may repeat with the string after the bass muted. */
 const MAX_RELIEFS = 2;
 
-export type Shortlist = {
-  isLong: boolean;
-  /** No shape that costs this much, or more, can get a place. It only ever falls. */
-  ceiling: () => number;
-  /** Whether a shape is worth fingering. */
-  wants: (shape: Shape) => boolean;
-  /** Candidates must come best first. Returns one that is to be offered again, at its new cost. */
-  offer: (candidate: Candidate) => Candidate | undefined;
-  result: () => Voicing[];
-};
+/** Takes shapes in any order, and keeps some. */
+export type Shortlist = { take: OnFound; result: () => Voicing[] };
 
 /** Cheapest first. A tie goes to the lower fret on the lowest string that differs. */
 export function byRank(one: Candidate, other: Candidate): number {
   if (one.cost !== other.cost) return one.cost - other.cost;
-  const rankedFret = ({ voicing }: Candidate, string: number): number =>
-    voicing.frets[string] ?? 99;
-  const string = one.voicing.frets.findIndex((fret, at) => fret !== other.voicing.frets[at]);
-  return rankedFret(one, string) - rankedFret(other, string);
+  const [ours, theirs] = [one.voicing.frets, other.voicing.frets];
+  let string = 0;
+  while (string < ours.length && ours[string] === theirs[string]) string++;
+  return (ours[string] ?? 99) - (theirs[string] ?? 99);
 }
 
-/** Whether `frets` is only `whole` with some strings muted. */
-export function isPartOf(frets: Frets, whole: Frets): boolean {
-  for (let string = frets.length - 1; string >= 0; string--) {
-    const fret = frets[string];
-    if (fret !== whole[string] && fret !== null) return false;
-  }
-  return true;
-}
+/** The strings that sound, as text from the lowest: `3x343x` is `oxooox`. */
+const stringsOf = (frets: Frets): string =>
+  frets.map((fret) => (fret === null ? 'x' : 'o')).join('');
 
 /** Whether the finger on the bass note mutes the next string, as in `3x343x`. */
 function skipsAfterBass(frets: Frets): boolean {
@@ -45,72 +36,114 @@ function skipsAfterBass(frets: Frets): boolean {
 }
 
 /**
- * Keeps the best different ideas, and ends when the good ones do. An earlier shape with strings
- * muted and the same bass is no new idea, except as a jazz or slash grip: `3x343x` after `353433`.
+ * The best different ideas. Beside C7 `x35353`, `x3535x` would be no new idea, as it only mutes a
+ * string and keeps the bass, and `xx5353` is only moved down the list. Three kinds of such repeat
+ * are grips of their own, and stay: `3x343x`, jazz's `x3535x` and the two-note power chord.
+ * It holds only the cheapest `room` shapes, and is cut short if those did not fill it.
  */
-export function listIdeas(cap: number, chord: ChordSpec): Shortlist {
-  const kept: Candidate[] = [];
-  const byBass: Frets[][] = [];
-  const demoted = new Set<Frets>();
-  let reliefs = chord.tones.length > 3 || chord.bass !== null ? MAX_RELIEFS : 0;
+export function listIdeas(
+  cap: number,
+  chord: ChordSpec,
+  strings: number,
+  finish: Finish,
+  room = Infinity,
+): Shortlist & { isCutShort: () => boolean } {
+  // Costs are small whole numbers, so an array indexed by cost is a queue with no sorting.
+  const shapes: Found[][] = [];
+  const margin = cap === 1 ? 1 : GOOD_MARGIN;
+  let [best, ceiling, held] = [NEVER, NEVER, 0];
 
-  const ceiling = (): number =>
-    kept.length === cap ? 0 : kept.length > 0 ? kept[0].cost + GOOD_MARGIN : Infinity;
-  const wholesOf = (frets: Frets, bass: number): Frets[] =>
-    frets.includes(null) ? (byBass[bass]?.filter((better) => isPartOf(frets, better)) ?? []) : [];
-  const isRelief = (frets: Frets, wholes: Frets[]): boolean =>
-    reliefs > 0 &&
-    skipsAfterBass(frets) &&
-    (chord.bass !== null || !frets.includes(0)) &&
-    !wholes.some(skipsAfterBass);
+  const kept: Candidate[] = [];
+  const byBass: Candidate[][] = [];
+  const isLarge = chord.tones.length > 3;
+  let reliefs = isLarge || chord.bass !== null ? MAX_RELIEFS : 0;
+
+  function repeatOf(shape: Found): 'none' | 'staple' | 'relief' | 'hidden' {
+    const wholes =
+      byBass[shape.bass] && hasMutedString(shape.form, strings)
+        ? wholesOf(shape, byBass[shape.bass])
+        : undefined;
+    if (!wholes?.length) return 'none';
+    const frets = fretsOfForm(shape.form, shape.baseFret, strings);
+    const isMovable = !frets.includes(0);
+    if (shape.bass % 12 === chord.root) {
+      const staple = chord.tones.length === 2 ? /^x*ooxx+$/ : isLarge && isMovable && /^x+oooox$/;
+      if (staple && staple.test(stringsOf(frets))) return 'staple';
+    }
+    const isRelief = reliefs > 0 && (isMovable || chord.bass !== null) && skipsAfterBass(frets);
+    return isRelief && !wholes.some(({ voicing }) => skipsAfterBass(voicing.frets))
+      ? 'relief'
+      : 'hidden';
+  }
+
+  function result(): Voicing[] {
+    const candidates: Candidate[][] = [];
+    const demoted = new Set<Voicing>();
+    function queue(shape: Found): void {
+      const candidate = repeatOf(shape) !== 'hidden' && finish(shape, ceiling);
+      if (candidate) (candidates[candidate.cost] ??= []).push(candidate);
+    }
+    for (let cost = 0; best < NEVER && cost < ceiling && kept.length < cap; cost++) {
+      shapes[cost]?.forEach(queue);
+      const ready = candidates[cost]?.sort(byRank);
+      for (let at = 0; ready && at < ready.length; at++) {
+        const candidate = ready[at];
+        const repeat = kept.length < cap ? repeatOf(candidate) : 'hidden';
+        if (repeat === 'hidden') continue;
+        if (repeat === 'relief') reliefs--;
+        if (
+          repeat === 'none' &&
+          hasMutedString(candidate.form, strings) &&
+          !demoted.has(candidate.voicing) &&
+          wholesOf(candidate, kept).length > 0
+        ) {
+          const later = cost + FRAGMENT_COST;
+          const voicing = { ...candidate.voicing, score: later / 10 };
+          demoted.add(voicing);
+          (candidates[later] ??= []).push({ ...candidate, cost: later, voicing });
+          continue;
+        }
+        (byBass[candidate.bass] ??= []).push(candidate);
+        kept.push(candidate);
+      }
+    }
+    return kept.map(({ voicing }) => voicing);
+  }
 
   return {
-    isLong: cap === MAX_VOICINGS,
-    ceiling,
-    wants({ frets, bass }) {
-      const wholes = wholesOf(frets, bass);
-      return wholes.length === 0 || isRelief(frets, wholes);
+    take(shape) {
+      (shapes[shape.cost] ??= []).push(shape);
+      held++;
+      if (shape.cost < best) best = finish(shape, best)?.cost ?? best;
+      if (ceiling === NEVER && best < NEVER) ceiling = Math.max(shapes.length, best + margin);
+      while (ceiling < NEVER && (ceiling > best + margin || held > room))
+        held -= shapes[--ceiling]?.length ?? 0;
+      return ceiling;
     },
-    offer(candidate) {
-      const { voicing, bass } = candidate;
-      const { frets } = voicing;
-      if (candidate.cost >= ceiling()) return undefined;
-      const wholes = wholesOf(frets, bass);
-      if (wholes.length > 0) {
-        if (!isRelief(frets, wholes)) return undefined;
-        reliefs--;
-      } else if (
-        frets.includes(null) &&
-        !demoted.has(frets) &&
-        kept.some((better) => isPartOf(frets, better.voicing.frets))
-      ) {
-        demoted.add(frets);
-        const cost = candidate.cost + FRAGMENT_COST;
-        return { voicing: { ...voicing, score: cost / 10 }, bass, cost };
-      }
-      (byBass[bass] ??= []).push(frets);
-      kept.push(candidate);
-      return undefined;
-    },
-    result: () => kept.map(({ voicing }) => voicing),
+    result,
+    isCutShort: () => kept.length < cap && best < NEVER && ceiling < best + margin,
   };
 }
 
-/** Keeps every shape that passes, up to the cap. */
+/** The best shapes that pass: first a test of their notes, which saves fingering them, then any other. */
 export function listAll(
   cap: number,
-  wants: Shortlist['wants'],
-  hasGrip?: (voicing: Voicing) => boolean,
+  finish: Finish,
+  hasNotes: (shape: Found) => boolean,
+  passes: (voicing: Voicing) => boolean,
 ): Shortlist {
-  const kept: Voicing[] = [];
+  const kept: Candidate[] = [];
+  let ceiling = NEVER;
   return {
-    isLong: cap === MAX_VOICINGS,
-    ceiling: () => (kept.length === cap ? 0 : Infinity),
-    wants,
-    offer({ voicing }) {
-      if (kept.length < cap && (hasGrip?.(voicing) ?? true)) kept.push(voicing);
-      return undefined;
+    take(shape) {
+      const candidate = hasNotes(shape) && finish(shape, ceiling);
+      if (!candidate || !passes(candidate.voicing)) return ceiling;
+      let at = kept.length;
+      for (; at > 0 && byRank(candidate, kept[at - 1]) < 0; at--) kept[at] = kept[at - 1];
+      kept[at] = candidate;
+      if (kept.length > cap) kept.pop();
+      return kept.length === cap ? (ceiling = kept[cap - 1].cost + 1) : ceiling;
     },
-    result: () => kept,
+    result: () => kept.map(({ voicing }) => voicing),
   };
 }

@@ -1,12 +1,14 @@
+import { formOf } from '../form';
 import { bassOf } from '../names/chord';
-import { MASK_SIZE } from '../notes';
+import { MASK_SIZE, pitchMask } from '../notes';
+import { hasWideBarre, soundingPitches, spanOf } from '../shapes';
 import { transitionCost } from '../transition';
 import type { ChordSpec, Voicing } from '../types';
 import { hasNotesOf } from '../voicings/families';
 import { bestVoicings } from '../voicings/findVoicings';
 import type { ChangeWeights } from './changeWeights';
 
-/** The kinds of shape that players keep to. Each is a bit of `Grip.kinds`, in this order. */
+/** The kinds of shape that players keep to. Each is a bit of `Profile.kinds`, in this order. */
 export const KINDS = [
   'innerMute',
   'inverted',
@@ -22,7 +24,7 @@ export const KINDS = [
 ] as const;
 
 /** A voicing, with what the solver compares it by. */
-export type Grip = {
+export type Profile = {
   voicing: Voicing;
   kinds: number;
   /** For a pin, the kinds that its chord's voicing 1 is not, and that the player so chose. */
@@ -31,17 +33,18 @@ export type Grip = {
   low: number;
   top: number;
   voices: number;
+  /** How many different notes it sounds. */
+  tones: number;
   /** A bit for each string that sounds. */
   strings: number;
   /** Equal for one form at different frets. */
   form: number;
 };
 
-export function gripFor(voicing: Voicing, chord: ChordSpec, pitches: readonly number[]): Grip {
+export function profileOf(voicing: Voicing, chord: ChordSpec, pitches: readonly number[]): Profile {
   const { frets, baseFret, barres } = voicing;
-  let [low, top, voices, strings, form, topFret, bass] = [-1, 0, 0, 0, 0, 0, Infinity];
+  let [low, top, voices, strings, topFret, bass] = [-1, 0, 0, 0, 0, Infinity];
   frets.forEach((fret, string) => {
-    form = form * 32 + (fret === null ? 0 : fret === 0 ? 1 : fret - baseFret + 2);
     if (fret === null) return;
     if (low < 0) low = string;
     top = string;
@@ -65,22 +68,37 @@ export function gripFor(voicing: Voicing, chord: ChordSpec, pitches: readonly nu
     openPosition: hasOpen && topFret <= 4,
   };
   const kinds = KINDS.reduce((bits, kind, bit) => bits | (Number(is[kind]) << bit), 0);
-  return { voicing, kinds, chosenKinds: 0, low, top, voices, strings, form };
+  return {
+    voicing,
+    kinds,
+    chosenKinds: 0,
+    low,
+    top,
+    voices,
+    strings,
+    tones: MASK_SIZE[pitchMask(soundingPitches(frets, pitches))],
+    form: formOf(frets, baseFret),
+  };
 }
 
-export function pinFor(voicing: Voicing, chord: ChordSpec, pitches: readonly number[]): Grip {
-  const grip = gripFor(voicing, chord, pitches);
+export function pinFor(voicing: Voicing, chord: ChordSpec, pitches: readonly number[]): Profile {
+  const profile = profileOf(voicing, chord, pitches);
   const usual = bestVoicings(1, chord, pitches).at(0);
   return usual
-    ? { ...grip, chosenKinds: grip.kinds & ~gripFor(usual, chord, pitches).kinds }
-    : grip;
+    ? { ...profile, chosenKinds: profile.kinds & ~profileOf(usual, chord, pitches).kinds }
+    : profile;
 }
 
-export const isKind = ({ kinds }: Grip, kind: (typeof KINDS)[number]): boolean =>
+export const isKind = ({ kinds }: Profile, kind: (typeof KINDS)[number]): boolean =>
   !!(kinds & (1 << KINDS.indexOf(kind)));
 
+export const isChosenKind = (pin: Profile, kind: (typeof KINDS)[number]): boolean =>
+  isKind({ ...pin, kinds: pin.chosenKinds }, kind);
+
 /** Makes the cost of a change. A weight that is left out is 0, and one below 0 is a reward. */
-export function changeCoster(weight: Partial<ChangeWeights>): (from: Grip, to: Grip) => number {
+export function changeCoster(
+  weight: Partial<ChangeWeights>,
+): (from: Profile, to: Profile) => number {
   const {
     movement = 0,
     shift = 0,
@@ -117,3 +135,13 @@ export function changeCoster(weight: Partial<ChangeWeights>): (from: Grip, to: G
     return cost;
   };
 }
+
+/** A barre with the bass three frets above it, as in the C and G shapes. */
+export const isFarFromBarre = ({ voicing, low }: Profile): boolean =>
+  voicing.frets[low]! - voicing.baseFret >= 3 && hasWideBarre(voicing);
+
+/** A muted string that the finger on the bass note cannot damp, as in `x54x35`. */
+export const hasHighGap = ({ voicing, low, top }: Profile): boolean =>
+  voicing.frets.slice(low + 2, top).includes(null);
+
+export const isStretched = ({ voicing }: Profile): boolean => spanOf(voicing.frets) > 2;

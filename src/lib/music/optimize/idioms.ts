@@ -1,0 +1,118 @@
+import { pitchMask } from '../notes';
+import { soundingPitches } from '../shapes';
+import type { ChordSpec } from '../types';
+import { queryOf, searchAll, type Query } from '../voicings/search';
+import { isChosenKind, isFarFromBarre, isKind, isStretched, type Profile } from './profiles';
+
+/** A song's different chords, and the pins that lead it. */
+export type Scene = { chords: ChordSpec[]; pitches: readonly number[]; pins: Profile[] };
+
+/** A demand on a shape: a narrower search, and a test of what that finds. */
+export type Way = { query: Partial<Query>; allows?: (profile: Profile) => boolean };
+
+/**
+ * Something that a song's chords do alike, in one of several ways. The song takes the way that suits it
+ * best, and a chord that cannot go that way is voiced as usual.
+ */
+export type Idiom = {
+  binds: (chord: ChordSpec, pitches: readonly number[]) => boolean;
+  /** How much worse, in score, it may make the average shape. Without this, it holds at any price. */
+  worth?: (pitches: readonly number[]) => number;
+  /** None if the idiom is not this song's. */
+  ways: (scene: Scene) => Way[];
+};
+
+const isPower = ({ intervals, bass }: ChordSpec): boolean =>
+  intervals.join() === '0,7' && bass === null;
+const isMajor = ({ intervals, bass }: ChordSpec): boolean =>
+  intervals.join() === '0,4,7' && bass === null;
+
+/** Power chords keep one grip, and slide it along one string. */
+export const ONE_POWER_GRIP: Idiom = {
+  binds: isPower,
+  // Where the next string takes the same grip, players cross to it sooner than leap far along the neck.
+  worth: ([lowest, second, third]) => (second - lowest === third - second ? 0.7 : Infinity),
+  ways({ chords, pitches, pins }) {
+    if (chords.filter(isPower).length < 2) return [];
+    const pin = pins.find((profile) => profile.tones === 2 && !isKind(profile, 'inverted'));
+    const runs = pin
+      ? [[pin.low, pin.top]]
+      : [...Array(pitches.length - 4).keys()].map((low) => [low, low + 2]);
+    return runs.map(([low, top]) => ({
+      query: { strings: [low, top], voices: top - low + 1, rootInBass: true },
+    }));
+  },
+};
+
+/** The E and A shapes and their like, and not the C and G shapes or a fragment. */
+const isPlainBarre = (profile: Profile): boolean =>
+  profile.voices >= 4 &&
+  !isFarFromBarre(profile) &&
+  !isStretched(profile) &&
+  !isKind(profile, 'inverted');
+
+/** A barre that is chosen where voicing 1 is open makes the other chords movable too. */
+export const BARRE_LEADS: Idiom = {
+  binds: (chord) => !isPower(chord) && chord.bass === null,
+  ways: ({ pins }) =>
+    pins.some(
+      (pin) => isChosenKind(pin, 'movable') && isKind(pin, 'fullBarre') && !isKind(pin, 'inverted'),
+    )
+      ? [{ query: { family: 'movable' }, allows: isPlainBarre }]
+      : [],
+};
+
+function isOpenTuning(pitches: readonly number[]): boolean {
+  const notes = pitchMask(pitches);
+  return pitches.some((root) => notes === pitchMask([0, 4, 7], root));
+}
+
+/** In an open tuning, a major chord with no easy open shape is one finger across the neck. */
+export const STRAIGHT_BARRE: Idiom = {
+  binds(chord, pitches) {
+    const easy =
+      isMajor(chord) &&
+      searchAll(
+        1,
+        chord,
+        pitches,
+        queryOf({ family: 'easy', maxFret: 4, rootInBass: true }),
+        ({ frets }) => frets.includes(0) && soundingPitches(frets, pitches).length >= 5,
+      );
+    return easy && easy.length === 0;
+  },
+  ways: ({ pitches }) =>
+    isOpenTuning(pitches)
+      ? [{ query: { maxStretch: 0, minFret: 1 }, allows: ({ voices }) => voices >= 5 }]
+      : [],
+};
+
+/** The frets at which the top two strings can be held while the other fingers move. */
+const TOP_FRETS = [0, 1, 2, 3];
+const TOPS_TRIED = 4;
+
+/** The top two strings stay the same through as many chords as they can. */
+export const RINGING_TOP: Idiom = {
+  binds: (chord) => !isPower(chord),
+  ways({ chords, pitches, pins }) {
+    const strings = pitches.slice(-2);
+    const pinned = pins
+      .map(({ voicing }) => voicing.frets.slice(-2))
+      .find((top) => !top.includes(null));
+    const tops = pinned
+      ? [pinned as number[]]
+      : TOP_FRETS.flatMap((second) => TOP_FRETS.map((first) => [second, first]));
+    const fitting = (top: number[]): number =>
+      chords.filter(
+        ({ intervals, root }) =>
+          !(pitchMask(soundingPitches(top, strings)) & ~pitchMask(intervals, root)),
+      ).length;
+    return tops
+      .sort((one, other) => fitting(other) - fitting(one))
+      .slice(0, TOPS_TRIED)
+      .map((top) => ({
+        query: { top, rootInBass: true },
+        allows: (profile) => !isKind(profile, 'innerMute') || !isKind(profile, 'ringing'),
+      }));
+  },
+};

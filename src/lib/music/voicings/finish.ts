@@ -1,0 +1,64 @@
+import { LITTLE, OPEN_POSITION, UNTAUGHT, usualFingering, type Fingering } from '../fingers';
+import { fretsOfForm, hasOpenString } from '../form';
+import type { Barre, Frets, Voicing } from '../types';
+import type { Found } from './score';
+import { WEIGHT, type Weights } from './weights';
+
+/** A shape with its fingering, which its cost includes. */
+export type Candidate = Found & { voicing: Voicing };
+
+/** Null if the shape has no fingering that a teacher would show, or costs `ceiling` or more with it. */
+export type Finish = (shape: Found, ceiling: number) => Candidate | null;
+
+export function fingeringCost(
+  frets: Frets,
+  { barres, effort, fingers }: Fingering,
+  weight: Weights = WEIGHT,
+): number {
+  let cost = (effort * weight.effort) / 10;
+  for (let at = 0; at < barres.length; at++) {
+    const { fret, fromString, toString } = barres[at];
+    let string = fromString;
+    while (string < toString && frets[string] === fret) string++;
+    if (string === toString) cost += weight.flatBarre;
+    else if (frets.some((other) => other && other < fret)) cost += weight.buriedBarre;
+    else cost += frets.findIndex(Boolean) < fromString ? weight.barreBehindBass : weight.fullBarre;
+  }
+  const isLittleWithOpen = barres.length === 0 && fingers.includes(LITTLE) && frets.includes(0);
+  return isLittleWithOpen ? cost + weight.littleFingerWithOpen : cost;
+}
+
+/** More than the forms of a few hundred chords. */
+const MAX_REMEMBERED = 30_000;
+const known: Map<number, (Fingering & { cost: number }) | null>[] = [];
+
+/** A form is fingered and costed once, and then slid along the neck. */
+export function createFinisher(strings: number, thumb: boolean): Finish {
+  const hand = (2 * strings + Number(thumb)) * (OPEN_POSITION + 1);
+  return ({ form, baseFret, bass, cost: soFar }, ceiling) => {
+    // Only in the open position does a fingering depend on its frets.
+    const place = baseFret <= OPEN_POSITION && hasOpenString(form) ? baseFret : 0;
+    const forms = (known[hand + place] ??= new Map());
+    let fingering = forms.get(form);
+    if (fingering === undefined) {
+      if (forms.size === MAX_REMEMBERED) forms.clear();
+      const frets = fretsOfForm(form, baseFret, strings);
+      const found = usualFingering(frets, UNTAUGHT, thumb);
+      fingering = found && Object.assign(found, { cost: Math.round(fingeringCost(frets, found)) });
+      forms.set(form, fingering);
+    }
+    if (!fingering || soFar + fingering.cost >= ceiling) return null;
+    const cost = soFar + fingering.cost;
+    const frets = fretsOfForm(form, baseFret, strings);
+    const barres =
+      fingering.barres.length === 0
+        ? fingering.barres
+        : fingering.barres.map(({ fromString, toString }: Barre) => ({
+            fret: frets[fromString]!,
+            fromString,
+            toString,
+          }));
+    const voicing = { frets, fingers: fingering.fingers, barres, baseFret, score: cost / 10 };
+    return { form, baseFret, bass, cost, voicing };
+  };
+}

@@ -1,0 +1,70 @@
+import { fretsOfForm } from '../form';
+import type { ChordSpec, Filters, Voicing } from '../types';
+import { explore } from './explore';
+import { FAMILY_RULES, hasNotesOf } from './families';
+import { createFinisher } from './finish';
+import { listAll, listIdeas } from './shortlist';
+
+/** The filters, and what only the solver asks for. */
+export type Query = Filters & {
+  /** How many strings sound. */
+  voices?: number;
+  /** The frets of the highest strings. */
+  top?: readonly number[];
+};
+
+export const DEFAULT_FILTERS: Filters = {
+  minFret: 0,
+  maxFret: 15,
+  maxStretch: 4,
+  rootInBass: false,
+  family: null,
+  strings: null,
+  bass: null,
+  thumb: false,
+  mine: [],
+};
+
+/** By the number of strings, how many of the cheapest shapes nearly always fill a list. */
+const USUAL_ROOM: Record<number, number> = { 6: 340, 7: 520 };
+
+export const queryOf = (asked: Partial<Query>): Query => ({ ...DEFAULT_FILTERS, ...asked });
+
+/** The best different ideas, whatever their family. */
+export function searchIdeas(
+  count: number,
+  chord: ChordSpec,
+  pitches: readonly number[],
+  query: Query,
+): Voicing[] {
+  const finish = createFinisher(pitches.length, query.thumb);
+  function searchWithin(room: number): Voicing[] {
+    const { take, result, isCutShort } = listIdeas(count, chord, pitches.length, finish, room);
+    explore(chord, pitches, query, take);
+    const voicings = result();
+    return isCutShort() ? searchWithin(Infinity) : voicings;
+  }
+  return searchWithin(USUAL_ROOM[pitches.length] ?? Infinity);
+}
+
+/** The best shapes that fit the query and pass the test, with those that only leave strings out. */
+export function searchAll(
+  count: number,
+  chord: ChordSpec,
+  pitches: readonly number[],
+  query: Query,
+  passes: (voicing: Voicing) => boolean = () => true,
+): Voicing[] {
+  const { family } = query;
+  const rule = family ? FAMILY_RULES[family] : undefined;
+  if (rule?.suits?.(chord) === false) return [];
+  const { take, result } = listAll(
+    count,
+    createFinisher(pitches.length, query.thumb),
+    ({ form, baseFret }) =>
+      !family || hasNotesOf(family, fretsOfForm(form, baseFret, pitches.length), chord, pitches),
+    (voicing) => (rule?.hasFingers?.(voicing) ?? true) && passes(voicing),
+  );
+  explore(chord, pitches, { voices: rule?.voices, ...query, ...rule?.narrow?.(query) }, take);
+  return result();
+}
