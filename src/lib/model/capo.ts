@@ -1,4 +1,4 @@
-import type { HandLimits } from '../music';
+import { transposeNames, type HandLimits } from '../music';
 
 /** "capo 2", "no capo", "half step down" */
 export function capoLabel(capo: number): string {
@@ -19,4 +19,9 @@ export function withCapo(pitches: readonly number[], capo: number): number[] {
 /** The limits of the neck that is left above a capo. */
 export function aboveCapo({ maxFret, maxStretch }: HandLimits, capo: number): HandLimits {
   return { maxFret: maxFret - Math.max(0, capo), maxStretch };
+}
+
+/** For the chord that sounds, the one that the hand plays: D under capo 2 is "C shape, capo 2". */
+export function shapeUnderCapo(name: string, capo: number): string | undefined {
+  return capo === 0 ? undefined : `${transposeNames([name], -capo)[0]} shape, ${capoLabel(capo)}`;
 }

@@ -1,8 +1,9 @@
 import { nameKey } from './names';
+import { namesOf } from './progression/progression';
 import type { Listing, Progression } from './schema';
 
 export function listingOf({ steps, notes: _notes, ...details }: Progression): Listing {
-  const chords = steps.flatMap(({ chordName }) => chordName ?? []).join(' ');
+  const chords = namesOf({ steps }).join(' ');
   return { ...details, stepCount: steps.length, chords, deletedAt: null };
 }
 

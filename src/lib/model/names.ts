@@ -1,16 +1,23 @@
 /** Joiners and variation selectors are not here, because emoji and some scripts need them. */
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+/** No script piles up more accents than this, and composing a tall pile is slow. */
+const PILED_MARKS = /(\p{M}{8})\p{M}+/gu;
 const JOINERS = /\u200c|\u200d|\ufe0e|\ufe0f/g;
 
 /** A name as it is kept: composed, with single plain spaces, and empty if it shows nothing. */
 export function tidyName(typed: string): string {
-  const name = typed.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+  const name = typed
+    .replace(INVISIBLE, '')
+    .replace(PILED_MARKS, '$1')
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim();
   return name.replace(JOINERS, '').trim() ? name : '';
 }
 
 /** Equal for names that a reader would call the same. */
 export function nameKey(name: string): string {
-  return tidyName(name.replace(JOINERS, '').normalize('NFKC')).toLowerCase();
+  return tidyName(tidyName(name).replace(JOINERS, '').normalize('NFKC')).toLowerCase();
 }
 
 /** A message if a name is too long. An emoji counts as one character, not as its two halves. */

@@ -1,16 +1,78 @@
-import { MAX_TEXT_LENGTH } from '../music';
+import type { ReadSheet } from '../music';
+import { dotted, someOf } from '../wording';
 import { isBackup } from './backup/format';
+import type { Hand } from './hand';
+import { editFor, readTyped, type Typed } from './progression/entry';
+import { shapeKey } from './progression/progression';
+import type { Progression } from './schema';
 
 /** `title` comes from the file's name, for a sheet that has none. */
 export type SongFile = { title: string; text: string };
 
-export const MAX_SONG_BYTES = MAX_TEXT_LENGTH;
+/** A file may hold many songs, each within the reader's own limit. */
+export const MAX_FILE_BYTES = 5_000_000;
 
 /** Why a file cannot hold a chord sheet, if that is plain before it is read. Null text is too large. */
 export function songFileFault(text: string | null): string | null {
-  if (text === null) return `This file is over the limit of ${MAX_SONG_BYTES / 1000} KB for a song`;
+  if (text === null) return `This file is over the limit of ${MAX_FILE_BYTES / 1e6} MB`;
   if (isBackup(text)) return 'This is a backup. Restore it in Settings';
   return /^(%PDF|\{\\rtf)|\0/.test(text)
     ? 'This is not plain text. Save it as UTF-8 text, or copy its chords and paste them'
     : null;
+}
+
+const written = ({ name, capo, steps }: Progression): string =>
+  JSON.stringify([
+    name,
+    capo,
+    steps.map(({ chordName, beats, section, words }) => [chordName, beats, section, words]),
+  ]);
+
+/** Songs that are here. One is a file's twin whatever shapes it has been given since, unless the file defines others. */
+export function createTwinFinder(songs: Progression[]): {
+  add: (song: Progression) => void;
+  has: (fromFile: Progression) => boolean;
+} {
+  const known = new Map<string, Progression[]>();
+  const add = (song: Progression): void =>
+    void known.set(written(song), [...(known.get(written(song)) ?? []), song]);
+  songs.forEach(add);
+  return {
+    add,
+    has: (fromFile) =>
+      !!known
+        .get(written(fromFile))
+        ?.some(({ steps }) =>
+          fromFile.steps.every(
+            (step, at) => !step.pinned || shapeKey(step) === shapeKey(steps[at]),
+          ),
+        ),
+  };
+}
+
+/** What a player should look at in a song that was added without a preview, or null. */
+export function doubtsOf({ unread, isUnsure, notation }: ReadSheet): string | null {
+  const tokens = unread.map(({ line, token }) => ({
+    name: `${token.slice(0, 30)} (line ${line})`,
+  }));
+  const reading = notation === 'german' ? 'Bb' : 'B';
+  return (
+    dotted(
+      unread.length > 0 && `Not read: ${someOf(tokens)}`,
+      isUnsure && `B could be either note, and was read as ${reading}`,
+    ) || null
+  );
+}
+
+/** An empty song with a file's contents, or why it cannot have them. */
+export function songFromFile(
+  empty: Progression,
+  file: SongFile,
+  hand: Hand,
+): { song: Progression; doubts: string | null } | { song?: undefined; doubts: string } {
+  const typed: Typed = { purpose: { kind: 'append' }, ...file };
+  const sheet = readTyped(empty, typed);
+  return sheet.ok
+    ? { song: editFor(typed, sheet.chart)(empty, hand), doubts: doubtsOf(sheet) }
+    : { doubts: sheet.error };
 }

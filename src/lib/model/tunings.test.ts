@@ -1,4 +1,5 @@
-import { BUILT_IN_TUNINGS, pitchFaults, spellTuning, tuningNameFault } from './tunings';
+import { BUILT_IN_TUNINGS } from '../music';
+import { pitchFaults, spellTuning, tuningNameFault } from './tunings';
 
 const faults = (pitches) => pitchFaults(pitches).filter(Boolean);
 

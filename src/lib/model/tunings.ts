@@ -1,4 +1,4 @@
-import { octaveOf, pitchName, spellTogether } from '../music';
+import { BUILT_IN_TUNINGS, isSameTuning, octaveOf, pitchName, spellTogether } from '../music';
 import { nameKey, nameLengthFault } from './names';
 import { isWithin, STRING_COUNTS } from './ranges';
 import type { Listing, Settings, Tuning } from './schema';
@@ -6,21 +6,6 @@ import type { Listing, Settings, Tuning } from './schema';
 export const MAX_TUNING_NAME = 30;
 const PITCH_RANGE = { min: 28, max: 72 };
 const MAX_STRING_GAP = 12;
-
-export const BUILT_IN_TUNINGS: Tuning[] = [
-  { id: 'standard', name: 'Standard', pitches: [40, 45, 50, 55, 59, 64] },
-  { id: 'eb-standard', name: 'Eb Standard', pitches: [39, 44, 49, 54, 58, 63] },
-  { id: 'd-standard', name: 'D Standard', pitches: [38, 43, 48, 53, 57, 62] },
-  { id: 'drop-d', name: 'Drop D', pitches: [38, 45, 50, 55, 59, 64] },
-  { id: 'drop-c', name: 'Drop C', pitches: [36, 43, 48, 53, 57, 62] },
-  { id: 'dadgad', name: 'DADGAD', pitches: [38, 45, 50, 55, 57, 62] },
-  { id: 'open-g', name: 'Open G', pitches: [38, 43, 50, 55, 59, 62] },
-  { id: 'open-d', name: 'Open D', pitches: [38, 45, 50, 54, 57, 62] },
-  { id: 'open-e', name: 'Open E', pitches: [40, 47, 52, 56, 59, 64] },
-  { id: 'open-c', name: 'Open C', pitches: [36, 43, 48, 55, 60, 64] },
-  { id: 'standard-7', name: '7-string Standard', pitches: [35, 40, 45, 50, 55, 59, 64] },
-  { id: 'drop-a-7', name: '7-string Drop A', pitches: [33, 40, 45, 50, 55, 59, 64] },
-];
 
 /** The built-in tunings, then the user's. */
 export function allTunings(own: Tuning[]): Tuning[] {
@@ -44,10 +29,6 @@ export function chosenTuning(
 /** "E A D G B E" */
 export function spellTuning(pitches: readonly number[]): string {
   return spellTogether(pitches).join(' ');
-}
-
-export function isSameTuning(one: readonly number[], other: readonly number[]): boolean {
-  return one.join() === other.join();
 }
 
 /** The tuning that has these pitches: the one with `id`, if several have them. */

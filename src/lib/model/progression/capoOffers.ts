@@ -1,20 +1,26 @@
-import { suggestCapos, transposeNames } from '../../music';
+import { hasWideBarre, suggestCapos, transposeNames } from '../../music';
+import { filtersFor, myShapes, type Hand } from '../hand';
 import type { Progression } from '../schema';
-import { chordOf } from './steps';
+import { namesOf } from './progression';
+import { chordOf, firstVoicing } from './steps';
 
 const OFFERS = 3;
-const NAMES_SHOWN = 5;
 
-const namesOf = ({ steps }: Progression): string[] =>
-  steps.flatMap(({ chordName }) => (chordOf(chordName) ? chordName! : []));
+/** A capo, with the different shapes that give the song's sound under it, and how many are barres. */
+export type CapoOffer = { capo: number; names: string[]; barres: number };
 
 /** The best few capos for a song, which may include its own. */
-export function bestCapos(song: Progression): number[] {
-  const sounding = transposeNames(namesOf(song), song.capo).flatMap((name) => chordOf(name) ?? []);
-  return sounding.length > 0 ? suggestCapos(sounding, song.pitches).slice(0, OFFERS) : [];
-}
-
-/** The first shapes that would give the song's sound under another capo. */
-export function shapesUnder(song: Progression, capo: number): string[] {
-  return [...new Set(transposeNames(namesOf(song), song.capo - capo))].slice(0, NAMES_SHOWN);
+export function capoOffers(song: Progression, hand: Hand): CapoOffer[] {
+  const names = namesOf(song).filter(chordOf);
+  const sounding = transposeNames(names, song.capo).flatMap((name) => chordOf(name) ?? []);
+  if (sounding.length === 0) return [];
+  return suggestCapos(sounding, song.pitches, myShapes(hand.stars, song.pitches))
+    .slice(0, OFFERS)
+    .map((capo) => {
+      const shapes = [...new Set(transposeNames(names, song.capo - capo))];
+      const voicings = shapes.flatMap(
+        (name) => firstVoicing(name, song.pitches, filtersFor({ ...song, capo }, hand)) ?? [],
+      );
+      return { capo, names: shapes, barres: voicings.filter(hasWideBarre).length };
+    });
 }

@@ -1,88 +1,79 @@
-import { readChart, type Chart, type ChartResult } from '../../music';
-import type { Progression, Step } from '../schema';
-import { isSameTuning, isTuning } from '../tunings';
+import { hasWords, type Chart } from '../../music';
+import type { Progression, Tuning } from '../schema';
+import { changeStep, withFields, withSteps, type Edit } from './edit';
+import { pairSteps } from './pairSteps';
+import { keepChoices } from './pins';
 import { fitTitle, UNTITLED } from './progression';
-import { newSteps, withSteps, type Edit } from './stepEdits';
+import { revoice } from './setup';
+import { newSteps, setBeatsPerBar } from './stepEdits';
 import { identityOf } from './steps';
-
-/** For each of `after`, its index in `before` or -1: a longest common subsequence. */
-function align(before: string[], after: string[]): number[] {
-  const partners = after.map(() => -1);
-  let [start, rows, columns] = [0, before.length, after.length];
-  // Most edits are local, which leaves only a small table to fill.
-  while (start < rows && start < columns && before[start] === after[start])
-    partners[start] = start++;
-  while (rows > start && columns > start && before[rows - 1] === after[columns - 1])
-    partners[--columns] = --rows;
-
-  const common = Array.from(
-    { length: rows - start + 1 },
-    () => new Uint16Array(columns - start + 1),
-  );
-  for (let row = 1; row < common.length; row++) {
-    const [above, own, key] = [common[row - 1], common[row], before[start + row - 1]];
-    for (let column = 1; column < own.length; column++) {
-      const best = above[column] > own[column - 1] ? above[column] : own[column - 1];
-      own[column] = key === after[start + column - 1] ? above[column - 1] + 1 : best;
-    }
-  }
-  while (rows > start && columns > start) {
-    const [row, column] = [rows - start, columns - start];
-    if (before[rows - 1] === after[columns - 1]) partners[--columns] = --rows;
-    else if (common[row - 1][column] >= common[row][column - 1]) rows--;
-    else columns--;
-  }
-  return partners;
-}
+import { tempoOf, withTempo } from './tempo';
+import { sungOf } from './words';
 
 function withDetails(song: Progression, { title, capo, tempo, beatsPerBar }: Chart): Progression {
-  const name = fitTitle(title ?? '') || song.name;
-  const details = { name, capo: capo ?? song.capo, tempoBpm: tempo ?? song.tempoBpm, beatsPerBar };
-  const keys = Object.keys(details) as (keyof typeof details)[];
-  return keys.every((key) => details[key] === song[key]) ? song : { ...song, ...details };
+  const timed = withFields(song, {
+    name: fitTitle(title ?? '') || song.name,
+    capo: capo ?? song.capo,
+    beatsPerBar,
+  });
+  const isKept = tempo === undefined && beatsPerBar === song.beatsPerBar;
+  return isKept ? timed : withTempo(timed, tempo ?? tempoOf(song));
 }
 
-function withTuning(song: Progression, { pitches = song.pitches }: Chart): Progression {
-  return isSameTuning(pitches, song.pitches) ? song : { ...song, tuningId: '', pitches };
-}
+const tuningOf = (
+  song: Progression,
+  { pitches = song.pitches }: Chart,
+): Pick<Tuning, 'id' | 'pitches'> => ({ id: '', pitches });
 
-/** Reads text that is meant for a song. Only an empty one can take the tuning that the text gives. */
-export function readFor({ steps, pitches, beatsPerBar }: Progression, text: string): ChartResult {
-  return readChart(text, beatsPerBar, (given) =>
-    given && steps.length === 0 && isTuning(given) ? given : pitches,
-  );
-}
+export const withNotes = (song: Progression, more: string | undefined): Progression =>
+  more ? { ...song, notes: `${song.notes}\n${more}`.trim() } : song;
 
-/** An empty song also takes the chart's tuning, capo, tempo and time, and its title if it has none. */
+/**
+ * An empty song also takes the chart's tuning, capo, tempo and time, and its title if it has none.
+ * So does any song, from a chart that is only details.
+ */
 export const appendChart =
   (chart: Chart): Edit =>
-  (song, limits) => {
-    const title = song.name === UNTITLED ? chart.title : undefined;
-    const set =
-      song.steps.length === 0 ? withDetails(withTuning(song, chart), { ...chart, title }) : song;
-    return withSteps(set, [...set.steps, ...newSteps(set, limits, chart.steps)]);
+  (song, hand) => {
+    const takesDetails = song.steps.length === 0 || chart.steps.length === 0;
+    const title = song.name === UNTITLED || chart.steps.length === 0 ? chart.title : undefined;
+    const set = takesDetails
+      ? withDetails(
+          setBeatsPerBar(chart.beatsPerBar)(revoice(tuningOf(song, chart))(song, hand), hand),
+          { ...chart, title },
+        )
+      : song;
+    const noted = withNotes(set, chart.notes);
+    const added = newSteps(noted, hand, chart.steps);
+    const last = song.steps.at(-1);
+    // New words start a line of their own.
+    const ended =
+      last && hasWords(added) && !last.words?.endsWith('\n')
+        ? changeStep(last.id, { words: `${last.words ?? ''}\n` })(noted, hand)
+        : noted;
+    return withSteps(ended, [...ended.steps, ...added]);
   };
 
 /** Makes the song the chart. A chord that stays, or only moves, keeps its shape and pin. */
 export const rewriteChart =
   (chart: Chart): Edit =>
-  (song, limits) => {
-    const set = withDetails(withTuning(song, chart), { ...chart, capo: chart.capo ?? 0 });
-    const before = song.steps.map(({ chordName }) => identityOf(chordName));
-    const after = chart.steps.map(({ name }) => identityOf(name));
-    const partners = align(before, after);
-    const taken = new Set(partners);
-    const spare = new Map<string, Step[]>();
-    song.steps.forEach((step, at) => {
-      if (!taken.has(at)) spare.set(before[at], [...(spare.get(before[at]) ?? []), step]);
+  (song, hand) => {
+    const tuned = revoice(tuningOf(song, chart))(song, hand);
+    const set = withFields(withDetails(tuned, { ...chart, capo: chart.capo ?? 0 }), {
+      notes: chart.notes ?? '',
     });
-
-    const steps = newSteps(set, limits, chart.steps).map((fresh, at) => {
-      const old = partners[at] >= 0 ? song.steps[partners[at]] : spare.get(after[at])?.shift();
-      if (!old || fresh.pinned) return fresh;
-      const { chordName, beats, section } = fresh;
-      const isSame = chordName === old.chordName && beats === old.beats && section === old.section;
-      return isSame ? old : { ...old, chordName, beats, section };
+    const fresh = newSteps(set, hand, chart.steps);
+    const [before, after] = [set.steps, fresh].map((steps) =>
+      steps.map((step) => ({ ...step, identity: identityOf(step.chordName) })),
+    );
+    const partners = pairSteps(before, after, set.beatsPerBar);
+    const steps = fresh.map((step, at) => {
+      const old = set.steps[partners[at]];
+      if (!old) return step;
+      const { chordName, beats, section } = step;
+      return step.pinned
+        ? { ...step, id: old.id }
+        : withFields(old, { chordName, beats, section, ...sungOf(step) });
     });
-    return withSteps(set, steps);
+    return keepChoices(song, withSteps(set, steps));
   };

@@ -1,8 +1,9 @@
-import { findKey, keyName, moveKey, SILENCE, type Chart, type ChordSpec } from '../../music';
+import { findKey, keyName, moveKey, SILENCE, type Chart } from '../../music';
 import { newId } from '../ids';
 import { nameLengthFault, tidyName } from '../names';
 import type { Progression, Step, Tuning } from '../schema';
 import { chordOf, playedName } from './steps';
+import { tempoOf } from './tempo';
 
 export const UNTITLED = 'Untitled';
 const MAX_NAME_LENGTH = 60;
@@ -43,38 +44,33 @@ export function titleFault(name: string): string | null {
 /** Shortens a name that was not typed here, such as a sheet's title, to leave room for `ending`. */
 export function fitTitle(name: string, ending = '', limit = MAX_NAME_LENGTH): string {
   return (
-    [...tidyName(name)]
+    [...tidyName(name.slice(0, 20 * limit))]
       .slice(0, limit - ending.length)
       .join('')
       .trim() + ending
   );
 }
 
-function chordsOf(steps: Step[]): ChordSpec[] {
-  return steps.flatMap(({ chordName }) => chordOf(chordName) ?? []);
-}
-
 /** The key that the shapes are named in, and the one that they sound in. Null without a chord. */
-export function keysOf({
-  steps,
-  capo,
-}: Pick<Progression, 'steps' | 'capo'>): { written: string; sounding: string } | null {
-  const chords = chordsOf(steps);
+export function keysOf(
+  names: (string | null)[],
+  capo: number,
+): { written: string; sounding: string } | null {
+  const chords = names.flatMap((name) => chordOf(name) ?? []);
   if (chords.length === 0) return null;
   const key = findKey(chords);
   return { written: keyName(key), sounding: keyName(moveKey(key, capo)) };
 }
 
+export const namesOf = ({ steps }: Pick<Progression, 'steps'>): string[] =>
+  steps.flatMap(({ chordName }) => chordName ?? []);
+
 export function labelOf({ chordName }: Pick<Step, 'chordName'>): string {
   return chordName ?? SILENCE;
 }
 
-export function differentNames(steps: Step[]): string[] {
-  return [...new Set(steps.flatMap(({ chordName }) => chordName ?? []))];
-}
-
 export const shapeKey = ({ chordName, voicing }: Step): string =>
-  `${chordName} ${voicing?.frets.join()}`;
+  `${chordName} ${voicing?.frets.join()} ${voicing?.fingers.join()}`;
 
 /** The first step with each different shape. */
 export function differentShapes(steps: Step[]): Step[] {
@@ -86,22 +82,34 @@ export function differentShapes(steps: Step[]): Step[] {
   return [...firsts.values()];
 }
 
-export function toChart({ name, capo, tempoBpm, beatsPerBar, steps }: Progression): Chart {
+/** A name that is refused goes out as what its shape plays, so that the text can be read again. */
+export function toChart(song: Progression): Chart {
+  const { name, capo, beatsPerBar, notes, pitches } = song;
   return {
     title: name === UNTITLED ? undefined : name,
     capo: capo || undefined,
-    tempo: tempoBpm,
+    tempo: tempoOf(song),
     beatsPerBar,
-    steps: steps.map(({ chordName, beats, section }) => ({ name: chordName, beats, section })),
+    notes: notes || undefined,
+    steps: song.steps.map((step) => {
+      const { chordName, beats, section, words, pickup } = step;
+      return {
+        name: chordOf(chordName) ? chordName : playedName(step, pitches),
+        beats,
+        section,
+        words,
+        pickup,
+      };
+    }),
   };
 }
 
-/** With the tuning and every shape, each under the name of what it plays. */
+/** With the tuning and every shape. */
 export function toShapedChart(song: Progression): Chart {
-  const { pitches } = song;
-  const steps = song.steps.map((step) => {
-    const { beats, section, voicing } = step;
-    return { name: playedName(step, pitches), beats, section, shape: voicing ?? undefined };
-  });
-  return { ...toChart(song), title: song.name, pitches, steps };
+  const chart = toChart(song);
+  const steps = chart.steps.map((step, at) => ({
+    ...step,
+    shape: song.steps[at].voicing ?? undefined,
+  }));
+  return { ...chart, title: song.name, pitches: song.pitches, steps };
 }

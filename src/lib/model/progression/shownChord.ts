@@ -1,9 +1,10 @@
-import { isSameShape, transposeNames, type HandLimits, type Voicing } from '../../music';
-import { aboveCapo, withCapo } from '../capo';
+import { formatShape, isSameShape, slid, transposeNames, type Voicing } from '../../music';
+import { withCapo } from '../capo';
+import { filtersFor, type Hand } from '../hand';
 import { newId } from '../ids';
 import type { Listing, Step } from '../schema';
-import type { Edit } from './stepEdits';
-import { firstVoicing, slid } from './steps';
+import type { Edit } from './edit';
+import { firstVoicing } from './steps';
 
 /** A chord on the Chords tab: the name that it sounds, and its shape over the capo. */
 export type ShownChord = {
@@ -11,18 +12,24 @@ export type ShownChord = {
   voicing: Voicing;
   pitches: readonly number[];
   capo: number;
+  /** The player paged to the shape or tapped it in, and did not just type its name. */
+  isChosen: boolean;
+  ownFingers: boolean;
 };
 
-type Placed = Pick<Step, 'voicing' | 'pinned'> & { chordName: string; isSubstitute: boolean };
+type Placed = Pick<Step, 'voicing' | 'pinned' | 'ownFingers'> & {
+  chordName: string;
+  isSubstitute: boolean;
+};
 
 /** The chord that sounds the same in a song, on the same frets of the guitar if it can be. */
 export function placeIn(
   song: Pick<Listing, 'pitches' | 'capo'>,
   shown: ShownChord,
-  limits: HandLimits,
+  hand: Hand,
 ): Placed {
   const [chordName] = transposeNames([shown.name], -song.capo);
-  const neck = aboveCapo(limits, song.capo);
+  const neck = filtersFor(song, hand);
   const first = firstVoicing(chordName, song.pitches, neck);
   const [from, to] = [shown, song].map(({ pitches, capo }) => withCapo(pitches, capo));
   const shift = from[0] - to[0];
@@ -33,17 +40,27 @@ export function placeIn(
   return {
     chordName,
     voicing,
-    pinned: !isSameShape(voicing?.frets, first?.frets),
+    pinned: !!same && (shown.isChosen || !isSameShape(same.frets, first?.frets)),
+    ownFingers: (!!same && shown.ownFingers) || undefined,
     isSubstitute: !same,
   };
 }
 
 export const appendShown =
   (shown: ShownChord): Edit =>
-  (song, limits) => {
-    const { chordName, voicing, pinned } = placeIn(song, shown, limits);
-    return {
-      ...song,
-      steps: [...song.steps, { id: newId(), chordName, beats: song.beatsPerBar, voicing, pinned }],
-    };
+  (song, hand) => {
+    const { isSubstitute: _isSubstitute, ...placed } = placeIn(song, shown, hand);
+    return { ...song, steps: [...song.steps, { id: newId(), beats: song.beatsPerBar, ...placed }] };
   };
+
+/** What a song gets, if that is not the name and shape on screen: "C, x32010". */
+export function substituteIn(
+  song: Pick<Listing, 'pitches' | 'capo'>,
+  shown: ShownChord,
+  hand: Hand,
+): string | null {
+  const { chordName, voicing, isSubstitute } = placeIn(song, shown, hand);
+  if (chordName === shown.name && !isSubstitute && isSameShape(voicing?.frets, shown.voicing.frets))
+    return null;
+  return `${chordName}, ${voicing ? formatShape(voicing.frets) : 'with no shape'}`;
+}

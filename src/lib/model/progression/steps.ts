@@ -3,35 +3,37 @@ import {
   chordKey,
   identifyShape,
   parseChord,
+  SILENCE,
   soundingPitches,
   soundsChord,
   type ChordSpec,
+  type Filters,
   type Frets,
-  type HandLimits,
   type Voicing,
 } from '../../music';
 import type { Step } from '../schema';
 
 const MAX_REMEMBERED = 2000;
 /** A long song asks for the same few names at every edit. */
-const chords = new Map<string, ChordSpec | null>();
+const names = new Map<string, { chord: ChordSpec | null; identity: string }>();
+
+function readName(chordName: string): { chord: ChordSpec | null; identity: string } {
+  if (!names.has(chordName)) {
+    if (names.size === MAX_REMEMBERED) names.clear();
+    const parsed = parseChord(chordName);
+    const chord = parsed.ok ? parsed.chord : null;
+    names.set(chordName, { chord, identity: chord ? chordKey(chord) : chordName });
+  }
+  return names.get(chordName)!;
+}
 
 /** Null for silence, and for a stored name that is damaged or is now refused. */
-export function chordOf(chordName: string | null): ChordSpec | null {
-  if (chordName === null) return null;
-  if (!chords.has(chordName)) {
-    if (chords.size === MAX_REMEMBERED) chords.clear();
-    const parsed = parseChord(chordName);
-    chords.set(chordName, parsed.ok ? parsed.chord : null);
-  }
-  return chords.get(chordName)!;
-}
+export const chordOf = (chordName: string | null): ChordSpec | null =>
+  chordName === null ? null : readName(chordName).chord;
 
 /** Equal for two spellings of one chord. */
-export function identityOf(chordName: string | null): string {
-  const chord = chordOf(chordName);
-  return chord ? chordKey(chord) : String(chordName);
-}
+export const identityOf = (chordName: string | null): string =>
+  chordName === null ? SILENCE : readName(chordName).identity;
 
 /** Whether the step's name is refused, or is not the name of its shape. */
 export function isMisnamed({ chordName, voicing }: Step, pitches: readonly number[]): boolean {
@@ -47,7 +49,7 @@ export function nameOfShape(
   usual: ChordSpec,
 ): ChordSpec | null {
   if (soundsChord(soundingPitches(frets, pitches), usual)) return usual;
-  const best = identifyShape(frets, pitches).at(0);
+  const best = identifyShape(frets, pitches, usual).at(0);
   return best && best.missing.length + best.extra.length === 0 ? best.chord : null;
 }
 
@@ -61,35 +63,31 @@ export function playedName(step: Step, pitches: readonly number[]): string | nul
 export function firstVoicing(
   chordName: string | null,
   pitches: readonly number[],
-  limits?: HandLimits,
+  filters?: Partial<Filters>,
 ): Voicing | null {
   const chord = chordOf(chordName);
-  return (chord && bestVoicings(1, chord, pitches, limits).at(0)) ?? null;
+  return (chord && bestVoicings(1, chord, pitches, filters).at(0)) ?? null;
 }
 
-/** Gives each chord the shape that it has in an unpinned step of `known`, or else voicing 1. */
+export const holdsThroughout = ({ pinned, onlyHere }: Step): boolean => pinned && !onlyHere;
+
+/** Gives each chord the shape that it has in `known`, where a pin for the whole song comes first, or else voicing 1. */
 export function createVoicer(
   pitches: readonly number[],
-  limits: HandLimits,
+  filters: Partial<Filters>,
   known: Step[] = [],
 ): (chordName: string | null) => Voicing | null {
-  const shapes = new Map<string | null, Voicing | null>();
+  const shapes = new Map<string, Voicing | null>();
   return (chordName) => {
-    if (!shapes.has(chordName)) {
-      const model = known.find(
-        (step) => step.chordName === chordName && !step.pinned && !isMisnamed(step, pitches),
+    const identity = identityOf(chordName);
+    if (!shapes.has(identity)) {
+      const models = known.filter(
+        (step) =>
+          identityOf(step.chordName) === identity && !step.onlyHere && !isMisnamed(step, pitches),
       );
-      shapes.set(chordName, model?.voicing ?? firstVoicing(chordName, pitches, limits));
+      const model = models.findLast(holdsThroughout) ?? models.at(0);
+      shapes.set(identity, model?.voicing ?? firstVoicing(chordName, pitches, filters));
     }
-    return shapes.get(chordName)!;
+    return shapes.get(identity)!;
   };
-}
-
-/** The same grip further along the neck. Null if it has an open string, or would leave the neck. */
-export function slid(voicing: Voicing, by: number, maxFret: number): Voicing | null {
-  if (by === 0) return voicing;
-  const frets: Frets = voicing.frets.map((fret) => fret && fret + by);
-  if (frets.some((fret) => fret !== null && (fret < 1 || fret > maxFret))) return null;
-  const barres = voicing.barres.map((barre) => ({ ...barre, fret: barre.fret + by }));
-  return { ...voicing, frets, barres, baseFret: voicing.baseFret + by };
 }
