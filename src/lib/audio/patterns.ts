@@ -1,4 +1,7 @@
-import type { Pattern } from '../model/ranges';
+import { tempoOf } from '../model/progression/tempo';
+import type { GuitarPart, Pattern } from '../model/ranges';
+import type { Progression } from '../model/schema';
+import { beatsPerCount } from '../music';
 import { CLICK, sweep, type Note } from './phrases';
 
 /** Patterns move in half beats, which is also the shortest step. */
@@ -14,8 +17,14 @@ const GROUPS: Record<Pattern, Record<number, string>> = {
 };
 
 const UP_STRINGS = 4;
-const LEVELS = { accent: 1, down: 0.72, up: 0.55, picked: 1.3 };
+/** The first beat of a bar, the first of a later group (or its middle), and the others. */
+const ACCENTS = { bar: 1, group: 0.85, other: 0.68 };
+const LEVELS = { up: 0.55, picked: 1.3 };
 const CLICK_PITCHES = { bar: 93, beat: 86 };
+/** Above this tempo a strum quickens in step with the music. */
+const EASY_TEMPO = 60;
+/** A hand leaves out strokes between beats that would come closer than this. */
+const QUICKEST_STROKE_SECONDS = 0.095;
 
 /** How a bar is felt: 6 is 3 + 3, 5 is 3 + 2, and 7 is 4 + 3. */
 function groupsOf(beats: number): number[] {
@@ -31,42 +40,69 @@ export function strokesOf(pattern: Pattern, beatsPerBar: number): string {
     .join('');
 }
 
+function accentAt(beat: number, beatsPerBar: number): keyof typeof ACCENTS {
+  if (beat === 0) return 'bar';
+  let start = 0;
+  const starts = beatsPerBar === 4 ? [2] : groupsOf(beatsPerBar).map((beats) => (start += beats));
+  return starts.includes(beat) ? 'group' : 'other';
+}
+
+/** Swing gives the first half of a beat two thirds of it. Time that already goes in threes has none. */
+export function pulseSeconds({ tempoBpm, swing, beatsPerBar }: Progression, beat: number): number {
+  const share =
+    swing && beatsPerCount(beatsPerBar) === 1 ? (Number.isInteger(beat) ? 2 : 1) / 3 : PULSE;
+  return (share * 60) / tempoBpm;
+}
+
 export type Pulse = {
+  song: Progression;
   pitches: number[];
-  pattern: Pattern;
-  beatsPerBar: number;
   /** From the start of the bar. */
   beat: number;
   /** A chord is always struck as it arrives, and picking then starts on its bass. */
   isArrival: boolean;
-  seconds: number;
   strumMs: number;
+  guitarPart: GuitarPart;
 };
 
-/** What the picking hand plays in one half beat. */
-export function strike(pulse: Pulse): Note[] {
-  const { pitches, pattern, beat, isArrival } = pulse;
-  const written = strokesOf(pattern, pulse.beatsPerBar)[beat / PULSE];
-  const arriving = pattern === 'picking' ? 'B' : 'D';
-  const stroke = isArrival && written !== 'U' ? arriving : written;
-  if (stroke === '.' || pitches.length === 0) return [];
-
-  const voices = [...pitches.keys()];
-  // A slow strum is quickened to end before the next stroke.
-  const gapMs = Math.min(pulse.strumMs, (1000 * pulse.seconds) / pitches.length);
-  if (stroke === 'D')
-    return sweep(pitches, voices, gapMs, isArrival || beat === 0 ? LEVELS.accent : LEVELS.down);
-  if (stroke === 'U')
-    return sweep(pitches, voices.reverse().slice(0, UP_STRINGS), gapMs / 2, LEVELS.up);
-  const voice =
-    stroke === 'B'
-      ? pitches.indexOf(Math.min(...pitches))
-      : Math.max(0, pitches.length - Number(stroke));
-  return sweep(pitches, [voice], 0, LEVELS.picked);
+function strokeOf({ song, beat, isArrival, guitarPart }: Pulse): string {
+  const { pattern, beatsPerBar } = song;
+  if (guitarPart === 'none') return '.';
+  if (guitarPart === 'bass')
+    return isArrival || accentAt(beat, beatsPerBar) !== 'other' ? 'B' : '.';
+  const isRushed = !Number.isInteger(beat) && pulseSeconds(song, beat) < QUICKEST_STROKE_SECONDS;
+  const written = isRushed ? '.' : strokesOf(pattern, beatsPerBar)[beat / PULSE];
+  return isArrival && written !== 'U' ? (pattern === 'picking' ? 'B' : 'D') : written;
 }
 
-/** The metronome, which is higher on the first beat of a bar and silent between beats. */
-export function click(beat: number): Note[] {
+/** What the picking hand plays in one half beat. A strum has its middle on the beat. */
+export function strike(pulse: Pulse): Note[] {
+  const { song, pitches, beat, isArrival } = pulse;
+  const stroke = strokeOf(pulse);
+  if (stroke === '.' || pitches.length === 0) return [];
+  if (stroke !== 'D' && stroke !== 'U') {
+    const voice =
+      stroke === 'B'
+        ? pitches.indexOf(Math.min(...pitches))
+        : Math.max(0, pitches.length - Number(stroke));
+    return sweep(pitches, [voice], 0, LEVELS.picked);
+  }
+  const quickened = pulse.strumMs * Math.min(1, EASY_TEMPO / tempoOf(song));
+  // It also ends before the next stroke begins.
+  const gapMs = Math.min(quickened, (1000 * pulseSeconds(song, PULSE)) / pitches.length);
+  const voices = [...pitches.keys()];
+  const level = Math.max(ACCENTS[accentAt(beat, song.beatsPerBar)], isArrival ? ACCENTS.group : 0);
+  const notes =
+    stroke === 'D'
+      ? sweep(pitches, voices, gapMs, level)
+      : sweep(pitches, voices.reverse().slice(0, UP_STRINGS), gapMs / 2, LEVELS.up);
+  const middle = notes[notes.length - 1].at / 2;
+  return notes.map((note) => ({ ...note, at: note.at - middle }));
+}
+
+/** The metronome: higher on the first beat of a bar, softer within a dotted quarter, and silent between beats. */
+export function click(beat: number, beatsPerBar: number): Note[] {
   const pitch = beat === 0 ? CLICK_PITCHES.bar : CLICK_PITCHES.beat;
-  return Number.isInteger(beat) ? [{ voice: CLICK, pitch, at: 0 }] : [];
+  const level = beat % beatsPerCount(beatsPerBar) === 0 ? 1 : 0.4;
+  return Number.isInteger(beat) ? [{ voice: CLICK, pitch, at: 0, level }] : [];
 }

@@ -1,4 +1,4 @@
-/** `at` is in seconds from the start of its phrase. It rings until its `voice` is struck again. */
+/** `at` is in seconds from the start of its phrase, and may be before it. It rings until its `voice` is struck again. */
 export type Note = { voice: number; pitch: number; at: number; level?: number };
 
 export type Phrase = {
@@ -37,3 +37,7 @@ export function arpeggio(pitches: number[], arpMs: number): Phrase {
   const up = [...pitches.keys()];
   return ringing(sweep(pitches, [...up, ...up.slice(0, -1).reverse()], arpMs));
 }
+
+/** How long before its start a phrase begins to sound. */
+export const headStartOf = ({ notes }: Phrase): number =>
+  -Math.min(0, ...notes.map(({ at }) => at));

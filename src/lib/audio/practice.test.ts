@@ -1,21 +1,30 @@
-import { STANDARD } from '../../../scripts/accuracy/cases';
+import { songOf } from '../../../jest/songs';
 import { DEFAULT_SETTINGS } from '../model/appData';
-import { appendChart } from '../model/progression/chartEdits';
-import { newProgression } from '../model/progression/progression';
-import { routeOf } from '../model/progression/route';
+import { loopAt, routeOf } from '../model/progression/route';
 import { moveStep, removeStep } from '../model/progression/stepEdits';
 import { PATTERNS } from '../model/ranges';
-import { readChart } from '../music';
 import { strokesOf } from './patterns';
 import { CLICK } from './phrases';
 import { firstCue } from './practice';
 
-function practise(text, { loop = 'off', chosen = 0, start, pattern = 'chord', ...own } = {}) {
-  const empty = newProgression({ id: 'standard', pitches: STANDARD }, 0, 0);
-  const settings = { ...DEFAULT_SETTINGS, ...own };
-  const run = { song: { ...appendChart(readChart(text).chart)(empty, settings), pattern } };
-  const read = () => ({ song: run.song, route: routeOf(run.song, loop, chosen), settings });
-  let next = () => firstCue(read, start ?? { position: read().route.first, beat: 0 });
+function practise(
+  text,
+  { loop = 'off', chosen = 0, start, pattern = 'chord', swing = false, isCoached, ...choices } = {},
+) {
+  const settings = { ...DEFAULT_SETTINGS, ...choices };
+  const run = { song: { ...songOf(text), pattern, swing } };
+  const looped = loopAt(run.song, loop, chosen);
+  function read() {
+    const route = routeOf(run.song, looped);
+    return {
+      song: run.song,
+      route,
+      settings,
+      isCoached,
+      start: start ?? { position: route.first, beat: 0 },
+    };
+  }
+  let next = () => firstCue(read);
   run.hear = (beats) => {
     const cues = [];
     for (let cue; cues.length < 2 * beats && (cue = next()); next = cue.next) cues.push(cue);
@@ -50,7 +59,7 @@ test.each([
   [{ loop: 'section', chosen: 1 }, 'CCGGCCGGCCGGCCGG'],
   [{ loop: 'section', chosen: 4 }, 'AA--DEEEAA--DEEE'],
   [{ loop: 'change', chosen: 2 }, 'AAAADDDDAAAADDDD'],
-  [{ loop: 'change', chosen: 5 }, 'DDDDEEEEDDDDEEEE'],
+  [{ loop: 'change', chosen: 5 }, 'EEEECCCCEEEECCCC'],
 ])('%j plays %s', (options, names) => {
   expect(practise(SONG, options).names(16)).toBe(names);
 });
@@ -112,4 +121,52 @@ test('playback keeps its place when steps move or go', () => {
   expect(run.names(3)).toBe('GGA');
   run.song = { ...run.song, steps: [] };
   expect(run.hear(1)).toEqual([]);
+});
+
+test('a change is looped between different shapes', () => {
+  expect(practise('G G G Am', { loop: 'change' }).names(9)).toBe('GGGGAmAmAmAmG');
+});
+
+test("a strum's middle is on its beat, and it quickens with the tempo", () => {
+  const [slow, fast] = [60, 120].map((tempo) =>
+    practise(`Tempo: ${tempo}\n| G |`)
+      .hear(1)[0]
+      .phrase.notes.map(({ at }) => Math.round(1000 * at)),
+  );
+  expect(slow).toEqual([-75, -45, -15, 15, 45, 75]);
+  expect(fast[5] - fast[0]).toBe(75);
+});
+
+test('swung half beats fall at two thirds, and the bar line is the loudest stroke', () => {
+  const phrases = practise('Tempo: 60\n| G |', { pattern: 'beat', swing: true })
+    .hear(4)
+    .map(({ phrase }) => phrase);
+  expect(phrases.map(({ seconds }) => 3 * seconds)).toEqual([2, 1, 2, 1, 2, 1, 2, 1]);
+  const [one, two, three] = phrases.flatMap(({ notes }) => notes[0]?.level ?? []);
+  expect([one > three, three > two]).toEqual([true, true]);
+});
+
+test.each([
+  ['none', "!.'.'.'."],
+  ['bass', "!0.'.'0.'."],
+])('with the guitar part %s, a bar is %s', (guitarPart, strokes) => {
+  expect(written(practise('| G |', { guitarPart, pattern: 'downUp' }).hear(4))).toBe(strokes);
+});
+
+test('in 6/8 the tempo counts dotted quarters, and so does the count-in', () => {
+  const cues = practise('Time: 6/8\nTempo: 60\n| G |', { countIn: true }).hear(6);
+  expect(cues.reduce((sum, { phrase }) => sum + phrase.seconds, 0)).toBeCloseTo(2);
+  expect(cues.map(({ showing }) => showing.count).join('')).toBe('111111222222');
+});
+
+test("the coach speeds up every few rounds, as far as the song's tempo", () => {
+  const cues = practise('Tempo: 100\n| G | C |', { loop: 'change', isCoached: true }).hear(
+    4 + 8 * 30,
+  );
+  const rounds = cues
+    .slice(8)
+    .filter((_, at) => at % 16 === 0)
+    .map(({ phrase }) => Math.round(30 / phrase.seconds));
+  expect(rounds.slice(0, 7)).toEqual([60, 60, 60, 65, 65, 65, 70]);
+  expect([rounds[23], rounds[24], rounds[29]]).toEqual([95, 100, 100]);
 });

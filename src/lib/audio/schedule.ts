@@ -1,4 +1,4 @@
-import type { Phrase } from './phrases';
+import { headStartOf, type Phrase } from './phrases';
 import type { Take } from './take';
 
 /** Time to build notes before they are due. A phrase this near can no longer be changed. */
@@ -8,8 +8,18 @@ const LOOKAHEAD_SECONDS = 1;
 /** Edits come in runs, and each note that one takes back holds its memory until it was due. */
 const AFTER_EDIT = { lookahead: 0.3, lastsSeconds: 0.5 };
 
-/** The steps to show while a cue sounds. */
-export type Showing = { soundingId: string | null; comingId: string | null };
+/** What to show while a cue sounds. */
+export type Showing = {
+  soundingId: string | null;
+  comingId: string | null;
+  /** From the start of the bar, and of the step. */
+  beat: number;
+  stepBeat: number;
+  /** The number being counted in, from 1. */
+  count: number | null;
+  /** The coach's, while it is slower than the song's. */
+  tempo: number | null;
+};
 
 /** A phrase, and the way to the one after it. `next` is asked repeatedly, so that edits are heard. */
 export type Cue = { phrase: Phrase; showing?: Showing; next: () => Cue | null };
@@ -30,7 +40,10 @@ export function createSchedule(
 
   return () => {
     const now = take.now();
-    while (booked.length > 0 && booked[0].start <= now + LEAD_SECONDS) {
+    while (
+      booked.length > 0 &&
+      booked[0].start - headStartOf(booked[0].cue.phrase) <= now + LEAD_SECONDS
+    ) {
       sounding = booked.shift()!;
       onCue?.(sounding.cue);
     }
@@ -42,7 +55,9 @@ export function createSchedule(
         if (slot < booked.length) editedAt = now;
         for (const { cancel } of booked.splice(slot).reverse()) cancel();
         // Each phrase starts where the last one ends, never by a timer, so nothing drifts.
-        const start = last ? Math.max(endOf(last), now) : now + LEAD_SECONDS;
+        const start = last
+          ? Math.max(endOf(last), now)
+          : now + LEAD_SECONDS + (cue ? headStartOf(cue.phrase) : 0);
         if (cue) booked.push({ cue, start, cancel: take.book(cue.phrase, start) });
       }
       if (!cue) break;

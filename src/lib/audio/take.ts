@@ -4,7 +4,7 @@ import type {
   AudioContext,
   GainNode,
 } from 'react-native-audio-api';
-import { CLICK, type Note, type Phrase } from './phrases';
+import { CLICK, headStartOf, type Note, type Phrase } from './phrases';
 
 /** Leaves room for seven strings and the click at once. */
 const MASTER_GAIN = 0.22;
@@ -113,7 +113,8 @@ export function createTake(audio: AudioContext, { strings, click }: Instrument):
 
   return {
     now: () => audio.currentTime,
-    book({ notes, damps }, start) {
+    book(phrase, start) {
+      const { notes, damps } = phrase;
       releaseFinished(audio.currentTime);
 
       const damped: Sound[] = [];
@@ -125,7 +126,7 @@ export function createTake(audio: AudioContext, { strings, click }: Instrument):
           damped.push(sound);
         }
       }
-      if (damps) dampStrings(start);
+      if (damps) dampStrings(start - headStartOf(phrase));
       const plucked = notes.map((note) => {
         dampStrings(start + note.at, note.voice);
         return pluck(note, start + note.at);
