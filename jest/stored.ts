@@ -20,12 +20,12 @@ export const summary = ({ steps }) =>
 
 /** All that the user would find, with the oldest progression first. */
 export function contents() {
-  const { settings, tunings, listings, opened } = state();
+  const { settings, tunings, stars, sets, listings, opened } = state();
   const songs = listings
     .filter(({ deletedAt }) => deletedAt === null)
     .map((listing) => ({ ...listing, ...opened[listing.id] }))
     .sort((one, other) => one.createdAt - other.createdAt);
-  return { settings, tunings, songs };
+  return { settings, tunings, stars, sets, songs };
 }
 
 /** Launches, on these bytes if any are given and after running `sql` on them, and opens every song. */

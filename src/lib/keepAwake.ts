@@ -4,7 +4,7 @@ let locks = 0;
 
 /** Keeps the screen on until the returned function is called. */
 export function keepAwake(): () => void {
-  const tag = `playback-${locks++}`;
+  const tag = `awake-${locks++}`;
   // A refused lock only lets the screen dim, which is no reason to interrupt the music.
   const ignore = (): void => {};
   const locked = activateKeepAwakeAsync(tag);

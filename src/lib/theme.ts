@@ -12,15 +12,17 @@ export const DARK = {
   accentWash: '#12332d',
   bass: '#c3a9ff',
   danger: '#ff9b8c',
-  wood: '#1a2120',
-  inlay: '#293c39',
-  fretWire: '#66726f',
-  string: '#aab3ae',
-  barre: '#b4c2be',
+  wood: '#33221a',
+  woodEdge: '#1e130e',
+  inlay: '#6b6258',
+  fretWire: '#a8a398',
+  string: '#d3d6d2',
+  woundString: '#cfa86e',
+  barre: '#cfccbf',
   capo: '#e0b76a',
-  ghost: '#5f7470',
-  ghostRoot: '#3b8d7d',
-  ghostBass: '#7f6fab',
+  ghost: '#b3a595',
+  ghostRoot: '#4fc4ab',
+  ghostBass: '#b39af0',
 };
 
 export type Colors = typeof DARK;
@@ -38,14 +40,16 @@ export const LIGHT: Colors = {
   bass: '#5b35b8',
   danger: '#a8261a',
   wood: '#f0dfb9',
-  inlay: '#d9c08a',
+  woodEdge: '#e4cc99',
+  inlay: '#d4b97f',
   fretWire: '#8d8a80',
   string: '#5d5a52',
+  woundString: '#80602c',
   barre: '#4a5a56',
   capo: '#8a4700',
-  ghost: '#7f7c6c',
-  ghostRoot: '#2b8a7a',
-  ghostBass: '#8468c9',
+  ghost: '#6f6a58',
+  ghostRoot: '#1f7d6e',
+  ghostBass: '#7558bd',
 };
 
 export const Theme = createContext<Colors>(DARK);
@@ -75,6 +79,7 @@ export const size = {
   maxWidth: 1366,
   /** The widest that a list, a form or a sheet gets. */
   column: 600,
+  header: 48,
 } as const;
 
 export const opacity = { pressed: 0.55, disabled: 0.35 } as const;
@@ -93,6 +98,9 @@ export const MAX_TEXT_SCALE = 2;
 
 /** How far text follows the phone's text size where it sits in a row of controls. */
 export const MAX_CONTROL_TEXT_SCALE = 1.3;
+
+/** The same where a small phone has no room to spare. */
+export const TIGHT_TEXT_SCALE = 1.1;
 
 /** Svg text in a browser would otherwise be set in a serif. */
 export const boardFont = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, sans-serif' });

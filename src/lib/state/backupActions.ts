@@ -51,10 +51,10 @@ export async function makeBackup(): Promise<BackupFile | string> {
   return { name: `Guitar Chord Finder ${today()}.json`, text, lacks };
 }
 
-export type Found = { backup: Backup; plan: Plan };
+export type PickedBackup = { backup: Backup; plan: Plan };
 
 /** What a picked backup holds and would add, or why it will not do. Null if the player cancels. */
-export async function pickBackup(): Promise<Found | string | null> {
+export async function pickBackup(): Promise<PickedBackup | string | null> {
   const fault = addingFault();
   if (fault) return fault;
   const [file] = await pickTexts(MAX_BACKUP_BYTES, 'one');

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import {
   EMPTY_DATA,
   withAdditions,
@@ -6,7 +7,8 @@ import {
   type Additions,
   type AppData,
 } from '../model/appData';
-import type { Listing, Progression, Tuning } from '../model/schema';
+import { handOf, type Hand } from '../model/hand';
+import type { Listing, Progression, Settings, Tuning } from '../model/schema';
 import { chosenTuning } from '../model/tunings';
 import {
   deleteDatabase,
@@ -123,3 +125,8 @@ export async function openProgression(id: string): Promise<boolean> {
 export function currentTuning({ settings, tunings }: AppData): Tuning {
   return chosenTuning(settings, tunings);
 }
+
+export const useSetting = <Name extends keyof Settings>(name: Name): Settings[Name] =>
+  useData(({ settings }) => settings[name]);
+
+export const useHand = (): Hand => useData(useShallow(handOf));

@@ -1,12 +1,11 @@
-import { pickTexts } from '../files';
 import { withoutSongs } from '../model/appData';
+import { EXAMPLE_SHEET } from '../model/example';
 import { newId } from '../model/ids';
 import { fitTitle, newProgression } from '../model/progression/progression';
-import { MAX_SONG_BYTES, songFileFault, type SongFile } from '../model/songFile';
+import { songFromFile } from '../model/songFile';
 import { currentTuning, edit, openProgression, useData } from './data';
 import { useLookup } from './lookup';
-import { storeSong } from './songEdits';
-import { showToast } from './toast';
+import { editSong, storeSong } from './songEdits';
 
 const UNDO_MS = 5000;
 
@@ -30,13 +29,14 @@ export function createProgression(): string {
   return song.id;
 }
 
-/** Null if the player cancels, or has been told why the file will not do. */
-export async function pickSong(): Promise<SongFile | null> {
-  const [picked] = await pickTexts(MAX_SONG_BYTES, 'one');
-  const file = picked ? { name: picked.name, text: await picked.read() } : null;
-  const fault = file && songFileFault(file.text);
-  if (fault) showToast(fault);
-  return file && !fault ? { title: file.name.replace(/\.\w+$/, ''), text: file.text! } : null;
+/** Returns its id. */
+export function addExample(): string {
+  const id = createProgression();
+  editSong(
+    id,
+    (song, hand) => songFromFile(song, { title: '', text: EXAMPLE_SHEET }, hand).song ?? song,
+  );
+  return id;
 }
 
 export async function duplicateProgression(id: string): Promise<boolean> {

@@ -4,9 +4,11 @@ import { tidyName } from '../model/names';
 import type { Settings } from '../model/schema';
 import { chosenTuning } from '../model/tunings';
 import { edit, startAfresh, useData } from './data';
-import { useIdentify } from './identify';
-import { useLookup } from './lookup';
+import { clearTapped } from './identify';
+import { setLabelMode, useLookup } from './lookup';
 import { withProgress } from './progress';
+import { searchFor } from './search';
+import { enterSong } from './session';
 import { useHistory } from './songEdits';
 
 /**
@@ -24,14 +26,14 @@ function settle(
 }
 
 export function changeSettings(change: Partial<Settings>): Promise<boolean> {
-  if (change.labelMode) useLookup.setState({ labelMode: null });
+  if (change.labelMode) setLabelMode(null);
   return edit((data) => settle(data, change));
 }
 
 const RECENT_CHORDS = 10;
 
 export function rememberChord(name: string): Promise<boolean> {
-  const others = useData.getState().settings.recentChords.filter((own) => own !== name);
+  const others = useData.getState().settings.recentChords.filter((recent) => recent !== name);
   return changeSettings({ recentChords: [name, ...others].slice(0, RECENT_CHORDS) });
 }
 
@@ -48,20 +50,24 @@ export function changeTuning(
   pitches: readonly number[],
 ): Promise<boolean> {
   return edit(({ tunings }) => ({
-    tunings: tunings.map((own) => (own.id === id ? { id, name: tidyName(name), pitches } : own)),
+    tunings: tunings.map((tuning) =>
+      tuning.id === id ? { id, name: tidyName(name), pitches } : tuning,
+    ),
   }));
 }
 
 export function deleteTuning(id: string): Promise<boolean> {
   return edit((data) =>
-    settle({ ...data, tunings: data.tunings.filter((own) => own.id !== id) }, {}),
+    settle({ ...data, tunings: data.tunings.filter((tuning) => tuning.id !== id) }, {}),
   );
 }
 
 /** Puts every screen as it is at launch, and leaves the data alone. */
 export function resetScreens(): void {
   useLookup.setState(useLookup.getInitialState());
-  useIdentify.setState(useIdentify.getInitialState());
+  clearTapped();
+  searchFor('');
+  enterSong('');
 }
 
 export function clearAllData(): Promise<boolean> {

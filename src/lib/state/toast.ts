@@ -8,7 +8,7 @@ export const useToast = create<{ message: string | null }>(() => ({ message: nul
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 export function hideToast(): void {
-  useToast.setState({ message: null });
+  if (useToast.getState().message) useToast.setState({ message: null });
 }
 
 export function showToast(message: string): void {

@@ -38,17 +38,20 @@ beforeEach(() => {
   phone.reset();
 });
 
-test.each([1, 2])('data of format %d is backed up, cleared and restored whole', async (format) => {
-  await launch(fixture(format));
-  editSong(createProgression(), add('{title: <a> & "b\\} 🎸}\n[Über]\n| C:0.5 N.C. |'));
-  await settle();
-  const before = await launch();
-  await relaunch();
-  const text = await backupText();
-  await clearAllData();
-  await restoreAll(text);
-  expect(await launch()).toEqual(before);
-});
+test.each([1, 2, 3])(
+  'data of format %d is backed up, cleared and restored whole',
+  async (format) => {
+    await launch(fixture(format));
+    editSong(createProgression(), add('{title: <a> & "b\\} 🎸}\n[Über]\n| C:0.5 N.C. |'));
+    await settle();
+    const before = await launch();
+    await relaunch();
+    const text = await backupText();
+    await clearAllData();
+    await restoreAll(text);
+    expect(await launch()).toEqual(before);
+  },
+);
 
 test('more songs than fit in one statement are backed up, cleared and restored', async () => {
   await emptyPhone();
@@ -69,10 +72,10 @@ test('more songs than fit in one statement are backed up, cleared and restored',
   expect([before.songs.length, await launch()]).toEqual([100, before]);
 });
 
-test('backup format 1 opens whole', async () => {
-  const expected = await launch(fixture(2));
+test.each([1, 2])('backup format %d opens whole', async (format) => {
+  const expected = await launch(fixture(format + 1));
   await emptyPhone();
-  await restoreAll(RELEASED);
+  await restoreAll(readFileSync(`src/lib/storage/fixtures/backup-${format}.json`));
   expect(await launch()).toEqual(expected);
 });
 

@@ -138,6 +138,37 @@ test('format 2 migrates whole', async () => {
   ]);
 });
 
+test('format 3 opens whole, and is not written to', async () => {
+  await disk.reset(fixture(3));
+  const untouched = disk.dump();
+  const { settings, stars, sets, songs } = await launch(fixture(3));
+  expect(disk.dump()).toEqual(untouched);
+  expect(settings).toMatchObject({
+    thumb: true,
+    guitarPart: 'bass',
+    standTextSize: 30,
+    largeBoxes: true,
+    showsWords: false,
+  });
+  expect(stars).toMatchObject([
+    { chordName: 'A', pitches: STANDARD, voicing: { fingers: [null, 0, 2, 1, 3, 0] } },
+    { chordName: 'G', voicing: { frets: [3, 2, 0, 0, 3, 3] } },
+  ]);
+  expect(sets).toMatchObject([
+    { name: 'Friday <&>', songIds: ['Harbour', 'Evening song', 'Harbour'].map(idOf) },
+  ]);
+  expect(songs[3]).toMatchObject({
+    ...{ name: 'Harbour', notes: 'Gently <3', pitches: STANDARD, capo: 2, style: 'ringing' },
+    ...{ beatsPerBar: 6, tempoBpm: 150, swing: true, scrollSpeed: 8 },
+    steps: [
+      { section: 'Verse', words: 'Oh lamps are a', pickup: 3, pinned: false },
+      { words: 'light 🎸\n', ownFingers: true, voicing: { fingers: [5, 0, 0, 1, 3, 2] } },
+      { words: 'שלום & ', pinned: true, onlyHere: true, voicing: { frets: [3, 5, 5, 4, 3, 3] } },
+      { chordName: 'Cadd9', words: 'home\n' },
+    ],
+  });
+});
+
 describe('a damaged database', () => {
   test.each([
     ['strumMs', 9999],

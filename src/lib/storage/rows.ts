@@ -21,14 +21,14 @@ import {
 import { allTunings, chosenTuning, spellTuning } from '../model/tunings';
 import { voicingOf, type Voicing } from '../music';
 
-export type Row = Record<string, unknown>;
+export type TableRow = Record<string, unknown>;
 
 /** The fields that pass the schema. Each is checked alone, so that a bad value costs only itself. */
 function soundFields<Schema extends v.ObjectSchema<v.ObjectEntries, undefined>>(
   schema: Schema,
-  row: Row,
+  row: TableRow,
 ): Partial<v.InferOutput<Schema>> {
-  const fields: Row = {};
+  const fields: TableRow = {};
   for (const key in schema.entries) {
     if (row[key] === undefined) continue;
     const { success, output } = v.safeParse(schema.entries[key], row[key]);
@@ -46,24 +46,24 @@ export function json(value: unknown): unknown {
 }
 
 /** The tuning that a row names, or else the Standard for its string count. */
-function tuningOf({ tuningId, stringCount }: Row, own: Tuning[]): Tuning {
+function tuningOf({ tuningId, stringCount }: TableRow, own: Tuning[]): Tuning {
   const named = allTunings(own).find(({ id }) => id === tuningId);
   return named ?? chosenTuning({ stringCount: stringCount === 7 ? 7 : 6, tuningId: '' }, own);
 }
 
-export function toTuning(row: Row): Tuning | undefined {
+export function toTuning(row: TableRow): Tuning | undefined {
   const { name, pitches } = soundFields(TuningSchema, { ...row, pitches: json(row.pitches) });
   return pitches && { id: String(row.id), name: name ?? spellTuning(pitches), pitches };
 }
 
-export function toSettings(rows: Row[], own: Tuning[]): Settings {
+export function toSettings(rows: TableRow[], own: Tuning[]): Settings {
   const stored = Object.fromEntries(rows.map(({ id, value }) => [id, json(value)]));
   const { id: tuningId, pitches } = tuningOf(stored, own);
   const stringCount = pitches.length === 7 ? 7 : 6;
   return { ...DEFAULT_SETTINGS, ...soundFields(SettingsSchema, stored), tuningId, stringCount };
 }
 
-export function toListing(row: Row, own: Tuning[]): Listing {
+export function toListing(row: TableRow, own: Tuning[]): Listing {
   const fields = soundFields(ListingSchema, {
     ...row,
     pitches: json(row.pitches),
@@ -92,13 +92,13 @@ function toVoicing(stored: unknown, strings: number): Voicing | undefined {
   return whole.success && whole.output.fingers.length === strings ? whole.output : voicingOf(frets);
 }
 
-export function toStar(row: Row): Star | undefined {
+export function toStar(row: TableRow): Star | undefined {
   const { chordName, pitches } = soundFields(StarSchema, { ...row, pitches: json(row.pitches) });
   const voicing = pitches && toVoicing(json(row.voicing), pitches.length);
   return chordName && voicing ? { id: String(row.id), chordName, pitches, voicing } : undefined;
 }
 
-export function toSet(row: Row): SongSet | undefined {
+export function toSet(row: TableRow): SongSet | undefined {
   const { name = UNTITLED, songIds } = soundFields(SetSchema, {
     ...row,
     songIds: json(row.songIds),
@@ -110,7 +110,7 @@ const MAX_REMEMBERED = 5000;
 /** Songs share a few hundred shapes between them, so each is checked once. */
 const voicings = new Map<string, Voicing | undefined>();
 
-export function toStep(stored: Row, { pitches, beatsPerBar }: Listing): Step {
+export function toStep(stored: TableRow, { pitches, beatsPerBar }: Listing): Step {
   const fields = soundFields(StepSchema, { ...stored, voicing: null });
   const step = {
     id: fields.id ?? newId(),

@@ -1,0 +1,39 @@
+import { newId } from '../model/ids';
+import type { SongSet } from '../model/schema';
+import { MAX_SET_SONGS } from '../model/sets';
+import { edit, useData } from './data';
+import { showToast } from './toast';
+
+function changeSet(id: string, change: (set: SongSet) => Partial<SongSet>): void {
+  void edit(({ sets }) => ({
+    sets: sets.map((set) => (set.id === id ? { ...set, ...change(set) } : set)),
+  }));
+}
+
+/** Returns its id. */
+export function createSet(name: string): string {
+  const set = { id: newId(), name, songIds: [] };
+  void edit(({ sets }) => ({ sets: [...sets, set] }));
+  return set.id;
+}
+
+export const renameSet = (id: string, name: string): void => changeSet(id, () => ({ name }));
+
+export function addToSet(id: string, songId: string, slot = Infinity): void {
+  const isFull =
+    useData.getState().sets.find((set) => set.id === id)!.songIds.length >= MAX_SET_SONGS;
+  if (isFull) showToast(`A set can have at most ${MAX_SET_SONGS} songs`);
+  else changeSet(id, ({ songIds }) => ({ songIds: songIds.toSpliced(slot, 0, songId) }));
+}
+
+export const removeFromSet = (id: string, slot: number): void =>
+  changeSet(id, ({ songIds }) => ({ songIds: songIds.toSpliced(slot, 1) }));
+
+export const moveInSet = (id: string, from: number, to: number): void =>
+  changeSet(id, ({ songIds }) => ({
+    songIds: songIds.toSpliced(from, 1).toSpliced(to, 0, songIds[from]),
+  }));
+
+export function deleteSet(id: string): void {
+  void edit(({ sets }) => ({ sets: sets.filter((set) => set.id !== id) }));
+}
