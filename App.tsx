@@ -4,10 +4,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from './src/components/Banner';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { LeftHanded } from './src/components/fretboard/orientation';
 import { Shield } from './src/components/Shield';
 import { showTheme } from './src/lib/appearance';
 import { forgetSharedFiles } from './src/lib/files';
-import { openData, useData } from './src/lib/state/data';
+import { openData, useData, useSetting } from './src/lib/state/data';
 import { resetScreens } from './src/lib/state/settingsActions';
 import { DARK, LIGHT, size, Theme, themedStyles, useColors } from './src/lib/theme';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -49,6 +50,7 @@ function Window(): ReactElement {
 export function App(): ReactElement {
   const isReady = useData(({ status }) => status !== 'closed' && status !== 'opening');
   const choice = useData((data) => data.settings.theme);
+  const leftHanded = useSetting('leftHanded');
   const system = useColorScheme();
   useEffect(() => {
     void openData();
@@ -59,7 +61,9 @@ export function App(): ReactElement {
   return (
     <Theme value={(choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT}>
       {/* Waiting for the settings keeps a player from seeing the wrong theme or hand. */}
-      <SafeAreaProvider>{isReady && <Window />}</SafeAreaProvider>
+      <LeftHanded value={leftHanded}>
+        <SafeAreaProvider>{isReady && <Window />}</SafeAreaProvider>
+      </LeftHanded>
     </Theme>
   );
 }

@@ -16,6 +16,19 @@ export async function accessibilityFaults(page) {
     );
 }
 
+/** The controls that stay put: not the tabs, the board, a song's own chords, or keys to type with. */
+export function fixedControls(page) {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('[role=button], [role=radio], [role=switch], input, textarea')]
+      .filter((part) => part.checkVisibility() && !part.closest('[aria-hidden=true], [inert]'))
+      .filter(
+        (part) => !part.closest('[data-testid=card], [data-testid^=chart], [data-testid=keys]'),
+      )
+      .map((part) => part.ariaLabel ?? part.textContent)
+      .filter((name) => !/^String \d, /.test(name)),
+  );
+}
+
 /** Text that leaves its control or the screen, and pieces of text or controls that overlap. */
 export function layoutFaults(page) {
   return page.evaluate(() => {
@@ -44,6 +57,8 @@ export function layoutFaults(page) {
     const parts = [...root.querySelectorAll(`${CONTROLS}, [dir=auto], [data-testid=board]`)]
       .filter((part) => part.checkVisibility() && !part.closest('[aria-hidden=true], [inert]'))
       .filter((part) => !/^String \d, /.test(part.ariaLabel))
+      // This one is meant to lie over the song.
+      .filter((part) => !part.closest('[data-testid=stand-box]'))
       .map(seen);
     parts.forEach((one, at) => {
       for (const other of parts.slice(at + 1)) {

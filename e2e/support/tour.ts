@@ -2,8 +2,10 @@ import { expect } from './app';
 
 const PLAIN = {
   title: 'Evening song',
-  sheet: `Capo 2\n[Verse]\n| G | D/F# | Em7 | Cadd9 |\n| G | D/F# | Am7 C | D |
-    [Chorus]\n| C | G/B | Am7 | Em7 |\n| C | G | Dsus4 | D |\n[Bridge]\n| Em7 | Bm | C D | G | E9+ |`,
+  sheet: `Capo 2\n[Verse]\n[G]Lamps are lit a[D/F#]long the quay, the [Em7]boats are coming [Cadd9]in
+    [G]Someone's singing [D/F#]down the lane as [Am7]evening [C]settles [D]in
+    [Chorus]\n[C]Stay a [G/B]while, the [Am7]night is [Em7]young\n[C]All the [G]songs are [Dsus4]not yet [D]sung
+    [Bridge]\n| Em7 | Bm | C D | G | E9+ |`,
   chord: 'C#m7',
   shape: 'x-0-2-2-1-0',
 };
@@ -13,7 +15,7 @@ const DEMANDING = {
   tuning: 'WWWWWWWWWWWWWWWWWWWWWWWWWWWWWW',
   sheet: `Capo 2\nTempo: 120\n[The second pre-chorus, with the horns coming in at the end]
     | F#m7b5/C# B7(b9,#11) | Em(maj9) Ebdim7 Dm11 G13 | Cmaj7#11 | F#m7b5/C# |
-    [Chorus]\n| Am9 | D7alt | Gmaj9 | % | E9+ |`,
+    [Chorus]\n[Am9]Supercalifragilisticexpialidociousnesses [D7alt][Gmaj9]שלום עולם 🎸 <b>&\n| Gmaj9 | % | E9+ |`,
   chord: 'F#m7b5/C#',
   shape: 'x-3-x-3-4-4-4',
 };
@@ -57,7 +59,11 @@ export async function tour(app, isDemanding, visit) {
   await app.type(chord);
   await visit('chords', 'Next voicing', 'Play Strum', 'Play Arpeggio');
   await inSheet('Filter', 'filter', 'Reset');
-  await inSheet(/^Show all/, 'grid');
+  await inSheet('Pick a chord', 'pick');
+  await button(/^Show all/).tap();
+  await visit('grid', 'Close', 'Set the fingers');
+  await inSheet('Set the fingers', 'fingers');
+  await app.tap('Star this shape');
 
   await app.tab('Identify');
   await visit('identify empty');
@@ -65,18 +71,26 @@ export async function tour(app, isDemanding, visit) {
   await visit('identify', 'Open in Chords');
 
   await app.tab('Progressions');
-  await visit('list empty', 'Create', 'Open a file');
+  await visit('list empty', 'Create', 'Open files');
   await app.tap('Create');
   await app.field('Progression name').fill(title);
   await visit('typing', 'Add', 'Type sharp');
   await app.field('Chords to add').fill(sheet);
   await visit('preview', /^Add \d/);
   await button(/^Add \d/).tap();
-  await visit('chart', 'Play', 'Add chords', 'Print or share');
+  const hasTabs = await app.option('Chart').isVisible();
+  await visit('chart', 'Play', 'Add chords', 'Stand');
+  await app.tap('Show bars');
+  await app.part('chart-chord').nth(1).tap();
+  await visit('bars', 'Play', /^More for/);
+  await app.tap('Show words');
+  await inSheet(/^Key, capo/, 'key');
   await app.option('Voicing').tap();
   await visit('voicing', 'Play', 'Next voicing');
+  await app.part('card').first().tap();
   await app.tap('Next voicing');
   await visit('voicing chosen', 'Next voicing', 'Only here');
+  await app.tap('Only here');
   await app.tap('Play');
   await expect(app.part('coming-shape')).toBeVisible();
   await visit('playing', 'Stop');
@@ -86,23 +100,69 @@ export async function tour(app, isDemanding, visit) {
   await app.optimize();
   await visit('message', 'Play');
   await inSheet(/^Show all/, 'changes');
-  await inSheet(/^Key, capo/, 'key');
-  await inSheet(/^Style/, 'style', 'Use Familiar');
+  await app.tap('Coach this change');
+  await visit('coach', 'Stop');
+  await app.tap('Stop');
+  await app.option('Voicing').tap();
   await inSheet(/^More for/, 'step');
   await inSheet(/^Practice/, 'practice', 'Play from the top');
+  await app.tap('Song menu');
+  await visit('menu');
+  await inSheet(/^Style/, 'style', 'Use Familiar');
+  await app.tap('Song menu');
+  await inSheet('Simplify', 'simplify');
+  await app.tap('Song menu');
   await inSheet('Print or share', 'share', 'Print or save as PDF', 'Share as ChordPro');
-  await app.tap('Edit as text');
-  await app.field('Chart as text').press('G');
+  await app.inMenu('Edit as text');
+  await expect(app.field('Chart as text')).toBeFocused();
+  await page.keyboard.press('G');
   await visit('text', 'Apply');
   await app.tap('Cancel');
   await visit('discard', 'Discard');
   await app.tap('Discard');
+
+  if (hasTabs) await app.option('Chart').tap();
+  await app.tap('Stand');
+  await visit('stand', 'Scroll', 'Play');
+  await app.part('stand').getByTestId('chart-chord').first().tap();
+  await app.tap('Play');
+  await visit('stand playing', 'Stop');
+  await app.tap('Stop');
+  await inSheet('View and speed', 'stand view');
   await app.tap('Back');
+  await expect(app.part('stand')).toHaveCount(0);
+  await app.tap('Back');
+  await app.upload(
+    'Open files',
+    Buffer.from('{title: One}\n[C]la\n{new_song}\n{title: Two}\n[G]la [Fmja7]la'),
+  );
+  await visit('files opened', 'Close');
+  await app.closeSheet();
   await visit('list', 'Create');
+
+  await app.option('Sets').tap();
+  await visit('sets empty', 'New set');
+  await app.tap('New set');
+  await app.field('Set name').fill(title);
+  await app.tap('Add songs');
+  for (const name of ['One', title.slice(0, 10), 'Two']) await button(new RegExp(`^${name}`)).tap();
+  await visit('set songs', 'Close');
+  await app.closeSheet();
+  await visit('set', 'Stand', 'Add songs');
+  await inSheet('Delete the set', 'delete set', 'Delete set');
+  await app.tap('Stand');
+  await visit('stand in a set', /^Next: /, 'Next song');
+  await app.tap('Back');
+  await expect(app.part('stand')).toHaveCount(0);
+  await app.tap('Back');
+  await visit('sets', 'New set');
 
   await app.tab('Chords');
   await inSheet('Add to progression', 'add', 'New progression');
   await app.tap('Settings');
+  await app.tap('My shapes');
+  await visit('my shapes', 'Print or share');
+  await app.tap('Back');
   await inSheet('Clear all data', 'clear', 'Back up first', 'Delete everything');
   await inSheet(/^Back up$/, 'back up', 'Save or send the file');
   await visit('your data');

@@ -1,15 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout, MAX_CONTROL_TEXT_SCALE, size, space, themedStyles } from '../lib/theme';
+import { IconButton } from './Button';
 import { LiveText } from './LiveText';
 
 /** A standing message, with the button that deals with it. */
 export function Banner({
   message,
   children,
+  onDismiss,
 }: {
   message: string;
   children?: ReactNode;
+  onDismiss?: () => void;
 }): ReactElement {
   const styles = useStyles();
   return (
@@ -23,6 +26,7 @@ export function Banner({
         {message}
       </LiveText>
       {children && <View style={styles.action}>{children}</View>}
+      {onDismiss && <IconButton label="Dismiss" icon="close" tone="muted" onPress={onDismiss} />}
     </View>
   );
 }

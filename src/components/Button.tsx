@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import {
+  layout,
   MAX_CONTROL_TEXT_SCALE,
   size,
   space,
   themedStyles,
+  TIGHT_TEXT_SCALE,
   useColors,
   type Role,
 } from '../lib/theme';
@@ -25,6 +27,8 @@ type Props = TouchableProps & {
   icon?: IconName;
   variant?: keyof typeof TONES;
   busy?: boolean;
+  /** It shares a row with several others, so its label keeps to one line. */
+  isTight?: boolean;
 };
 
 export function Button({
@@ -32,6 +36,7 @@ export function Button({
   icon,
   variant = 'outlined',
   busy,
+  isTight,
   style,
   ...rest
 }: Props): ReactElement {
@@ -39,7 +44,11 @@ export function Button({
   const styles = useStyles();
   const tone = TONES[variant];
   return (
-    <Touchable aria-busy={busy} {...rest} style={[styles.button, styles[variant], style]}>
+    <Touchable
+      aria-busy={busy}
+      {...rest}
+      style={[styles.button, styles[variant], isTight && layout.grow, style]}
+    >
       {busy ? (
         <ActivityIndicator size={18} color={color[tone]} />
       ) : (
@@ -48,7 +57,8 @@ export function Button({
       <Text
         variant="action"
         tone={tone}
-        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+        maxFontSizeMultiplier={isTight ? TIGHT_TEXT_SCALE : MAX_CONTROL_TEXT_SCALE}
+        numberOfLines={isTight ? 1 : undefined}
         style={styles.label}
       >
         {label}
@@ -69,7 +79,7 @@ export function IconButton({ label, icon, tone, ...rest }: IconProps): ReactElem
 
 const useStyles = themedStyles((color) => ({
   button: { gap: 6, paddingHorizontal: space.s - 2, borderWidth: 1, borderRadius: size.radius },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
   filled: { backgroundColor: color.accent, borderColor: color.accent },
   outlined: { borderColor: color.outline },
   active: { backgroundColor: color.accentWash, borderColor: color.accent },

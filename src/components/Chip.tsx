@@ -81,7 +81,6 @@ type ChoiceProps<T> = {
   describe: (option: T) => string;
   speak?: (option: T) => string;
   onChange: (option: T) => void;
-  Holder?: typeof ChipWrap;
 };
 
 /** Chips to choose one from. */
@@ -92,10 +91,9 @@ export function ChipChoice<T>({
   describe,
   speak,
   onChange,
-  Holder = ChipWrap,
 }: ChoiceProps<T>): ReactElement {
   return (
-    <Holder role="radiogroup" label={label}>
+    <ChipWrap role="radiogroup" label={label}>
       {options.map((option) => (
         <Chip
           key={describe(option)}
@@ -108,7 +106,7 @@ export function ChipChoice<T>({
           onPress={() => onChange(option)}
         />
       ))}
-    </Holder>
+    </ChipWrap>
   );
 }
 

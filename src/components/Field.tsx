@@ -5,19 +5,21 @@ import {
   MAX_CONTROL_TEXT_SCALE,
   size,
   space,
-  type,
   themedStyles,
+  type,
   useColors,
 } from '../lib/theme';
 import { LiveText } from './LiveText';
+import { fittingSize, useTextScale } from './textWidth';
+import { useSize } from './useSize';
 
 type Props = TextInputProps & {
   label: string;
   variant?: 'chord' | 'title' | 'body';
   /** Takes all the height there is, for a page of text. */
   fills?: boolean;
-  /** Puts the message beside the field, where height is short. */
-  isInline?: boolean;
+  /** Shrinks the type so that the text stays in view. */
+  fits?: boolean;
   error: string | null;
   /** Shown under the field when there is no error. */
   hint?: string;
@@ -34,7 +36,7 @@ export function Field({
   error,
   hint,
   fills,
-  isInline,
+  fits,
   remedies,
   children,
   ...input
@@ -42,13 +44,22 @@ export function Field({
   const color = useColors();
   const styles = useStyles();
   const [hasFocus, setHasFocus] = useState(false);
+  const [measured, onLayout] = useSize();
+  const scale = useTextScale();
+  const fitting =
+    fits &&
+    measured &&
+    fittingSize(
+      input.value || input.placeholder || '',
+      measured.width / scale,
+      type[variant].fontSize,
+    );
   return (
-    <View style={[fills && layout.fill, isInline && layout.row]}>
+    <View style={fills && layout.fill}>
       <View
         style={[
           styles.line,
           fills && styles.page,
-          isInline && layout.fill,
           hasFocus && styles.focused,
           !!error && styles.faulty,
         ]}
@@ -67,23 +78,20 @@ export function Field({
           maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
           onFocus={() => setHasFocus(true)}
           onBlur={() => setHasFocus(false)}
+          onLayout={fits ? onLayout : undefined}
           {...input}
           style={[
             type[variant],
             styles.input,
             !input.value && styles.empty,
             fills && styles.pageText,
+            !!fitting && { fontSize: Math.max(type.body.fontSize / scale, fitting) },
             input.style,
           ]}
         />
         {children}
       </View>
-      <View
-        style={[
-          !!error || hint !== undefined ? styles.message : styles.noMessage,
-          isInline && (error ? layout.fill : styles.inline),
-        ]}
-      >
+      <View style={[!!error || hint !== undefined ? styles.message : styles.noMessage]}>
         <LiveText
           role={error ? 'alert' : undefined}
           variant="caption"
@@ -117,13 +125,12 @@ const useStyles = themedStyles((color) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: size.touch + space.s,
+    minHeight: size.header - 1,
     padding: 0,
     color: color.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  inline: { flex: 0.6 },
   noMessage: { display: 'none' },
-  message: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  message: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

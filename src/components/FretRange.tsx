@@ -1,20 +1,21 @@
-import { useRef, type ReactElement } from 'react';
+import { useContext, useRef, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { clamp, type Range } from '../lib/model/ranges';
 import { size, themedStyles } from '../lib/theme';
+import { LeftHanded } from './fretboard/orientation';
 import { Text } from './Text';
 import { useSize } from './useSize';
 
 type Props = {
   lastFret: number;
   value: Range;
-  leftHanded: boolean;
   onChange: (range: Range) => void;
 };
 
 /** The frets in a line. One drag across them sets both ends. Screen readers have steppers instead. */
-export function FretRange({ lastFret, value, leftHanded, onChange }: Props): ReactElement {
+export function FretRange({ lastFret, value, onChange }: Props): ReactElement {
   const styles = useStyles();
+  const leftHanded = useContext(LeftHanded);
   const [measured, onLayout] = useSize();
   const start = useRef({ left: 0, fret: 0 });
   const frets = Array.from({ length: lastFret + 1 }, (_, fret) => fret);

@@ -1,17 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_CONTROL_TEXT_SCALE, space } from '../lib/theme';
+import { MAX_CONTROL_TEXT_SCALE, size, space } from '../lib/theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
-
-const HEIGHT = 52;
 
 type Props = {
   title?: string;
   onBack?: () => void;
   onSettings?: () => void;
   children?: ReactNode;
-  /** Controls before the gear. */ actions?: ReactNode;
+  /** Controls before the gear. */
+  actions?: ReactNode;
 };
 
 export function Header({ title, onBack, onSettings, children, actions }: Props): ReactElement {
@@ -51,10 +50,10 @@ const styles = StyleSheet.create({
     marginLeft: 'auto',
     flexDirection: 'row',
     alignItems: 'center',
-    height: HEIGHT,
+    height: size.header,
   },
-  title: { flexGrow: 1, flexShrink: 0, minHeight: HEIGHT, justifyContent: 'center' },
+  title: { flexGrow: 1, flexShrink: 0, minHeight: size.header, justifyContent: 'center' },
   fluid: { flex: 1, flexBasis: 0 },
   flush: { paddingLeft: space.m, paddingRight: space.s },
-  button: { height: HEIGHT },
+  button: { height: size.header },
 });

@@ -12,6 +12,8 @@ function cog(): string {
   return `M${corners.join('L')}Z${circlePath(12, 12, 3)}`;
 }
 
+const STAR = 'M12 3l2.7 6 6.5.6-4.9 4.3 1.4 6.4L12 17l-5.7 3.3 1.4-6.4-4.9-4.3L9.3 9z';
+
 const PATHS = {
   chords: `M3 5v14M3 6h18M3 12h8M16 12h5M3 18h18M8 6v12M19 6v12${circlePath(13.5, 12, 2.5)}`,
   progressions: `${circlePath(4.5, 16, 2.5)}${circlePath(12, 8, 2.5)}${circlePath(19.5, 14, 2.5)}M6.3 14.1l4-4.2M14 9.6l3.5 2.8`,
@@ -41,6 +43,10 @@ const PATHS = {
   share: 'M12 15V3M8 6.5L12 3l4 3.5M8 10H5v11h14V10h-3',
   file: 'M6 3h8l4 4v14H6zM14 3v4h4',
   print: 'M7 8V3h10v5M7 17H3V8h18v9h-4M7 13h10v8H7z',
+  star: STAR,
+  starred: STAR,
+  stand: 'M4 4h16v10H4zM12 14v7M8 21h8M8 8h8M8 11h5',
+  scroll: 'M6 6l6 6 6-6M6 13l6 6 6-6',
   trash: 'M4 7h16M9 7V4h6v3M6 7l1 13h10l1-13',
 };
 
@@ -54,7 +60,7 @@ export const Icon = memo(function Icon({ name, tone = 'text', size = 22 }: Props
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
       <Path
         d={PATHS[name]}
-        fill="none"
+        fill={name === 'starred' ? color[tone] : 'none'}
         stroke={color[tone]}
         strokeWidth={1.6}
         strokeLinecap="round"

@@ -1,31 +1,21 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, MAX_CONTROL_TEXT_SCALE, space } from '../lib/theme';
 import { Text } from './Text';
-import { useRoom } from './useRoom';
 
-type Props = { title: string; detail: string };
+type Props = { title: string; detail: string; children?: ReactNode };
 
 /** Stands where there is nothing to show yet, and says what to do next. */
-export function Notice({ title, detail }: Props): ReactElement {
-  const { isCramped } = useRoom();
+export function Notice({ title, detail, children }: Props): ReactElement {
   return (
     <View style={styles.notice}>
-      <Text
-        variant={isCramped ? 'action' : 'title'}
-        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
-        style={layout.centred}
-      >
+      <Text variant="title" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE} style={layout.centred}>
         {title}
       </Text>
-      <Text
-        variant={isCramped ? 'caption' : 'body'}
-        tone="muted"
-        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
-        style={layout.centred}
-      >
+      <Text tone="muted" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE} style={layout.centred}>
         {detail}
       </Text>
+      {children}
     </View>
   );
 }

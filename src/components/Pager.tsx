@@ -1,22 +1,22 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { tapFeedback } from '../lib/haptics';
-import { layout, MAX_CONTROL_TEXT_SCALE, space } from '../lib/theme';
+import { layout, size, space, TIGHT_TEXT_SCALE } from '../lib/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 import { LiveText } from './LiveText';
 import { Text } from './Text';
-import { useRoom } from './useRoom';
+import { Touchable } from './Touchable';
+import { useLatest } from './useLatest';
 
 const SWIPE_DISTANCE = 40;
 
-/** `index` is -1 when what is shown is not one of the pages. */
-export type Paging = { index: number; count: number; onChange: (index: number) => void };
+/** `index` is -1 when what is shown is not one of the pages. `count` is null until they are counted. */
+export type Paging = { index: number; count: number | null; onChange: (index: number) => void };
 
 function turn({ index, count, onChange }: Paging, step: number): void {
-  if (index + step < 0 || index + step >= count) return;
+  if (index + step < 0 || index + step >= (count ?? Infinity)) return;
   tapFeedback();
   onChange(index + step);
 }
@@ -25,63 +25,61 @@ type Props = {
   paging: Paging;
   noun: string;
   caption: string;
-  /** For the column beside a board, where the caption goes below. */
-  isBeside?: boolean;
   /** Opens all the pages at once. */
   onOpen: () => void;
 };
 
-export function Pager({ paging, noun, caption, isBeside, onOpen }: Props): ReactElement {
-  const { index, count } = paging;
-  const { isCramped } = useRoom();
-  const place = `${index < 0 ? '–' : index + 1} / ${count}`;
-  const captionText = (
-    <LiveText
-      spoken={`${index + 1} of ${count}, ${caption}`}
-      variant="caption"
-      tone="muted"
-      numberOfLines={isBeside ? 3 : 2}
-      maxFontSizeMultiplier={isCramped ? 1 : MAX_CONTROL_TEXT_SCALE}
-      style={[styles.count, isBeside && styles.below]}
-    >
-      {caption}
-    </LiveText>
-  );
-  const arrow = (step: number): ReactElement => (
+const Arrow = memo(function Arrow({
+  step,
+  noun,
+  disabled,
+  onTurn,
+}: {
+  step: number;
+  noun: string;
+  disabled: boolean;
+  onTurn: (step: number) => void;
+}): ReactElement {
+  return (
     <IconButton
       label={`${step < 0 ? 'Previous' : 'Next'} ${noun}`}
       icon={step < 0 ? 'left' : 'right'}
       repeats
-      disabled={step < 0 ? index <= 0 : index >= count - 1}
-      onPress={() => turn(paging, step)}
-      style={!isBeside && styles.arrow}
+      disabled={disabled}
+      onPress={() => onTurn(step)}
     />
   );
+});
+
+export function Pager({ paging, noun, caption, onOpen }: Props): ReactElement {
+  const { index, count } = paging;
+  const place = `${index < 0 ? '–' : index + 1} / ${count ?? '…'}`;
+  const onTurn = useLatest((step: number) => turn(paging, step));
+  const text = { maxFontSizeMultiplier: TIGHT_TEXT_SCALE, style: styles.count };
   return (
-    <View>
-      <View style={styles.pager}>
-        {arrow(-1)}
-        <Touchable
-          aria-label={`Show all ${count} ${noun}s. ${place}, ${caption}`}
-          onPress={onOpen}
-          style={styles.middle}
+    <View style={styles.pager}>
+      <Arrow step={-1} {...{ noun, onTurn }} disabled={index <= 0} />
+      <Touchable
+        aria-label={`Show all ${noun}s. ${place}, ${caption}`}
+        onPress={onOpen}
+        style={styles.middle}
+      >
+        <View style={[layout.row, { gap: space.xs }]}>
+          {/* The space parts it from the caption, for voice control. */}
+          <Text testID="page" {...text}>{`${place} `}</Text>
+          <Icon name="grid" tone="accent" size={16} />
+        </View>
+        <LiveText
+          variant="caption"
+          tone="muted"
+          numberOfLines={2}
+          spoken={`${index < 0 ? '' : `${index + 1}, `}${caption}`}
+          {...text}
         >
-          <View style={[layout.row, { gap: space.xs }]}>
-            <Text
-              testID="page"
-              maxFontSizeMultiplier={isCramped ? 1 : MAX_CONTROL_TEXT_SCALE}
-              style={styles.count}
-            >
-              {/* The space parts it from the caption, for voice control. */}
-              {`${place} `}
-            </Text>
-            <Icon name="grid" tone="accent" size={16} />
-          </View>
-          {!isBeside && captionText}
-        </Touchable>
-        {arrow(1)}
-      </View>
-      {isBeside && captionText}
+          {caption}
+        </LiveText>
+      </Touchable>
+      <Arrow step={1} {...{ noun, onTurn }} disabled={index >= (count ?? Infinity) - 1} />
     </View>
   );
 }
@@ -110,9 +108,12 @@ export function SwipeToPage({
 }
 
 const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center' },
-  arrow: { minWidth: 52, minHeight: 52 },
-  below: { minHeight: 46 },
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.header,
+    marginHorizontal: -space.s,
+  },
   middle: { flex: 1, flexDirection: 'column' },
   count: { textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

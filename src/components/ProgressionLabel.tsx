@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { capoLabel } from '../lib/model/capo';
 import { differentChords } from '../lib/model/listings';
+import { keysOf } from '../lib/model/progression/progression';
 import type { Listing, Tuning } from '../lib/model/schema';
 import { tuningLabel } from '../lib/model/tunings';
 import { space } from '../lib/theme';
-import { counted, TIME_FORMAT } from '../lib/wording';
+import { counted, dotted, TIME_FORMAT } from '../lib/wording';
 import { Text } from './Text';
 
 const OPENING_CHORDS = 8;
@@ -18,6 +19,7 @@ export function ProgressionLabel({ listing, tunings, remark }: Props): ReactElem
   const guitar = [tuningLabel(listing, tunings), capo !== 0 && capoLabel(capo)]
     .filter(Boolean)
     .join(', ');
+  const key = useMemo(() => keysOf(chords.split(' '), capo)?.sounding, [chords, capo]);
   return (
     <View style={styles.label}>
       <Text>{name}</Text>
@@ -26,10 +28,14 @@ export function ProgressionLabel({ listing, tunings, remark }: Props): ReactElem
           {differentChords(listing).slice(0, OPENING_CHORDS).join('  ')}
         </Text>
       )}
-      <Text
-        variant="caption"
-        tone="muted"
-      >{`${counted(stepCount, 'chord')} · ${guitar} · ${remark ?? TIME_FORMAT.format(updatedAt)}`}</Text>
+      <Text variant="caption" tone="muted">
+        {dotted(
+          counted(stepCount, 'chord'),
+          key && `Key ${key}`,
+          guitar,
+          remark ?? TIME_FORMAT.format(updatedAt),
+        )}
+      </Text>
     </View>
   );
 }

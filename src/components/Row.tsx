@@ -1,9 +1,10 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { space, themedStyles } from '../lib/theme';
+import { Icon, type IconName } from './Icon';
 import { Stepper } from './Stepper';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 type LabelProps = { label: string; detail?: string };
 
@@ -25,6 +26,18 @@ export function RowLabel({ label, detail }: LabelProps): ReactElement {
 export function Row({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return <View style={styles.row}>{children}</View>;
+}
+
+type ActionProps = LabelProps & TouchableProps & { icon?: IconName };
+
+/** A row that does something when it is tapped. */
+export function ActionRow({ label, detail, icon, ...touchable }: ActionProps): ReactElement {
+  return (
+    <Touchable {...touchable} style={useStyles().row}>
+      <RowLabel {...{ label, detail }} />
+      {icon && <Icon name={icon} tone="muted" />}
+    </Touchable>
+  );
 }
 
 export function StepperRow({

@@ -3,7 +3,6 @@ import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { layout, space, themedStyles } from '../lib/theme';
 import { Toast } from './Toast';
-import { useRoom } from './useRoom';
 
 type Props = { header: ReactNode; children: ReactNode; footer?: ReactNode };
 
@@ -42,27 +41,6 @@ export function PushedScreen(props: Props): ReactElement {
   );
 }
 
-/** The least width beside a board. */
-export const SIDE_WIDTH = 150;
-
-/** A board over what goes with it, or beside that when the phone is on its side. */
-export function BoardWith({
-  board,
-  children,
-}: {
-  board: ReactNode;
-  children: ReactNode;
-}): ReactElement {
-  const styles = useStyles();
-  const { isSideways } = useRoom();
-  return (
-    <View style={[styles.rest, isSideways && styles.beside]}>
-      {board}
-      <View style={isSideways ? styles.side : styles.rest}>{children}</View>
-    </View>
-  );
-}
-
 export function Footer({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return <View style={styles.footer}>{children}</View>;
@@ -70,9 +48,6 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = themedStyles((color) => ({
   content: { flexGrow: 1, paddingHorizontal: space.l },
-  rest: { flexGrow: 1 },
-  beside: { flexDirection: 'row', gap: space.l + space.s },
-  side: { width: '22%', minWidth: SIDE_WIDTH, justifyContent: 'center' },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

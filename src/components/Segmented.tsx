@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../lib/theme';
+import { themedStyles, TIGHT_TEXT_SCALE } from '../lib/theme';
+import { capitalised } from '../lib/wording';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useRoom } from './useRoom';
-import { capitalised } from '../lib/wording';
 
 type Props<T> = {
   label: string;
@@ -22,7 +21,6 @@ export function Segmented<T>({
   describe = capitalised,
 }: Props<T>): ReactElement {
   const styles = useStyles();
-  const { isNarrow } = useRoom();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -37,7 +35,7 @@ export function Segmented<T>({
           <Text
             variant="action"
             tone={option === value ? 'accent' : 'muted'}
-            maxFontSizeMultiplier={isNarrow ? 1 : MAX_CONTROL_TEXT_SCALE}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           >
             {describe(option)}
           </Text>
@@ -51,7 +49,7 @@ const useStyles = themedStyles((color) => ({
   group: { flexDirection: 'row', flexShrink: 0, minWidth: 0 },
   option: {
     flexGrow: 1,
-    paddingHorizontal: space.xs + 1,
+    paddingHorizontal: 2,
     borderBottomWidth: 2,
     borderColor: color.divider,
   },

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   BackHandler,
@@ -16,24 +17,25 @@ import { MAX_CONTROL_TEXT_SCALE, size, space, themedStyles } from '../lib/theme'
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { Toast } from './Toast';
-import { useRoom } from './useRoom';
 
 // The modal always listens for Android's back button, which react-native-web logs as an error.
 if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove: () => {} });
 
-type Props = { title: string; visible: boolean; onClose: () => void; children: ReactNode };
+const ROOMY_HEIGHT = 640;
 
-function ShownSheet({
-  title,
-  visible,
-  onClose,
-  onHidden,
-  children,
-}: Props & { onHidden: () => void }): ReactElement {
+type Props = {
+  title: string;
+  visible: boolean;
+  onClose: () => void;
+  onHidden?: () => void;
+  children: ReactNode;
+};
+
+function ShownSheet({ title, visible, onClose, onHidden, children }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const { isCramped } = useRoom();
+  const isCramped = window.height < ROOMY_HEIGHT;
   // A modal lies above the app's shield, so the whole sheet waits for that to drop.
   const takesTaps = useShield(({ over }) => !over) && visible;
   return (
@@ -101,8 +103,14 @@ function ShownSheet({
 /** A bottom sheet, mounted only while it shows. Content that can grow long brings its own scroll view. */
 export function Sheet(props: Props): ReactElement | null {
   const [isShown, setIsShown] = useState(false);
-  if (props.visible && !isShown) setIsShown(true);
-  return isShown ? <ShownSheet {...props} onHidden={() => setIsShown(false)} /> : null;
+  // A browser's Back can leave the screen from under it.
+  const visible = useIsFocused() && props.visible;
+  if (visible && !isShown) setIsShown(true);
+  function onHidden(): void {
+    setIsShown(false);
+    props.onHidden?.();
+  }
+  return isShown ? <ShownSheet {...props} {...{ visible, onHidden }} /> : null;
 }
 
 const useStyles = themedStyles((color) => ({

@@ -14,39 +14,40 @@ type Drag = { from: number; to: number };
 type Row = {
   list: RefObject<Pick<FlatList, 'scrollToOffset' | 'getScrollableNode'> | null>;
   offset: RefObject<number>;
-  width: number;
-  itemWidth: number;
+  room: number;
+  isVertical: boolean;
+  itemSize: number;
   count: number;
   onMove: (from: number, to: number) => void;
 };
 
-/** Follows a held item of a `DragList`. `left` is where to draw it. */
-export function useDrag({ list, offset, width, itemWidth, count, onMove }: Row): {
+/** Follows a held item of a `DragList`. `lifted` is where to draw it. */
+export function useDrag({ list, offset, room, isVertical, itemSize, count, onMove }: Row): {
   drag: Drag | null;
   gesture: PanGesture;
-  left: Animated.Value;
+  lifted: Animated.Value;
 } {
   const [drag, setDrag] = useState<Drag | null>(null);
-  const [left] = useState(() => new Animated.Value(0));
+  const [lifted] = useState(() => new Animated.Value(0));
   // Gesture events can outrun rendering, so they keep their own record.
-  const touch = useRef<(Drag & { x: number; grip: number }) | null>(null);
+  const touch = useRef<(Drag & { along: number; inset: number }) | null>(null);
 
-  function follow(x: number): void {
+  function follow(along: number): void {
     const held = touch.current;
     if (!held) return;
-    const place = Math.round((offset.current + x - held.grip) / itemWidth);
+    const place = Math.round((offset.current + along - held.inset) / itemSize);
     const to = clamp(place, { min: 0, max: count - 1 });
     if (to !== held.to) setDrag({ from: held.from, to });
-    touch.current = { ...held, to, x };
-    left.setValue(x - held.grip);
+    touch.current = { ...held, to, along };
+    lifted.setValue(along - held.inset);
   }
 
-  function lift({ x }: { x: number }): void {
-    const from = Math.floor((offset.current + x) / itemWidth);
+  function lift(along: number): void {
+    const from = Math.floor((offset.current + along) / itemSize);
     if (from >= count) return;
-    touch.current = { from, to: -1, x, grip: offset.current + x - from * itemWidth };
+    touch.current = { from, to: -1, along, inset: offset.current + along - from * itemSize };
     tapFeedback();
-    follow(x);
+    follow(along);
   }
 
   function drop(_: unknown, isComplete: boolean): void {
@@ -56,14 +57,14 @@ export function useDrag({ list, offset, width, itemWidth, count, onMove }: Row):
   }
 
   const scrollAtEdge = useEffectEvent(() => {
-    const x = touch.current?.x ?? EDGE;
-    const direction = x < EDGE ? -1 : x > width - EDGE ? 1 : 0;
+    const along = touch.current?.along ?? EDGE;
+    const direction = along < EDGE ? -1 : along > room - EDGE ? 1 : 0;
     if (direction) {
       const next = Math.max(0, offset.current + direction * SCROLL.step);
-      const end = Math.max(0, count * itemWidth - width);
+      const end = Math.max(0, count * itemSize - room);
       list.current?.scrollToOffset({ offset: Math.min(next, end), animated: false });
     }
-    follow(x);
+    follow(along);
   });
   const isDragging = !!drag;
   useEffect(() => {
@@ -85,9 +86,9 @@ export function useDrag({ list, offset, width, itemWidth, count, onMove }: Row):
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .activateAfterLongPress(HOLD_MS)
-    .onStart(lift)
-    .onUpdate(({ x }) => follow(x))
+    .onStart(({ x, y }) => lift(isVertical ? y : x))
+    .onUpdate(({ x, y }) => follow(isVertical ? y : x))
     .onFinalize(drop);
   /* eslint-enable react-hooks/refs */
-  return { drag, gesture, left };
+  return { drag, gesture, lifted };
 }

@@ -2,6 +2,8 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ProgressionsScreen } from '../screens/progressions/ProgressionsScreen';
+import { SetScreen } from '../screens/sets/SetScreen';
+import { StandScreen } from '../screens/stand/StandScreen';
 import type { ProgressionRoutes } from './routes';
 import { stackOptions } from './stackOptions';
 
@@ -17,6 +19,8 @@ export function ProgressionsNavigator(): ReactElement {
         component={EditorScreen}
         options={{ gestureResponseDistance: 16 }}
       />
+      <Stack.Screen name="Set" component={SetScreen} />
+      <Stack.Screen name="Stand" component={StandScreen} />
     </Stack.Navigator>
   );
 }

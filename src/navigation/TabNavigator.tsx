@@ -11,7 +11,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
-import { useRoom } from '../components/useRoom';
+import { usePosture } from '../components/Layout';
 import { layout, useColors } from '../lib/theme';
 import { ChordsScreen } from '../screens/chords/ChordsScreen';
 import { IdentifyScreen } from '../screens/identify/IdentifyScreen';
@@ -48,14 +48,16 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
 export function TabNavigator(): ReactElement {
   const color = useColors();
   const { bottom } = useSafeAreaInsets();
-  const { isSideways, isCramped } = useRoom();
+  const { posture, isShort } = usePosture();
 
-  // On its side a phone has width to spare, and a small one gives the editor all of its height.
+  // On its side a phone has width to spare, and a small one gives the editor all of its height,
+  // as any gives the stand.
   function placeBar(route: RouteProp<TabRoutes>): BottomTabNavigationOptions {
     const sceneStyle = { paddingBottom: bottom };
-    if (isCramped && getFocusedRouteNameFromRoute(route) === 'ProgressionEditor')
+    const screen = getFocusedRouteNameFromRoute(route);
+    if (screen === 'Stand' || (isShort && screen === 'ProgressionEditor'))
       return { sceneStyle, tabBarStyle: { display: 'none' } };
-    return isSideways
+    return posture === 'sideways'
       ? { sceneStyle, ...RAIL }
       : { tabBarHideOnKeyboard: true, tabBarStyle: { height: BAR_HEIGHT + bottom } };
   }

@@ -6,12 +6,15 @@ import type { SongFile } from '../lib/model/songFile';
 export type RootRoutes = {
   Tabs: undefined;
   Settings: undefined;
+  MyShapes: undefined;
   TuningEditor: { id: string } | undefined;
 };
 export type TabRoutes = { Chords: undefined; Progressions: undefined; Identify: undefined };
 export type ProgressionRoutes = {
   ProgressionList: undefined;
   ProgressionEditor: { id: string; file?: SongFile };
+  Set: { id: string };
+  Stand: { songId: string } | { setId: string; index: number };
 };
 
 export type RootScreen<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;

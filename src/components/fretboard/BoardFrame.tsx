@@ -1,54 +1,73 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { clamp } from '../../lib/model/ranges';
 import { size, space } from '../../lib/theme';
-import { useRoom } from '../useRoom';
+import { usePosture } from '../Layout';
 import { useSize } from '../useSize';
+import { FRET_NUMBERS_HEIGHT } from './Neck';
 
-const STRING_GAP = { min: 26, max: size.touch + 4, onTablet: 60 };
+export const STRING_GAP = { min: 26, thumb: size.touch, max: 52, onTablet: 68 };
 const GUTTER = size.touch + 4;
-const WINDOW_FRETS = { upright: 7, turned: 12 };
+const USUAL_FRETS = 7;
 /** A board that is wide enough shows as many more frets as there is this much room for. */
 const ROOMY_FRET = 58;
+/** A phone on its side shows the octave, in frets no narrower than this. */
+const SIDEWAYS = { frets: 12, fretWidth: 32 };
+/** A window this tall has a tablet's room. */
+const TALL = 560;
 
 export type BoardSize = {
   width: number;
   gutter: number;
   stringGap: number;
   minFrets: number;
-  roomyFrets: number;
+  /** How many of the extras there is room for. */
+  extras: number;
 };
 
 type Props = {
   strings: number;
-  /** The height of all that is drawn below the strings. */
-  below: number;
-  /** Keeps the strings a thumb apart. */
-  isInput?: boolean;
+  /** What may go below the board, most wanted first, and the least gap that each must leave the strings. */
+  extras: { height: number; gap: number }[];
+  /** Keeps the strings a thumb apart, no more and no less, as it is there to be tapped. */
+  isModest?: boolean;
   children: (size: BoardSize) => ReactNode;
 };
 
 /** Runs edge to edge, takes the height that the screen has left, and sizes the board to it. */
-export function BoardFrame({ strings, below, isInput, children }: Props): ReactElement {
-  const room = useRoom();
+export function BoardFrame({ strings, extras, isModest, children }: Props): ReactElement {
+  const window = useWindowDimensions();
   const [measured, onLayout] = useSize();
-  const max = room.isWide ? STRING_GAP.onTablet : isInput ? size.touch : STRING_GAP.max;
-  const gaps = { min: isInput && !room.isSideways ? size.touch : STRING_GAP.min, max };
-  const [minHeight, maxHeight] = [gaps.min, gaps.max].map((gap) => strings * gap + below);
+  const heightAt = (gap: number, count: number): number =>
+    extras
+      .slice(0, count)
+      .reduce((sum, extra) => sum + extra.height, strings * gap + FRET_NUMBERS_HEIGHT);
+  const isTablet = Math.min(window.width, window.height) > TALL;
+  const max = isTablet ? STRING_GAP.onTablet : isModest ? STRING_GAP.thumb : STRING_GAP.max;
+  const minHeight = isModest
+    ? heightAt(STRING_GAP.thumb, extras.length)
+    : heightAt(STRING_GAP.min, 0);
+  const maxHeight = heightAt(max, extras.length);
   // Drawn unseen at a likely size first, so that measuring only adjusts it.
-  const { width, height } = measured ?? { width: room.width, height: maxHeight };
+  const { width, height } = measured ?? { width: window.width, height: maxHeight };
+  const count = extras.filter(({ gap }, at) => heightAt(gap, at + 1) <= height).length;
   const fitting = (fretWidth: number): number => Math.floor((width - GUTTER) / fretWidth);
+  const usual =
+    usePosture().posture === 'sideways'
+      ? Math.min(SIDEWAYS.frets, fitting(SIDEWAYS.fretWidth))
+      : Math.min(USUAL_FRETS, fitting(size.touch));
   return (
     <View onLayout={onLayout} style={[styles.frame, { minHeight, maxHeight }]}>
       <View style={[styles.drawing, !measured && styles.unseen]}>
         {children({
           width,
           gutter: GUTTER,
-          stringGap: clamp(Math.floor((height - below) / strings), gaps),
-          minFrets: room.isLandscape
-            ? WINDOW_FRETS.turned
-            : Math.min(WINDOW_FRETS.upright, fitting(size.touch)),
-          roomyFrets: fitting(ROOMY_FRET),
+          stringGap: clamp(Math.floor((height - heightAt(0, count)) / strings), {
+            min: STRING_GAP.min,
+            max,
+          }),
+          minFrets: Math.max(usual, fitting(ROOMY_FRET)),
+          extras: count,
         })}
       </View>
     </View>

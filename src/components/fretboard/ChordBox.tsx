@@ -1,10 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Voicing } from '../../lib/music';
 import { useColors, type Role } from '../../lib/theme';
 import { Text } from '../Text';
 import { BOX, boxNameSize, drawBox, NUMBER_STROKE } from './boxDrawing';
+import { LeftHanded } from './orientation';
 
 const NAME_HEIGHT = 20;
 const NUMBERS = {
@@ -23,7 +24,8 @@ type Props = {
   isNote?: boolean;
   voicing: Voicing | null;
   blank?: string;
-  leftHanded: boolean;
+  /** Draws it so many times larger. */
+  scale?: number;
 };
 
 export function ChordName({
@@ -51,15 +53,16 @@ export const ChordBox = memo(function ChordBox({
   isNote,
   voicing,
   blank,
-  leftHanded,
+  scale = 1,
 }: Props): ReactElement {
   const color = useColors();
+  const leftHanded = useContext(LeftHanded);
   const drawing = voicing && drawBox(voicing, leftHanded);
   return (
-    <View style={CHORD_BOX}>
+    <View style={{ width: scale * BOX.width, height: NAME_HEIGHT + scale * BOX.height }}>
       <ChordName {...{ name, tone, isNote }} />
       {drawing ? (
-        <Svg {...BOX} viewBox={drawing.viewBox}>
+        <Svg width={scale * BOX.width} height={scale * BOX.height} viewBox={drawing.viewBox}>
           <Path d={drawing.grid} stroke={color.outline} strokeWidth={0.9} />
           <Path d={drawing.marks} fill="none" stroke={color.text} strokeWidth={1.1} />
           <Path d={drawing.solids} fill={color.text} />

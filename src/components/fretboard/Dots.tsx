@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
-import type { Barre } from '../../lib/music';
+import { fingerName, type Barre } from '../../lib/music';
 import { useColors } from '../../lib/theme';
 import { BoardText } from './BoardText';
 import type { Geometry } from './geometry';
-import type { Mark, Shape } from './marks';
+import type { Drawn, Mark } from './marks';
 import { circlePath, crossPath, tonePath } from './paths';
 
-type Drawn = { geometry: Geometry; radius: number };
+type Placed = { geometry: Geometry; radius: number };
 
 /** The outline of a finger that lies on one fret, over one string or several. */
 export function fingerBox(
@@ -24,7 +24,7 @@ export function fingerBox(
   };
 }
 
-function Barres({ geometry, radius, barres = [] }: Drawn & { barres?: Barre[] }): ReactElement {
+function Barres({ geometry, radius, barres = [] }: Placed & { barres?: Barre[] }): ReactElement {
   const color = useColors();
   return (
     <>
@@ -42,7 +42,7 @@ function Barres({ geometry, radius, barres = [] }: Drawn & { barres?: Barre[] })
   );
 }
 
-function Dot({ geometry, radius, mark }: Drawn & { mark: Mark }): ReactElement {
+function Dot({ geometry, radius, mark }: Placed & { mark: Mark }): ReactElement {
   const color = useColors();
   const { string, fret, label, isRoot, isBass } = mark;
   const y = geometry.y(string);
@@ -97,7 +97,7 @@ function Dot({ geometry, radius, mark }: Drawn & { mark: Mark }): ReactElement {
   );
 }
 
-type Props = Drawn & { marks: Mark[]; barres?: Barre[] };
+type Props = Placed & { marks: Mark[]; barres?: Barre[] };
 
 /** A shape with labelled dots. `children` go over its barres and under its dots. */
 export function Dots({
@@ -118,7 +118,7 @@ export function Dots({
 }
 
 /** Where the fingers go next. A ring shows round a dot that stays. */
-export function ComingDots({ geometry, radius, shape }: Drawn & { shape: Shape }): ReactElement {
+export function ComingDots({ geometry, radius, shape }: Placed & { shape: Drawn }): ReactElement {
   const color = useColors();
   const places = shape.frets.flatMap((fret, string) =>
     fret ? [{ x: geometry.x(fret), y: geometry.y(string), finger: shape.fingers?.[string] }] : [],
@@ -134,7 +134,7 @@ export function ComingDots({ geometry, radius, shape }: Drawn & { shape: Shape }
       />
       {places.map(({ x, y, finger }, slot) => (
         <BoardText key={slot} {...{ x, y }} size={radius} fill={color.text}>
-          {finger ?? ''}
+          {finger ? fingerName(finger) : ''}
         </BoardText>
       ))}
     </G>

@@ -1,63 +1,58 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import type { LabelMode } from '../../lib/model/ranges';
+import { useContext, useMemo, useState, type ReactElement } from 'react';
 import { tapFeedback } from '../../lib/haptics';
+import type { LabelMode } from '../../lib/model/ranges';
 import { isSameShape, type ChordSpec, type Frets } from '../../lib/music';
-import { useLatest } from '../useLatest';
-import { useRoom } from '../useRoom';
 import { SwipeToPage, type Paging } from '../Pager';
+import { useAfterPaint } from '../useAfterPaint';
+import { useLatest } from '../useLatest';
 import { Board, dotRadius } from './Board';
-import { BoardFrame, type BoardSize } from './BoardFrame';
+import { BoardFrame, STRING_GAP, type BoardSize } from './BoardFrame';
 import { ComingDots, Dots } from './Dots';
 import { neckGeometry, windowAround, windowFor } from './geometry';
 import { GhostMap } from './GhostMap';
-import { describeMarks, markShape, type Shape } from './marks';
-import { FRET_NUMBERS_HEIGHT } from './Neck';
+import { Legend, LEGEND_ROOM } from './Legend';
+import { describeMarks, markShape, type Drawn } from './marks';
 import { NeckStrip, stripHeight } from './NeckStrip';
+import { LeftHanded } from './orientation';
 import { TapGrid } from './TapGrid';
 
 /** How many frets a swipe moves a board that has no pages. */
 const SWIPE_FRETS = 4;
-const GHOST = { radius: 5.5, labelledRadius: 10, openShift: 7 };
+const FEWEST_FRETS = 5;
+const GHOST = { radius: 7, labelledRadius: 10, openShift: 7 };
 
 type Props = {
   pitches: readonly number[];
-  leftHanded: boolean;
   maxFret: number;
   /** Frets count from it. */
   capo: number;
   /** Null draws no marks. */
-  shape: Shape | null;
+  shape: Drawn | null;
   /** The next shape of a song that is playing, drawn in outline. */
-  coming?: Shape | null;
+  coming?: Drawn | null;
   /** Names the dots. */
   chord: ChordSpec | null;
   labelMode: LabelMode;
   /** The chord whose tones can be tapped. Without one, any fret can. */
   tones?: ChordSpec | null;
   ghosts?: 'plain' | 'labelled';
-  /** The screen has so much else that a small phone has no room for the strip. */
-  isCrowded?: boolean;
+  /** Explains the marks under the board, where there is room. */
+  hasLegend?: boolean;
+  /** The strip goes before the strings come closer than a thumb. */
+  stripYields?: boolean;
   /** Without pages, a swipe moves the board along the neck. */
   paging?: Paging;
   /** Makes the board an editor: a tap mutes a dot's string, or moves the string's note there. */
   onEdit?: (frets: Frets) => void;
+  /** A dot was held, to set its finger. */
+  onHold?: () => void;
 };
 
-function SizedFretboard(props: Props & BoardSize & { hasStrip: boolean }): ReactElement {
-  const {
-    pitches,
-    leftHanded,
-    shape,
-    coming,
-    chord,
-    labelMode,
-    capo,
-    tones = null,
-    ghosts,
-    onEdit,
-  } = props;
+function SizedFretboard(props: Props & BoardSize): ReactElement {
+  const { pitches, shape, coming, chord, labelMode, capo, tones = null, ghosts, onEdit } = props;
   const { width, gutter, stringGap } = props;
-  const minFrets = Math.max(props.minFrets, Math.min(props.roomyFrets, props.maxFret));
+  const leftHanded = useContext(LeftHanded);
+  const minFrets = Math.min(props.minFrets, Math.max(props.maxFret, FEWEST_FRETS));
   const strings = pitches.length;
   const frets = shape?.frets ?? pitches.map(() => null);
   const inView = [...frets, ...(coming?.frets ?? [])];
@@ -85,18 +80,29 @@ function SizedFretboard(props: Props & BoardSize & { hasStrip: boolean }): React
     [width, gutter, strings, stringGap, firstFret, fretCount, leftHanded, capo],
   );
   const press = useLatest((string: number, fret: number) => {
-    const edited = frets.map((own, at) => (at !== string ? own : own === fret ? null : fret));
-    if (tones && edited.every((own) => own === null)) return;
+    const edited = frets.map((old, at) => (at !== string ? old : old === fret ? null : fret));
+    if (tones && edited.every((left) => left === null)) return;
     tapFeedback();
     setHeld({ frets: edited, centre });
     onEdit?.(edited);
   });
+  const hold = useLatest(() => {
+    tapFeedback();
+    props.onHold?.();
+  });
   // The buttons are unseen and dear to set up, so the board is drawn first.
-  const isEditor = !!onEdit;
-  const targets = useDeferredValue(
+  const [isEditor, canHold, shapeFrets] = [!!onEdit, !!props.onHold, shape?.frets];
+  const targets = useAfterPaint(
     useMemo(
-      () => isEditor && { geometry, pitches, only: tones },
-      [isEditor, geometry, pitches, tones],
+      () =>
+        isEditor && {
+          geometry,
+          pitches,
+          only: tones,
+          frets: tones ? shapeFrets : undefined,
+          onHold: canHold ? hold : undefined,
+        },
+      [isEditor, geometry, pitches, tones, shapeFrets, canHold, hold],
     ),
   );
   const marks = shape ? markShape(shape, pitches, chord, labelMode) : [];
@@ -128,13 +134,14 @@ function SizedFretboard(props: Props & BoardSize & { hasStrip: boolean }): React
         </Board>
         {targets && <TapGrid {...targets} onPress={press} />}
       </SwipeToPage>
-      {props.hasStrip && (
+      {props.extras > 0 && (
         <NeckStrip
           window={geometry}
           {...{ lastFret, pitches, ghostChord, ...drawn }}
           onCentre={(fret) => (!isHeld || fret !== held.centre) && centreOn(fret)}
         />
       )}
+      {props.extras > 1 && <Legend />}
     </>
   );
 }
@@ -142,15 +149,17 @@ function SizedFretboard(props: Props & BoardSize & { hasStrip: boolean }): React
 /** A window on the neck, over a strip of all of it where there is room. */
 export function Fretboard(props: Props): ReactElement {
   const strings = props.pitches.length;
-  const { isCramped, isSideways } = useRoom();
-  const hasStrip = !isCramped || !(isSideways || props.isCrowded || strings > 6);
+  const strip = {
+    height: stripHeight(strings),
+    gap: props.stripYields ? STRING_GAP.thumb : STRING_GAP.min,
+  };
   return (
     <BoardFrame
       strings={strings}
-      below={FRET_NUMBERS_HEIGHT + (hasStrip ? stripHeight(strings) : 0)}
-      isInput={!props.paging}
+      extras={props.hasLegend ? [strip, LEGEND_ROOM] : [strip]}
+      isModest={!props.paging}
     >
-      {(size) => <SizedFretboard {...props} {...size} hasStrip={hasStrip} />}
+      {(size) => <SizedFretboard {...props} {...size} />}
     </BoardFrame>
   );
 }

@@ -59,9 +59,9 @@ export const GhostMap = memo(function GhostMap({
       );
     });
   }
-  // Under a label a ghost is an outline, which keeps the text's contrast.
+  // A ring, where a finger is solid and an inlay is a diamond. On the strip it is too small to be one.
   const paint = (tint: string): object =>
-    label ? { fill: color.wood, stroke: tint, strokeWidth: 1.5 } : { fill: tint };
+    radius > 3 ? { fill: color.wood, stroke: tint, strokeWidth: 1.5 } : { fill: tint };
   return (
     <>
       <Path testID="ghost-tones" d={paths.tones} {...paint(color.ghost)} />

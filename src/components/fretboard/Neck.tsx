@@ -6,6 +6,7 @@ import type { Geometry } from './geometry';
 
 const INLAID_FRETS = [3, 5, 7, 9, 12, 15, 17, 19, 21, 24];
 const PLAIN_STRINGS = 2;
+const GRAIN_LINES = 22;
 
 /** The guitar's own number for a fret that counts from the capo. */
 const onGuitar = ({ capo = 0 }: Geometry, fret: number): number => fret + Math.max(0, capo);
@@ -24,6 +25,19 @@ function inlayPath(geometry: Geometry): string {
         : diamond(fret, 2.5),
     )
     .join('');
+}
+
+/** Long, slightly wandering lines. They follow the frets, so the wood seems to slide with the window. */
+function grainPath(
+  { height, firstFret, toBridge }: Geometry,
+  wood: { x: number; width: number },
+): string {
+  const [start, length] = [wood.x + (toBridge < 0 ? wood.width : 0), toBridge * wood.width];
+  return Array.from({ length: GRAIN_LINES }, (_, line) => {
+    const sway = (along: number): number => 3 * Math.sin(line * 2.4 + (firstFret + along) * 0.5);
+    const y = 5 + ((height - 10) * (line + 0.4 * Math.sin(line * 7))) / (GRAIN_LINES - 1);
+    return `M${start} ${y + sway(0)}c${length / 3} ${sway(2)} ${(2 * length) / 3} ${sway(5)} ${length} ${sway(7) - sway(0)}`;
+  }).join('');
 }
 
 /** The wood, inlays, frets, nut and strings. A small neck draws its strings alike. */
@@ -47,8 +61,19 @@ export const Neck = memo(function Neck({
   return (
     <>
       <Rect {...wood} height={height} fill={color.wood} />
+      {!small && (
+        <Path
+          d={grainPath(geometry, wood)}
+          fill="none"
+          stroke={color.woodEdge}
+          strokeWidth={1.4}
+          strokeOpacity={0.7}
+        />
+      )}
       <Path d={inlayPath(geometry)} fill={color.inlay} />
-      <Path d={wires} stroke={color.fretWire} strokeWidth={small ? 0.7 : 2} />
+      {/* The shadow at the foot of each wire makes it stand up from the wood. */}
+      {!small && <Path d={wires} stroke={color.woodEdge} strokeWidth={7} />}
+      <Path d={wires} stroke={color.fretWire} strokeWidth={small ? 0.7 : 3} />
       {firstFret === 1 && (
         <Rect
           testID={small ? undefined : hasCapo ? 'capo' : 'nut'}
@@ -68,7 +93,7 @@ export const Neck = memo(function Neck({
               key={string}
               testID="string"
               d={line}
-              stroke={color.string}
+              stroke={string < strings - PLAIN_STRINGS ? color.woundString : color.string}
               strokeWidth={0.9 + (strings - 1 - string) * 0.42}
             />
           ))}

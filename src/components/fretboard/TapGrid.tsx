@@ -1,17 +1,23 @@
 import { memo, type ReactElement } from 'react';
 import { RectButton } from 'react-native-gesture-handler';
 import { stringName } from '../../lib/model/tunings';
-import type { ChordSpec } from '../../lib/music';
+import type { ChordSpec, Frets } from '../../lib/music';
 import { useColors } from '../../lib/theme';
 import type { Geometry } from './geometry';
 import { hasTone } from './marks';
+
+const HOLD_MS = 450;
+const ACTIONS = [{ name: 'finger', label: 'Set its finger' }];
 
 type Props = {
   geometry: Geometry;
   pitches: readonly number[];
   /** Leaves out the places that are not its tones. */
   only: ChordSpec | null;
+  /** The dots, which can be tapped even where they are no tone of it, and held. */
+  frets?: Frets;
   onPress: (string: number, fret: number) => void;
+  onHold?: () => void;
 };
 
 /** A button over each string at the nut and at each fret, so that screen readers can tap too. */
@@ -19,19 +25,22 @@ export const TapGrid = memo(function TapGrid({
   geometry,
   pitches,
   only,
+  frets,
   onPress,
+  onHold,
 }: Props): ReactElement {
   const color = useColors();
   const { strings, stringGap: height, x, y } = geometry;
   const places = pitches.flatMap((open, string) =>
     [0, ...geometry.frets]
-      .filter((fret) => !only || hasTone(only, open + fret))
+      .filter((fret) => !only || hasTone(only, open + fret) || fret === frets?.[string])
       .map((fret) => ({ string, fret })),
   );
   return (
     <>
       {places.map(({ string, fret }, slot) => {
         const width = fret === 0 ? geometry.gutter : geometry.fretWidth;
+        const hold = fret > 0 && fret === frets?.[string] ? onHold : undefined;
         return (
           <RectButton
             key={slot}
@@ -41,6 +50,10 @@ export const TapGrid = memo(function TapGrid({
             underlayColor={color.text}
             rippleColor={color.outline}
             onPress={() => onPress(string, fret)}
+            onLongPress={hold}
+            delayLongPress={HOLD_MS}
+            accessibilityActions={hold && ACTIONS}
+            onAccessibilityAction={hold}
             style={{
               position: 'absolute',
               left: x(fret) - width / 2,

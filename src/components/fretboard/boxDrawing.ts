@@ -1,7 +1,7 @@
 import type { Voicing } from '../../lib/music';
 import { fittingSize } from '../textWidth';
 import { boxGeometry, windowFor } from './geometry';
-import { circlePath, crossPath, numberPath } from './paths';
+import { circlePath, crossPath, fingerPath, numberPath } from './paths';
 
 export const BOX = { width: 84, height: 80 };
 const GRID = { width: 50, height: 52, left: 17, top: 13 };
@@ -50,7 +50,7 @@ export function drawBox(
     if (fret === null) drawing.marks += crossPath(x(string), -8, 2.4);
     else if (fret === 0) drawing.marks += circlePath(x(string), -8, 2.8);
     else drawing.solids += circlePath(x(string), y(fret), radius);
-    if (fingers[string]) drawing.fingers += numberPath(x(string), GRID.height + 8, fingers[string]);
+    if (fingers[string]) drawing.fingers += fingerPath(x(string), GRID.height + 8, fingers[string]);
   });
   for (const { fret, fromString, toString } of barres) {
     // Wound the same way as the circles, or their overlaps would be left unfilled.

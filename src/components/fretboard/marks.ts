@@ -2,6 +2,7 @@ import type { LabelMode } from '../../lib/model/ranges';
 import { stringName } from '../../lib/model/tunings';
 import {
   bassString,
+  fingerName,
   pitchClass,
   soundingPitches,
   spellTogether,
@@ -12,8 +13,8 @@ import {
   type Voicing,
 } from '../../lib/music';
 
-/** A voicing, or a tapped-in shape that has no fingering. */
-export type Shape = { frets: Frets; fingers?: Voicing['fingers']; barres?: Barre[] };
+/** A voicing, or frets that have no fingering. */
+export type Drawn = { frets: Frets; fingers?: Voicing['fingers']; barres?: Barre[] };
 
 /** What one string shows. A null fret is muted. */
 export type Mark = {
@@ -31,7 +32,7 @@ export function hasTone({ tones, bass }: ChordSpec, pitch: number): boolean {
 }
 
 export function markShape(
-  shape: Shape,
+  shape: Drawn,
   pitches: readonly number[],
   chord: ChordSpec | null,
   mode: LabelMode,
@@ -43,8 +44,11 @@ export function markShape(
     const pitch = pitches[string] + (fret ?? 0);
     const tone = chord && toneAt(chord, pitch);
     const note = tone?.note ?? plainNotes[sounding.indexOf(pitch)] ?? '';
+    const finger = shape.fingers?.[string] ?? null;
     const label =
-      { notes: note, degrees: tone?.degree, fingers: shape.fingers?.[string] }[mode] ?? null;
+      { notes: note, degrees: tone?.degree, fingers: finger === null ? null : fingerName(finger) }[
+        mode
+      ] ?? null;
     return {
       string,
       fret,

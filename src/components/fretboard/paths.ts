@@ -1,3 +1,5 @@
+import { THUMB } from '../../lib/music';
+
 // Many marks of one colour are joined into one path: each svg element is a native view.
 
 export function circlePath(x: number, y: number, radius: number): string {
@@ -61,6 +63,12 @@ const DIGITS = [
   'm0.4 6.3c1.8 1.8 3.6 0 3.6-3.3c0-4.1-4-3.8-4-0.8c0 2.7 3.4 2.8 4 0.3',
 ];
 const DIGIT_STEP = 5.6;
+
+const LETTER_T = 'm-0.4 0h4.8m-2.4 0v7';
+
+/** A finger's number, or T for the thumb. */
+export const fingerPath = (x: number, y: number, finger: number): string =>
+  finger === THUMB ? `M${x - 2} ${y - 3.5}${LETTER_T}` : numberPath(x, y, finger);
 
 /** A small number centred on a point, to be stroked. */
 export function numberPath(x: number, y: number, number: number): string {

@@ -1,35 +1,56 @@
-import { useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Fretboard } from '../../components/fretboard/Fretboard';
+import { AddToProgression } from '../../components/guitar/AddToProgression';
+import { GuitarChip } from '../../components/guitar/GuitarChip';
 import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { useRoom } from '../../components/useRoom';
+import { Layout } from '../../components/Layout';
+import { Sheets, useSheets } from '../../components/Sheets';
+import { StarButton } from '../../components/StarButton';
+import { useLatest } from '../../components/useLatest';
+import { FamilyGrid } from '../../components/voicings/FamilyGrid';
+import { FingerForm } from '../../components/voicings/FingerForm';
+import { VoicingGrid } from '../../components/voicings/VoicingGrid';
+import { VoicingPager } from '../../components/voicings/VoicingPager';
+import { shapeUnderCapo } from '../../lib/model/capo';
+import { soundingPitches, type Family, type Voicing } from '../../lib/music';
 import { useData } from '../../lib/state/data';
-import { showShape, useLookup, useNeckLength, useOpenStrings } from '../../lib/state/lookup';
+import {
+  editShape,
+  fingerShown,
+  narrow,
+  useFilters,
+  useLookup,
+  useNeckLength,
+  useOpenStrings,
+} from '../../lib/state/lookup';
 import { rememberChord } from '../../lib/state/settingsActions';
+import { addStar, starrableOf, useIsStarred } from '../../lib/state/stars';
+import { layout, space } from '../../lib/theme';
 import type { TabScreen } from '../../navigation/routes';
-import { GuitarChip } from '../guitar/GuitarChip';
-import { ChordControls } from './ChordControls';
+import { ChordActions, LabelControls } from './ChordActions';
 import { ChordPicker } from './ChordPicker';
+import { FilterForm } from './FilterForm';
 import { NameField } from './NameField';
-import { PlayButtons } from './PlayButtons';
-import { useVoicings } from './useVoicings';
+import { NoVoicing } from './NoVoicing';
+import { useShownChord } from './useShownChord';
 
 /** A chord that stays this long was looked up, and not just passed while typing. */
 const DWELL_MS = 2000;
 
+export type ChordSheet = 'pick' | 'filter' | 'grid' | 'fingers' | 'add';
+
+const onFamily = (family: Family | null): void => narrow({ family });
+
 export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement {
   const { chord, showGhosts, labelGhosts, capo, labelMode: chosenLabels } = useLookup();
-  const { isSideways } = useRoom();
-  const leftHanded = useData((data) => data.settings.leftHanded);
   const labelMode = useData((data) => chosenLabels ?? data.settings.labelMode);
-  const pitches = useOpenStrings();
-  const maxFret = useNeckLength();
-  const list = useVoicings(pitches);
-  const { voicing, named, paging } = list;
+  const [pitches, maxFret, filters] = [useOpenStrings(), useNeckLength(), useFilters()];
+  const { list, voicing, named, paging, shown } = useShownChord(pitches);
   const openStrings = useMemo(() => ({ frets: pitches.map(() => 0) }), [pitches]);
-
-  // The first chord is drawn before its controls, which take longer to set up than the board.
-  const hasControls = useDeferredValue(!!chord);
+  const sheet = useSheets<ChordSheet>();
+  const isStarred = useIsStarred(shown && starrableOf(shown));
 
   const name = chord?.display;
   useEffect(() => {
@@ -37,38 +58,121 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
     return () => clearTimeout(timer);
   }, [name]);
 
-  const playButtons = <PlayButtons voicing={voicing} pitches={pitches} />;
+  function setFingers(fingered: Voicing): void {
+    fingerShown(fingered);
+    if (shown && isStarred) addStar(starrableOf({ ...shown, voicing: fingered }));
+  }
+
+  const openMyShapes = useLatest(() => {
+    sheet.close();
+    navigation.navigate('MyShapes');
+  });
+  const header = useMemo(
+    () => (
+      <Header
+        title="Chords"
+        actions={<GuitarChip />}
+        onSettings={() => navigation.navigate('Settings')}
+      />
+    ),
+    [navigation],
+  );
+  const grid = chord && {
+    ...{ chord, pitches, voicings: list.voicings, index: paging.index },
+    onChoose(page: number) {
+      paging.onChange(page);
+      sheet.close();
+    },
+  };
 
   return (
-    <Screen
-      header={
-        <Header
-          title="Chords"
-          actions={<GuitarChip />}
-          onSettings={() => navigation.navigate('Settings')}
-        >
-          {isSideways ? <NameField /> : undefined}
-        </Header>
-      }
-      footer={chord && hasControls && !isSideways && playButtons}
-    >
-      {!isSideways && <NameField />}
-      <Fretboard
-        {...{ pitches, leftHanded, maxFret, capo, paging }}
-        shape={chord ? (voicing ?? null) : openStrings}
-        chord={named ?? chord}
-        tones={chord}
-        labelMode={chord ? labelMode : 'notes'}
-        ghosts={showGhosts ? (labelGhosts ? 'labelled' : 'plain') : undefined}
-        onEdit={chord ? (frets) => showShape(frets, pitches) : undefined}
+    <>
+      <Layout
+        header={header}
+        lead={<NameField named={named} onOpen={sheet.open} />}
+        stage={
+          <Fretboard
+            {...{ pitches, maxFret, capo, paging }}
+            shape={chord ? (voicing ?? null) : openStrings}
+            chord={named ?? chord}
+            tones={chord}
+            labelMode={chord ? labelMode : 'notes'}
+            ghosts={showGhosts ? (labelGhosts ? 'labelled' : 'plain') : undefined}
+            hasLegend={!!chord}
+            onEdit={chord ? editShape : undefined}
+            onHold={() => sheet.open('fingers')}
+          />
+        }
+        details={
+          chord ? (
+            <>
+              {voicing && paging.count !== 0 ? (
+                <VoicingPager
+                  {...{ voicing, named, pitches, paging }}
+                  underCapo={named ? { shape: shapeUnderCapo(named.display, capo) } : undefined}
+                  onOpen={() => sheet.open('grid')}
+                />
+              ) : (
+                <NoVoicing chord={chord} pitches={pitches} />
+              )}
+              <View style={[layout.row, { gap: 2, marginRight: -space.m }]}>
+                <LabelControls labelMode={labelMode} />
+                <StarButton shape={shown && starrableOf(shown)} />
+              </View>
+            </>
+          ) : (
+            <ChordPicker onMyShapes={openMyShapes} />
+          )
+        }
+        actions={
+          chord && (
+            <ChordActions
+              notes={voicing ? soundingPitches(voicing.frets, pitches) : []}
+              canAdd={!!shown}
+              onOpen={sheet.open}
+            />
+          )
+        }
+        aside={grid && <VoicingGrid {...grid} />}
       />
-      {chord && hasControls ? (
-        <ChordControls {...list} {...{ chord, pitches, leftHanded, labelMode }}>
-          {isSideways && playButtons}
-        </ChordControls>
-      ) : (
-        <ChordPicker />
-      )}
-    </Screen>
+      <Sheets
+        state={sheet}
+        sheets={{
+          pick: [
+            'Pick a chord',
+            <ScrollView>
+              <ChordPicker onPicked={sheet.close} onMyShapes={openMyShapes} />
+            </ScrollView>,
+          ],
+          filter: ['Filter', <FilterForm />],
+          grid: [
+            name ?? '',
+            grid && (
+              <>
+                <FamilyGrid
+                  {...grid}
+                  limits={{ maxFret, maxStretch: filters.maxStretch }}
+                  family={filters.family}
+                  onFamily={onFamily}
+                />
+                {voicing && (
+                  <Button label="Set the fingers" onPress={() => sheet.open('fingers')} />
+                )}
+              </>
+            ),
+          ],
+          fingers: [
+            'Fingers',
+            voicing && (
+              <FingerForm name={named?.display ?? ''} voicing={voicing} onChange={setFingers} />
+            ),
+          ],
+          add: [
+            'Add to progression',
+            shown && <AddToProgression shown={shown} onDone={sheet.close} />,
+          ],
+        }}
+      />
+    </>
   );
 }

@@ -1,37 +1,72 @@
-import type { ReactElement } from 'react';
-import { IconButton } from '../../components/Button';
+import { memo, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { ChordField } from '../../components/ChordField';
-import { fittingSize } from '../../components/textWidth';
-import { useRoom } from '../../components/useRoom';
-import type { ChordSpec } from '../../lib/music';
-import { lookUp, useLookup } from '../../lib/state/lookup';
-import { type } from '../../lib/theme';
-import { Filter } from './Filter';
-
-/** The margins, Clear and Filter. */
-const BESIDE_NAME = 160;
-/** Of the screen's width, when the field shares the header. */
-const SIDEWAYS_SHARE = 0.38;
+import { Field } from '../../components/Field';
+import { FAMILY_NAMES } from '../../components/voicings/FamilyGrid';
+import { toneAt, type ChordSpec } from '../../lib/music';
+import { lookUp, useFilters, useLookup, useNeckLength } from '../../lib/state/lookup';
+import { dotted } from '../../lib/wording';
 
 /** "C E G B", then any slash bass. */
 function spellOut({ tones, bassTone }: ChordSpec): string {
   return tones.map((tone) => tone.note).join('  ') + (bassTone ? `  over ${bassTone.note}` : '');
 }
 
-/** The chord's name, with its notes or what is wrong with it. */
-export function NameField(): ReactElement {
-  const { text, error, readings, chord } = useLookup();
-  const { width, isSideways } = useRoom();
-  const nameWidth = width * (isSideways ? SIDEWAYS_SHARE : 1) - BESIDE_NAME;
-  const fontSize = fittingSize(text || 'Chord name', nameWidth, type.chord.fontSize);
+/** Each thing that narrows the list, in a word or two. */
+function useNarrowings(): string[] {
+  const { minFret, maxFret, rootInBass, family, strings, bass } = useFilters();
+  const { chord, narrowing } = useLookup();
+  const neckLength = useNeckLength();
+  const chosen = narrowing.family;
+  return [
+    chosen && (family ? FAMILY_NAMES[family] : `${FAMILY_NAMES[chosen]}: none here`),
+    (minFret > 0 || maxFret < neckLength) && `frets ${minFret}–${maxFret}`,
+    strings && `strings ${narrowing.strings!.join('–')}`,
+    chord && bass !== null && `over ${toneAt(chord, bass).note}`,
+    rootInBass && 'root in bass',
+  ].filter((part) => typeof part === 'string');
+}
+
+type Opens = { onOpen: (sheet: 'pick' | 'filter') => void };
+
+const FieldButtons = memo(function FieldButtons({
+  canPick,
+  isNarrowed,
+  onOpen,
+}: Opens & { canPick: boolean; isNarrowed: boolean }): ReactElement {
   return (
-    <ChordField
+    <>
+      {canPick && (
+        <Button
+          label="Pick"
+          aria-label="Pick a chord"
+          variant="plain"
+          onPress={() => onOpen('pick')}
+        />
+      )}
+      <Button
+        label={isNarrowed ? 'Filter on' : 'Filter'}
+        icon="filter"
+        variant={isNarrowed ? 'active' : 'plain'}
+        onPress={() => onOpen('filter')}
+      />
+    </>
+  );
+});
+
+/** The chord's name, over its notes and filters, or what is wrong with it. */
+export function NameField({ named, onOpen }: Opens & { named: ChordSpec | null }): ReactElement {
+  const { text, error, readings, chord } = useLookup();
+  const narrowings = useNarrowings();
+  return (
+    <Field
       label="Chord name"
+      placeholder="Chord name"
+      // The root may be typed in either case, and a capital M changes the chord.
+      autoCapitalize="none"
+      selectTextOnFocus
       variant="chord"
-      allowFontScaling={false}
-      style={{ fontSize: Math.max(type.body.fontSize, fontSize) }}
-      isInline={isSideways}
+      fits
       value={text}
       onChangeText={lookUp}
       // The chips spell out what the rest of the message would.
@@ -45,12 +80,12 @@ export function NameField(): ReactElement {
           style={{ flexShrink: 0 }}
         />
       ))}
-      hint={chord ? spellOut(chord) : 'Type a chord, e.g. Cmaj7'}
-    >
-      {text !== '' && (
-        <IconButton label="Clear name" icon="close" tone="muted" onPress={() => lookUp('')} />
+      hint={dotted(
+        chord ? (named ? spellOut(named) : 'No named chord') : 'Type a chord, e.g. Cmaj7',
+        ...narrowings,
       )}
-      {!(isSideways && readings.length > 1) && <Filter />}
-    </ChordField>
+    >
+      <FieldButtons canPick={!!chord} isNarrowed={narrowings.length > 0} onOpen={onOpen} />
+    </Field>
   );
 }

@@ -1,18 +1,18 @@
 import { useMemo, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { FAMILY_NAMES } from '../../components/FamilyChips';
+import { FAMILY_NAMES } from '../../components/voicings/FamilyGrid';
 import { aboveCapo } from '../../lib/model/capo';
 import { RANGES } from '../../lib/model/ranges';
 import { relaxLimits, toneAt, type ChordSpec, type HandLimits } from '../../lib/music';
 import { useData } from '../../lib/state/data';
-import { useFilters, useLookup, NO_FILTER } from '../../lib/state/lookup';
+import { narrow, NO_NARROWING, useFilters, useLookup } from '../../lib/state/lookup';
 import { changeSettings } from '../../lib/state/settingsActions';
 
 const LIMITS = { maxFret: RANGES.maxFret.max, maxStretch: RANGES.maxStretch.max };
 
 function relaxTo(limits: HandLimits): void {
-  useLookup.setState({ ...NO_FILTER, family: null });
+  narrow(NO_NARROWING);
   void changeSettings(limits);
 }
 

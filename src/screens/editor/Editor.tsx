@@ -1,133 +1,122 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Footer, Page } from '../../components/Screen';
-import { Toast } from '../../components/Toast';
+import { Layout, usePosture } from '../../components/Layout';
+import { Segmented } from '../../components/Segmented';
+import { useSheets } from '../../components/Sheets';
+import { useCursor } from '../../components/song/useSong';
 import { useLatest } from '../../components/useLatest';
-import { useRoom } from '../../components/useRoom';
 import type { Progression } from '../../lib/model/schema';
 import type { SongFile } from '../../lib/model/songFile';
-import { layout, space, themedStyles } from '../../lib/theme';
+import { holdFocus, selectStep } from '../../lib/state/session';
+import { layout } from '../../lib/theme';
+import { ChangeBoard, ChangePager } from './changes/TransitionView';
 import { ChartView } from './chart/ChartView';
 import { EditorHeader } from './EditorHeader';
+import { EditorSheets, type EditorSheet } from './EditorSheets';
 import { EntryPanel } from './entry/EntryPanel';
 import { fillsScreen, useEntry } from './entry/useEntry';
 import { Transport } from './practice/Transport';
-import { usePractice } from './practice/usePractice';
-import { RevoiceBanner } from './SolverControls';
-import { SongControls } from './SongControls';
-import { StepBar } from './StepBar';
-import { StepBoard } from './StepBoard';
-import { StepCards } from './StepCards';
-import { TransitionView } from './TransitionView';
-import { useSelection } from './useSelection';
-import { CHART_PANE, ViewBar, type EditorView } from './ViewBar';
+import { EmptySong, RevoiceBanner } from './song/SetupChip';
+import { StepBoard } from './step/StepBoard';
+import { StepPager } from './step/StepPager';
+import { useShapeChoice } from './step/useShapeChoice';
+import { Tools } from './Tools';
 
-type Props = { song: Progression; file?: SongFile; onBack: () => void; onSettings: () => void };
+const VIEWS = ['Chart', 'Voicing', 'Transition'] as const;
+export type EditorView = (typeof VIEWS)[number];
 
-/** The view, selection, typed text and playback all live here, so that turning the phone keeps them. */
-export function Editor({ song, file, ...header }: Props): ReactElement {
-  const styles = useStyles();
-  const { id, name, steps } = song;
-  const { isSideways, isWide } = useRoom();
+export type Exits = Record<'onBack' | 'onSettings' | 'onStand', () => void>;
+
+type Props = { song: Progression; file?: SongFile; exits: Exits };
+
+/** The view, the open sheet and typed text all live here, so that turning the phone keeps them. */
+export function Editor({ song, file, exits }: Props): ReactElement {
+  // A tablet always shows the chart, so it chooses only what is beside that.
+  const views = VIEWS.slice(Number(usePosture().posture === 'wide'));
   const [chosenView, setView] = useState<EditorView>('Chart');
-  const view = isWide && chosenView === 'Chart' ? 'Voicing' : chosenView;
-  const selection = useSelection(steps);
-  const { position, soundingId, comingId, coming, select, hold } = selection;
-  const playing = usePractice(song, selection);
-  const entry = useEntry(song, hold, file);
+  const view = views.includes(chosenView) ? chosenView : views[0];
+  const cursor = useCursor(song);
+  const sheet = useSheets<EditorSheet>();
+  const entry = useEntry(song, file);
   const { draft } = entry;
-  const step = steps.at(position);
-  const openShape = useCallback(
-    (stepId: string) => {
-      hold(stepId);
-      setView('Voicing');
+  // The chart's tools are for the chord that was tapped, and the board's are for the one on it.
+  const step = (view === 'Chart' && cursor.selected) || song.steps.at(cursor.position);
+  const choice = useShapeChoice(song, step, view === 'Voicing');
+
+  const isAtWork = !!draft || (sheet.isOpen && sheet.name !== 'practice');
+  useEffect(() => (isAtWork ? holdFocus() : undefined), [isAtWork]);
+  const openForStep = useLatest((name: EditorSheet) => {
+    if (step !== cursor.selected) selectStep(step!.id);
+    sheet.open(name);
+  });
+  const openShape = useLatest((stepId: string) => {
+    selectStep(stepId);
+    setView('Voicing');
+  });
+
+  const isCovered = !!draft && fillsScreen(draft);
+  const chart = (
+    <ChartView
+      {...{ song, cursor }}
+      onOpen={openShape}
+      onSheet={sheet.open}
+      onStand={exits.onStand}
+    />
+  );
+  const boards = step && {
+    Chart: { stage: chart, scrolls: true },
+    Voicing: {
+      stage: (
+        <StepBoard {...{ song, step, cursor, choice }} onHold={() => openForStep('fingers')} />
+      ),
+      details: <StepPager {...{ song, step, choice }} onOpen={() => openForStep('grid')} />,
     },
-    [hold],
-  );
-
-  const openText = useLatest(() => entry.open({ kind: 'rewrite' }));
-
-  const controls = <SongControls song={song} />;
-  const cards = step && view !== 'Chart' && (
-    <StepCards {...{ song, position, soundingId, comingId }} onSelect={select} />
-  );
-  const panes = step ? (
-    <>
-      {(isWide || view === 'Chart') && (
-        <View style={isWide ? styles.chartPane : layout.fill}>
-          <ChartView
-            {...{ song, step, soundingId, comingId }}
-            onSelect={select}
-            onOpen={openShape}
-          />
-        </View>
-      )}
-      {view !== 'Chart' && (
-        <Page>
-          {view === 'Voicing' ? (
-            <StepBoard {...{ song, step, coming }} cards={!isSideways && cards} onTouch={hold} />
-          ) : (
-            <>
-              {!isSideways && cards}
-              <TransitionView {...{ song, position, coming }} onSelect={select} />
-            </>
-          )}
-        </Page>
-      )}
-    </>
-  ) : (
-    <Page>
-      <Notice
-        title="No chords yet"
-        detail={'Paste a chord sheet, or type a line:\n| Am7 D7 | Gmaj7 | % |'}
-      />
-    </Page>
-  );
+    Transition: {
+      stage: <ChangeBoard {...{ song, cursor }} />,
+      details: <ChangePager {...{ song, cursor }} onOpen={() => sheet.open('changes')} />,
+    },
+  };
 
   return (
     <View style={layout.fill}>
-      {!(isSideways && draft && fillsScreen(draft) && !draft.review) && (
-        <EditorHeader {...{ id, name, ...header }}>{isSideways && !draft && controls}</EditorHeader>
-      )}
+      <EditorHeader
+        id={song.id}
+        name={song.name}
+        purpose={draft?.purpose.kind}
+        isCovered={isCovered}
+        onBack={exits.onBack}
+        onSheet={sheet.open}
+      />
       {/* Hidden and not removed, so that the song comes back at once, scrolled as it was. */}
-      <View style={!!draft && styles.hidden}>
-        {!isSideways && !isWide && <View style={styles.inset}>{controls}</View>}
-        <RevoiceBanner song={song} />
-        <ViewBar {...{ id, view }} onView={setView} onText={openText}>
-          {isWide ? controls : isSideways && cards}
-        </ViewBar>
+      <View style={isCovered ? layout.hidden : layout.fill}>
+        {!draft && <RevoiceBanner song={song} onSheet={sheet.open} />}
+        <Layout
+          lead={
+            step &&
+            !draft && <Segmented label="View" options={views} value={view} onChange={setView} />
+          }
+          {...(boards?.[view] ?? { stage: <EmptySong song={song} onSheet={sheet.open} /> })}
+          aside={step && chart}
+          actions={
+            !draft && (
+              <>
+                <Tools
+                  {...{ song, view, step, cursor, choice }}
+                  onType={entry.open}
+                  onMore={openForStep}
+                />
+                {step && <Transport song={song} onSheet={sheet.open} />}
+              </>
+            )
+          }
+        />
       </View>
-      <View style={[styles.panes, draft && fillsScreen(draft) && styles.hidden]}>{panes}</View>
-      <Toast />
       {draft && <EntryPanel song={song} entry={entry} />}
-      {!draft && step && (
-        <View style={[styles.inset, styles.foot, (isSideways || isWide) && styles.footLine]}>
-          <StepBar id={id} step={step} onTouch={hold} onType={entry.open} />
-          <Transport id={id} tempoBpm={song.tempoBpm} {...playing} />
-        </View>
-      )}
-      {!draft && !step && (
-        <Footer>
-          <Button
-            label="Add chords"
-            icon="plus"
-            variant="filled"
-            onPress={() => entry.open({ kind: 'append' })}
-            style={layout.fill}
-          />
-        </Footer>
-      )}
+      <EditorSheets
+        {...{ song, step, cursor, choice, sheet }}
+        onType={entry.open}
+        onSettings={exits.onSettings}
+      />
     </View>
   );
 }
-
-const useStyles = themedStyles((color) => ({
-  inset: { paddingTop: space.xs, paddingLeft: space.l, paddingRight: space.xs },
-  hidden: { display: 'none' },
-  panes: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
-  chartPane: { width: CHART_PANE, borderRightWidth: 1, borderColor: color.divider },
-  foot: { gap: space.s, paddingBottom: space.s },
-  footLine: { flexDirection: 'row' },
-}));

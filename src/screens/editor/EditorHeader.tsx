@@ -1,95 +1,62 @@
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { Field } from '../../components/Field';
+import { memo, type ReactElement } from 'react';
+import { Button, IconButton } from '../../components/Button';
 import { Header } from '../../components/Header';
-import { fittingSize } from '../../components/textWidth';
-import { useRoom } from '../../components/useRoom';
-import { tidyName } from '../../lib/model/names';
-import { titleFault, UNTITLED } from '../../lib/model/progression/progression';
-import { editSong, travel, useHistory } from '../../lib/state/songEdits';
-import { size, space, type } from '../../lib/theme';
-
-const HEADER_BUTTONS = 4;
-
-const nameFrom = (typed: string): string => tidyName(typed) || UNTITLED;
-const textFor = (name: string): string => (name === UNTITLED ? '' : name);
-
-/** Saves as it is typed. A name that is too long stays in the field, and the last good one is kept. */
-function NameField({ id, name }: { id: string; name: string }): ReactElement {
-  const [typed, setTyped] = useState({ text: textFor(name), name });
-  // Undo, or a pasted sheet, can rename the song.
-  if (typed.name !== name) setTyped({ text: textFor(name), name });
-
-  const fontSize = fittingSize(
-    name,
-    useRoom().width - HEADER_BUTTONS * size.touch,
-    type.title.fontSize,
-  );
-
-  function change(text: string): void {
-    const next = titleFault(text) ? name : nameFrom(text);
-    setTyped({ text, name: next });
-    if (next !== name) editSong(id, (song) => ({ ...song, name: next }), 'rename');
-  }
-
-  return (
-    <Field
-      label="Progression name"
-      placeholder={UNTITLED}
-      value={typed.text}
-      onChangeText={change}
-      error={titleFault(typed.text)}
-      style={{ fontSize: Math.max(type.body.fontSize, fontSize) }}
-    />
-  );
-}
+import { TitleField } from '../../components/TitleField';
+import type { Purpose } from '../../lib/model/progression/entry';
+import { renameSong } from '../../lib/state/songActions';
+import { undoEdit, useHistory } from '../../lib/state/songEdits';
 
 type Props = {
   id: string;
   name: string;
+  /** What is being typed, if anything, and whether that hides the song. */
+  purpose?: Purpose['kind'];
+  isCovered: boolean;
   onBack: () => void;
-  onSettings: () => void;
-  children: ReactNode;
+  onSheet: (sheet: 'menu') => void;
 };
 
-const TravelButton = memo(function TravelButton({
-  id,
-  way,
-}: {
-  id: string;
-  way: 'undo' | 'redo';
-}): ReactElement {
-  const canGo = useHistory((histories) => !!histories[id]?.[way].length);
-  return (
-    <IconButton
-      label={way === 'undo' ? 'Undo' : 'Redo'}
-      icon={way}
-      repeats
-      disabled={!canGo}
-      onPress={() => travel(id, way)}
-    />
-  );
-});
-
+/** Nothing here may change a song that is hidden, or the step or text that a field is for. */
 export const EditorHeader = memo(function EditorHeader({
   id,
   name,
-  children,
-  ...header
+  purpose,
+  isCovered,
+  onBack,
+  onSheet,
 }: Props): ReactElement {
+  const canUndo = useHistory((histories) => !!histories[id]?.undo.length);
+  if (purpose === 'rewrite') return <Header title="Edit as text" onBack={onBack} />;
+  const isUndoSafe = !purpose || (purpose === 'append' && !isCovered);
   return (
     <Header
-      {...header}
+      onBack={onBack}
       actions={
         <>
-          {children && <View style={{ flexShrink: 1, marginLeft: space.m }}>{children}</View>}
-          <TravelButton id={id} way="undo" />
-          <TravelButton id={id} way="redo" />
+          <IconButton
+            label="Undo"
+            icon="undo"
+            repeats
+            disabled={!canUndo || !isUndoSafe}
+            onPress={() => undoEdit(id)}
+          />
+          {!purpose && (
+            <Button
+              label="Song"
+              aria-label="Song menu"
+              icon="down"
+              variant="plain"
+              onPress={() => onSheet('menu')}
+            />
+          )}
         </>
       }
     >
-      <NameField id={id} name={name} />
+      <TitleField
+        label="Progression name"
+        name={name}
+        onRename={(typed) => renameSong(id, typed)}
+      />
     </Header>
   );
 });

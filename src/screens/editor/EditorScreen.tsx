@@ -1,5 +1,5 @@
-import { useCallback, useEffect, type ReactElement } from 'react';
-import { useData } from '../../lib/state/data';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { useSong } from '../../components/song/useSong';
 import type { ProgressionScreen } from '../../navigation/routes';
 import { Editor } from './Editor';
 
@@ -8,7 +8,7 @@ export function EditorScreen({
   route,
 }: ProgressionScreen<'ProgressionEditor'>): ReactElement | null {
   const { id, file } = route.params;
-  const song = useData((data) => data.opened[id]);
+  const song = useSong(id);
 
   // "Clear all data" can remove the progression while its editor is open behind Settings.
   const isGone = !song;
@@ -16,10 +16,13 @@ export function EditorScreen({
     if (isGone) navigation.popToTop();
   }, [isGone, navigation]);
 
-  const openSettings = useCallback(() => navigation.navigate('Settings'), [navigation]);
-
-  if (!song) return null;
-  return (
-    <Editor key={id} song={song} file={file} onBack={navigation.goBack} onSettings={openSettings} />
+  const exits = useMemo(
+    () => ({
+      onBack: navigation.goBack,
+      onSettings: () => navigation.navigate('Settings'),
+      onStand: () => navigation.navigate('Stand', { songId: id }),
+    }),
+    [navigation, id],
   );
+  return song ? <Editor key={id} song={song} file={file} exits={exits} /> : null;
 }

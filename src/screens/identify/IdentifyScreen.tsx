@@ -1,13 +1,17 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Fretboard } from '../../components/fretboard/Fretboard';
+import { AddToProgression } from '../../components/guitar/AddToProgression';
+import { GuitarChip } from '../../components/guitar/GuitarChip';
 import { Header } from '../../components/Header';
+import { Layout } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { BoardWith, Screen } from '../../components/Screen';
-import { useRoom } from '../../components/useRoom';
+import { Sheets, useSheets } from '../../components/Sheets';
+import { StarButton } from '../../components/StarButton';
 import { strum } from '../../lib/audio/phrases';
 import { playPhrase } from '../../lib/audio/player';
+import { shapeUnderCapo } from '../../lib/model/capo';
 import { RANGES } from '../../lib/model/ranges';
 import {
   identifyShape,
@@ -19,13 +23,12 @@ import {
   type IdentifyMatch,
 } from '../../lib/music';
 import { currentTuning, useData } from '../../lib/state/data';
-import { UNTOUCHED, useIdentify } from '../../lib/state/identify';
-import { lookUp, showShape, useLookup, useOpenStrings } from '../../lib/state/lookup';
-import { layout, space } from '../../lib/theme';
+import { clearTapped, tapIn, useIdentify } from '../../lib/state/identify';
+import { lookUpShape, useLookup, useOpenStrings } from '../../lib/state/lookup';
+import { starrableOf } from '../../lib/state/stars';
+import { layout } from '../../lib/theme';
+import { counted } from '../../lib/wording';
 import type { TabScreen } from '../../navigation/routes';
-import { AddToProgression } from '../guitar/AddToProgression';
-import { GuitarChip } from '../guitar/GuitarChip';
-import { shapeUnderCapo } from '../guitar/shapeUnderCapo';
 import { MatchRow } from './MatchRow';
 
 /** A longer name would squeeze the tuning out of the header. */
@@ -34,113 +37,149 @@ const MAX_TITLE = 9;
 /** Repeats the chosen name, because a small phone shows the list only after a scroll. */
 function titleFor(best: IdentifyMatch | undefined): string {
   if (!best || best.display.length > MAX_TITLE) return 'Identify';
-  return `${best.missing.length + best.extra.length > 0 ? 'near ' : ''}${best.display}`;
+  return `${isExact(best) ? '' : 'near '}${best.display}`;
 }
 
+const isExact = ({ missing, extra }: IdentifyMatch): boolean => missing.length + extra.length === 0;
+
 export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElement {
-  const { leftHanded, labelMode, strumMs } = useData((data) => data.settings);
+  const { labelMode, strumMs, thumb } = useData((data) => data.settings);
   const tuning = useData(currentTuning);
   const pitches = useOpenStrings();
   const capo = useLookup((lookup) => lookup.capo);
-  const { isNarrow, isSideways } = useRoom();
   const { tapped } = useIdentify();
-  const unused = UNTOUCHED.length - pitches.length;
-  const frets = useMemo(() => tapped.slice(unused), [tapped, unused]);
+  const frets = useMemo(() => tapped.slice(-pitches.length), [tapped, pitches]);
   const matches = useMemo(() => identifyShape(frets, pitches), [frets, pitches]);
   const sounding = soundingPitches(frets, pitches);
   const notes = [...new Set(spellTogether(sounding))];
-  const [choice, setChoice] = useState({ frets, rank: 1 });
-  const best = matches.at(choice.frets === frets ? choice.rank - 1 : 0);
+  // Each new shape starts from its best name, with its guesses folded away.
+  const fresh = { frets, rank: 1, isUnfolded: false };
+  const [last, setChoice] = useState(fresh);
+  const choice = last.frets === frets ? last : fresh;
+  const best = matches.at(choice.rank - 1);
+  const listed = choice.isUnfolded || !matches.some(isExact) ? matches : matches.filter(isExact);
   const spelling = best ? withPlainNotes(matches[0].chord) : null;
-  const voicing = voicingOf(frets);
+  const voicing = voicingOf(frets, { thumb });
+  const shown = best && {
+    name: best.display,
+    voicing,
+    pitches: tuning.pitches,
+    capo,
+    isChosen: true,
+    ownFingers: false,
+  };
+  const sheet = useSheets<'add'>();
 
   function openInChords(): void {
-    if (!best) return;
-    lookUp(best.display);
-    showShape(frets, pitches);
+    lookUpShape(best!.chord, frets);
     navigation.navigate('Chords');
   }
 
-  const buttons = (
+  return (
     <>
-      <Button
-        label="Clear"
-        disabled={notes.length === 0}
-        onPress={() => useIdentify.setState({ tapped: UNTOUCHED })}
-        style={layout.grow}
+      <Layout
+        header={
+          <Header
+            title={titleFor(best)}
+            actions={<GuitarChip />}
+            onSettings={() => navigation.navigate('Settings')}
+          />
+        }
+        stage={
+          <Fretboard
+            {...{ pitches, capo, labelMode }}
+            maxFret={RANGES.maxFret.max - Math.max(0, capo)}
+            shape={voicing}
+            chord={best && spelling ? spelledLike(best.chord, spelling) : null}
+            onEdit={tapIn}
+          />
+        }
+        details={
+          <View style={layout.grow}>
+            <View style={styles.tools}>
+              <Button
+                label="Open the rest"
+                aria-label="Open the rest of the strings"
+                variant="plain"
+                isTight
+                disabled={!frets.includes(null)}
+                onPress={() => tapIn(frets.map((fret) => fret ?? 0))}
+              />
+              <Button
+                label="Clear"
+                variant="plain"
+                isTight
+                disabled={notes.length === 0}
+                onPress={clearTapped}
+              />
+              <StarButton shape={shown && isExact(best) ? starrableOf(shown) : null} />
+            </View>
+            {notes.length < 2 && (
+              <Notice
+                title="Add more notes"
+                detail="Tap a fret to place a finger, or beside the nut for an open string."
+              />
+            )}
+            {notes.length >= 2 && !best && (
+              <Notice title="No named chord" detail={notes.join('  ')} />
+            )}
+            {spelling &&
+              listed.map((match) => (
+                <MatchRow
+                  key={match.rank}
+                  {...{ match, sounding, spelling }}
+                  isChosen={match === best}
+                  onChoose={() => setChoice({ ...choice, rank: match.rank })}
+                  underCapo={shapeUnderCapo(match.display, capo)}
+                />
+              ))}
+            {listed.length < matches.length && (
+              <Button
+                label={`Show ${counted(matches.length - listed.length, 'near name')}`}
+                variant="plain"
+                onPress={() => setChoice({ ...choice, isUnfolded: true })}
+              />
+            )}
+          </View>
+        }
+        actions={
+          <View style={[layout.row, { gap: 6 }]}>
+            <Button
+              label="Play"
+              isTight
+              repeats
+              disabled={sounding.length === 0}
+              onPress={() => playPhrase(strum(sounding, strumMs))}
+            />
+            <Button
+              label="Add"
+              aria-label="Add to progression"
+              icon="plus"
+              isTight
+              disabled={!shown}
+              onPress={() => sheet.open('add')}
+            />
+            <Button
+              label="Open in Chords"
+              variant="filled"
+              isTight
+              disabled={!best}
+              onPress={openInChords}
+            />
+          </View>
+        }
       />
-      <IconButton
-        label="Play"
-        icon="play"
-        repeats
-        disabled={sounding.length === 0}
-        onPress={() => playPhrase(strum(sounding, strumMs))}
-      />
-      <AddToProgression
-        isSmall
-        shown={best ? { name: best.display, voicing, pitches: tuning.pitches, capo } : null}
-      />
-      <Button
-        label={isNarrow ? 'In Chords' : 'Open in Chords'}
-        aria-label="Open in Chords"
-        variant="filled"
-        disabled={!best}
-        onPress={openInChords}
-        style={layout.grow}
+      <Sheets
+        state={sheet}
+        sheets={{
+          add: [
+            'Add to progression',
+            shown && <AddToProgression shown={shown} onDone={sheet.close} />,
+          ],
+        }}
       />
     </>
   );
-
-  return (
-    <Screen
-      header={
-        <Header
-          title={titleFor(best)}
-          actions={
-            <>
-              {isSideways && <View style={[layout.row, { marginRight: space.s }]}>{buttons}</View>}
-              <GuitarChip />
-            </>
-          }
-          onSettings={() => navigation.navigate('Settings')}
-        />
-      }
-      footer={!isSideways && buttons}
-    >
-      <BoardWith
-        board={
-          <Fretboard
-            pitches={pitches}
-            leftHanded={leftHanded}
-            maxFret={RANGES.maxFret.max - Math.max(0, capo)}
-            capo={capo}
-            shape={voicing}
-            chord={best && spelling ? spelledLike(best.chord, spelling) : null}
-            labelMode={labelMode}
-            onEdit={(edited) =>
-              useIdentify.setState({ tapped: [...tapped.slice(0, unused), ...edited] })
-            }
-          />
-        }
-      >
-        {notes.length < 2 && (
-          <Notice
-            title="Add more notes"
-            detail="Tap a fret to place a finger, or beside the nut for an open string."
-          />
-        )}
-        {notes.length >= 2 && !best && <Notice title="No named chord" detail={notes.join('  ')} />}
-        {spelling &&
-          matches.map((match) => (
-            <MatchRow
-              key={match.rank}
-              {...{ match, sounding, spelling }}
-              isChosen={match === best}
-              onChoose={() => setChoice({ frets, rank: match.rank })}
-              underCapo={shapeUnderCapo(match.display, capo)}
-            />
-          ))}
-      </BoardWith>
-    </Screen>
-  );
 }
+
+const styles = StyleSheet.create({ tools: { flexDirection: 'row', alignItems: 'center' } });

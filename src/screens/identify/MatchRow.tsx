@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Row';
-import { SIDE_WIDTH } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { fittingSize } from '../../components/textWidth';
 import { Touchable } from '../../components/Touchable';
-import { useRoom } from '../../components/useRoom';
+import { useSize } from '../../components/useSize';
 import { pitchClass, toneAt, type ChordSpec, type IdentifyMatch } from '../../lib/music';
 import { layout, MAX_CONTROL_TEXT_SCALE, space, type } from '../../lib/theme';
+
+const [NAME_SHARE, USUAL_WIDTH] = [0.45, 358];
 
 /** A name, the degrees that the shape sounds of it, and what keeps it from being exact. */
 export function MatchRow({
@@ -27,9 +28,9 @@ export function MatchRow({
   onChoose: () => void;
 }): ReactElement {
   const { chord, display, rank, missing, extra } = match;
-  const { width, isSideways } = useRoom();
-  const nameWidth = isSideways ? SIDE_WIDTH : 0.41 * width;
-  const largest = type[rank === 1 && !isSideways ? 'chord' : 'title'].fontSize;
+  const [measured, onLayout] = useSize();
+  const nameWidth = NAME_SHARE * (measured?.width ?? USUAL_WIDTH);
+  const largest = type[rank === 1 ? 'chord' : 'title'].fontSize;
   const fontSize = fittingSize(display, nameWidth, largest);
   const played = sounding.map(pitchClass);
   const degrees = chord.tones
@@ -51,17 +52,17 @@ export function MatchRow({
         onPress={onChoose}
         style={layout.fill}
       >
-        <View style={[styles.match, isSideways && styles.stacked]}>
+        <View onLayout={onLayout} style={styles.match}>
           <Text
             testID="match"
             variant="title"
             tone={isChosen ? 'accent' : faults.length > 0 ? 'muted' : 'text'}
             allowFontScaling={false}
-            style={[{ fontSize }, !isSideways && { width: nameWidth + space.xs }]}
+            style={{ fontSize, width: nameWidth + space.xs }}
           >
             {display}
           </Text>
-          <View style={!isSideways && layout.fill}>
+          <View style={layout.fill}>
             <View style={styles.degrees}>
               {degrees.map((degree) => (
                 <Text
@@ -89,7 +90,6 @@ export function MatchRow({
 
 const styles = StyleSheet.create({
   match: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
-  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   // Cells of one width, so that the degrees of every row stand in columns.
   degrees: { flexDirection: 'row', flexWrap: 'wrap' },
   degree: { minWidth: 29 },

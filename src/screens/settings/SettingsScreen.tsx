@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { MyTuningList } from '../../components/guitar/TuningList';
 import { Header } from '../../components/Header';
-import { StepperRow, SwitchRow } from '../../components/Row';
+import { ActionRow, StepperRow, SwitchRow } from '../../components/Row';
 import { PushedScreen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { SectionHeading, Text } from '../../components/Text';
@@ -11,7 +12,6 @@ import { useData } from '../../lib/state/data';
 import { changeSettings } from '../../lib/state/settingsActions';
 import { space } from '../../lib/theme';
 import type { RootScreen } from '../../navigation/routes';
-import { TuningList } from '../guitar/TuningList';
 import { YourData } from './data/YourData';
 import { OwnTuningActions } from './OwnTuningActions';
 
@@ -43,12 +43,19 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactEle
 
   return (
     <PushedScreen header={<Header title="Settings" onBack={navigation.goBack} />}>
-      <Section title="Guitar">
+      <Section title="Your hands">
         <SwitchRow
           label="Left-handed"
           value={settings.leftHanded}
           onChange={(leftHanded) => changeSettings({ leftHanded })}
         />
+        <SwitchRow
+          label="Thumb"
+          detail="It may fret the lowest string, where that is easier"
+          value={settings.thumb}
+          onChange={(thumb) => changeSettings({ thumb })}
+        />
+        <ActionRow label="My shapes" icon="right" onPress={() => navigation.navigate('MyShapes')} />
       </Section>
       <Section title="Theme">
         <Segmented
@@ -59,7 +66,7 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactEle
         />
       </Section>
       <Section title="Tuning">
-        <TuningList
+        <MyTuningList
           ownActions={(tuning) => (
             <OwnTuningActions
               tuning={tuning}

@@ -6,8 +6,8 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Field } from '../../components/Field';
 import { Header } from '../../components/Header';
 import { PushedScreen } from '../../components/Screen';
-import { isSameTuning, pitchFaults, spellTuning, tuningNameFault } from '../../lib/model/tunings';
-import { spellTogether } from '../../lib/music';
+import { pitchFaults, spellTuning, tuningNameFault } from '../../lib/model/tunings';
+import { isSameTuning, spellTogether } from '../../lib/music';
 import { currentTuning, useData } from '../../lib/state/data';
 import { addTuning, changeTuning } from '../../lib/state/settingsActions';
 import { showToast } from '../../lib/state/toast';
@@ -70,7 +70,7 @@ export function TuningEditorScreen({
             note={spellTogether(pitches)[string]}
             fault={faults[string]}
             onChange={(changed) =>
-              setPitches(pitches.map((own, at) => (at === string ? changed : own)))
+              setPitches(pitches.map((old, at) => (at === string ? changed : old)))
             }
           />
         ))}

@@ -1,44 +1,109 @@
-import { useCallback, useDeferredValue, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useRoom } from '../../../components/useRoom';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { SongLines } from '../../../components/song/SongLines';
+import { songRows, stretchOf, type SongRow } from '../../../components/song/songRows';
+import type { StepLook } from '../../../components/song/stepLooks';
+import type { Cursor } from '../../../components/song/useSong';
+import { useTextScale } from '../../../components/textWidth';
+import { useFollow } from '../../../components/useFollow';
+import { useLatest } from '../../../components/useLatest';
+import { useSize } from '../../../components/useSize';
 import { isMisnamed } from '../../../lib/model/progression/steps';
 import type { Progression, Step } from '../../../lib/model/schema';
-import { layout } from '../../../lib/theme';
-import { Bars } from './Bars';
+import { hasWords } from '../../../lib/music';
+import { useSetting } from '../../../lib/state/data';
+import { selectStep, showStep } from '../../../lib/state/session';
+import { changeSettings } from '../../../lib/state/settingsActions';
+import { layout, space } from '../../../lib/theme';
+import { SetupChip } from '../song/SetupChip';
 import { ShapeBoxes } from './ShapeBoxes';
 
 type Props = {
   song: Progression;
-  step: Step;
-  soundingId: string | null;
-  comingId: string | null;
-  onSelect: (id: string, beat: number) => void;
+  cursor: Cursor;
   onOpen: (id: string) => void;
+  onSheet: (sheet: 'setup' | 'revoice') => void;
+  onStand: () => void;
 };
 
-/** The song's chord boxes over its bars. */
-export function ChartView({
-  song: { steps, beatsPerBar, pitches },
-  step,
-  soundingId,
-  comingId,
-  onSelect,
-  onOpen,
-}: Props): ReactElement {
-  const isFaulty = useCallback(
-    (own: Step) => isMisnamed(own, pitches) || (own.chordName !== null && !own.voicing),
-    [pitches],
+/** The song's chord boxes over its words or bars, scrolled to the step at hand. */
+export function ChartView({ song, cursor, onOpen, onSheet, onStand }: Props): ReactElement {
+  const { steps, beatsPerBar, notes, pitches } = song;
+  const { position, selected, soundingId, comingId, isPlaying } = cursor;
+  const window = useWindowDimensions();
+  const [pane, onPane] = useSize();
+  const [measured, onLayout] = useSize();
+  const [showsWords, scale] = [useSetting('showsWords'), useTextScale()];
+  const width = (pane?.width ?? window.width) - 2 * space.l;
+  const rows = useMemo(
+    () => songRows({ steps, beatsPerBar, notes }, { width, scale, showsWords }),
+    [steps, beatsPerBar, notes, width, scale, showsWords],
   );
-  // After an edit the bars are drawn first.
-  const boxes = { steps: useDeferredValue(steps), step: useDeferredValue(step), comingId, onOpen };
+  const step = steps[position];
+  // A player reads ahead, so playback keeps the next row in view too.
+  const { list, onScroll } = useFollow<SongRow>(
+    stretchOf(rows, step.id, step.id === soundingId),
+    measured?.height ?? 0,
+    { viewKey: width + Number(showsWords) },
+  );
+
+  function lookOf(other: Step): StepLook {
+    if (other.id === soundingId) return 'sounding';
+    if (other.id === selected?.id) return 'selected';
+    return isMisnamed(other, pitches) || (other.chordName !== null && !other.voicing)
+      ? 'faulty'
+      : undefined;
+  }
+  const onSelect = useLatest((id: string, beat: number) =>
+    id === selected?.id && beat === cursor.selectedBeat && !isPlaying
+      ? showStep(id)
+      : selectStep(id, beat),
+  );
+  const last = rows[rows.length - 1];
+  // After an edit the lines are drawn first.
+  const boxes = {
+    steps: useDeferredValue(steps),
+    step: useDeferredValue(step),
+    comingId,
+    onOpen,
+    width,
+  };
+
   return (
-    <View style={[layout.fill, useRoom().isSideways && { flexDirection: 'row' }]}>
-      <ShapeBoxes {...boxes} />
-      <Bars
-        {...{ steps, beatsPerBar, soundingId, onSelect }}
-        selectedId={step.id}
-        isFaulty={isFaulty}
-      />
+    <View style={layout.fill}>
+      {!isPlaying && (
+        <View style={styles.bar}>
+          <SetupChip {...{ song, onSheet }} />
+          <View style={layout.grow} />
+          {hasWords(steps) && (
+            <Button
+              label={showsWords ? 'Bars' : 'Words'}
+              aria-label={showsWords ? 'Show bars' : 'Show words'}
+              variant="plain"
+              onPress={() => changeSettings({ showsWords: !showsWords })}
+            />
+          )}
+          <Button label="Stand" icon="stand" variant="plain" onPress={onStand} />
+        </View>
+      )}
+      <View onLayout={onPane} style={layout.fill}>
+        <ShapeBoxes
+          {...boxes}
+          spare={(pane?.height ?? 0) - last.top - last.height}
+          pane={pane?.height ?? window.height}
+        />
+        <View onLayout={onLayout} style={layout.fill}>
+          <SongLines
+            {...{ rows, scale, list, lookOf, onSelect, onScroll }}
+            room={measured?.height ?? window.height / 2}
+          />
+        </View>
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l, paddingRight: space.s },
+});

@@ -3,15 +3,13 @@ import { FlatList, View } from 'react-native';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
 import { Touchable } from '../../../components/Touchable';
 import { useFollow } from '../../../components/useFollow';
-import { useRoom } from '../../../components/useRoom';
-import { useSize } from '../../../components/useSize';
 import { differentShapes, labelOf, shapeKey } from '../../../lib/model/progression/progression';
 import type { Step } from '../../../lib/model/schema';
 import { formatShape } from '../../../lib/music';
-import { useData } from '../../../lib/state/data';
 import { size, space, themedStyles } from '../../../lib/theme';
 
-const GRID_WIDTH = 3 * CHORD_BOX.width;
+/** The most of the chart's height that boxes take from a long song. */
+const SHARE = 0.3;
 
 const ShapeBox = memo(function ShapeBox({
   step,
@@ -23,7 +21,6 @@ const ShapeBox = memo(function ShapeBox({
   onOpen: (id: string) => void;
 }): ReactElement {
   const styles = useStyles();
-  const leftHanded = useData((data) => data.settings.leftHanded);
   const { id, voicing } = step;
   return (
     <Touchable
@@ -32,42 +29,53 @@ const ShapeBox = memo(function ShapeBox({
       onPress={() => onOpen(id)}
       style={look && styles[look]}
     >
-      <ChordBox name={labelOf(step)} voicing={voicing} blank="No voicing" leftHanded={leftHanded} />
+      <ChordBox name={labelOf(step)} voicing={voicing} blank="No voicing" />
     </Touchable>
   );
 });
 
-type Props = { steps: Step[]; step: Step; comingId: string | null; onOpen: (id: string) => void };
+type Props = {
+  steps: Step[];
+  step: Step;
+  comingId: string | null;
+  onOpen: (id: string) => void;
+  width: number;
+  /** The chart's height, and what its lines leave of that. */
+  pane: number;
+  spare: number;
+};
 
-/** A box for each different shape of a song. A tap opens it on the board. */
+/** A box for each different shape of a song, on as many rows as there is room for. A tap opens it on the board. */
 export const ShapeBoxes = memo(function ShapeBoxes({
   steps,
   step,
   comingId,
   onOpen,
+  width,
+  pane,
+  spare,
 }: Props): ReactElement {
   const styles = useStyles();
   const shapes = useMemo(() => differentShapes(steps), [steps]);
   const [current, coming] = [step, steps.find(({ id }) => id === comingId)].map((wanted) =>
-    shapes.findIndex((own) => wanted && shapeKey(own) === shapeKey(wanted)),
+    shapes.findIndex((shape) => wanted && shapeKey(shape) === shapeKey(wanted)),
   );
-  // A line above the bars, or a grid: beside them on a phone that is on its side, and above on a tablet.
-  const { isSideways, isWide } = useRoom();
-  const [measured, onLayout] = useSize();
-  const isGrid = isSideways || isWide;
-  const columns = isGrid ? Math.floor((measured?.width ?? GRID_WIDTH) / CHORD_BOX.width) : 1;
-  const length = isGrid ? CHORD_BOX.height : CHORD_BOX.width;
+  const across = Math.floor(width / CHORD_BOX.width);
+  const rows = Math.min(
+    Math.ceil(shapes.length / across),
+    Math.floor(Math.max(spare - space.m, SHARE * pane) / CHORD_BOX.height),
+  );
+  // A single row scrolls sideways, which shows that there are more.
+  const isGrid = rows > 1;
+  const [columns, length] = isGrid ? [across, CHORD_BOX.height] : [1, CHORD_BOX.width];
   const { list, onScroll } = useFollow<Step>(
     { start: Math.floor(current / columns) * length, length },
-    (isGrid ? measured?.height : measured?.width) ?? 0,
-    { viewKey: measured?.width },
+    isGrid ? rows * length : width,
+    { viewKey: width + columns },
   );
 
   return (
-    <View
-      onLayout={onLayout}
-      style={isSideways ? styles.side : [styles.boxes, isWide && styles.grid]}
-    >
+    <View style={styles.boxes}>
       <FlatList
         key={columns}
         ref={list}
@@ -84,10 +92,11 @@ export const ShapeBoxes = memo(function ShapeBoxes({
           />
         )}
         getItemLayout={(_, index) => ({ index, length, offset: index * length })}
+        style={{ height: Math.max(1, rows) * CHORD_BOX.height, flexGrow: 0 }}
         contentContainerStyle={!isGrid && { width: shapes.length * length }}
         onScroll={onScroll}
         scrollEventThrottle={16}
-        initialNumToRender={5}
+        initialNumToRender={isGrid ? rows : across + 1}
         windowSize={2}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
@@ -103,8 +112,6 @@ const useStyles = themedStyles((color) => ({
     borderBottomWidth: 1,
     borderColor: color.divider,
   },
-  side: { width: GRID_WIDTH, marginLeft: space.l, paddingTop: space.xs },
-  grid: { maxHeight: '38%' },
   coming: {
     borderRadius: size.radius,
     outlineWidth: 1,

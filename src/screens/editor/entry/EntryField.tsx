@@ -1,12 +1,19 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextInputKeyPressEvent,
+} from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
-import { ChordField } from '../../../components/ChordField';
-import { useRoom } from '../../../components/useRoom';
+import { Field } from '../../../components/Field';
 import { layout, space } from '../../../lib/theme';
 import { KeyRow } from './KeyRow';
-import { actionFor, promptFor } from './purposes';
+import { actionFor, promptFor } from './prompts';
 import { fillsScreen, type Entry } from './useEntry';
+
+const LOW_WINDOW = 450;
 
 type Props = { entry: Entry; chords: string[]; onClose: () => void };
 
@@ -18,7 +25,8 @@ export function EntryField({
 }: Props): ReactElement {
   const { purpose, text, error } = draft!;
   const isPage = fillsScreen(draft!);
-  const { isSideways } = useRoom();
+  // On its side, a phone's keyboard leaves room for little more than the field and the keys.
+  const hasRoom = useWindowDimensions().height > LOW_WINDOW;
   const caret = useRef({ start: text.length, end: text.length });
   // Set only to place the caret after a key of ours: a selection that is always set fights typing.
   const [selection, setSelection] = useState<{ start: number; end: number }>();
@@ -49,7 +57,7 @@ export function EntryField({
   );
   return (
     <View style={[styles.panel, isPage && layout.fill]}>
-      <ChordField
+      <Field
         label={purpose.kind === 'rewrite' ? 'Chart as text' : 'Chords to add'}
         placeholder={purpose.kind === 'append' ? 'G D Em C' : 'Chord name'}
         variant={isPage ? 'body' : 'title'}
@@ -68,25 +76,23 @@ export function EntryField({
         onKeyPress={submitOnEnter}
         fills={isPage}
         style={!isPage && styles.line}
-        // Small and capital roots may not be mixed, and the chips type capitals.
-        autoCapitalize="words"
+        // Small and capital roots may not be mixed, and the chips type capitals. Words need neither.
+        autoCapitalize={isPage ? 'sentences' : 'words'}
         autoFocus
         error={error}
-        // On its side, a phone's keyboard leaves room for little more than the field and the keys.
-        isInline={isSideways && !isPage}
-        hint={isSideways && isPage ? undefined : promptFor(purpose)}
+        hint={hasRoom || draft!.section ? promptFor(draft!) : undefined}
       >
         {!isPage && action}
         {!isPage && <IconButton label="Stop typing" icon="close" tone="muted" onPress={onClose} />}
-      </ChordField>
-      <View style={isSideways && layout.row}>
+      </Field>
+      <View style={styles.keys}>
         <KeyRow
           chords={chords}
           onKey={(key) => insert(key, false)}
           onWord={(word) => insert(word, true)}
         />
         {isPage && (
-          <View style={[layout.row, isSideways ? styles.beside : styles.below]}>
+          <View style={[layout.row, styles.buttons]}>
             <Button label="Cancel" onPress={onClose} style={layout.fill} />
             {action}
           </View>
@@ -98,7 +104,8 @@ export function EntryField({
 
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: space.l, paddingBottom: space.s },
-  beside: { width: 190 },
-  below: { marginTop: space.xs },
+  // Its parts share a line where the screen is wide enough.
+  keys: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+  buttons: { flexGrow: 1, flexBasis: 190, paddingTop: space.xs },
   line: { height: 52, paddingTop: space.m, textAlignVertical: 'top' },
 });

@@ -4,15 +4,25 @@ import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Footer } from '../../../components/Screen';
-import { differentNames } from '../../../lib/model/progression/progression';
+import { namesOf } from '../../../lib/model/progression/progression';
+import { chordOf } from '../../../lib/model/progression/steps';
 import type { Progression } from '../../../lib/model/schema';
+import { chordsOfKey, findKey } from '../../../lib/music';
 import { layout } from '../../../lib/theme';
 import { EntryField } from './EntryField';
 import { Preview } from './Preview';
-import { actionFor } from './purposes';
+import { actionFor } from './prompts';
 import type { Entry } from './useEntry';
 
 const MAX_CHIPS = 24;
+
+/** The song's own chords, then the rest of its key's. An empty song is offered the key of G. */
+function chordsToOffer(song: Progression): string[] {
+  const names = namesOf(song);
+  const chords = names.flatMap((name) => chordOf(name) ?? []);
+  const key = chords.length > 0 ? findKey(chords) : { tonic: 7, isMinor: false };
+  return [...new Set([...[...new Set(names)].slice(0, MAX_CHIPS), ...chordsOfKey(key)])];
+}
 
 /** The field, or the preview of what it holds. It asks before typed text is thrown away. */
 export function EntryPanel({ song, entry }: { song: Progression; entry: Entry }): ReactElement {
@@ -29,8 +39,14 @@ export function EntryPanel({ song, entry }: { song: Progression; entry: Entry })
       {review ? (
         <>
           <Preview
-            {...review}
-            takesDetails={purpose.kind === 'rewrite' || song.steps.length === 0}
+            song={song}
+            review={review}
+            takesDetails={
+              purpose.kind === 'rewrite' ||
+              song.steps.length === 0 ||
+              review.chart.steps.length === 0
+            }
+            onNotation={entry.readAs}
           />
           <Footer>
             <Button label="Edit text" onPress={entry.revise} style={layout.grow} />
@@ -45,7 +61,7 @@ export function EntryPanel({ song, entry }: { song: Progression; entry: Entry })
       ) : (
         <EntryField
           entry={entry}
-          chords={differentNames(song.steps).slice(0, MAX_CHIPS)}
+          chords={chordsToOffer(song)}
           onClose={() => (hasText ? setIsAsking(true) : entry.close())}
         />
       )}

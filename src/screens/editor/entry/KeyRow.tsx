@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '../../../components/Chip';
-import { useRoom } from '../../../components/useRoom';
 import { layout } from '../../../lib/theme';
 
 const KEYS = [
@@ -20,13 +19,12 @@ const KEEPS_FOCUS = Platform.select({
 
 type Props = { chords: string[]; onKey: (text: string) => void; onWord: (word: string) => void };
 
-/** The symbols that a phone's keyboard hides, and the song's own chords. */
+/** The symbols that a phone's keyboard hides, and some chords. */
 export function KeyRow({ chords, onKey, onWord }: Props): ReactElement {
-  const { isSideways } = useRoom();
   return (
-    <View {...(KEEPS_FOCUS as object)} style={isSideways && [layout.row, layout.fill]}>
+    <>
       {chords.length > 0 && (
-        <View style={isSideways && layout.fill}>
+        <View testID="keys" {...(KEEPS_FOCUS as object)} style={styles.chords}>
           <ChipRow>
             {chords.map((name) => (
               <Chip
@@ -40,7 +38,7 @@ export function KeyRow({ chords, onKey, onWord }: Props): ReactElement {
           </ChipRow>
         </View>
       )}
-      <View style={[layout.row, isSideways && chords.length === 0 && layout.grow, { gap: 4 }]}>
+      <View testID="keys" {...(KEEPS_FOCUS as object)} style={styles.keys}>
         {KEYS.map(([key, name]) => (
           <Chip
             key={key}
@@ -52,6 +50,11 @@ export function KeyRow({ chords, onKey, onWord }: Props): ReactElement {
           />
         ))}
       </View>
-    </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  chords: { flexGrow: 1, flexShrink: 1, flexBasis: 200, minWidth: 0 },
+  keys: { flexGrow: 1, flexBasis: 284, flexDirection: 'row', gap: 4 },
+});

@@ -1,88 +1,153 @@
-import { useMemo, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
+import { ChipChoice } from '../../../components/Chip';
 import { LiveText } from '../../../components/LiveText';
 import { Text } from '../../../components/Text';
 import { capoLabel } from '../../../lib/model/capo';
-import { spellTuning } from '../../../lib/model/tunings';
-import type { Chart, Unread } from '../../../lib/music';
-import { MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../../../lib/theme';
-import { counted } from '../../../lib/wording';
-import { Bars } from '../chart/Bars';
+import { fitTitle } from '../../../lib/model/progression/progression';
+import { timeLabel } from '../../../lib/model/progression/tempo';
+import type { Progression, Tuning } from '../../../lib/model/schema';
+import { tuningLabel } from '../../../lib/model/tunings';
+import { NOTATIONS, type LineKind, type ListedLine, type Notation } from '../../../lib/music';
+import { useData } from '../../../lib/state/data';
+import { layout, MAX_CONTROL_TEXT_SCALE, space, themedStyles, type Role } from '../../../lib/theme';
+import { counted, dotted } from '../../../lib/wording';
+import type { Review } from './useEntry';
 
 const MAX_LISTED = 100;
+const LINE_HEIGHT = 22;
 
-type Props = { chart: Chart; unread: Unread[]; takesDetails: boolean };
+const NOTATION_NAMES: Record<Notation, string> = {
+  letters: 'Letters',
+  german: 'German',
+  solfege: 'Do Re Mi',
+};
+const KINDS: Record<LineKind, [word: string, tone: Role]> = {
+  blank: ['', 'muted'],
+  chords: ['Chords', 'accent'],
+  words: ['Words', 'text'],
+  heading: ['Heading', 'bass'],
+  detail: ['Detail', 'capo'],
+  note: ['Note', 'muted'],
+  leftOut: ['Left out', 'danger'],
+  unread: ['Unread', 'danger'],
+};
 
-/** What was read from a sheet, and what was not. */
-export function Preview({ chart, unread, takesDetails }: Props): ReactElement {
-  const styles = useStyles();
-  const { title, capo, tempo, pitches, beatsPerBar } = chart;
-  const steps = useMemo(
-    () =>
-      chart.steps.map(({ name, ...step }, at) => ({
-        ...step,
-        id: String(at),
-        chordName: name,
-        voicing: null,
-        pinned: false,
-      })),
-    [chart],
-  );
+type Props = {
+  song: Progression;
+  review: Review;
+  takesDetails: boolean;
+  onNotation: (notation: Notation) => void;
+};
+
+function factsOf({ song, review: { chart }, takesDetails }: Props, tunings: Tuning[]): string {
+  const { title, steps, tempo, beatsPerBar } = chart;
+  const { capo = song.capo, pitches = song.pitches } = takesDetails ? chart : song;
   const sections = steps.filter(({ section }) => section).length;
-  const shapes = new Set(chart.steps.flatMap(({ shape }) => shape ?? [])).size;
-  const facts = [
-    title,
+  const shapes = new Set(steps.flatMap(({ shape }) => shape ?? [])).size;
+  return dotted(
+    takesDetails && title && fitTitle(title),
     counted(steps.length, 'chord'),
     sections > 0 && counted(sections, 'section'),
     shapes > 0 && `${counted(shapes, 'shape')} to pin`,
-    pitches && spellTuning(pitches),
-    !!capo && capoLabel(capo),
-    tempo && `${tempo} BPM`,
-    `${beatsPerBar} beats a bar`,
-  ];
+    tuningLabel({ tuningId: song.tuningId, pitches }, tunings),
+    capoLabel(capo),
+    takesDetails && !!tempo && `${Math.round(tempo)} BPM`,
+    takesDetails && timeLabel(beatsPerBar),
+  );
+}
+
+function Line({ line: { kind, text } }: { line: ListedLine }): ReactElement {
+  const styles = useStyles();
+  const [word, tone] = KINDS[kind];
+  const fixed = { variant: 'caption', numberOfLines: 1, allowFontScaling: false } as const;
+  return (
+    <View testID="sheet-line" style={styles.line}>
+      <Text {...fixed} tone={tone === 'danger' ? tone : 'muted'} style={styles.kind}>
+        {word}
+      </Text>
+      <Text {...fixed} tone={tone} style={layout.fill}>
+        {text.trim().slice(0, 200)}
+      </Text>
+    </View>
+  );
+}
+
+/** Every line of a sheet as what it was taken for, under what the song will be and anything that would be lost. */
+export function Preview(props: Props): ReactElement {
+  const styles = useStyles();
+  const tunings = useData((data) => data.tunings);
+  const { lines, unread, notation, isUnsure, lostPins } = props.review;
+  // Once the choice has been offered it stays, so that it can be taken back.
+  const [asksNotation] = useState(isUnsure || notation !== 'letters' || unread.length > 0);
   return (
     <>
-      <View style={styles.summary}>
-        <LiveText
-          role="alert"
-          variant="action"
-          numberOfLines={3}
-          maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
-        >
-          {facts.filter(Boolean).join(' · ')}
+      <ScrollView
+        testID="unread"
+        tabIndex={0}
+        style={styles.summary}
+        contentContainerStyle={styles.content}
+      >
+        <LiveText role="alert" variant="action" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
+          {factsOf(props, tunings)}
         </LiveText>
-        {!takesDetails && (
+        {!props.takesDetails && (
           <Text variant="caption" tone="muted">
             This song keeps its own name, tuning, capo, tempo and time.
           </Text>
         )}
-      </View>
-      {unread.length > 0 && (
-        <ScrollView
-          testID="unread"
-          tabIndex={0}
-          style={styles.unread}
-          contentContainerStyle={styles.summary}
-        >
-          <Text variant="section" tone="danger">{`Not read, and left out: ${unread.length}`}</Text>
-          {unread.slice(0, MAX_LISTED).map(({ line, token, error }, at) => (
-            <Text key={at} variant="caption" tone="muted" numberOfLines={3}>
-              {`Line ${line}: `}
-              <Text variant="caption">{token}</Text>
-              {` · ${error}`}
-            </Text>
-          ))}
-          {unread.length > MAX_LISTED && (
-            <Text variant="caption" tone="muted">{`And ${unread.length - MAX_LISTED} more`}</Text>
-          )}
-        </ScrollView>
-      )}
-      <Bars steps={steps} beatsPerBar={beatsPerBar} />
+        {lostPins > 0 && (
+          <Text
+            variant="caption"
+            tone="danger"
+          >{`This takes the pins from ${counted(lostPins, 'chord')}.`}</Text>
+        )}
+        {isUnsure && (
+          <Text variant="caption" tone="danger">
+            Is its B a B, as in Letters, or a Bb, as in German?
+          </Text>
+        )}
+        {asksNotation && (
+          <ChipChoice
+            label="Note names"
+            options={NOTATIONS}
+            value={notation}
+            describe={(option) => NOTATION_NAMES[option]}
+            onChange={props.onNotation}
+          />
+        )}
+        {unread.length > 0 && (
+          <Text variant="section" tone="danger">{`Not read: ${unread.length}`}</Text>
+        )}
+        {unread.slice(0, MAX_LISTED).map(({ line, token, error }, at) => (
+          <Text key={at} variant="caption" tone="muted" numberOfLines={3}>
+            {`Line ${line}: `}
+            <Text variant="caption">{token.slice(0, 80)}</Text>
+            {` · ${error.slice(0, 160)}`}
+          </Text>
+        ))}
+        {unread.length > MAX_LISTED && (
+          <Text variant="caption" tone="muted">{`And ${unread.length - MAX_LISTED} more`}</Text>
+        )}
+      </ScrollView>
+      <FlatList
+        // It has no buttons for a keyboard to scroll by.
+        tabIndex={0}
+        data={lines}
+        renderItem={({ item }) => <Line line={item} />}
+        getItemLayout={(_, index) => ({ index, length: LINE_HEIGHT, offset: index * LINE_HEIGHT })}
+        initialNumToRender={24}
+        windowSize={3}
+        style={layout.fill}
+        contentContainerStyle={styles.content}
+      />
     </>
   );
 }
 
 const useStyles = themedStyles((color) => ({
-  summary: { gap: space.xs, paddingVertical: space.s, paddingHorizontal: space.l },
-  unread: { flexGrow: 0, maxHeight: '35%', backgroundColor: color.surface },
+  summary: { flexGrow: 0, maxHeight: '45%', backgroundColor: color.surface },
+  content: { paddingVertical: space.s, paddingHorizontal: space.l },
+  line: { height: LINE_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  kind: { width: 64 },
 }));

@@ -1,22 +1,27 @@
 import { useState } from 'react';
-import { readFor } from '../../../lib/model/progression/chartEdits';
+import {
+  editFor,
+  isSheetText,
+  readTyped,
+  type Purpose,
+  type Typed,
+} from '../../../lib/model/progression/entry';
+import { pinsLost } from '../../../lib/model/progression/pins';
 import { toChart } from '../../../lib/model/progression/progression';
-import { inStyle } from '../../../lib/model/progression/shapeEdits';
 import type { Progression } from '../../../lib/model/schema';
 import type { SongFile } from '../../../lib/model/songFile';
-import { writeChart, type Chart, type Unread } from '../../../lib/music';
-import { useData } from '../../../lib/state/data';
+import { writeChart, type Notation, type ReadSheet } from '../../../lib/music';
+import { useHand } from '../../../lib/state/data';
+import { showStep } from '../../../lib/state/session';
 import { editSong } from '../../../lib/state/songEdits';
-import { editFor, type Purpose } from './purposes';
 
-type Draft = {
-  purpose: Purpose;
+/** What was read, and how many pins applying it would cost. */
+export type Review = ReadSheet & { lostPins: number };
+
+export type Draft = Typed & {
   start: string;
-  text: string;
-  /** For a sheet that gives none. */
-  title?: string;
   error: string | null;
-  review: { chart: Chart; unread: Unread[] } | null;
+  review: Review | null;
 };
 
 export type Entry = {
@@ -27,14 +32,13 @@ export type Entry = {
   type: (text: string) => void;
   /** Leaves the preview for the text. */
   revise: () => void;
+  readAs: (notation: Notation) => void;
   submit: () => void;
 };
 
-const isSheet = (text: string): boolean => /[\r\n]/.test(text.trim());
-
 /** Whether the text, or its preview, needs the room that the song would take. */
 export function fillsScreen({ purpose, text, review }: Draft): boolean {
-  return purpose.kind === 'rewrite' || !!review || isSheet(text);
+  return purpose.kind === 'rewrite' || !!review || isSheetText(text);
 }
 
 function draftFor(purpose: Purpose, song: Progression): Draft {
@@ -42,16 +46,34 @@ function draftFor(purpose: Purpose, song: Progression): Draft {
   return { purpose, start, text: start, error: null, review: null };
 }
 
-/** Text on its way into a song. A sheet, or anything with a part left unread, is previewed first. */
-export function useEntry(
-  song: Progression,
-  onAdded: (stepId: string) => void,
-  file?: SongFile,
-): Entry {
+/** A sheet is always previewed, and anything else if some of it would be lost or may be misread. */
+function needsPreview(
+  { purpose, text }: Draft,
+  { unread, lines, notation, isUnsure, lostPins }: Review,
+): boolean {
+  const losesSomething =
+    unread.length > 0 || lostPins > 0 || lines.some(({ kind }) => kind === 'leftOut');
+  return (
+    losesSomething ||
+    isUnsure ||
+    notation !== 'letters' ||
+    (purpose.kind !== 'rewrite' && isSheetText(text))
+  );
+}
+
+/** Text on its way into a song. */
+export function useEntry(song: Progression, file?: SongFile): Entry {
+  const hand = useHand();
+
   function read(current: Draft): Draft {
-    const result = readFor(song, current.text);
-    if (!result.ok) return { ...current, error: result.error };
-    return { ...current, review: { ...result, chart: { title: current.title, ...result.chart } } };
+    const result = readTyped(song, current);
+    if (!result.ok) return { ...current, review: null, error: result.error };
+    // Replacing one chord is aimed at its pin, and adding chords takes none.
+    const mayLosePins =
+      song.steps.some(({ pinned }) => pinned) &&
+      (current.purpose.kind === 'rewrite' || result.chart.steps.length === 0);
+    const lostPins = mayLosePins ? pinsLost(song, editFor(current, result.chart)(song, hand)) : 0;
+    return { ...current, error: null, review: { ...result, lostPins } };
   }
 
   const [draft, setDraft] = useState(() => {
@@ -63,25 +85,25 @@ export function useEntry(
   function type(text: string): void {
     if (!draft) return;
     const typed = { ...draft, text, error: null, review: null };
-    const isPaste = draft.purpose.kind !== 'rewrite' && !isSheet(draft.text) && isSheet(text);
+    const isPaste =
+      draft.purpose.kind !== 'rewrite' && !isSheetText(draft.text) && isSheetText(text);
     setDraft(isPaste ? read(typed) : typed);
   }
 
   function submit(): void {
     if (!draft || draft.text.trim() === draft.start.trim()) return setDraft(null);
-    const { purpose, text } = draft;
     const checked = draft.review ? draft : read(draft);
-    const isPlain = purpose.kind === 'rewrite' || !isSheet(text);
-    if (!checked.review || (!draft.review && (checked.review.unread.length > 0 || !isPlain)))
-      return setDraft(checked);
+    const { purpose, text, title, review } = checked;
+    if (!review || (!draft.review && needsPreview(draft, review))) return setDraft(checked);
 
-    const error = editSong(song.id, inStyle(editFor(purpose, checked.review.chart)));
-    if (error) return setDraft({ ...draft, review: null, error });
-    const staysOpen = purpose.kind === 'append' && isPlain && !draft.title;
-    const known = new Set(song.steps.map(({ id }) => id));
-    const added = useData.getState().opened[song.id]!.steps.filter(({ id }) => !known.has(id));
-    if (added.length > 0) onAdded(added.at(staysOpen ? -1 : 0)!.id);
-    setDraft(staysOpen ? draftFor(purpose, song) : null);
+    const { song: after = song, refusal } = editSong(song.id, editFor(draft, review.chart));
+    if (refusal) return setDraft({ ...draft, review: null, error: refusal });
+    const staysOpen = purpose.kind === 'append' && !isSheetText(text) && title === undefined;
+    const section =
+      review.chart.steps.length === 0 ? (review.nextSection ?? draft.section) : undefined;
+    const last = after.steps.at(-1);
+    if (staysOpen && last) showStep(last.id);
+    setDraft(staysOpen ? { ...draftFor(purpose, after), section } : null);
   }
 
   return {
@@ -90,6 +112,7 @@ export function useEntry(
     close: () => setDraft(null),
     type,
     revise: () => setDraft(draft && { ...draft, review: null }),
+    readAs: (notation) => setDraft(draft && read({ ...draft, notation })),
     submit,
   };
 }

@@ -1,22 +1,42 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../components/Button';
 import { ChipChoice } from '../../../components/Chip';
-import { SwitchRow } from '../../../components/Row';
+import { Row, SwitchRow } from '../../../components/Row';
+import { strokeMarks } from '../../../components/song/PlayingLine';
+import { Stepper } from '../../../components/Stepper';
 import { SectionHeading, Text } from '../../../components/Text';
-import { strokesOf } from '../../../lib/audio/patterns';
-import { LOOPS, type Loop } from '../../../lib/model/progression/route';
-import { PATTERNS, type Pattern } from '../../../lib/model/ranges';
+import { changeSong } from '../../../lib/model/progression/edit';
+import { LOOP_KINDS, loopAt, routeOf } from '../../../lib/model/progression/route';
+import {
+  tappedTempo,
+  tempoLabel,
+  tempoOf,
+  tempoRange,
+  timeLabel,
+  withTap,
+} from '../../../lib/model/progression/tempo';
+import {
+  clamp,
+  GUITAR_PARTS,
+  PATTERNS,
+  type GuitarPart,
+  type Pattern,
+} from '../../../lib/model/ranges';
+import type { Progression } from '../../../lib/model/schema';
+import { beatsPerCount } from '../../../lib/music';
 import { useData } from '../../../lib/state/data';
+import { playFromTop, setLoop, useSession } from '../../../lib/state/session';
 import { changeSettings } from '../../../lib/state/settingsActions';
+import { setTempo } from '../../../lib/state/songActions';
 import { editSong } from '../../../lib/state/songEdits';
 import { capitalised } from '../../../lib/wording';
 
-const LOOP_HINTS: Record<Loop, string> = {
-  off: 'Tap a chord to play from there to the end.',
-  song: 'The whole song, again and again.',
-  section: 'The section of the chord that you tap.',
-  change: 'The chord that you tap and the next, a bar each.',
+const PART_NAMES: Record<GuitarPart, string> = {
+  all: 'Guitar',
+  bass: 'Bass and click',
+  none: 'Click only',
 };
 
 const PATTERN_NAMES: Record<Pattern, string> = {
@@ -26,60 +46,130 @@ const PATTERN_NAMES: Record<Pattern, string> = {
   picking: 'Picking',
 };
 
-function patternHint(pattern: Pattern, beatsPerBar: number): string {
-  if (pattern === 'chord') return 'One strum for each chord, held until the next.';
-  const strokes = [...strokesOf(pattern, beatsPerBar)].map(
-    (stroke) => ({ D: '↓', U: '↑', '.': '·', B: 'bass' })[stroke] ?? stroke,
+function TempoControls({ song }: { song: Progression }): ReactElement {
+  const taps = useRef<number[]>([]);
+  const range = tempoRange(song);
+  function tap(): void {
+    taps.current = withTap(taps.current, Date.now());
+    const tempo = tappedTempo(taps.current);
+    if (tempo) setTempo(song.id, clamp(tempo, range));
+  }
+  return (
+    <>
+      <Row>
+        <Stepper
+          label="Tempo"
+          value={Math.round(tempoOf(song))}
+          text={tempoLabel(song)}
+          range={range}
+          onChange={(tempo) => setTempo(song.id, tempo)}
+        />
+        <Button label="Tap tempo" isTight repeats onPress={tap} />
+      </Row>
+      {beatsPerCount(song.beatsPerBar) > 1 && (
+        <Text
+          variant="caption"
+          tone="muted"
+        >{`In ${timeLabel(song.beatsPerBar)} it counts dotted quarters.`}</Text>
+      )}
+    </>
   );
-  return `Each bar: ${strokes.join(' ')}`;
 }
 
-type Props = { id: string; loop: Loop; onLoop: (loop: Loop) => void; onPlay: () => void };
+function LoopChoice({ song, position }: { song: Progression; position: number }): ReactElement {
+  const { kind, label } = useSession(
+    useShallow(({ loop }) => {
+      const route = routeOf(song, loop);
+      return { kind: route.kind, label: route.label };
+    }),
+  );
+  const [section, change] = (['section', 'change'] as const).map((offered) =>
+    routeOf(song, loopAt(song, offered, position)),
+  );
+  const offers = `Here, the section is ${section.label === 'section' ? 'unnamed' : section.label}${change.kind === 'off' ? '' : ` and the change is ${change.label}`}.`;
+  return (
+    <>
+      <SectionHeading>{kind === 'off' ? 'Loop' : `Looping ${label}`}</SectionHeading>
+      <ChipChoice
+        label="Loop"
+        options={LOOP_KINDS}
+        value={kind}
+        describe={capitalised}
+        speak={(option) => `Loop ${option}`}
+        onChange={setLoop}
+      />
+      <Text
+        variant="caption"
+        tone="muted"
+        numberOfLines={2}
+        style={{ minHeight: 32, lineHeight: 16 }}
+      >
+        {offers}
+      </Text>
+    </>
+  );
+}
 
-export function PracticeForm({ id, loop, onLoop, onPlay }: Props): ReactElement | null {
-  const { countIn, click } = useData((data) => data.settings);
-  const song = useData((data) => data.opened[id]);
-  if (!song) return null;
+type Props = {
+  song: Progression;
+  /** The step that a new loop is round. */ position: number;
+  onDone: () => void;
+};
+
+export function PracticeForm({ song, position, onDone }: Props): ReactElement {
+  const { id, pattern, swing, beatsPerBar } = song;
+  const { countIn, click, guitarPart } = useData((data) => data.settings);
+  function restart(): void {
+    playFromTop();
+    onDone();
+  }
   return (
     <>
       <ScrollView>
-        <SectionHeading>Loop</SectionHeading>
-        <ChipChoice
-          label="Loop"
-          options={LOOPS}
-          value={loop}
-          describe={capitalised}
-          speak={(own) => `Loop ${own}`}
-          onChange={onLoop}
-        />
-        <Text variant="caption" tone="muted">
-          {LOOP_HINTS[loop]}
-        </Text>
+        <TempoControls song={song} />
+        <LoopChoice {...{ song, position }} />
         <SectionHeading>Pattern</SectionHeading>
         <ChipChoice
           label="Pattern"
           options={PATTERNS}
-          value={song.pattern}
-          describe={(own) => PATTERN_NAMES[own]}
-          onChange={(pattern) =>
-            editSong(id, (own) => (own.pattern === pattern ? own : { ...own, pattern }), 'pattern')
-          }
+          value={pattern}
+          describe={(option) => PATTERN_NAMES[option]}
+          onChange={(option) => editSong(id, changeSong({ pattern: option }), 'pattern')}
         />
         <Text variant="caption" tone="muted">
-          {patternHint(song.pattern, song.beatsPerBar)}
+          {pattern === 'chord'
+            ? 'One strum for each chord, held until the next.'
+            : `Each bar: ${strokeMarks(song).join(' ')}`}
         </Text>
+        <SectionHeading>Hear</SectionHeading>
+        <ChipChoice
+          label="Hear"
+          options={GUITAR_PARTS}
+          value={guitarPart}
+          describe={(part) => PART_NAMES[part]}
+          onChange={(part) => changeSettings({ guitarPart: part })}
+        />
+        {beatsPerCount(beatsPerBar) === 1 && (
+          <SwitchRow
+            label="Swing"
+            value={swing}
+            onChange={(isOn) => editSong(id, changeSong({ swing: isOn }))}
+          />
+        )}
         <SwitchRow
           label="Count-in"
           value={countIn}
           onChange={(isOn) => changeSettings({ countIn: isOn })}
         />
-        <SwitchRow
-          label="Click"
-          value={click}
-          onChange={(isOn) => changeSettings({ click: isOn })}
-        />
+        {guitarPart === 'all' && (
+          <SwitchRow
+            label="Click"
+            value={click}
+            onChange={(isOn) => changeSettings({ click: isOn })}
+          />
+        )}
       </ScrollView>
-      <Button label="Play from the top" icon="play" variant="filled" onPress={onPlay} />
+      <Button label="Play from the top" icon="play" variant="filled" onPress={restart} />
     </>
   );
 }

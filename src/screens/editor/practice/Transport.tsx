@@ -1,58 +1,54 @@
-import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
-import { Stepper } from '../../../components/Stepper';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { stopPlayback } from '../../../lib/audio/player';
-import { TEMPO_RANGE } from '../../../lib/music';
-import { editSong } from '../../../lib/state/songEdits';
+import {
+  barOf,
+  routeOf,
+  startOf,
+  type Bookmark,
+  type Loop,
+} from '../../../lib/model/progression/route';
+import { tempoLabel } from '../../../lib/model/progression/tempo';
+import type { Progression } from '../../../lib/model/schema';
+import { startPlaying, useSession } from '../../../lib/state/session';
 import { layout } from '../../../lib/theme';
-import { PracticeForm } from './PracticeForm';
-import type { Playing } from './usePractice';
 
-type Props = Playing & { id: string; tempoBpm: number };
+type Props = { song: Progression; onSheet: (sheet: 'practice') => void };
 
-/** Play, the tempo, and the sheet of ways to practise. */
-export const Transport = memo(function Transport(props: Props): ReactElement {
-  const { id, tempoBpm, isPlaying, loop, startBar } = props;
-  const [isOpen, setIsOpen] = useState(false);
-  const ready = startBar ? `From bar ${startBar}` : loop === 'off' ? 'Play' : `Loop ${loop}`;
+/** What Play will do: "Play", "From bar 5" or "Loop G to Am". */
+function playLabel(song: Progression, loop: Loop, start: Bookmark | null): string {
+  const route = routeOf(song, loop);
+  const moment = startOf(song, route, start);
+  if (moment.position !== route.first || moment.beat > 0) return `From bar ${barOf(song, moment)}`;
+  return route.kind === 'off' ? 'Play' : `Loop ${route.label}`;
+}
 
-  function playFromTop(): void {
-    props.startFromTop();
-    setIsOpen(false);
-  }
-
+/** Play or Stop, and the tempo, which opens the ways to practise. */
+export function Transport({ song, onSheet }: Props): ReactElement {
+  const label = useSession(({ showing, loop, start }) =>
+    showing ? 'Stop' : playLabel(song, loop, start),
+  );
+  const isLooping = useSession(({ loop }) => routeOf(song, loop).kind !== 'off');
+  const isPlaying = label === 'Stop';
   return (
-    <View style={styles.transport}>
+    <View style={[layout.row, { gap: 6 }]}>
       <Button
-        label={isPlaying ? 'Stop' : ready}
-        aria-label={startBar && !isPlaying ? `Play from bar ${startBar}` : undefined}
+        label={label}
+        aria-label={label.replace(/^From/, 'Play from')}
         icon={isPlaying ? 'stop' : 'play'}
         variant="filled"
-        onPress={isPlaying ? stopPlayback : props.start}
+        isTight
+        onPress={isPlaying ? stopPlayback : startPlaying}
         style={layout.fill}
       />
-      <Stepper
-        label="Tempo"
-        value={tempoBpm}
-        text={`${tempoBpm} BPM`}
-        range={TEMPO_RANGE}
-        onChange={(bpm) => editSong(id, (song) => ({ ...song, tempoBpm: bpm }), 'tempo')}
+      <Button
+        label={tempoLabel(song)}
+        aria-label={`Practice: ${tempoLabel(song)}`}
+        icon={isLooping ? 'loop' : 'metronome'}
+        variant={isLooping ? 'active' : 'outlined'}
+        onPress={() => onSheet('practice')}
       />
-      <IconButton
-        label={`Practice: loop ${loop}`}
-        icon={loop === 'off' ? 'metronome' : 'loop'}
-        tone={loop === 'off' ? 'text' : 'accent'}
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet title="Practice" visible={isOpen} onClose={() => setIsOpen(false)}>
-        <PracticeForm id={id} loop={loop} onLoop={props.setLoop} onPlay={playFromTop} />
-      </Sheet>
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  transport: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-});
+}

@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { Row, RowLabel, SwitchRow } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import type { Additions } from '../../../lib/model/appData';
-import type { Found } from '../../../lib/state/backupActions';
+import type { PickedBackup } from '../../../lib/state/backupActions';
 import { counted, someOf, TIME_FORMAT } from '../../../lib/wording';
 
 function tally(fresh: { name: string }[], known: number): string | undefined {
@@ -15,7 +15,7 @@ function tally(fresh: { name: string }[], known: number): string | undefined {
   return parts.filter(Boolean).join('\n') || undefined;
 }
 
-type Props = Found & { onRestore: (additions: Additions) => void };
+type Props = PickedBackup & { onRestore: (additions: Additions) => void };
 
 /** What a backup holds, and what of it will be added. */
 export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {

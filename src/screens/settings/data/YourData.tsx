@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { useTask } from '../../../components/useTask';
 import { saveToFolder } from '../../../lib/files';
 import type { Additions } from '../../../lib/model/appData';
-import { pickBackup, restore, type Found } from '../../../lib/state/backupActions';
+import { pickBackup, restore, type PickedBackup } from '../../../lib/state/backupActions';
 import { useData } from '../../../lib/state/data';
 import { useProgress } from '../../../lib/state/progress';
 import { clearAllData } from '../../../lib/state/settingsActions';
@@ -29,7 +29,7 @@ export function YourData(): ReactElement {
   const isWorking = useProgress(({ label }) => label !== null);
   const [job, setJob] = useState<keyof typeof TITLES>('backUp');
   const [isOpen, setIsOpen] = useState(false);
-  const [found, setFound] = useState<Found | string | null>(null);
+  const [found, setFound] = useState<PickedBackup | string | null>(null);
   const picking = useTask(async () => setFound(await pickBackup()), "Couldn't read the file");
 
   function open(wanted: typeof job): void {

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Whether every drawing of the neck is mirrored. */
+export const LeftHanded = createContext(false);

@@ -1,0 +1,75 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { ProgressionLabel } from '../../components/ProgressionLabel';
+import { Row } from '../../components/Row';
+import { Touchable } from '../../components/Touchable';
+import { listed } from '../../lib/model/listings';
+import { tidyName } from '../../lib/model/names';
+import { titleFault, UNTITLED } from '../../lib/model/progression/progression';
+import { substituteIn, type ShownChord } from '../../lib/model/progression/shownChord';
+import { useData, useHand } from '../../lib/state/data';
+import { addShownChord } from '../../lib/state/songActions';
+import { layout } from '../../lib/theme';
+
+/** Asks which progression, and says beforehand what one gets if that is not the shape on screen. */
+export function AddToProgression({
+  shown,
+  onDone,
+}: {
+  shown: ShownChord;
+  onDone: () => void;
+}): ReactElement {
+  const { listings, tunings } = useData();
+  const hand = useHand();
+  const rows = useMemo(() => listed(listings), [listings]);
+  const [newName, setNewName] = useState<string | null>(null);
+
+  function add(song: { id?: string; name: string }): void {
+    onDone();
+    void addShownChord(shown, song);
+  }
+
+  if (newName !== null) {
+    const fault = titleFault(newName);
+    const create = (): unknown => fault ?? add({ name: tidyName(newName) || UNTITLED });
+    return (
+      <>
+        <Field
+          label="New progression's name"
+          placeholder="Name"
+          value={newName}
+          onChangeText={setNewName}
+          onSubmitEditing={create}
+          autoFocus
+          error={fault}
+          hint={`It starts with ${shown.name}`}
+        />
+        <Button label="Create and add" variant="filled" disabled={!!fault} onPress={create} />
+      </>
+    );
+  }
+  return (
+    <>
+      <FlatList
+        data={rows}
+        renderItem={({ item }) => {
+          const substitute = substituteIn(item, shown, hand);
+          return (
+            <Row>
+              <Touchable onPress={() => add(item)} style={layout.fill}>
+                <ProgressionLabel
+                  listing={item}
+                  tunings={tunings}
+                  remark={substitute ? `gets ${substitute}` : undefined}
+                />
+              </Touchable>
+            </Row>
+          );
+        }}
+      />
+      <Button label="New progression" icon="plus" onPress={() => setNewName('')} />
+    </>
+  );
+}

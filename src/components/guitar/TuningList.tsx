@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Row, RowLabel } from '../../components/Row';
+import { Segmented } from '../../components/Segmented';
+import { Touchable } from '../../components/Touchable';
+import { STRING_COUNTS } from '../../lib/model/ranges';
+import type { Tuning } from '../../lib/model/schema';
+import { spellTuning, tuningsFor } from '../../lib/model/tunings';
+import { useData } from '../../lib/state/data';
+import { changeSettings } from '../../lib/state/settingsActions';
+import { layout } from '../../lib/theme';
+
+type Props = {
+  stringCount: number;
+  tuningId: string | undefined;
+  onCount: (count: 6 | 7) => void;
+  onChoose: (tuning: Tuning) => void;
+  /** Go beside each of the player's own. */
+  ownActions?: (tuning: Tuning) => ReactNode;
+};
+
+/** The tuning of Chords, Identify and new songs. */
+export function MyTuningList({ ownActions }: Pick<Props, 'ownActions'>): ReactElement {
+  const { stringCount, tuningId } = useData((data) => data.settings);
+  return (
+    <TuningList
+      {...{ stringCount, tuningId, ownActions }}
+      onCount={(count) => changeSettings({ stringCount: count })}
+      onChoose={({ id }) => changeSettings({ tuningId: id })}
+    />
+  );
+}
+
+/** Chooses the number of strings and the tuning. */
+export function TuningList({
+  stringCount,
+  tuningId,
+  onCount,
+  onChoose,
+  ownActions,
+}: Props): ReactElement {
+  const own = useData((data) => data.tunings);
+  return (
+    <>
+      <Segmented
+        label="String count"
+        options={STRING_COUNTS}
+        describe={(count) => `${count} strings`}
+        value={stringCount === 7 ? 7 : 6}
+        onChange={onCount}
+      />
+      <View role="radiogroup" aria-label="Tuning">
+        {tuningsFor(stringCount, own).map((tuning) => (
+          <Row key={tuning.id}>
+            <Touchable
+              role="radio"
+              aria-checked={tuning.id === tuningId}
+              repeats
+              onPress={() => onChoose(tuning)}
+              style={layout.fill}
+            >
+              <RowLabel
+                label={tuning.name}
+                detail={spellTuning(tuning.pitches) + (own.includes(tuning) ? ' · yours' : '')}
+              />
+              {tuning.id === tuningId && <Icon name="check" tone="accent" />}
+            </Touchable>
+            {own.includes(tuning) && ownActions?.(tuning)}
+          </Row>
+        ))}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { print, printTakesPaper, sharePdf } from '../../lib/files';
+import type { Printable } from '../../lib/files/shared';
+import { fileName } from '../../lib/model/names';
+import { PAPERS } from '../../lib/model/ranges';
+import type { Tuning } from '../../lib/model/schema';
+import { useData } from '../../lib/state/data';
+import { changeSettings } from '../../lib/state/settingsActions';
+import { capitalised } from '../../lib/wording';
+import { Button } from '../Button';
+import { SwitchRow } from '../Row';
+import { Segmented } from '../Segmented';
+import { useTask } from '../useTask';
+import { pageOf, type PaperSettings } from './page';
+
+type Props = {
+  name: string;
+  /** Each starts a page. */
+  articles: (settings: PaperSettings, tunings: Tuning[]) => string[] | Promise<string[]>;
+  hasWords?: boolean;
+  children?: ReactNode;
+};
+
+/** It stays open while the phone's own sheet is up: iOS cannot show one from a sheet that is closing. */
+export function ShareForm({ name, articles, hasWords, children }: Props): ReactElement {
+  const { settings, tunings } = useData();
+  // Paper has the words unless they are turned off here, however the chart is shown.
+  const [showsWords, setShowsWords] = useState(true);
+  const chosen = { ...settings, showsWords };
+  const page = async (): Promise<Printable> =>
+    pageOf(name, await articles(chosen, tunings), chosen);
+  const pdf = useTask(
+    async () => sharePdf?.(fileName(name, 'pdf'), await page()),
+    "Couldn't share the PDF",
+  );
+  const paper = useTask(async () => print(await page()), "Couldn't print");
+  const paperChoice = printTakesPaper ? 'Paper' : 'Paper of the PDF';
+  return (
+    <>
+      <ScrollView>
+        <Segmented
+          label={paperChoice}
+          options={PAPERS}
+          describe={(option) => capitalised(option) + (printTakesPaper ? '' : ' PDF')}
+          value={settings.paper}
+          onChange={(option) => changeSettings({ paper: option })}
+        />
+        <SwitchRow
+          label="Large chord boxes"
+          value={settings.largeBoxes}
+          onChange={(largeBoxes) => changeSettings({ largeBoxes })}
+        />
+        {hasWords && (
+          <SwitchRow label="With the words" value={showsWords} onChange={setShowsWords} />
+        )}
+      </ScrollView>
+      {sharePdf && <Button label="Share as PDF" icon="share" variant="filled" {...pdf} />}
+      <Button
+        label={sharePdf ? 'Print' : 'Print or save as PDF'}
+        icon="print"
+        variant={sharePdf ? 'outlined' : 'filled'}
+        {...paper}
+      />
+      {children}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { Fragment, memo, type ReactElement } from 'react';
+import { Text as NativeText, View } from 'react-native';
+import { size, space, themedStyles } from '../../lib/theme';
+import { BARS_A_ROW, widthOf, type ChartCell } from './barRows';
+import { spokenStep, useLooks, type RowMarks, type StepLook } from './stepLooks';
+
+/** A cell's padding and borders. Every bar starts from this width, so that bar lines align. */
+const CELL_EDGES = space.xs + 2;
+
+type CellProps = Omit<ChartCell, 'step'> & {
+  id: string;
+  share: number;
+  spoken: string;
+  look: StepLook;
+  height: number;
+  onSelect: (id: string, beat: number) => void;
+};
+
+/** Bare text, since one edit can shift every cell in view and a `Touchable` is several views. */
+const ChordCell = memo(function ChordCell(props: CellProps): ReactElement {
+  const { id, text, share, minWidth, fontSize, isStart, look, height, onSelect } = props;
+  const [styles, looks] = [useStyles(), useLooks()];
+  return (
+    <NativeText
+      testID={isStart ? 'chart-chord' : undefined}
+      role="button"
+      aria-label={props.spoken}
+      onPress={() => onSelect(id, props.offset)}
+      numberOfLines={1}
+      // Its size is already scaled. A phone would scale the line's height too, past the row's.
+      allowFontScaling={false}
+      style={[
+        styles.cell,
+        !isStart && styles.held,
+        look && looks[look],
+        { flexGrow: share, minWidth, fontSize, height, lineHeight: height - 2 },
+      ]}
+    >
+      {text}
+    </NativeText>
+  );
+});
+
+const BarLine = memo(function BarLine(): ReactElement {
+  return <View style={useStyles().barLine} />;
+});
+
+type Props = RowMarks & {
+  bars: ChartCell[][];
+  /** Whether a short row leaves its empty bars blank, rather than spreading out. */
+  isLast: boolean;
+  height: number;
+};
+
+export function BarRow({ bars, isLast, height, lookOf, onSelect }: Props): ReactElement {
+  const styles = useStyles();
+  const blanks = isLast ? BARS_A_ROW - bars.length : 0;
+  return (
+    <View style={styles.row}>
+      {bars.map((cells, bar) => {
+        const drawn = cells.map(({ step, ...cell }, slot) => (
+          <ChordCell
+            key={slot}
+            {...cell}
+            {...{ height, onSelect }}
+            share={cells.length === 1 ? 1 : cell.beats}
+            id={step.id}
+            look={lookOf(step)}
+            spoken={spokenStep(step, lookOf(step), cell.isStart)}
+          />
+        ));
+        // Most bars are one chord, which needs no view around it.
+        return (
+          <Fragment key={bar}>
+            <BarLine />
+            {cells.length === 1 ? (
+              drawn
+            ) : (
+              <View style={[styles.bar, { minWidth: widthOf(cells) }]}>{drawn}</View>
+            )}
+          </Fragment>
+        );
+      })}
+      <BarLine />
+      {blanks > 0 && <View style={{ flexGrow: blanks, flexBasis: blanks * CELL_EDGES }} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((color) => ({
+  row: { flexDirection: 'row' },
+  bar: { flexDirection: 'row', flexGrow: 1, flexBasis: CELL_EDGES },
+  barLine: { width: 1, marginHorizontal: -0.5, marginVertical: 9, backgroundColor: color.outline },
+  cell: {
+    flexBasis: CELL_EDGES,
+    paddingLeft: space.xs,
+    textAlign: 'left',
+    fontWeight: '700',
+    color: color.text,
+    borderWidth: 1,
+    borderRadius: size.radius,
+    borderColor: 'transparent',
+  },
+  held: { color: color.muted },
+}));

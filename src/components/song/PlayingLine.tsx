@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PULSE, strokesOf } from '../../lib/audio/patterns';
+import type { Showing } from '../../lib/audio/schedule';
+import { labelOf } from '../../lib/model/progression/progression';
+import { tempoLabel } from '../../lib/model/progression/tempo';
+import { timelineOf } from '../../lib/model/progression/timeline';
+import type { Progression, Step } from '../../lib/model/schema';
+import { useSession } from '../../lib/state/session';
+import { layout, size } from '../../lib/theme';
+import { dotted } from '../../lib/wording';
+import { Text } from '../Text';
+
+const STROKES: Record<string, string> = { D: '↓', U: '↑', '.': '·', B: 'B' };
+
+/** A bar of the pattern as arrows, or as the strings to pick. */
+export const strokeMarks = ({ pattern, beatsPerBar }: Progression): string[] =>
+  [...strokesOf(pattern, beatsPerBar)].map((stroke) => STROKES[stroke] ?? stroke);
+
+function describe(
+  song: Progression,
+  { soundingId, comingId, stepBeat, count, tempo }: Showing,
+): string {
+  const stepOf = (id: string | null): Step | undefined =>
+    song.steps[timelineOf(song).places.get(id ?? '')?.position ?? -1];
+  const [sounding, coming] = [stepOf(soundingId), stepOf(comingId)];
+  const pace = tempo !== null && `${Math.round(tempo)} of ${tempoLabel(song)}`;
+  if (!sounding) return dotted(count !== null && `Count-in: ${count}`, pace);
+  const bars = Math.ceil(sounding.beats / song.beatsPerBar);
+  const bar = 1 + Math.floor(stepBeat / song.beatsPerBar);
+  return dotted(
+    labelOf(sounding) + (coming ? `, then ${labelOf(coming)}` : ''),
+    bars > 1 && !pace && `bar ${bar} of ${bars}`,
+    pace,
+  );
+}
+
+/** What is sounding and what comes next, or the count-in, over the pattern with its stroke lit. */
+export function PlayingLine({ song }: { song: Progression }): ReactElement {
+  const words = useSession(({ showing }) => (showing ? describe(song, showing) : ''));
+  const pulse = useSession(({ showing }) =>
+    showing && song.pattern !== 'chord' ? showing.beat / PULSE : -1,
+  );
+  const text = { numberOfLines: 1, allowFontScaling: false, style: layout.centred };
+  return (
+    <View style={styles.line}>
+      <Text testID="coming" variant="action" {...text}>
+        {words}
+      </Text>
+      {song.pattern !== 'chord' && (
+        <Text testID="strokes" aria-hidden variant="action" tone="muted" {...text}>
+          {strokeMarks(song).map((mark, at) => (
+            <Text
+              key={at}
+              variant="action"
+              tone={at === pulse ? 'accent' : 'muted'}
+              allowFontScaling={false}
+            >
+              {song.beatsPerBar > 6 ? mark : ` ${mark} `}
+            </Text>
+          ))}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    justifyContent: 'center',
+  },
+});

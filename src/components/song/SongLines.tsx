@@ -1,0 +1,127 @@
+import { memo, type ReactElement, type RefObject } from 'react';
+import {
+  FlatList,
+  Pressable,
+  StyleSheet,
+  View,
+  type FlatListProps,
+  type GestureResponderEvent,
+} from 'react-native';
+import type { Step } from '../../lib/model/schema';
+import { space, type } from '../../lib/theme';
+import { Text } from '../Text';
+import { BarRow } from './BarRow';
+import { NOTE_SIZE, type SongRow } from './songRows';
+import type { RowMarks } from './stepLooks';
+import { SungRow } from './SungRow';
+
+type RowProps = RowMarks & {
+  row: SongRow;
+  scale: number;
+  /** Equal while the row would be drawn the same. */
+  drawnAs: string;
+};
+
+const Line = memo(
+  function Line({ row, scale, drawnAs: _drawnAs, ...marks }: RowProps): ReactElement {
+    const { section, above, height } = row;
+    return (
+      <View testID="chart-row" style={[styles.row, { height }]}>
+        {section && (
+          <Text
+            role="heading"
+            variant="section"
+            tone="muted"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={{ fontSize: type.section.fontSize * scale, lineHeight: Math.floor(0.7 * above) }}
+          >
+            {section}
+          </Text>
+        )}
+        {'bars' in row && (
+          <BarRow {...marks} bars={row.bars} isLast={row.isLast} height={height - above} />
+        )}
+        {'pieces' in row && <SungRow {...marks} {...{ row, scale }} />}
+        {'note' in row && (
+          <Text
+            tone="muted"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={{ fontSize: NOTE_SIZE * scale, lineHeight: height - above }}
+          >
+            {row.note}
+          </Text>
+        )}
+      </View>
+    );
+  },
+  (before, after) => before.drawnAs === after.drawnAs && before.onSelect === after.onSelect,
+);
+
+type Props = RowMarks &
+  Pick<FlatListProps<SongRow>, 'onScroll' | 'scrollEnabled' | 'ListFooterComponent'> & {
+    rows: SongRow[];
+    scale: number;
+    list: RefObject<FlatList<SongRow> | null>;
+    /** The height that is in view, or is likely to be. */
+    room: number;
+    /** A tap on a row that misses its chords. */
+    onPressBeside?: (event: GestureResponderEvent) => void;
+  };
+
+/** A song with its words, or as bars. Only the rows near the screen are drawn. */
+export function SongLines({
+  rows,
+  scale,
+  list,
+  room,
+  lookOf,
+  onSelect,
+  onPressBeside,
+  ...scrolling
+}: Props): ReactElement {
+  const last = rows.at(-1);
+  const describe = (key: string, value: unknown): unknown => {
+    if (key !== 'step') return key === 'top' ? undefined : value;
+    const step = value as Step;
+    return [step.id, step.chordName, step.beats, lookOf(step)];
+  };
+  return (
+    <FlatList
+      ref={list}
+      testID="chart"
+      data={rows}
+      renderItem={({ item }) => {
+        const line = (
+          <Line
+            row={item}
+            drawnAs={scale + JSON.stringify(item, describe)}
+            {...{ scale, lookOf, onSelect }}
+            chordsOnly={!!onPressBeside}
+          />
+        );
+        return onPressBeside ? (
+          <Pressable accessible={false} tabIndex={-1} onPress={onPressBeside}>
+            {line}
+          </Pressable>
+        ) : (
+          line
+        );
+      }}
+      getItemLayout={(_, index) => ({ index, length: rows[index].height, offset: rows[index].top })}
+      scrollEventThrottle={16}
+      initialNumToRender={Math.max(1, rows.findLastIndex(({ top }) => top < room) + 1)}
+      maxToRenderPerBatch={3}
+      windowSize={2}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { minHeight: last ? last.top + last.height : 0 }]}
+      {...scrolling}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.l },
+  row: { justifyContent: 'flex-end' },
+});

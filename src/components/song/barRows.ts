@@ -1,0 +1,57 @@
+import { labelOf } from '../../lib/model/progression/progression';
+import type { Step } from '../../lib/model/schema';
+import { intoBars, type Cell } from '../../lib/music';
+import { size } from '../../lib/theme';
+import { ems } from '../textWidth';
+
+export const BARS_A_ROW = 4;
+
+const CELL_PADDING = 7;
+const TYPE = { large: 18, small: 13 };
+
+export type ChartCell = Cell<Step> & { text: string; minWidth: number; fontSize: number };
+
+export const widthOf = (cells: ChartCell[]): number =>
+  cells.reduce((sum, { minWidth }) => sum + minWidth, 0);
+
+/** Type is as large as the cell's share of a plain bar allows. */
+function sized(cell: Cell<Step>, share: number, scale: number, markEms: number): ChartCell {
+  const text = cell.isStart ? labelOf(cell.step) : '/';
+  const across = (ems(text) + (cell.isStart ? markEms : 0)) * scale;
+  const fontSize = Math.max(
+    TYPE.small,
+    Math.min(TYPE.large, Math.floor((share - CELL_PADDING) / across)),
+  );
+  return {
+    ...cell,
+    text,
+    fontSize: fontSize * scale,
+    minWidth: Math.max(size.touch, Math.ceil(across * fontSize) + CELL_PADDING),
+  };
+}
+
+/** Halves a line of bars, and at last a bar, until each part fits. */
+function fitted(bars: ChartCell[][], width: number): ChartCell[][][] {
+  const [first] = bars;
+  if (widthOf(bars.flat()) <= width || (bars.length === 1 && first.length === 1)) return [bars];
+  const half = Math.ceil((bars.length > 1 ? bars.length : first.length) / 2);
+  const parts =
+    bars.length > 1
+      ? [bars.slice(0, half), bars.slice(half)]
+      : [[first.slice(0, half)], [first.slice(half)]];
+  return parts.flatMap((part) => fitted(part, width));
+}
+
+/** Four bars a row, or fewer where they are too crowded to read and tap. `markEms` is room after a step's name. */
+export function barRows(
+  steps: Step[],
+  { beatsPerBar, width, scale }: { beatsPerBar: number; width: number; scale: number },
+  markEms: (step: Step) => number = () => 0,
+): ChartCell[][][] {
+  const bars = intoBars(steps, beatsPerBar).map(({ cells }) =>
+    cells.map((cell) => sized(cell, width / BARS_A_ROW / cells.length, scale, markEms(cell.step))),
+  );
+  return bars.flatMap((_, at) =>
+    at % BARS_A_ROW ? [] : fitted(bars.slice(at, at + BARS_A_ROW), width),
+  );
+}

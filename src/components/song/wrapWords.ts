@@ -1,0 +1,80 @@
+import type { Piece } from '../../lib/music';
+import { ems, wordEms } from '../textWidth';
+
+export const WORD_SIZE = 17;
+/** After a chord's name, so that the next cannot touch it. */
+const CHORD_GAP_EMS = 0.6;
+
+/** Part of a word, under the chord that starts it if there is one. */
+type Unit<Step> = Piece<Step> & { ems: number; chordEms: number; canStartRow: boolean };
+
+/** Cuts a word that no row could hold. */
+function chunksOf(word: string, most: number): string[] {
+  if (word.length < most / 1.3) return [word];
+  const chunks = [''];
+  let used = 0;
+  for (const character of word.match(/.(?:\p{M}|\u200d.){0,20}/gu) ?? []) {
+    const width = wordEms(character);
+    if (used + width > most) [chunks[chunks.length], used] = ['', 0];
+    chunks[chunks.length - 1] += character;
+    used += width;
+  }
+  return chunks;
+}
+
+function widthOfRow(units: Unit<unknown>[]): number {
+  let [words, chords] = [0, 0];
+  for (const { hasChord, ems, chordEms } of units) {
+    if (hasChord) [words, chords] = [Math.max(words, chords), Math.max(words, chords) + chordEms];
+    words += ems;
+  }
+  return Math.max(words, chords);
+}
+
+function joinUnits<Step>(units: Unit<Step>[]): Piece<Step>[] {
+  const pieces: Piece<Step>[] = [];
+  for (const { step, hasChord, text } of units) {
+    if (hasChord || pieces.length === 0) pieces.push({ step, hasChord, text });
+    else pieces[pieces.length - 1].text += text;
+  }
+  return pieces;
+}
+
+/** Breaks a sung line between words into rows of at most `most` ems. Each chord stays on its syllable. */
+export function wrapWords<Step>(
+  pieces: Piece<Step>[],
+  nameOf: (step: Step) => string,
+  most: number,
+): Piece<Step>[][] {
+  const rows: Unit<Step>[][] = [[]];
+  let isAfterSpace = true;
+  for (const { step, hasChord, text } of pieces) {
+    const parts = text
+      .match(/\S*\s*/g)!
+      .filter(Boolean)
+      .flatMap((word) => chunksOf(word, most));
+    (parts.length > 0 ? parts : ['']).forEach((part, at) => {
+      const opens = hasChord && at === 0;
+      const chordEms = opens ? ems(nameOf(step)) + CHORD_GAP_EMS : 0;
+      const row = rows[rows.length - 1];
+      row.push({
+        step,
+        hasChord: opens,
+        text: part,
+        ems: wordEms(part),
+        chordEms,
+        canStartRow: isAfterSpace,
+      });
+      if (part) isAfterSpace = part.endsWith(' ');
+      for (let last = row; last.length > 1 && widthOfRow(last) > most; rows.push(last)) {
+        const cut = last.findLastIndex(({ canStartRow }, place) => canStartRow && place > 0);
+        last = last.splice(cut > 0 ? cut : last.length - 1);
+      }
+    });
+  }
+  return rows.map(joinUnits);
+}
+
+/** Whether a line's first letter is of a script that runs from right to left. */
+export const isRightToLeft = (text: string): boolean =>
+  /^\P{L}{0,40}[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u.test(text);

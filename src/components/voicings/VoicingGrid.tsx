@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import {
+  bassOf,
+  describeVoicing,
+  formatShape,
+  pitchClass,
+  soundingPitches,
+  type ChordSpec,
+  type Voicing,
+} from '../../lib/music';
+import { layout, size, space, themedStyles } from '../../lib/theme';
+import { CHORD_BOX, ChordBox } from '../fretboard/ChordBox';
+import { Touchable } from '../Touchable';
+import { useFollow } from '../useFollow';
+import { useSize } from '../useSize';
+
+const ROW_HEIGHT = CHORD_BOX.height + space.m;
+
+export type GridProps = {
+  chord: ChordSpec;
+  voicings: Voicing[] | null;
+  pitches: readonly number[];
+  index: number;
+  onChoose: (index: number) => void;
+};
+
+/** Every voicing as a chord box, under a word on what it is. It opens at the one that is chosen. */
+export function VoicingGrid({
+  chord,
+  voicings,
+  pitches,
+  index: chosen,
+  onChoose,
+}: GridProps): ReactElement {
+  const styles = useStyles();
+  const [measured, onLayout] = useSize();
+  const columns = Math.floor((measured?.width ?? 0) / CHORD_BOX.width);
+  const row = Math.floor(chosen / columns);
+  const { list, onScroll } = useFollow<Voicing>(
+    { start: voicings && columns > 0 ? row * ROW_HEIGHT : -1, length: ROW_HEIGHT },
+    measured?.height ?? 0,
+    { viewKey: columns },
+  );
+  return (
+    <View onLayout={onLayout} style={layout.fill}>
+      {columns > 0 && (
+        <FlatList
+          key={columns}
+          ref={list}
+          data={voicings}
+          numColumns={columns}
+          renderItem={({ item, index }) => {
+            const { kind, place, bass } = describeVoicing(item, chord, pitches);
+            const isUsualBass =
+              pitchClass(Math.min(...soundingPitches(item.frets, pitches))) === bassOf(chord);
+            return (
+              <Touchable
+                testID="grid-box"
+                aria-label={[formatShape(item.frets), kind, place, bass].filter(Boolean).join(', ')}
+                onPress={() => onChoose(index)}
+                style={[
+                  styles.box,
+                  { width: `${100 / columns}%` },
+                  index === chosen && styles.chosen,
+                ]}
+              >
+                <ChordBox
+                  name={(isUsualBass && (kind ?? place)) || bass}
+                  tone="muted"
+                  isNote
+                  voicing={item}
+                />
+              </Touchable>
+            );
+          }}
+          getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT })}
+          contentContainerStyle={{
+            minHeight: Math.ceil((voicings?.length ?? 0) / columns) * ROW_HEIGHT,
+          }}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
+          initialNumToRender={3}
+          windowSize={3}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((color) => ({
+  box: {
+    height: ROW_HEIGHT,
+    borderWidth: 1,
+    borderRadius: size.radius,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: color.accent, backgroundColor: color.accentWash },
+}));

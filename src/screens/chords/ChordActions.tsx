@@ -1,0 +1,88 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Segmented } from '../../components/Segmented';
+import { useLatest } from '../../components/useLatest';
+import { arpeggio, strum } from '../../lib/audio/phrases';
+import { playPhrase } from '../../lib/audio/player';
+import { LABEL_MODES, type LabelMode } from '../../lib/model/ranges';
+import { useData } from '../../lib/state/data';
+import { setLabelMode, showGhosts, useLookup } from '../../lib/state/lookup';
+import { layout } from '../../lib/theme';
+
+export const LabelControls = memo(function LabelControls({
+  labelMode,
+}: {
+  labelMode: LabelMode;
+}): ReactElement {
+  const isShown = useLookup((lookup) => lookup.showGhosts);
+  return (
+    <>
+      <View style={layout.grow}>
+        <Segmented
+          label="Dot labels"
+          options={LABEL_MODES}
+          value={labelMode}
+          onChange={setLabelMode}
+        />
+      </View>
+      <Chip
+        label="Ghosts"
+        aria-label="Ghosts: the ghost map"
+        role="switch"
+        aria-checked={isShown}
+        isOn={isShown}
+        repeats
+        style={{ flexShrink: 0 }}
+        onPress={() => showGhosts(!isShown)}
+      />
+    </>
+  );
+});
+
+type Props = { notes: number[]; canAdd: boolean; onOpen: (sheet: 'add') => void };
+
+const Buttons = memo(function Buttons({
+  canPlay,
+  canAdd,
+  onPlay,
+  onOpen,
+}: Omit<Props, 'notes'> & { canPlay: boolean; onPlay: (isStrum: boolean) => void }): ReactElement {
+  const playing = { disabled: !canPlay, repeats: true, isTight: true };
+  return (
+    <View style={[layout.row, { gap: 6 }]}>
+      <Button
+        label="Strum"
+        aria-label="Play Strum"
+        icon="play"
+        variant="filled"
+        onPress={() => onPlay(true)}
+        {...playing}
+      />
+      <Button
+        label="Arpeggio"
+        aria-label="Play Arpeggio"
+        icon="arpeggio"
+        onPress={() => onPlay(false)}
+        {...playing}
+      />
+      <Button
+        label="Add"
+        aria-label="Add to progression"
+        icon="plus"
+        isTight
+        disabled={!canAdd}
+        onPress={() => onOpen('add')}
+      />
+    </View>
+  );
+});
+
+export function ChordActions({ notes, ...rest }: Props): ReactElement {
+  const { strumMs, arpMs } = useData((data) => data.settings);
+  const onPlay = useLatest(
+    (isStrum: boolean) => void playPhrase(isStrum ? strum(notes, strumMs) : arpeggio(notes, arpMs)),
+  );
+  return <Buttons {...rest} canPlay={notes.length > 0} onPlay={onPlay} />;
+}

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { TransitionBoard } from '../../../components/fretboard/TransitionBoard';
+import { Notice } from '../../../components/Notice';
+import { Pager, type Paging } from '../../../components/Pager';
+import type { Cursor } from '../../../components/song/useSong';
+import { Text } from '../../../components/Text';
+import { changeAt, timelineOf } from '../../../lib/model/progression/timeline';
+import type { Progression } from '../../../lib/model/schema';
+import {
+  countLine,
+  describeTransition,
+  fingerLine,
+  type Transition,
+  type Voicing,
+} from '../../../lib/music';
+import { selectStep } from '../../../lib/state/session';
+import { TIGHT_TEXT_SCALE } from '../../../lib/theme';
+import { dotted } from '../../../lib/wording';
+import { StepCards } from '../step/StepCards';
+
+type Props = { song: Progression; cursor: Cursor };
+
+type Shown = { from: Voicing; to: Voicing; title: string; transition: Transition; paging: Paging };
+
+/** The change that comes next from the step on the board, or the one that is being played. */
+function shownChange({ song, cursor: { position, coming } }: Props): Shown | null {
+  const { steps } = song;
+  const timeline = timelineOf(song);
+  const index = changeAt(timeline, position);
+  const change = timeline.changes.at(index);
+  if (!change) return null;
+  const [from, to] =
+    steps[position].voicing && coming?.voicing
+      ? [steps[position], coming]
+      : [steps[change.from], steps[change.to]];
+  return {
+    from: from.voicing!,
+    to: to.voicing!,
+    title: `${from.chordName} to ${to.chordName}`,
+    transition: describeTransition(from.voicing!, to.voicing!),
+    paging: {
+      index,
+      count: timeline.changes.length,
+      onChange: (page) => selectStep(steps[timeline.changes[page].from].id),
+    },
+  };
+}
+
+export function ChangeBoard(props: Props): ReactElement {
+  const shown = shownChange(props);
+  return (
+    <>
+      <StepCards {...props} />
+      {shown ? (
+        <TransitionBoard
+          {...shown}
+          description={`${shown.title}. ${fingerLine(shown.transition)}`}
+          capo={props.song.capo}
+        />
+      ) : (
+        <Notice title="No change to show" detail="It takes two different shapes." />
+      )}
+    </>
+  );
+}
+
+export function ChangePager({
+  onOpen,
+  ...props
+}: Props & { onOpen: () => void }): ReactElement | null {
+  const shown = shownChange(props);
+  return (
+    shown && (
+      <>
+        <Pager
+          paging={shown.paging}
+          noun="change"
+          caption={dotted(shown.title, countLine(shown.transition))}
+          onOpen={onOpen}
+        />
+        <Text variant="action" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.fingers}>
+          {fingerLine(shown.transition)}
+        </Text>
+      </>
+    )
+  );
+}
+
+// Two lines' room, so that the board keeps its size from one change to the next.
+const styles = StyleSheet.create({
+  fingers: { minHeight: 36, lineHeight: 18, textAlign: 'center' },
+});

@@ -1,0 +1,26 @@
+import type { Purpose, Typed } from '../../../lib/model/progression/entry';
+import { labelOf } from '../../../lib/model/progression/progression';
+import { counted } from '../../../lib/wording';
+
+export function promptFor({ purpose, section }: Typed): string {
+  if (section) return `The next chords start ${section}`;
+  if (!('step' in purpose))
+    return purpose.kind === 'append'
+      ? 'Type a chord or a line, or paste a whole sheet'
+      : 'Unchanged chords keep their shapes and pins';
+  const verb = purpose.kind === 'replace' ? 'Replace' : `Insert ${purpose.kind}`;
+  return `${verb} ${labelOf(purpose.step)}`;
+}
+
+const VERBS = {
+  append: 'Add',
+  rewrite: 'Apply',
+  replace: 'Replace',
+  before: 'Insert',
+  after: 'Insert',
+};
+
+/** "Add", or "Add 48 chords" once they have been counted. */
+export function actionFor({ kind }: Purpose, count?: number): string {
+  return !count || kind === 'replace' ? VERBS[kind] : `${VERBS[kind]} ${counted(count, 'chord')}`;
+}

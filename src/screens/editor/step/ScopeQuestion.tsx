@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { setScope, type Scope } from '../../../lib/model/progression/pins';
+import { isMisnamed } from '../../../lib/model/progression/steps';
+import type { Progression, Step } from '../../../lib/model/schema';
+import { editSong } from '../../../lib/state/songEdits';
+import { addStar } from '../../../lib/state/stars';
+import { showToast } from '../../../lib/state/toast';
+import type { ShapeChoice } from './useShapeChoice';
+
+type Props = { song: Progression; step: Step; choice: ShapeChoice };
+
+/** Asks how far a shape that was just chosen should go. */
+export function ScopeQuestion({ song, step, choice: { question, ask } }: Props): ReactElement {
+  function answer(scope: Scope): void {
+    editSong(song.id, setScope(step.id, scope));
+    ask(scope === 'everywhere' && !isMisnamed(step, song.pitches) ? 'star' : null);
+  }
+  function star(): void {
+    addStar({ chordName: step.chordName!, voicing: step.voicing!, pitches: song.pitches });
+    showToast(`In My shapes: it now leads for ${step.chordName}`);
+    ask(null);
+  }
+  return question === 'scope' ? (
+    <>
+      <Button
+        label="Everywhere in this song"
+        variant="active"
+        isTight
+        onPress={() => answer('everywhere')}
+      />
+      <Button label="Only here" isTight onPress={() => answer('here')} />
+    </>
+  ) : (
+    <>
+      <Button label="In all my songs" icon="star" variant="active" isTight onPress={star} />
+      <Button label="Just this one" isTight onPress={() => ask(null)} />
+    </>
+  );
+}

@@ -1,0 +1,145 @@
+import { memo, type ReactElement } from 'react';
+import { useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
+import { DragList } from '../../../components/DragList';
+import { CHORD_BOX, ChordBox, ChordName } from '../../../components/fretboard/ChordBox';
+import { Icon } from '../../../components/Icon';
+import type { Cursor } from '../../../components/song/useSong';
+import { Touchable } from '../../../components/Touchable';
+import { labelOf } from '../../../lib/model/progression/progression';
+import { moveStep, removeStep } from '../../../lib/model/progression/stepEdits';
+import { isMisnamed } from '../../../lib/model/progression/steps';
+import type { Progression, Step } from '../../../lib/model/schema';
+import { formatShape } from '../../../lib/music';
+import { selectStep } from '../../../lib/state/session';
+import { editSong } from '../../../lib/state/songEdits';
+import { size, themedStyles } from '../../../lib/theme';
+
+// Four cards fit across a 390 pt phone.
+const CARD_WIDTH = CHORD_BOX.width + 2;
+const CARD_GAP = 3;
+/** In a lower window the board needs the height, and cards are only names. */
+const ROOM_FOR_BOXES = 800;
+const ACTIONS = [
+  { name: 'earlier', label: 'Move earlier' },
+  { name: 'later', label: 'Move later' },
+  { name: 'delete', label: 'Remove' },
+];
+
+type CardProps = {
+  id: string;
+  pitches: readonly number[];
+  step: Step;
+  position: number;
+  look?: 'selected' | 'dragged';
+  isSounding: boolean;
+  isComing: boolean;
+  isBrief: boolean;
+};
+
+const StepCard = memo(function StepCard({
+  id,
+  pitches,
+  step,
+  position,
+  look,
+  isSounding,
+  isComing,
+  isBrief,
+}: CardProps): ReactElement {
+  const styles = useStyles();
+  const { chordName, voicing, pinned } = step;
+  const name = labelOf(step);
+  const hasBadName = isMisnamed(step, pitches);
+  const blank = chordName === null ? 'Rest' : 'No voicing';
+  const title = hasBadName ? ({ name: `${name} ?`, tone: 'danger' } as const) : { name };
+  const facts = [
+    `${position + 1}. ${name}`,
+    voicing ? formatShape(voicing.frets) : blank.toLowerCase(),
+    pinned && 'pinned',
+    hasBadName && 'name does not match',
+    isSounding && 'playing',
+    isComing && 'next',
+  ];
+
+  function act({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    const to = position + (actionName === 'later' ? 1 : -1);
+    editSong(id, actionName === 'delete' ? removeStep(step.id) : moveStep(position, to));
+  }
+
+  return (
+    <Touchable
+      testID={look === 'dragged' ? undefined : 'card'}
+      aria-label={facts.filter(Boolean).join(', ')}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={act}
+      onPress={() => selectStep(step.id)}
+      style={[
+        styles.card,
+        isSounding && styles.sounding,
+        isComing && styles.coming,
+        look && styles[look],
+      ]}
+    >
+      {isBrief ? <ChordName {...title} /> : <ChordBox {...title} {...{ voicing, blank }} />}
+      {pinned && (
+        <View style={styles.pin}>
+          <Icon name="pin" tone="accent" size={13} />
+        </View>
+      )}
+    </Touchable>
+  );
+});
+
+export function StepCards({
+  song: { id, pitches, steps },
+  cursor,
+}: {
+  song: Progression;
+  cursor: Cursor;
+}): ReactElement {
+  const styles = useStyles();
+  const { position, soundingId, comingId } = cursor;
+  const isBrief = useWindowDimensions().height < ROOM_FOR_BOXES;
+  // A slow tap arrives as a move to the same place, and selects the card too.
+  function move(from: number, to: number): void {
+    editSong(id, moveStep(from, to));
+    selectStep(steps[from].id);
+  }
+
+  return (
+    <View style={styles.row}>
+      <DragList
+        items={steps}
+        itemSize={CARD_WIDTH + CARD_GAP}
+        focusIndex={position}
+        onMove={move}
+        renderItem={(step, index, isDragged) => (
+          <StepCard
+            {...{ id, pitches, step, isBrief }}
+            position={index}
+            isSounding={step.id === soundingId}
+            isComing={step.id === comingId}
+            look={isDragged ? 'dragged' : step === steps[position] ? 'selected' : undefined}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((color) => ({
+  row: { paddingVertical: 3 },
+  card: {
+    width: CARD_WIDTH,
+    marginRight: CARD_GAP,
+    borderWidth: 1,
+    borderRadius: size.radius,
+    borderColor: color.divider,
+    backgroundColor: color.surface,
+  },
+  selected: { borderColor: color.accent },
+  sounding: { backgroundColor: color.accentWash },
+  coming: { borderStyle: 'dashed', borderColor: color.text },
+  dragged: { borderColor: color.text },
+  pin: { position: 'absolute', bottom: 2, right: 1 },
+}));

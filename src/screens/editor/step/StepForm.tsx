@@ -1,0 +1,138 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Field } from '../../../components/Field';
+import { StepperRow } from '../../../components/Row';
+import { Segmented } from '../../../components/Segmented';
+import { StarButton } from '../../../components/StarButton';
+import { tidyName } from '../../../lib/model/names';
+import { changeStep } from '../../../lib/model/progression/edit';
+import type { Purpose } from '../../../lib/model/progression/entry';
+import { setScope, type Scope } from '../../../lib/model/progression/pins';
+import { titleFault } from '../../../lib/model/progression/progression';
+import { removeStep } from '../../../lib/model/progression/stepEdits';
+import { chordOf, isMisnamed } from '../../../lib/model/progression/steps';
+import type { Progression, Step } from '../../../lib/model/schema';
+import { BEATS_RANGE } from '../../../lib/music';
+import { playFrom } from '../../../lib/state/session';
+import { duplicateChord, togglePin } from '../../../lib/state/songActions';
+import { editSong } from '../../../lib/state/songEdits';
+import { layout } from '../../../lib/theme';
+import type { EditorSheet } from '../EditorSheets';
+
+type Props = {
+  song: Progression;
+  step: Step;
+  /** How far into it the player tapped. */
+  beat: number;
+  onSheet: (sheet: EditorSheet) => void;
+  onType: (purpose: Purpose) => void;
+  onDone: () => void;
+};
+
+const SCOPES: Scope[] = ['everywhere', 'here'];
+
+/** All that can be done to one step. */
+export function StepForm({ song, step, beat, onSheet, onType, onDone }: Props): ReactElement {
+  const { id, pitches } = song;
+  const { chordName, voicing, pinned } = step;
+  const [section, setSection] = useState(step.section ?? '');
+
+  function nameSection(text: string): void {
+    setSection(text);
+    if (!titleFault(text))
+      editSong(
+        id,
+        changeStep(step.id, { section: tidyName(text) || undefined }),
+        `section ${step.id}`,
+      );
+  }
+
+  const closing = (act: () => unknown) => (): void => {
+    onDone();
+    act();
+  };
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>
+      <View style={layout.row}>
+        <Button label="Replace" isTight onPress={() => onType({ kind: 'replace', step })} />
+        <Button
+          label="Simplify"
+          isTight
+          disabled={!chordOf(chordName)}
+          onPress={() => onSheet('simplifyStep')}
+        />
+        <Button
+          label="Remove"
+          variant="danger"
+          isTight
+          onPress={closing(() => editSong(id, removeStep(step.id)))}
+        />
+      </View>
+      <View style={layout.row}>
+        <Button label="Insert before" isTight onPress={() => onType({ kind: 'before', step })} />
+        <Button label="Insert after" isTight onPress={() => onType({ kind: 'after', step })} />
+      </View>
+      <View style={layout.row}>
+        <Button
+          label="Duplicate"
+          icon="copy"
+          isTight
+          onPress={closing(() => duplicateChord(id, step.id))}
+        />
+        <Button
+          label="Play from here"
+          icon="play"
+          isTight
+          onPress={closing(() => playFrom(step.id, beat))}
+        />
+      </View>
+      {chordName && voicing && (
+        <View style={layout.row}>
+          <Button
+            label={pinned ? 'Unpin' : 'Pin'}
+            icon="pin"
+            variant={pinned ? 'active' : 'outlined'}
+            isTight
+            onPress={() => togglePin(id, step)}
+          />
+          <Button
+            label="Fingers"
+            isTight
+            disabled={!voicing.frets.some(Boolean)}
+            onPress={() => onSheet('fingers')}
+          />
+          <StarButton
+            hasLabel
+            shape={isMisnamed(step, pitches) ? null : { chordName, voicing, pitches }}
+          />
+        </View>
+      )}
+      <StepperRow
+        label="Beats"
+        value={step.beats}
+        range={BEATS_RANGE}
+        onChange={(beats) => editSong(id, changeStep(step.id, { beats }), `beats ${step.id}`)}
+      />
+      <Field
+        label="Section name"
+        placeholder="Verse, Chorus…"
+        variant="body"
+        value={section}
+        onChangeText={nameSection}
+        error={titleFault(section)}
+        hint="Names a section that starts at this chord"
+      />
+      {chordName && voicing && (
+        <Segmented
+          label="Its pin holds"
+          options={SCOPES}
+          value={pinned ? SCOPES[Number(!!step.onlyHere)] : undefined}
+          describe={(scope) => (scope === 'here' ? 'Pin only here' : 'Pin throughout')}
+          onChange={(scope) => editSong(id, setScope(step.id, scope!))}
+        />
+      )}
+    </ScrollView>
+  );
+}

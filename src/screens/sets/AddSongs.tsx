@@ -1,0 +1,55 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, useWindowDimensions } from 'react-native';
+import { Field } from '../../components/Field';
+import { Notice } from '../../components/Notice';
+import { ActionRow } from '../../components/Row';
+import { listed } from '../../lib/model/listings';
+import type { SongSet } from '../../lib/model/schema';
+import { useData } from '../../lib/state/data';
+import { addToSet } from '../../lib/state/setActions';
+
+/** It stays open, as a set takes several. */
+export function AddSongs({ set }: { set: SongSet }): ReactElement {
+  const listings = useData((data) => data.listings);
+  const [search, setSearch] = useState('');
+  const rows = useMemo(() => listed(listings, search), [listings, search]);
+  const { height } = useWindowDimensions();
+  return (
+    <>
+      <Field
+        label="Search"
+        placeholder="Search names and chords"
+        variant="body"
+        value={search}
+        onChangeText={setSearch}
+        error={null}
+      />
+      <FlatList
+        data={rows}
+        extraData={set}
+        renderItem={({ item: { id, name } }) => {
+          const count = set.songIds.filter((songId) => songId === id).length;
+          const detail =
+            count === 0 ? undefined : count === 1 ? 'In the set' : `In the set ${count} times`;
+          return (
+            <ActionRow
+              label={name}
+              detail={detail}
+              icon={count > 0 ? 'check' : 'plus'}
+              onPress={() => addToSet(set.id, id)}
+            />
+          );
+        }}
+        ListEmptyComponent={
+          <Notice
+            title="No songs"
+            detail={search ? 'Try fewer words.' : 'Make or open some under Songs first.'}
+          />
+        }
+        keyboardShouldPersistTaps="handled"
+        // A fixed height keeps the rows still.
+        style={{ height: 0.55 * height }}
+      />
+    </>
+  );
+}

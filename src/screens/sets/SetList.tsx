@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { ActionRow } from '../../components/Row';
+import { Footer, Page } from '../../components/Screen';
+import { Toast } from '../../components/Toast';
+import { UNTITLED } from '../../lib/model/progression/progression';
+import { entriesOf } from '../../lib/model/sets';
+import { useData } from '../../lib/state/data';
+import { createSet } from '../../lib/state/setActions';
+import { layout, space } from '../../lib/theme';
+import { counted, dotted, someOf } from '../../lib/wording';
+
+export function SetList({ onOpen }: { onOpen: (id: string) => void }): ReactElement {
+  const { sets, listings } = useData(useShallow(({ sets, listings }) => ({ sets, listings })));
+  return (
+    <>
+      {sets.length === 0 ? (
+        <Page>
+          <Notice
+            title="No sets yet"
+            detail="A set is songs in your own order, to play through from the stand or print as one."
+          />
+        </Page>
+      ) : (
+        <FlatList
+          data={[...sets].reverse()}
+          renderItem={({ item }) => {
+            const songs = entriesOf(item, listings).map(({ listing }) => listing);
+            return (
+              <ActionRow
+                label={item.name}
+                detail={dotted(counted(songs.length, 'song'), someOf(songs))}
+                icon="right"
+                onPress={() => onOpen(item.id)}
+              />
+            );
+          }}
+          contentContainerStyle={{ paddingHorizontal: space.l }}
+        />
+      )}
+      <Toast />
+      <Footer>
+        <Button
+          label="New set"
+          icon="plus"
+          variant="filled"
+          onPress={() => onOpen(createSet(UNTITLED))}
+          style={layout.fill}
+        />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,152 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DragList } from '../../components/DragList';
+import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
+import { escaped, type PaperSettings } from '../../components/paper/page';
+import { ShareForm } from '../../components/paper/ShareForm';
+import { songArticle } from '../../components/paper/songPage';
+import { Footer } from '../../components/Screen';
+import { Sheets, useSheets } from '../../components/Sheets';
+import { TitleField } from '../../components/TitleField';
+import { Toast } from '../../components/Toast';
+import { UndoBar } from '../../components/UndoBar';
+import type { Tuning } from '../../lib/model/schema';
+import { entriesOf, type SetEntry } from '../../lib/model/sets';
+import { mapSongs, useData } from '../../lib/state/data';
+import {
+  addToSet,
+  deleteSet,
+  moveInSet,
+  removeFromSet,
+  renameSet,
+} from '../../lib/state/setActions';
+import { layout } from '../../lib/theme';
+import type { ProgressionScreen } from '../../navigation/routes';
+import { AddSongs } from './AddSongs';
+import { SET_ROW_HEIGHT, SetRow } from './SetRow';
+
+export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): ReactElement | null {
+  const { id } = route.params;
+  const set = useData(({ sets }) => sets.find((other) => other.id === id));
+  const listings = useData((data) => data.listings);
+  const sheet = useSheets<'add' | 'share'>();
+  const [isAsking, setIsAsking] = useState(false);
+  const [removed, setRemoved] = useState<SetEntry | null>(null);
+  const isGone = !set;
+  useEffect(() => {
+    if (isGone) navigation.popToTop();
+  }, [isGone, navigation]);
+  if (!set) return null;
+
+  const entries = entriesOf(set, listings);
+  const play = (index: number): void => navigation.navigate('Stand', { setId: id, index });
+  function move(from: number, to: number): void {
+    if (from === to || !entries[to]) return;
+    moveInSet(id, entries[from].slot, entries[to].slot);
+    setRemoved(null);
+  }
+  function remove(entry: SetEntry): void {
+    removeFromSet(id, entry.slot);
+    setRemoved(entry);
+  }
+  function putBack({ listing, slot }: SetEntry): void {
+    addToSet(id, listing.id, slot);
+    setRemoved(null);
+  }
+  const articles = (settings: PaperSettings, tunings: Tuning[]): Promise<string[]> =>
+    mapSongs(
+      entries.map(({ listing }) => listing),
+      (song, { name }) =>
+        song
+          ? songArticle(song, settings, tunings)
+          : `<h1>${escaped(name)}</h1>This song could not be read.`,
+    );
+
+  return (
+    <View style={layout.column}>
+      <Header
+        onBack={navigation.goBack}
+        actions={
+          <>
+            <IconButton
+              label="Print or share"
+              icon="share"
+              disabled={entries.length === 0}
+              onPress={() => sheet.open('share')}
+            />
+            <IconButton
+              label="Delete the set"
+              icon="trash"
+              tone="muted"
+              onPress={() => setIsAsking(true)}
+            />
+          </>
+        }
+      >
+        <TitleField label="Set name" name={set.name} onRename={(name) => renameSet(id, name)} />
+      </Header>
+      {entries.length === 0 ? (
+        <Notice title="No songs yet" detail="Add some, then hold one and drag it into place." />
+      ) : (
+        <DragList
+          isVertical
+          items={entries}
+          itemSize={SET_ROW_HEIGHT}
+          focusIndex={-1}
+          onMove={move}
+          renderItem={(entry, index, isDragged) => (
+            <SetRow
+              listing={entry.listing}
+              {...{ index, isDragged }}
+              onOpen={() => play(index)}
+              onMove={(to) => move(index, to)}
+              onRemove={() => remove(entry)}
+            />
+          )}
+        />
+      )}
+      <Toast />
+      {removed && (
+        <UndoBar
+          message={`Took out ${removed.listing.name}`}
+          undoLabel={`Undo taking out ${removed.listing.name}`}
+          onUndo={() => putBack(removed)}
+        />
+      )}
+      <Footer>
+        <Button
+          label="Add songs"
+          icon="plus"
+          onPress={() => sheet.open('add')}
+          style={layout.fill}
+        />
+        <Button
+          label="Stand"
+          icon="stand"
+          variant="filled"
+          disabled={entries.length === 0}
+          onPress={() => play(0)}
+          style={layout.fill}
+        />
+      </Footer>
+      <Sheets
+        state={sheet}
+        sheets={{
+          add: ['Add songs', <AddSongs set={set} />],
+          share: ['Print or share', <ShareForm name={set.name} articles={articles} hasWords />],
+        }}
+      />
+      <ConfirmSheet
+        title={`Delete ${set.name}?`}
+        message="Its songs stay."
+        action="Delete set"
+        visible={isAsking}
+        onConfirm={() => deleteSet(id)}
+        onClose={() => setIsAsking(false)}
+      />
+    </View>
+  );
+}

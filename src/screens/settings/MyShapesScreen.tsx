@@ -1,0 +1,131 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button, IconButton } from '../../components/Button';
+import { CHORD_BOX, ChordBox } from '../../components/fretboard/ChordBox';
+import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
+import { boxHtml, escaped, type PaperSettings } from '../../components/paper/page';
+import { ShareForm } from '../../components/paper/ShareForm';
+import { Footer } from '../../components/Screen';
+import { Sheets, useSheets } from '../../components/Sheets';
+import { Text } from '../../components/Text';
+import { Toast } from '../../components/Toast';
+import { Touchable } from '../../components/Touchable';
+import { UndoBar } from '../../components/UndoBar';
+import { useSize } from '../../components/useSize';
+import { strum } from '../../lib/audio/phrases';
+import { playPhrase } from '../../lib/audio/player';
+import type { Star } from '../../lib/model/schema';
+import { spellTuning } from '../../lib/model/tunings';
+import { formatShape, isSameTuning, soundingPitches } from '../../lib/music';
+import { currentTuning, useData, useSetting } from '../../lib/state/data';
+import { addStar, removeStar } from '../../lib/state/stars';
+import { layout, space } from '../../lib/theme';
+import { dotted } from '../../lib/wording';
+import type { RootScreen } from '../../navigation/routes';
+
+/** The starred shapes of the tuning in use, in order of their names. */
+export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactElement {
+  const stars = useData((data) => data.stars);
+  const tuning = useData(currentTuning);
+  const strumMs = useSetting('strumMs');
+  const [measured, onLayout] = useSize();
+  const [removed, setRemoved] = useState<Star | null>(null);
+  const sheet = useSheets<'share'>();
+  const shown = useMemo(
+    () =>
+      stars
+        .filter(({ pitches }) => isSameTuning(pitches, tuning.pitches))
+        .sort((one, other) => one.chordName.localeCompare(other.chordName)),
+    [stars, tuning],
+  );
+  const others = stars.length - shown.length;
+  const columns = Math.floor(((measured?.width ?? 0) - 2 * space.l) / CHORD_BOX.width);
+
+  function remove(star: Star): void {
+    removeStar(star);
+    setRemoved(star);
+  }
+  function putBack(star: Star): void {
+    addStar(star);
+    setRemoved(null);
+  }
+  const articles = (settings: PaperSettings): string[] => [
+    `<h1>My shapes</h1><p>${escaped(`Tuning: ${spellTuning(tuning.pitches)}`)}</p>${shown.map(({ chordName, voicing }) => boxHtml(chordName, '', voicing, settings)).join('')}`,
+  ];
+
+  return (
+    <SafeAreaView edges={['bottom']} onLayout={onLayout} style={layout.column}>
+      <Header title="My shapes" onBack={navigation.goBack} />
+      <Text variant="caption" tone="muted" style={styles.inset}>
+        {dotted(
+          tuning.name,
+          shown.length > 0 && 'tap one to hear it',
+          others > 0 && `${others} more in other tunings`,
+        )}
+      </Text>
+      {shown.length === 0 || columns < 1 ? (
+        <Notice
+          title="No shapes yet"
+          detail="Star one in Chords, in a song or in Identify, and it leads from then on."
+        />
+      ) : (
+        <FlatList
+          key={columns}
+          data={shown}
+          numColumns={columns}
+          renderItem={({ item: star }) => (
+            <View style={[styles.star, { width: `${100 / columns}%` }]}>
+              <Touchable
+                testID="my-shape"
+                aria-label={`Play ${star.chordName}, ${formatShape(star.voicing.frets)}`}
+                repeats
+                onPress={() =>
+                  playPhrase(strum(soundingPitches(star.voicing.frets, star.pitches), strumMs))
+                }
+              >
+                <ChordBox name={star.chordName} voicing={star.voicing} />
+              </Touchable>
+              <IconButton
+                label={`Unstar ${star.chordName}`}
+                icon="starred"
+                tone="accent"
+                onPress={() => remove(star)}
+              />
+            </View>
+          )}
+          initialNumToRender={5}
+          windowSize={3}
+          contentContainerStyle={styles.inset}
+        />
+      )}
+      <Toast />
+      {removed && (
+        <UndoBar
+          message={`Unstarred ${removed.chordName}`}
+          undoLabel={`Undo unstarring ${removed.chordName}`}
+          onUndo={() => putBack(removed)}
+        />
+      )}
+      <Footer>
+        <Button
+          label="Print or share"
+          icon="share"
+          disabled={shown.length === 0}
+          onPress={() => sheet.open('share')}
+          style={layout.fill}
+        />
+      </Footer>
+      <Sheets
+        state={sheet}
+        sheets={{ share: ['Print or share', <ShareForm name="My shapes" articles={articles} />] }}
+      />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: space.l },
+  star: { alignItems: 'center', paddingTop: space.s },
+});

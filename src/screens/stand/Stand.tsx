@@ -1,0 +1,184 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { Header } from '../../components/Header';
+import { StepperRow, SwitchRow } from '../../components/Row';
+import { Sheets, useSheets } from '../../components/Sheets';
+import { PlayingLine } from '../../components/song/PlayingLine';
+import { Text } from '../../components/Text';
+import { Toast } from '../../components/Toast';
+import { stopPlayback } from '../../lib/audio/player';
+import { capoLabel } from '../../lib/model/capo';
+import { changeSong } from '../../lib/model/progression/edit';
+import { RANGES } from '../../lib/model/ranges';
+import type { Listing, Progression } from '../../lib/model/schema';
+import { tuningLabel } from '../../lib/model/tunings';
+import { hasWords, isSameTuning } from '../../lib/music';
+import { useData } from '../../lib/state/data';
+import { playThrough, useSession } from '../../lib/state/session';
+import { changeSettings } from '../../lib/state/settingsActions';
+import { editSong } from '../../lib/state/songEdits';
+import { layout, space, themedStyles, TIGHT_TEXT_SCALE } from '../../lib/theme';
+import { capitalised, dotted } from '../../lib/wording';
+import { StandPages } from './StandPages';
+
+type Props = {
+  listing: Listing;
+  /** Missing until it has been read. */
+  song: Progression | undefined;
+  next: Listing | undefined;
+  /** In its set: "2 of 4". */
+  place?: string;
+  onNext: () => void;
+  onPrevious?: () => void;
+  onBack: () => void;
+};
+
+/** The song alone, to play from. Nothing here can change its chords, shapes or words. */
+export function Stand({
+  listing,
+  song,
+  next,
+  place,
+  onNext,
+  onPrevious,
+  onBack,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const tunings = useData((data) => data.tunings);
+  const isPlaying = useSession(({ showing }) => !!showing);
+  const [scrolling, setScrolling] = useState<string | null>(null);
+  const sheet = useSheets<'view'>();
+  const key = `${place} ${listing.id}`;
+  const isScrolling = scrolling === key && !isPlaying;
+  const stopScrolling = useCallback(() => setScrolling(null), []);
+
+  function play(): void {
+    stopScrolling();
+    playThrough();
+  }
+  const change = next && [
+    next.capo !== 0 || listing.capo !== 0 ? capoLabel(next.capo) : '',
+    isSameTuning(next.pitches, listing.pitches) ? '' : tuningLabel(next, tunings),
+  ];
+  const ending = (
+    <View style={styles.ending}>
+      {next && (
+        <Button
+          label={[`Next: ${next.name}`, ...change!].filter(Boolean).join(', ')}
+          variant="active"
+          onPress={onNext}
+        />
+      )}
+      {!next && place && (
+        <Text tone="muted" style={layout.centred}>
+          End of the set
+        </Text>
+      )}
+    </View>
+  );
+  const text = { numberOfLines: 1, maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
+
+  return (
+    <View style={layout.fill}>
+      <Header
+        onBack={onBack}
+        actions={
+          <Button
+            label="View"
+            aria-label="View and speed"
+            variant="plain"
+            onPress={() => sheet.open('view')}
+          />
+        }
+      >
+        <Text role="heading" variant="action" {...text}>
+          {listing.name}
+        </Text>
+        <Text variant="action" tone="capo" {...text}>
+          {dotted(capitalised(capoLabel(listing.capo)), tuningLabel(listing, tunings), place)}
+        </Text>
+      </Header>
+      <View testID="stand" style={layout.fill}>
+        {song ? (
+          <StandPages key={key} {...{ song, isScrolling, ending }} onScrolledOut={stopScrolling} />
+        ) : (
+          ending
+        )}
+      </View>
+      <Toast />
+      <View style={styles.controls}>
+        {onPrevious && !isPlaying && (
+          <IconButton label="Previous song" icon="left" onPress={onPrevious} />
+        )}
+        {song && isPlaying ? (
+          <PlayingLine song={song} />
+        ) : (
+          <Button
+            label={isScrolling ? 'Pause' : 'Scroll'}
+            icon="scroll"
+            variant={isScrolling ? 'active' : 'outlined'}
+            isTight
+            onPress={() => setScrolling(isScrolling ? null : key)}
+          />
+        )}
+        <Button
+          label={isPlaying ? 'Stop' : 'Play'}
+          icon={isPlaying ? 'stop' : 'play'}
+          isTight={!isPlaying}
+          style={styles.play}
+          onPress={isPlaying ? stopPlayback : play}
+        />
+        {next && !isPlaying && <IconButton label="Next song" icon="right" onPress={onNext} />}
+      </View>
+      <Sheets
+        state={sheet}
+        sheets={{ view: ['View and speed', song && <ViewForm song={song} />] }}
+      />
+    </View>
+  );
+}
+
+function ViewForm({ song }: { song: Progression }): ReactElement {
+  const { standTextSize, showsWords } = useData((data) => data.settings);
+  return (
+    <ScrollView>
+      <StepperRow
+        label="Text size"
+        value={standTextSize}
+        range={RANGES.standTextSize}
+        onChange={(points) => changeSettings({ standTextSize: points })}
+      />
+      <StepperRow
+        label="Scroll speed"
+        detail="Saved with the song"
+        value={song.scrollSpeed}
+        range={RANGES.scrollSpeed}
+        onChange={(scrollSpeed) => editSong(song.id, changeSong({ scrollSpeed }), 'scroll')}
+      />
+      {hasWords(song.steps) && (
+        <SwitchRow
+          label="Words"
+          value={showsWords}
+          onChange={(isOn) => changeSettings({ showsWords: isOn })}
+        />
+      )}
+      <Text variant="caption" tone="muted" style={{ paddingTop: space.s }}>
+        Tap a chord for its box. Tap anywhere else to turn the page, or near the top to turn back.
+      </Text>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((color) => ({
+  ending: { padding: space.l },
+  play: { minWidth: 96 },
+  controls: {
+    ...layout.row,
+    gap: 6,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.s,
+    borderTopWidth: 1,
+    borderColor: color.divider,
+  },
+}));
