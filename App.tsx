@@ -7,22 +7,25 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { LeftHanded } from './src/components/fretboard/orientation';
 import { Shield } from './src/components/Shield';
 import { showTheme } from './src/lib/appearance';
+import { workOffline } from './src/lib/browser';
 import { forgetSharedFiles } from './src/lib/files';
 import { openData, useData, useSetting } from './src/lib/state/data';
 import { resetScreens } from './src/lib/state/settingsActions';
 import { DARK, LIGHT, size, Theme, themedStyles, useColors } from './src/lib/theme';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
-const STORAGE_FAULTS = {
+const STORAGE_FAULTS: Record<string, string | undefined> = {
   unreadable:
     "Your saved data couldn't be opened, so changes won't be kept. Restart the app to try again.",
+  inUse:
+    "The app is open in another tab or window, which has your saved data, so changes here won't be kept. Close that one and reload, or close this one.",
   newer:
     "Your saved data is from a newer version, so changes won't be kept. Update the app to open it.",
 };
 
 function Window(): ReactElement {
   const styles = useStyles();
-  const status = useData((data) => data.status);
+  const fault = useData(({ status }) => STORAGE_FAULTS[status]);
   const isUnsaved = useData((data) => data.isUnsaved);
   const choice = useData((data) => data.settings.theme);
   const isDark = useColors() === DARK;
@@ -33,9 +36,7 @@ function Window(): ReactElement {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <KeyboardAvoidingView behavior="padding" style={styles.app}>
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.window}>
-          {(status === 'unreadable' || status === 'newer') && (
-            <Banner message={STORAGE_FAULTS[status]} />
-          )}
+          {fault && <Banner message={fault} />}
           {isUnsaved && <Banner message="Couldn't save your last change. Trying again…" />}
           <ErrorBoundary onReset={resetScreens}>
             <RootNavigator />
@@ -54,6 +55,7 @@ export function App(): ReactElement {
   const system = useColorScheme();
   useEffect(() => {
     void openData();
+    workOffline();
     // The cache is also the system's to clear, so a failure loses nothing.
     forgetSharedFiles().catch(() => {});
   }, []);

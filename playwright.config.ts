@@ -12,6 +12,6 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
-  use: { baseURL: ORIGIN, actionTimeout: 15_000, launchOptions, ...phone },
+  use: { baseURL: ORIGIN, actionTimeout: 15_000, launchOptions, serviceWorkers: 'block', ...phone },
   webServer: { command: `sirv dist/web --host 127.0.0.1 --port ${PORT} --quiet`, url: ORIGIN },
 });

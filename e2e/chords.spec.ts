@@ -40,7 +40,7 @@ test('check 2: Cmaj7 draws only its tones, over a ghost map up to fret 15', asyn
   expect(await app.dotLabels()).toEqual(['C', 'E', 'G', 'B', 'E']);
   expect(await ghostsOnStrip(app, 'ghost-root')).toEqual(placesOf([0]));
   expect(await ghostsOnStrip(app, 'ghost-tones')).toEqual(placesOf([4, 7, 11]));
-  await app.toggle('Ghost map').tap();
+  await app.toggle('ghost map').tap();
   await expect(app.part('ghost-tones')).toHaveCount(0);
 });
 
@@ -151,4 +151,49 @@ test('Relax filters says first when it will change a saved setting', async ({ ap
   await app.closeSheet();
   await app.type('C7b9#9#11/G');
   await expect(app.page.getByText('Relaxing also sets your saved')).toBeVisible();
+});
+
+test('frets can be typed, and the picker stays a tap away', async ({ app }) => {
+  await app.type('x54030');
+  expect(await app.frets()).toEqual([null, 5, 4, 0, 3, 0]);
+  await expect(app.caption()).toContainText(/D\S+ · x54030/);
+  await app.tap('Pick a chord');
+  await app.option(/^Root A$/).tap();
+  await app.tap('Am7');
+  await expect(app.field('Chord name')).toHaveValue('Am7');
+});
+
+test('filters still act after a tap on the board, and a family can be seen and cleared', async ({
+  app,
+}) => {
+  await app.type('C');
+  await app.tap('String 1, fret 3');
+  await app.tap('Filter');
+  await app.tap('Increase Lowest fret', 7);
+  await app.closeSheet();
+  expect(await app.frets()).toEqual([8, 10, 10, 9, 8, 8]);
+  await app.caption().tap();
+  await app.option('Triads').tap();
+  await app.closeSheet();
+  await app.type('G7alt');
+  await expect(app.page.getByText('Triads: none here')).toBeVisible();
+  await app.caption().tap();
+  await expect(app.option('Shells')).toHaveCount(0);
+});
+
+test("an edited shape keeps its chord's spelling, and its new name is the large one", async ({
+  app,
+}) => {
+  await app.type('G#7');
+  await app.tap('String 4, fret 6');
+  await expect(app.field('Chord name')).toHaveValue('G#');
+  expect(await app.dotLabels()).toContain('G#');
+});
+
+test('the grid opens at the shape on the board', async ({ app }) => {
+  await app.type('Am7');
+  await app.tap('Next voicing', 30);
+  const frets = (await app.caption().textContent()).split(' · ')[1];
+  await app.caption().tap();
+  await expect(app.starting(`${frets},`)).toBeInViewport({ ratio: 0.9 });
 });

@@ -67,11 +67,12 @@ test('turning keeps the place in a long song, the playback and typed text', asyn
   page,
 }) => {
   await app.pasteSong(`Tempo: 200\n${sheetOf(300)}`);
+  await app.tap('Show bars');
   await app.part('chart').evaluate((chart) => (chart.scrollTop = 2000));
   await expect(app.text('Verse 8')).toBeVisible();
   await app.part('chart-row').filter({ hasText: 'Verse 8' }).getByRole('button').first().tap();
   await listen(page);
-  await app.tap('Play from bar 169');
+  await app.tap('Play from here');
   const playing = page.getByRole('button', { name: /playing$/ });
   for (const size of [SIDEWAYS, UPRIGHT, SIDEWAYS]) {
     await page.setViewportSize(size);
@@ -82,10 +83,11 @@ test('turning keeps the place in a long song, the playback and typed text', asyn
   await expect(page.getByRole('button', { name: /selected$/ })).toBeInViewport();
   await expect(app.button('Play from bar 169')).toBeVisible();
   const lateness = await page.evaluate(() =>
-    window.sources.map(({ when }) => (when - window.sources[0].when + 0.001) % 1.2),
+    window.sources.map(({ when }) => (when - window.sources[0].when + 0.05) % 1.2),
   );
-  expect(Math.max(...lateness)).toBeLessThan(0.16);
+  expect(Math.max(...lateness)).toBeLessThan(0.11);
 
+  await app.option('Voicing').tap();
   await app.tap('Add chords');
   await app.field('Chords to add').fill('Am F');
   await page.setViewportSize(UPRIGHT);
@@ -99,7 +101,7 @@ test('sideways, the field and its keys fit above a keyboard', async ({ app, page
   for (const part of [app.field('Chords to add'), app.button('Add'), app.button('Type C')])
     await expect(part).toBeInViewport({ ratio: 1 });
   await app.tap('Stop typing');
-  await app.tap('Edit as text');
+  await app.inMenu('Edit as text');
   await expect(app.button('Apply')).toBeInViewport({ ratio: 1 });
   expect((await app.field('Chart as text').boundingBox()).height).toBeGreaterThan(100);
 });

@@ -27,14 +27,14 @@ test('check 7: Optimize smooths C Am F G, and the Transition view lists held and
   expect(before).toEqual(['1. C, x32010', '2. Am, x02210', '3. F, 133211', '4. G, 320003']);
   await app.part('card').first().tap();
   await app.option('Transition').tap();
-  await expect(app.text('2 held, 1 moved')).toBeVisible();
+  await expect(app.text('C to Am · 2 held, 1 moved')).toBeVisible();
   await expect(app.text('Hold fingers 1, 2 · Move finger 3')).toBeVisible();
   for (const mark of ['held-1', 'held-2', 'left-3', 'arrived-3', 'arrows'])
     await expect(app.part(mark)).toBeVisible();
 
   await app.optimize();
   expect(movement(await app.cards())).toBeLessThanOrEqual(movement(before));
-  await expect(app.page.getByText(/^\d held, \d moved/)).toBeVisible();
+  await expect(app.page.getByText(/ · \d held, \d moved/)).toBeVisible();
   await app.tap('Optimize voicings');
   await expect(app.page.getByText('Nothing changed')).toBeVisible();
 });
@@ -66,7 +66,7 @@ test('cards can be dragged into order and removed, and it is all saved', async (
   await app.drag(app.part('card').last(), -90, HOLD_MS);
   await expect.poll(() => names(app)).toEqual(['Am', 'F', 'G', 'C']);
   await app.part('card').nth(1).tap();
-  await app.tap('Remove F');
+  await app.forStep('Remove');
   await app.relaunch();
   await app.openProgression('Song');
   expect(await names(app)).toEqual(['Am', 'G', 'C']);
@@ -76,6 +76,7 @@ test('shapes far apart both stay in view, and mirror for the left hand', async (
   await app.createProgression('Song', ['C', 'C']);
   while (Math.max(...(await app.frets())) < 12) await app.tap('Next voicing');
   await app.option('Transition').tap();
+  await app.tap('Previous change');
   const marks = [app.part('left-1'), app.part('arrived-1'), app.part('arrows')];
   for (const mark of marks) await expect(mark).toBeInViewport({ ratio: 0.999 });
   const right = await Promise.all(marks.map(centreOf));
@@ -92,8 +93,9 @@ test('a chord with no voicing stays, marked, and the Transition view bridges it'
   await app.createProgression('Song', ['C', 'C13b9#9#11b5#5', 'Am']);
   await app.optimize();
   await expect(app.text('No voicing')).toBeVisible();
+  await app.part('card').first().tap();
   await app.option('Transition').tap();
-  await expect(app.text('C to Am')).toBeVisible();
+  await expect(app.page.getByText(/^C to Am · /)).toBeVisible();
 });
 
 test('a bad name or a 1,001st chord is refused, and the text is kept', async ({ app }) => {
@@ -140,18 +142,19 @@ test('in a long song a swipe scrolls, and a drag lands where it was dropped', as
   await card('2. B').tap();
   for (const from of ['4. D', '7. G', '10. Cm']) await app.drag(card(from), -270);
   await expect(card('11. Dm')).toBeInViewport();
-  await expect(app.button('Remove B')).toBeVisible();
+  await expect(app.button('More for B')).toBeVisible();
   await app.drag(card('11. Dm'), 90, HOLD_MS);
   await expect(card('12. Dm')).toBeVisible();
   await expect(card('11. Em')).toBeVisible();
   await app.drag(card('11. Em'), 150);
-  await expect(app.button('Remove Dm')).toBeVisible();
+  await expect(app.button('More for Dm')).toBeVisible();
 });
 
-test('a double tap on the bin removes one chord, and Undo puts it back', async ({ app }) => {
+test('a double tap on Remove removes one chord, and Undo puts it back', async ({ app }) => {
   await app.createProgression('Song', ['C', 'Am', 'F']);
   await app.part('card').nth(1).tap();
-  await app.doubleTap(app.button('Remove Am'));
+  await app.tap('More for Am');
+  await app.doubleTap(app.button('Remove'));
   expect(await names(app)).toEqual(['C', 'F']);
   await app.tap('Undo');
   expect(await names(app)).toEqual(['C', 'Am', 'F']);
@@ -171,6 +174,7 @@ test('typed chords are not thrown away without a question', async ({ app }) => {
 
 test('a barre that must go is drawn and named', async ({ app }) => {
   await app.createProgression('Song', ['F', 'C']);
+  await app.part('card').first().tap();
   await app.option('Transition').tap();
   await expect(app.page.getByText('Release the barre of finger 1')).toBeVisible();
   const height = async (mark) => (await app.part(mark).boundingBox()).height;

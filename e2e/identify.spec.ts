@@ -8,6 +8,8 @@ test('check 9: x-0-2-2-1-0 is Am, and opens in Chords', async ({ app }) => {
   await app.tapShape('x-0-2-2-1-0');
   await expect(app.part('match').first()).toHaveText('Am');
   await expect(app.option('Am 1 b3 5')).toBeVisible();
+  await expect(app.text('missing G')).toHaveCount(0);
+  await app.starting('Show \\d near names').tap();
   await expect(app.text('missing G')).toBeVisible();
   await app.tap('Open in Chords');
   await expect(app.field('Chord name')).toHaveValue('Am');
@@ -69,4 +71,10 @@ test('it uses the default labels, and Clear all data empties it', async ({ app }
     await app.tap('Delete everything');
   });
   await expect(app.text('Add more notes')).toBeVisible();
+});
+
+test('one tap opens the strings that were not touched', async ({ app }) => {
+  await app.tapShape('x-2-2-x-x-x');
+  await app.tap('Open the rest of the strings');
+  await expect(app.part('match').first()).toHaveText('Em');
 });

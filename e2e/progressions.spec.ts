@@ -148,6 +148,8 @@ test('a progression outlives its tuning, and can be re-voiced for the current on
   expect(await app.cards()).toEqual(['1. D, 000232, pinned']);
   expect((await app.dotLabels())[0]).toBe('D');
   await app.tap('Re-voice for current tuning');
+  await expect(app.page.getByText('This unpins 1 chord')).toBeVisible();
+  await app.tap('Re-voice');
   await expect.poll(app.cards).toEqual(['1. D, xx0232']);
   await expect(app.button('Re-voice for current tuning')).toHaveCount(0);
 });
@@ -158,7 +160,7 @@ test('the list shows first chords, tuning and capo, and can search and duplicate
   await saveSongs(app, 'One');
   await app.pasteSong('Title: Café\nCapo 2\nEm C Em D');
   await app.tap('Back');
-  await expect(app.row('Café')).toContainText(/Em\s+C\s+D.*4 chords · Standard, capo 2/);
+  await expect(app.row('Café')).toContainText(/Em\s+C\s+D.*4 chords · Key \S+ · Standard, capo 2/);
   await app.tap('Duplicate Café');
   await app.field('Search').fill('cafe');
   await expect(app.row(/./)).toHaveText([/^Café copy/, /^Café/]);
@@ -167,4 +169,11 @@ test('the list shows first chords, tuning and capo, and can search and duplicate
   await app.relaunch();
   await app.openProgression('Café copy', 'Chart');
   expect(await app.chart()).toEqual(['Em', 'C', 'Em', 'D']);
+});
+
+test('the empty list offers an example, with words', async ({ app }) => {
+  await app.tab('Progressions');
+  await app.tap('Try an example song');
+  await expect(app.button('Show bars')).toBeVisible();
+  expect((await app.chart()).length).toBeGreaterThan(7);
 });

@@ -116,7 +116,7 @@ test('a second tab, which cannot open the database, runs in memory under a banne
   await app.createProgression('Kept', ['C']);
   const second = new App(await context.newPage());
   await second.launch();
-  await expect(second.page.getByText("couldn't be opened")).toBeVisible();
+  await expect(second.page.getByText('open in another tab')).toBeVisible();
   await second.createProgression('Not kept', ['G']);
   expect(await second.cards()).toEqual(['1. G, 320003']);
   await second.page.close();

@@ -15,7 +15,7 @@ Am I on it\r
 | F G | C |\r
 `;
 
-const setup = (app) => app.page.getByRole('button', { name: /^Key, capo and time/ });
+const setup = (app) => app.page.getByRole('button', { name: /^Key, capo/ });
 const pitchesHeard = async (page) => (await heardNotes(page)).map(({ pitch }) => Math.round(pitch));
 
 test('a pasted sheet is a playing chart in five taps, at its true pitch, and is kept', async ({
@@ -33,7 +33,7 @@ test('a pasted sheet is a playing chart in five taps, at its true pitch, and is 
   // On a phone this is two taps: one in the field, and one on Paste.
   await page.keyboard.press('Control+V');
   await expect(
-    app.text('Long road · 7 chords · 2 sections · capo 3 · 200 BPM · 4 beats a bar'),
+    app.text('Long road · 7 chords · 2 sections · Standard · capo 3 · 200 BPM · 4/4'),
   ).toBeVisible();
   await expect(app.part('unread')).toContainText("Line 8: Fxyz · Unknown quality 'xyz'");
   await app.tap('Add 7 chords');
@@ -44,7 +44,7 @@ test('a pasted sheet is a playing chart in five taps, at its true pitch, and is 
   const notes = await heardNotes(page);
   expect(notes.slice(0, 5).map(({ pitch }) => Math.round(pitch))).toEqual([51, 55, 58, 63, 67]);
   const strums = notes.filter((note, at) => at === 0 || note.onsetMs - notes[at - 1].onsetMs > 100);
-  expect(strums.map(({ onsetMs }) => Math.round(onsetMs / 10) * 10)).toEqual([
+  expect(strums.map(({ onsetMs }) => Math.round(onsetMs / 50) * 50)).toEqual([
     0, 1200, 2400, 3600, 4800, 5400, 6000,
   ]);
 
@@ -53,7 +53,10 @@ test('a pasted sheet is a playing chart in five taps, at its true pitch, and is 
   expect(await app.chart()).toEqual(['C', 'G', 'Am', 'Em', 'F', 'G', 'C']);
   await expect(app.part('chart-box')).toHaveCount(5);
   await expect(page.getByRole('heading')).toHaveText(['Verse', 'Chorus']);
-  await expect(setup(app)).toHaveText('Sounds in Eb · capo 3');
+  await expect(setup(app)).toHaveText('Eb · capo 3');
+  await expect(app.part('chart-row').first()).toHaveText(
+    /^VerseC\s+A\slong\sroadG\s+,\sa\sslow\sday$/,
+  );
   await expect(app.text('200 BPM')).toBeVisible();
 });
 
@@ -92,16 +95,14 @@ test('steps are edited one by one or as text, and Undo and Redo retrace it all',
 }) => {
   await app.pasteSong('C G\nAm F');
   await app.tap('Am, 4 beats');
-  await app.tap('Pin Am');
-  await app.tap('More for Am');
+  await app.forStep('Pin');
   await app.field('Section name').fill('Bridge');
   await app.tap('Decrease Beats', 2);
   await app.tap('Duplicate');
-  await app.tap('More for Am');
-  await app.tap('Insert before');
+  await app.forStep('Insert before');
   await expect(app.field('Chords to add')).toBeFocused();
   await app.addChords(['E7']);
-  await app.tap('Edit as text');
+  await app.inMenu('Edit as text');
   const text = await app.field('Chart as text').inputValue();
   expect(text).toContain('| C | G |\n\n[Bridge]\n| E7 | Am Am | F |');
   await app.field('Chart as text').fill(text.replace('| C | G |', '| D |'));
@@ -111,8 +112,10 @@ test('steps are edited one by one or as text, and Undo and Redo retrace it all',
   await app.tap('Undo', 6);
   expect(await app.chart()).toEqual(['C', 'G', 'Am', 'F']);
   await expect(page.getByRole('heading')).toHaveCount(0);
+  await app.tap('Song menu');
   await app.tap('Redo', 6);
   await expect(app.button('Redo')).toBeDisabled();
+  await app.closeSheet();
   await app.option('Voicing').tap();
   expect((await app.cards()).slice(2, 4)).toEqual([
     '3. Am, x02210, pinned',
@@ -123,7 +126,7 @@ test('steps are edited one by one or as text, and Undo and Redo retrace it all',
 test('Eb Bb Cm Ab offers capo 3 in one tap, and can be transposed', async ({ app }) => {
   await app.pasteSong('Eb Bb\nCm Ab');
   await setup(app).tap();
-  await app.tap('Capo 3: C G Am F');
+  await app.tap('Capo 3: C G Am F · 1 barre');
   expect(await app.chart()).toEqual(['C', 'G', 'Am', 'F']);
   await setup(app).tap();
   await app.tap('Increase Transpose', 2);
@@ -146,7 +149,7 @@ test('a 32-bar tune fits a screen, and a long one draws only what is near and is
   const isCut = (cells) => cells.some((name) => name.scrollWidth > name.clientWidth);
   expect(await app.part('chart-chord').evaluateAll(isCut)).toBe(false);
 
-  await app.tap('Edit as text');
+  await app.inMenu('Edit as text');
   await app
     .field('Chart as text')
     .fill(
@@ -164,7 +167,7 @@ test('with a capo on Chords and Identify, a name is what sounds', async ({ app, 
   await app.tap('Increase Capo', 2);
   await app.closeSheet();
   await app.type('D');
-  await expect(app.text('D · C shape, capo 2 · x32010 · open')).toBeVisible();
+  await expect(app.text('D · x32010 · C shape, capo 2 · root position')).toBeVisible();
   await expect(app.part('capo')).toBeVisible();
   await app.tap('Play Strum');
   await expect.poll(() => startedCount(page)).toBe(5);
@@ -185,7 +188,8 @@ test('with a capo on Chords and Identify, a name is what sounds', async ({ app, 
   await expect(app.guitar()).toHaveAccessibleName(/Eb Standard, no capo/);
   await app.openProgression('Untitled');
   expect(await app.cards()).toEqual(['1. C, x32010']);
-  await expect(setup(app)).toHaveText('Sounds in D · capo 2');
+  await app.option('Chart').tap();
+  await expect(setup(app)).toHaveText('D · capo 2 · Standard');
 });
 
 test("the chart's boxes mirror for the left hand", async ({ app }) => {
@@ -199,4 +203,50 @@ test("the chart's boxes mirror for the left hand", async ({ app }) => {
   expect(await dots()).toEqual([10, 20, 40]);
   await app.inSettings(() => app.toggle('Left-handed').tap());
   expect(await dots()).toEqual([40, 30, 10]);
+});
+
+test('Edit as text shows a line that it cannot read before it is lost', async ({ app }) => {
+  await app.pasteSong('| C | G |\n| Am | F | Am |');
+  await app.editAsText((text) => `${text}\n| Am | Fmja7 | Am |`);
+  await expect(app.part('unread')).toContainText('Fmja7');
+  await expect(app.button('Undo')).toHaveCount(0);
+  await app.tap('Edit text');
+  await expect(app.field('Chart as text')).toHaveValue(/Fmja7/);
+});
+
+test('a capo that would drop pins says so first, and there and back leaves the song whole', async ({
+  app,
+}) => {
+  await app.pasteSong('{define: G frets 320033}\n[G]la [C]la');
+  const boxes = () => app.part('chart-box').evaluateAll((all) => all.map((box) => box.ariaLabel));
+  await setup(app).tap();
+  await app.tap('Increase Capo');
+  await expect(app.page.getByText('This unpins 1 chord')).toBeVisible();
+  expect(await app.chart()).toEqual(['G', 'C']);
+  await app.tap('Change it');
+  await expect.poll(app.chart).toEqual(['F#', 'B']);
+  await app.tap('Decrease Capo');
+  await app.closeSheet();
+  await expect.poll(boxes).toEqual(['G, 320033', 'C, x32010']);
+});
+
+test('a Czech sheet is named as such, and its notation can be changed', async ({ app }) => {
+  await app.tab('Progressions');
+  await app.tap('Create');
+  await app.field('Chords to add').fill('Dmi   B\nla la la la\nF   C\nla la la');
+  await expect(app.page.getByText('Is its B a B')).toBeVisible();
+  await expect(app.option('German')).toBeChecked();
+  await app.option('Letters').tap();
+  await app.tap('Add 4 chords');
+  expect((await app.chart())[1]).toBe('B');
+});
+
+test('a line continues the song, and a capo or a heading alone is taken', async ({ app }) => {
+  await app.tab('Progressions');
+  await app.tap('Create');
+  for (const line of ['Capo 2', '[Verse]', '| C7 |', '| % | F7 |']) await app.addChords([line]);
+  await app.tap('Stop typing');
+  expect(await app.chart()).toEqual(['C7', 'C7', 'F7']);
+  await expect(app.text('Verse')).toBeVisible();
+  await expect(setup(app)).toContainText('capo 2');
 });

@@ -46,7 +46,7 @@ test('strums are even and within 10 cents, from the lowest recording to the high
     await app.tap('Play Strum');
   }
   await expect
-    .poll(() => page.evaluate(() => new Set(window.sources.map(({ buffer }) => buffer)).size))
+    .poll(() => page.evaluate(() => new Set(window.sources.map(({ recording }) => recording)).size))
     .toBe(11);
   const cents = (await heardNotes(page)).map(
     ({ pitch }) => 100 * Math.abs(pitch - Math.round(pitch)),
@@ -110,10 +110,12 @@ test.describe('a progression', () => {
     app,
     page,
   }) => {
+    await app.starting('Practice').tap();
     await app.button('Increase Tempo').hover();
     await page.mouse.down();
     await expect(app.text('200 BPM')).toBeVisible({ timeout: 30_000 });
     await page.mouse.up();
+    await app.closeSheet();
     await app.tap('Play');
     for (const card of ['1. E5', '6. A5']) {
       await expect(
@@ -123,7 +125,7 @@ test.describe('a progression', () => {
     await expect(app.button('Play')).toBeVisible();
     expect(await wakeLocks(page)).toBe(0);
     const pitches = Array(3).fill([40, 47, 52, 45, 52, 57]).flat();
-    await expectHeard(page, pitches, (order) => Math.floor(order / 3) * 1200 + (order % 3) * 30);
+    await expectHeard(page, pitches, (order) => Math.floor(order / 3) * 1200 + (order % 3) * 9);
 
     await app.relaunch();
     await app.openProgression('Song');

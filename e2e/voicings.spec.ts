@@ -2,19 +2,17 @@ import { shape } from '../scripts/accuracy/cases';
 import { centreOf, expect, test } from './support/app';
 import { listen, startedCount } from './support/audio';
 
-const openGrid = (app) => app.page.getByRole('button', { name: /^Show all/ }).tap();
 const box = (app, frets) => app.page.getByRole('button', { name: new RegExp(`^${frets},`) });
-const caption = (app) => app.page.getByRole('button', { name: /^Show all/ });
 
 test('every top-string triad of G is on screen two taps after typing it', async ({ app }) => {
   await app.type('G');
+  await app.caption().tap();
   await expect(app.option('Shells')).toHaveCount(0);
   await app.option('Triads').tap();
-  await openGrid(app);
   for (const frets of ['xxx433', 'xxx787', 'x-x-x-12-12-10'])
     await expect(box(app, frets)).toBeInViewport({ ratio: 0.99 });
   await box(app, 'xxx787').tap();
-  await expect(caption(app)).toContainText('G · xxx787 · triad · 2nd inversion');
+  await expect(app.caption()).toContainText('G · xxx787 · triad, fret 7 · 2nd inversion');
 });
 
 test('an edited shape is renamed, fingered, and reaches a progression unchanged', async ({
@@ -22,11 +20,11 @@ test('an edited shape is renamed, fingered, and reaches a progression unchanged'
 }) => {
   await app.type('Cmaj7');
   await app.tap('String 2, fret 1');
-  await expect(caption(app)).toContainText('C · x32010');
+  await expect(app.caption()).toContainText('C · x32010');
   await app.tap('String 1, fret 7');
   await app.tap('String 3, fret 4');
   await app.tap('String 6, fret 7');
-  await expect(caption(app)).toContainText('too hard for one hand');
+  await expect(app.caption()).toContainText('too hard for one hand');
   await app.tap('String 6, fret 7');
   await app.tap('String 1, fret 7');
   await app.option('Fingers').tap();
@@ -42,10 +40,10 @@ test('an edited shape is renamed, fingered, and reaches a progression unchanged'
 test('a step is edited on its board, and chosen from the grid', async ({ app }) => {
   await app.createProgression('Song', ['A7']);
   await app.tap('String 3, fret 2');
-  expect(await app.cards()).toEqual(['1. A, x02220']);
+  expect(await app.cards()).toEqual(['1. A, x02220, pinned']);
   await app.tap('String 1, fret 3');
   expect(await app.cards()).toEqual(['1. A7, x02223, pinned']);
-  await openGrid(app);
+  await app.caption().tap();
   await app.option('Shells').tap();
   await box(app, '5x56xx').tap();
   await expect.poll(app.cards).toEqual(['1. A7, 5x56xx, pinned']);
@@ -65,7 +63,7 @@ test('an ambiguous name offers its readings', async ({ app }) => {
   await app.type('E9+');
   await expect(app.button('E9#5')).toBeVisible();
   await app.tap('E7#9');
-  await expect(caption(app)).toContainText('E7#9');
+  await expect(app.caption()).toContainText('E7#9');
 });
 
 test('one drag sets the fret range, with a string set and a bass, and Reset clears them', async ({
@@ -88,7 +86,9 @@ test('one drag sets the fret range, with a string set and a bass, and Reset clea
 test('ghosts carry the chosen labels, on open strings too', async ({ app }) => {
   await app.type('G5');
   await app.option('Degrees').tap();
+  await app.tap('Filter');
   await app.toggle('Label the ghosts').tap();
+  await app.closeSheet();
   const labels = app.board().getByTestId('ghost-label');
   expect(new Set(await labels.allTextContents())).toEqual(new Set(['1', '5']));
   expect((await centreOf(labels.first())).x).toBeLessThan((await centreOf(app.part('nut'))).x);

@@ -4,6 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="manifest.json" />
+    <link rel="apple-touch-icon" href="icon-192.png" />
     <style>
       html,
       body,
@@ -25,6 +27,24 @@
       }
       #root {
         display: flex;
+      }
+      #printed {
+        display: none;
+      }
+      @media print {
+        html:has(#printed),
+        body:has(#printed) {
+          height: auto;
+          overflow: visible;
+          color-scheme: light;
+          background: none;
+        }
+        body:has(#printed) > :not(#printed) {
+          display: none !important;
+        }
+        #printed {
+          display: block;
+        }
       }
     </style>
     <script>

@@ -13,12 +13,12 @@ export async function centreOf(locator) {
 
 /** The app as a player handles it: by touch and by the labels on screen. */
 export class App {
-  constructor(page) {
-    this.page = page;
+  constructor(page, address = '/') {
+    Object.assign(this, { page, address });
   }
 
   async launch() {
-    await this.page.goto('/');
+    await this.page.goto(this.address);
     await expect(this.field('Chord name')).toBeVisible();
   }
 
@@ -66,10 +66,31 @@ export class App {
     await this.starting(words).tap();
   }
 
+  async editAsText(change) {
+    await this.inMenu('Edit as text');
+    const field = this.field('Chart as text');
+    await field.fill(change(await field.inputValue()));
+    await this.tap('Apply');
+  }
+
+  /** Chooses these in the Practice sheet. */
+  async practise(...choices) {
+    await this.starting('Practice').tap();
+    for (const name of choices)
+      await this.option(new RegExp(`^${name}$`))
+        .or(this.toggle(name))
+        .tap();
+    await this.closeSheet();
+  }
+
+  caption = () => this.starting('Show all');
+
   /** Chooses from the sheet of the chord at hand. */
   async forStep(action) {
     await this.starting('More for').tap();
     await this.page.getByRole('dialog').getByRole('button', { name: action, exact: true }).tap();
+    if (!/^(Fingers|Simplify|Pin|Unpin|Star)/.test(action))
+      await expect(this.page.getByRole('dialog')).toHaveCount(0);
   }
 
   async inSettings(change) {
@@ -174,21 +195,26 @@ export class App {
     );
   }
 
-  /** Prints the song that is open, and returns the page that went to the printer. */
+  /** Prints the song that is open. */
   async print(paper) {
     await this.inMenu('Print or share');
     return this.printed(paper);
   }
 
-  /** From the open sheet. */
+  /** Prints from the open sheet. Gives what the printer gets, and its pages' sizes. The PDF is kept with the test's results. */
   async printed(paper) {
+    await this.page.evaluate(() => (window.print = () => (window.isPrinting = true)));
     await this.option(paper).tap();
     await this.tap('Print or save as PDF');
-    const html = await this.page
-      .locator('iframe')
-      .evaluate((frame) => (frame.remove(), frame.srcdoc));
+    await this.page.waitForFunction(() => window.isPrinting && delete window.isPrinting);
+    const path = base.info().outputPath(`${paper} ${Date.now()}.pdf`);
+    const pdf = (await this.page.pdf({ path, preferCSSPageSize: true })).toString('latin1');
+    const sizes = [...pdf.matchAll(/\/MediaBox \[0 0 (\S+) (\S+)\]/g)];
     await this.closeSheet();
-    return html;
+    return {
+      paper: this.page.locator('#printed'),
+      sizes: sizes.map((size) => size.slice(1).map(Math.round).join(' x ')),
+    };
   }
 
   chart = () => this.part('chart-chord').allTextContents();

@@ -140,3 +140,22 @@ export function renderFast(page) {
     return { peak, onsets, nodes };
   });
 }
+
+/** In seconds: when each click that sounded began, and the middle of each strum. */
+export async function onsets(page) {
+  const sources = await page.evaluate(() =>
+    window.sources
+      .filter(({ when, end }) => !(end <= when))
+      .map(({ when, recording }) => ({ when, isClick: recording.duration < 1 })),
+  );
+  const timesOf = (clicks) =>
+    sources
+      .filter(({ isClick }) => isClick === clicks)
+      .map(({ when }) => when)
+      .sort((one, other) => one - other);
+  const strums = [];
+  for (const time of timesOf(false))
+    if (time - strums.at(-1)?.at(-1) < 0.04) strums.at(-1).push(time);
+    else strums.push([time]);
+  return { clicks: timesOf(true), strums: strums.map((strum) => (strum[0] + strum.at(-1)) / 2) };
+}

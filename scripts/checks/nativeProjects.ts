@@ -35,25 +35,25 @@ function nativeFiles(root: string): Map<string, Buffer> {
   );
 }
 
-/** Generates the projects afresh, away from the checkout, and compares them with its own. */
+/** Generates the projects afresh, away from the checkout, and compares them with its committed. */
 export function checkNativeProjects(): string {
   return inScratchFolder((folder) => {
-    for (const input of ['app.json', 'package.json', 'assets', 'plugins'])
+    for (const input of ['app.json', 'app.config.js', 'package.json', 'assets', 'plugins'])
       cpSync(input, join(folder, input), { recursive: true });
     symlinkSync(resolve('node_modules'), join(folder, 'node_modules'));
     run('git', ['init'], folder);
     run('expo', ['prebuild', '--no-install'], folder);
 
-    const [own, fresh] = [nativeFiles('.'), nativeFiles(folder)];
-    const differing = [...new Set([...own.keys(), ...fresh.keys()])].filter((file) => {
+    const [committed, fresh] = [nativeFiles('.'), nativeFiles(folder)];
+    const differing = [...new Set([...committed.keys(), ...fresh.keys()])].filter((file) => {
       const expected = fresh.get(file);
-      return !expected || !own.get(file)?.equals(expected);
+      return !expected || !committed.get(file)?.equals(expected);
     });
     assert.deepEqual(
       differing,
       [],
       'run "npx expo prebuild --clean --no-install" and commit the result',
     );
-    return `android/ and ios/ match app.json in all ${own.size} files`;
+    return `android/ and ios/ match app.json in all ${committed.size} files`;
   });
 }

@@ -23,8 +23,6 @@ type Props = TextInputProps & {
   error: string | null;
   /** Shown under the field when there is no error. */
   hint?: string;
-  /** Controls beside the message. */
-  remedies?: ReactNode;
   /** Controls at the end of the field. */
   children?: ReactNode;
 };
@@ -37,7 +35,6 @@ export function Field({
   hint,
   fills,
   fits,
-  remedies,
   children,
   ...input
 }: Props): ReactElement {
@@ -91,7 +88,7 @@ export function Field({
         />
         {children}
       </View>
-      <View style={[!!error || hint !== undefined ? styles.message : styles.noMessage]}>
+      <View style={!!error || hint !== undefined ? styles.message : layout.hidden}>
         <LiveText
           role={error ? 'alert' : undefined}
           variant="caption"
@@ -103,7 +100,6 @@ export function Field({
         >
           {error ?? hint ?? ''}
         </LiveText>
-        {remedies}
       </View>
     </View>
   );
@@ -131,6 +127,5 @@ const useStyles = themedStyles((color) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  noMessage: { display: 'none' },
-  message: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  message: { minHeight: 28, flexDirection: 'row', alignItems: 'center' },
 }));

@@ -2,6 +2,7 @@ import { useContext, useMemo, useState, type ReactElement } from 'react';
 import { tapFeedback } from '../../lib/haptics';
 import type { LabelMode } from '../../lib/model/ranges';
 import { isSameShape, type ChordSpec, type Frets } from '../../lib/music';
+import { raiseShield } from '../../lib/state/shield';
 import { SwipeToPage, type Paging } from '../Pager';
 import { useAfterPaint } from '../useAfterPaint';
 import { useLatest } from '../useLatest';
@@ -88,6 +89,8 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
   });
   const hold = useLatest(() => {
     tapFeedback();
+    // A browser may take the finger's lifting for a tap on what has opened under it.
+    raiseShield('screen');
     props.onHold?.();
   });
   // The buttons are unseen and dear to set up, so the board is drawn first.

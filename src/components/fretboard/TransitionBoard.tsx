@@ -2,6 +2,7 @@ import { useContext, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import { placeOf, type Barre, type Finger, type Transition, type Voicing } from '../../lib/music';
 import { useColors } from '../../lib/theme';
+import { usePosture } from '../Layout';
 import { SwipeToPage, type Paging } from '../Pager';
 import { Board, dotRadius } from './Board';
 import { BoardFrame, type BoardSize } from './BoardFrame';
@@ -91,8 +92,9 @@ function SizedTransition({
   const color = useColors();
   const strings = from.frets.length;
   const leftHanded = useContext(LeftHanded);
-  // It shows fewer frets than other boards, to leave room for two fingers on each.
-  const fretCount = Math.max(MIN_FRETS, minFrets - 2);
+  // Upright, it shows fewer frets than other boards, to leave room for two fingers on each.
+  const fretCount =
+    usePosture().posture === 'sideways' ? minFrets : Math.max(MIN_FRETS, minFrets - 2);
   const window = windowFor([...from.frets, ...to.frets], fretCount, Infinity);
   const geometry = neckGeometry({ width, gutter, strings, stringGap, leftHanded, capo, ...window });
   const fingers = placeFingers(from, to, transition);

@@ -1,10 +1,10 @@
-import { PAGE_MARGIN, PAPER_SIZES, type Printable } from '../../lib/files/shared';
+import { pageRule, type Printable } from '../../lib/files/shared';
 import type { Settings } from '../../lib/model/schema';
 import type { Voicing } from '../../lib/music';
 import { BOX, boxNameSize, drawBox, NUMBER_STROKE } from '../fretboard/boxDrawing';
 
 const STYLE = `
-  body { margin: 0; color: #000; background: #fff; font: 14px -apple-system, Roboto, Arial, sans-serif }
+  body, :host { margin: 0; color: #000; background: #fff; font: 14px -apple-system, Roboto, Arial, sans-serif }
   article + article { break-before: page; page-break-before: always }
   h1 { margin: 0 0 4px; font-size: 28px; overflow-wrap: anywhere }
   p { margin: 0 0 12px; padding-bottom: 10px; border-bottom: 1.5px solid }
@@ -58,9 +58,8 @@ export const markedHtml = (name: string, mark: string): string =>
 
 /** Each article starts a new page. */
 export function pageOf(title: string, articles: string[], { paper }: PaperSettings): Printable {
-  const { width, height } = PAPER_SIZES[paper];
   const html = `<!doctype html><html lang="en"><meta charset="utf-8"><title>${escaped(title)}</title>
-<style>@page { size: ${width}pt ${height}pt; margin: ${PAGE_MARGIN}pt }${STYLE}</style>
+<style>${pageRule(paper)}${STYLE}</style>
 ${articles.map((article) => `<article>${article}</article>`).join('\n')}</html>`;
-  return { html, paper };
+  return { title, html, paper };
 }

@@ -1,20 +1,26 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { pickedText, type PickedText, type Printable } from './shared';
+import { pageRule, pickedText, type PickedText, type Printable } from './shared';
 
-const FRAME_ID = 'printed';
+const PAGE_ID = 'printed';
 /** Long enough for a browser to ask where a download should go. */
 const LINK_MS = 60_000;
 
-/** expo-print would print the app itself, so the page goes in a frame, which stays until the next. */
-export async function print({ html }: Printable): Promise<void> {
-  document.getElementById(FRAME_ID)?.remove();
-  const frame = Object.assign(document.createElement('iframe'), { id: FRAME_ID, srcdoc: html });
-  frame.style.cssText = 'position: fixed; visibility: hidden';
-  await new Promise((resolve) => {
-    frame.onload = resolve;
-    document.body.append(frame);
-  });
-  frame.contentWindow!.print();
+/**
+ * expo-print would print the app itself, and so would a frame in Chrome on a phone. So the page
+ * stays in the document until the next, and index.html shows it, and nothing else, to the printer.
+ */
+export async function print({ html, paper, title }: Printable): Promise<void> {
+  document.getElementById(PAGE_ID)?.remove();
+  const page = Object.assign(document.createElement('div'), { id: PAGE_ID });
+  // The shadow keeps its styles from the app, but cannot size the paper.
+  page.attachShadow({ mode: 'open' }).innerHTML = html;
+  page.innerHTML = `<style>${pageRule(paper)}</style>`;
+  document.body.append(page);
+  // A PDF is named after the document.
+  const appTitle = document.title;
+  addEventListener('afterprint', () => (document.title = appTitle), { once: true });
+  document.title = title;
+  window.print();
 }
 
 export const printTakesPaper = true;

@@ -73,7 +73,9 @@ export function resetScreens(): void {
 export function clearAllData(): Promise<boolean> {
   resetScreens();
   useHistory.setState({}, true);
-  if (useData.getState().status !== 'stored') return startAfresh();
+  const { status } = useData.getState();
+  if (status === 'inUse') return Promise.resolve(false);
+  if (status !== 'stored') return startAfresh();
   return withProgress('Clearing', () =>
     edit(({ clearings }) => ({ ...EMPTY_DATA, hidden: 0, clearings: clearings + 1 })),
   );

@@ -1,3 +1,4 @@
+import { claimData, isDataClaimed } from '../browser';
 import { withAdditions, type Additions, type AppData } from '../model/appData';
 import type { Listing, Progression, Step } from '../model/schema';
 import { openDatabase } from './database';
@@ -21,7 +22,7 @@ export type Storage = {
   open: (listing: Listing) => Promise<Progression | null>;
 };
 
-export type StorageFault = 'newer' | 'unreadable';
+export type StorageFault = 'newer' | 'inUse' | 'unreadable';
 
 /** `onProgress` is told what share of each write is done. */
 export async function openStorage(
@@ -31,6 +32,7 @@ export async function openStorage(
     const database = await openDatabase();
     if (database === 'newer') return database;
     const { data, hidden } = await readData(database);
+    claimData();
     let [saved, latest] = [data, data];
     const sources = new Map<string, Map<Step, unknown>>();
 
@@ -70,6 +72,6 @@ export async function openStorage(
       },
     };
   } catch {
-    return 'unreadable';
+    return (await isDataClaimed()) ? 'inUse' : 'unreadable';
   }
 }

@@ -5,6 +5,7 @@ import { Field } from '../../components/Field';
 import { FAMILY_NAMES } from '../../components/voicings/FamilyGrid';
 import { toneAt, type ChordSpec } from '../../lib/music';
 import { lookUp, useFilters, useLookup, useNeckLength } from '../../lib/state/lookup';
+import { space } from '../../lib/theme';
 import { dotted } from '../../lib/wording';
 
 /** "C E G B", then any slash bass. */
@@ -71,21 +72,24 @@ export function NameField({ named, onOpen }: Opens & { named: ChordSpec | null }
       onChangeText={lookUp}
       // The chips spell out what the rest of the message would.
       error={readings.length > 1 ? error!.split(':')[0] : error}
-      remedies={readings.map((reading) => (
-        <Chip
-          key={reading}
-          label={reading}
-          isOn
-          onPress={() => lookUp(reading)}
-          style={{ flexShrink: 0 }}
-        />
-      ))}
       hint={dotted(
         chord ? (named ? spellOut(named) : 'No named chord') : 'Type a chord, e.g. Cmaj7',
         ...narrowings,
       )}
     >
-      <FieldButtons canPick={!!chord} isNarrowed={narrowings.length > 0} onOpen={onOpen} />
+      {/* In the buttons' place, so that the board does not move. */}
+      {readings.map((reading) => (
+        <Chip
+          key={reading}
+          label={reading}
+          isOn
+          onPress={() => lookUp(reading)}
+          style={{ marginLeft: space.xs }}
+        />
+      ))}
+      {readings.length === 0 && (
+        <FieldButtons canPick={!!chord} isNarrowed={narrowings.length > 0} onOpen={onOpen} />
+      )}
     </Field>
   );
 }

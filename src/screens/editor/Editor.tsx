@@ -31,8 +31,9 @@ type Props = { song: Progression; file?: SongFile; exits: Exits };
 
 /** The view, the open sheet and typed text all live here, so that turning the phone keeps them. */
 export function Editor({ song, file, exits }: Props): ReactElement {
+  const { posture } = usePosture();
   // A tablet always shows the chart, so it chooses only what is beside that.
-  const views = VIEWS.slice(Number(usePosture().posture === 'wide'));
+  const views = VIEWS.slice(Number(posture === 'wide'));
   const [chosenView, setView] = useState<EditorView>('Chart');
   const view = views.includes(chosenView) ? chosenView : views[0];
   const cursor = useCursor(song);
@@ -79,14 +80,17 @@ export function Editor({ song, file, exits }: Props): ReactElement {
 
   return (
     <View style={layout.fill}>
-      <EditorHeader
-        id={song.id}
-        name={song.name}
-        purpose={draft?.purpose.kind}
-        isCovered={isCovered}
-        onBack={exits.onBack}
-        onSheet={sheet.open}
-      />
+      {/* Sideways, a keyboard leaves a page of text no room for the header. */}
+      {!(isCovered && !draft.review && posture === 'sideways') && (
+        <EditorHeader
+          id={song.id}
+          name={song.name}
+          purpose={draft?.purpose.kind}
+          isCovered={isCovered}
+          onBack={exits.onBack}
+          onSheet={sheet.open}
+        />
+      )}
       {/* Hidden and not removed, so that the song comes back at once, scrolled as it was. */}
       <View style={isCovered ? layout.hidden : layout.fill}>
         {!draft && <RevoiceBanner song={song} onSheet={sheet.open} />}

@@ -3,6 +3,7 @@ import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } f
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Field } from '../../components/Field';
+import { KeepWarning } from '../../components/KeepWarning';
 import { Notice } from '../../components/Notice';
 import { Footer, Page } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -110,9 +111,12 @@ export function SongList({
           keyboardShouldPersistTaps="handled"
           windowSize={5}
           ListFooterComponent={
-            <Text variant="caption" tone="muted" style={styles.tip}>
-              Swipe a row left to delete it.
-            </Text>
+            <View style={styles.tip}>
+              <KeepWarning />
+              <Text variant="caption" tone="muted">
+                Swipe a row left to delete it.
+              </Text>
+            </View>
           }
         />
       )}

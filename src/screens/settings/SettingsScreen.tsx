@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { MyTuningList } from '../../components/guitar/TuningList';
 import { Header } from '../../components/Header';
+import { KeepWarning } from '../../components/KeepWarning';
 import { ActionRow, StepperRow, SwitchRow } from '../../components/Row';
 import { PushedScreen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
@@ -103,6 +104,7 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactEle
           The app sends nothing unless you share it. An iPhone’s own backup includes your data;
           Android’s does not.
         </Text>
+        <KeepWarning />
         <YourData />
       </Section>
       <Section title="Credit">

@@ -1,0 +1,85 @@
+import { expect, test } from './support/app';
+
+async function setFingers(app, fingers) {
+  for (const [string, finger] of Object.entries(fingers))
+    await app.page
+      .getByRole('radiogroup', { name: `Finger on string ${string}` })
+      .getByRole('radio', { name: finger })
+      .tap();
+  await app.closeSheet();
+}
+
+async function shownFingers(app, card) {
+  await app.part('card').nth(card).tap();
+  return (await app.dotLabels()).join('');
+}
+
+test('starred shapes and fingers lead a new song, and unstarring leaves it alone', async ({
+  app,
+}) => {
+  await app.inSettings(() => app.option('Fingers').tap());
+  await app.type('320033');
+  await app.tap('Star this shape');
+  await app.type('A');
+  await app.drag(app.button('String 3, fret 2'), 0, 700);
+  await setFingers(app, { 4: '2', 3: '1', 2: '3' });
+  await app.tap('Star this shape');
+
+  await app.relaunch();
+  await app.pasteSong('Title: New\nG D\nA Em');
+  await app.option('Voicing').tap();
+  const cards = ['1. G, 320033', '2. D, xx0232', '3. A, x02220', '4. Em, 022000'];
+  expect([await app.cards(), await shownFingers(app, 2)]).toEqual([cards, '02130']);
+
+  await app.inSettings(async () => {
+    await app.tap('My shapes');
+    await app.tap('Print or share');
+    await expect((await app.printed('A4')).paper.locator('figcaption')).toHaveText(['A', 'G']);
+    for (const name of ['G', 'A']) await app.tap(`Unstar ${name}`);
+    await expect(app.text('No shapes yet')).toBeVisible();
+    await app.tap('Back');
+    await expect(app.text('No shapes yet')).toHaveCount(0);
+  });
+  await app.relaunch();
+  await app.type('G');
+  expect(await app.frets()).toEqual([3, 2, 0, 0, 0, 3]);
+  await app.openProgression('New');
+  expect([await app.cards(), await shownFingers(app, 2)]).toEqual([cards, '02130']);
+});
+
+test('with the thumb, G to D/F# holds finger 3', async ({ app }) => {
+  await app.inSettings(() => app.toggle('Thumb').tap());
+  await app.pasteSong('{define: G frets 320033}\n[G]la [D/F#]la');
+  await app.option('Transition').tap();
+  await expect(app.page.getByText(/^Hold finger 3/)).toBeVisible();
+  await expect(app.part('placed-5')).toContainText('T');
+});
+
+test('a choice is for one step or the song, can be starred, and one tap takes it back', async ({
+  app,
+}) => {
+  await app.createProgression('Song', ['G', 'C', 'G']);
+  await app.tap('Next voicing');
+  await app.tap('Only here');
+  expect(await app.cards()).toEqual(['1. G, 320003', '2. C, x32010', '3. G, 320033, pinned']);
+  await app.tap('Unpin G');
+  expect((await app.cards())[2]).toBe('3. G, 320003');
+  await app.tap('Next voicing');
+  await app.tap('Everywhere in this song');
+  await app.tap('In all my songs');
+  expect(await app.cards()).toEqual(['1. G, 320033', '2. C, x32010', '3. G, 320033, pinned']);
+  await app.tab('Chords');
+  await app.type('G');
+  expect(await app.frets()).toEqual([3, 2, 0, 0, 3, 3]);
+});
+
+test('Simplify changes nothing until it is accepted, and can be undone', async ({ app }) => {
+  await app.pasteSong('Cadd9 D/F#\nG Cadd9');
+  await app.inMenu('Simplify');
+  await app.page.getByRole('checkbox', { name: /^D\/F# to D/ }).tap();
+  expect(await app.chart()).toEqual(['Cadd9', 'D/F#', 'G', 'Cadd9']);
+  await app.tap('Change 1 chord throughout');
+  expect(await app.chart()).toEqual(['C', 'D/F#', 'G', 'C']);
+  await app.tap('Undo');
+  expect((await app.chart())[0]).toBe('Cadd9');
+});
