@@ -19,7 +19,8 @@ export class App {
 
   async launch() {
     await this.page.goto(this.address);
-    await expect(this.field('Chord name')).toBeVisible();
+    // Migrating thousands of songs takes a while.
+    await expect(this.field('Chord name')).toBeVisible({ timeout: 60_000 });
   }
 
   /** The notch and home bar of a 390 x 844 phone. */

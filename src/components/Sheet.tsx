@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -30,6 +30,12 @@ type Props = {
   onHidden?: () => void;
   children: ReactNode;
 };
+
+/** A sheet that is sliding away shows what it did, and not what its own action made of that. */
+const Contents = memo(
+  ({ children }: { visible: boolean; children: ReactNode }) => children,
+  (_, { visible }) => !visible,
+);
 
 function ShownSheet({ title, visible, onClose, onHidden, children }: Props): ReactElement {
   const styles = useStyles();
@@ -79,21 +85,23 @@ function ShownSheet({ title, visible, onClose, onHidden, children }: Props): Rea
             },
           ]}
         >
-          <View style={styles.header}>
-            <Text
-              role="heading"
-              variant="title"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            <IconButton label="Close" icon="close" onPress={onClose} />
-          </View>
+          <Contents visible={visible}>
+            <View style={styles.header}>
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              <IconButton label="Close" icon="close" onPress={onClose} />
+            </View>
+          </Contents>
           {/* The sheet grows upward, so its buttons stay where they are. */}
           {visible && <Toast />}
-          {children}
+          <Contents visible={visible}>{children}</Contents>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -2,7 +2,7 @@ import { useContext, useMemo, useState, type ReactElement } from 'react';
 import { tapFeedback } from '../../lib/haptics';
 import type { LabelMode } from '../../lib/model/ranges';
 import { isSameShape, type ChordSpec, type Frets } from '../../lib/music';
-import { raiseShield } from '../../lib/state/shield';
+import { Later } from '../Later';
 import { SwipeToPage, type Paging } from '../Pager';
 import { useAfterPaint } from '../useAfterPaint';
 import { useLatest } from '../useLatest';
@@ -87,10 +87,9 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
     setHeld({ frets: edited, centre });
     onEdit?.(edited);
   });
+  const onCentre = useLatest((fret: number) => (!isHeld || fret !== held.centre) && centreOn(fret));
   const hold = useLatest(() => {
     tapFeedback();
-    // A browser may take the finger's lifting for a tap on what has opened under it.
-    raiseShield('screen');
     props.onHold?.();
   });
   // The buttons are unseen and dear to set up, so the board is drawn first.
@@ -138,11 +137,13 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
         {targets && <TapGrid {...targets} onPress={press} />}
       </SwipeToPage>
       {props.extras > 0 && (
-        <NeckStrip
-          window={geometry}
-          {...{ lastFret, pitches, ghostChord, ...drawn }}
-          onCentre={(fret) => (!isHeld || fret !== held.centre) && centreOn(fret)}
-        />
+        <Later>
+          <NeckStrip
+            window={geometry}
+            {...{ lastFret, pitches, ghostChord, ...drawn }}
+            onCentre={onCentre}
+          />
+        </Later>
       )}
       {props.extras > 1 && <Legend />}
     </>

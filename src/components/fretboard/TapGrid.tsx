@@ -1,7 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { RectButton } from 'react-native-gesture-handler';
 import { stringName } from '../../lib/model/tunings';
 import type { ChordSpec, Frets } from '../../lib/music';
+import { raiseShield } from '../../lib/state/shield';
 import { useColors } from '../../lib/theme';
 import type { Geometry } from './geometry';
 import { hasTone } from './marks';
@@ -30,6 +31,16 @@ export const TapGrid = memo(function TapGrid({
   onHold,
 }: Props): ReactElement {
   const color = useColors();
+  const isHolding = useRef(false);
+  function startHold(): void {
+    isHolding.current = true;
+    onHold?.();
+  }
+  // A browser may take the finger's lifting for a tap on what has opened under it.
+  function endHold(): void {
+    if (isHolding.current) raiseShield('screen');
+    isHolding.current = false;
+  }
   const { strings, stringGap: height, x, y } = geometry;
   const places = pitches.flatMap((open, string) =>
     [0, ...geometry.frets]
@@ -50,7 +61,8 @@ export const TapGrid = memo(function TapGrid({
             underlayColor={color.text}
             rippleColor={color.outline}
             onPress={() => onPress(string, fret)}
-            onLongPress={hold}
+            onLongPress={hold && startHold}
+            onActiveStateChange={endHold}
             delayLongPress={HOLD_MS}
             accessibilityActions={hold && ACTIONS}
             onAccessibilityAction={hold}

@@ -10,6 +10,7 @@ type Props = RowMarks & { row: Extract<SongRow, { pieces: unknown }>; scale: num
 
 /** Spaces that neither break a line nor vanish at its end. */
 const hard = (text: string): string => text.replace(/ /g, '\u00a0');
+const GAP = hard('  ');
 
 /** Each chord and its words are one text of two lines, so the chord cannot leave its syllable. */
 export function SungRow({ row, scale, lookOf, onSelect, chordsOnly }: Props): ReactElement {
@@ -35,6 +36,11 @@ export function SungRow({ row, scale, lookOf, onSelect, chordsOnly }: Props): Re
           'aria-label': spokenStep(step, look, true, text.trim()),
           onPress: () => onSelect(step.id, 0),
         };
+        const chord = hasChord && (
+          <NativeText testID="chart-chord" style={[styles.chord, look && looks[look]]}>
+            {labelOf(step)}
+          </NativeText>
+        );
         return (
           <NativeText
             key={slot}
@@ -42,15 +48,15 @@ export function SungRow({ row, scale, lookOf, onSelect, chordsOnly }: Props): Re
             allowFontScaling={false}
             style={[styles.words, type, look === 'selected' && looks.selected]}
           >
-            {hasChord && (
-              <NativeText {...(chordsOnly && (button as object))}>
-                <NativeText testID="chart-chord" style={[styles.chord, look && looks[look]]}>
-                  {labelOf(step)}
-                </NativeText>
-                {hard('  ')}
+            {hasChord && chordsOnly ? (
+              <NativeText {...(button as object)}>
+                {chord}
+                {GAP}
               </NativeText>
+            ) : (
+              chord
             )}
-            {(hasChords ? `${hasChord ? '' : hard(' ')}\n` : '') + hard(text || ' ')}
+            {(hasChords ? `${hasChord && chordsOnly ? '' : GAP}\n` : '') + hard(text || ' ')}
           </NativeText>
         );
       })}

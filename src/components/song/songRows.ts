@@ -19,7 +19,13 @@ type Content =
   | { note: string };
 
 /** `above` is the room over its content, which holds the heading if it has one. */
-export type SongRow = Content & { section?: string; top: number; above: number; height: number };
+export type SongRow = Content & {
+  key: string;
+  section?: string;
+  top: number;
+  above: number;
+  height: number;
+};
 
 export type RowOptions = { width: number; scale: number; showsWords: boolean };
 
@@ -62,9 +68,14 @@ export function songRows(
   const { width, scale, showsWords } = options;
   const rows: SongRow[] = [];
   let top = 0;
+  const counts = new Map<string, number>();
   function add(content: Content, height: number, above = 0, section?: string): void {
+    // Words keep their rows when others come and go. Bars shift along, and are redrawn in place.
+    const kind = 'pieces' in content ? content.pieces[0].step.id : '';
+    counts.set(kind, (counts.get(kind) ?? 0) + 1);
     rows.push({
       ...content,
+      key: `${kind} ${counts.get(kind)}`,
       section,
       top,
       above: Math.round(above * scale),

@@ -27,5 +27,5 @@ export function removeStar(shape: Starrable): void {
 }
 
 export function starrableOf({ name, voicing, pitches, capo }: ShownChord): Starrable {
-  return { chordName: transposeNames([name], -capo)[0], voicing, pitches };
+  return { chordName: capo === 0 ? name : transposeNames([name], -capo)[0], voicing, pitches };
 }

@@ -5,6 +5,7 @@ import { Fretboard } from '../../components/fretboard/Fretboard';
 import { AddToProgression } from '../../components/guitar/AddToProgression';
 import { GuitarChip } from '../../components/guitar/GuitarChip';
 import { Header } from '../../components/Header';
+import { Later } from '../../components/Later';
 import { Layout } from '../../components/Layout';
 import { Sheets, useSheets } from '../../components/Sheets';
 import { StarButton } from '../../components/StarButton';
@@ -105,21 +106,23 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
         }
         details={
           chord ? (
-            <>
-              {voicing && paging.count !== 0 ? (
-                <VoicingPager
-                  {...{ voicing, named, pitches, paging }}
-                  underCapo={named ? { shape: shapeUnderCapo(named.display, capo) } : undefined}
-                  onOpen={() => sheet.open('grid')}
-                />
-              ) : (
-                <NoVoicing chord={chord} pitches={pitches} />
-              )}
-              <View style={[layout.row, { gap: 2, marginRight: -space.m }]}>
-                <LabelControls labelMode={labelMode} />
-                <StarButton shape={shown && starrableOf(shown)} />
-              </View>
-            </>
+            <Later>
+              <>
+                {voicing && paging.count !== 0 ? (
+                  <VoicingPager
+                    {...{ voicing, named, pitches, paging }}
+                    underCapo={named ? { shape: shapeUnderCapo(named.display, capo) } : undefined}
+                    onOpen={() => sheet.open('grid')}
+                  />
+                ) : (
+                  <NoVoicing chord={chord} pitches={pitches} />
+                )}
+                <View style={[layout.row, { gap: 2, marginRight: -space.m }]}>
+                  <LabelControls labelMode={labelMode} />
+                  <StarButton shape={shown && starrableOf(shown)} />
+                </View>
+              </>
+            </Later>
           ) : (
             <ChordPicker onMyShapes={openMyShapes} />
           )

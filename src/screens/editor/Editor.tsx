@@ -56,6 +56,7 @@ export function Editor({ song, file, exits }: Props): ReactElement {
   });
 
   const isCovered = !!draft && fillsScreen(draft);
+  const showsControls = !draft || isCovered;
   const chart = (
     <ChartView
       {...{ song, cursor }}
@@ -93,16 +94,18 @@ export function Editor({ song, file, exits }: Props): ReactElement {
       )}
       {/* Hidden and not removed, so that the song comes back at once, scrolled as it was. */}
       <View style={isCovered ? layout.hidden : layout.fill}>
-        {!draft && <RevoiceBanner song={song} onSheet={sheet.open} />}
+        {showsControls && <RevoiceBanner song={song} onSheet={sheet.open} />}
         <Layout
           lead={
             step &&
-            !draft && <Segmented label="View" options={views} value={view} onChange={setView} />
+            showsControls && (
+              <Segmented label="View" options={views} value={view} onChange={setView} />
+            )
           }
           {...(boards?.[view] ?? { stage: <EmptySong song={song} onSheet={sheet.open} /> })}
           aside={step && chart}
           actions={
-            !draft && (
+            showsControls && (
               <>
                 <Tools
                   {...{ song, view, step, cursor, choice }}

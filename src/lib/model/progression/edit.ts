@@ -35,3 +35,9 @@ export const changeStep =
   (id: string, fields: Partial<Omit<Step, 'id'>>): Edit =>
   (song) =>
     changeSteps(song, (step) => step.id === id && fields);
+
+/** An edit that is worked out once for a song, however often it is asked. */
+export function remembered(edit: Edit): Edit {
+  let last: [Progression, Progression] | undefined;
+  return (song, hand) => (last?.[0] === song ? last : (last = [song, edit(song, hand)]))[1];
+}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SongLines } from '../../../components/song/SongLines';
@@ -6,6 +6,7 @@ import { songRows, stretchOf, type SongRow } from '../../../components/song/song
 import type { StepLook } from '../../../components/song/stepLooks';
 import type { Cursor } from '../../../components/song/useSong';
 import { useTextScale } from '../../../components/textWidth';
+import { useAfterPaint } from '../../../components/useAfterPaint';
 import { useFollow } from '../../../components/useFollow';
 import { useLatest } from '../../../components/useLatest';
 import { useSize } from '../../../components/useSize';
@@ -63,8 +64,8 @@ export function ChartView({ song, cursor, onOpen, onSheet, onStand }: Props): Re
   const last = rows[rows.length - 1];
   // After an edit the lines are drawn first.
   const boxes = {
-    steps: useDeferredValue(steps),
-    step: useDeferredValue(step),
+    steps: useAfterPaint(steps) ?? steps,
+    step: useAfterPaint(step) ?? step,
     comingId,
     onOpen,
     width,

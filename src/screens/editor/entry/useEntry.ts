@@ -1,4 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useAfterPaint } from '../../../components/useAfterPaint';
+import { useLatest } from '../../../components/useLatest';
+import { remembered, type Edit } from '../../../lib/model/progression/edit';
 import {
   editFor,
   isSheetText,
@@ -15,8 +18,8 @@ import { useHand } from '../../../lib/state/data';
 import { showStep } from '../../../lib/state/session';
 import { editSong } from '../../../lib/state/songEdits';
 
-/** What was read, and how many pins applying it would cost. */
-export type Review = ReadSheet & { lostPins: number };
+/** What was read, the edit that applies it, and how many pins that would cost. */
+export type Review = ReadSheet & { edit: Edit; lostPins: number };
 
 export type Draft = Typed & {
   start: string;
@@ -72,8 +75,9 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
     const mayLosePins =
       song.steps.some(({ pinned }) => pinned) &&
       (current.purpose.kind === 'rewrite' || result.chart.steps.length === 0);
-    const lostPins = mayLosePins ? pinsLost(song, editFor(current, result.chart)(song, hand)) : 0;
-    return { ...current, error: null, review: { ...result, lostPins } };
+    const edit = remembered(editFor(current, result.chart));
+    const lostPins = mayLosePins ? pinsLost(song, edit(song, hand)) : 0;
+    return { ...current, error: null, review: { ...result, edit, lostPins } };
   }
 
   const [draft, setDraft] = useState(() => {
@@ -81,6 +85,11 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
     const blank = draftFor({ kind: 'append' }, song);
     return file ? read({ ...blank, ...file }) : blank;
   });
+
+  // The shapes are found while the player reads the preview.
+  const previewed = useAfterPaint(draft?.review);
+  const prepare = useLatest(() => void previewed?.edit(song, hand));
+  useEffect(prepare, [previewed, prepare]);
 
   function type(text: string): void {
     if (!draft) return;
@@ -96,7 +105,7 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
     const { purpose, text, title, review } = checked;
     if (!review || (!draft.review && needsPreview(draft, review))) return setDraft(checked);
 
-    const { song: after = song, refusal } = editSong(song.id, editFor(draft, review.chart));
+    const { song: after = song, refusal } = editSong(song.id, review.edit);
     if (refusal) return setDraft({ ...draft, review: null, error: refusal });
     const staysOpen = purpose.kind === 'append' && !isSheetText(text) && title === undefined;
     const section =

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { Paging } from '../../../components/Pager';
 import { useVoicingList, type VoicingList } from '../../../components/voicings/useVoicingList';
+import { afterPaint } from '../../../lib/afterPaint';
 import { strum } from '../../../lib/audio/phrases';
 import { audition } from '../../../lib/audio/player';
 import { withCapo } from '../../../lib/model/capo';
@@ -60,7 +61,10 @@ export function useShapeChoice(
     if (!chord || !name || !step) return;
     const named = nameOfShape(voicing.frets, pitches, chord) ?? chord;
     const to = named === chord ? name : named.display;
-    audition(strum(soundingPitches(voicing.frets, withCapo(pitches, capo)), strumMs));
+    // The first sound starts the audio, which is slow.
+    void afterPaint().then(() =>
+      audition(strum(soundingPitches(voicing.frets, withCapo(pitches, capo)), strumMs)),
+    );
     selectStep(step.id);
     setLast({ id: step.id, from: name, to, question: 'scope' });
     editSong(song.id, chooseShape(step.id, to, voicing), `shape ${step.id}`);
