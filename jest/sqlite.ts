@@ -64,7 +64,7 @@ export async function openDatabaseAsync(_name, { useNewConnection } = {}) {
     runAsync: isDoomed ? () => Promise.reject(new Error('Access to closed resource')) : run,
     getAllAsync: run,
     async closeAsync() {
-      disk.connections = disk.connections.filter((own) => own !== connection);
+      disk.connections = disk.connections.filter((other) => other !== connection);
     },
     async withTransactionAsync(task) {
       try {

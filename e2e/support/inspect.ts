@@ -86,11 +86,11 @@ export async function enlargeText({ page }, scale) {
       let fiber = part[Object.keys(part).find((key) => key.startsWith('__reactFiber'))].return;
       while (!fiber.type?.render) fiber = fiber.return;
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps;
-      const own =
+      const factor =
         allowFontScaling === false ? 1 : Math.min(wanted, maxFontSizeMultiplier ?? wanted);
       const { fontSize, lineHeight } = getComputedStyle(part);
-      part.style.fontSize = `${own * parseFloat(fontSize)}px`;
-      part.style.lineHeight = `${own * parseFloat(lineHeight)}px`;
+      part.style.fontSize = `${factor * parseFloat(fontSize)}px`;
+      part.style.lineHeight = `${factor * parseFloat(lineHeight)}px`;
       part.dataset.isEnlarged = true;
     }
     new MutationObserver(() =>

@@ -21,7 +21,7 @@ export function share<T>(
 
 /** The mean of some shares. */
 export function mean(label: string, target: number, shares: number[]): Figure {
-  const value = shares.reduce((sum, own) => sum + own) / shares.length;
+  const value = shares.reduce((sum, part) => sum + part) / shares.length;
   return {
     label,
     value,

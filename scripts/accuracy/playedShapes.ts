@@ -29,10 +29,10 @@ export function playedShapeFigures(folder: string): Figure[] {
   const common = usages.filter(({ count }) => count >= COMMON);
   const areNew = common.flatMap(({ ours }) =>
     ours.map(
-      (own, at) =>
+      (frets, at) =>
         !ours
           .slice(0, at)
-          .some((earlier) => isPartOf(own, earlier) && bassOf(own) === bassOf(earlier)),
+          .some((earlier) => isPartOf(frets, earlier) && bassOf(frets) === bassOf(earlier)),
     ),
   );
   const places = common.map(({ shapes, ours }) => {

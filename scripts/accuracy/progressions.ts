@@ -41,7 +41,7 @@ function movement(voicings: Voicing[]): number {
 
 function solve(chords: ChordSpec[], style: Style, pitches = STANDARD): Voicing[] {
   return optimizeVoicings(
-    chords.map((own) => ({ chord: own })),
+    chords.map((spec) => ({ chord: spec })),
     pitches,
     {},
     style,
@@ -62,7 +62,7 @@ function isTaught([tuning, style, names, pin, shapes]: string[]): boolean {
 /** How far the solver's cost is above the least of every combination of its options. */
 function gapToBest(chords: ChordSpec[], style: Style): number {
   const { problem } = poseSong(
-    chords.map((own) => ({ chord: own })),
+    chords.map((spec) => ({ chord: spec })),
     STANDARD,
     {},
     style,
@@ -76,7 +76,7 @@ function gapToBest(chords: ChordSpec[], style: Style): number {
 }
 
 const plain = (chords: ChordSpec[]): number =>
-  movement(chords.flatMap((own) => bestVoicings(1, own, STANDARD)));
+  movement(chords.flatMap((spec) => bestVoicings(1, spec, STANDARD)));
 
 export function closestCut(label: string, songs: ChordSpec[][], target: number): Figure {
   const total = (cost: (chords: ChordSpec[]) => number): number =>

@@ -41,8 +41,8 @@ export function voicingFigures(): Figure[] {
           .slice(0, 20)
           .some(({ frets }) => isTrimmed(shape(staple), frets)),
     ),
-    share('chords-db chords with a shape in our top 3', 0.85, places, (own) =>
-      own.some((place) => place >= 0 && place < 3),
+    share('chords-db chords with a shape in our top 3', 0.85, places, (found) =>
+      found.some((place) => place >= 0 && place < 3),
     ),
     share('chords-db shapes in our list', 0.85, places.flat(), (place) => place >= 0),
   ];

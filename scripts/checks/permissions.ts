@@ -15,10 +15,10 @@ export function checkAndroidPermissions(): string {
   const libraries = Object.values(linkedLibraries('android')).map(
     (root) => `${root}/android/src/main/AndroidManifest.xml`,
   );
-  const own = ['main', 'release'].map(
+  const ours = ['main', 'release'].map(
     (variant) => `android/app/src/${variant}/AndroidManifest.xml`,
   );
-  const tags = [...own, ...libraries.filter(existsSync)].flatMap(permissionTags);
+  const tags = [...ours, ...libraries.filter(existsSync)].flatMap(permissionTags);
   const left = new Set(tags.map(({ name }) => name));
   for (const { name, isRemoved } of tags) if (isRemoved) left.delete(name);
   assert.deepEqual([...left], ['android.permission.VIBRATE']);

@@ -10,9 +10,9 @@ function addSlope({ options, taken, isAnyRight }: Choice, costs: number[], slope
   const sums = options.map((terms) => terms.reduce((sum, term, at) => sum + term * costs[at], 0));
   const least = Math.min(...sums);
   const odds = sums.map((sum) => Math.exp(least - sum) + 1e-200);
-  const total = odds.reduce((sum, own) => sum + own);
-  const weight = isAnyRight ? Math.max(...taken) : taken.reduce((sum, own) => sum + own);
-  const rightOdds = odds.reduce((sum, own, option) => sum + (taken[option] ? own : 0), 0);
+  const total = odds.reduce((sum, value) => sum + value);
+  const weight = isAnyRight ? Math.max(...taken) : taken.reduce((sum, value) => sum + value);
+  const rightOdds = odds.reduce((sum, value, option) => sum + (taken[option] ? value : 0), 0);
   options.forEach((terms, option) => {
     const wanted =
       isAnyRight && taken[option] ? (weight * odds[option]) / rightOdds : taken[option];
@@ -32,9 +32,9 @@ export function fitCosts(
   for (let round = 1; round <= rounds; round++) {
     const slope = zeros();
     for (const choice of choices) addSlope(choice, costs, slope);
-    slope.forEach((own, at) => {
-      mean[at] = 0.9 * mean[at] + 0.1 * own;
-      variance[at] = 0.99 * variance[at] + 0.01 * own * own;
+    slope.forEach((value, at) => {
+      mean[at] = 0.9 * mean[at] + 0.1 * value;
+      variance[at] = 0.99 * variance[at] + 0.01 * value * value;
       const step = (rate * mean[at]) / (Math.sqrt(variance[at] / (1 - 0.99 ** round)) + 1e-9);
       costs[at] = Math.max(min, costs[at] - step);
     });

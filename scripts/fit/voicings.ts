@@ -22,7 +22,7 @@ const SHARPNESS = 9;
 const names = Object.keys(WEIGHT) as (keyof Weights)[];
 /** The score is linear in its weights, so each term is the score under one weight alone. */
 const units = names.map(
-  (name) => Object.fromEntries(names.map((own) => [own, Number(own === name)])) as Weights,
+  (name) => Object.fromEntries(names.map((other) => [other, Number(other === name)])) as Weights,
 );
 
 function choiceOf(spec: ChordSpec, taken: (shape: string) => number, isAnyRight = false): Choice {

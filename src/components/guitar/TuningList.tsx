@@ -40,7 +40,7 @@ export function TuningList({
   onChoose,
   ownActions,
 }: Props): ReactElement {
-  const own = useData((data) => data.tunings);
+  const custom = useData((data) => data.tunings);
   return (
     <>
       <Segmented
@@ -51,7 +51,7 @@ export function TuningList({
         onChange={onCount}
       />
       <View role="radiogroup" aria-label="Tuning">
-        {tuningsFor(stringCount, own).map((tuning) => (
+        {tuningsFor(stringCount, custom).map((tuning) => (
           <Row key={tuning.id}>
             <Touchable
               role="radio"
@@ -62,11 +62,11 @@ export function TuningList({
             >
               <RowLabel
                 label={tuning.name}
-                detail={spellTuning(tuning.pitches) + (own.includes(tuning) ? ' · yours' : '')}
+                detail={spellTuning(tuning.pitches) + (custom.includes(tuning) ? ' · yours' : '')}
               />
               {tuning.id === tuningId && <Icon name="check" tone="accent" />}
             </Touchable>
-            {own.includes(tuning) && ownActions?.(tuning)}
+            {custom.includes(tuning) && ownActions?.(tuning)}
           </Row>
         ))}
       </View>

@@ -9,5 +9,5 @@ And [G]watched it find the [D/F#]current like a [Am7]slow and steady [D]spark
 
 [Chorus]
 [C]Carry it [G/B]on, [Am7]carry it [Em7]home
-[C]Nobody [G]sails the [Dsus4]night a[D]lone
+[C]Nobody [G]sails the [Dsus4]evening [D]alone
 `;

@@ -35,11 +35,11 @@ test('a message names the string at fault', () => {
 });
 
 test('a name has 1 to 30 characters and is not taken', () => {
-  const own = [{ id: 'a', name: 'Nashville', pitches: [52, 57, 62, 67, 59, 64] }];
-  expect(tuningNameFault('🎸'.repeat(30), own)).toBeNull();
-  expect(tuningNameFault('x'.repeat(31), own)).toContain('at most 30');
-  expect(tuningNameFault('  ', own)).toContain('Give the tuning a name');
-  expect(tuningNameFault(' nashville ', own)).toContain('Another tuning');
+  const custom = [{ id: 'a', name: 'Nashville', pitches: [52, 57, 62, 67, 59, 64] }];
+  expect(tuningNameFault('🎸'.repeat(30), custom)).toBeNull();
+  expect(tuningNameFault('x'.repeat(31), custom)).toContain('at most 30');
+  expect(tuningNameFault('  ', custom)).toContain('Give the tuning a name');
+  expect(tuningNameFault(' nashville ', custom)).toContain('Another tuning');
 });
 
 test.each([
@@ -52,11 +52,11 @@ test.each([
 });
 
 test('Unicode forms and invisible spaces do not make a name different or longer', () => {
-  const own = [{ id: 'a', name: 'Đàn nguyệt', pitches: [40, 45, 50, 55, 59, 64] }];
+  const custom = [{ id: 'a', name: 'Đàn nguyệt', pitches: [40, 45, 50, 55, 59, 64] }];
   for (const name of ['Đàn nguyệt'.normalize('NFD'), '\u200bĐàn\u00a0 nguyệt\ufeff', 'Ｄrop D'])
-    expect(tuningNameFault(name, own)).toContain('Another tuning');
-  expect(tuningNameFault('ệ'.repeat(30).normalize('NFD'), own)).toBeNull();
-  expect(tuningNameFault('\u200b\u200d', own)).toContain('Give the tuning a name');
+    expect(tuningNameFault(name, custom)).toContain('Another tuning');
+  expect(tuningNameFault('ệ'.repeat(30).normalize('NFD'), custom)).toBeNull();
+  expect(tuningNameFault('\u200b\u200d', custom)).toContain('Give the tuning a name');
 });
 
 test("a player's tuning keeps a name that a built-in one shares", () => {

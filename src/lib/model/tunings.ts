@@ -8,21 +8,21 @@ const PITCH_RANGE = { min: 28, max: 72 };
 const MAX_STRING_GAP = 12;
 
 /** The built-in tunings, then the user's. */
-export function allTunings(own: Tuning[]): Tuning[] {
-  return [...BUILT_IN_TUNINGS, ...own];
+export function allTunings(custom: Tuning[]): Tuning[] {
+  return [...BUILT_IN_TUNINGS, ...custom];
 }
 
 /** The first is the Standard. */
-export function tuningsFor(stringCount: number, own: Tuning[]): Tuning[] {
-  return allTunings(own).filter((tuning) => tuning.pitches.length === stringCount);
+export function tuningsFor(stringCount: number, custom: Tuning[]): Tuning[] {
+  return allTunings(custom).filter((tuning) => tuning.pitches.length === stringCount);
 }
 
 /** Falls back to the Standard, so that the tuning always has the right number of strings. */
 export function chosenTuning(
   choice: Pick<Settings, 'stringCount' | 'tuningId'>,
-  own: Tuning[],
+  custom: Tuning[],
 ): Tuning {
-  const fitting = tuningsFor(choice.stringCount, own);
+  const fitting = tuningsFor(choice.stringCount, custom);
   return fitting.find((tuning) => tuning.id === choice.tuningId) ?? fitting[0];
 }
 
@@ -44,9 +44,9 @@ export function tuningWith(
 /** The name of the tuning that a progression is in, or its notes if no tuning here has them. */
 export function tuningLabel(
   { tuningId, pitches }: Pick<Listing, 'tuningId' | 'pitches'>,
-  own: Tuning[],
+  custom: Tuning[],
 ): string {
-  return tuningWith(pitches, allTunings(own), tuningId)?.name ?? spellTuning(pitches);
+  return tuningWith(pitches, allTunings(custom), tuningId)?.name ?? spellTuning(pitches);
 }
 
 /** Guitarists count strings from the highest, so index 0 of six is "String 6". */
@@ -55,11 +55,11 @@ export function stringName(string: number, stringCount: number): string {
 }
 
 /** A tuning that is being edited may keep its name, even if a built-in one has since taken it. */
-export function tuningNameFault(name: string, own: Tuning[], edited?: Tuning): string | null {
+export function tuningNameFault(name: string, custom: Tuning[], edited?: Tuning): string | null {
   const wanted = nameKey(name);
   if (!wanted) return 'Give the tuning a name.';
   const isKept = !!edited && nameKey(edited.name) === wanted;
-  const isTaken = !isKept && allTunings(own).some((tuning) => nameKey(tuning.name) === wanted);
+  const isTaken = !isKept && allTunings(custom).some((tuning) => nameKey(tuning.name) === wanted);
   return isTaken ? 'Another tuning has this name.' : nameLengthFault(name, MAX_TUNING_NAME);
 }
 

@@ -46,9 +46,9 @@ export function json(value: unknown): unknown {
 }
 
 /** The tuning that a row names, or else the Standard for its string count. */
-function tuningOf({ tuningId, stringCount }: TableRow, own: Tuning[]): Tuning {
-  const named = allTunings(own).find(({ id }) => id === tuningId);
-  return named ?? chosenTuning({ stringCount: stringCount === 7 ? 7 : 6, tuningId: '' }, own);
+function tuningOf({ tuningId, stringCount }: TableRow, custom: Tuning[]): Tuning {
+  const named = allTunings(custom).find(({ id }) => id === tuningId);
+  return named ?? chosenTuning({ stringCount: stringCount === 7 ? 7 : 6, tuningId: '' }, custom);
 }
 
 export function toTuning(row: TableRow): Tuning | undefined {
@@ -56,21 +56,21 @@ export function toTuning(row: TableRow): Tuning | undefined {
   return pitches && { id: String(row.id), name: name ?? spellTuning(pitches), pitches };
 }
 
-export function toSettings(rows: TableRow[], own: Tuning[]): Settings {
+export function toSettings(rows: TableRow[], custom: Tuning[]): Settings {
   const stored = Object.fromEntries(rows.map(({ id, value }) => [id, json(value)]));
-  const { id: tuningId, pitches } = tuningOf(stored, own);
+  const { id: tuningId, pitches } = tuningOf(stored, custom);
   const stringCount = pitches.length === 7 ? 7 : 6;
   return { ...DEFAULT_SETTINGS, ...soundFields(SettingsSchema, stored), tuningId, stringCount };
 }
 
-export function toListing(row: TableRow, own: Tuning[]): Listing {
+export function toListing(row: TableRow, custom: Tuning[]): Listing {
   const fields = soundFields(ListingSchema, {
     ...row,
     pitches: json(row.pitches),
     swing: row.swing === 1,
   });
   const time = fields.createdAt ?? fields.updatedAt ?? 0;
-  const { id: tuningId, pitches } = tuningOf(row, own);
+  const { id: tuningId, pitches } = tuningOf(row, custom);
   const summary = { stepCount: 0, chords: '', deletedAt: null };
   return {
     ...USUAL,

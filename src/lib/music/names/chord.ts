@@ -15,8 +15,8 @@ import type { Formula, Need } from './formula';
 /** The chord's name for a pitch: its own tone, its slash bass, or else the plainest spelling. */
 export function toneAt(chord: ChordSpec, pitch: number): Tone {
   const wanted = pitchClass(pitch);
-  const own = chord.tones.find((tone) => tone.pitchClass === wanted);
-  if (own) return own;
+  const found = chord.tones.find((tone) => tone.pitchClass === wanted);
+  if (found) return found;
   if (chord.bassTone?.pitchClass === wanted) return chord.bassTone;
   const degree = plainDegree(wanted - chord.root);
   const note = everydayNote(spellDegree(chord.tones[0].note, degree));

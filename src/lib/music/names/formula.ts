@@ -37,7 +37,7 @@ function stackThirds({ triad, majorSeventh, size }: Quality): Formula {
 function modify(formula: Formula, { kind, degree }: Modifier, quality: Quality): boolean {
   const natural = String(degreeNumber(degree));
   const isPlainFifth = formula.get('5') === 'optional';
-  const namesakes = [...formula.keys()].filter((own) => String(degreeNumber(own)) === natural);
+  const namesakes = [...formula.keys()].filter((other) => String(degreeNumber(other)) === natural);
 
   switch (kind) {
     case 'sus':
@@ -55,7 +55,7 @@ function modify(formula: Formula, { kind, degree }: Modifier, quality: Quality):
       break;
     case 'omit':
       if (degree === '5' && !isPlainFifth) return false;
-      namesakes.forEach((own) => formula.delete(own));
+      namesakes.forEach((other) => formula.delete(other));
       return true;
     case 'alt':
       if (!formula.has('3') || quality.majorSeventh || (quality.size ?? 7) !== 7) return false;
@@ -74,10 +74,12 @@ const ORDER: Modifier['kind'][] = ['sus', 'alter', 'alt', 'omit', 'add'];
 /** Builds the degrees of a quality. A string is the fault. */
 export function buildFormula(quality: Quality): Formula | string {
   const formula = stackThirds(quality);
-  const modifiers = ORDER.flatMap((kind) => quality.modifiers.filter((own) => own.kind === kind));
+  const modifiers = ORDER.flatMap((kind) =>
+    quality.modifiers.filter((other) => other.kind === kind),
+  );
   for (const modifier of modifiers) {
     const first = modifiers.find(
-      (own) => own.kind === modifier.kind && own.degree === modifier.degree,
+      (other) => other.kind === modifier.kind && other.degree === modifier.degree,
     );
     if (first !== modifier) return `'${modifier.text}' is there twice`;
     if (!modify(formula, modifier, quality)) return `'${modifier.text}' contradicts the rest`;

@@ -55,7 +55,9 @@ function parseWord(word: string): ParseResult {
   const fault = punctuationFault(typedQuality);
   if (fault) return fail(fault);
   const plainQuality = typedQuality.replace(/[[{]/g, '(').replace(/[\]}]/g, ')');
-  const readings = readingsOf(asNote(root), plainQuality).map((own) => own + (bass?.[0] ?? ''));
+  const readings = readingsOf(asNote(root), plainQuality).map(
+    (reading) => reading + (bass?.[0] ?? ''),
+  );
   if (readings.length > 0)
     return {
       ok: false,

@@ -7,7 +7,7 @@ import {
   usualFingering,
   type Fingering,
 } from '../fingers';
-import { isSameShape } from '../shapes';
+import { isSameShape, spanOf } from '../shapes';
 import type { Frets } from '../types';
 
 /** How much harder than the easiest a fingering may be, and still be one that a teacher would accept. */
@@ -44,9 +44,9 @@ function withIndexTucked(frets: Frets, fingering: Fingering): Fingering[] {
 }
 
 /**
- * The usual fingering, then any others that books teach: the whole hand a finger higher in E, Am and C,
- * the little finger in Dm, and any easy one for a shape that leaves the first fret free, such as G, A and Em. None if the shape
- * has no taught fingering.
+ * The usual fingering, then any others that books teach: the whole hand a finger higher in E and Am,
+ * the little finger in Dm, and any easy one for a shape that leaves the first fret free, such as G,
+ * A and Em. None if the shape has no taught fingering.
  */
 export function acceptedFingerings(frets: Frets, thumb: boolean): Fingering[] {
   const usual = usualFingering(frets, UNTAUGHT, thumb);
@@ -67,7 +67,7 @@ export function acceptedFingerings(frets: Frets, thumb: boolean): Fingering[] {
     other.barres.length === 0 &&
     (!frets.includes(1) ||
       isSameShape(other.fingers, usual.fingers) ||
-      (isFull ? isShifted(other) : savesRing(other))) &&
+      (isFull ? spanOf(frets) <= 1 && isShifted(other) : savesRing(other))) &&
     reachOf(frets, other) <= reachOf(frets, usual) &&
     (isCramped(usual) || !isCramped(other) || frets.includes(1));
   return all

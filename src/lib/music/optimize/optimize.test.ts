@@ -71,7 +71,8 @@ test('a path is the cheapest of all', () => {
         0,
       );
     const every = order.reduce(
-      (so, own) => so.flatMap((path) => unknowns[own].map((_, option) => [...path, option])),
+      (so, unknown) =>
+        so.flatMap((path) => unknowns[unknown].map((_, option) => [...path, option])),
       [[]],
     );
     expect(total(settlePath({ unknowns, order, pairCost }))).toBe(Math.min(...every.map(total)));

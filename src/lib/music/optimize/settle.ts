@@ -33,12 +33,12 @@ function rememberRows({
 
 /** The cost of a song that loops, with one option for each unknown. */
 export function loopCost({ unknowns, order, pairCost }: Problem, chosen: number[]): number {
-  return order.reduce((sum, own, step) => {
+  return order.reduce((sum, unknown, step) => {
     const next = order[(step + 1) % order.length];
     return (
       sum +
-      unknowns[own][chosen[own]] +
-      (own === next ? 0 : pairCost(own, chosen[own], next, chosen[next]))
+      unknowns[unknown][chosen[unknown]] +
+      (unknown === next ? 0 : pairCost(unknown, chosen[unknown], next, chosen[next]))
     );
   }, 0);
 }
@@ -52,18 +52,18 @@ export function settleLoop(problem: Problem): number[] {
   const rowOf = rememberRows(problem);
   const uses = unknowns.map(() => 0);
   const links = unknowns.map(() => new Map<number, number>());
-  order.forEach((own, step) => {
+  order.forEach((unknown, step) => {
     const next = order[(step + 1) % order.length];
-    uses[own]++;
-    if (own === next) return;
-    links[own].set(next, (links[own].get(next) ?? 0) + 1);
-    links[next].set(own, (links[next].get(own) ?? 0) + 1);
+    uses[unknown]++;
+    if (unknown === next) return;
+    links[unknown].set(next, (links[unknown].get(next) ?? 0) + 1);
+    links[next].set(unknown, (links[next].get(unknown) ?? 0) + 1);
   });
 
-  function costsOf(own: number, chosen: number[], share: number): number[] {
-    const costs = unknowns[own].map((cost) => cost * uses[own]);
-    links[own].forEach((times, other) => {
-      const row = rowOf(own, other, chosen[other]);
+  function costsOf(unknown: number, chosen: number[], share: number): number[] {
+    const costs = unknowns[unknown].map((cost) => cost * uses[unknown]);
+    links[unknown].forEach((times, other) => {
+      const row = rowOf(unknown, other, chosen[other]);
       for (let option = 0; option < costs.length; option++)
         costs[option] += share * times * row[option];
     });
@@ -73,28 +73,28 @@ export function settleLoop(problem: Problem): number[] {
   function improve(chosen: number[]): number {
     for (let isBetter = true; isBetter;) {
       isBetter = false;
-      for (let own = 0; own < unknowns.length; own++) {
-        if (unknowns[own].length === 1) continue;
-        const costs = costsOf(own, chosen, 1);
+      for (let unknown = 0; unknown < unknowns.length; unknown++) {
+        if (unknowns[unknown].length === 1) continue;
+        const costs = costsOf(unknown, chosen, 1);
         const best = cheapest(costs);
-        if (costs[best] > costs[chosen[own]] - 1e-9) continue;
-        chosen[own] = best;
+        if (costs[best] > costs[chosen[unknown]] - 1e-9) continue;
+        chosen[unknown] = best;
         isBetter = true;
       }
     }
     // Each change is seen from both its ends.
-    return chosen.reduce((sum, option, own) => sum + costsOf(own, chosen, 0.5)[option], 0);
+    return chosen.reduce((sum, option, unknown) => sum + costsOf(unknown, chosen, 0.5)[option], 0);
   }
 
   // The other starts gather the song round each good option of its commonest free unknown.
-  const lead = cheapest(unknowns.map((costs, own) => (costs.length > 1 ? -uses[own] : 0)));
+  const lead = cheapest(unknowns.map((costs, unknown) => (costs.length > 1 ? -uses[unknown] : 0)));
   const leads = [...unknowns[lead].keys()].sort(
     (one, other) => unknowns[lead][one] - unknowns[lead][other],
   );
   const around = (option: number): number[] =>
-    unknowns.map((costs, own) => {
-      if (own === lead) return option;
-      const row = rowOf(own, lead, option);
+    unknowns.map((costs, unknown) => {
+      if (unknown === lead) return option;
+      const row = rowOf(unknown, lead, option);
       return cheapest(costs.map((cost, at) => cost + 2 * row[at]));
     });
   const starts = [unknowns.map(cheapest), ...leads.slice(0, STARTS).map(around)];
@@ -108,12 +108,12 @@ export function settlePath(problem: Problem): number[] {
   const cameFrom: number[][] = [];
   let totals = unknowns[order[0]];
   for (let step = 1; step < order.length; step++) {
-    const own = unknowns[order[step]];
-    const [next, from] = [own.map(() => Infinity), own.map(() => 0)];
+    const costs = unknowns[order[step]];
+    const [next, from] = [costs.map(() => Infinity), costs.map(() => 0)];
     for (let before = 0; before < totals.length; before++) {
       const row = rowOf(order[step], order[step - 1], before);
-      for (let option = 0; option < own.length; option++) {
-        const total = totals[before] + row[option] + own[option];
+      for (let option = 0; option < costs.length; option++) {
+        const total = totals[before] + row[option] + costs[option];
         if (total >= next[option]) continue;
         next[option] = total;
         from[option] = before;

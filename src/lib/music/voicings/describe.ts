@@ -39,7 +39,7 @@ export function describeVoicing(
     barres.length > 0 &&
     bass.pitchClass === chord.root &&
     openChordOf(voicing, pitches);
-  const family = NAMED.find(([own]) => isInFamily(own, voicing, chord, pitches))?.[1];
+  const family = NAMED.find(([named]) => isInFamily(named, voicing, chord, pitches))?.[1];
   const isOpen = isInFamily('open', voicing, chord, pitches);
   const inversion = chord.tones.includes(bass) && INVERSIONS[degreeNumber(bass.degree)];
   return {

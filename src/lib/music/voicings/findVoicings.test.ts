@@ -217,7 +217,7 @@ test.each(ROOTS)(
         );
         const found = findVoicings(spec, pitches, { ...filters, family });
         const shapes = new Set(found.map(({ frets }) => formatShape(frets)));
-        expect([family, [...shapes].filter((own) => !wanted.has(own)), shapes.size]).toEqual([
+        expect([family, [...shapes].filter((found) => !wanted.has(found)), shapes.size]).toEqual([
           family,
           [],
           Math.min(60, wanted.size),
