@@ -1,3 +1,4 @@
+import { acceptedFingerings } from './optimize/acceptedFingerings';
 import fc from 'fast-check';
 import { chord, readTable, shape, STANDARD } from '../../../scripts/accuracy/cases';
 import {
@@ -202,4 +203,16 @@ test('whatever is starred, each voicing sounds its chord and keeps to the limits
     { numRuns: 80 },
   );
   expect(led).toBeGreaterThan(3);
+});
+
+test.each([
+  ['x32010', '321'],
+  ['320003', '213 324'],
+  ['x02220', '123 213 234'],
+  ['x5777x', '1333 1234'],
+  ['xx3211', '3211'],
+  ['x02010', '21'],
+])('%s is only ever fingered as books teach it: %s', (frets, taught) => {
+  const accepted = acceptedFingerings(shape(frets), false);
+  expect(accepted.map(({ fingers }) => fingers.filter(Boolean).join('')).join(' ')).toBe(taught);
 });

@@ -17,6 +17,12 @@ const ACCEPTED_EFFORT = 16;
 const isCramped = ({ fingers }: Fingering): boolean =>
   fingers.includes(4) && fingers.slice(fingers.lastIndexOf(4) + 1).some(Boolean);
 
+/** How many fingers are left out between those in use, as the middle is in an A played with 1, 3 and 4. */
+function idleWithin({ fingers }: Fingering): number {
+  const used = fingers.flatMap((finger) => finger || []);
+  return Math.max(...used) - Math.min(...used) + 1 - used.length;
+}
+
 /** The most by which two fingers are further apart in frets than in number. */
 function reachOf(frets: Frets, { fingers }: Fingering): number {
   const strings = frettedStrings(frets);
@@ -43,6 +49,19 @@ function withIndexTucked(frets: Frets, fingering: Fingering): Fingering[] {
   return [{ ...fingering, fingers, effort: fingering.effort + 1 }];
 }
 
+/** A short barre can also be played with fingertips, as x5777x is with 1, 2, 3 and 4. */
+function withFingertips(frets: Frets, usual: Fingering, all: Fingering[]): Fingering[] {
+  return all
+    .filter(
+      (other) =>
+        other.barres.length === 0 &&
+        !isCramped(other) &&
+        reachOf(frets, other) <= Math.max(1, reachOf(frets, usual)),
+    )
+    .sort((one, other) => one.effort - other.effort)
+    .slice(0, 1);
+}
+
 /**
  * The usual fingering, then any others that books teach: the whole hand a finger higher in E and Am,
  * the little finger in Dm, and any easy one for a shape that leaves the first fret free, such as G,
@@ -51,7 +70,10 @@ function withIndexTucked(frets: Frets, fingering: Fingering): Fingering[] {
 export function acceptedFingerings(frets: Frets, thumb: boolean): Fingering[] {
   const usual = usualFingering(frets, UNTAUGHT, thumb);
   if (!usual) return [];
-  if (usual.barres.length > 0 || usual.fingers.includes(THUMB)) return [usual];
+  if (usual.fingers.includes(THUMB)) return [usual];
+  const all: Fingering[] = [];
+  easiestFingering(frets, usual.effort + ACCEPTED_EFFORT, all);
+  if (usual.barres.length > 0) return [usual, ...withFingertips(frets, usual, all)];
   const isFull =
     frets.filter(Boolean).length === 3 && frets.filter((fret) => fret !== null).length >= 5;
   const isShifted = ({ fingers }: Fingering): boolean =>
@@ -61,13 +83,12 @@ export function acceptedFingerings(frets: Frets, thumb: boolean): Fingering[] {
     frets.includes(0) &&
     frets.includes(3) &&
     fingers.every((finger, string) => Math.min(finger!, RING) === (usual.fingers[string] ?? 0));
-  const all: Fingering[] = [];
-  easiestFingering(frets, usual.effort + ACCEPTED_EFFORT, all);
   const liesAlike = (other: Fingering): boolean =>
     other.barres.length === 0 &&
     (!frets.includes(1) ||
       isSameShape(other.fingers, usual.fingers) ||
       (isFull ? spanOf(frets) <= 1 && isShifted(other) : savesRing(other))) &&
+    (frets.includes(1) || !isFull || idleWithin(other) <= idleWithin(usual)) &&
     reachOf(frets, other) <= reachOf(frets, usual) &&
     (isCramped(usual) || !isCramped(other) || frets.includes(1));
   return all
