@@ -51,7 +51,7 @@ test('with the thumb, G to D/F# holds finger 3', async ({ app }) => {
   await app.inSettings(() => app.toggle('Thumb').tap());
   await app.pasteSong('{define: G frets 320033}\n[G]la [D/F#]la');
   await app.option('Transition').tap();
-  await expect(app.page.getByText(/^Hold finger 3/)).toBeVisible();
+  await expect(app.page.getByText(/^Hold finger 3.*Place the thumb$/)).toBeVisible();
   await expect(app.part('placed-5')).toContainText('T');
 });
 

@@ -17,7 +17,7 @@ const TOURS = process.env.SHOTS
 const MAX_CONTROLS = 16;
 /** These are lists that scroll, as sheets are. */
 const FORMS = ['tuning', 'settings', 'your data'];
-/** The least, on a 390 x 844 phone with its safe areas. */
+/** The least height of the wood, on a 390 x 844 phone with its safe areas. */
 const BOARD_HEIGHTS = {
   chords: 300,
   voicing: 264,
@@ -61,7 +61,7 @@ for (const name of TOURS) {
           if (controls.length > MAX_CONTROLS) note(`too many controls: ${controls}`);
         }
         if (name === '390x844 dark' && screen in BOARD_HEIGHTS) {
-          const { height: board } = await app.board().boundingBox();
+          const { height: board } = await app.board().locator('rect').first().boundingBox();
           if (board < BOARD_HEIGHTS[screen]) note(`the board is ${board} pt tall`);
         }
         if (name === '390x844 dark' && screen.match(/^stand( playing| in a set)?$/)) {

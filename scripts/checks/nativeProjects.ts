@@ -4,6 +4,8 @@ import { join, resolve } from 'node:path';
 import { dependencies } from '../../package.json';
 import { inScratchFolder, linkedLibraries, run } from './tools';
 
+const ANDROID_ONLY = ['expo-navigation-bar'];
+
 export function checkAutolinking(): string {
   run('expo-modules-autolinking', ['verify']);
   const native = Object.keys(dependencies).filter((name) =>
@@ -12,12 +14,14 @@ export function checkAutolinking(): string {
   for (const platform of ['android', 'ios'] as const) {
     const linked = linkedLibraries(platform);
     assert.deepEqual(
-      native.filter((name) => !linked[name]),
+      native.filter(
+        (name) => !linked[name] && !(platform === 'ios' && ANDROID_ONLY.includes(name)),
+      ),
       [],
       `not linked on ${platform}`,
     );
   }
-  return `${native.length} native libraries are linked on both phones`;
+  return `${native.length} native libraries are linked on the phones that they are for`;
 }
 
 /** The files under android/ and ios/ that git does not ignore, with their contents. */

@@ -98,5 +98,5 @@ const useStyles = themedStyles((color) => ({
   panes: { flex: 1, flexDirection: 'row' },
   aside: { width: '44%', borderRightWidth: 1, borderColor: color.divider },
   side: { width: 320, maxWidth: '55%' },
-  actions: { gap: 6, paddingVertical: 6, paddingHorizontal: space.l },
+  actions: { gap: 6, paddingVertical: space.xs, paddingHorizontal: space.l },
 }));

@@ -7,7 +7,7 @@ import type { Geometry } from './geometry';
 import type { Drawn, Mark } from './marks';
 import { circlePath, crossPath, tonePath } from './paths';
 
-type Placed = { geometry: Geometry; radius: number };
+type Sized = { geometry: Geometry; radius: number };
 
 /** The outline of a finger that lies on one fret, over one string or several. */
 export function fingerBox(
@@ -24,7 +24,7 @@ export function fingerBox(
   };
 }
 
-function Barres({ geometry, radius, barres = [] }: Placed & { barres?: Barre[] }): ReactElement {
+function Barres({ geometry, radius, barres = [] }: Sized & { barres?: Barre[] }): ReactElement {
   const color = useColors();
   return (
     <>
@@ -42,7 +42,7 @@ function Barres({ geometry, radius, barres = [] }: Placed & { barres?: Barre[] }
   );
 }
 
-function Dot({ geometry, radius, mark }: Placed & { mark: Mark }): ReactElement {
+function Dot({ geometry, radius, mark }: Sized & { mark: Mark }): ReactElement {
   const color = useColors();
   const { string, fret, label, isRoot, isBass } = mark;
   const y = geometry.y(string);
@@ -97,7 +97,7 @@ function Dot({ geometry, radius, mark }: Placed & { mark: Mark }): ReactElement 
   );
 }
 
-type Props = Placed & { marks: Mark[]; barres?: Barre[] };
+type Props = Sized & { marks: Mark[]; barres?: Barre[] };
 
 /** A shape with labelled dots. `children` go over its barres and under its dots. */
 export function Dots({
@@ -118,7 +118,7 @@ export function Dots({
 }
 
 /** Where the fingers go next. A ring shows round a dot that stays. */
-export function ComingDots({ geometry, radius, shape }: Placed & { shape: Drawn }): ReactElement {
+export function ComingDots({ geometry, radius, shape }: Sized & { shape: Drawn }): ReactElement {
   const color = useColors();
   const places = shape.frets.flatMap((fret, string) =>
     fret ? [{ x: geometry.x(fret), y: geometry.y(string), finger: shape.fingers?.[string] }] : [],

@@ -15,15 +15,15 @@ import { arrowPath, circlePath, crossPath } from './paths';
 
 const MIN_FRETS = 5;
 
-type Placed = { look: Look; finger: Finger; span: Barre; isOld: boolean };
+type PlacedFinger = { look: Look; finger: Finger; span: Barre; isOld: boolean };
 
 function placeFingers(
   from: Voicing,
   to: Voicing,
   { held, moved, lifted, placed }: Transition,
-): Placed[] {
+): PlacedFinger[] {
   const movers = moved.map(({ finger }) => finger);
-  const place = (look: Look, fingers: Finger[], isOld: boolean): Placed[] =>
+  const place = (look: Look, fingers: Finger[], isOld: boolean): PlacedFinger[] =>
     fingers.map((finger) => ({ look, finger, isOld, span: placeOf(isOld ? from : to, finger)! }));
   return [
     ...place('lifted', lifted, true),
@@ -37,8 +37,8 @@ function placeFingers(
 /** Where an old and a new finger would cover each other, they share their fret side by side. */
 function boxOf(
   geometry: Geometry,
-  { span, isOld }: Placed,
-  all: Placed[],
+  { span, isOld }: PlacedFinger,
+  all: PlacedFinger[],
 ): ReturnType<typeof fingerBox> {
   const isCrowded = all.some(
     (other) =>

@@ -104,7 +104,7 @@ export function songRows(
   return rows;
 }
 
-export function stepsIn(row: SongRow): Step[] {
+function stepsIn(row: SongRow): Step[] {
   if ('bars' in row) return row.bars.flat().map(({ step }) => step);
   return 'pieces' in row
     ? row.pieces.filter(({ hasChord }) => hasChord).map(({ step }) => step)

@@ -20,7 +20,7 @@ export type Practice = {
 const COACH = { from: 0.6, step: 0.05, rounds: 3 };
 
 /** `round` counts the times that the loop has come round. */
-type Place = Moment & { round: number };
+type Reached = Moment & { round: number };
 
 /** The song at the tempo that this round has. */
 function pacedSong({ song, isCoached }: Practice, round: number): Progression {
@@ -43,8 +43,8 @@ function beatInBar({ song, route }: Practice, { position, beat }: Moment): numbe
 function placeAfter(
   { song, route }: Practice,
   earlier: Progression,
-  { round, ...moment }: Place,
-): Place {
+  { round, ...moment }: Reached,
+): Reached {
   const { id } = earlier.steps[moment.position];
   const position = timelineOf(song).places.get(id)?.position;
   const beat = moment.beat + PULSE;
@@ -57,7 +57,7 @@ function placeAfter(
   return { position: next, beat: 0, round: next === route.first ? round + 1 : round };
 }
 
-function cueAt(read: () => Practice, place: Place, isArrival = place.beat === 0): Cue | null {
+function cueAt(read: () => Practice, place: Reached, isArrival = place.beat === 0): Cue | null {
   const practice = read();
   const { song, route, settings } = practice;
   const step = song.steps[place.position];

@@ -51,7 +51,7 @@ export function createTwinFinder(songs: Progression[]): {
 }
 
 /** What a player should look at in a song that was added without a preview, or null. */
-export function doubtsOf({ unread, isUnsure, notation }: ReadSheet): string | null {
+function doubtsOf({ unread, isUnsure, notation }: ReadSheet): string | null {
   const tokens = unread.map(({ line, token }) => ({
     name: `${token.slice(0, 30)} (line ${line})`,
   }));

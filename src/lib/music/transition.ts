@@ -1,4 +1,4 @@
-import { fingerName, FINGERS } from './fingers';
+import { fingerName, FINGERS, THUMB } from './fingers';
 import type { Barre, Finger, Voicing } from './types';
 
 export type Reshape = 'flatten' | 'extend' | 'release' | 'shorten';
@@ -112,10 +112,14 @@ const RESHAPE_WORDS: Record<Reshape, (finger: Finger) => string> = {
 
 /** "Hold fingers 1, 2 · Move finger 3" */
 export function fingerLine({ held, moved, lifted, placed }: Transition): string {
-  const phrase = (verb: string, fingers: Finger[]): string[] =>
-    fingers.length > 0
-      ? [`${verb} finger${fingers.length > 1 ? 's' : ''} ${fingers.map(fingerName).join(', ')}`]
-      : [];
+  function phrase(verb: string, digits: Finger[]): string[] {
+    const fingers = digits.filter((finger) => finger !== THUMB);
+    const parts = [
+      fingers.length > 0 && `finger${fingers.length > 1 ? 's' : ''} ${fingers.join(', ')}`,
+      digits.includes(THUMB) && 'the thumb',
+    ];
+    return digits.length > 0 ? [`${verb} ${parts.filter(Boolean).join(' and ')}`] : [];
+  }
   return [
     ...phrase('Hold', held),
     ...moved.flatMap(({ finger, reshape }) => (reshape ? RESHAPE_WORDS[reshape](finger) : [])),

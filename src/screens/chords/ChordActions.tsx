@@ -19,7 +19,7 @@ export const LabelControls = memo(function LabelControls({
   const isShown = useLookup((lookup) => lookup.showGhosts);
   return (
     <>
-      <View style={layout.grow}>
+      <View style={{ flexGrow: 1 }}>
         <Segmented
           label="Dot labels"
           options={LABEL_MODES}
@@ -34,7 +34,6 @@ export const LabelControls = memo(function LabelControls({
         aria-checked={isShown}
         isOn={isShown}
         repeats
-        style={{ flexShrink: 0 }}
         onPress={() => showGhosts(!isShown)}
       />
     </>

@@ -117,7 +117,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
                 ) : (
                   <NoVoicing chord={chord} pitches={pitches} />
                 )}
-                <View style={[layout.row, { gap: 2, marginRight: -space.m }]}>
+                <View style={[layout.row, { flexWrap: 'wrap', gap: 2, marginRight: -space.m }]}>
                   <LabelControls labelMode={labelMode} />
                   <StarButton shape={shown && starrableOf(shown)} />
                 </View>

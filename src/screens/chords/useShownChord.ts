@@ -6,7 +6,7 @@ import { isSameShape, isSameTuning, type ChordSpec, type Voicing } from '../../l
 import { currentTuning, useData } from '../../lib/state/data';
 import { pageTo, useFilters, useLookup } from '../../lib/state/lookup';
 
-export type Shown = {
+export type OnBoard = {
   list: VoicingList;
   voicing: Voicing | undefined;
   /** The chord that the shape is, which an edit can change. Null if it has no name. */
@@ -17,7 +17,7 @@ export type Shown = {
 };
 
 /** The shape on the board. The player's own is shown even if the search lacks it. */
-export function useShownChord(pitches: readonly number[]): Shown {
+export function useShownChord(pitches: readonly number[]): OnBoard {
   const { chord, chosen, error, capo } = useLookup();
   const tuning = useData(currentTuning);
   const list = useVoicingList(chord, pitches, useFilters());

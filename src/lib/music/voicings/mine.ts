@@ -31,7 +31,7 @@ function ofQuality(mine: readonly MyShape[], chord: ChordSpec): MyShape[] {
 }
 
 /** Whether a shape that no search found is the chord, and is within the filters. */
-export function fitsFilters(
+function fitsFilters(
   voicing: Voicing,
   chord: ChordSpec,
   pitches: readonly number[],

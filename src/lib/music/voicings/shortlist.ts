@@ -17,7 +17,7 @@ const MAX_RELIEFS = 2;
 export type Shortlist = { take: OnFound; result: () => Voicing[] };
 
 /** Cheapest first. A tie goes to the lower fret on the lowest string that differs. */
-export function byRank(one: Candidate, other: Candidate): number {
+function byRank(one: Candidate, other: Candidate): number {
   if (one.cost !== other.cost) return one.cost - other.cost;
   const [ours, theirs] = [one.voicing.frets, other.voicing.frets];
   let string = 0;

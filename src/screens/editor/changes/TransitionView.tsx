@@ -21,10 +21,16 @@ import { StepCards } from '../step/StepCards';
 
 type Props = { song: Progression; cursor: Cursor };
 
-type Shown = { from: Voicing; to: Voicing; title: string; transition: Transition; paging: Paging };
+type ShownChange = {
+  from: Voicing;
+  to: Voicing;
+  title: string;
+  transition: Transition;
+  paging: Paging;
+};
 
 /** The change that comes next from the step on the board, or the one that is being played. */
-function shownChange({ song, cursor: { position, coming } }: Props): Shown | null {
+function shownChange({ song, cursor: { position, coming } }: Props): ShownChange | null {
   const { steps } = song;
   const timeline = timelineOf(song);
   const index = changeAt(timeline, position);

@@ -128,7 +128,7 @@ export function StepCards({
 }
 
 const useStyles = themedStyles((color) => ({
-  row: { paddingVertical: 3 },
+  row: { paddingVertical: 2 },
   card: {
     width: CARD_WIDTH,
     marginRight: CARD_GAP,

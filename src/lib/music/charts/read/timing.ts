@@ -76,7 +76,7 @@ export function finishSteps(drafts: ReadStep[]): ChartStep[] {
 }
 
 /** Leaves out fields that say nothing. */
-export const withoutBlanks = <Fields extends object>(fields: Fields): Fields =>
+const withoutBlanks = <Fields extends object>(fields: Fields): Fields =>
   Object.fromEntries(
     Object.entries(fields).filter(([, value]) => value || value === null),
   ) as Fields;
