@@ -154,7 +154,7 @@ test('any song that the editor can make survives text and ChordPro, with its wor
     // As Identify gives them: one lacks its 5th, and one is near its name.
     (id) => chooseShape(id, 'C7', voicingOf(shape('x323xx'))),
     (id) => chooseShape(id, 'Am7', voicingOf(shape('x02210'))),
-    (id) => (song, hand) =>
+    (id) => (song) =>
       edited(
         song,
         chooseShape(id, 'G', voicingOf(shape('320003'))),
