@@ -29,3 +29,7 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 });
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setStyle: jest.fn() } }));
+// The stack navigator and the modal still use InteractionManager: see docs/architecture.md.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+  default: (key, message) => key !== 'interaction-manager-deprecated' && console.warn(message),
+}));
