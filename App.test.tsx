@@ -212,7 +212,6 @@ test('VoiceOver is told of errors, pages and values, which live regions do not t
   fireEvent.changeText(screen.getByLabelText('Chord name'), 'C');
   await wait();
   await press('Next voicing');
-  await wait();
   expect(said()).toMatch(/^2, C · /);
   await press('Settings');
   await press('Increase Strum speed');

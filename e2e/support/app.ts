@@ -52,7 +52,14 @@ export class App {
   }
 
   tab = (name) => this.page.getByRole('tab', { name }).tap();
-  type = (name) => this.field('Chord name').fill(name);
+
+  /** Also waits for the list, which follows the first shape by a frame. */
+  async type(name) {
+    await this.field('Chord name').fill(name);
+    await this.page.evaluate(async () => {
+      for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
+    });
+  }
 
   async closeSheet() {
     await this.tap('Close');

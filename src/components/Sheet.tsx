@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -15,6 +15,7 @@ import { useShield } from '../lib/state/shield';
 import { hideToast } from '../lib/state/toast';
 import { MAX_CONTROL_TEXT_SCALE, size, space, themedStyles } from '../lib/theme';
 import { IconButton } from './Button';
+import { Frozen } from './Frozen';
 import { Text } from './Text';
 import { Toast } from './Toast';
 
@@ -30,12 +31,6 @@ type Props = {
   onHidden?: () => void;
   children: ReactNode;
 };
-
-/** A sheet that is sliding away shows what it did, and not what its own action made of that. */
-const Contents = memo(
-  ({ children }: { visible: boolean; children: ReactNode }) => children,
-  (_, { visible }) => !visible,
-);
 
 function ShownSheet({ title, visible, onClose, onHidden, children }: Props): ReactElement {
   const styles = useStyles();
@@ -85,7 +80,8 @@ function ShownSheet({ title, visible, onClose, onHidden, children }: Props): Rea
             },
           ]}
         >
-          <Contents visible={visible}>
+          {/* As it slides away it shows what it did, and not what its own action made of that. */}
+          <Frozen isFrozen={!visible}>
             <View style={styles.header}>
               <Text
                 role="heading"
@@ -98,10 +94,10 @@ function ShownSheet({ title, visible, onClose, onHidden, children }: Props): Rea
               </Text>
               <IconButton label="Close" icon="close" onPress={onClose} />
             </View>
-          </Contents>
+          </Frozen>
           {/* The sheet grows upward, so its buttons stay where they are. */}
           {visible && <Toast />}
-          <Contents visible={visible}>{children}</Contents>
+          <Frozen isFrozen={!visible}>{children}</Frozen>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -2,7 +2,7 @@ import { useContext, useMemo, useState, type ReactElement } from 'react';
 import { tapFeedback } from '../../lib/haptics';
 import type { LabelMode } from '../../lib/model/ranges';
 import { isSameShape, type ChordSpec, type Frets } from '../../lib/music';
-import { Later } from '../Later';
+import { Frozen } from '../Frozen';
 import { SwipeToPage, type Paging } from '../Pager';
 import { useAfterPaint } from '../useAfterPaint';
 import { useLatest } from '../useLatest';
@@ -137,13 +137,13 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
         {targets && <TapGrid {...targets} onPress={press} />}
       </SwipeToPage>
       {props.extras > 0 && (
-        <Later>
+        <Frozen isFrozen={paging.count === null}>
           <NeckStrip
             window={geometry}
             {...{ lastFret, pitches, ghostChord, ...drawn }}
             onCentre={onCentre}
           />
-        </Later>
+        </Frozen>
       )}
       {props.extras > 1 && <Legend />}
     </>

@@ -2,10 +2,10 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Fretboard } from '../../components/fretboard/Fretboard';
+import { Frozen } from '../../components/Frozen';
 import { AddToProgression } from '../../components/guitar/AddToProgression';
 import { GuitarChip } from '../../components/guitar/GuitarChip';
 import { Header } from '../../components/Header';
-import { Later } from '../../components/Later';
 import { Layout } from '../../components/Layout';
 import { Sheets, useSheets } from '../../components/Sheets';
 import { StarButton } from '../../components/StarButton';
@@ -106,23 +106,22 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
         }
         details={
           chord ? (
-            <Later>
-              <>
-                {voicing && paging.count !== 0 ? (
-                  <VoicingPager
-                    {...{ voicing, named, pitches, paging }}
-                    underCapo={named ? { shape: shapeUnderCapo(named.display, capo) } : undefined}
-                    onOpen={() => sheet.open('grid')}
-                  />
-                ) : (
-                  <NoVoicing chord={chord} pitches={pitches} />
-                )}
-                <View style={[layout.row, { flexWrap: 'wrap', gap: 2, marginRight: -space.m }]}>
-                  <LabelControls labelMode={labelMode} />
-                  <StarButton shape={shown && starrableOf(shown)} />
-                </View>
-              </>
-            </Later>
+            // The first shape is drawn alone, and these follow with the list.
+            <Frozen isFrozen={!list.voicings}>
+              {voicing && paging.count !== 0 ? (
+                <VoicingPager
+                  {...{ voicing, named, pitches, paging }}
+                  underCapo={named ? { shape: shapeUnderCapo(named.display, capo) } : undefined}
+                  onOpen={() => sheet.open('grid')}
+                />
+              ) : (
+                <NoVoicing chord={chord} pitches={pitches} />
+              )}
+              <View style={[layout.row, { flexWrap: 'wrap', gap: 2, marginRight: -space.m }]}>
+                <LabelControls labelMode={labelMode} />
+                <StarButton shape={shown && starrableOf(shown)} />
+              </View>
+            </Frozen>
           ) : (
             <ChordPicker onMyShapes={openMyShapes} />
           )
