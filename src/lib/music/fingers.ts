@@ -99,23 +99,44 @@ function barreEffort(
   return effort + (finger === RING ? EFFORT.ringBarre : finger === MIDDLE ? EFFORT.middleBarre : 0);
 }
 
-function readFingering(
-  frets: Frets,
-  strings: number[],
-  chosen: number[],
-  effort: number,
-): Fingering {
+/** `chosen` has three bits for each of `strings`: the finger that starts there, or 0 under a barre. */
+function readFingering(frets: Frets, strings: number[], chosen: number, effort: number): Fingering {
   const fingers = frets.slice() as Voicing['fingers'];
   const barres: Barre[] = [];
-  for (let first = 0, last = 0; last < strings.length; last++) {
-    fingers[strings[last]] = chosen[last] as Finger;
-    if (chosen[last + 1] === chosen[last]) continue;
-    const fromString = strings[first];
-    if (last > first)
-      barres.push({ fret: frets[fromString]!, fromString, toString: strings[last] });
-    first = last + 1;
+  for (let note = 0, fromString = 0, finger = 0; note < strings.length; note++, chosen >>= 3) {
+    const string = strings[note];
+    if (chosen & 7) {
+      finger = chosen & 7;
+      fromString = string;
+    } else if ((chosen >> 3) & 7 || note === strings.length - 1)
+      barres.push({ fret: frets[string]!, fromString, toString: string });
+    fingers[string] = finger as Finger;
   }
   return { fingers, barres, effort };
+}
+
+/** `gap` is the frets up from the finger before, and `above` the strings on the note's treble side. */
+function fingertipEffort(
+  finger: number,
+  lastFinger: number,
+  fret: number,
+  gap: number,
+  above: number,
+  isOpenPosition: boolean,
+): number {
+  if (gap >= 3 && lastFinger >= MIDDLE && finger === lastFinger + 1) return UNTAUGHT;
+  let effort = finger === LITTLE ? EFFORT.littleFinger : 0;
+  if (gap > finger - lastFinger) effort += (gap - finger + lastFinger) * EFFORT.stretch;
+  if (above === 0 && finger === RING)
+    effort += lastFinger === INDEX ? EFFORT.ringOnTopAfterIndex : EFFORT.ringOnTop;
+  if (!isOpenPosition) {
+    if (gap === 1 && finger === RING && lastFinger === MIDDLE) effort += EFFORT.middleRingSpread;
+  } else if (above >= 3) {
+    if (fret > finger) effort += (fret - finger) * EFFORT.offHome;
+  } else if (finger === MIDDLE && fret === 3) {
+    effort += EFFORT.middleOnThirdFret;
+  }
+  return effort;
 }
 
 /**
@@ -134,64 +155,57 @@ export function easiestFingering(
   const highFret = frets[strings[count - 1]] ?? 0;
   const isCompact = count <= 4 && highFret - lowFret <= 1;
   const isOpenPosition = highFret <= OPEN_POSITION && frets.includes(0);
-  const trial = strings.slice();
-  let chosen = trial;
+  let easiest = 0;
   let leastEffort = effortLimit;
 
-  function fingertipEffort(finger: number, lastFinger: number, note: number): number {
-    const string = strings[note];
-    const fret = frets[string]!;
-    const gap = note === 0 ? 0 : fret - frets[strings[note - 1]]!;
-    if (gap >= 3 && lastFinger >= MIDDLE && finger === lastFinger + 1) return UNTAUGHT;
-    // Two fingertips standing in for the ends of a barre leave the other fingers no reach.
-    const isAfterSplitBarre =
-      note === 2 && trial[0] !== lastFinger && frets[strings[1]] === lowFret;
-    if (isAfterSplitBarre && gap >= 2 && strings[1] - strings[0] >= 3 && string < strings[1])
-      return UNTAUGHT;
-    let effort = finger === LITTLE ? EFFORT.littleFinger : 0;
-    if (gap > finger - lastFinger) effort += (gap - finger + lastFinger) * EFFORT.stretch;
-    if (finger === RING && string === frets.length - 1) {
-      effort += lastFinger === INDEX ? EFFORT.ringOnTopAfterIndex : EFFORT.ringOnTop;
-    }
-    if (!isOpenPosition) {
-      if (finger === RING && lastFinger === MIDDLE && gap === 1) effort += EFFORT.middleRingSpread;
-    } else if (string < frets.length - 3) {
-      if (fret > finger) effort += (fret - finger) * EFFORT.offHome;
-    } else if (finger === MIDDLE && fret === 3) {
-      effort += EFFORT.middleOnThirdFret;
-    }
-    return effort;
-  }
-
   // Each fret still to be played needs a finger of its own, which bounds the choice here.
-  function place(first: number, lastFinger: number, spent: number, fretsLeft: number): void {
+  function place(
+    first: number,
+    lastFinger: number,
+    lastFret: number,
+    chosen: number,
+    spent: number,
+    fretsLeft: number,
+  ): void {
     if (first === count) {
-      if (all) return void all.push(readFingering(frets, strings, trial, spent));
+      if (all) return void all.push(readFingering(frets, strings, chosen, spent));
       leastEffort = spent;
-      chosen = trial.slice();
+      easiest = chosen;
       return;
     }
     const from = strings[first];
     const fret = frets[from]!;
+    const gap = fret - lastFret;
+    const above = frets.length - 1 - from;
     const highestFinger = LITTLE + 1 - fretsLeft;
     let end = first;
     while (end + 1 < count && frets[strings[end + 1]] === fret) end++;
+    // Two fingertips standing in for the ends of a barre leave the other fingers no reach.
+    const isOutOfReach =
+      gap >= 2 &&
+      first === 2 &&
+      chosen > 7 &&
+      lastFret === lowFret &&
+      strings[1] - strings[0] >= 3 &&
+      from < strings[1];
 
     for (let finger = lastFinger + 1; finger <= highestFinger; finger++) {
-      const effort = spent + fingertipEffort(finger, lastFinger, first);
+      const effort =
+        spent +
+        (isOutOfReach
+          ? UNTAUGHT
+          : fingertipEffort(finger, lastFinger, fret, gap, above, isOpenPosition));
       const shortest = finger === highestFinger ? end : first;
       for (let last = end; last >= shortest && effort < leastEffort; last--) {
         let total = effort;
         if (last > first) {
           total += barreEffort(frets, finger, from, strings[last], isCompact);
-          if (finger === RING && fret > lowFret + 1) {
-            const middle = strings[first - 1];
-            if (frets[middle] === fret && middle < strings[0]) total += EFFORT.farRingBarre;
-          }
+          if (finger === RING && gap === 0 && fret > lowFret + 1 && strings[first - 1] < strings[0])
+            total += EFFORT.farRingBarre;
         }
         if (total >= leastEffort) continue;
-        for (let note = first; note <= last; note++) trial[note] = finger;
-        place(last + 1, finger, total, last === end ? fretsLeft - 1 : fretsLeft);
+        const left = last === end ? fretsLeft - 1 : fretsLeft;
+        place(last + 1, finger, fret, chosen | (finger << (3 * first)), total, left);
       }
     }
   }
@@ -200,8 +214,8 @@ export function easiestFingering(
   for (let note = 0; note < count; note++) {
     if (note === 0 || frets[strings[note]] !== frets[strings[note - 1]]) distinctFrets++;
   }
-  place(0, 0, 0, distinctFrets);
-  return leastEffort === effortLimit ? null : readFingering(frets, strings, chosen, leastEffort);
+  place(0, 0, lowFret, 0, 0, distinctFrets);
+  return leastEffort === effortLimit ? null : readFingering(frets, strings, easiest, leastEffort);
 }
 
 /** With the thumb on the lowest string, if it lies within a fret of the index and the palm can reach round. */

@@ -16,40 +16,53 @@ export function formOf(frets: Frets, baseFret: number): number {
 }
 
 export function fretsOfForm(form: number, baseFret: number, strings: number): Frets {
-  const frets: (number | null)[] = [];
-  for (let shift = 4 * (strings - 1); shift >= 0; shift -= 4) {
-    const code = (form >> shift) & 15;
-    frets.push(code === MUTED ? null : code === OPEN ? 0 : baseFret + code - AT_BASE);
+  const frets = new Array<number | null>(strings);
+  for (let string = strings - 1; string >= 0; string--, form >>= 4) {
+    const code = form & 15;
+    frets[string] = code === MUTED ? null : code === OPEN ? 0 : baseFret + code - AT_BASE;
   }
   return frets;
 }
 
-const frettedBits = (form: number): number =>
-  ((form >> 1) | (form >> 2) | (form >> 3)) & EACH_STRING;
+/** A 1 for each string that sounds, so x35553 gives 0x011111. */
+export const soundingOf = (form: number): number =>
+  (form | (form >> 1) | (form >> 2) | (form >> 3)) & EACH_STRING;
 
 export const hasOpenString = (form: number): boolean =>
   (form & EACH_STRING & ~((form >> 1) | (form >> 2) | (form >> 3))) !== 0;
 
-export const hasMutedString = (form: number, strings: number): boolean =>
-  ((form | (form >> 1) | (form >> 2) | (form >> 3)) & EACH_STRING) !==
-  EACH_STRING >> (4 * (7 - strings));
+/** Whether the finger on the bass note mutes the next string, as in `3x343x`. */
+export function skipsAfterBass(form: number): boolean {
+  const bassShift = (31 - Math.clz32(form)) & ~3;
+  return form >> bassShift !== OPEN && ((form >> (bassShift - 4)) & 15) === MUTED;
+}
 
 type Placed = { form: number; baseFret: number };
 
-/** Those of `shapes` that become `part` when some of their strings are muted, or none. */
-export function wholesOf<Shape extends Placed>(
-  { form, baseFret }: Placed,
-  shapes: Shape[],
-): Shape[] {
-  const fretted = frettedBits(form);
+/** Whether any of `shapes` becomes this one when some of its strings are muted, or none. */
+export function isPartOfAny({ form, baseFret }: Placed, shapes: Placed[]): boolean {
+  const fretted = ((form >> 1) | (form >> 2) | (form >> 3)) & EACH_STRING;
   const sounding = (fretted | (form & EACH_STRING)) * 15;
-  const wholes: Shape[] = [];
-  for (let at = 0; at < shapes.length; at++) {
+  // Muting a whole's lowest finger leaves a part that lies further up, so both are seen from the nut.
+  const fromNut = form + baseFret * fretted;
+  for (let at = shapes.length - 1; at >= 0; at--) {
     const whole = shapes[at];
-    // Muting a whole's lowest finger leaves a part that lies further up.
-    const above = fretted && baseFret - whole.baseFret;
-    if (above < 0 || above > 7) continue;
-    if ((whole.form & sounding) === form + above * fretted) wholes.push(whole);
+    if ((whole.form & sounding) + whole.baseFret * fretted !== fromNut) continue;
+    if (!fretted || (whole.baseFret <= baseFret && baseFret - whole.baseFret <= 7)) return true;
   }
-  return wholes;
+  return false;
+}
+
+/** The shape with the lower fret on the lowest string that differs comes first, and a mute last. */
+export function byFrets(one: Placed, other: Placed): number {
+  for (let shift = 24; shift >= 0; shift -= 4) {
+    const ours = (one.form >> shift) & 15;
+    const theirs = (other.form >> shift) & 15;
+    const order =
+      ours === MUTED || theirs === MUTED
+        ? theirs - ours
+        : ours - theirs + (ours === OPEN || theirs === OPEN ? 0 : one.baseFret - other.baseFret);
+    if (order !== 0) return order;
+  }
+  return 0;
 }

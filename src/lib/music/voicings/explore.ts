@@ -26,6 +26,7 @@ export function explore(
     note === (onlyBass ?? note) ? cost : NEVER,
   );
   const required = requiredMask(chord);
+  const wanted = required | ON_BASE;
   const anyOf = pitchMask(chord.anyOf, chord.root) || ~0;
   const allowed = fretsAllowed(chord, pitches, query);
   const last = pitches.length - 1;
@@ -42,14 +43,14 @@ export function explore(
     bound: number,
   ): void {
     const bass = bassPlace >> 3;
-    const rest = wholeCost(form, mask, baseFret, hand.reach >> 1, bass - pitches[bassPlace & 7]);
-    if (bound + rest < ceiling && mask & anyOf)
-      ceiling = take({ form, baseFret, bass, cost: bound + rest - hand.leastCost });
+    const least = bound + wholeCost(form, mask, handAt + hand.reach, bass - pitches[bassPlace & 7]);
+    if (least < ceiling && mask & anyOf)
+      ceiling = take({ form, baseFret, bass, cost: least - hand.leastCost, least });
   }
 
   // `mask` holds the pitch classes so far, and `bassPlace` is eight times the lowest pitch plus its
-  // string. `spent` is the cost of the voices alone. Calls are dear without a JIT, so each branch
-  // is tested before it is entered.
+  // string. `spent` is the cost of the voices alone, and `handCost` the least that the hand will add.
+  // Calls are dear without a JIT, so each branch is tested before it is entered.
   function visit(
     string: number,
     muteNode: number,
@@ -59,19 +60,22 @@ export function explore(
     bassPlace: number,
     previous: number,
     spent: number,
+    handCost: number,
   ): void {
     const next = string + 1;
-    const lacking = (required | ON_BASE) & ~mask;
+    const isLast = string === last;
+    const lacking = wanted & ~mask;
     // The strings above this one cannot supply these, nor more tones than there are of them.
     const neededNow = lacking & ~position.reach[next];
     const isTight = MASK_SIZE[lacking & 0xfff] > last - string;
-    const belowAllToCome = (position.lowest[next] << 3) + 7;
+    const bass = bassPlace >> 3;
     // A later string may yet sound lower, and be a better bass, but then the voices cross.
-    let bassCost = mask === 0 ? 0 : bassCosts[(bassPlace >> 3) % 12];
-    if (bassPlace > belowAllToCome && bassCost > crossingCost) bassCost = crossingCost;
-    const leastMutes = muteTree[2 * muteNode];
+    let bassCost = mask === 0 ? 0 : bassCosts[bass % 12];
+    if (bassCost > crossingCost && bass > position.lowest[next]) bassCost = crossingCost;
+    const soundNode = 2 * muteNode;
+    const leastMutes = muteTree[soundNode];
 
-    if (spent + leastMutes < ceiling) {
+    if (spent + handCost + leastMutes < ceiling) {
       const codes = position.choices[string];
       const open = pitches[string];
       const isSecond = next - MASK_SIZE[muteNode] === 1;
@@ -79,63 +83,60 @@ export function explore(
         const code = codes[at];
         const pitch = code === OPEN ? open : open + belowBase + code;
         const note = pitch % 12;
-        const gained = code === baseCode ? (1 << note) | ON_BASE : 1 << note;
-        if (neededNow & ~gained || (isTight && !(lacking & (1 << note)))) continue;
+        const tone = 1 << note;
+        const gained = code === baseCode ? tone | ON_BASE : tone;
+        if (neededNow & ~gained || (isTight && !(lacking & tone))) continue;
 
         let voices = spent;
         if (mask !== 0) {
           voices += isSecond
             ? secondGaps[pitch - previous] + secondVoiceCosts[note]
             : laterGaps[pitch - previous];
-          if (mask & (1 << note)) voices += doublingCosts[note];
+          if (mask & tone) voices += doublingCosts[note];
         }
         let nowBass = bassPlace;
         let nowBassCost = bassCost;
-        if (pitch < bassPlace >> 3) {
+        if (pitch < bass) {
           nowBass = (pitch << 3) | string;
-          nowBassCost =
-            nowBass > belowAllToCome && bassCosts[note] > crossingCost
-              ? crossingCost
-              : bassCosts[note];
+          nowBassCost = bassCosts[note];
+          if (nowBassCost > crossingCost && pitch > position.lowest[next])
+            nowBassCost = crossingCost;
         }
         const nowHand = hand.next[code] ?? advance(hand, code);
-        const bound =
-          leastMutes + voices + handCosts[handAt + nowHand.reach] + nowHand.leastCost + nowBassCost;
+        const nowHandCost = handCosts[handAt + nowHand.reach] + nowHand.leastCost;
+        const bound = leastMutes + voices + nowHandCost + nowBassCost;
         if (bound >= ceiling) continue;
-        if (string === last) arrive((form << 4) | code, mask | gained, nowHand, nowBass, bound);
+        if (isLast) arrive((form << 4) | code, mask | gained, nowHand, nowBass, bound);
         else
           visit(
             next,
-            2 * muteNode,
+            soundNode,
             (form << 4) | code,
             mask | gained,
             nowHand,
             nowBass,
             pitch - WIDEST_GAP,
             voices,
+            nowHandCost,
           );
       }
     }
 
     if (neededNow || isTight || string >= firstHeld) return;
-    const bound =
-      spent +
-      muteTree[2 * muteNode + 1] +
-      handCosts[handAt + hand.reach] +
-      hand.leastCost +
-      bassCost;
+    const bound = spent + handCost + muteTree[soundNode + 1] + bassCost;
     if (bound >= ceiling) return;
-    if (string === last) arrive(form << 4, mask, hand, bassPlace, bound);
+    if (isLast) arrive(form << 4, mask, hand, bassPlace, bound);
     else
       visit(
         next,
-        2 * muteNode + 1,
+        soundNode + 1,
         form << 4,
         mask,
         hand.next[MUTED] ?? advance(hand, MUTED),
         bassPlace,
         previous,
         spent,
+        handCost,
       );
   }
 
@@ -147,6 +148,6 @@ export function explore(
     baseCode = baseFret === 0 ? OPEN : AT_BASE;
     if (handCosts[handAt] + muteTree[1] >= ceiling) return;
     position = positionAt(baseFret, query.maxStretch, allowed, pitches);
-    if (!((required | ON_BASE) & ~position.reach[0])) visit(0, 1, 0, 0, hand, NEVER, 0, 0);
+    if (!(wanted & ~position.reach[0])) visit(0, 1, 0, 0, hand, NEVER, 0, 0, handCosts[handAt]);
   }
 }

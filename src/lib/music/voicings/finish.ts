@@ -4,8 +4,10 @@ import type { Barre, Frets, Voicing } from '../types';
 import type { Found } from './score';
 import { WEIGHT, type Weights } from './weights';
 
-/** A shape with its fingering, which its cost includes. */
-export type Candidate = Found & { voicing: Voicing };
+type CostedFingering = Fingering & { cost: number };
+
+/** A shape with the fingering of its form, which its cost includes. */
+export type Candidate = Omit<Found, 'least'> & { fingering: CostedFingering; isDemoted: boolean };
 
 /** Null if the shape has no fingering that a teacher would show, or costs `ceiling` or more with it. */
 export type Finish = (shape: Found, ceiling: number) => Candidate | null;
@@ -30,7 +32,7 @@ export function fingeringCost(
 
 /** More than the forms of a few hundred chords. */
 const MAX_REMEMBERED = 30_000;
-const known: Map<number, (Fingering & { cost: number }) | null>[] = [];
+const known: Map<number, CostedFingering | null>[] = [];
 
 /** A form is fingered and costed once, and then slid along the neck. */
 export function createFinisher(strings: number, thumb: boolean): Finish {
@@ -44,21 +46,29 @@ export function createFinisher(strings: number, thumb: boolean): Finish {
       if (forms.size === MAX_REMEMBERED) forms.clear();
       const frets = fretsOfForm(form, baseFret, strings);
       const found = usualFingering(frets, UNTAUGHT, thumb);
-      fingering = found && Object.assign(found, { cost: Math.round(fingeringCost(frets, found)) });
+      fingering = found && {
+        fingers: found.fingers,
+        barres: found.barres,
+        effort: found.effort,
+        cost: Math.round(fingeringCost(frets, found)),
+      };
       forms.set(form, fingering);
     }
     if (!fingering || soFar + fingering.cost >= ceiling) return null;
-    const cost = soFar + fingering.cost;
-    const frets = fretsOfForm(form, baseFret, strings);
-    const barres =
-      fingering.barres.length === 0
-        ? fingering.barres
-        : fingering.barres.map(({ fromString, toString }: Barre) => ({
-            fret: frets[fromString]!,
-            fromString,
-            toString,
-          }));
-    const voicing = { frets, fingers: fingering.fingers, barres, baseFret, score: cost / 10 };
-    return { form, baseFret, bass, cost, voicing };
+    return { form, baseFret, bass, cost: soFar + fingering.cost, fingering, isDemoted: false };
   };
+}
+
+export function listed({ form, baseFret, cost, fingering }: Candidate): Voicing {
+  const { fingers } = fingering;
+  const frets = fretsOfForm(form, baseFret, fingers.length);
+  const barres =
+    fingering.barres.length === 0
+      ? fingering.barres
+      : fingering.barres.map(({ fromString, toString }: Barre) => ({
+          fret: frets[fromString]!,
+          fromString,
+          toString,
+        }));
+  return { frets, fingers, barres, baseFret, score: cost / 10 };
 }

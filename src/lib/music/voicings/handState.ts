@@ -80,22 +80,25 @@ export const emptyHand = (hasThumb: boolean): HandState =>
     index: 'free',
   });
 
-function tallyAfter(tally: Tally, code: number): Tally {
-  const { span, notes, tips, fingers, barrable, hasThumb, index } = tally;
-  if (code === OPEN)
-    return { ...tally, hasOpen: true, barrable: 0, index: index === 'free' ? index : 'done' };
-  // Only the index bars over a muted string, and it is at the lowest fret unless the thumb is.
-  if (code === MUTED) return hasThumb ? tally : { ...tally, barrable: barrable & (1 << AT_BASE) };
-  const bit = 1 << code;
-  return {
-    ...tally,
-    span: Math.max(span, code - AT_BASE),
-    notes: notes + 1,
-    tips: code === AT_BASE && index === 'barring' ? tips : tips + 1,
-    fingers: barrable & bit ? fingers : fingers + 1,
-    barrable: (barrable & (bit - 1)) | bit,
-    index: code === AT_BASE && index === 'free' ? 'barring' : index,
-  };
+function tallyAfter(before: Tally, code: number): Tally {
+  const tally = { ...before };
+  if (code === OPEN) {
+    tally.hasOpen = true;
+    tally.barrable = 0;
+    if (tally.index === 'barring') tally.index = 'done';
+  } else if (code === MUTED) {
+    // Only the index bars over a muted string, and it is at the lowest fret unless the thumb is.
+    if (!tally.hasThumb) tally.barrable &= 1 << AT_BASE;
+  } else {
+    const bit = 1 << code;
+    tally.span = Math.max(tally.span, code - AT_BASE);
+    tally.notes++;
+    if (code !== AT_BASE || tally.index !== 'barring') tally.tips++;
+    if (!(tally.barrable & bit)) tally.fingers++;
+    tally.barrable = (tally.barrable & (bit - 1)) | bit;
+    if (code === AT_BASE && tally.index === 'free') tally.index = 'barring';
+  }
+  return tally;
 }
 
 export const advance = (state: HandState, code: number): HandState =>

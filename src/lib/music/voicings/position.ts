@@ -51,8 +51,10 @@ export function positionAt(
   const window = baseFret && (2 << Math.min(stretch, MAX_SPAN)) - 1;
   const { length } = pitches;
   const choices = new Array<number[]>(length);
-  const reach = new Array<number>(length + 1).fill(0);
-  const lowest = new Array<number>(length + 1).fill(NEVER);
+  const reach = new Array<number>(length + 1);
+  const lowest = new Array<number>(length + 1);
+  reach[length] = 0;
+  lowest[length] = NEVER;
   for (let string = length - 1; string >= 0; string--) {
     const open = pitches[string];
     const isOpen = allowed[string] & 1;

@@ -1,4 +1,4 @@
-import { AT_BASE, formOf, hasOpenString, MUTED, OPEN } from '../form';
+import { AT_BASE, formOf, MUTED, OPEN } from '../form';
 import { hasUsualIntervals, MASK_SIZE, pitchMask } from '../notes';
 import { baseFretOf, bassString, soundingPitches, spanOf } from '../shapes';
 import type { ChordSpec, Frets } from '../types';
@@ -8,8 +8,15 @@ import { WEIGHT, type Weights } from './weights';
 /** Each string that could ring open in an altered tuning, and does not. The data is all in Standard. */
 const LOST_DRONE = 6;
 
-/** A legal set of notes, costed in all but its fingering. `bass` is its lowest pitch. */
-export type Found = { form: number; baseFret: number; bass: number; cost: number };
+/** A legal set of notes. `bass` is its lowest pitch. */
+export type Found = {
+  form: number;
+  baseFret: number;
+  bass: number;
+  /** Without its fingering, and the least that it can be with one. */
+  cost: number;
+  least: number;
+};
 
 /** The parts of a shape's cost, most as tables. None is negative, so the sum so far bounds a search. */
 export type Scorer = HandTables & {
@@ -19,14 +26,8 @@ export type Scorer = HandTables & {
   bassCosts: number[];
   doublingCosts: number[];
   secondVoiceCosts: number[];
-  /** What only the whole shape shows. `mask` holds its pitch classes. */
-  wholeCost: (
-    form: number,
-    mask: number,
-    baseFret: number,
-    span: number,
-    bassFret: number,
-  ) => number;
+  /** What only the whole shape shows. `mask` holds its pitch classes, and `hand` is its `handIndex`. */
+  wholeCost: (form: number, mask: number, hand: number, bassFret: number) => number;
 };
 
 type HandTables = {
@@ -106,13 +107,8 @@ export function createScorer(
     return fingerRuns > 2 ? cost + (fingerRuns - 2) * weight.openGap : cost;
   }
 
-  function wholeCost(
-    form: number,
-    mask: number,
-    baseFret: number,
-    span: number,
-    bassFret: number,
-  ): number {
+  function wholeCost(form: number, mask: number, hand: number, bassFret: number): number {
+    const baseFret = hand >> 4;
     let cost =
       MASK_SIZE[missed & ~mask] * missingCost + MASK_SIZE[mask & unasked] * weight.unaskedTone;
     if (bassFret - baseFret >= 2) cost += weight.farBass;
@@ -123,8 +119,9 @@ export function createScorer(
       if ((upToDrone & 15) === MUTED || ((upToDrone & 15) !== OPEN && upToDrone > 15))
         cost += LOST_DRONE;
     }
-    if (baseFret === 0 || !hasOpenString(form)) return cost;
-    return cost + openStringCost(form, span) + (bassFret === baseFret ? weight.openBesideBass : 0);
+    if (!(hand & 1) || baseFret === 0) return cost;
+    cost += openStringCost(form, (hand >> 1) & 7);
+    return bassFret === baseFret ? cost + weight.openBesideBass : cost;
   }
 
   function bassCost(note: number): number {
@@ -156,7 +153,8 @@ export function createScorer(
 
 /** Costs a shape that no search has built. */
 export function costShape(frets: Frets, pitches: readonly number[], scorer: Scorer): Found {
-  const [baseFret, span] = [baseFretOf(frets), spanOf(frets)];
+  const baseFret = baseFretOf(frets);
+  const hand = handIndex(baseFret, spanOf(frets), frets.includes(0));
   const form = formOf(frets, baseFret);
   const notes = soundingPitches(frets, pitches);
   const bass = Math.min(...notes);
@@ -171,9 +169,9 @@ export function costShape(frets: Frets, pitches: readonly number[], scorer: Scor
   });
   const cost =
     scorer.bassCosts[bass % 12] +
-    scorer.handCosts[handIndex(baseFret, span, frets.includes(0))] +
+    scorer.handCosts[hand] +
     scorer.muteTree[muteNode] +
     voices.reduce((sum, voice) => sum + voice, 0) +
-    scorer.wholeCost(form, pitchMask(notes), baseFret, span, frets[bassString(frets, pitches)]!);
-  return { form, baseFret, bass, cost };
+    scorer.wholeCost(form, pitchMask(notes), hand, frets[bassString(frets, pitches)]!);
+  return { form, baseFret, bass, cost, least: cost };
 }

@@ -26,7 +26,7 @@ export const DEFAULT_FILTERS: Filters = {
 };
 
 /** By the number of strings, how many of the cheapest shapes nearly always fill a list. */
-const USUAL_ROOM: Record<number, number> = { 6: 340, 7: 520 };
+const USUAL_ROOM: Record<number, number> = { 6: 260, 7: 520 };
 
 export const queryOf = (asked: Partial<Query>): Query => ({ ...DEFAULT_FILTERS, ...asked });
 

@@ -1,7 +1,7 @@
-import { fretsOfForm, hasMutedString, wholesOf } from '../form';
-import type { ChordSpec, Frets, Voicing } from '../types';
+import { byFrets, hasOpenString, isPartOfAny, skipsAfterBass, soundingOf } from '../form';
+import type { ChordSpec, Voicing } from '../types';
 import type { OnFound } from './explore';
-import type { Candidate, Finish } from './finish';
+import { listed, type Candidate, type Finish } from './finish';
 import { NEVER } from './mutes';
 import type { Found } from './score';
 
@@ -16,24 +16,9 @@ const MAX_RELIEFS = 2;
 /** Takes shapes in any order, and keeps some. */
 export type Shortlist = { take: OnFound; result: () => Voicing[] };
 
-/** Cheapest first. A tie goes to the lower fret on the lowest string that differs. */
-function byRank(one: Candidate, other: Candidate): number {
-  if (one.cost !== other.cost) return one.cost - other.cost;
-  const [ours, theirs] = [one.voicing.frets, other.voicing.frets];
-  let string = 0;
-  while (string < ours.length && ours[string] === theirs[string]) string++;
-  return (ours[string] ?? 99) - (theirs[string] ?? 99);
-}
-
-/** The strings that sound, as text from the lowest: `3x343x` is `oxooox`. */
-const stringsOf = (frets: Frets): string =>
-  frets.map((fret) => (fret === null ? 'x' : 'o')).join('');
-
-/** Whether the finger on the bass note mutes the next string, as in `3x343x`. */
-function skipsAfterBass(frets: Frets): boolean {
-  const first = frets.findIndex((fret) => fret !== null);
-  return frets[first] !== 0 && frets[first + 1] === null;
-}
+/** The strings of a repeat that is a grip of its own: jazz's `x3535x`, and `35xxxx` wherever it lies low. */
+const MIDDLE_FOUR = 0x011110;
+const LOW_PAIRS = [0x1100000, 0x110000, 0x11000, 0x1100];
 
 /**
  * The best different ideas. Beside C7 `x35353`, `x3535x` would be no new idea, as it only mutes a
@@ -55,66 +40,71 @@ export function listIdeas(
 
   const kept: Candidate[] = [];
   const byBass: Candidate[][] = [];
-  const isLarge = chord.tones.length > 3;
-  let reliefs = isLarge || chord.bass !== null ? MAX_RELIEFS : 0;
+  const skipping: Candidate[] = [];
+  const everyString = soundingOf((1 << (4 * strings)) - 1);
+  const { root, bass: slashBass, tones } = chord;
+  const [isPower, isLarge] = [tones.length === 2, tones.length > 3];
+  let reliefs = isLarge || slashBass !== null ? MAX_RELIEFS : 0;
 
-  function repeatOf(shape: Found): 'none' | 'staple' | 'relief' | 'hidden' {
-    const wholes =
-      byBass[shape.bass] && hasMutedString(shape.form, strings)
-        ? wholesOf(shape, byBass[shape.bass])
-        : undefined;
-    if (!wholes?.length) return 'none';
-    const frets = fretsOfForm(shape.form, shape.baseFret, strings);
-    const isMovable = !frets.includes(0);
-    if (shape.bass % 12 === chord.root) {
-      const staple = chord.tones.length === 2 ? /^x*ooxx+$/ : isLarge && isMovable && /^x+oooox$/;
-      if (staple && staple.test(stringsOf(frets))) return 'staple';
-    }
-    const isRelief = reliefs > 0 && (isMovable || chord.bass !== null) && skipsAfterBass(frets);
-    return isRelief && !wholes.some(({ voicing }) => skipsAfterBass(voicing.frets))
-      ? 'relief'
-      : 'hidden';
+  function repeatOf(shape: Found | Candidate): 'none' | 'staple' | 'relief' | 'hidden' {
+    const { form, bass } = shape;
+    const sounding = soundingOf(form);
+    if (sounding === everyString || !byBass[bass] || !isPartOfAny(shape, byBass[bass]))
+      return 'none';
+    const isStaple = isPower
+      ? LOW_PAIRS.includes(sounding)
+      : isLarge && sounding === MIDDLE_FOUR && !hasOpenString(form);
+    if (isStaple && bass % 12 === root) return 'staple';
+    const isRelief =
+      reliefs > 0 &&
+      skipsAfterBass(form) &&
+      (slashBass !== null || !hasOpenString(form)) &&
+      !isPartOfAny(
+        shape,
+        skipping.filter((whole) => whole.bass === bass),
+      );
+    return isRelief ? 'relief' : 'hidden';
   }
 
   function result(): Voicing[] {
     const candidates: Candidate[][] = [];
-    const demoted = new Set<Voicing>();
     function queue(shape: Found): void {
       const candidate = repeatOf(shape) !== 'hidden' && finish(shape, ceiling);
       if (candidate) (candidates[candidate.cost] ??= []).push(candidate);
     }
+    function consider(candidate: Candidate): void {
+      const repeat = kept.length < cap ? repeatOf(candidate) : 'hidden';
+      if (repeat === 'hidden') return;
+      if (repeat === 'relief') reliefs--;
+      const isFragment =
+        repeat === 'none' &&
+        !candidate.isDemoted &&
+        soundingOf(candidate.form) !== everyString &&
+        isPartOfAny(candidate, kept);
+      if (isFragment) {
+        candidate.isDemoted = true;
+        (candidates[(candidate.cost += FRAGMENT_COST)] ??= []).push(candidate);
+        return;
+      }
+      (byBass[candidate.bass] ??= []).push(candidate);
+      if (reliefs > 0 && skipsAfterBass(candidate.form)) skipping.push(candidate);
+      kept.push(candidate);
+    }
     for (let cost = 0; best < NEVER && cost < ceiling && kept.length < cap; cost++) {
       shapes[cost]?.forEach(queue);
-      const ready = candidates[cost]?.sort(byRank);
-      for (let at = 0; ready && at < ready.length; at++) {
-        const candidate = ready[at];
-        const repeat = kept.length < cap ? repeatOf(candidate) : 'hidden';
-        if (repeat === 'hidden') continue;
-        if (repeat === 'relief') reliefs--;
-        if (
-          repeat === 'none' &&
-          hasMutedString(candidate.form, strings) &&
-          !demoted.has(candidate.voicing) &&
-          wholesOf(candidate, kept).length > 0
-        ) {
-          const later = cost + FRAGMENT_COST;
-          const voicing = { ...candidate.voicing, score: later / 10 };
-          demoted.add(voicing);
-          (candidates[later] ??= []).push({ ...candidate, cost: later, voicing });
-          continue;
-        }
-        (byBass[candidate.bass] ??= []).push(candidate);
-        kept.push(candidate);
-      }
+      const ready = candidates[cost];
+      if (ready) (ready.length > 1 ? ready.sort(byFrets) : ready).forEach(consider);
     }
-    return kept.map(({ voicing }) => voicing);
+    return kept.map(listed);
   }
 
   return {
     take(shape) {
-      (shapes[shape.cost] ??= []).push(shape);
+      const { least } = shape;
+      (shapes[least] ??= []).push(shape);
       held++;
-      if (shape.cost < best) best = finish(shape, best)?.cost ?? best;
+      if (least >= best && held <= room) return ceiling;
+      if (least < best) best = finish(shape, best)?.cost ?? best;
       if (ceiling === NEVER && best < NEVER) ceiling = Math.max(shapes.length, best + margin);
       while (ceiling < NEVER && (ceiling > best + margin || held > room))
         held -= shapes[--ceiling]?.length ?? 0;
@@ -132,18 +122,20 @@ export function listAll(
   hasNotes: (shape: Found) => boolean,
   passes: (voicing: Voicing) => boolean,
 ): Shortlist {
+  const byRank = (one: Candidate, other: Candidate): number =>
+    one.cost - other.cost || byFrets(one, other);
   const kept: Candidate[] = [];
   let ceiling = NEVER;
   return {
     take(shape) {
       const candidate = hasNotes(shape) && finish(shape, ceiling);
-      if (!candidate || !passes(candidate.voicing)) return ceiling;
+      if (!candidate || !passes(listed(candidate))) return ceiling;
       let at = kept.length;
       for (; at > 0 && byRank(candidate, kept[at - 1]) < 0; at--) kept[at] = kept[at - 1];
       kept[at] = candidate;
       if (kept.length > cap) kept.pop();
       return kept.length === cap ? (ceiling = kept[cap - 1].cost + 1) : ceiling;
     },
-    result: () => kept.map(({ voicing }) => voicing),
+    result: () => kept.map(listed),
   };
 }
