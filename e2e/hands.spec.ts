@@ -47,6 +47,25 @@ test('starred shapes and fingers lead a new song, and unstarring leaves it alone
   expect([await app.cards(), await shownFingers(app, 2)]).toEqual([cards, '02130']);
 });
 
+test('unstarring and Undo leaves the same star leading', async ({ app }) => {
+  for (const shape of ['320033', '355433']) {
+    await app.type(shape);
+    await app.tap('Star this shape');
+  }
+  await app.inSettings(async () => {
+    await app.tap('My shapes');
+    await app.button('Unstar G').first().tap();
+    await expect(app.part('my-shape')).toHaveAccessibleName('Play G, 355433');
+    await app.tap('Undo unstarring G');
+    await expect(app.part('my-shape')).toHaveCount(2);
+    await app.tap('Back');
+    await expect(app.part('my-shape')).toHaveCount(0);
+  });
+  await app.relaunch();
+  await app.type('G');
+  expect(await app.frets()).toEqual([3, 5, 5, 4, 3, 3]);
+});
+
 test('with the thumb, G to D/F# holds finger 3', async ({ app }) => {
   await app.inSettings(() => app.toggle('Thumb').tap());
   await app.pasteSong('{define: G frets 320033}\n[G]la [D/F#]la');

@@ -15,15 +15,21 @@ export function useIsStarred(shape: Starrable | null): boolean {
   return useData(({ stars }) => stars.some((star) => star.id === id));
 }
 
-/** Stars a shape, or gives its star these fingers. The latest star of a chord is the one that leads. */
-export function addStar(shape: Starrable): void {
+/**
+ * Stars a shape, or gives its star these fingers. The latest star of a chord is the one that leads,
+ * so Undo gives the `slot` that it had.
+ */
+export function addStar(shape: Starrable, slot = Infinity): void {
   const { chordName, pitches, voicing } = shape;
   const star = { id: idOf(shape), chordName, pitches, voicing };
-  void edit(({ stars }) => ({ stars: [...stars.filter(({ id }) => id !== star.id), star] }));
+  void edit(({ stars }) => ({
+    stars: stars.filter(({ id }) => id !== star.id).toSpliced(slot, 0, star),
+  }));
 }
 
 export function removeStar(shape: Starrable): void {
-  void edit(({ stars }) => ({ stars: stars.filter(({ id }) => id !== idOf(shape)) }));
+  const gone = idOf(shape);
+  void edit(({ stars }) => ({ stars: stars.filter(({ id }) => id !== gone) }));
 }
 
 export function starrableOf({ name, voicing, pitches, capo }: ShownChord): Starrable {

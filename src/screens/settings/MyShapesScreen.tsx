@@ -31,7 +31,7 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
   const tuning = useData(currentTuning);
   const strumMs = useSetting('strumMs');
   const [measured, onLayout] = useSize();
-  const [removed, setRemoved] = useState<Star | null>(null);
+  const [removed, setRemoved] = useState<{ star: Star; slot: number } | null>(null);
   const sheet = useSheets<'share'>();
   const shown = useMemo(
     () =>
@@ -45,10 +45,10 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
 
   function remove(star: Star): void {
     removeStar(star);
-    setRemoved(star);
+    setRemoved({ star, slot: stars.indexOf(star) });
   }
-  function putBack(star: Star): void {
-    addStar(star);
+  function putBack(star: Star, slot: number): void {
+    addStar(star, slot);
     setRemoved(null);
   }
   const articles = (settings: PaperSettings): string[] => [
@@ -103,9 +103,9 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
       <Toast />
       {removed && (
         <UndoBar
-          message={`Unstarred ${removed.chordName}`}
-          undoLabel={`Undo unstarring ${removed.chordName}`}
-          onUndo={() => putBack(removed)}
+          message={`Unstarred ${removed.star.chordName}`}
+          undoLabel={`Undo unstarring ${removed.star.chordName}`}
+          onUndo={() => putBack(removed.star, removed.slot)}
         />
       )}
       <Footer>
