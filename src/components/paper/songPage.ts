@@ -6,13 +6,13 @@ import {
   namesOf,
   shapeKey,
 } from '../../lib/model/progression/progression';
-import { tempoLabel, timeLabel } from '../../lib/model/progression/tempo';
+import { tempoLabel } from '../../lib/model/progression/tempo';
 import type { Progression, Step, Tuning } from '../../lib/model/schema';
 import { spellTuning, tuningLabel } from '../../lib/model/tunings';
-import { hasWords, intoPassages, numberShapes, type Passage, type Piece } from '../../lib/music';
+import { numberShapes, timeLabel, type Passage, type Piece } from '../../lib/music';
 import { dotted } from '../../lib/wording';
 import { barRows, BARS_A_ROW, widthOf, type ChartCell } from '../song/barRows';
-import { withoutWords } from '../song/songRows';
+import { passagesOf } from '../song/songRows';
 import { isRightToLeft, wrapWords } from '../song/wrapWords';
 import { ems } from '../textWidth';
 import { boxHtml, escaped, markedHtml, type PaperSettings } from './page';
@@ -85,8 +85,7 @@ export function songArticle(song: Progression, settings: PaperSettings, tunings:
   const boxes = differentShapes(steps).map((step) =>
     boxHtml(labelOf(step), markOf(step), step.voicing, settings),
   );
-  const passages =
-    settings.showsWords && hasWords(steps) ? intoPassages(steps) : withoutWords(steps);
+  const passages = passagesOf(steps, settings.showsWords);
   return `<h1 dir="auto">${escaped(name)}</h1><p>${escaped(factsOf(song, tunings, settings.leftHanded))}</p>
 ${notes && `<aside>${escaped(notes)}</aside>`}<div>${boxes.join('')}</div>
 ${passages.map((passage) => passageHtml(passage, beatsPerBar, markOf)).join('\n')}`;

@@ -30,13 +30,16 @@ export type SongRow = Content & {
 export type RowOptions = { width: number; scale: number; showsWords: boolean };
 
 /** Each section as one run of chords. */
-export const withoutWords = (steps: Step[]): Passage<Step>[] =>
+const withoutWords = (steps: Step[]): Passage<Step>[] =>
   steps.reduce<(Passage<Step> & { steps: Step[] })[]>((passages, step) => {
     if (step.section || passages.length === 0)
       passages.push({ section: step.section, followsGap: false, steps: [] });
     passages[passages.length - 1].steps.push(step);
     return passages;
   }, []);
+
+export const passagesOf = (steps: Step[], showsWords: boolean): Passage<Step>[] =>
+  showsWords && hasWords(steps) ? intoPassages(steps) : withoutWords(steps);
 
 function contentsOf(
   passage: Passage<Step>,
@@ -92,7 +95,7 @@ export function songRows(
     );
 
   if (noteRows.length <= NOTES_ABOVE) addNotes();
-  for (const passage of showsWords && hasWords(steps) ? intoPassages(steps) : withoutWords(steps)) {
+  for (const passage of passagesOf(steps, showsWords)) {
     const { section, followsGap } = passage;
     contentsOf(passage, beatsPerBar, options).forEach(([content, height], at) =>
       at === 0

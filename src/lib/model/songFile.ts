@@ -34,8 +34,10 @@ export function createTwinFinder(songs: Progression[]): {
   has: (fromFile: Progression) => boolean;
 } {
   const known = new Map<string, Progression[]>();
-  const add = (song: Progression): void =>
-    void known.set(written(song), [...(known.get(written(song)) ?? []), song]);
+  function add(song: Progression): void {
+    const key = written(song);
+    known.set(key, [...(known.get(key) ?? []), song]);
+  }
   songs.forEach(add);
   return {
     add,

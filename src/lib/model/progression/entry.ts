@@ -29,12 +29,9 @@ export type Typed = {
 export const isSheetText = (text: string): boolean => /[\r\n]/.test(text.trim());
 
 function stepsBefore(song: Progression, purpose: Purpose): ChartStep[] {
-  const { steps } = toChart(song);
-  if (!('step' in purpose)) return purpose.kind === 'append' ? steps : [];
-  return steps.slice(
-    0,
-    song.steps.findIndex(({ id }) => id === purpose.step.id) + Number(purpose.kind === 'after'),
-  );
+  if (!('step' in purpose)) return purpose.kind === 'append' ? toChart(song).steps : [];
+  const at = song.steps.findIndex(({ id }) => id === purpose.step.id);
+  return toChart(song).steps.slice(0, at + Number(purpose.kind === 'after'));
 }
 
 /** Reads text as going on from the song. Only an empty song, or its whole text, can take another tuning. */

@@ -1,9 +1,8 @@
 import { diffArrays } from 'diff';
-import { intoBars } from '../../music';
+import { BARS_A_LINE, intoBars } from '../../music';
 
 type Written = { identity: string; beats: number; section?: string; words?: string };
 
-const BARS_A_LINE = 4;
 /** Past this, comparing is slow, and the song is so changed that order says little. */
 const MAX_DIFFERENCES = 300;
 

@@ -25,10 +25,6 @@ export function withTempo(song: Progression, tempo: number): Progression {
 /** "80 BPM" */
 export const tempoLabel = (song: Paced): string => `${Math.round(tempoOf(song))} BPM`;
 
-/** "4/4", "6/8" */
-export const timeLabel = (beatsPerBar: number): string =>
-  `${beatsPerBar}/${beatsPerCount(beatsPerBar) > 1 ? 8 : 4}`;
-
 /** A longer pause starts the tapping afresh. */
 const LONGEST_TAP_MS = 2500;
 const TAPS_AVERAGED = 6;

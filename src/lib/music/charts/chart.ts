@@ -45,3 +45,10 @@ export const BEATS_RANGE = { min: 0.5, max: 64 };
 /** The beats in one count of the tempo: 6/8, 9/8 and 12/8 go in threes. */
 export const beatsPerCount = (beatsPerBar: number): number =>
   beatsPerBar > 3 && beatsPerBar % 3 === 0 ? 3 : 1;
+
+/** "4/4", "6/8" */
+export const timeLabel = (beatsPerBar: number): string =>
+  `${beatsPerBar}/${beatsPerCount(beatsPerBar) > 1 ? 8 : 4}`;
+
+/** The bars on a line of written text, by which an edited line is also known again. */
+export const BARS_A_LINE = 4;

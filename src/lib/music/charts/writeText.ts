@@ -1,14 +1,12 @@
 import { pitchName } from '../notes';
 import { intoBars, shareBeats, type ChartBar } from './bars';
-import { beatsPerCount, SILENCE, type Chart, type ChartStep } from './chart';
+import { BARS_A_LINE, SILENCE, timeLabel, type Chart, type ChartStep } from './chart';
 import { intoPassages, type Piece } from './passages';
 import { guessNotation } from './read/notation';
 import { readLine } from './read/readLine';
 import { readVerbatim } from './read/sungLine';
 import { squeezed } from './read/text';
 import { createTokenizer, type Tokenizer } from './read/tokens';
-
-const BARS_A_LINE = 4;
 
 /** The shortest way to write a bar: `Am F G`, else `C / / G`, else `C:1.5 G:1`. */
 function writeBar({ cells }: ChartBar<ChartStep>, beatsPerBar: number): string {
@@ -122,7 +120,7 @@ function writeNote(note: string, tokenize: Tokenizer): string {
 /** The text of a chart in either dialect. `extras` follow its details. */
 export function writeText(chart: Chart, dialect: Dialect, extras: string[] = []): string {
   const { title, capo, tempo, beatsPerBar, pitches, notes } = chart;
-  const time = `${beatsPerBar}/${beatsPerCount(beatsPerBar) > 1 ? 8 : 4}`;
+  const time = timeLabel(beatsPerBar);
   const meta = pitches && `tuning ${pitches.map(pitchName).join(' ')}`;
   const details = Object.entries({ title, capo, tempo, time, meta }).flatMap(([name, value]) =>
     value === undefined ? [] : writeDirective(name, value),

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
@@ -28,6 +28,7 @@ function chordsToOffer(song: Progression): string[] {
 export function EntryPanel({ song, entry }: { song: Progression; entry: Entry }): ReactElement {
   const { purpose, start, text, review } = entry.draft!;
   const [isAsking, setIsAsking] = useState(false);
+  const chords = useMemo(() => chordsToOffer(song), [song]);
   const hasText = text.trim() !== start.trim();
   usePreventRemove(hasText, () => setIsAsking(true));
   useEffect(() => {
@@ -61,7 +62,7 @@ export function EntryPanel({ song, entry }: { song: Progression; entry: Entry })
       ) : (
         <EntryField
           entry={entry}
-          chords={chordsToOffer(song)}
+          chords={chords}
           onClose={() => (hasText ? setIsAsking(true) : entry.close())}
         />
       )}

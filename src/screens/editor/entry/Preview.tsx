@@ -5,10 +5,15 @@ import { LiveText } from '../../../components/LiveText';
 import { Text } from '../../../components/Text';
 import { capoLabel } from '../../../lib/model/capo';
 import { fitTitle } from '../../../lib/model/progression/progression';
-import { timeLabel } from '../../../lib/model/progression/tempo';
 import type { Progression, Tuning } from '../../../lib/model/schema';
 import { tuningLabel } from '../../../lib/model/tunings';
-import { NOTATIONS, type LineKind, type ListedLine, type Notation } from '../../../lib/music';
+import {
+  NOTATIONS,
+  timeLabel,
+  type LineKind,
+  type ListedLine,
+  type Notation,
+} from '../../../lib/music';
 import { useData } from '../../../lib/state/data';
 import { layout, MAX_CONTROL_TEXT_SCALE, space, themedStyles, type Role } from '../../../lib/theme';
 import { counted, dotted } from '../../../lib/wording';

@@ -14,7 +14,6 @@ import {
   tempoLabel,
   tempoOf,
   tempoRange,
-  timeLabel,
   withTap,
 } from '../../../lib/model/progression/tempo';
 import {
@@ -25,7 +24,7 @@ import {
   type Pattern,
 } from '../../../lib/model/ranges';
 import type { Progression } from '../../../lib/model/schema';
-import { beatsPerCount } from '../../../lib/music';
+import { beatsPerCount, timeLabel } from '../../../lib/music';
 import { useData } from '../../../lib/state/data';
 import { playFromTop, setLoop, useSession } from '../../../lib/state/session';
 import { changeSettings } from '../../../lib/state/settingsActions';
