@@ -8,17 +8,17 @@ const TESTS = ['**/*.test.*', 'e2e/**', 'jest/**'];
 /** Each of these packages is imported in one adapter only. */
 const ADAPTERS = {
   'expo-asset': 'src/lib/audio/recordings.ts',
-  'expo-document-picker': 'src/lib/files/index*.ts',
-  'expo-file-system': 'src/lib/files/index*.ts',
-  'expo-print': 'src/lib/files/index*.ts',
-  'expo-sharing': 'src/lib/files/index*.ts',
-  'expo-keep-awake': 'src/lib/keepAwake.ts',
-  'expo-navigation-bar': 'src/lib/appearance.ts',
-  'expo-splash-screen': 'src/lib/appearance.ts',
+  'expo-document-picker': 'src/lib/device/files/index*.ts',
+  'expo-file-system': 'src/lib/device/files/index*.ts',
+  'expo-print': 'src/lib/device/files/index*.ts',
+  'expo-sharing': 'src/lib/device/files/index*.ts',
+  'expo-keep-awake': 'src/lib/device/keepAwake.ts',
+  'expo-navigation-bar': 'src/lib/device/appearance.ts',
+  'expo-splash-screen': 'src/lib/device/appearance.ts',
   'expo-sqlite': 'src/lib/storage/database.ts',
   'react-native-audio-api': 'src/lib/audio/guitar.ts',
-  'react-native-haptic-feedback': 'src/lib/haptics.ts',
-  'react-native-modal': 'src/components/Sheet.tsx',
+  'react-native-haptic-feedback': 'src/lib/device/haptics.ts',
+  'react-native-modal': 'src/components/layout/Dialog.tsx',
 };
 
 const oneWay = (regex) => ({
@@ -38,6 +38,7 @@ const FORBIDDEN = {
   'src/lib/**': [oneWay('/(navigation|screens|components)/')],
   'src/lib/music/*': [pure('^(?!\\./)')],
   'src/lib/music/*/*': [pure('^(?!\\.)|^\\.\\./\\.\\.')],
+  'src/lib/music/*/*/*': [pure('^(?!\\.)|^\\.\\./\\.\\./\\.\\.')],
 };
 
 function importRules(files, patterns) {

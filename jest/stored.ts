@@ -9,7 +9,7 @@ import { disk } from './sqlite';
 export const fixture = (format) => readFileSync(`src/lib/storage/fixtures/format-${format}.db`);
 
 export const state = useData.getState;
-export const settle = () => jest.advanceTimersByTimeAsync(0);
+export const untilSaved = () => jest.advanceTimersByTimeAsync(0);
 export const idOf = (name) => state().listings.find((listing) => listing.name === name).id;
 
 export const summary = ({ steps }) =>

@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 
-export const PORT = 4173;
+export const PORT = Number(process.env.PORT ?? 4173);
 export const ORIGIN = `http://127.0.0.1:${PORT}`;
 
 export const launchOptions = {

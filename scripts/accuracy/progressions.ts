@@ -9,7 +9,7 @@ import {
   type Voicing,
 } from '../../src/lib/music';
 import { poseSong } from '../../src/lib/music/optimize/optimizeVoicings';
-import { loopCost, settleLoop } from '../../src/lib/music/optimize/settle';
+import { loopCost, solveLoop } from '../../src/lib/music/optimize/solve';
 import { chord, readTable, ROOTS, shape, STANDARD } from './cases';
 import { share, type Figure } from './figure';
 
@@ -72,7 +72,7 @@ function gapToBest(chords: ChordSpec[], style: Style): number {
     [[]],
   );
   const least = every.reduce((best, chosen) => Math.min(best, loopCost(problem, chosen)), Infinity);
-  return loopCost(problem, settleLoop(problem)) - least;
+  return loopCost(problem, solveLoop(problem)) - least;
 }
 
 const plain = (chords: ChordSpec[]): number =>

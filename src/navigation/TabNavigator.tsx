@@ -10,8 +10,8 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/Icon';
-import { usePosture } from '../components/Layout';
+import { Icon, type IconName } from '../components/controls/Icon';
+import { usePosture } from '../components/layout/Layout';
 import { layout, useColors } from '../lib/theme';
 import { ChordsScreen } from '../screens/chords/ChordsScreen';
 import { IdentifyScreen } from '../screens/identify/IdentifyScreen';
@@ -36,7 +36,7 @@ function withIcon(name: IconName): BottomTabNavigationOptions {
 }
 
 /** In a browser, a hidden tab's buttons would still take the keyboard's focus. */
-function Scene({ children }: { children: ReactNode }): ReactElement {
+function TabContent({ children }: { children: ReactNode }): ReactElement {
   const web: object = { inert: !useIsFocused() };
   return (
     <View {...(Platform.OS === 'web' && web)} style={layout.fill}>
@@ -66,7 +66,7 @@ export function TabNavigator(): ReactElement {
     <Tabs.Navigator
       // The app is already inside the other edges.
       safeAreaInsets={{ top: 0, right: 0, left: 0 }}
-      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenLayout={({ children }) => <TabContent>{children}</TabContent>}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarInactiveTintColor: color.muted,

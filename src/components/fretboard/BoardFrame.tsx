@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { clamp } from '../../lib/model/ranges';
 import { size, space } from '../../lib/theme';
-import { usePosture } from '../Layout';
-import { useSize } from '../useSize';
+import { usePosture } from '../layout/Layout';
+import { useSize } from '../hooks/useSize';
 import { FRET_NUMBERS_HEIGHT } from './Neck';
 
 export const STRING_GAP = { min: 26, thumb: size.touch, max: 52, onTablet: 68 };

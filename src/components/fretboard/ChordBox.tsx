@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Voicing } from '../../lib/music';
 import { useColors, type Role } from '../../lib/theme';
-import { Text } from '../Text';
+import { Text } from '../text/Text';
 import { BOX, boxNameSize, drawBox, NUMBER_STROKE } from './boxDrawing';
 import { LeftHanded } from './orientation';
 

@@ -1,11 +1,11 @@
 import { useContext, useMemo, useState, type ReactElement } from 'react';
-import { tapFeedback } from '../../lib/haptics';
+import { tapFeedback } from '../../lib/device/haptics';
 import type { LabelMode } from '../../lib/model/ranges';
 import { isSameShape, type ChordSpec, type Frets } from '../../lib/music';
-import { Frozen } from '../Frozen';
-import { SwipeToPage, type Paging } from '../Pager';
-import { useAfterPaint } from '../useAfterPaint';
-import { useLatest } from '../useLatest';
+import { Frozen } from '../layout/Frozen';
+import { SwipeToPage, type Paging } from '../controls/Pager';
+import { useAfterPaint } from '../hooks/useAfterPaint';
+import { useLatest } from '../hooks/useLatest';
 import { Board, dotRadius } from './Board';
 import { BoardFrame, STRING_GAP, type BoardSize } from './BoardFrame';
 import { ComingDots, Dots } from './Dots';

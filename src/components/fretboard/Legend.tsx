@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { size, space, useColors } from '../../lib/theme';
-import { Text } from '../Text';
+import { Text } from '../text/Text';
 import { tonePath } from './paths';
 
 export const LEGEND_ROOM = { height: 22, gap: size.touch };

@@ -1,5 +1,5 @@
 import type { Voicing } from '../../lib/music';
-import { fittingSize } from '../textWidth';
+import { fittingSize } from '../text/textWidth';
 import { boxGeometry, windowFor } from './geometry';
 import { circlePath, crossPath, fingerPath, numberPath } from './paths';
 

@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { ProgressionLabel } from '../../components/ProgressionLabel';
-import { Row } from '../../components/Row';
-import { Touchable } from '../../components/Touchable';
+import { Button } from '../controls/Button';
+import { Field } from '../controls/Field';
+import { ProgressionLabel } from '../song/ProgressionLabel';
+import { Row } from '../controls/Row';
+import { Touchable } from '../controls/Touchable';
 import { listed } from '../../lib/model/listings';
 import { tidyName } from '../../lib/model/names';
 import { titleFault, UNTITLED } from '../../lib/model/progression/progression';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { briefCapo, capoLabel } from '../../lib/model/capo';
 import { CAPO_RANGE } from '../../lib/music';
 import { capitalised } from '../../lib/wording';
-import { StepperRow } from '../Row';
+import { StepperRow } from '../controls/Row';
 
 export function CapoStepper({
   capo,

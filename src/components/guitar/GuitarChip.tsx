@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { Sheet } from '../../components/Sheet';
+import { Chip } from '../controls/Chip';
+import { Dialog } from '../layout/Dialog';
 import { briefCapo, capoLabel } from '../../lib/model/capo';
 import { currentTuning, useData } from '../../lib/state/data';
 import { setCapo, useLookup } from '../../lib/state/lookup';
@@ -11,7 +11,7 @@ import { MyTuningList } from './TuningList';
 /** A long name would crowd the rest of the header out. */
 const MAX_WIDTH = 220;
 
-/** Shows the tuning and capo of Chords and Identify, and opens the sheet that changes them. */
+/** Shows the tuning and capo of Chords and Identify, and opens the dialog that changes them. */
 export const GuitarChip = memo(function GuitarChip(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { name } = useData(currentTuning);
@@ -23,16 +23,16 @@ export const GuitarChip = memo(function GuitarChip(): ReactElement {
         ending={capo === 0 ? undefined : `· ${briefCapo(capo)}`}
         aria-label={`Tuning and capo: ${name}, ${capoLabel(capo)}`}
         isOn={capo !== 0}
-        opensSheet
+        opensDialog
         style={{ maxWidth: MAX_WIDTH }}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title="Tuning and capo" visible={isOpen} onClose={() => setIsOpen(false)}>
+      <Dialog title="Tuning and capo" visible={isOpen} onClose={() => setIsOpen(false)}>
         <CapoStepper capo={capo} onChange={setCapo} />
         <ScrollView>
           <MyTuningList />
         </ScrollView>
-      </Sheet>
+      </Dialog>
     </>
   );
 });

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Row, RowLabel } from '../../components/Row';
-import { Segmented } from '../../components/Segmented';
-import { Touchable } from '../../components/Touchable';
+import { Icon } from '../controls/Icon';
+import { Row, RowLabel } from '../controls/Row';
+import { Segmented } from '../controls/Segmented';
+import { Touchable } from '../controls/Touchable';
 import { STRING_COUNTS } from '../../lib/model/ranges';
 import type { Tuning } from '../../lib/model/schema';
 import { spellTuning, tuningsFor } from '../../lib/model/tunings';

@@ -1,17 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { print, printTakesPaper, sharePdf } from '../../lib/files';
-import type { Printable } from '../../lib/files/shared';
+import { print, printTakesPaper, sharePdf } from '../../lib/device/files';
+import type { Printable } from '../../lib/device/files/shared';
 import { fileName } from '../../lib/model/names';
 import { PAPERS } from '../../lib/model/ranges';
 import type { Tuning } from '../../lib/model/schema';
 import { useData } from '../../lib/state/data';
 import { changeSettings } from '../../lib/state/settingsActions';
 import { capitalised } from '../../lib/wording';
-import { Button } from '../Button';
-import { SwitchRow } from '../Row';
-import { Segmented } from '../Segmented';
-import { useTask } from '../useTask';
+import { Button } from '../controls/Button';
+import { SwitchRow } from '../controls/Row';
+import { Segmented } from '../controls/Segmented';
+import { useTask } from '../hooks/useTask';
 import { pageOf, type PaperSettings } from './page';
 
 type Props = {
@@ -22,7 +22,7 @@ type Props = {
   children?: ReactNode;
 };
 
-/** It stays open while the phone's own sheet is up: iOS cannot show one from a sheet that is closing. */
+/** It stays open while the phone's own sheet is up: iOS cannot show one from a dialog that is closing. */
 export function ShareForm({ name, articles, hasWords, children }: Props): ReactElement {
   const { settings, tunings } = useData();
   // Paper has the words unless they are turned off here, however the chart is shown.

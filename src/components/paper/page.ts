@@ -1,4 +1,4 @@
-import { pageRule, type Printable } from '../../lib/files/shared';
+import { pageRule, type Printable } from '../../lib/device/files/shared';
 import type { Settings } from '../../lib/model/schema';
 import type { Voicing } from '../../lib/music';
 import { BOX, boxNameSize, drawBox, NUMBER_STROKE } from '../fretboard/boxDrawing';

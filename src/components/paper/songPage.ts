@@ -1,7 +1,7 @@
 import { capoLabel } from '../../lib/model/capo';
 import {
   differentShapes,
-  keysOf,
+  songKeys,
   labelOf,
   namesOf,
   shapeKey,
@@ -14,7 +14,7 @@ import { dotted } from '../../lib/wording';
 import { barRows, BARS_A_ROW, widthOf, type ChartCell } from '../song/barRows';
 import { passagesOf } from '../song/songRows';
 import { isRightToLeft, wrapWords } from '../song/wrapWords';
-import { ems } from '../textWidth';
+import { ems } from '../text/textWidth';
 import { boxHtml, escaped, markedHtml, type PaperSettings } from './page';
 
 /** The song is laid out for this many CSS pixels, which both papers have inside their margins. */
@@ -63,7 +63,7 @@ function passageHtml(passage: Passage<Step>, beatsPerBar: number, markOf: MarkOf
 function factsOf(song: Progression, tunings: Tuning[], leftHanded: boolean): string {
   const { capo, pitches, beatsPerBar } = song;
   const [name, notes] = [tuningLabel(song, tunings), spellTuning(pitches)];
-  const keys = keysOf(namesOf(song), capo);
+  const keys = songKeys(namesOf(song), capo);
   return dotted(
     `Tuning: ${name === notes ? notes : `${name} (${notes})`}`,
     capoLabel(capo),

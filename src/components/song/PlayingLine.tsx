@@ -9,7 +9,7 @@ import type { Progression, Step } from '../../lib/model/schema';
 import { useSession } from '../../lib/state/session';
 import { layout, size } from '../../lib/theme';
 import { dotted } from '../../lib/wording';
-import { Text } from '../Text';
+import { Text } from '../text/Text';
 
 const STROKES: Record<string, string> = { D: '↓', U: '↑', '.': '·', B: 'B' };
 

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import type { Step } from '../../lib/model/schema';
 import { space, type } from '../../lib/theme';
-import { Text } from '../Text';
+import { Text } from '../text/Text';
 import { BarRow } from './BarRow';
 import { NOTE_SIZE, type SongRow } from './songRows';
 import type { RowMarks } from './stepLooks';

@@ -2,7 +2,7 @@ import { labelOf } from '../../lib/model/progression/progression';
 import type { Step } from '../../lib/model/schema';
 import { intoBars, type Cell } from '../../lib/music';
 import { size } from '../../lib/theme';
-import { ems } from '../textWidth';
+import { ems } from '../text/textWidth';
 
 export const BARS_A_ROW = 4;
 

@@ -1,5 +1,5 @@
 import type { Piece } from '../../lib/music';
-import { ems, wordEms } from '../textWidth';
+import { ems, wordEms } from '../text/textWidth';
 
 export const WORD_SIZE = 17;
 /** After a chord's name, so that the next cannot touch it. */

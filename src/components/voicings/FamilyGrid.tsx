@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { familiesOf, type Family, type HandLimits } from '../../lib/music';
-import { ChipChoice } from '../Chip';
+import { ChipChoice } from '../controls/Chip';
 import { VoicingGrid, type GridProps } from './VoicingGrid';
 
 export const FAMILY_NAMES: Record<Family, string> = {

@@ -11,9 +11,9 @@ import {
 } from '../../lib/music';
 import { layout, TIGHT_TEXT_SCALE } from '../../lib/theme';
 import { ChordBox } from '../fretboard/ChordBox';
-import { LiveText } from '../LiveText';
-import { Segmented } from '../Segmented';
-import { Text } from '../Text';
+import { LiveText } from '../feedback/LiveText';
+import { Segmented } from '../controls/Segmented';
+import { Text } from '../text/Text';
 
 type Props = { name: string; voicing: Voicing; onChange: (voicing: Voicing) => void };
 

@@ -11,9 +11,9 @@ import {
 } from '../../lib/music';
 import { layout, size, space, themedStyles } from '../../lib/theme';
 import { CHORD_BOX, ChordBox } from '../fretboard/ChordBox';
-import { Touchable } from '../Touchable';
-import { useFollow } from '../useFollow';
-import { useSize } from '../useSize';
+import { Touchable } from '../controls/Touchable';
+import { useFollow } from '../hooks/useFollow';
+import { useSize } from '../hooks/useSize';
 
 const ROW_HEIGHT = CHORD_BOX.height + space.m;
 

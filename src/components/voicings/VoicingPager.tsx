@@ -8,7 +8,7 @@ import {
   type Voicing,
 } from '../../lib/music';
 import { dotted } from '../../lib/wording';
-import { Pager, type Paging } from '../Pager';
+import { Pager, type Paging } from '../controls/Pager';
 
 type Props = {
   voicing: Voicing;

@@ -7,8 +7,8 @@ import {
   type Filters,
   type Voicing,
 } from '../../lib/music';
-import type { Paging } from '../Pager';
-import { useAfterPaint } from '../useAfterPaint';
+import type { Paging } from '../controls/Pager';
+import { useAfterPaint } from '../hooks/useAfterPaint';
 
 export type VoicingList = {
   /** Null for the frame in which the first shape is drawn. */

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
-import { afterPaint } from '../afterPaint';
-import { isRingerSilenced } from '../haptics';
+import { afterPaint } from '../device/afterPaint';
+import { isRingerSilenced } from '../device/haptics';
 import { showToast } from '../state/toast';
 import { discardAudio, onHeadphonesLost, restAudio, startTake } from './guitar';
 import type { Phrase } from './phrases';

@@ -1,4 +1,4 @@
-import { pickTexts } from '../files';
+import { pickTexts } from '../device/files';
 import type { Additions } from '../model/appData';
 import {
   MAX_BACKUP_BYTES,

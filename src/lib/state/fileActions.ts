@@ -1,5 +1,5 @@
-import { pickTexts } from '../files';
-import type { PickedText } from '../files/shared';
+import { pickTexts } from '../device/files';
+import type { PickedText } from '../device/files/shared';
 import { NO_ADDITIONS } from '../model/appData';
 import { handOf } from '../model/hand';
 import { listed } from '../model/listings';

@@ -6,7 +6,7 @@ import {
   idOf,
   launch,
   restoreAll,
-  settle,
+  untilSaved,
   state,
   summary,
 } from '../../../jest/stored';
@@ -76,7 +76,7 @@ describe('a set', () => {
     const id = createSet('Friday <&>');
     for (const name of ['One', 'Two', 'One', 'Three']) addToSet(id, idOf(name));
     moveInSet(id, 3, 0);
-    await settle();
+    await untilSaved();
   });
 
   test('loses a deleted song, and has it back in each place after Undo', async () => {

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { play, stopPlayback } from '../audio/player';
 import { firstCue, type Practice } from '../audio/practice';
 import type { Showing } from '../audio/schedule';
-import { keepAwake } from '../keepAwake';
+import { keepAwake } from '../device/keepAwake';
 import {
   loopAt,
   momentOf,

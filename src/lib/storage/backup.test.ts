@@ -10,7 +10,7 @@ import {
   launch,
   pick,
   restoreAll,
-  settle,
+  untilSaved,
   state,
 } from '../../../jest/stored';
 import { appendChart } from '../model/progression/chartEdits';
@@ -43,7 +43,7 @@ test.each([1, 2, 3])(
   async (format) => {
     await launch(fixture(format));
     editSong(createProgression(), add('{title: <a> & "b\\} 🎸}\n[Über]\n| C:0.5 N.C. |'));
-    await settle();
+    await untilSaved();
     const before = await launch();
     await relaunch();
     const text = await backupText();
@@ -62,7 +62,7 @@ test('more songs than fit in one statement are backed up, cleared and restored',
       add(`{title: Song ${song}}\n{capo: ${song % 9}}\nC G:${1 + (song % 7)}`),
     );
   }
-  await settle();
+  await untilSaved();
   const before = await launch();
   await relaunch();
   const text = await backupText();
@@ -168,7 +168,7 @@ test('an edit made while a restore is being written loses neither', async () => 
   await Promise.resolve();
   editSong(createProgression(), add('{title: Meanwhile}\nC'));
   await restored;
-  await settle();
+  await untilSaved();
   expect((await launch()).songs).toHaveLength(4);
 });
 

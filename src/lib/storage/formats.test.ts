@@ -1,6 +1,6 @@
 import { relaunch } from '../../../jest/launch';
 import { disk } from '../../../jest/sqlite';
-import { fixture, idOf, launch, settle, summary } from '../../../jest/stored';
+import { fixture, idOf, launch, untilSaved, summary } from '../../../jest/stored';
 import { SEVEN_STRING, STANDARD } from '../../../scripts/accuracy/cases';
 import { DEFAULT_SETTINGS } from '../model/appData';
 import { moveStep } from '../model/progression/stepEdits';
@@ -244,7 +244,7 @@ describe('a damaged database', () => {
       "UPDATE progressions SET steps = '[{' WHERE capo = 3",
     );
     editSong(songs[2].id, (song) => ({ ...song, steps: [] }));
-    await settle();
+    await untilSaved();
     expect([songs[2].stepCount, disk.dump().progressions[2].steps]).toEqual([5, '[{']);
   });
 

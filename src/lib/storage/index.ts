@@ -1,4 +1,4 @@
-import { claimData, isDataClaimed } from '../browser';
+import { claimData, isDataClaimed } from '../device/browser';
 import { withAdditions, type Additions, type AppData } from '../model/appData';
 import type { Listing, Progression, Step } from '../model/schema';
 import { openDatabase } from './database';

@@ -1,7 +1,7 @@
 import { relaunch } from '../../../jest/launch';
 import { at } from '../../../jest/songs';
 import { disk } from '../../../jest/sqlite';
-import { contents, fixture, idOf, launch, settle, state, summary } from '../../../jest/stored';
+import { contents, fixture, idOf, launch, untilSaved, state, summary } from '../../../jest/stored';
 import { STANDARD } from '../../../scripts/accuracy/cases';
 import { DEFAULT_SETTINGS } from '../model/appData';
 import { appendChart, rewriteChart } from '../model/progression/chartEdits';
@@ -75,7 +75,7 @@ describe.each([
   test('is saved', async () => {
     const before = await launch(SAVED);
     act();
-    await settle();
+    await untilSaved();
     const shown = contents();
     expect(shown).not.toEqual(before);
     expect(await launch()).toEqual(shown);
@@ -85,7 +85,7 @@ describe.each([
     await launch(SAVED);
     disk.statements = [];
     act();
-    await settle();
+    await untilSaved();
     const { length } = disk.statements;
     expect(length).toBeGreaterThanOrEqual(3);
 
@@ -95,7 +95,7 @@ describe.each([
       let count = 0;
       disk.fails = () => ++count === failing;
       act();
-      await settle();
+      await untilSaved();
       expect([disk.dump(), state().isUnsaved]).toEqual([stored, true]);
       expect(contents()).not.toEqual(before);
 
@@ -118,7 +118,7 @@ test.each(SONG_EDITS)('%s can be undone and redone, and Undo is saved', async (_
   redoEdit(id);
   expect(value()).toEqual(after);
   undoEdit(id);
-  await settle();
+  await untilSaved();
   await launch();
   expect(value()).toEqual(before);
 });
@@ -140,7 +140,7 @@ test('a song takes 1,000 steps, and refuses one more', async () => {
   await launch(SAVED);
   expect(editSong(song(), add('C G '.repeat(498))).refusal).toBeUndefined();
   expect(editSong(song(), add('D')).refusal).toContain('at most 1000');
-  await settle();
+  await untilSaved();
   expect((await launch()).songs[0].steps).toHaveLength(1000);
 });
 
@@ -151,7 +151,7 @@ test('edits made while a save is under way are all saved', async () => {
     await Promise.resolve();
     editSong(song(), moveStep(0, 3));
   }
-  await settle();
+  await untilSaved();
   const shown = contents();
   expect(state().isUnsaved).toBe(false);
   expect(await launch()).toEqual(shown);

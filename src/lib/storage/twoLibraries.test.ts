@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { phone } from '../../../jest/files';
 import { disk } from '../../../jest/sqlite';
-import { backupText, launch, restoreAll, settle, state } from '../../../jest/stored';
+import { backupText, launch, restoreAll, untilSaved, state } from '../../../jest/stored';
 import { createProgression, deleteProgression } from '../state/progressionActions';
 import { editSong } from '../state/songEdits';
 
@@ -25,7 +25,7 @@ async function play(actions) {
     if (verb === 'delete' && song) await deleteProgression(song.id);
     if (verb === 'back up') files.push({ text: await backupText(), versions: versions(before) });
     if (verb === 'restore' && file) await restoreAll(file.text);
-    await settle();
+    await untilSaved();
 
     const ids = state().listings.map(({ id }) => id);
     expect(new Set(ids).size).toBe(ids.length);

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { Segmented } from '../../components/Segmented';
-import { useLatest } from '../../components/useLatest';
+import { Button } from '../../components/controls/Button';
+import { Chip } from '../../components/controls/Chip';
+import { Segmented } from '../../components/controls/Segmented';
+import { useLatest } from '../../components/hooks/useLatest';
 import { arpeggio, strum } from '../../lib/audio/phrases';
 import { playPhrase } from '../../lib/audio/player';
 import { LABEL_MODES, type LabelMode } from '../../lib/model/ranges';
@@ -40,7 +40,7 @@ export const LabelControls = memo(function LabelControls({
   );
 });
 
-type Props = { notes: number[]; canAdd: boolean; onOpen: (sheet: 'add') => void };
+type Props = { notes: number[]; canAdd: boolean; onOpen: (dialog: 'add') => void };
 
 const Buttons = memo(function Buttons({
   canPlay,

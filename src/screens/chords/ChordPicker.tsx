@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Chip, ChipChoice, ChipRow, ChipWrap } from '../../components/Chip';
-import { SectionHeading } from '../../components/Text';
+import { Chip, ChipChoice, ChipRow, ChipWrap } from '../../components/controls/Chip';
+import { SectionHeading } from '../../components/text/Text';
 import { plainNoteName } from '../../lib/music';
 import { useData, useSetting } from '../../lib/state/data';
 import { lookUp } from '../../lib/state/lookup';

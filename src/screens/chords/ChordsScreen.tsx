@@ -1,15 +1,15 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { Fretboard } from '../../components/fretboard/Fretboard';
-import { Frozen } from '../../components/Frozen';
+import { Frozen } from '../../components/layout/Frozen';
 import { AddToProgression } from '../../components/guitar/AddToProgression';
 import { GuitarChip } from '../../components/guitar/GuitarChip';
-import { Header } from '../../components/Header';
-import { Layout } from '../../components/Layout';
-import { Sheets, useSheets } from '../../components/Sheets';
-import { StarButton } from '../../components/StarButton';
-import { useLatest } from '../../components/useLatest';
+import { Header } from '../../components/layout/Header';
+import { Layout } from '../../components/layout/Layout';
+import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
+import { StarButton } from '../../components/controls/StarButton';
+import { useLatest } from '../../components/hooks/useLatest';
 import { FamilyGrid } from '../../components/voicings/FamilyGrid';
 import { FingerForm } from '../../components/voicings/FingerForm';
 import { VoicingGrid } from '../../components/voicings/VoicingGrid';
@@ -40,7 +40,7 @@ import { useShownChord } from './useShownChord';
 /** A chord that stays this long was looked up, and not just passed while typing. */
 const DWELL_MS = 2000;
 
-export type ChordSheet = 'pick' | 'filter' | 'grid' | 'fingers' | 'add';
+export type ChordDialog = 'pick' | 'filter' | 'grid' | 'fingers' | 'add';
 
 const onFamily = (family: Family | null): void => narrow({ family });
 
@@ -50,7 +50,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
   const [pitches, maxFret, filters] = [useOpenStrings(), useNeckLength(), useFilters()];
   const { list, voicing, named, paging, shown } = useShownChord(pitches);
   const openStrings = useMemo(() => ({ frets: pitches.map(() => 0) }), [pitches]);
-  const sheet = useSheets<ChordSheet>();
+  const dialog = useDialogs<ChordDialog>();
   const isStarred = useIsStarred(shown && starrableOf(shown));
 
   const name = chord?.display;
@@ -65,7 +65,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
   }
 
   const openMyShapes = useLatest(() => {
-    sheet.close();
+    dialog.close();
     navigation.navigate('MyShapes');
   });
   const header = useMemo(
@@ -82,7 +82,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
     ...{ chord, pitches, voicings: list.voicings, index: paging.index },
     onChoose(page: number) {
       paging.onChange(page);
-      sheet.close();
+      dialog.close();
     },
   };
 
@@ -90,7 +90,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
     <>
       <Layout
         header={header}
-        lead={<NameField named={named} onOpen={sheet.open} />}
+        lead={<NameField named={named} onOpen={dialog.open} />}
         stage={
           <Fretboard
             {...{ pitches, maxFret, capo, paging }}
@@ -101,7 +101,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
             ghosts={showGhosts ? (labelGhosts ? 'labelled' : 'plain') : undefined}
             hasLegend={!!chord}
             onEdit={chord ? editShape : undefined}
-            onHold={() => sheet.open('fingers')}
+            onHold={() => dialog.open('fingers')}
           />
         }
         details={
@@ -112,7 +112,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
                 <VoicingPager
                   {...{ voicing, named, pitches, paging }}
                   underCapo={named ? { shape: shapeUnderCapo(named.display, capo) } : undefined}
-                  onOpen={() => sheet.open('grid')}
+                  onOpen={() => dialog.open('grid')}
                 />
               ) : (
                 <NoVoicing chord={chord} pitches={pitches} />
@@ -131,19 +131,19 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
             <ChordActions
               notes={voicing ? soundingPitches(voicing.frets, pitches) : []}
               canAdd={!!shown}
-              onOpen={sheet.open}
+              onOpen={dialog.open}
             />
           )
         }
         aside={grid && <VoicingGrid {...grid} />}
       />
-      <Sheets
-        state={sheet}
-        sheets={{
+      <Dialogs
+        state={dialog}
+        dialogs={{
           pick: [
             'Pick a chord',
             <ScrollView>
-              <ChordPicker onPicked={sheet.close} onMyShapes={openMyShapes} />
+              <ChordPicker onPicked={dialog.close} onMyShapes={openMyShapes} />
             </ScrollView>,
           ],
           filter: ['Filter', <FilterForm />],
@@ -158,7 +158,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
                   onFamily={onFamily}
                 />
                 {voicing && (
-                  <Button label="Set the fingers" onPress={() => sheet.open('fingers')} />
+                  <Button label="Set the fingers" onPress={() => dialog.open('fingers')} />
                 )}
               </>
             ),
@@ -171,7 +171,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
           ],
           add: [
             'Add to progression',
-            shown && <AddToProgression shown={shown} onDone={sheet.close} />,
+            shown && <AddToProgression shown={shown} onDone={dialog.close} />,
           ],
         }}
       />

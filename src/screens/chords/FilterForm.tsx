@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { ChipChoice } from '../../components/Chip';
+import { Button } from '../../components/controls/Button';
+import { ChipChoice } from '../../components/controls/Chip';
 import { Legend } from '../../components/fretboard/Legend';
-import { FretRange } from '../../components/FretRange';
-import { StepperRow, SwitchRow } from '../../components/Row';
-import { SectionHeading } from '../../components/Text';
+import { FretRange } from '../../components/controls/FretRange';
+import { StepperRow, SwitchRow } from '../../components/controls/Row';
+import { SectionHeading } from '../../components/text/Text';
 import { RANGES, type Range } from '../../lib/model/ranges';
 import { toneAt } from '../../lib/music';
 import { useData } from '../../lib/state/data';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { Field } from '../../components/Field';
+import { Button } from '../../components/controls/Button';
+import { Chip } from '../../components/controls/Chip';
+import { Field } from '../../components/controls/Field';
 import { FAMILY_NAMES } from '../../components/voicings/FamilyGrid';
 import { toneAt, type ChordSpec } from '../../lib/music';
 import { lookUp, useFilters, useLookup, useNeckLength } from '../../lib/state/lookup';
@@ -28,7 +28,7 @@ function useNarrowings(): string[] {
   ].filter((part) => typeof part === 'string');
 }
 
-type Opens = { onOpen: (sheet: 'pick' | 'filter') => void };
+type Opens = { onOpen: (dialog: 'pick' | 'filter') => void };
 
 const FieldButtons = memo(function FieldButtons({
   canPick,

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { Banner } from '../../components/feedback/Banner';
+import { Button } from '../../components/controls/Button';
 import { FAMILY_NAMES } from '../../components/voicings/FamilyGrid';
 import { aboveCapo } from '../../lib/model/capo';
 import { RANGES } from '../../lib/model/ranges';

@@ -1,4 +1,4 @@
-import type { Paging } from '../../components/Pager';
+import type { Paging } from '../../components/controls/Pager';
 import { useVoicingList, type VoicingList } from '../../components/voicings/useVoicingList';
 import type { ShownChord } from '../../lib/model/progression/shownChord';
 import { nameOfShape } from '../../lib/model/progression/steps';

@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Layout, usePosture } from '../../components/Layout';
-import { Segmented } from '../../components/Segmented';
-import { useSheets } from '../../components/Sheets';
+import { Layout, usePosture } from '../../components/layout/Layout';
+import { Segmented } from '../../components/controls/Segmented';
+import { useDialogs } from '../../components/layout/Dialogs';
 import { useCursor } from '../../components/song/useSong';
-import { useLatest } from '../../components/useLatest';
+import { useLatest } from '../../components/hooks/useLatest';
 import type { Progression } from '../../lib/model/schema';
 import type { SongFile } from '../../lib/model/songFile';
 import { holdFocus, selectStep } from '../../lib/state/session';
@@ -12,7 +12,7 @@ import { layout } from '../../lib/theme';
 import { ChangeBoard, ChangePager } from './changes/TransitionView';
 import { ChartView } from './chart/ChartView';
 import { EditorHeader } from './EditorHeader';
-import { EditorSheets, type EditorSheet } from './EditorSheets';
+import { EditorDialogs, type EditorDialog } from './EditorDialogs';
 import { EntryPanel } from './entry/EntryPanel';
 import { fillsScreen, useEntry } from './entry/useEntry';
 import { Transport } from './practice/Transport';
@@ -29,7 +29,7 @@ export type Exits = Record<'onBack' | 'onSettings' | 'onStand', () => void>;
 
 type Props = { song: Progression; file?: SongFile; exits: Exits };
 
-/** The view, the open sheet and typed text all live here, so that turning the phone keeps them. */
+/** The view, the open dialog and typed text all live here, so that turning the phone keeps them. */
 export function Editor({ song, file, exits }: Props): ReactElement {
   const { posture } = usePosture();
   // A tablet always shows the chart, so it chooses only what is beside that.
@@ -37,18 +37,18 @@ export function Editor({ song, file, exits }: Props): ReactElement {
   const [chosenView, setView] = useState<EditorView>('Chart');
   const view = views.includes(chosenView) ? chosenView : views[0];
   const cursor = useCursor(song);
-  const sheet = useSheets<EditorSheet>();
+  const dialog = useDialogs<EditorDialog>();
   const entry = useEntry(song, file);
   const { draft } = entry;
   // The chart's tools are for the chord that was tapped, and the board's are for the one on it.
   const step = (view === 'Chart' && cursor.selected) || song.steps.at(cursor.position);
   const choice = useShapeChoice(song, step, view === 'Voicing');
 
-  const isAtWork = !!draft || (sheet.isOpen && sheet.name !== 'practice');
+  const isAtWork = !!draft || (dialog.isOpen && dialog.name !== 'practice');
   useEffect(() => (isAtWork ? holdFocus() : undefined), [isAtWork]);
-  const openForStep = useLatest((name: EditorSheet) => {
+  const openForStep = useLatest((name: EditorDialog) => {
     if (step !== cursor.selected) selectStep(step!.id);
-    sheet.open(name);
+    dialog.open(name);
   });
   const openShape = useLatest((stepId: string) => {
     selectStep(stepId);
@@ -61,7 +61,7 @@ export function Editor({ song, file, exits }: Props): ReactElement {
     <ChartView
       {...{ song, cursor }}
       onOpen={openShape}
-      onSheet={sheet.open}
+      onDialog={dialog.open}
       onStand={exits.onStand}
     />
   );
@@ -75,7 +75,7 @@ export function Editor({ song, file, exits }: Props): ReactElement {
     },
     Transition: {
       stage: <ChangeBoard {...{ song, cursor }} />,
-      details: <ChangePager {...{ song, cursor }} onOpen={() => sheet.open('changes')} />,
+      details: <ChangePager {...{ song, cursor }} onOpen={() => dialog.open('changes')} />,
     },
   };
 
@@ -89,12 +89,12 @@ export function Editor({ song, file, exits }: Props): ReactElement {
           purpose={draft?.purpose.kind}
           isCovered={isCovered}
           onBack={exits.onBack}
-          onSheet={sheet.open}
+          onDialog={dialog.open}
         />
       )}
       {/* Hidden and not removed, so that the song comes back at once, scrolled as it was. */}
       <View style={isCovered ? layout.hidden : layout.fill}>
-        {showsControls && <RevoiceBanner song={song} onSheet={sheet.open} />}
+        {showsControls && <RevoiceBanner song={song} onDialog={dialog.open} />}
         <Layout
           lead={
             step &&
@@ -102,7 +102,7 @@ export function Editor({ song, file, exits }: Props): ReactElement {
               <Segmented label="View" options={views} value={view} onChange={setView} />
             )
           }
-          {...(boards?.[view] ?? { stage: <EmptySong song={song} onSheet={sheet.open} /> })}
+          {...(boards?.[view] ?? { stage: <EmptySong song={song} onDialog={dialog.open} /> })}
           aside={step && chart}
           actions={
             showsControls && (
@@ -112,15 +112,15 @@ export function Editor({ song, file, exits }: Props): ReactElement {
                   onType={entry.open}
                   onMore={openForStep}
                 />
-                {step && <Transport song={song} onSheet={sheet.open} />}
+                {step && <Transport song={song} onDialog={dialog.open} />}
               </>
             )
           }
         />
       </View>
       {draft && <EntryPanel song={song} entry={entry} />}
-      <EditorSheets
-        {...{ song, step, cursor, choice, sheet }}
+      <EditorDialogs
+        {...{ song, step, cursor, choice, dialog }}
         onType={entry.open}
         onSettings={exits.onSettings}
       />

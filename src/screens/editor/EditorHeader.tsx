@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { Button, IconButton } from '../../components/Button';
-import { Header } from '../../components/Header';
-import { TitleField } from '../../components/TitleField';
+import { Button, IconButton } from '../../components/controls/Button';
+import { Header } from '../../components/layout/Header';
+import { TitleField } from '../../components/controls/TitleField';
 import type { Purpose } from '../../lib/model/progression/entry';
 import { renameSong } from '../../lib/state/songActions';
 import { undoEdit, useHistory } from '../../lib/state/songEdits';
@@ -13,7 +13,7 @@ type Props = {
   purpose?: Purpose['kind'];
   isCovered: boolean;
   onBack: () => void;
-  onSheet: (sheet: 'menu') => void;
+  onDialog: (dialog: 'menu') => void;
 };
 
 /** Nothing here may change a song that is hidden, or the step or text that a field is for. */
@@ -23,7 +23,7 @@ export const EditorHeader = memo(function EditorHeader({
   purpose,
   isCovered,
   onBack,
-  onSheet,
+  onDialog,
 }: Props): ReactElement {
   const canUndo = useHistory((histories) => !!histories[id]?.undo.length);
   if (purpose === 'rewrite') return <Header title="Edit as text" onBack={onBack} />;
@@ -46,7 +46,7 @@ export const EditorHeader = memo(function EditorHeader({
               aria-label="Song menu"
               icon="down"
               variant="plain"
-              onPress={() => onSheet('menu')}
+              onPress={() => onDialog('menu')}
             />
           )}
         </>

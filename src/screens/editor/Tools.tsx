@@ -1,9 +1,9 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
+import { Button, IconButton } from '../../components/controls/Button';
 import { PlayingLine } from '../../components/song/PlayingLine';
 import type { Cursor } from '../../components/song/useSong';
-import { useTask } from '../../components/useTask';
+import { useTask } from '../../components/hooks/useTask';
 import type { Purpose } from '../../lib/model/progression/entry';
 import { labelOf } from '../../lib/model/progression/progression';
 import { timelineOf } from '../../lib/model/progression/timeline';
@@ -22,7 +22,7 @@ type Props = {
   cursor: Cursor;
   choice: ShapeChoice;
   onType: (purpose: Purpose) => void;
-  onMore: (sheet: 'step') => void;
+  onMore: (dialog: 'step') => void;
 };
 
 const OptimizeButton = memo(function OptimizeButton({ id }: { id: string }): ReactElement {

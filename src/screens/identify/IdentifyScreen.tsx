@@ -1,14 +1,14 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { Fretboard } from '../../components/fretboard/Fretboard';
 import { AddToProgression } from '../../components/guitar/AddToProgression';
 import { GuitarChip } from '../../components/guitar/GuitarChip';
-import { Header } from '../../components/Header';
-import { Layout } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
-import { Sheets, useSheets } from '../../components/Sheets';
-import { StarButton } from '../../components/StarButton';
+import { Header } from '../../components/layout/Header';
+import { Layout } from '../../components/layout/Layout';
+import { Notice } from '../../components/feedback/Notice';
+import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
+import { StarButton } from '../../components/controls/StarButton';
 import { strum } from '../../lib/audio/phrases';
 import { playPhrase } from '../../lib/audio/player';
 import { shapeUnderCapo } from '../../lib/model/capo';
@@ -68,7 +68,7 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
     isChosen: true,
     ownFingers: false,
   };
-  const sheet = useSheets<'add'>();
+  const dialog = useDialogs<'add'>();
 
   function openInChords(): void {
     lookUpShape(best!.chord, frets);
@@ -157,7 +157,7 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
               icon="plus"
               isTight
               disabled={!shown}
-              onPress={() => sheet.open('add')}
+              onPress={() => dialog.open('add')}
             />
             <Button
               label="Open in Chords"
@@ -169,12 +169,12 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
           </View>
         }
       />
-      <Sheets
-        state={sheet}
-        sheets={{
+      <Dialogs
+        state={dialog}
+        dialogs={{
           add: [
             'Add to progression',
-            shown && <AddToProgression shown={shown} onDone={sheet.close} />,
+            shown && <AddToProgression shown={shown} onDone={dialog.close} />,
           ],
         }}
       />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { fittingSize } from '../../components/textWidth';
-import { Touchable } from '../../components/Touchable';
-import { useSize } from '../../components/useSize';
+import { Row } from '../../components/controls/Row';
+import { Text } from '../../components/text/Text';
+import { fittingSize } from '../../components/text/textWidth';
+import { Touchable } from '../../components/controls/Touchable';
+import { useSize } from '../../components/hooks/useSize';
 import { pitchClass, toneAt, type ChordSpec, type IdentifyMatch } from '../../lib/music';
 import { layout, MAX_CONTROL_TEXT_SCALE, space, type } from '../../lib/theme';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { Button } from '../../components/Button';
-import { ActionRow, Row, RowLabel } from '../../components/Row';
-import { Sheets, useSheets } from '../../components/Sheets';
-import { SectionHeading, Text } from '../../components/Text';
-import { useTask } from '../../components/useTask';
+import { Button } from '../../components/controls/Button';
+import { ActionRow, Row, RowLabel } from '../../components/controls/Row';
+import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
+import { SectionHeading, Text } from '../../components/text/Text';
+import { useTask } from '../../components/hooks/useTask';
 import type { SongFile } from '../../lib/model/songFile';
 import { openFiles, type Summary } from '../../lib/state/fileActions';
 import { useProgress } from '../../lib/state/progress';
@@ -12,25 +12,25 @@ import { createProgression } from '../../lib/state/progressionActions';
 import { layout } from '../../lib/theme';
 import { counted, dotted } from '../../lib/wording';
 
-/** The button, and for several songs the sheet that says what came of them. */
+/** The button, and for several songs the dialog that says what came of them. */
 export function OpenFiles({
   onOpen,
 }: {
   onOpen: (id: string, file?: SongFile) => void;
 }): ReactElement {
   const [summary, setSummary] = useState<Summary | null>(null);
-  const sheet = useSheets<'summary'>();
+  const dialog = useDialogs<'summary'>();
   const share = useProgress((progress) => (progress.label ? Math.round(100 * progress.share) : 0));
   const task = useTask(async () => {
     const opened = await openFiles();
     if (!opened) return;
     if ('file' in opened) return onOpen(createProgression(), opened.file);
     setSummary(opened.summary);
-    sheet.open('summary');
+    dialog.open('summary');
   }, "Couldn't open the files");
 
   function open(id: string): void {
-    sheet.close();
+    dialog.close();
     onOpen(id);
   }
 
@@ -68,7 +68,7 @@ export function OpenFiles({
         {...task}
         style={layout.fill}
       />
-      <Sheets state={sheet} sheets={{ summary: ['Files opened', form] }} />
+      <Dialogs state={dialog} dialogs={{ summary: ['Files opened', form] }} />
     </>
   );
 }

@@ -2,10 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { RectButton } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { IconButton } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ProgressionLabel } from '../../components/ProgressionLabel';
-import { Row } from '../../components/Row';
+import { IconButton } from '../../components/controls/Button';
+import { Icon } from '../../components/controls/Icon';
+import { ProgressionLabel } from '../../components/song/ProgressionLabel';
+import { Row } from '../../components/controls/Row';
 import type { Listing, Tuning } from '../../lib/model/schema';
 import { layout, space, themedStyles, useColors } from '../../lib/theme';
 

@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Header } from '../../components/Header';
-import { Segmented } from '../../components/Segmented';
+import { Header } from '../../components/layout/Header';
+import { Segmented } from '../../components/controls/Segmented';
 import type { SongFile } from '../../lib/model/songFile';
 import { openProgression, useData } from '../../lib/state/data';
 import { raiseShield } from '../../lib/state/shield';

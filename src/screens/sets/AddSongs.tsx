@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
-import { Field } from '../../components/Field';
-import { Notice } from '../../components/Notice';
-import { ActionRow } from '../../components/Row';
+import { Field } from '../../components/controls/Field';
+import { Notice } from '../../components/feedback/Notice';
+import { ActionRow } from '../../components/controls/Row';
 import { listed } from '../../lib/model/listings';
 import type { SongSet } from '../../lib/model/schema';
 import { useData } from '../../lib/state/data';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { ActionRow } from '../../components/Row';
-import { Footer, Page } from '../../components/Screen';
-import { Toast } from '../../components/Toast';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { ActionRow } from '../../components/controls/Row';
+import { Footer, Page } from '../../components/layout/Screen';
+import { Toast } from '../../components/feedback/Toast';
 import { UNTITLED } from '../../lib/model/progression/progression';
 import { entriesOf } from '../../lib/model/sets';
 import { useData } from '../../lib/state/data';

@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { IconButton } from '../../components/controls/Button';
+import { Text } from '../../components/text/Text';
+import { Touchable } from '../../components/controls/Touchable';
 import { capoLabel } from '../../lib/model/capo';
-import { keysOf } from '../../lib/model/progression/progression';
+import { songKeys } from '../../lib/model/progression/progression';
 import type { Listing } from '../../lib/model/schema';
 import { tuningLabel } from '../../lib/model/tunings';
 import { useData } from '../../lib/state/data';
@@ -38,7 +38,7 @@ export function SetRow({
   const styles = useStyles();
   const tuning = useData((data) => tuningLabel(listing, data.tunings));
   const { name, chords, capo } = listing;
-  const key = useMemo(() => keysOf(chords.split(' '), capo)?.sounding, [chords, capo]);
+  const key = useMemo(() => songKeys(chords.split(' '), capo)?.sounding, [chords, capo]);
   const text = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_TEXT_SCALE };
   return (
     <View style={[styles.row, isDragged && styles.dragged]}>

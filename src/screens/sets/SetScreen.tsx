@@ -1,18 +1,18 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { DragList } from '../../components/DragList';
-import { Header } from '../../components/Header';
-import { Notice } from '../../components/Notice';
+import { Button, IconButton } from '../../components/controls/Button';
+import { ConfirmDialog } from '../../components/layout/ConfirmDialog';
+import { DragList } from '../../components/controls/DragList';
+import { Header } from '../../components/layout/Header';
+import { Notice } from '../../components/feedback/Notice';
 import { escaped, type PaperSettings } from '../../components/paper/page';
 import { ShareForm } from '../../components/paper/ShareForm';
 import { songArticle } from '../../components/paper/songPage';
-import { Footer } from '../../components/Screen';
-import { Sheets, useSheets } from '../../components/Sheets';
-import { TitleField } from '../../components/TitleField';
-import { Toast } from '../../components/Toast';
-import { UndoBar } from '../../components/UndoBar';
+import { Footer } from '../../components/layout/Screen';
+import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
+import { TitleField } from '../../components/controls/TitleField';
+import { Toast } from '../../components/feedback/Toast';
+import { UndoBar } from '../../components/feedback/UndoBar';
 import type { Tuning } from '../../lib/model/schema';
 import { entriesOf, type SetEntry } from '../../lib/model/sets';
 import { mapSongs, useData } from '../../lib/state/data';
@@ -32,7 +32,7 @@ export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): Reac
   const { id } = route.params;
   const set = useData(({ sets }) => sets.find((other) => other.id === id));
   const listings = useData((data) => data.listings);
-  const sheet = useSheets<'add' | 'share'>();
+  const dialog = useDialogs<'add' | 'share'>();
   const [isAsking, setIsAsking] = useState(false);
   const [removed, setRemoved] = useState<SetEntry | null>(null);
   const isGone = !set;
@@ -75,7 +75,7 @@ export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): Reac
               label="Print or share"
               icon="share"
               disabled={entries.length === 0}
-              onPress={() => sheet.open('share')}
+              onPress={() => dialog.open('share')}
             />
             <IconButton
               label="Delete the set"
@@ -120,7 +120,7 @@ export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): Reac
         <Button
           label="Add songs"
           icon="plus"
-          onPress={() => sheet.open('add')}
+          onPress={() => dialog.open('add')}
           style={layout.fill}
         />
         <Button
@@ -132,14 +132,14 @@ export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): Reac
           style={layout.fill}
         />
       </Footer>
-      <Sheets
-        state={sheet}
-        sheets={{
+      <Dialogs
+        state={dialog}
+        dialogs={{
           add: ['Add songs', <AddSongs set={set} />],
           share: ['Print or share', <ShareForm name={set.name} articles={articles} hasWords />],
         }}
       />
-      <ConfirmSheet
+      <ConfirmDialog
         title={`Delete ${set.name}?`}
         message="Its songs stay."
         action="Delete set"

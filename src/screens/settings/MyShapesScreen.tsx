@@ -1,19 +1,19 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button, IconButton } from '../../components/Button';
+import { Button, IconButton } from '../../components/controls/Button';
 import { CHORD_BOX, ChordBox } from '../../components/fretboard/ChordBox';
-import { Header } from '../../components/Header';
-import { Notice } from '../../components/Notice';
+import { Header } from '../../components/layout/Header';
+import { Notice } from '../../components/feedback/Notice';
 import { boxHtml, escaped, type PaperSettings } from '../../components/paper/page';
 import { ShareForm } from '../../components/paper/ShareForm';
-import { Footer } from '../../components/Screen';
-import { Sheets, useSheets } from '../../components/Sheets';
-import { Text } from '../../components/Text';
-import { Toast } from '../../components/Toast';
-import { Touchable } from '../../components/Touchable';
-import { UndoBar } from '../../components/UndoBar';
-import { useSize } from '../../components/useSize';
+import { Footer } from '../../components/layout/Screen';
+import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
+import { Text } from '../../components/text/Text';
+import { Toast } from '../../components/feedback/Toast';
+import { Touchable } from '../../components/controls/Touchable';
+import { UndoBar } from '../../components/feedback/UndoBar';
+import { useSize } from '../../components/hooks/useSize';
 import { strum } from '../../lib/audio/phrases';
 import { playPhrase } from '../../lib/audio/player';
 import type { Star } from '../../lib/model/schema';
@@ -32,7 +32,7 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
   const strumMs = useSetting('strumMs');
   const [measured, onLayout] = useSize();
   const [removed, setRemoved] = useState<{ star: Star; slot: number } | null>(null);
-  const sheet = useSheets<'share'>();
+  const dialog = useDialogs<'share'>();
   const shown = useMemo(
     () =>
       stars
@@ -113,13 +113,13 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
           label="Print or share"
           icon="share"
           disabled={shown.length === 0}
-          onPress={() => sheet.open('share')}
+          onPress={() => dialog.open('share')}
           style={layout.fill}
         />
       </Footer>
-      <Sheets
-        state={sheet}
-        sheets={{ share: ['Print or share', <ShareForm name="My shapes" articles={articles} />] }}
+      <Dialogs
+        state={dialog}
+        dialogs={{ share: ['Print or share', <ShareForm name="My shapes" articles={articles} />] }}
       />
     </SafeAreaView>
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { IconButton } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconButton } from '../../components/controls/Button';
+import { ConfirmDialog } from '../../components/layout/ConfirmDialog';
 import type { Tuning } from '../../lib/model/schema';
 import { deleteTuning } from '../../lib/state/settingsActions';
 
@@ -21,7 +21,7 @@ export function OwnTuningActions({
         tone="muted"
         onPress={() => setIsAsking(true)}
       />
-      <ConfirmSheet
+      <ConfirmDialog
         title={`Delete ${name}?`}
         message="Progressions made in this tuning keep their shapes."
         action="Delete tuning"

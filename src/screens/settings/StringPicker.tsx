@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { LiveText } from '../../components/LiveText';
-import { Stepper, STEPPER_WIDTH } from '../../components/Stepper';
-import { Text } from '../../components/Text';
+import { LiveText } from '../../components/feedback/LiveText';
+import { Stepper, STEPPER_WIDTH } from '../../components/controls/Stepper';
+import { Text } from '../../components/text/Text';
 import { stringName } from '../../lib/model/tunings';
 import { octaveOf } from '../../lib/music';
 import { layout, space, themedStyles } from '../../lib/theme';

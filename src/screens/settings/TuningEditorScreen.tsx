@@ -1,11 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Field } from '../../components/Field';
-import { Header } from '../../components/Header';
-import { PushedScreen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { ConfirmDialog } from '../../components/layout/ConfirmDialog';
+import { Field } from '../../components/controls/Field';
+import { Header } from '../../components/layout/Header';
+import { PushedScreen } from '../../components/layout/Screen';
 import { pitchFaults, spellTuning, tuningNameFault } from '../../lib/model/tunings';
 import { isSameTuning, spellTogether } from '../../lib/music';
 import { currentTuning, useData } from '../../lib/state/data';
@@ -75,7 +75,7 @@ export function TuningEditorScreen({
           />
         ))}
       </View>
-      <ConfirmSheet
+      <ConfirmDialog
         title={edited ? 'Discard these changes?' : 'Discard this tuning?'}
         message="Nothing has been saved."
         action="Discard"

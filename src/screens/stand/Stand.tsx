@@ -1,12 +1,12 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { Header } from '../../components/Header';
-import { StepperRow, SwitchRow } from '../../components/Row';
-import { Sheets, useSheets } from '../../components/Sheets';
+import { Button, IconButton } from '../../components/controls/Button';
+import { Header } from '../../components/layout/Header';
+import { StepperRow, SwitchRow } from '../../components/controls/Row';
+import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
 import { PlayingLine } from '../../components/song/PlayingLine';
-import { Text } from '../../components/Text';
-import { Toast } from '../../components/Toast';
+import { Text } from '../../components/text/Text';
+import { Toast } from '../../components/feedback/Toast';
 import { stopPlayback } from '../../lib/audio/player';
 import { capoLabel } from '../../lib/model/capo';
 import { changeSong } from '../../lib/model/progression/edit';
@@ -48,7 +48,7 @@ export function Stand({
   const tunings = useData((data) => data.tunings);
   const isPlaying = useSession(({ showing }) => !!showing);
   const [scrolling, setScrolling] = useState<string | null>(null);
-  const sheet = useSheets<'view'>();
+  const dialog = useDialogs<'view'>();
   const key = `${place} ${listing.id}`;
   const isScrolling = scrolling === key && !isPlaying;
   const stopScrolling = useCallback(() => setScrolling(null), []);
@@ -88,7 +88,7 @@ export function Stand({
             label="View"
             aria-label="View and speed"
             variant="plain"
-            onPress={() => sheet.open('view')}
+            onPress={() => dialog.open('view')}
           />
         }
       >
@@ -131,9 +131,9 @@ export function Stand({
         />
         {next && !isPlaying && <IconButton label="Next song" icon="right" onPress={onNext} />}
       </View>
-      <Sheets
-        state={sheet}
-        sheets={{ view: ['View and speed', song && <ViewForm song={song} />] }}
+      <Dialogs
+        state={dialog}
+        dialogs={{ view: ['View and speed', song && <ViewForm song={song} />] }}
       />
     </View>
   );

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useSong } from '../../components/song/useSong';
-import { keepAwake } from '../../lib/keepAwake';
+import { keepAwake } from '../../lib/device/keepAwake';
 import type { Listing } from '../../lib/model/schema';
 import { entriesOf } from '../../lib/model/sets';
 import { openProgression, useData } from '../../lib/state/data';

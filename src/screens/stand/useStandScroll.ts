@@ -1,7 +1,7 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import type { SongRow } from '../../components/song/songRows';
-import { useLatest } from '../../components/useLatest';
+import { useLatest } from '../../components/hooks/useLatest';
 import { clamp } from '../../lib/model/ranges';
 
 /** At speed 5, a line of words with its chords passes in about five seconds, whatever the text size. */

@@ -18,7 +18,7 @@ import { listed, listingOf } from '../listings';
 import { ProgressionSchema } from '../schema';
 import { appendChart, rewriteChart } from './chartEdits';
 import { changeStep } from './edit';
-import { keysOf, namesOf, toChart } from './progression';
+import { songKeys, namesOf, toChart } from './progression';
 import { applySetup, revoice, setupOf, transpose, withCapoAt } from './setup';
 import { placeIn } from './shownChord';
 import { inStyle, optimize, restyle } from './solver';
@@ -110,12 +110,12 @@ test('a capo keeps the sound or the shapes', () => {
     barres: 1,
   });
   const sameSound = edited(song, moveCapo(3, 'sound'));
-  expect([bars(sameSound), keysOf(namesOf(sameSound), 3)]).toEqual([
+  expect([bars(sameSound), songKeys(namesOf(sameSound), 3)]).toEqual([
     '| C | G | Am | F |',
     { written: 'C', sounding: 'Eb' },
   ]);
   const sameShapes = edited(song, moveCapo(-1, 'shapes'));
-  expect([sameShapes.steps, keysOf(namesOf(sameShapes), -1).sounding]).toEqual([song.steps, 'D']);
+  expect([sameShapes.steps, songKeys(namesOf(sameShapes), -1).sounding]).toEqual([song.steps, 'D']);
 });
 
 test('a chord from the Chords tab sounds the same in a song, on the same frets if it can', () => {

@@ -52,7 +52,7 @@ export function fitTitle(name: string, ending = '', limit = MAX_NAME_LENGTH): st
 }
 
 /** The key that the shapes are named in, and the one that they sound in. Null without a chord. */
-export function keysOf(
+export function songKeys(
   names: (string | null)[],
   capo: number,
 ): { written: string; sounding: string } | null {

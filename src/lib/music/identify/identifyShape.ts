@@ -34,9 +34,15 @@ const MAX_MATCHES = 5;
 
 const [ROOT, THIRDS, FIFTH] = [pitchMask([0]), pitchMask([3, 4]), pitchMask([7])];
 
-type Reading = { template: Template; root: number; missing: number; extra: number; score: number };
+type RootMatch = {
+  template: Template;
+  root: number;
+  missing: number;
+  extra: number;
+  score: number;
+};
 
-function readFromRoot(root: number, sounding: number, bass: number, readings: Reading[]): void {
+function matchFromRoot(root: number, sounding: number, bass: number, matches: RootMatch[]): void {
   const notes = ((sounding >> root) | (sounding << (12 - root))) & 0xfff;
   const bassBit = 1 << pitchClass(bass - root);
   const base =
@@ -63,11 +69,11 @@ function readFromRoot(root: number, sounding: number, bass: number, readings: Re
     if (omitted & FIFTH) score += POINTS.omittedFifth;
     if (omitted & THIRDS) score += POINTS.omittedThird;
     if (!(missing | extra) || score > CUT_OFF)
-      readings.push({ template, root, missing, extra, score });
+      matches.push({ template, root, missing, extra, score });
   }
 }
 
-const isExact = (reading: Reading): number => Number(!(reading.missing | reading.extra));
+const isExact = (match: RootMatch): number => Number(!(match.missing | match.extra));
 
 function pitchClassesOf(intervalMask: number, root: number): number[] {
   const found: number[] = [];
@@ -78,7 +84,7 @@ function pitchClassesOf(intervalMask: number, root: number): number[] {
 }
 
 function toMatch(
-  { template, root, missing, extra }: Reading,
+  { template, root, missing, extra }: RootMatch,
   bass: number,
   rank: number,
   spelling: ChordSpec,
@@ -107,9 +113,9 @@ export function identifyShape(
   if (MASK_SIZE[notes] < 2) return [];
   const bass = pitchClass(Math.min(...sounding));
 
-  const readings: Reading[] = [];
-  for (let root = 0; root < 12; root++) readFromRoot(root, notes, bass, readings);
-  const best = readings
+  const matches: RootMatch[] = [];
+  for (let root = 0; root < 12; root++) matchFromRoot(root, notes, bass, matches);
+  const best = matches
     .sort(
       (one, other) =>
         isExact(other) - isExact(one) ||
@@ -122,5 +128,5 @@ export function identifyShape(
   // Every name spells its notes as the first does, and so as the dots do.
   const [{ root, template }] = best;
   const spelling = withPlainNotes(like ?? chordOn(usualRoot(root, template), template));
-  return best.map((reading, index) => toMatch(reading, bass, index + 1, spelling));
+  return best.map((match, index) => toMatch(match, bass, index + 1, spelling));
 }

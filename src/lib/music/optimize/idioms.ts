@@ -5,21 +5,21 @@ import { queryOf, searchAll, type Query } from '../voicings/search';
 import { isChosenKind, isFarFromBarre, isKind, isStretched, type Profile } from './profiles';
 
 /** A song's different chords, and the pins that lead it. */
-export type Scene = { chords: ChordSpec[]; pitches: readonly number[]; pins: Profile[] };
+export type SongFacts = { chords: ChordSpec[]; pitches: readonly number[]; pins: Profile[] };
 
 /** A demand on a shape: a narrower search, and a test of what that finds. */
-export type Way = { query: Partial<Query>; allows?: (profile: Profile) => boolean };
+export type Variant = { query: Partial<Query>; allows?: (profile: Profile) => boolean };
 
 /**
- * Something that a song's chords do alike, in one of several ways. The song takes the way that suits it
- * best, and a chord that cannot go that way is voiced as usual.
+ * Something that a song's chords do alike, in one of several variants. The song takes the variant that
+ * suits it best, and a chord that does not fit that variant is voiced as usual.
  */
 export type Idiom = {
   binds: (chord: ChordSpec, pitches: readonly number[]) => boolean;
   /** How much worse, in score, it may make the average shape. Without this, it holds at any price. */
   worth?: (pitches: readonly number[]) => number;
   /** None if the idiom is not this song's. */
-  ways: (scene: Scene) => Way[];
+  variants: (facts: SongFacts) => Variant[];
 };
 
 const isPower = ({ intervals, bass }: ChordSpec): boolean =>
@@ -32,7 +32,7 @@ export const ONE_POWER_GRIP: Idiom = {
   binds: isPower,
   // Where the next string takes the same grip, players cross to it sooner than leap far along the neck.
   worth: ([lowest, second, third]) => (second - lowest === third - second ? 0.7 : Infinity),
-  ways({ chords, pitches, pins }) {
+  variants({ chords, pitches, pins }) {
     if (chords.filter(isPower).length < 2) return [];
     const pin = pins.find((profile) => profile.tones === 2 && !isKind(profile, 'inverted'));
     const runs = pin
@@ -54,7 +54,7 @@ const isPlainBarre = (profile: Profile): boolean =>
 /** A barre that is chosen where voicing 1 is open makes the other chords movable too. */
 export const BARRE_LEADS: Idiom = {
   binds: (chord) => !isPower(chord) && chord.bass === null,
-  ways: ({ pins }) =>
+  variants: ({ pins }) =>
     pins.some(
       (pin) => isChosenKind(pin, 'movable') && isKind(pin, 'fullBarre') && !isKind(pin, 'inverted'),
     )
@@ -81,7 +81,7 @@ export const STRAIGHT_BARRE: Idiom = {
       );
     return easy && easy.length === 0;
   },
-  ways: ({ pitches }) =>
+  variants: ({ pitches }) =>
     isOpenTuning(pitches)
       ? [{ query: { maxStretch: 0, minFret: 1 }, allows: ({ voices }) => voices >= 5 }]
       : [],
@@ -94,7 +94,7 @@ const TOPS_TRIED = 4;
 /** The top two strings stay the same through as many chords as they can. */
 export const RINGING_TOP: Idiom = {
   binds: (chord) => !isPower(chord),
-  ways({ chords, pitches, pins }) {
+  variants({ chords, pitches, pins }) {
     const strings = pitches.slice(-2);
     const pinned = pins
       .map(({ voicing }) => voicing.frets.slice(-2))

@@ -12,7 +12,7 @@ import {
   STYLES,
   voicingOf,
 } from '..';
-import { settlePath } from './settle';
+import { solvePath } from './solve';
 
 /** `D=x57775` is a pin. */
 const stepsOf = (text) =>
@@ -75,7 +75,7 @@ test('a path is the cheapest of all', () => {
         so.flatMap((path) => unknowns[unknown].map((_, option) => [...path, option])),
       [[]],
     );
-    expect(total(settlePath({ unknowns, order, pairCost }))).toBe(Math.min(...every.map(total)));
+    expect(total(solvePath({ unknowns, order, pairCost }))).toBe(Math.min(...every.map(total)));
   };
   fc.assert(
     fc.property(

@@ -5,7 +5,7 @@ import { queryOf } from '../voicings/search';
 import { createOptions } from './options';
 import { changeCoster, pinFor, profileOf, type Profile } from './profiles';
 import { refinger } from './refinger';
-import { settleLoop, settlePath, type Problem } from './settle';
+import { solveLoop, solvePath, type Problem } from './solve';
 import { costAfterPin, STYLE_RULES, type StyleRules } from './styles';
 
 export type SolverStep = {
@@ -26,14 +26,14 @@ function costerFor(weights: StyleRules['change']): ReturnType<typeof changeCoste
 }
 
 /** A song as the solver sees it. `places` is each step's unknown, or -1 if its chord has no voicing. */
-export type Posed = { problem: Problem; profiles: Profile[][]; places: number[] };
+export type SongProblem = { problem: Problem; profiles: Profile[][]; places: number[] };
 
 export function poseSong(
   steps: SolverStep[],
   pitches: readonly number[],
   filters: Partial<Filters>,
   style: Style,
-): Posed {
+): SongProblem {
   const rules = STYLE_RULES[style];
   const keys = new Map(steps.map(({ chord }) => [chord, '']));
   keys.forEach((_, chord) => keys.set(chord, chordKey(chord)));
@@ -118,8 +118,8 @@ export function optimizeVoicings(
   const { order } = problem;
   if (order.length === 0) return steps.map(() => null);
 
-  const byUnknown = STYLE_RULES[style].leadsVoices ? null : settleLoop(problem);
-  const options = byUnknown ? order.map((place) => byUnknown[place]) : settlePath(problem);
+  const byUnknown = STYLE_RULES[style].leadsVoices ? null : solveLoop(problem);
+  const options = byUnknown ? order.map((place) => byUnknown[place]) : solvePath(problem);
   let voicings = order.map((place, step) => profiles[place][options[step]].voicing);
   if (STYLE_RULES[style].startsFromFirst && !steps.some(({ pinned }) => pinned)) {
     const firsts = order.map((place) => profiles[place][0].voicing);

@@ -5,7 +5,7 @@ import { bestVoicings } from '../voicings/findVoicings';
 import { myVoicings, starredFor } from '../voicings/mine';
 import { requiredMask } from '../voicings/position';
 import { searchAll, type Query } from '../voicings/search';
-import type { Idiom, Scene, Way } from './idioms';
+import type { Idiom, SongFacts, Variant } from './idioms';
 import { isKind, profileOf, type Profile } from './profiles';
 import type { StyleRules } from './styles';
 
@@ -16,18 +16,18 @@ const MAX_LEADS = 2;
 /** A shape with a worse score is not worth an idiom, and a chord that has none costs this. */
 const BEYOND_IDIOM = 9;
 
-export type Setting = Scene & { filters: Filters; rules: StyleRules };
+export type Setting = SongFacts & { filters: Filters; rules: StyleRules };
 
 const isAdjacent = ({ low, top, voices }: Profile): boolean => top - low + 1 === voices;
 
-/** The best shapes that meet the player's filters and each of `ways`. */
+/** The best shapes that meet the player's filters and each of `variants`. */
 function find(
   count: number,
   chord: ChordSpec,
   { pitches, filters }: Setting,
-  ...ways: Way[]
+  ...variants: Variant[]
 ): Profile[] {
-  const asked: Partial<Query> = Object.assign({}, ...ways.map(({ query }) => query));
+  const asked: Partial<Query> = Object.assign({}, ...variants.map(({ query }) => query));
   const query: Query = {
     ...filters,
     ...asked,
@@ -37,7 +37,7 @@ function find(
     strings: filters.strings ?? asked.strings ?? null,
     family: filters.family ?? asked.family ?? null,
   };
-  const tests = ways.flatMap(({ allows }) => allows ?? []);
+  const tests = variants.flatMap(({ allows }) => allows ?? []);
   const passes = (voicing: Voicing): boolean =>
     (!asked.family ||
       asked.family === query.family ||
@@ -54,7 +54,7 @@ function closeProfiles(chord: ChordSpec, setting: Setting): Profile[] {
   const needed = (other: ChordSpec): number => MASK_SIZE[requiredMask(other)];
   const voices = Math.max(3, pins[0]?.voices ?? 0, ...chords.map(needed));
   const tones = Math.min(voices, Math.max(needed(chord), Math.min(chord.tones.length, 3)));
-  const close: Way = {
+  const close: Variant = {
     query: { voices },
     allows: (profile) => isAdjacent(profile) && profile.tones >= tones,
   };
@@ -67,10 +67,14 @@ function closeProfiles(chord: ChordSpec, setting: Setting): Profile[] {
 }
 
 /** The shapes of a style. Unlike the list on screen, they include those with strings left out. */
-export function styleProfiles(chord: ChordSpec, setting: Setting, ...ways: Way[]): Profile[] {
+export function styleProfiles(
+  chord: ChordSpec,
+  setting: Setting,
+  ...variants: Variant[]
+): Profile[] {
   const { rules, pins } = setting;
   if (rules.leadsVoices) return closeProfiles(chord, setting);
-  if (pins.length === 0) return find(rules.options, chord, setting, rules, ...ways);
+  if (pins.length === 0) return find(rules.options, chord, setting, rules, ...variants);
   const leads = [
     ...new Map(pins.map((pin) => [`${pin.low} ${pin.top} ${pin.voices}`, pin])).values(),
   ];
@@ -80,48 +84,54 @@ export function styleProfiles(chord: ChordSpec, setting: Setting, ...ways: Way[]
       voices: pin.voices,
       minFret: Number(isKind(pin, 'movable')),
     };
-    return find(AFTER_PIN.alike, chord, setting, { query }, rules, ...ways);
+    return find(AFTER_PIN.alike, chord, setting, { query }, rules, ...variants);
   });
-  const any = find(AFTER_PIN.any, chord, setting, rules, ...ways);
+  const any = find(AFTER_PIN.any, chord, setting, rules, ...variants);
   const isNew = ({ form, voicing }: Profile): boolean =>
     !any.some((other) => other.form === form && other.voicing.baseFret === voicing.baseFret);
   return [...any, ...alike.filter(isNew)];
 }
 
-/** The way of an idiom that gives the song's chords the best shapes. */
-function bestWay(idiom: Idiom, setting: Setting): Way | undefined {
-  const ways = idiom.ways(setting);
-  if (ways.length === 0 || (ways.length === 1 && !idiom.worth)) return ways[0];
+/** The variant of an idiom that gives the song's chords the best shapes. */
+function bestVariant(idiom: Idiom, setting: Setting): Variant | undefined {
+  const variants = idiom.variants(setting);
+  if (variants.length === 0 || (variants.length === 1 && !idiom.worth)) return variants[0];
   const bound = setting.chords.filter((chord) => idiom.binds(chord, setting.pitches));
-  const costOf = (...way: Way[]): number =>
+  const costOf = (...variant: Variant[]): number =>
     bound.reduce((sum, chord) => {
-      const score = find(1, chord, setting, ...way).at(0)?.voicing.score ?? Infinity;
+      const score = find(1, chord, setting, ...variant).at(0)?.voicing.score ?? Infinity;
       // To keep the idiom in one more chord outweighs any difference of score.
       return sum + (score < BEYOND_IDIOM ? score : 2 * BEYOND_IDIOM);
     }, 0);
-  const costs = ways.map((way) => costOf(way));
+  const costs = variants.map((variant) => costOf(variant));
   const least = Math.min(...costs);
   return idiom.worth && least > costOf() + idiom.worth(setting.pitches) * bound.length
     ? undefined
-    : ways[costs.indexOf(least)];
+    : variants[costs.indexOf(least)];
 }
 
 /** Makes the list of shapes that the solver weighs for a chord. It is empty only if the chord has no voicing at all. */
 export function createOptions(setting: Setting): (chord: ChordSpec) => Profile[] {
   const { pitches, filters, rules } = setting;
-  const idioms = (rules.idioms ?? []).map((idiom) => ({ idiom, way: bestWay(idiom, setting) }));
+  const idioms = (rules.idioms ?? []).map((idiom) => ({
+    idiom,
+    variant: bestVariant(idiom, setting),
+  }));
   return (chord) => {
-    const way = idioms.find((chosen) => chosen.way && chosen.idiom.binds(chord, pitches))?.way;
+    const variant = idioms.find(
+      (chosen) => chosen.variant && chosen.idiom.binds(chord, pitches),
+    )?.variant;
     const [mine] = rules.usesMine ? myVoicings(chord, pitches, filters) : [];
-    // A star outweighs the style, but gives way to a family that a pin has chosen. One that is only slid here gives way to both.
+    // A starred shape wins over the style, unless a pin has set a family that it is not in.
+    // A star that was slid here from another root must fit the style's family too.
     const family =
-      way?.query.family ??
+      variant?.query.family ??
       (starredFor(chord, filters.mine).includes(mine) ? null : rules.query.family);
     if (mine && (!family || isInFamily(family, mine, chord, pitches)))
       return [profileOf(mine, chord, pitches)];
 
-    const idiomatic = way
-      ? styleProfiles(chord, setting, way).filter(({ voicing }) => voicing.score < BEYOND_IDIOM)
+    const idiomatic = variant
+      ? styleProfiles(chord, setting, variant).filter(({ voicing }) => voicing.score < BEYOND_IDIOM)
       : [];
     const styled = idiomatic.length > 0 ? idiomatic : styleProfiles(chord, setting);
     const isNarrowed = !!(rules.query.family ?? rules.leadsVoices);

@@ -2,7 +2,7 @@ import { isSameShape } from '../shapes';
 import type { ChordSpec, Filters, Voicing } from '../types';
 import { myVoicings } from '../voicings/mine';
 import { acceptedFingerings } from './acceptedFingerings';
-import { settleLoop } from './settle';
+import { solveLoop } from './solve';
 
 /** What keeping one fingertip down through one change is worth, in a fingering's effort. */
 const HELD_REWARD = 30;
@@ -69,7 +69,7 @@ export function refinger(
     if (!places.has(key)) places.set(key, options.push(choicesFor(step)) - 1);
     return places.get(key)!;
   });
-  const chosen = settleLoop({
+  const chosen = solveLoop({
     unknowns: options.map((choices) => choices.map(({ effort }) => effort)),
     order,
     pairCost: (one, option, other, otherOption) =>

@@ -113,6 +113,6 @@ export function startsFromFirst(
 ): boolean {
   const { startsFromFirst: starts, idioms = [] } = STYLE_RULES[style];
   return (
-    !!starts && idioms.every((idiom) => idiom.ways({ chords, pitches, pins: [] }).length === 0)
+    !!starts && idioms.every((idiom) => idiom.variants({ chords, pitches, pins: [] }).length === 0)
   );
 }

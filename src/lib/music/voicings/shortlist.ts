@@ -11,7 +11,7 @@ const GOOD_MARGIN = 83;
 /** For a shape that is an earlier one without its bass. It is a new inversion, but less of a new idea. */
 const FRAGMENT_COST = 20;
 /** How many shapes a list may repeat with the string after the bass muted. */
-const MAX_RELIEFS = 2;
+const MAX_BASS_SKIPS = 2;
 
 /** Takes shapes in any order, and keeps some. */
 export type Shortlist = { take: OnFound; result: () => Voicing[] };
@@ -44,9 +44,9 @@ export function listIdeas(
   const everyString = soundingOf((1 << (4 * strings)) - 1);
   const { root, bass: slashBass, tones } = chord;
   const [isPower, isLarge] = [tones.length === 2, tones.length > 3];
-  let reliefs = isLarge || slashBass !== null ? MAX_RELIEFS : 0;
+  let bassSkipsLeft = isLarge || slashBass !== null ? MAX_BASS_SKIPS : 0;
 
-  function repeatOf(shape: Found | Candidate): 'none' | 'staple' | 'relief' | 'hidden' {
+  function repeatOf(shape: Found | Candidate): 'none' | 'staple' | 'bassSkip' | 'hidden' {
     const { form, bass } = shape;
     const sounding = soundingOf(form);
     if (sounding === everyString || !byBass[bass] || !isPartOfAny(shape, byBass[bass]))
@@ -55,15 +55,15 @@ export function listIdeas(
       ? LOW_PAIRS.includes(sounding)
       : isLarge && sounding === MIDDLE_FOUR && !hasOpenString(form);
     if (isStaple && bass % 12 === root) return 'staple';
-    const isRelief =
-      reliefs > 0 &&
+    const isBassSkip =
+      bassSkipsLeft > 0 &&
       skipsAfterBass(form) &&
       (slashBass !== null || !hasOpenString(form)) &&
       !isPartOfAny(
         shape,
         skipping.filter((whole) => whole.bass === bass),
       );
-    return isRelief ? 'relief' : 'hidden';
+    return isBassSkip ? 'bassSkip' : 'hidden';
   }
 
   function result(): Voicing[] {
@@ -75,7 +75,7 @@ export function listIdeas(
     function consider(candidate: Candidate): void {
       const repeat = kept.length < cap ? repeatOf(candidate) : 'hidden';
       if (repeat === 'hidden') return;
-      if (repeat === 'relief') reliefs--;
+      if (repeat === 'bassSkip') bassSkipsLeft--;
       const isFragment =
         repeat === 'none' &&
         !candidate.isDemoted &&
@@ -87,7 +87,7 @@ export function listIdeas(
         return;
       }
       (byBass[candidate.bass] ??= []).push(candidate);
-      if (reliefs > 0 && skipsAfterBass(candidate.form)) skipping.push(candidate);
+      if (bassSkipsLeft > 0 && skipsAfterBass(candidate.form)) skipping.push(candidate);
       kept.push(candidate);
     }
     for (let cost = 0; best < NEVER && cost < ceiling && kept.length < cap; cost++) {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { SectionList } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Row, RowLabel } from '../../../components/Row';
-import { SectionHeading } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { Button } from '../../../components/controls/Button';
+import { Row, RowLabel } from '../../../components/controls/Row';
+import { SectionHeading } from '../../../components/text/Text';
+import { Touchable } from '../../../components/controls/Touchable';
 import { timelineOf } from '../../../lib/model/progression/timeline';
 import type { Progression } from '../../../lib/model/schema';
 import { countLine, describeTransition, hardestChanges } from '../../../lib/music';

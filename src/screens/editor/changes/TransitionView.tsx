@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TransitionBoard } from '../../../components/fretboard/TransitionBoard';
-import { Notice } from '../../../components/Notice';
-import { Pager, type Paging } from '../../../components/Pager';
+import { Notice } from '../../../components/feedback/Notice';
+import { Pager, type Paging } from '../../../components/controls/Pager';
 import type { Cursor } from '../../../components/song/useSong';
-import { Text } from '../../../components/Text';
+import { Text } from '../../../components/text/Text';
 import { changeAt, timelineOf } from '../../../lib/model/progression/timeline';
 import type { Progression } from '../../../lib/model/schema';
 import {

@@ -1,15 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { SongLines } from '../../../components/song/SongLines';
 import { songRows, stretchOf, type SongRow } from '../../../components/song/songRows';
 import type { StepLook } from '../../../components/song/stepLooks';
 import type { Cursor } from '../../../components/song/useSong';
-import { useTextScale } from '../../../components/textWidth';
-import { useAfterPaint } from '../../../components/useAfterPaint';
-import { useFollow } from '../../../components/useFollow';
-import { useLatest } from '../../../components/useLatest';
-import { useSize } from '../../../components/useSize';
+import { useTextScale } from '../../../components/text/textWidth';
+import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
+import { useFollow } from '../../../components/hooks/useFollow';
+import { useLatest } from '../../../components/hooks/useLatest';
+import { useSize } from '../../../components/hooks/useSize';
 import { isMisnamed } from '../../../lib/model/progression/steps';
 import type { Progression, Step } from '../../../lib/model/schema';
 import { hasWords } from '../../../lib/music';
@@ -24,12 +24,12 @@ type Props = {
   song: Progression;
   cursor: Cursor;
   onOpen: (id: string) => void;
-  onSheet: (sheet: 'setup' | 'revoice') => void;
+  onDialog: (dialog: 'setup' | 'revoice') => void;
   onStand: () => void;
 };
 
 /** The song's chord boxes over its words or bars, scrolled to the step at hand. */
-export function ChartView({ song, cursor, onOpen, onSheet, onStand }: Props): ReactElement {
+export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): ReactElement {
   const { steps, beatsPerBar, notes, pitches } = song;
   const { position, selected, soundingId, comingId, isPlaying } = cursor;
   const window = useWindowDimensions();
@@ -75,7 +75,7 @@ export function ChartView({ song, cursor, onOpen, onSheet, onStand }: Props): Re
     <View style={layout.fill}>
       {!isPlaying && (
         <View style={styles.bar}>
-          <SetupChip {...{ song, onSheet }} />
+          <SetupChip {...{ song, onDialog }} />
           <View style={layout.grow} />
           {hasWords(steps) && (
             <Button

@@ -1,8 +1,8 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
-import { Touchable } from '../../../components/Touchable';
-import { useFollow } from '../../../components/useFollow';
+import { Touchable } from '../../../components/controls/Touchable';
+import { useFollow } from '../../../components/hooks/useFollow';
 import { differentShapes, labelOf, shapeKey } from '../../../lib/model/progression/progression';
 import type { Step } from '../../../lib/model/schema';
 import { formatShape } from '../../../lib/music';

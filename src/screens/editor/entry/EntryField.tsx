@@ -6,8 +6,8 @@ import {
   View,
   type TextInputKeyPressEvent,
 } from 'react-native';
-import { Button, IconButton } from '../../../components/Button';
-import { Field } from '../../../components/Field';
+import { Button, IconButton } from '../../../components/controls/Button';
+import { Field } from '../../../components/controls/Field';
 import { layout, space } from '../../../lib/theme';
 import { KeyRow } from './KeyRow';
 import { actionFor, promptFor } from './prompts';

@@ -1,9 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { Footer } from '../../../components/Screen';
+import { Button } from '../../../components/controls/Button';
+import { ConfirmDialog } from '../../../components/layout/ConfirmDialog';
+import { Footer } from '../../../components/layout/Screen';
 import { namesOf } from '../../../lib/model/progression/progression';
 import { chordOf } from '../../../lib/model/progression/steps';
 import type { Progression } from '../../../lib/model/schema';
@@ -66,7 +66,7 @@ export function EntryPanel({ song, entry }: { song: Progression; entry: Entry })
           onClose={() => (hasText ? setIsAsking(true) : entry.close())}
         />
       )}
-      <ConfirmSheet
+      <ConfirmDialog
         title="Discard what you typed?"
         message="It is not in the song yet."
         action="Discard"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '../../../components/Chip';
+import { Chip, ChipRow } from '../../../components/controls/Chip';
 import { layout } from '../../../lib/theme';
 
 const KEYS = [

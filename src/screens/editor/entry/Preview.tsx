@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
-import { ChipChoice } from '../../../components/Chip';
-import { LiveText } from '../../../components/LiveText';
-import { Text } from '../../../components/Text';
+import { ChipChoice } from '../../../components/controls/Chip';
+import { LiveText } from '../../../components/feedback/LiveText';
+import { Text } from '../../../components/text/Text';
 import { capoLabel } from '../../../lib/model/capo';
 import { fitTitle } from '../../../lib/model/progression/progression';
 import type { Progression, Tuning } from '../../../lib/model/schema';

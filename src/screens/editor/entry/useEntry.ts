@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useAfterPaint } from '../../../components/useAfterPaint';
-import { useLatest } from '../../../components/useLatest';
+import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
+import { useLatest } from '../../../components/hooks/useLatest';
 import { remembered, type Edit } from '../../../lib/model/progression/edit';
 import {
   editFor,

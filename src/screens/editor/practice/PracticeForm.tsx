@@ -1,12 +1,12 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { Button } from '../../../components/Button';
-import { ChipChoice } from '../../../components/Chip';
-import { Row, SwitchRow } from '../../../components/Row';
+import { Button } from '../../../components/controls/Button';
+import { ChipChoice } from '../../../components/controls/Chip';
+import { Row, SwitchRow } from '../../../components/controls/Row';
 import { strokeMarks } from '../../../components/song/PlayingLine';
-import { Stepper } from '../../../components/Stepper';
-import { SectionHeading, Text } from '../../../components/Text';
+import { Stepper } from '../../../components/controls/Stepper';
+import { SectionHeading, Text } from '../../../components/text/Text';
 import { changeSong } from '../../../lib/model/progression/edit';
 import { LOOP_KINDS, loopAt, routeOf } from '../../../lib/model/progression/route';
 import {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { stopPlayback } from '../../../lib/audio/player';
 import {
   barOf,
@@ -14,7 +14,7 @@ import type { Progression } from '../../../lib/model/schema';
 import { startPlaying, useSession } from '../../../lib/state/session';
 import { layout } from '../../../lib/theme';
 
-type Props = { song: Progression; onSheet: (sheet: 'practice') => void };
+type Props = { song: Progression; onDialog: (dialog: 'practice') => void };
 
 /** What Play will do: "Play", "From bar 5" or "Loop G to Am". */
 function playLabel(song: Progression, loop: Loop, start: Bookmark | null): string {
@@ -25,7 +25,7 @@ function playLabel(song: Progression, loop: Loop, start: Bookmark | null): strin
 }
 
 /** Play or Stop, and the tempo, which opens the ways to practise. */
-export function Transport({ song, onSheet }: Props): ReactElement {
+export function Transport({ song, onDialog }: Props): ReactElement {
   const label = useSession(({ showing, loop, start }) =>
     showing ? 'Stop' : playLabel(song, loop, start),
   );
@@ -47,7 +47,7 @@ export function Transport({ song, onSheet }: Props): ReactElement {
         aria-label={`Practice: ${tempoLabel(song)}`}
         icon={isLooping ? 'loop' : 'metronome'}
         variant={isLooping ? 'active' : 'outlined'}
-        onPress={() => onSheet('practice')}
+        onPress={() => onDialog('practice')}
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { Button } from '../../../components/Button';
-import { SectionHeading } from '../../../components/Text';
+import { Button } from '../../../components/controls/Button';
+import { SectionHeading } from '../../../components/text/Text';
 import { capoLabel } from '../../../lib/model/capo';
 import { capoOffers } from '../../../lib/model/progression/capoOffers';
 import type { Progression } from '../../../lib/model/schema';
@@ -22,7 +22,7 @@ export const CapoOffers = memo(function CapoOffers({ song, onAccept }: Props): R
   }, [song]);
   const hand = useHand();
   const offers = useMemo(() => capoOffers(ranked, hand), [ranked, hand]);
-  // The song's own capo stays among them, so that their number and the sheet's height hold still.
+  // The song's own capo stays among them, so that their number and the dialog's height hold still.
   return (
     <>
       {offers.length > 0 && <SectionHeading>The same sound, in these shapes</SectionHeading>}

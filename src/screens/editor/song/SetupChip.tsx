@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/feedback/Banner';
+import { Button } from '../../../components/controls/Button';
+import { Chip } from '../../../components/controls/Chip';
+import { Notice } from '../../../components/feedback/Notice';
 import { briefCapo, capoLabel } from '../../../lib/model/capo';
-import { keysOf, namesOf } from '../../../lib/model/progression/progression';
+import { songKeys, namesOf } from '../../../lib/model/progression/progression';
 import { isOutOfTune } from '../../../lib/model/progression/setup';
 import type { Progression } from '../../../lib/model/schema';
 import { spellTuning, tuningLabel } from '../../../lib/model/tunings';
@@ -13,12 +13,12 @@ import { currentTuning, useData } from '../../../lib/state/data';
 import { acceptSong, settled } from '../../../lib/state/songActions';
 import { capitalised, dotted } from '../../../lib/wording';
 
-type Props = { song: Progression; onSheet: (sheet: 'setup' | 'revoice') => void };
+type Props = { song: Progression; onDialog: (dialog: 'setup' | 'revoice') => void };
 
 /** Says what key the song sounds in, with its capo, and its tuning unless that is the player's own. */
-export function SetupChip({ song, onSheet }: Props): ReactElement {
+export function SetupChip({ song, onDialog }: Props): ReactElement {
   const { capo, steps, pitches } = song;
-  const keys = useMemo(() => keysOf(namesOf({ steps }), capo), [capo, steps]);
+  const keys = useMemo(() => songKeys(namesOf({ steps }), capo), [capo, steps]);
   const tuning = useData(
     (data) =>
       !isSameTuning(pitches, currentTuning(data).pitches) && tuningLabel(song, data.tunings),
@@ -35,8 +35,8 @@ export function SetupChip({ song, onSheet }: Props): ReactElement {
       )}
       aria-label={`Key, capo and tuning: ${dotted(key, capoLabel(capo), tuning)}`}
       isOn={capo !== 0 || !!tuning}
-      opensSheet
-      onPress={() => onSheet('setup')}
+      opensDialog
+      onPress={() => onDialog('setup')}
     />
   );
 }
@@ -53,7 +53,7 @@ export function EmptySong(props: Props): ReactElement {
 }
 
 /** Shows after the player changes their own tuning, until they re-voice or dismiss it. */
-export function RevoiceBanner({ song, onSheet }: Props): ReactElement | null {
+export function RevoiceBanner({ song, onDialog }: Props): ReactElement | null {
   const { pitches } = useData(currentTuning);
   if (song.steps.length === 0 || !isOutOfTune(song, pitches)) return null;
   return (
@@ -64,7 +64,7 @@ export function RevoiceBanner({ song, onSheet }: Props): ReactElement | null {
       <Button
         label="Re-voice for current tuning"
         variant="plain"
-        onPress={() => onSheet('revoice')}
+        onPress={() => onDialog('revoice')}
       />
     </Banner>
   );

@@ -1,15 +1,15 @@
 import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { ChipChoice } from '../../../components/Chip';
+import { Button } from '../../../components/controls/Button';
+import { ChipChoice } from '../../../components/controls/Chip';
 import { CapoStepper } from '../../../components/guitar/CapoStepper';
 import { TuningList } from '../../../components/guitar/TuningList';
-import { LiveText } from '../../../components/LiveText';
-import { ActionRow, StepperRow } from '../../../components/Row';
-import { Segmented } from '../../../components/Segmented';
-import { SectionHeading, Text } from '../../../components/Text';
-import { useLatest } from '../../../components/useLatest';
-import { keysOf, namesOf } from '../../../lib/model/progression/progression';
+import { LiveText } from '../../../components/feedback/LiveText';
+import { ActionRow, StepperRow } from '../../../components/controls/Row';
+import { Segmented } from '../../../components/controls/Segmented';
+import { SectionHeading, Text } from '../../../components/text/Text';
+import { useLatest } from '../../../components/hooks/useLatest';
+import { songKeys, namesOf } from '../../../lib/model/progression/progression';
 import { withCapoAt, type CapoKeeps } from '../../../lib/model/progression/setup';
 import type { Progression } from '../../../lib/model/schema';
 import { allTunings, tuningLabel, tuningWith } from '../../../lib/model/tunings';
@@ -66,7 +66,7 @@ export function SetupForm({ song, onDone }: Props): ReactElement {
   const tunings = useData((data) => data.tunings);
   // Null while the list of tunings is folded away.
   const [stringCount, setStringCount] = useState<number | null>(null);
-  const keys = keysOf(namesOf(result), capo);
+  const keys = songKeys(namesOf(result), capo);
   const acceptCapo = useLatest(
     (fret: number) => change(withCapoAt(setup, fret, 'sound')) && onDone(),
   );

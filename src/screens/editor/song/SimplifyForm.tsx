@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { ChordBox } from '../../../components/fretboard/ChordBox';
-import { Icon } from '../../../components/Icon';
-import { Notice } from '../../../components/Notice';
-import { Row } from '../../../components/Row';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { Icon } from '../../../components/controls/Icon';
+import { Notice } from '../../../components/feedback/Notice';
+import { Row } from '../../../components/controls/Row';
+import { Text } from '../../../components/text/Text';
+import { Touchable } from '../../../components/controls/Touchable';
 import { labelOf } from '../../../lib/model/progression/progression';
 import {
   simplifications,

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { ActionRow } from '../../../components/Row';
+import { ActionRow } from '../../../components/controls/Row';
 import type { Purpose } from '../../../lib/model/progression/entry';
 import type { Progression } from '../../../lib/model/schema';
 import { redoEdit, useHistory } from '../../../lib/state/songEdits';
-import type { EditorSheet } from '../EditorSheets';
+import type { EditorDialog } from '../EditorDialogs';
 import { STYLE_WORDS } from './StyleForm';
 
 type Props = {
   song: Progression;
-  onSheet: (sheet: EditorSheet) => void;
+  onDialog: (dialog: EditorDialog) => void;
   onType: (purpose: Purpose) => void;
   onSettings: () => void;
   onDone: () => void;
 };
 
-export function SongMenu({ song, onSheet, onType, onSettings, onDone }: Props): ReactElement {
+export function SongMenu({ song, onDialog, onType, onSettings, onDone }: Props): ReactElement {
   const redoCount = useHistory((histories) => histories[song.id]?.redo.length ?? 0);
   const disabled = song.steps.length === 0;
   function openSettings(): void {
@@ -29,19 +29,19 @@ export function SongMenu({ song, onSheet, onType, onSettings, onDone }: Props): 
         label={`Style: ${STYLE_WORDS[song.style][0]}`}
         icon="right"
         disabled={disabled}
-        onPress={() => onSheet('style')}
+        onPress={() => onDialog('style')}
       />
       <ActionRow
         label="Simplify"
         icon="right"
         disabled={disabled}
-        onPress={() => onSheet('simplify')}
+        onPress={() => onDialog('simplify')}
       />
       <ActionRow
         label="Print or share"
         icon="share"
         disabled={disabled}
-        onPress={() => onSheet('share')}
+        onPress={() => onDialog('share')}
       />
       <ActionRow
         label="Redo"

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { ShareForm } from '../../../components/paper/ShareForm';
 import { songArticle } from '../../../components/paper/songPage';
-import { useTask } from '../../../components/useTask';
-import { shareText } from '../../../lib/files';
+import { useTask } from '../../../components/hooks/useTask';
+import { shareText } from '../../../lib/device/files';
 import { fileName } from '../../../lib/model/names';
 import { toShapedChart } from '../../../lib/model/progression/progression';
 import type { Progression } from '../../../lib/model/schema';

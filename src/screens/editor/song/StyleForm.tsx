@@ -1,10 +1,10 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { ChipChoice } from '../../../components/Chip';
+import { Button } from '../../../components/controls/Button';
+import { ChipChoice } from '../../../components/controls/Chip';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
-import { LiveText } from '../../../components/LiveText';
-import { Text } from '../../../components/Text';
+import { LiveText } from '../../../components/feedback/LiveText';
+import { Text } from '../../../components/text/Text';
 import { differentShapes, labelOf, shapeKey } from '../../../lib/model/progression/progression';
 import { restyle } from '../../../lib/model/progression/solver';
 import type { Progression } from '../../../lib/model/schema';

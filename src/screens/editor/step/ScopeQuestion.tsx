@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { setScope, type Scope } from '../../../lib/model/progression/pins';
 import { isMisnamed } from '../../../lib/model/progression/steps';
 import type { Progression, Step } from '../../../lib/model/schema';

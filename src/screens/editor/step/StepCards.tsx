@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
-import { DragList } from '../../../components/DragList';
+import { DragList } from '../../../components/controls/DragList';
 import { CHORD_BOX, ChordBox, ChordName } from '../../../components/fretboard/ChordBox';
-import { Icon } from '../../../components/Icon';
+import { Icon } from '../../../components/controls/Icon';
 import type { Cursor } from '../../../components/song/useSong';
-import { Touchable } from '../../../components/Touchable';
+import { Touchable } from '../../../components/controls/Touchable';
 import { labelOf } from '../../../lib/model/progression/progression';
 import { moveStep, removeStep } from '../../../lib/model/progression/stepEdits';
 import { isMisnamed } from '../../../lib/model/progression/steps';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Field } from '../../../components/Field';
-import { StepperRow } from '../../../components/Row';
-import { Segmented } from '../../../components/Segmented';
-import { StarButton } from '../../../components/StarButton';
+import { Button } from '../../../components/controls/Button';
+import { Field } from '../../../components/controls/Field';
+import { StepperRow } from '../../../components/controls/Row';
+import { Segmented } from '../../../components/controls/Segmented';
+import { StarButton } from '../../../components/controls/StarButton';
 import { tidyName } from '../../../lib/model/names';
 import { changeStep } from '../../../lib/model/progression/edit';
 import type { Purpose } from '../../../lib/model/progression/entry';
@@ -18,14 +18,14 @@ import { playFrom } from '../../../lib/state/session';
 import { duplicateChord, togglePin } from '../../../lib/state/songActions';
 import { editSong } from '../../../lib/state/songEdits';
 import { layout } from '../../../lib/theme';
-import type { EditorSheet } from '../EditorSheets';
+import type { EditorDialog } from '../EditorDialogs';
 
 type Props = {
   song: Progression;
   step: Step;
   /** How far into it the player tapped. */
   beat: number;
-  onSheet: (sheet: EditorSheet) => void;
+  onDialog: (dialog: EditorDialog) => void;
   onType: (purpose: Purpose) => void;
   onDone: () => void;
 };
@@ -33,7 +33,7 @@ type Props = {
 const SCOPES: Scope[] = ['everywhere', 'here'];
 
 /** All that can be done to one step. */
-export function StepForm({ song, step, beat, onSheet, onType, onDone }: Props): ReactElement {
+export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props): ReactElement {
   const { id, pitches } = song;
   const { chordName, voicing, pinned } = step;
   const [section, setSection] = useState(step.section ?? '');
@@ -61,7 +61,7 @@ export function StepForm({ song, step, beat, onSheet, onType, onDone }: Props): 
           label="Simplify"
           isTight
           disabled={!chordOf(chordName)}
-          onPress={() => onSheet('simplifyStep')}
+          onPress={() => onDialog('simplifyStep')}
         />
         <Button
           label="Remove"
@@ -101,7 +101,7 @@ export function StepForm({ song, step, beat, onSheet, onType, onDone }: Props): 
             label="Fingers"
             isTight
             disabled={!voicing.frets.some(Boolean)}
-            onPress={() => onSheet('fingers')}
+            onPress={() => onDialog('fingers')}
           />
           <StarButton
             hasLabel

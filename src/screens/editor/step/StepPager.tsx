@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../../components/Banner';
+import { Banner } from '../../../components/feedback/Banner';
 import { FAMILY_NAMES, FamilyGrid } from '../../../components/voicings/FamilyGrid';
 import { VoicingPager } from '../../../components/voicings/VoicingPager';
 import { chordOf, isMisnamed } from '../../../lib/model/progression/steps';

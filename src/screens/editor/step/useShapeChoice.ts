@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import type { Paging } from '../../../components/Pager';
+import type { Paging } from '../../../components/controls/Pager';
 import { useVoicingList, type VoicingList } from '../../../components/voicings/useVoicingList';
-import { afterPaint } from '../../../lib/afterPaint';
+import { afterPaint } from '../../../lib/device/afterPaint';
 import { strum } from '../../../lib/audio/phrases';
 import { audition } from '../../../lib/audio/player';
 import { withCapo } from '../../../lib/model/capo';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../../components/Button';
-import { LiveText } from '../../../components/LiveText';
-import { useTask } from '../../../components/useTask';
-import { saveToFolder, shareText } from '../../../lib/files';
+import { Button } from '../../../components/controls/Button';
+import { LiveText } from '../../../components/feedback/LiveText';
+import { useTask } from '../../../components/hooks/useTask';
+import { saveToFolder, shareText } from '../../../lib/device/files';
 import { makeBackup } from '../../../lib/state/backupActions';
 import { showToast } from '../../../lib/state/toast';
 

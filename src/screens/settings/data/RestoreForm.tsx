@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Row, RowLabel, SwitchRow } from '../../../components/Row';
-import { Text } from '../../../components/Text';
+import { Button } from '../../../components/controls/Button';
+import { Row, RowLabel, SwitchRow } from '../../../components/controls/Row';
+import { Text } from '../../../components/text/Text';
 import type { Additions } from '../../../lib/model/appData';
 import type { PickedBackup } from '../../../lib/state/backupActions';
 import { counted, someOf, TIME_FORMAT } from '../../../lib/wording';

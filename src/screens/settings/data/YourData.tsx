@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { LiveText } from '../../../components/LiveText';
-import { Progress } from '../../../components/Progress';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { useTask } from '../../../components/useTask';
-import { saveToFolder } from '../../../lib/files';
+import { Button } from '../../../components/controls/Button';
+import { LiveText } from '../../../components/feedback/LiveText';
+import { Progress } from '../../../components/feedback/Progress';
+import { Dialog } from '../../../components/layout/Dialog';
+import { Text } from '../../../components/text/Text';
+import { useTask } from '../../../components/hooks/useTask';
+import { saveToFolder } from '../../../lib/device/files';
 import type { Additions } from '../../../lib/model/appData';
 import { pickBackup, restore, type PickedBackup } from '../../../lib/state/backupActions';
 import { useData } from '../../../lib/state/data';
@@ -21,7 +21,7 @@ import { RestoreForm } from './RestoreForm';
 const TITLES = { backUp: 'Back up', restore: 'Restore a backup', clear: 'Clear all data?' };
 
 /**
- * Backing up, restoring and clearing. One sheet serves each from start to end: it keeps other edits
+ * Backing up, restoring and clearing. One dialog serves each from start to end: it keeps other edits
  * out meanwhile, and iOS cannot show its picker or share sheet while one of ours opens or closes.
  */
 export function YourData(): ReactElement {
@@ -96,7 +96,7 @@ export function YourData(): ReactElement {
         <Button label="Restore" icon="file" onPress={() => open('restore')} style={layout.fill} />
       </View>
       <Button label="Clear all data" variant="danger" onPress={() => open('clear')} />
-      <Sheet title={TITLES[job]} visible={isOpen} onClose={() => isWorking || close()}>
+      <Dialog title={TITLES[job]} visible={isOpen} onClose={() => isWorking || close()}>
         <Progress />
         {found && typeof found === 'object' ? (
           !isWorking && <RestoreForm {...found} onRestore={add} />
@@ -106,7 +106,7 @@ export function YourData(): ReactElement {
             {forms[job]}
           </ScrollView>
         )}
-      </Sheet>
+      </Dialog>
     </View>
   );
 }

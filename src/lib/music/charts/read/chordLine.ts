@@ -1,4 +1,4 @@
-import { asNote, type Reading } from './sheetLine';
+import { asNote, type LineContent } from './sheetLine';
 import type { ChartToken, Tokenizer } from './tokens';
 
 // A line of bare chords: what makes it one, and what else may stand on it.
@@ -61,7 +61,7 @@ function remarkStart(line: string, tokens: ChartToken[]): number {
 }
 
 /** Null if it is not a line of chords. */
-export function readChordLine(line: string, tokenize: Tokenizer): Reading | null {
+export function readChordLine(line: string, tokenize: Tokenizer): LineContent | null {
   // OpenSong starts a chord line with a dot, and some grids do.
   const [chords, ...comment] = line.replace(/^\./, '').split(/ \/\/(?= ?[a-z]{3})/i);
   const all = tokenize(chords);
@@ -81,7 +81,7 @@ export function readChordLine(line: string, tokenize: Tokenizer): Reading | null
 }
 
 /** A line of a ChordPro grid. What is left of its first bar names it, and what is right of its last is a remark. */
-export function readGridLine(line: string, tokenize: Tokenizer): Reading {
+export function readGridLine(line: string, tokenize: Tokenizer): LineContent {
   const [, left, bars, right] = /^([^|]*?)(:?\|(?:.*\|)?[^ ]*)(.*)$/.exec(line) ?? [];
   if (!bars || /^\|+s/i.test(bars)) return asNote(line);
   const after = tokenize(right);

@@ -1,6 +1,6 @@
 import { CAPO_RANGE } from '../../key/capo';
 import { BAR_RANGE, beatsPerCount, TEMPO_RANGE, type Chart } from '../chart';
-import type { Reading, SheetLine } from './sheetLine';
+import type { LineContent, SheetLine } from './sheetLine';
 import { readTuning } from './tuningLine';
 
 export type DetailName = 'title' | 'key' | 'capo' | 'tempo' | 'time' | 'tuning' | 'notation';
@@ -62,7 +62,7 @@ function valueOf(
 }
 
 /** "Capo 2", or several at once: "Key: A   Capo: 2". Null if the line gives none. */
-export function readDetailLine(line: string): Reading | null {
+export function readDetailLine(line: string): LineContent | null {
   const title = /^title ?:(.*)$/i.exec(line);
   if (title) return { kind: 'detail', details: [['title', title[1].trim()]] };
   const found = line.length > LONGEST_LINE ? [] : [...line.matchAll(KEYWORD)];

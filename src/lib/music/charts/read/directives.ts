@@ -1,6 +1,6 @@
 import type { DetailName } from './details';
 import { headingOf, isSectionName } from './headings';
-import { asNote, type Heading, type Reading } from './sheetLine';
+import { asNote, type Heading, type LineContent } from './sheetLine';
 import { unescaped } from './text';
 import { isLength, type Tokenizer } from './tokens';
 
@@ -32,9 +32,9 @@ const attribute = (value: string, name: string): string | undefined =>
 const labelIn = (value: string): string =>
   attribute(value, 'label') ?? (/^(?:cc|shape)=/.test(value) ? '' : value);
 
-type Context = { tokenize: Tokenizer; readText: (text: string) => Reading };
+type Context = { tokenize: Tokenizer; readText: (text: string) => LineContent };
 
-function readBlock(kind: string, value: string, { tokenize }: Context): Reading {
+function readBlock(kind: string, value: string, { tokenize }: Context): LineContent {
   if (FOREIGN_BLOCKS.test(kind)) return { kind: 'leftOut', block: 'leftOut' };
   if (kind === 'textblock') return { kind: 'detail' };
   const isGrid = kind === 'grid';
@@ -55,7 +55,7 @@ function readBlock(kind: string, value: string, { tokenize }: Context): Reading 
 }
 
 /** A comment may be a heading or a detail, or hold a line of chords in brackets. */
-function readComment(value: string, { readText }: Context): Reading {
+function readComment(value: string, { readText }: Context): LineContent {
   const reading = readText(value);
   const isChords = reading.kind === 'chords' && value.includes('[');
   const isHeading =
@@ -66,7 +66,7 @@ function readComment(value: string, { readText }: Context): Reading {
     : asNote(value);
 }
 
-function read(name: string, value: string, context: Context): Reading | null {
+function read(name: string, value: string, context: Context): LineContent | null {
   if (DETAILS.test(name)) return { kind: 'detail', details: [[name as DetailName, value]] };
   if (COMMENTS.test(name)) return readComment(value, context);
   if (name.startsWith('start_of_'))
@@ -113,7 +113,7 @@ function read(name: string, value: string, context: Context): Reading | null {
 export const UNWRITTEN_VERSE: Heading = { name: 'Verse', isUnwritten: true };
 
 /** Null if the line is not a directive. */
-export function readDirective(line: string, context: Context): Reading | null {
+export function readDirective(line: string, context: Context): LineContent | null {
   const [opening, written, selector, negation, colon] =
     (line.endsWith('}') && OPENING.exec(line)) || [];
   if (!opening) return null;

@@ -1,5 +1,5 @@
 import { isMeantAsChord } from './chordLine';
-import { hasChords, type Heading, type Reading } from './sheetLine';
+import { hasChords, type Heading, type LineContent } from './sheetLine';
 import type { Tokenizer } from './tokens';
 
 const SECTION_WORDS = [
@@ -30,8 +30,8 @@ export function headingOf(label: string): Heading {
 export function readHeading(
   line: string,
   tokenize: Tokenizer,
-  readRest: (text: string) => Reading,
-): Reading | null {
+  readRest: (text: string) => LineContent,
+): LineContent | null {
   const again = AGAIN.exec(line)?.[1];
   if (again && isSectionName(again))
     return { kind: 'heading', heading: headingOf(again[0].toUpperCase() + again.slice(1)) };

@@ -2,7 +2,7 @@ import { isAboutChords, isChordLine, isSureChord, isTablature, readChordLine } f
 import { readDetailLine } from './details';
 import { readDirective } from './directives';
 import { readHeading, SECTION_LETTER } from './headings';
-import { asNote, type Reading } from './sheetLine';
+import { asNote, type LineContent } from './sheetLine';
 import { readBracketed, readWords, withoutBrackets } from './sungLine';
 import type { Tokenizer } from './tokens';
 
@@ -12,7 +12,7 @@ const LEGEND = /^\[?chords?\b(?: used| shapes)?\W{0,9}(?:$|[:(])/i;
 const ON_SYLLABLE = /\[([^[\]]{1,16})\](?![x×]\d)\p{L}/u;
 
 /** A line with no heading or directive. */
-function readBody(line: string, tokenize: Tokenizer): Reading {
+function readBody(line: string, tokenize: Tokenizer): LineContent {
   const hasBrackets = line.includes('[');
   // A chord set against its syllable settles it, though the words look like chords: `[G]A-[D]men`.
   const isOnSyllable = hasBrackets && ON_SYLLABLE.test(line);
@@ -24,14 +24,14 @@ function readBody(line: string, tokenize: Tokenizer): Reading {
   return bracketed || (readChordLine(line, tokenize) ?? readWords(line, tokenize));
 }
 
-function readText(line: string, tokenize: Tokenizer): Reading {
+function readText(line: string, tokenize: Tokenizer): LineContent {
   const isSung = ON_SYLLABLE.test(line);
   const detail = !isSung && readDetailLine(line);
   if (detail) return detail;
   if (!isSung && LEGEND.test(line))
     return { ...asNote(line), block: /: ?\S/.test(line) ? undefined : 'legend' };
   if (LABELLED_NOTE.test(line)) return asNote(line);
-  const readRest = (rest: string): Reading => readBody(rest, tokenize);
+  const readRest = (rest: string): LineContent => readBody(rest, tokenize);
   const letter = SECTION_LETTER.exec(line);
   const bars = letter && line.includes('|') && readRest(line.slice(letter[0].length).trim());
   if (bars && bars.isBare)
@@ -40,7 +40,7 @@ function readText(line: string, tokenize: Tokenizer): Reading {
 }
 
 /** What a line holds, as far as it can tell alone. It has single spaces, and none at either end. */
-export function readLine(line: string, tokenize: Tokenizer): Reading {
+export function readLine(line: string, tokenize: Tokenizer): LineContent {
   if (!line) return { kind: 'blank' };
   if (line.startsWith('#')) return asNote(line.replace(/^#+ ?/, ''));
   const context = { tokenize, readText: (text: string) => readText(text, tokenize) };

@@ -3,7 +3,7 @@ import { isSameTuning } from '../../tunings';
 import { MAX_STEPS, MAX_TEXT_LENGTH, type Chart, type ChartStep, type Unread } from '../chart';
 import { createDefinitions, definesSixStrings } from './definitions';
 import { gatherDetails } from './details';
-import { writeForm } from './form';
+import { writeForm } from './repeats';
 import { foreignFault, guessNotation, NOTATIONS, type Guess, type Notation } from './notation';
 import { resolveChords } from './resolveChords';
 import { hasChords, type LineKind, type SheetLine } from './sheetLine';

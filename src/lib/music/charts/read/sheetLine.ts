@@ -18,7 +18,7 @@ export type Heading = {
 };
 
 /** What a line holds. One line may hold several things, as `Intro: G D (softly)` does. */
-export type Reading = {
+export type LineContent = {
   kind: LineKind;
   heading?: Heading;
   tokens?: ChartToken[];
@@ -42,11 +42,11 @@ export type Reading = {
 };
 
 /** Lines count from 1. */
-export type SheetLine = Reading & { number: number; text: string };
+export type SheetLine = LineContent & { number: number; text: string };
 
-export const hasChords = ({ tokens = [] }: Reading): boolean =>
+export const hasChords = ({ tokens = [] }: LineContent): boolean =>
   tokens.some(({ kind }) => kind === 'chord');
 
 /** A line that is only a row of dashes or stars says nothing. */
-export const asNote = (note: string): Reading =>
+export const asNote = (note: string): LineContent =>
   /[^\s\-–—~_*=#]/.test(note) ? { kind: 'note', note } : { kind: 'leftOut' };

@@ -4,18 +4,18 @@ import { splitAtDirectives } from './directives';
 import { SECTION_LETTER } from './headings';
 import { caseOf } from './notation';
 import { readLine } from './readLine';
-import { asNote, hasChords, type Reading, type SheetLine } from './sheetLine';
+import { asNote, hasChords, type LineContent, type SheetLine } from './sheetLine';
 import { placeOver, readVerbatim, readWords } from './sungLine';
 import { squeezed } from './text';
 import type { Tokenizer } from './tokens';
 import { readTuning } from './tuningLine';
 
-// Each line is first read alone. These passes then settle what depends on the lines around it.
+// Each line is first read alone. These passes then decide what depends on the lines around it.
 
 const MAX_TITLE_LENGTH = 60;
 
 const plain = ({ text }: SheetLine): string => squeezed(text).trim();
-const reread = ({ number, text }: SheetLine, reading: Reading): SheetLine => ({
+const reread = ({ number, text }: SheetLine, reading: LineContent): SheetLine => ({
   number,
   text,
   ...reading,
@@ -36,8 +36,8 @@ function readAlone(line: SheetLine, tokenize: Tokenizer): SheetLine {
 }
 
 /** Tablature, grids and lists of shapes, and lines that a directive says are sung. */
-function settleBlocks(lines: SheetLine[], tokenize: Tokenizer): SheetLine[] {
-  let block: Reading['block'];
+function markBlocks(lines: SheetLine[], tokenize: Tokenizer): SheetLine[] {
+  let block: LineContent['block'];
   return lines.map((line, at) => {
     const [before, after] = [lines[at - 1], lines[at + 1]];
     if (before?.sungBeats)
@@ -58,7 +58,7 @@ function settleBlocks(lines: SheetLine[], tokenize: Tokenizer): SheetLine[] {
 }
 
 /** "Tuning:" may have its notes on the next line, and "E A D G B E" needs no label. */
-function settleTunings(lines: SheetLine[]): SheetLine[] {
+function markTunings(lines: SheetLine[]): SheetLine[] {
   let isAnnounced = false;
   return lines.map((line) => {
     if (line.kind === 'blank') return line;
@@ -72,7 +72,7 @@ function settleTunings(lines: SheetLine[]): SheetLine[] {
   });
 }
 
-function settleDoubts(lines: SheetLine[], tokenize: Tokenizer, solfegeCase?: string): SheetLine[] {
+function decideDoubts(lines: SheetLine[], tokenize: Tokenizer, solfegeCase?: string): SheetLine[] {
   const isBracketSheet = lines.some((line) => line.kind === 'words' && hasChords(line));
   const hasCapitals = lines.some(({ tokens }) => tokens?.some(isSureChord));
   const isSungSolfege = ({ isBare, tokens }: SheetLine): boolean =>
@@ -101,7 +101,7 @@ function settleDoubts(lines: SheetLine[], tokenize: Tokenizer, solfegeCase?: str
 }
 
 /** Text above the song is its notes, but for the start of a first verse, and an OnSong file's title. */
-function settleOpening(lines: SheetLine[]): SheetLine[] {
+function markOpening(lines: SheetLine[]): SheetLine[] {
   const first = lines.findIndex(
     (line, at) => line.heading || hasChords(line) || lines[at - 1]?.sungBeats,
   );
@@ -139,6 +139,6 @@ export function sortLines(texts: string[], tokenize: Tokenizer, solfegeCase?: st
   );
   if (lines.filter(({ kind }) => kind !== 'blank').length === 1)
     return lines.map((line) => (line.kind === 'blank' ? line : readAlone(line, tokenize)));
-  const settled = settleDoubts(settleTunings(settleBlocks(lines, tokenize)), tokenize, solfegeCase);
-  return joinChordsToWords(settleOpening(settled));
+  const decided = decideDoubts(markTunings(markBlocks(lines, tokenize)), tokenize, solfegeCase);
+  return joinChordsToWords(markOpening(decided));
 }

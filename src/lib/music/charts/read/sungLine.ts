@@ -1,6 +1,6 @@
 import { isMeantAsChord } from './chordLine';
 import { isSectionName } from './headings';
-import type { Reading, SheetLine } from './sheetLine';
+import type { LineContent, SheetLine } from './sheetLine';
 import { unescaped } from './text';
 import type { ChartToken, Tokenizer } from './tokens';
 
@@ -55,7 +55,7 @@ function withMarks(text: string, pattern: RegExp, tokenize: Tokenizer): ChartTok
 }
 
 /** `[G]Amazing [C]grace`, or `| [G] / [C] |`. Null if it has no chord in brackets. */
-export function readBracketed(line: string, tokenize: Tokenizer): Reading | null {
+export function readBracketed(line: string, tokenize: Tokenizer): LineContent | null {
   const parts = splitAtChords(line.replace(/^\. (?=\|)/, ''), tokenize, true);
   if (parts.every(({ kind }) => kind === 'words')) return null;
   const isSung = parts.some(
@@ -70,13 +70,13 @@ export function readBracketed(line: string, tokenize: Tokenizer): Reading | null
   return { kind: isSung ? 'words' : 'chords', tokens };
 }
 
-export const readWords = (line: string, tokenize: Tokenizer): Reading => ({
+export const readWords = (line: string, tokenize: Tokenizer): LineContent => ({
   kind: 'words',
   tokens: withMarks(line, REPEATS, tokenize),
 });
 
 /** A line that is known to be sung, in which only brackets have a meaning. */
-export function readVerbatim(line: string, beats: number[], tokenize: Tokenizer): Reading {
+export function readVerbatim(line: string, beats: number[], tokenize: Tokenizer): LineContent {
   const lengths = [...beats].reverse();
   const tokens = splitAtChords(line, tokenize, false).map((token) =>
     token.kind === 'words'

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { Dialogs, type DialogState } from '../../components/layout/Dialogs';
+import type { Cursor } from '../../components/song/useSong';
+import { FingerForm } from '../../components/voicings/FingerForm';
+import type { Purpose } from '../../lib/model/progression/entry';
+import { setFingers } from '../../lib/model/progression/pins';
+import { labelOf } from '../../lib/model/progression/progression';
+import type { Progression, Step } from '../../lib/model/schema';
+import { editSong } from '../../lib/state/songEdits';
+import { ChangeList } from './changes/ChangeList';
+import { PracticeForm } from './practice/PracticeForm';
+import { RevoiceForm, SetupForm } from './song/SetupForm';
+import { SimplifyForm } from './song/SimplifyForm';
+import { SongMenu } from './song/SongMenu';
+import { SongShare } from './song/SongShare';
+import { StyleForm } from './song/StyleForm';
+import { StepForm } from './step/StepForm';
+import { StepGrid } from './step/StepPager';
+import type { ShapeChoice } from './step/useShapeChoice';
+
+export type EditorDialog =
+  | 'menu'
+  | 'setup'
+  | 'revoice'
+  | 'style'
+  | 'simplify'
+  | 'share'
+  | 'practice'
+  | 'changes'
+  | 'step'
+  | 'simplifyStep'
+  | 'grid'
+  | 'fingers';
+
+type Props = {
+  song: Progression;
+  step: Step | undefined;
+  cursor: Cursor;
+  choice: ShapeChoice;
+  dialog: DialogState<EditorDialog>;
+  onType: (purpose: Purpose) => void;
+  onSettings: () => void;
+};
+
+export function EditorDialogs({
+  song,
+  step,
+  cursor,
+  choice,
+  dialog,
+  ...exits
+}: Props): ReactElement {
+  const { close: onDone, open: onDialog } = dialog;
+  const name = step ? labelOf(step) : '';
+  const onType = (purpose: Purpose): void => dialog.closeThen(() => exits.onType(purpose));
+  return (
+    <Dialogs
+      state={dialog}
+      dialogs={{
+        menu: [
+          'Song',
+          <SongMenu
+            {...{ song, onDialog, onType }}
+            onSettings={exits.onSettings}
+            onDone={onDone}
+          />,
+        ],
+        setup: ['Key, capo and tuning', <SetupForm {...{ song, onDone }} />],
+        revoice: ['Re-voice', <RevoiceForm {...{ song, onDone }} />],
+        style: ['Style of shapes', <StyleForm {...{ song, onDone }} />],
+        simplify: ['Simplify', <SimplifyForm {...{ song, onDone }} />],
+        share: ['Print or share', <SongShare song={song} />],
+        practice: ['Practice', <PracticeForm {...{ song, onDone }} position={cursor.position} />],
+        changes: ['Changes', <ChangeList {...{ song, onDone }} />],
+        step: [
+          name,
+          step && (
+            <StepForm {...{ song, step, onDialog, onType, onDone }} beat={cursor.selectedBeat} />
+          ),
+        ],
+        simplifyStep: [`Simplify ${name}`, <SimplifyForm {...{ song, step, onDone }} />],
+        grid: [name, <StepGrid {...{ song, choice, onDone }} />],
+        fingers: [
+          'Fingers',
+          step?.voicing && (
+            <FingerForm
+              name={name}
+              voicing={step.voicing}
+              onChange={(voicing) =>
+                editSong(song.id, setFingers(step.id, voicing), `fingers ${step.id}`)
+              }
+            />
+          ),
+        ],
+      }}
+    />
+  );
+}
