@@ -10,7 +10,7 @@ import { showTheme } from './src/lib/device/appearance';
 import { workOffline } from './src/lib/device/browser';
 import { forgetSharedFiles } from './src/lib/device/files';
 import { openData, useData, useSetting } from './src/lib/state/data';
-import { resetScreens } from './src/lib/state/settingsActions';
+import { resetScreens } from './src/lib/state/resetActions';
 import { DARK, LIGHT, size, Theme, themedStyles, useColors } from './src/lib/theme';
 import { RootNavigator } from './src/navigation/RootNavigator';
 

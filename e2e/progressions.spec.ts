@@ -177,3 +177,14 @@ test('the empty list offers an example, with words', async ({ app }) => {
   await expect(app.button('Show bars')).toBeVisible();
   expect((await app.chart()).length).toBeGreaterThan(7);
 });
+
+test('the example stays in reach beside other songs, and is added only once', async ({ app }) => {
+  await app.createProgression('Mine', ['C', 'G']);
+  for (let time = 0; time < 2; time++) {
+    await app.tap('Back');
+    await app.tap('Try an example song');
+    await expect(app.button('Show bars')).toBeVisible();
+  }
+  await app.tap('Back');
+  await expect(app.page.getByText('Lantern on the Water')).toHaveCount(1);
+});

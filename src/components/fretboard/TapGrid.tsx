@@ -1,6 +1,6 @@
 import { memo, useRef, type ReactElement } from 'react';
 import { RectButton } from 'react-native-gesture-handler';
-import { stringName } from '../../lib/model/tunings';
+import { stringName } from '../../lib/model/tuningRules';
 import type { ChordSpec, Frets } from '../../lib/music';
 import { raiseShield } from '../../lib/state/shield';
 import { useColors } from '../../lib/theme';

@@ -1,5 +1,5 @@
 import type { LabelMode } from '../../lib/model/ranges';
-import { stringName } from '../../lib/model/tunings';
+import { stringName } from '../../lib/model/tuningRules';
 import {
   bassString,
   fingerName,

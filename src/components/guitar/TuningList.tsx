@@ -4,17 +4,17 @@ import { Icon } from '../controls/Icon';
 import { Row, RowLabel } from '../controls/Row';
 import { Segmented } from '../controls/Segmented';
 import { Touchable } from '../controls/Touchable';
-import { STRING_COUNTS } from '../../lib/model/ranges';
 import type { Tuning } from '../../lib/model/schema';
+import { STRING_COUNTS } from '../../lib/model/tuningRules';
 import { spellTuning, tuningsFor } from '../../lib/model/tunings';
-import { useData } from '../../lib/state/data';
-import { changeSettings } from '../../lib/state/settingsActions';
+import { currentTuning, useData } from '../../lib/state/data';
+import { chooseStringCount, chooseTuning } from '../../lib/state/tuningActions';
 import { layout } from '../../lib/theme';
 
 type Props = {
   stringCount: number;
   tuningId: string | undefined;
-  onCount: (count: 6 | 7) => void;
+  onCount: (count: number) => void;
   onChoose: (tuning: Tuning) => void;
   /** Go beside each of the player's own. */
   ownActions?: (tuning: Tuning) => ReactNode;
@@ -22,12 +22,13 @@ type Props = {
 
 /** The tuning of Chords, Identify and new songs. */
 export function MyTuningList({ ownActions }: Pick<Props, 'ownActions'>): ReactElement {
-  const { stringCount, tuningId } = useData((data) => data.settings);
+  const { id: tuningId, pitches } = useData(currentTuning);
   return (
     <TuningList
-      {...{ stringCount, tuningId, ownActions }}
-      onCount={(count) => changeSettings({ stringCount: count })}
-      onChoose={({ id }) => changeSettings({ tuningId: id })}
+      {...{ tuningId, ownActions }}
+      stringCount={pitches.length}
+      onCount={chooseStringCount}
+      onChoose={({ id }) => chooseTuning(id)}
     />
   );
 }
@@ -47,7 +48,7 @@ export function TuningList({
         label="String count"
         options={STRING_COUNTS}
         describe={(count) => `${count} strings`}
-        value={stringCount === 7 ? 7 : 6}
+        value={stringCount}
         onChange={onCount}
       />
       <View role="radiogroup" aria-label="Tuning">

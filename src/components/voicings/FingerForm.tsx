@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { stringName } from '../../lib/model/tunings';
+import { stringName } from '../../lib/model/tuningRules';
 import {
   fingeringRemark,
   fingerName,

@@ -1,6 +1,5 @@
 import { DEFAULT_FILTERS } from '../music';
 import { listingOf } from './listings';
-import { chosenTuning } from './tunings';
 import type { Listing, Progression, Settings, SongSet, Star, Tuning } from './schema';
 
 /** Everything that is stored. It is never changed in place: saving finds edits by identity. */
@@ -24,9 +23,8 @@ export type AppData = {
 const LETTER_COUNTRIES = /-(US|CA|MX|PH|CL|CO|VE)\b/;
 
 export const DEFAULT_SETTINGS: Settings = {
-  stringCount: 6,
   tuningId: 'standard',
-  otherTuningId: '',
+  earlierTuningIds: [],
   leftHanded: false,
   labelMode: 'notes',
   strumMs: 30,
@@ -74,12 +72,10 @@ export const NO_ADDITIONS: Additions = {
 
 /** The songs are only listed. Their steps are read when they are opened. */
 export function withAdditions(data: AppData, additions: Additions): AppData {
-  const tunings = [...data.tunings, ...additions.tunings];
-  const settings = { ...data.settings, ...additions.settings };
   return {
     ...data,
-    tunings,
-    settings: { ...settings, tuningId: chosenTuning(settings, tunings).id },
+    tunings: [...data.tunings, ...additions.tunings],
+    settings: { ...data.settings, ...additions.settings },
     // The player's own stars stay the latest, so that they still lead.
     stars: [...additions.stars, ...data.stars],
     sets: [...data.sets, ...additions.sets],

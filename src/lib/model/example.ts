@@ -1,5 +1,7 @@
-/** Offered while there are no songs, to show what a sheet becomes. */
-export const EXAMPLE_SHEET = `Title: Lantern on the Water
+export const EXAMPLE_TITLE = 'Lantern on the Water';
+
+/** Offered under the list of songs, to show what a sheet becomes. */
+export const EXAMPLE_SHEET = `Title: ${EXAMPLE_TITLE}
 Tempo: 88
 An example. Change it, or swipe it away in the list.
 

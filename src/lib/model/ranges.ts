@@ -15,8 +15,6 @@ export type Paper = (typeof PAPERS)[number];
 export const THEMES = ['system', 'light', 'dark'] as const;
 export type ThemeChoice = (typeof THEMES)[number];
 
-export const STRING_COUNTS = [6, 7] as const;
-
 export type Range = { min: number; max: number; step?: number };
 
 export const RANGES = {

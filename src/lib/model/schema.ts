@@ -1,16 +1,7 @@
 import * as v from 'valibot';
 import { BAR_RANGE, BEATS_RANGE, CAPO_RANGE, MAX_STEPS, MAX_TEXT_LENGTH, STYLES } from '../music';
-import {
-  GUITAR_PARTS,
-  LABEL_MODES,
-  PAPERS,
-  PATTERNS,
-  RANGES,
-  STRING_COUNTS,
-  THEMES,
-  type Range,
-} from './ranges';
-import { isTuning } from './tunings';
+import { GUITAR_PARTS, LABEL_MODES, PAPERS, PATTERNS, RANGES, THEMES, type Range } from './ranges';
+import { isTuning } from './tuningRules';
 
 // All that is stored. The types come from here, and whatever is read back is checked here.
 
@@ -29,10 +20,9 @@ const pitches = v.pipe(
 );
 
 export const SettingsSchema = v.object({
-  stringCount: v.picklist(STRING_COUNTS),
   tuningId: v.string(),
-  /** The tuning last used with the other number of strings. */
-  otherTuningId: v.string(),
+  /** Latest first, so that each number of strings returns to the tuning that it had. */
+  earlierTuningIds: v.array(text),
   leftHanded: v.boolean(),
   labelMode: v.picklist(LABEL_MODES),
   strumMs: within(RANGES.strumMs),
@@ -99,7 +89,7 @@ export const ProgressionSchema = v.object({
   pattern: v.picklist(PATTERNS),
   swing: v.boolean(),
   scrollSpeed: within(RANGES.scrollSpeed),
-  /** The pitches of the player's own tuning when this song's was last settled. */
+  /** The pitches of the player's own tuning when this song's was last accepted. */
   settledUnder: v.string(),
   createdAt: time,
   updatedAt: time,

@@ -1,5 +1,6 @@
 import { BUILT_IN_TUNINGS } from '../music';
-import { pitchFaults, spellTuning, tuningNameFault } from './tunings';
+import { pitchFaults } from './tuningRules';
+import { spellTuning, tuningNameFault } from './tunings';
 
 const faults = (pitches) => pitchFaults(pitches).filter(Boolean);
 

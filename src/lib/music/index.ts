@@ -40,7 +40,7 @@ export {
 } from './charts/read/readSheet';
 export type { LineKind } from './charts/read/sheetLine';
 export { splitSongs } from './charts/read/text';
-export { BUILT_IN_TUNINGS, isSameTuning } from './tunings';
+export { BUILT_IN_TUNINGS, isSameTuning, soundsSameIn } from './tunings';
 export { writeChart } from './charts/writeChart';
 export { writeChordPro } from './charts/writeChordPro';
 export { CAPO_RANGE, suggestCapos } from './key/capo';

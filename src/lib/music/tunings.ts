@@ -1,3 +1,5 @@
+import type { Frets } from './types';
+
 /** Their ids are stored, so they never change. */
 export const BUILT_IN_TUNINGS: { id: string; name: string; pitches: readonly number[] }[] = [
   { id: 'standard', name: 'Standard', pitches: [40, 45, 50, 55, 59, 64] },
@@ -17,3 +19,12 @@ export const BUILT_IN_TUNINGS: { id: string; name: string; pitches: readonly num
 export function isSameTuning(one: readonly number[], other: readonly number[]): boolean {
   return one.join() === other.join();
 }
+
+/** Whether frets give the same notes in two tunings, as `xx0232` does in Standard and Drop D. */
+export const soundsSameIn = (
+  frets: Frets,
+  one: readonly number[],
+  other: readonly number[],
+): boolean =>
+  one.length === other.length &&
+  frets.every((fret, string) => fret === null || one[string] === other[string]);

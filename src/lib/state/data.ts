@@ -9,7 +9,7 @@ import {
 } from '../model/appData';
 import { handOf, type Hand } from '../model/hand';
 import type { Listing, Progression, Settings, Tuning } from '../model/schema';
-import { chosenTuning } from '../model/tunings';
+import { tuningById } from '../model/tunings';
 import {
   deleteDatabase,
   inBatches,
@@ -123,7 +123,7 @@ export async function openProgression(id: string): Promise<boolean> {
 }
 
 export function currentTuning({ settings, tunings }: AppData): Tuning {
-  return chosenTuning(settings, tunings);
+  return tuningById(settings.tuningId, tunings);
 }
 
 export const useSetting = <Name extends keyof Settings>(name: Name): Settings[Name] =>

@@ -14,7 +14,7 @@ import { entriesOf } from '../model/sets';
 import { openFiles } from './fileActions';
 import { deleteProgression, undoDelete } from './progressionActions';
 import { addToSet, createSet, moveInSet } from './setActions';
-import { clearAllData } from './settingsActions';
+import { clearAllData } from './resetActions';
 import { useToast } from './toast';
 
 async function open(files) {

@@ -1,6 +1,7 @@
 import { withoutSongs } from '../model/appData';
-import { EXAMPLE_SHEET } from '../model/example';
+import { EXAMPLE_SHEET, EXAMPLE_TITLE } from '../model/example';
 import { newId } from '../model/ids';
+import { listed } from '../model/listings';
 import { fitTitle, newProgression } from '../model/progression/progression';
 import { songFromFile } from '../model/songFile';
 import { currentTuning, edit, openProgression, useData } from './data';
@@ -29,8 +30,10 @@ export function createProgression(): string {
   return song.id;
 }
 
-/** Returns its id. */
-export function addExample(): string {
+/** Adds the example, unless it is in the list. */
+export function exampleSongId(): string {
+  const here = listed(useData.getState().listings).find(({ name }) => name === EXAMPLE_TITLE);
+  if (here) return here.id;
   const id = createProgression();
   editSong(
     id,

@@ -48,7 +48,7 @@ export function acceptSong(song: Progression, kind?: string): void {
 }
 
 /** Says that the song's tuning is as the player wants it, until they next change their own. */
-export function settled(song: Progression): Progression {
+export function withTuningAccepted(song: Progression): Progression {
   return withFields(song, { settledUnder: currentTuning(useData.getState()).pitches.join() });
 }
 

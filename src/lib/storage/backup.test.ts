@@ -17,7 +17,9 @@ import { appendChart } from '../model/progression/chartEdits';
 import { readChart } from '../music';
 import { makeBackup, restore } from '../state/backupActions';
 import { createProgression, deleteProgression } from '../state/progressionActions';
-import { addTuning, changeSettings, changeTuning, clearAllData } from '../state/settingsActions';
+import { clearAllData } from '../state/resetActions';
+import { changeSettings } from '../state/settingsActions';
+import { addTuning, changeTuning, chooseStringCount, chooseTuning } from '../state/tuningActions';
 import { editSong } from '../state/songEdits';
 
 const RELEASED = readFileSync('src/lib/storage/fixtures/backup-1.json', 'utf8');
@@ -138,7 +140,7 @@ test('settings that were changed here stay, and a tuning never replaces its name
   expect(found.tunings).toMatchObject([{ pitches: other }, { id, name: `${name} 2`, pitches }]);
 
   await launch(fixture(2));
-  await changeTuning(id, 'Edited', other);
+  await changeTuning(state().tunings[0], 'Edited', other);
   await restoreAll(RELEASED);
   expect((await launch()).tunings).toMatchObject([
     { id, pitches: other },
@@ -240,11 +242,11 @@ test('nothing is restored while a clearing is still to be saved', async () => {
 
 test('the tuning in use is restored after a look at seven strings', async () => {
   await emptyPhone();
-  await changeSettings({ tuningId: 'dadgad' });
+  await chooseTuning('dadgad');
   const text = await backupText();
   await emptyPhone();
-  await changeSettings({ stringCount: 7 });
-  await changeSettings({ stringCount: 6 });
+  await chooseStringCount(7);
+  await chooseStringCount(6);
   await restoreAll(text);
   expect(state().settings.tuningId).toBe('dadgad');
 });

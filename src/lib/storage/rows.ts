@@ -18,7 +18,7 @@ import {
   type Step,
   type Tuning,
 } from '../model/schema';
-import { allTunings, chosenTuning, spellTuning } from '../model/tunings';
+import { allTunings, spellTuning, tuningById, tuningsFor } from '../model/tunings';
 import { voicingOf, type Voicing } from '../music';
 
 export type TableRow = Record<string, unknown>;
@@ -48,7 +48,7 @@ export function json(value: unknown): unknown {
 /** The tuning that a row names, or else the Standard for its string count. */
 function tuningOf({ tuningId, stringCount }: TableRow, custom: Tuning[]): Tuning {
   const named = allTunings(custom).find(({ id }) => id === tuningId);
-  return named ?? chosenTuning({ stringCount: stringCount === 7 ? 7 : 6, tuningId: '' }, custom);
+  return named ?? tuningsFor(Number(stringCount), []).at(0) ?? tuningById('', []);
 }
 
 export function toTuning(row: TableRow): Tuning | undefined {
@@ -58,9 +58,8 @@ export function toTuning(row: TableRow): Tuning | undefined {
 
 export function toSettings(rows: TableRow[], custom: Tuning[]): Settings {
   const stored = Object.fromEntries(rows.map(({ id, value }) => [id, json(value)]));
-  const { id: tuningId, pitches } = tuningOf(stored, custom);
-  const stringCount = pitches.length === 7 ? 7 : 6;
-  return { ...DEFAULT_SETTINGS, ...soundFields(SettingsSchema, stored), tuningId, stringCount };
+  const tuningId = tuningOf(stored, custom).id;
+  return { ...DEFAULT_SETTINGS, ...soundFields(SettingsSchema, stored), tuningId };
 }
 
 export function toListing(row: TableRow, custom: Tuning[]): Listing {

@@ -8,7 +8,7 @@ import { StepperRow, SwitchRow } from '../../components/controls/Row';
 import { SectionHeading } from '../../components/text/Text';
 import { RANGES, type Range } from '../../lib/model/ranges';
 import { toneAt } from '../../lib/music';
-import { useData } from '../../lib/state/data';
+import { currentTuning, useData } from '../../lib/state/data';
 import {
   labelGhosts,
   narrow,
@@ -33,7 +33,7 @@ export function FilterForm(): ReactElement {
   const { chord, narrowing, labelGhosts: hasLabels } = useLookup();
   const neckLength = useNeckLength();
   const { minFret, maxFret, maxStretch, rootInBass, strings, bass } = useFilters();
-  const sets = stringSets(settings.stringCount);
+  const sets = stringSets(useData(currentTuning).pitches.length);
   // A range that reaches the end of the neck grows with it.
   const setFrets = ({ min, max }: Range): void =>
     narrow({ minFret: min, maxFret: max < neckLength ? max : NO_NARROWING.maxFret });

@@ -14,10 +14,10 @@ import type { Listing } from '../../lib/model/schema';
 import type { SongFile } from '../../lib/model/songFile';
 import { useData } from '../../lib/state/data';
 import {
-  addExample,
   createProgression,
   deleteProgression,
   duplicateProgression,
+  exampleSongId,
   undoDelete,
 } from '../../lib/state/progressionActions';
 import { searchFor, useSearch } from '../../lib/state/search';
@@ -54,6 +54,9 @@ export function SongList({
   const undoable = listings.filter(({ deletedAt }) => deletedAt !== null);
   // Setting up each row's gestures takes longer than drawing it, so the list is drawn first.
   const canSwipe = useDeferredValue(true, false);
+  const example = (
+    <Button label="Try an example song" variant="plain" onPress={() => onOpen(exampleSongId())} />
+  );
 
   return (
     <>
@@ -88,11 +91,7 @@ export function SongList({
               title="No progressions yet"
               detail="Paste a chord sheet, open files or type a few chords, and get a chart with its shapes."
             >
-              <Button
-                label="Try an example song"
-                variant="plain"
-                onPress={() => onOpen(addExample())}
-              />
+              {example}
             </Notice>
           )}
         </Page>
@@ -116,6 +115,7 @@ export function SongList({
               <Text variant="caption" tone="muted">
                 Swipe a row left to delete it.
               </Text>
+              {search === '' && example}
             </View>
           }
         />

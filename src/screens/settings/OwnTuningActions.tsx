@@ -1,16 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/controls/Button';
 import { ConfirmDialog } from '../../components/layout/ConfirmDialog';
+import { starsAfterRetuning } from '../../lib/model/retune';
 import type { Tuning } from '../../lib/model/schema';
-import { deleteTuning } from '../../lib/state/settingsActions';
+import { useData } from '../../lib/state/data';
+import { deleteTuning } from '../../lib/state/tuningActions';
+import { counted } from '../../lib/wording';
 
 export function OwnTuningActions({
-  tuning: { id, name },
+  tuning,
   onEdit,
 }: {
   tuning: Tuning;
   onEdit: () => void;
 }): ReactElement {
+  const { name } = tuning;
+  const lost = useData((data) => starsAfterRetuning(data, tuning).lost);
+  const starWarning = lost > 0 ? `This also deletes its ${counted(lost, 'starred shape')}. ` : '';
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
@@ -23,10 +29,10 @@ export function OwnTuningActions({
       />
       <ConfirmDialog
         title={`Delete ${name}?`}
-        message="Progressions made in this tuning keep their shapes."
+        message={`${starWarning}Progressions made in this tuning keep their shapes.`}
         action="Delete tuning"
         visible={isAsking}
-        onConfirm={() => deleteTuning(id)}
+        onConfirm={() => deleteTuning(tuning)}
         onClose={() => setIsAsking(false)}
       />
     </>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { LiveText } from '../../components/feedback/LiveText';
 import { Stepper, STEPPER_WIDTH } from '../../components/controls/Stepper';
 import { Text } from '../../components/text/Text';
-import { stringName } from '../../lib/model/tunings';
+import { stringName } from '../../lib/model/tuningRules';
 import { octaveOf } from '../../lib/music';
 import { layout, space, themedStyles } from '../../lib/theme';
 

@@ -6,12 +6,15 @@ import { ConfirmDialog } from '../../components/layout/ConfirmDialog';
 import { Field } from '../../components/controls/Field';
 import { Header } from '../../components/layout/Header';
 import { PushedScreen } from '../../components/layout/Screen';
-import { pitchFaults, spellTuning, tuningNameFault } from '../../lib/model/tunings';
+import { starsAfterRetuning } from '../../lib/model/retune';
+import { pitchFaults } from '../../lib/model/tuningRules';
+import { spellTuning, tuningNameFault } from '../../lib/model/tunings';
 import { isSameTuning, spellTogether } from '../../lib/music';
 import { currentTuning, useData } from '../../lib/state/data';
-import { addTuning, changeTuning } from '../../lib/state/settingsActions';
+import { addTuning, changeTuning } from '../../lib/state/tuningActions';
 import { showToast } from '../../lib/state/toast';
 import { layout } from '../../lib/theme';
+import { counted } from '../../lib/wording';
 import type { RootScreen } from '../../navigation/routes';
 import { PickerHeadings, StringPicker } from './StringPicker';
 
@@ -28,6 +31,8 @@ export function TuningEditorScreen({
   const [pitches, setPitches] = useState(startPitches);
   const [stage, setStage] = useState<'editing' | 'refused' | 'done'>('editing');
   const [isAsking, setIsAsking] = useState(false);
+  const [isWarning, setIsWarning] = useState(false);
+  const lostStars = edited ? starsAfterRetuning(start, edited, pitches).lost : 0;
   const nameFault = tuningNameFault(name, start.tunings, edited);
   const faults = pitchFaults(pitches);
 
@@ -39,18 +44,24 @@ export function TuningEditorScreen({
 
   function save(): void {
     if (stage === 'done') return;
+    setStage('done');
+    void (edited ? changeTuning(edited, name, pitches) : addTuning(name, pitches));
+  }
+
+  function check(): void {
     const fault = faults.find(Boolean) ?? nameFault;
-    setStage(fault ? 'refused' : 'done');
-    // The line at fault may be scrolled out of view.
-    if (fault) showToast(fault);
-    else if (edited) void changeTuning(edited.id, name, pitches);
-    else void addTuning(name, pitches);
+    if (fault) {
+      setStage('refused');
+      // The line at fault may be scrolled out of view.
+      showToast(fault);
+    } else if (lostStars > 0) setIsWarning(true);
+    else save();
   }
 
   return (
     <PushedScreen
       header={<Header title={edited ? 'Edit tuning' : 'New tuning'} onBack={navigation.goBack} />}
-      footer={<Button label="Save tuning" variant="filled" onPress={save} style={layout.fill} />}
+      footer={<Button label="Save tuning" variant="filled" onPress={check} style={layout.fill} />}
     >
       <Field
         label="Tuning name"
@@ -75,6 +86,14 @@ export function TuningEditorScreen({
           />
         ))}
       </View>
+      <ConfirmDialog
+        title={`Unstar ${counted(lostStars, 'shape')}?`}
+        message="A shape that uses a string you changed would no longer sound its chord. To keep the stars, make a new tuning instead."
+        action="Save and unstar"
+        visible={isWarning}
+        onConfirm={save}
+        onClose={() => setIsWarning(false)}
+      />
       <ConfirmDialog
         title={edited ? 'Discard these changes?' : 'Discard this tuning?'}
         message="Nothing has been saved."

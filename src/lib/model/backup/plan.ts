@@ -5,7 +5,7 @@ import { nameKey } from '../names';
 import { fingerprint } from '../progression/fingerprint';
 import { fitTitle } from '../progression/progression';
 import type { Listing, Progression, Settings, SongSet, Tuning } from '../schema';
-import { chosenTuning, MAX_TUNING_NAME, tuningWith } from '../tunings';
+import { MAX_TUNING_NAME, tuningWith } from '../tunings';
 import type { Backup } from './format';
 
 /** What restoring would add. Nothing that is here is changed, but for settings still at their default. */
@@ -51,24 +51,11 @@ function placeTunings(tunings: Tuning[], here: Tuning[]): Map<string, Tuning> {
   );
 }
 
-function untouchedSettings(
-  wanted: Partial<Settings>,
-  { settings, tunings }: AppData,
-): Partial<Settings> {
+function untouchedSettings(wanted: Partial<Settings>, { settings }: AppData): Partial<Settings> {
   const isDefault = (key: string, value = settings[key as keyof Settings]): boolean =>
     String(value) === String(DEFAULT_SETTINGS[key as keyof Settings]);
-  // The string count and the tuning must agree. A look at seven strings has chosen nothing.
-  const isUsualGuitar = isDefault('stringCount') && isDefault('tuningId');
-  const other = chosenTuning({ stringCount: 7, tuningId: settings.otherTuningId }, tunings);
-  const isFree: Record<string, boolean> = {
-    stringCount: isUsualGuitar,
-    tuningId: isUsualGuitar,
-    otherTuningId: isUsualGuitar && other.id === 'standard-7',
-  };
   return Object.fromEntries(
-    Object.entries(wanted).filter(
-      ([key, value]) => (isFree[key] ?? isDefault(key)) && !isDefault(key, value),
-    ),
+    Object.entries(wanted).filter(([key, value]) => isDefault(key) && !isDefault(key, value)),
   );
 }
 
@@ -90,8 +77,11 @@ function newSets(sets: SongSet[], here: SongSet[], idsHere: (id: string) => stri
 export function planRestore(backup: Backup, data: AppData, twins: Map<string, string>): Plan {
   const placed = placeTunings(backup.tunings, data.tunings);
   const tuningHere = (id: string): string => placed.get(id)?.id ?? id;
-  const { tuningId = DEFAULT_SETTINGS.tuningId, otherTuningId = '' } = backup.settings;
-  const guitar = { tuningId: tuningHere(tuningId), otherTuningId: tuningHere(otherTuningId) };
+  const { tuningId = DEFAULT_SETTINGS.tuningId, earlierTuningIds = [] } = backup.settings;
+  const guitar = {
+    tuningId: tuningHere(tuningId),
+    earlierTuningIds: earlierTuningIds.map(tuningHere),
+  };
 
   const live = liveIn(data);
   const taken = new Set(data.listings.map(({ id }) => id));

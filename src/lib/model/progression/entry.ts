@@ -6,7 +6,7 @@ import {
   type SheetResult,
 } from '../../music';
 import type { Progression, Step } from '../schema';
-import { isTuning } from '../tunings';
+import { isTuning } from '../tuningRules';
 import { appendChart, rewriteChart, withNotes } from './chartEdits';
 import type { Edit } from './edit';
 import { toChart } from './progression';

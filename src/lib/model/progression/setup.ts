@@ -1,4 +1,11 @@
-import { isSameTuning, pitchClass, slid, transposeNames, type Voicing } from '../../music';
+import {
+  isSameTuning,
+  pitchClass,
+  slid,
+  soundsSameIn,
+  transposeNames,
+  type Voicing,
+} from '../../music';
 import { filtersFor } from '../hand';
 import { RANGES } from '../ranges';
 import type { Progression, Tuning } from '../schema';
@@ -13,11 +20,8 @@ export const revoice =
   ({ id: tuningId, pitches }: Pick<Tuning, 'id' | 'pitches'>): Edit =>
   (song, hand) => {
     if (isSameTuning(pitches, song.pitches)) return song;
-    const soundsSame = ({ frets }: Voicing): boolean =>
-      frets.length === pitches.length &&
-      frets.every((fret, string) => fret === null || pitches[string] === song.pitches[string]);
     const steps = song.steps.map((step) =>
-      step.pinned && step.voicing && soundsSame(step.voicing)
+      step.pinned && step.voicing && soundsSameIn(step.voicing.frets, song.pitches, pitches)
         ? step
         : { ...step, ...UNPINNED, chordName: playedName(step, song.pitches), voicing: null },
     );
@@ -81,7 +85,7 @@ export const applySetup =
       song,
     );
 
-/** Whether the player has changed their tuning, to one that is not this song's, since it was settled. */
+/** Whether the player has changed their tuning, to one that is not this song's, since they last accepted it. */
 export const isOutOfTune = (
   { pitches, settledUnder }: Progression,
   mine: readonly number[],

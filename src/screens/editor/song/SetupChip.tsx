@@ -1,19 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
-import { Banner } from '../../../components/feedback/Banner';
-import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
-import { Notice } from '../../../components/feedback/Notice';
 import { briefCapo, capoLabel } from '../../../lib/model/capo';
 import { songKeys, namesOf } from '../../../lib/model/progression/progression';
-import { isOutOfTune } from '../../../lib/model/progression/setup';
 import type { Progression } from '../../../lib/model/schema';
-import { spellTuning, tuningLabel } from '../../../lib/model/tunings';
+import { tuningLabel } from '../../../lib/model/tunings';
 import { isSameTuning } from '../../../lib/music';
 import { currentTuning, useData } from '../../../lib/state/data';
-import { acceptSong, settled } from '../../../lib/state/songActions';
 import { capitalised, dotted } from '../../../lib/wording';
 
-type Props = { song: Progression; onDialog: (dialog: 'setup' | 'revoice') => void };
+type Props = { song: Progression; onDialog: (dialog: 'setup') => void };
 
 /** Says what key the song sounds in, with its capo, and its tuning unless that is the player's own. */
 export function SetupChip({ song, onDialog }: Props): ReactElement {
@@ -38,34 +33,5 @@ export function SetupChip({ song, onDialog }: Props): ReactElement {
       opensDialog
       onPress={() => onDialog('setup')}
     />
-  );
-}
-
-export function EmptySong(props: Props): ReactElement {
-  return (
-    <Notice
-      title="No chords yet"
-      detail={'Paste a chord sheet, or type a line:\n| Am7 D7 | Gmaj7 | % |'}
-    >
-      <SetupChip {...props} />
-    </Notice>
-  );
-}
-
-/** Shows after the player changes their own tuning, until they re-voice or dismiss it. */
-export function RevoiceBanner({ song, onDialog }: Props): ReactElement | null {
-  const { pitches } = useData(currentTuning);
-  if (song.steps.length === 0 || !isOutOfTune(song, pitches)) return null;
-  return (
-    <Banner
-      message={`These shapes are for ${spellTuning(song.pitches)}.`}
-      onDismiss={() => acceptSong(settled(song))}
-    >
-      <Button
-        label="Re-voice for current tuning"
-        variant="plain"
-        onPress={() => onDialog('revoice')}
-      />
-    </Banner>
   );
 }

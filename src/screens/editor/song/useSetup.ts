@@ -3,7 +3,7 @@ import { pinsLost } from '../../../lib/model/progression/pins';
 import { applySetup, setupOf, type Setup } from '../../../lib/model/progression/setup';
 import type { Progression } from '../../../lib/model/schema';
 import { useHand } from '../../../lib/state/data';
-import { acceptSong, settled } from '../../../lib/state/songActions';
+import { acceptSong, withTuningAccepted } from '../../../lib/state/songActions';
 
 export type SetupVisit = {
   setup: Setup;
@@ -27,7 +27,7 @@ export function useSetup(
   const [base] = useState(song);
   const resultOf = (setup: Setup): Progression => {
     const result = applySetup(setup)(base, hand);
-    return result.pitches === base.pitches ? result : settled(result);
+    return result.pitches === base.pitches ? result : withTuningAccepted(result);
   };
   const [visit, setVisit] = useState(() => {
     const setup = first(setupOf(base));

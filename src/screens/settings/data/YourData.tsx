@@ -11,7 +11,7 @@ import type { Additions } from '../../../lib/model/appData';
 import { pickBackup, restore, type PickedBackup } from '../../../lib/state/backupActions';
 import { useData } from '../../../lib/state/data';
 import { useProgress } from '../../../lib/state/progress';
-import { clearAllData } from '../../../lib/state/settingsActions';
+import { clearAllData } from '../../../lib/state/resetActions';
 import { showToast } from '../../../lib/state/toast';
 import { layout } from '../../../lib/theme';
 import { counted } from '../../../lib/wording';
