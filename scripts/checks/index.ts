@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { dependencies } from '../../package.json';
 import { checkBundles } from './bundles';
+import { checkCircles } from './circles';
 import { checkAutolinking, checkNativeProjects } from './nativeProjects';
 import { checkAndroidPermissions, checkIosPermissions } from './permissions';
 
@@ -24,6 +25,7 @@ function checkDependencies(): string {
 
 const CHECKS = [
   checkLayout,
+  checkCircles,
   checkDependencies,
   checkAndroidPermissions,
   checkIosPermissions,

@@ -6,7 +6,6 @@ import {
   type Frets,
   type MyShape,
 } from '../music';
-import type { AppData } from './appData';
 import { aboveCapo } from './capo';
 import { chordOf, identityOf } from './progression/steps';
 import type { Listing, Settings, Star } from './schema';
@@ -19,7 +18,10 @@ export type HandFilters = Pick<Filters, 'maxFret' | 'maxStretch' | 'thumb' | 'mi
 export const handOf = ({
   settings: { maxFret, maxStretch, thumb },
   stars,
-}: Pick<AppData, 'settings' | 'stars'>): Hand => ({
+}: {
+  settings: Settings;
+  stars: Star[];
+}): Hand => ({
   maxFret,
   maxStretch,
   thumb,

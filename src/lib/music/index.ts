@@ -18,7 +18,7 @@ export {
 } from './shapes';
 export * from './types';
 export { bestVoicings, familiesOf, findVoicings } from './voicings/findVoicings';
-export { DEFAULT_FILTERS } from './voicings/search';
+export { DEFAULT_FILTERS } from './voicings/query';
 export { identifyShape, type IdentifyMatch } from './identify/identifyShape';
 export { optimizeVoicings } from './optimize/optimizeVoicings';
 export { effortOf, hardestChanges, type Effort } from './optimize/effort';

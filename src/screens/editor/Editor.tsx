@@ -12,7 +12,8 @@ import { layout } from '../../lib/theme';
 import { ChangeBoard, ChangePager } from './changes/TransitionView';
 import { ChartView } from './chart/ChartView';
 import { EditorHeader } from './EditorHeader';
-import { EditorDialogs, type EditorDialog } from './EditorDialogs';
+import { EditorDialogs } from './EditorDialogs';
+import { VIEWS, type EditorDialog, type EditorView } from './parts';
 import { EntryPanel } from './entry/EntryPanel';
 import { fillsScreen, useEntry } from './entry/useEntry';
 import { Transport } from './practice/Transport';
@@ -22,9 +23,6 @@ import { StepBoard } from './step/StepBoard';
 import { StepPager } from './step/StepPager';
 import { useShapeChoice } from './step/useShapeChoice';
 import { Tools } from './Tools';
-
-const VIEWS = ['Chart', 'Voicing', 'Transition'] as const;
-export type EditorView = (typeof VIEWS)[number];
 
 export type Exits = Record<'onBack' | 'onSettings' | 'onStand', () => void>;
 

@@ -8,6 +8,7 @@ import { labelOf } from '../../lib/model/progression/progression';
 import type { Progression, Step } from '../../lib/model/schema';
 import { editSong } from '../../lib/state/songEdits';
 import { ChangeList } from './changes/ChangeList';
+import type { EditorDialog } from './parts';
 import { PracticeForm } from './practice/PracticeForm';
 import { RevoiceForm, SetupForm } from './song/SetupForm';
 import { SimplifyForm } from './song/SimplifyForm';
@@ -17,20 +18,6 @@ import { StyleForm } from './song/StyleForm';
 import { StepForm } from './step/StepForm';
 import { StepGrid } from './step/StepPager';
 import type { ShapeChoice } from './step/useShapeChoice';
-
-export type EditorDialog =
-  | 'menu'
-  | 'setup'
-  | 'revoice'
-  | 'style'
-  | 'simplify'
-  | 'share'
-  | 'practice'
-  | 'changes'
-  | 'step'
-  | 'simplifyStep'
-  | 'grid'
-  | 'fingers';
 
 type Props = {
   song: Progression;

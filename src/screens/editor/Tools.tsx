@@ -11,7 +11,7 @@ import type { Progression, Step } from '../../lib/model/schema';
 import { coach, playFrom, selectStep } from '../../lib/state/session';
 import { optimizeSong, togglePin } from '../../lib/state/songActions';
 import { layout, space } from '../../lib/theme';
-import type { EditorView } from './Editor';
+import type { EditorView } from './parts';
 import { ScopeQuestion } from './step/ScopeQuestion';
 import type { ShapeChoice } from './step/useShapeChoice';
 

@@ -1,7 +1,8 @@
 import { pitchMask } from '../notes';
 import { soundingPitches } from '../shapes';
 import type { ChordSpec } from '../types';
-import { queryOf, searchAll, type Query } from '../voicings/search';
+import { queryOf, type Query } from '../voicings/query';
+import { searchAll } from '../voicings/search';
 import { isChosenKind, isFarFromBarre, isKind, isStretched, type Profile } from './profiles';
 
 /** A song's different chords, and the pins that lead it. */

@@ -1,7 +1,7 @@
 import { chordKey } from '../names/print';
 import { transitionCost } from '../transition';
 import type { ChordSpec, Filters, Style, Voicing } from '../types';
-import { queryOf } from '../voicings/search';
+import { queryOf } from '../voicings/query';
 import { createOptions } from './options';
 import { changeCoster, pinFor, profileOf, type Profile } from './profiles';
 import { refinger } from './refinger';

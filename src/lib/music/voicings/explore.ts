@@ -5,7 +5,7 @@ import { advance, emptyHand, type HandState } from './handState';
 import { NEVER } from './mutes';
 import { fretsAllowed, ON_BASE, positionAt, requiredMask, type Position } from './position';
 import { createScorer, handIndex, WIDEST_GAP, type Found } from './score';
-import type { Query } from './search';
+import type { Query } from './query';
 
 /** Takes a shape, and returns the cost from which no other can be of use. That only ever falls. */
 export type OnFound = (shape: Found) => number;

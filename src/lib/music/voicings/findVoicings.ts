@@ -3,7 +3,8 @@ import { isSameShape, soundingPitches } from '../shapes';
 import type { ChordSpec, Family, Filters, Voicing } from '../types';
 import { FAMILIES } from './families';
 import { myVoicings } from './mine';
-import { queryOf, searchAll, searchIdeas, type Query } from './search';
+import { queryOf, type Query } from './query';
+import { searchAll, searchIdeas } from './search';
 import { MAX_VOICINGS } from './shortlist';
 
 /** The best few voicings, best first, without the search for the rest. The player's own lead. */

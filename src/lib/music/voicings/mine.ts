@@ -4,7 +4,8 @@ import { pitchClass } from '../notes';
 import { bassString, slid, soundingPitches, spanOf } from '../shapes';
 import type { ChordSpec, Filters, MyShape, Voicing } from '../types';
 import { isInFamily } from './families';
-import { queryOf, searchIdeas } from './search';
+import { queryOf } from './query';
+import { searchIdeas } from './search';
 
 /** Equal for one kind of chord on any root. */
 function qualityKey({ root, bass, ...chord }: ChordSpec): string {

@@ -3,7 +3,7 @@ import { pitchMask } from '../notes';
 import { MAX_SPAN } from '../shapes';
 import type { ChordSpec } from '../types';
 import { NEVER } from './mutes';
-import type { Query } from './search';
+import type { Query } from './query';
 
 /** What the hand can reach with its lowest finger on one fret. At 0 it frets nothing. */
 export type Position = {

@@ -1,34 +1,13 @@
 import { fretsOfForm } from '../form';
-import type { ChordSpec, Filters, Voicing } from '../types';
+import type { ChordSpec, Voicing } from '../types';
 import { explore } from './explore';
 import { FAMILY_RULES, hasNotesOf } from './families';
 import { createFinisher } from './finish';
+import type { Query } from './query';
 import { listAll, listIdeas } from './shortlist';
-
-/** The filters, and what only the solver asks for. */
-export type Query = Filters & {
-  /** How many strings sound. */
-  voices?: number;
-  /** The frets of the highest strings. */
-  top?: readonly number[];
-};
-
-export const DEFAULT_FILTERS: Filters = {
-  minFret: 0,
-  maxFret: 15,
-  maxStretch: 4,
-  rootInBass: false,
-  family: null,
-  strings: null,
-  bass: null,
-  thumb: false,
-  mine: [],
-};
 
 /** By the number of strings, how many of the cheapest shapes nearly always fill a list. */
 const USUAL_ROOM: Record<number, number> = { 6: 260, 7: 520 };
-
-export const queryOf = (asked: Partial<Query>): Query => ({ ...DEFAULT_FILTERS, ...asked });
 
 /** The best different ideas, whatever their family. */
 export function searchIdeas(

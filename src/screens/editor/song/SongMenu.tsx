@@ -4,7 +4,7 @@ import { ActionRow } from '../../../components/controls/Row';
 import type { Purpose } from '../../../lib/model/progression/entry';
 import type { Progression } from '../../../lib/model/schema';
 import { redoEdit, useHistory } from '../../../lib/state/songEdits';
-import type { EditorDialog } from '../EditorDialogs';
+import type { EditorDialog } from '../parts';
 import { STYLE_WORDS } from './StyleForm';
 
 type Props = {

@@ -18,7 +18,7 @@ import { playFrom } from '../../../lib/state/session';
 import { duplicateChord, togglePin } from '../../../lib/state/songActions';
 import { editSong } from '../../../lib/state/songEdits';
 import { layout } from '../../../lib/theme';
-import type { EditorDialog } from '../EditorDialogs';
+import type { EditorDialog } from '../parts';
 
 type Props = {
   song: Progression;

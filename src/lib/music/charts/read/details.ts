@@ -1,10 +1,7 @@
 import { CAPO_RANGE } from '../../key/capo';
 import { BAR_RANGE, beatsPerCount, TEMPO_RANGE, type Chart } from '../chart';
-import type { LineContent, SheetLine } from './sheetLine';
+import type { Detail, DetailName, LineContent, SheetLine } from './sheetLine';
 import { readTuning } from './tuningLine';
-
-export type DetailName = 'title' | 'key' | 'capo' | 'tempo' | 'time' | 'tuning' | 'notation';
-export type Detail = [name: DetailName, value: string];
 
 const ORDINALS = [
   'first',

@@ -1,6 +1,5 @@
-import type { DetailName } from './details';
 import { headingOf, isSectionName } from './headings';
-import { asNote, type Heading, type LineContent } from './sheetLine';
+import { asNote, type DetailName, type Heading, type LineContent } from './sheetLine';
 import { unescaped } from './text';
 import { isLength, type Tokenizer } from './tokens';
 

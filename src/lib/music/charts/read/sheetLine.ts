@@ -1,5 +1,7 @@
-import type { Detail } from './details';
 import type { ChartToken } from './tokens';
+
+export type DetailName = 'title' | 'key' | 'capo' | 'tempo' | 'time' | 'tuning' | 'notation';
+export type Detail = [name: DetailName, value: string];
 
 /** What a line of a sheet was taken for. Tablature and other programs' blocks are left out. */
 export type LineKind =

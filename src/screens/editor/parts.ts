@@ -1,0 +1,16 @@
+export const VIEWS = ['Chart', 'Voicing', 'Transition'] as const;
+export type EditorView = (typeof VIEWS)[number];
+
+export type EditorDialog =
+  | 'menu'
+  | 'setup'
+  | 'revoice'
+  | 'style'
+  | 'simplify'
+  | 'share'
+  | 'practice'
+  | 'changes'
+  | 'step'
+  | 'simplifyStep'
+  | 'grid'
+  | 'fingers';
