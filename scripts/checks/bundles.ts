@@ -3,7 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { inScratchFolder, run } from './tools';
 
-const MAX_BYTECODE_BYTES = 5_000_000;
+const MAX_BYTECODE_BYTES = 4_300_000;
 const MAX_ASSET_BYTES = 600_000;
 
 type Export = { bundle: string; assets: { path: string }[] };

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { RectButton } from 'react-native-gesture-handler';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { RectButton, Swipeable } from 'react-native-gesture-handler';
 import { IconButton } from '../../components/controls/Button';
 import { Icon } from '../../components/controls/Icon';
 import { ProgressionLabel } from '../../components/song/ProgressionLabel';

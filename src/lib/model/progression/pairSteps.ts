@@ -1,4 +1,4 @@
-import { diffArrays } from 'diff';
+import { diffArrays } from 'diff/lib/diff/array.js';
 import { BARS_A_LINE, intoBars } from '../../music';
 
 type Written = { identity: string; beats: number; section?: string; words?: string };
