@@ -2,7 +2,7 @@ import type { Barre, Finger, Frets, Voicing } from './types';
 
 /** What makes one fingering harder than another, in tenths of a point of a voicing's score. */
 export const EFFORT = {
-  /** Each fret by which two used fingers are further apart than their numbers. */
+  /** For each fret of stretch beyond one finger a fret. Fingers 1 and 2 on frets 1 and 3 pay it once. */
   stretch: 13,
   littleFinger: 7,
   /** The middle and ring fingers part less easily than the others. */
@@ -10,9 +10,9 @@ export const EFFORT = {
   /** The ring finger on the top string, where the little finger falls more naturally. */
   ringOnTop: 2,
   ringOnTopAfterIndex: 8,
-  /** In the open position, each fret by which a finger on a bass string is above its own. */
+  /** In the open position finger 1 belongs on fret 1, and so on. On a bass string, each fret higher costs this. */
   offHome: 1,
-  /** In the open position, on a treble string. */
+  /** The middle finger at fret 3 of a treble string, in the open position. */
   middleOnThirdFret: 6,
   middleBarre: 16,
   ringBarre: 15,
@@ -35,7 +35,7 @@ export const EFFORT = {
  * only for a shape that has no better one.
  */
 export const UNTAUGHT = 10_000;
-/** The strings above the bass strings, which alone the ring and little fingers may barre. */
+/** The ring and little fingers may barre only within this many top strings. */
 const UPPER_STRINGS = 4;
 
 export const OPEN_POSITION = 3;
@@ -43,7 +43,7 @@ export const OPEN_POSITION = 3;
 export const [INDEX, MIDDLE, RING, LITTLE, THUMB] = [1, 2, 3, 4, 5] as const;
 export const FINGERS: Finger[] = [INDEX, MIDDLE, RING, LITTLE, THUMB];
 
-/** As it is drawn and written. */
+/** 1 to 4, or T for the thumb. */
 export const fingerName = (finger: number): string => (finger === THUMB ? 'T' : String(finger));
 
 export type Fingering = Pick<Voicing, 'fingers' | 'barres'> & { effort: number };
@@ -61,7 +61,7 @@ export function frettedStrings(frets: Frets): number[] {
   return strings;
 }
 
-/** Infinite over an open or lower note, and over a muted string for any finger but the index. */
+/** The effort of a barre. It is Infinity across an open or lower note. Only the index may cross a muted string. */
 function barreEffort(
   frets: Frets,
   finger: number,
@@ -115,7 +115,7 @@ function readFingering(frets: Frets, strings: number[], chosen: number, effort: 
   return { fingers, barres, effort };
 }
 
-/** `gap` is the frets up from the finger before, and `above` the strings on the note's treble side. */
+/** `gap` is how many frets this note is above the last finger's. `above` is how many strings are higher. */
 function fingertipEffort(
   finger: number,
   lastFinger: number,
@@ -158,7 +158,7 @@ export function easiestFingering(
   let easiest = 0;
   let leastEffort = effortLimit;
 
-  // Each fret still to be played needs a finger of its own, which bounds the choice here.
+  // Fingers the notes from `first` on. It must leave one finger for each fret that is still to be played.
   function place(
     first: number,
     lastFinger: number,
@@ -180,7 +180,7 @@ export function easiestFingering(
     const highestFinger = LITTLE + 1 - fretsLeft;
     let end = first;
     while (end + 1 < count && frets[strings[end + 1]] === fret) end++;
-    // Two fingertips standing in for the ends of a barre leave the other fingers no reach.
+    // With two fingertips far apart on the lowest fret, a third cannot reach two frets higher.
     const isOutOfReach =
       gap >= 2 &&
       first === 2 &&

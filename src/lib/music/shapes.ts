@@ -47,7 +47,7 @@ export function voicingOf(frets: Frets, hand?: { thumb: boolean }): Voicing {
   return { frets, ...fingering, baseFret: baseFretOf(frets), score: 0 };
 }
 
-/** A shape with the fingers given. One that has several notes of a fret bars them, where it can lie flat. */
+/** A shape with the fingers given. A finger on several strings at one fret is a barre, if no lower note lies between. */
 export function withFingers(frets: Frets, fingers: Voicing['fingers']): Voicing {
   const barres = FINGERS.flatMap((finger) => {
     const [fromString, toString] = [fingers.indexOf(finger), fingers.lastIndexOf(finger)];
@@ -79,7 +79,7 @@ export function slid(voicing: Voicing, by: number, maxFret: number): Voicing | n
   return { ...voicing, frets, barres, baseFret: voicing.baseFret + by };
 }
 
-/** Why a hand could hardly take these fingers, or null. The player's word stands all the same. */
+/** Why a hand could hardly take these fingers, or null. It is only a warning: the fingers are kept. */
 export function fingeringRemark({ frets, fingers, barres }: Voicing): string | null {
   const fretOf = (finger: Finger): number | null => frets[fingers.indexOf(finger)] ?? null;
   for (const finger of FINGERS) {

@@ -29,7 +29,7 @@ export function placeOf({ fingers, frets }: Voicing, finger: Finger): Barre | nu
   const fromString = fingers.indexOf(finger);
   if (fromString < 0) return null;
   const toString = fingers.lastIndexOf(finger);
-  // A finger that the player has given two frets is taken to be on the first.
+  // The player can put one finger on two frets. Then only its lowest string counts.
   return {
     fret: frets[fromString]!,
     fromString,

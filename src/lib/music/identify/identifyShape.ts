@@ -26,7 +26,7 @@ const POINTS = {
   omittedThird: -1,
   omittedRoot: -4,
   complexity: -1.5,
-  /** Lifts a whole inverted triad over a name with a tone left out: C#m/E, not E6. */
+  /** A complete triad beats a name that lacks a tone, so E G# C# is C#m/E and not E6. */
   wholeTriad: 2,
 };
 const CUT_OFF = -10;
@@ -60,8 +60,9 @@ function matchFromRoot(root: number, sounding: number, bass: number, matches: Ro
     const hasForeignBass = !(allowed & bassBit);
     // A rootless name is only worth showing for a full shape that keeps the chord's third.
     if (omitted & ROOT && (MASK_SIZE[notes & allowed] < 4 || !(notes & allowed & THIRDS))) continue;
-    // Over a foreign bass a chord must be whole, and a third under a power chord makes a triad.
+    // A chord needs its root and fifth when the bass is not one of its notes.
     if (hasForeignBass && omitted & (ROOT | FIFTH)) continue;
+    // C5 over E is just C/E.
     if (allowed === (ROOT | FIFTH) && bassBit & THIRDS) continue;
     const isWholeTriad = template.isTriad && notes === allowed;
     score += isWholeTriad ? POINTS.wholeTriad : template.complexity * POINTS.complexity;
@@ -125,7 +126,7 @@ export function identifyShape(
     )
     .slice(0, MAX_MATCHES);
   if (best.length === 0) return [];
-  // Every name spells its notes as the first does, and so as the dots do.
+  // All names share one spelling, so that they agree with the notes on the board.
   const [{ root, template }] = best;
   const spelling = withPlainNotes(like ?? chordOn(usualRoot(root, template), template));
   return best.map((match, index) => toMatch(match, bass, index + 1, spelling));

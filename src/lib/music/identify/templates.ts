@@ -19,7 +19,7 @@ const TRIADS = ['', 'm', 'dim', 'aug'];
 const MAJOR_ROOTS = ['C', 'Db', 'D', 'Eb', 'E', 'F', 'F#', 'G', 'Ab', 'A', 'Bb', 'B'];
 const MINOR_ROOTS = ['C', 'C#', 'D', 'Eb', 'E', 'F', 'F#', 'G', 'G#', 'A', 'Bb', 'B'];
 
-/** A quality as bit sets of intervals, with the chords that have been spelled from it by root. */
+/** A chord quality. `allowed` and `required` have a bit for each interval, and `chords` is a cache by root. */
 export type Template = {
   quality: string;
   order: number;

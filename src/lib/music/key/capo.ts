@@ -18,12 +18,12 @@ export const CAPO_WEIGHTS = {
 export type CapoTerms = typeof CAPO_WEIGHTS;
 
 const OPEN_POSITION = { maxFret: 4 };
-/** The score past which a shape is simply hard. */
+/** Scores are capped here, so that one very hard chord does not decide the capo. */
 const HARD_SCORE = 10;
 
 /**
- * The terms for no capo, then for each fret. The first two are means over the song's steps.
- * `closedChords` is a share of its different chords, since one barre is enough to put a player off.
+ * The terms for each capo fret, from 0. `openStrings` and `awkwardness` are means over the song's steps.
+ * `closedChords` counts each different chord once, since even a rare barre puts a player off.
  */
 export function capoTerms(
   sounding: ChordSpec[],

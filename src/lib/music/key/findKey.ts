@@ -5,7 +5,7 @@ export type Key = { tonic: number; isMinor: boolean };
 
 type Triad = 'major' | 'minor' | 'dim';
 
-/** How much at home each triad is, by semitones above the tonic. Borrowed chords count a little. */
+/** How well each triad fits a key, by its root's semitones above the tonic. Borrowed chords count a little. */
 const AT_HOME: Record<'major' | 'minor', Record<Triad, Record<number, number>>> = {
   major: {
     major: { 0: 1, 5: 1, 7: 1, 2: 0.4, 4: 0.4, 9: 0.3, 10: 0.5 },
@@ -20,7 +20,7 @@ const AT_HOME: Record<'major' | 'minor', Record<Triad, Record<number, number>>> 
 };
 const TONIC_POINTS = { share: 0.4, first: 0.15, last: 0.15 };
 
-/** Where each kind of root may start, in fifths from the key signature: in C, Gb but F#m and D#dim. */
+/** The flattest spelling of a root, in fifths from the key signature. So the key of C has Gb, but F#m. */
 const FLATTEST_ROOT: Record<Triad, number> = { major: -6, minor: -3, dim: -2 };
 
 function triadOf({ intervals }: ChordSpec): Triad {
@@ -49,7 +49,7 @@ export function findKey(chords: ChordSpec[]): Key {
     );
   }
 
-  // Counted from the first chord, so that a tie falls the same way in every key.
+  // Keys are tried upwards from the first chord's root, so that a transposed song breaks a tie the same way.
   const keys = Array.from({ length: 24 }, (_, at) => ({
     tonic: (chords[0].root + (at >> 1)) % 12,
     isMinor: at % 2 === 1,
@@ -58,10 +58,10 @@ export function findKey(chords: ChordSpec[]): Key {
   return keys[fits.indexOf(Math.max(...fits))];
 }
 
-/** The place on the line of fifths, from `lowest` up, at which a pitch class lies. */
+/** A pitch class as fifths above C, and no fewer than `lowest`. So pitch 6 is F# (6) from -5, but Gb (-6) from -6. */
 const fifthsOf = (pitch: number, lowest: number): number => lowest + pitchClass(7 * pitch - lowest);
 
-/** Sharps count up and flats down. Of two equals it takes F# major and Eb minor, as players do. */
+/** The key signature: 2 is two sharps, and -1 is one flat. Players write F# major and Eb minor, not Gb and D#m. */
 function signatureOf({ tonic, isMinor }: Key): number {
   return isMinor ? fifthsOf(tonic + 3, -6) : fifthsOf(tonic, -5);
 }

@@ -9,7 +9,7 @@ import { scaleOf, type Key } from './findKey';
 /** What a barre, and a shape up the neck, cost a beginner. Each finger costs 1. */
 const [BARRE, UP_THE_NECK] = [3, 2];
 
-/** Shapes whose scores are this near to voicing 1's are as usual as it is. */
+/** A shape that scores within this of voicing 1 also counts as a usual shape. */
 const AS_USUAL = 0.5;
 
 function hardnessOf(voicing: Voicing | undefined): number {
@@ -33,7 +33,7 @@ function easiestUsual(
   return [first, ...usual].sort((one, other) => hardnessOf(one) - hardnessOf(other))[0];
 }
 
-/** The triad under a chord. A suspension gives way to the third that the key has. */
+/** The triad under a chord. A sus chord takes the key's third, so in C, Dsus4 becomes Dm. */
 function triadUnder({ root, tones }: ChordSpec, key: Key): string {
   const has = (degree: string): boolean => tones.some((tone) => tone.degree === degree);
   if (has('b3')) return has('b5') ? 'dim' : 'm';
@@ -41,7 +41,7 @@ function triadUnder({ root, tones }: ChordSpec, key: Key): string {
 }
 
 /**
- * Chords that do this one's job, easiest first: plainer ones that need no new barre (Cadd9 as C, D/F#
+ * Chords that can replace this one, easiest first: plainer ones that need no new barre (Cadd9 as C, D/F#
  * as D), and easier ones that add a note of the key (F as Fmaj7). `played` is the shape that it has now.
  */
 export function simplerChords(

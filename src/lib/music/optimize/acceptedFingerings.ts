@@ -23,7 +23,7 @@ function idleWithin({ fingers }: Fingering): number {
   return Math.max(...used) - Math.min(...used) + 1 - used.length;
 }
 
-/** The most by which two fingers are further apart in frets than in number. */
+/** The widest stretch beyond one finger a fret. Fingers 1 and 2 on frets 1 and 3 give 1. */
 function reachOf(frets: Frets, { fingers }: Fingering): number {
   const strings = frettedStrings(frets);
   const gaps = strings

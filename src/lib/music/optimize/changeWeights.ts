@@ -7,7 +7,7 @@ export const CHANGE_WEIGHT = {
   innerMute: -1.69,
   inverted: -2.07,
   thin: -1.73,
-  /** Every string sounds; the top one does not. */
+  /** `full` is when every string sounds, and `trimmed` when the top string is muted. */
   full: 0.39,
   trimmed: -1.71,
   ringing: -1.26,
@@ -26,7 +26,7 @@ export const CHANGE_WEIGHT = {
   sameLow: 0.12,
   sameTop: 0.11,
   sameStrings: 0.18,
-  /** Each kind that a pin has by choice, and the next shape has too. */
+  /** For each of a pin's `chosenKinds` that the next shape shares. */
   chosenKind: -0.23,
   sameVoices: -0.46,
   /** The highest note stays. */
@@ -39,10 +39,10 @@ export const CHANGE_WEIGHT = {
 
 export type ChangeWeights = typeof CHANGE_WEIGHT;
 
-/** What a shape costs beside a change. */
+/** What a shape costs by itself, apart from any change. */
 export const SHAPE_WEIGHT = {
   perPointOfScore: 0.73,
-  /** These offset the reward for sharing a kind, which would otherwise draw every song to it. */
+  /** Without these, the reward for sharing a kind would give whole songs an odd kind, such as inversions. */
   innerMuteAlone: 0.68,
   invertedAlone: 0.78,
   thinAlone: 0.7,

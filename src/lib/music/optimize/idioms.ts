@@ -5,21 +5,21 @@ import { queryOf, type Query } from '../voicings/query';
 import { searchAll } from '../voicings/search';
 import { isChosenKind, isFarFromBarre, isKind, isStretched, type Profile } from './profiles';
 
-/** A song's different chords, and the pins that lead it. */
+/** A song's different chords, and the pinned shapes that the others should resemble. */
 export type SongFacts = { chords: ChordSpec[]; pitches: readonly number[]; pins: Profile[] };
 
-/** A demand on a shape: a narrower search, and a test of what that finds. */
+/** One way to play an idiom: `query` narrows the search, and `allows` filters its results. */
 export type Variant = { query: Partial<Query>; allows?: (profile: Profile) => boolean };
 
 /**
- * Something that a song's chords do alike, in one of several variants. The song takes the variant that
- * suits it best, and a chord that does not fit that variant is voiced as usual.
+ * A habit that runs through a song, such as playing every power chord on the same strings. The song
+ * takes the variant that suits it best, and a chord that does not fit that variant is voiced as usual.
  */
 export type Idiom = {
   binds: (chord: ChordSpec, pitches: readonly number[]) => boolean;
-  /** How much worse, in score, it may make the average shape. Without this, it holds at any price. */
+  /** The idiom is dropped if it worsens the average score by more than this. With no `worth`, it is always kept. */
   worth?: (pitches: readonly number[]) => number;
-  /** None if the idiom is not this song's. */
+  /** Empty if the idiom does not apply to this song. */
   variants: (facts: SongFacts) => Variant[];
 };
 
@@ -52,7 +52,7 @@ const isPlainBarre = (profile: Profile): boolean =>
   !isStretched(profile) &&
   !isKind(profile, 'inverted');
 
-/** A barre that is chosen where voicing 1 is open makes the other chords movable too. */
+/** If the player pins a barre for a chord that is usually open, the other chords take movable shapes too. */
 export const BARRE_LEADS: Idiom = {
   binds: (chord) => !isPower(chord) && chord.bass === null,
   variants: ({ pins }) =>

@@ -11,7 +11,7 @@ import { costAfterPin, STYLE_RULES, type StyleRules } from './styles';
 export type SolverStep = {
   chord: ChordSpec;
   pinned?: Voicing;
-  /** The pin does not hold for the chord's other steps, nor lead the rest. */
+  /** The pin is for this step only. It is not copied to the same chord elsewhere, and other chords need not resemble it. */
   onlyHere?: boolean;
   /** The pin's fingers are kept too. */
   ownFingers?: boolean;
@@ -57,7 +57,7 @@ export function poseSong(
     if (!onlyHere) leaders.set(place, step);
     return place;
   });
-  // A free step takes the latest pin on its chord, or the first if none has come yet.
+  // An unpinned step copies the nearest earlier pin on the same chord, or else the first later one.
   const pinOfChord = new Map<string, number>();
   const notePin = (at: number): unknown =>
     steps[at].pinned &&

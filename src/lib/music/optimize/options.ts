@@ -10,11 +10,11 @@ import type { Idiom, SongFacts, Variant } from './idioms';
 import { isKind, profileOf, type Profile } from './profiles';
 import type { StyleRules } from './styles';
 
-/** Beside a pin, how many more shapes are weighed: of any kind, and on the pin's own strings. */
+/** How many shapes of each chord are weighed when the song has a pin: of any kind, and on the pin's strings. */
 const AFTER_PIN = { any: 40, alike: 20 };
-/** Each different set of pinned strings is another search for every chord. */
+/** Only this many different sets of pinned strings are followed, as each costs a search for every chord. */
 const MAX_LEADS = 2;
-/** A shape with a worse score is not worth an idiom, and a chord that has none costs this. */
+/** A shape that scores this or worse is too awkward to use just to keep an idiom. */
 const BEYOND_IDIOM = 9;
 
 export type Setting = SongFacts & { filters: Filters; rules: StyleRules };
@@ -101,7 +101,7 @@ function bestVariant(idiom: Idiom, setting: Setting): Variant | undefined {
   const costOf = (...variant: Variant[]): number =>
     bound.reduce((sum, chord) => {
       const score = find(1, chord, setting, ...variant).at(0)?.voicing.score ?? Infinity;
-      // To keep the idiom in one more chord outweighs any difference of score.
+      // A chord that cannot follow the variant costs double, so variants that fit more chords tend to win.
       return sum + (score < BEYOND_IDIOM ? score : 2 * BEYOND_IDIOM);
     }, 0);
   const costs = variants.map((variant) => costOf(variant));
@@ -123,8 +123,8 @@ export function createOptions(setting: Setting): (chord: ChordSpec) => Profile[]
       (chosen) => chosen.variant && chosen.idiom.binds(chord, pitches),
     )?.variant;
     const [mine] = rules.usesMine ? myVoicings(chord, pitches, filters) : [];
-    // A starred shape wins over the style, unless a pin has set a family that it is not in.
-    // A star that was slid here from another root must fit the style's family too.
+    // A starred shape wins over the style, unless it is outside the family that an idiom asks for.
+    // A star moved from another root (a starred F barre, used for G) must also be in the style's family.
     const family =
       variant?.query.family ??
       (starredFor(chord, filters.mine).includes(mine) ? null : rules.query.family);

@@ -27,7 +27,7 @@ export const KINDS = [
 export type Profile = {
   voicing: Voicing;
   kinds: number;
-  /** For a pin, the kinds that its chord's voicing 1 is not, and that the player so chose. */
+  /** The kinds that a pin has and its chord's voicing 1 lacks. A barre pinned for an open G has `movable`. */
   chosenKinds: number;
   /** The lowest and highest strings that sound. */
   low: number;

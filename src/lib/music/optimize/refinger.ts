@@ -4,7 +4,7 @@ import { myVoicings } from '../voicings/mine';
 import { acceptedFingerings } from './acceptedFingerings';
 import { solveLoop } from './solve';
 
-/** What keeping one fingertip down through one change is worth, in a fingering's effort. */
+/** A fingering may take this much more effort for each fingertip that it keeps down through a change. */
 const HELD_REWARD = 30;
 
 /** Whether a fingertip, and not a barre, plays this string. */

@@ -44,8 +44,8 @@ export function loopCost({ unknowns, order, pairCost }: Problem, chosen: number[
 }
 
 /**
- * One option for each unknown, wherever it comes in a song that loops. That is hard to get exactly,
- * so from a few starts it keeps changing one unknown for the better until none can be.
+ * One option for each unknown, wherever it comes in a song that loops. An exact answer would be
+ * too slow, so from a few starting points it improves one unknown at a time until nothing improves.
  */
 export function solveLoop(problem: Problem): number[] {
   const { unknowns, order } = problem;
@@ -82,11 +82,12 @@ export function solveLoop(problem: Problem): number[] {
         isBetter = true;
       }
     }
-    // Each change is seen from both its ends.
+    // Each change is counted once from each of its two chords, so each count is halved.
     return chosen.reduce((sum, option, unknown) => sum + costsOf(unknown, chosen, 0.5)[option], 0);
   }
 
-  // The other starts gather the song round each good option of its commonest free unknown.
+  // One start takes each unknown's cheapest option. The others fix the commonest unknown that has a
+  // choice at one of its best options, and give the rest whatever goes best with that.
   const lead = cheapest(unknowns.map((costs, unknown) => (costs.length > 1 ? -uses[unknown] : 0)));
   const leads = [...unknowns[lead].keys()].sort(
     (one, other) => unknowns[lead][one] - unknowns[lead][other],

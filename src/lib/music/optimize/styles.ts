@@ -5,26 +5,26 @@ import { BARRE_LEADS, ONE_POWER_GRIP, RINGING_TOP, STRAIGHT_BARRE, type Idiom } 
 import { hasHighGap, isFarFromBarre, isKind, isStretched, KINDS, type Profile } from './profiles';
 
 export type StyleRules = {
-  /** The search for its shapes, and a test of each. A chord that has none takes any shape. */
+  /** `query` narrows the search, and `allows` filters its results. A chord with no match takes any shape. */
   query: Partial<Filters>;
   allows?: (profile: Profile) => boolean;
   /** How many shapes of each chord it weighs. */
   options: number;
   shapeCost: (profile: Profile) => number;
   change: Partial<ChangeWeights>;
-  /** How much a change between two free shapes counts. At full weight a song sticks in one odd kind. */
+  /** The weight of a change's cost against the shapes' own. Too much picks odd shapes just because they are alike. */
   pull: number;
-  /** What its chords have in common through a song. */
+  /** Habits that the style keeps through a whole song. */
   idioms?: Idiom[];
-  /** A chord's starred shape is the one that it takes. */
+  /** A chord takes its starred shape, if it has one. */
   usesMine?: boolean;
   /** Each shape has the fingers that it is first taught with, whatever comes next. */
   keepsUsualFingers?: boolean;
-  /** Its shapes take after the pins. */
+  /** Unpinned chords prefer shapes that resemble the pinned ones. */
   followsPins?: boolean;
-  /** Every chord has as many voices, on adjacent strings, and may take a new shape each time. */
+  /** All chords have the same number of voices, on adjacent strings. A repeated chord may take a new shape. */
   leadsVoices?: boolean;
-  /** Without pins it is content with voicing 1, and never moves more than that would. */
+  /** With no pins, every chord keeps voicing 1 if the solver's choice would move the hand more. */
   startsFromFirst?: boolean;
 };
 
@@ -41,7 +41,7 @@ export function costAfterPin(profile: Profile): number {
 /** Counted from the highest, as guitarists do: 6 is the low E. */
 const lowestStringNumber = ({ voicing, low }: Profile): number => voicing.frets.length - low;
 
-/** For a shape that a player would sooner move the hand than take. */
+/** The cost of an awkward shape, high enough that moving the hand is cheaper. */
 const AWKWARD = 2.5;
 
 const USUAL = { query: {}, options: 6, shapeCost: scoreCost, change: CHANGE_WEIGHT, pull: 0.1 };
