@@ -110,6 +110,29 @@ test("the coach's steps up in tempo join in time, and the song's tempo is left a
   await expect(app.text('200 BPM')).toBeVisible();
 });
 
+test('Loop shows the change while the coach runs, and then what it was', async ({ app }) => {
+  await app.pasteSong('Tempo: 80\n| C | Am |');
+  await app.option('Transition').tap();
+  await app.tap('Coach this change');
+  await app.starting('Practice').tap();
+  await expect(app.option('Loop change')).toBeChecked();
+  await expect(app.text('Looping C to Am')).toBeVisible();
+  await app.closeSheet();
+  await app.tap('Stop');
+  await app.starting('Practice').tap();
+  await expect(app.option('Loop off')).toBeChecked();
+});
+
+for (const part of ['Click only', 'Bass and click']) {
+  test(`${part} is named beside Play and on the stand`, async ({ app }) => {
+    await app.pasteSong('Tempo: 80\n| C | Am |');
+    await app.practise(part);
+    await expect(app.button(`Practice: 80 BPM, ${part}`)).toContainText(part);
+    await app.tap('Stand');
+    await expect(app.text(part)).toBeVisible();
+  });
+}
+
 test('the board shows the chord that sounds and the next, round the join too', async ({ app }) => {
   await app.pasteSong(SONG.replace('200', '120'));
   await app.part('chart-chord').nth(3).tap();

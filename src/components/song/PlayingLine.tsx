@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PULSE, strokesOf } from '../../lib/audio/patterns';
+import { PULSE } from '../../lib/audio/patterns';
 import type { Showing } from '../../lib/audio/schedule';
 import { labelOf } from '../../lib/model/progression/progression';
 import { tempoLabel } from '../../lib/model/progression/tempo';
@@ -14,8 +14,8 @@ import { Text } from '../text/Text';
 const STROKES: Record<string, string> = { D: '↓', U: '↑', '.': '·', B: 'B' };
 
 /** A bar of the pattern as arrows, or as the strings to pick. */
-export const strokeMarks = ({ pattern, beatsPerBar }: Progression): string[] =>
-  [...strokesOf(pattern, beatsPerBar)].map((stroke) => STROKES[stroke] ?? stroke);
+export const strokeMarks = (strokes: string): string[] =>
+  [...strokes].map((stroke) => STROKES[stroke] ?? stroke);
 
 function describe(
   song: Progression,
@@ -41,6 +41,7 @@ export function PlayingLine({ song }: { song: Progression }): ReactElement {
   const pulse = useSession(({ showing }) =>
     showing && song.pattern !== 'chord' ? showing.beat / PULSE : -1,
   );
+  const strokes = useSession(({ showing }) => showing?.strokes ?? '');
   const text = { numberOfLines: 1, allowFontScaling: false, style: layout.centred };
   return (
     <View style={styles.line}>
@@ -49,7 +50,7 @@ export function PlayingLine({ song }: { song: Progression }): ReactElement {
       </Text>
       {song.pattern !== 'chord' && (
         <Text testID="strokes" aria-hidden variant="action" tone="muted" {...text}>
-          {strokeMarks(song).map((mark, at) => (
+          {strokeMarks(strokes).map((mark, at) => (
             <Text
               key={at}
               variant="action"

@@ -69,7 +69,7 @@ export function discardAudio(): void {
   context = instrument = undefined;
 }
 
-/** Only iOS reports this. Other changes of route, such as our own choice of category, are harmless. */
+/** Calls back when headphones are unplugged or disconnect. Only iOS reports this. */
 export function onHeadphonesLost(listener: () => void): void {
   AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
     if (reason === 'OldDeviceUnavailable') listener();
@@ -78,6 +78,6 @@ export function onHeadphonesLost(listener: () => void): void {
 
 /** Lets go of the speaker, which would otherwise drain the battery in the background. */
 export function restAudio(): void {
-  // Nothing is sounding by now, so a refusal loses nothing.
+  // Playback has already stopped, so a failure to suspend can be ignored.
   context?.suspend().catch(() => {});
 }

@@ -17,13 +17,13 @@ const GROUPS: Record<Pattern, Record<number, string>> = {
 };
 
 const UP_STRINGS = 4;
-/** The first beat of a bar, the first of a later group (or its middle), and the others. */
+/** How loud a strum is on a bar's first beat, on a lesser accent (beat 3 of 4/4), and elsewhere. */
 const ACCENTS = { bar: 1, group: 0.85, other: 0.68 };
 const LEVELS = { up: 0.55, picked: 1.3 };
 const CLICK_PITCHES = { bar: 93, beat: 86 };
 /** Above this tempo a strum quickens in step with the music. */
 const EASY_TEMPO = 60;
-/** A hand leaves out strokes between beats that would come closer than this. */
+/** No hand plays strokes closer than this, so a faster song leaves out those between beats. */
 const QUICKEST_STROKE_SECONDS = 0.095;
 
 /** How a bar is felt: 6 is 3 + 3, 5 is 3 + 2, and 7 is 4 + 3. */
@@ -33,10 +33,12 @@ function groupsOf(beats: number): number[] {
   return [first, ...groupsOf(beats - first)];
 }
 
-/** A bar of the pattern, such as `D.DU.UDU`. */
-export function strokesOf(pattern: Pattern, beatsPerBar: number): string {
-  return groupsOf(beatsPerBar)
-    .map((beats) => GROUPS[pattern][beats])
+/** A bar of the song's pattern as it is played at the song's tempo, such as `D.DU.UDU`. */
+export function strokesOf(song: Progression): string {
+  const isRushed = pulseSeconds(song, PULSE) < QUICKEST_STROKE_SECONDS;
+  return groupsOf(song.beatsPerBar)
+    .flatMap((beats) => [...GROUPS[song.pattern][beats]])
+    .map((stroke, pulse) => (isRushed && pulse % 2 === 1 ? '.' : stroke))
     .join('');
 }
 
@@ -47,11 +49,14 @@ function accentAt(beat: number, beatsPerBar: number): keyof typeof ACCENTS {
   return starts.includes(beat) ? 'group' : 'other';
 }
 
-/** Swing gives the first half of a beat two thirds of it. Time that already goes in threes has none. */
-export function pulseSeconds({ tempoBpm, swing, beatsPerBar }: Progression, beat: number): number {
-  const share =
-    swing && beatsPerCount(beatsPerBar) === 1 ? (Number.isInteger(beat) ? 2 : 1) / 3 : PULSE;
-  return (share * 60) / tempoBpm;
+/** 6/8, 9/8 and 12/8 already go in threes, so they do not swing. */
+const isSwung = ({ swing, beatsPerBar }: Progression): boolean =>
+  swing && beatsPerCount(beatsPerBar) === 1;
+
+/** How long the half beat at `beat` lasts. Swing splits a beat into two thirds and one third. */
+export function pulseSeconds(song: Progression, beat: number): number {
+  const share = isSwung(song) ? (Number.isInteger(beat) ? 2 : 1) / 3 : PULSE;
+  return (share * 60) / song.tempoBpm;
 }
 
 export type Pulse = {
@@ -59,7 +64,7 @@ export type Pulse = {
   pitches: number[];
   /** From the start of the bar. */
   beat: number;
-  /** A chord is always struck as it arrives, and picking then starts on its bass. */
+  /** The chord starts here, so it is struck even where the pattern has a gap. */
   isArrival: boolean;
   strumMs: number;
   guitarPart: GuitarPart;
@@ -70,8 +75,7 @@ function strokeOf({ song, beat, isArrival, guitarPart }: Pulse): string {
   if (guitarPart === 'none') return '.';
   if (guitarPart === 'bass')
     return isArrival || accentAt(beat, beatsPerBar) !== 'other' ? 'B' : '.';
-  const isRushed = !Number.isInteger(beat) && pulseSeconds(song, beat) < QUICKEST_STROKE_SECONDS;
-  const written = isRushed ? '.' : strokesOf(pattern, beatsPerBar)[beat / PULSE];
+  const written = strokesOf(song)[beat / PULSE];
   return isArrival && written !== 'U' ? (pattern === 'picking' ? 'B' : 'D') : written;
 }
 
@@ -88,7 +92,7 @@ export function strike(pulse: Pulse): Note[] {
     return sweep(pitches, [voice], 0, LEVELS.picked);
   }
   const quickened = pulse.strumMs * Math.min(1, EASY_TEMPO / tempoOf(song));
-  // It also ends before the next stroke begins.
+  // However slow the Strum speed setting is, a strum must end before the next stroke.
   const gapMs = Math.min(quickened, (1000 * pulseSeconds(song, PULSE)) / pitches.length);
   const voices = [...pitches.keys()];
   const level = Math.max(ACCENTS[accentAt(beat, song.beatsPerBar)], isArrival ? ACCENTS.group : 0);
@@ -100,9 +104,9 @@ export function strike(pulse: Pulse): Note[] {
   return notes.map((note) => ({ ...note, at: note.at - middle }));
 }
 
-/** The metronome: higher on the first beat of a bar, softer within a dotted quarter, and silent between beats. */
-export function click(beat: number, beatsPerBar: number): Note[] {
+/** The metronome is higher on a bar's first beat. Swung half beats and the eighths of 6/8 get a soft click. */
+export function click(beat: number, song: Progression): Note[] {
   const pitch = beat === 0 ? CLICK_PITCHES.bar : CLICK_PITCHES.beat;
-  const level = beat % beatsPerCount(beatsPerBar) === 0 ? 1 : 0.4;
-  return Number.isInteger(beat) ? [{ voice: CLICK, pitch, at: 0, level }] : [];
+  const level = beat % beatsPerCount(song.beatsPerBar) === 0 ? 1 : 0.4;
+  return Number.isInteger(beat) || isSwung(song) ? [{ voice: CLICK, pitch, at: 0, level }] : [];
 }

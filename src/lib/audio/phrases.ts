@@ -1,4 +1,4 @@
-/** `at` is in seconds from the start of its phrase, and may be before it. It rings until its `voice` is struck again. */
+/** A note rings until its `voice` is struck again. `at` is seconds from its phrase's start, and may be negative. */
 export type Note = { voice: number; pitch: number; at: number; level?: number };
 
 export type Phrase = {
@@ -38,6 +38,6 @@ export function arpeggio(pitches: number[], arpMs: number): Phrase {
   return ringing(sweep(pitches, [...up, ...up.slice(0, -1).reverse()], arpMs));
 }
 
-/** How long before its start a phrase begins to sound. */
+/** How early a phrase's first note is. A strum starts early so that its middle is on the beat. */
 export const headStartOf = ({ notes }: Phrase): number =>
   -Math.min(0, ...notes.map(({ at }) => at));

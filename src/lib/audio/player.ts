@@ -8,7 +8,7 @@ import { createSchedule, type Cue } from './schedule';
 import type { Take } from './take';
 
 const TICK_MS = 40;
-/** A call or an alarm freezes the audio clock on iOS. Slow outputs take up to a second to start it. */
+/** A call or an alarm freezes the audio clock on iOS. Wait 1.5 s to be sure, as some outputs take 1 s to start. */
 const STALLED_TICKS = 1500 / TICK_MS;
 
 export type Performance = {
@@ -18,7 +18,7 @@ export type Performance = {
   onCue?: (cue: Cue) => void;
   /** Called once, however it ends. */
   onEnd?: () => void;
-  /** The player did not ask for sound, so is not told why there is none. */
+  /** The user did not press Play, so a failure shows no message. */
   isUnasked?: boolean;
 };
 

@@ -83,7 +83,7 @@ test.each([
 test('every pattern fills a bar of any length', () => {
   for (const pattern of PATTERNS)
     for (let beats = 2; beats <= 12; beats++)
-      expect(strokesOf(pattern, beats)).toHaveLength(2 * beats);
+      expect(strokesOf({ ...songOf('G'), pattern, beatsPerBar: beats })).toHaveLength(2 * beats);
 });
 
 test('the slowest strum at the fastest tempo ends before the next stroke', () => {
@@ -169,4 +169,40 @@ test("the coach speeds up every few rounds, as far as the song's tempo", () => {
     .map(({ phrase }) => Math.round(30 / phrase.seconds));
   expect(rounds.slice(0, 7)).toEqual([60, 60, 60, 65, 65, 65, 70]);
   expect([rounds[23], rounds[24], rounds[29]]).toEqual([95, 100, 100]);
+});
+
+test.each([
+  ['Tempo: 40', 24],
+  ['Tempo: 60', 36],
+  ['Time: 6/8\nTempo: 20', 12],
+])('the coach starts %j at %d, though no song may be that slow', (details, tempo) => {
+  const [cue] = practise(`${details}\n| G | C |`, { loop: 'change', isCoached: true }).hear(1);
+  expect(cue.showing.tempo).toBe(tempo);
+  expect(cue.phrase.seconds).toBeCloseTo(30 / tempo / (details.includes('6/8') ? 3 : 1));
+});
+
+test.each([
+  [105, false, 'D.DUDUD.DUDU'],
+  [106, false, 'D.D.D.D.D.D.'],
+  [140, true, 'D.DUDUD.DUDU'],
+])('in 6/8 at %d (coached: %s) the strokes shown and played are %s', (tempo, isCoached, bar) => {
+  const cues = practise(`Time: 6/8\nTempo: ${tempo}\n| G | C |`, {
+    pattern: 'downUp',
+    loop: 'change',
+    countIn: true,
+    isCoached,
+  })
+    .hear(12)
+    .slice(12);
+  expect([written(cues), cues[0].showing.strokes]).toEqual([bar, bar]);
+});
+
+test('swing adds a soft click at two thirds of each beat, but not in 6/8', () => {
+  const options = { swing: true, guitarPart: 'none' };
+  const cues = practise('Tempo: 60\n| G |', options).hear(4);
+  expect(written(cues)).toBe("!'''''''");
+  const [onBeat, between] = cues.slice(2).map(({ phrase }) => phrase);
+  expect(onBeat.seconds).toBeCloseTo(2 / 3);
+  expect(between.notes[0].level).toBeLessThan(onBeat.notes[0].level);
+  expect(written(practise('Time: 6/8\n| G |', options).hear(6))).toBe("!.'.'.'.'.'.");
 });

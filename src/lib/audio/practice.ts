@@ -1,11 +1,11 @@
 import { withCapo } from '../model/capo';
 import type { Moment, Route } from '../model/progression/route';
-import { tempoOf, withTempo } from '../model/progression/tempo';
+import { tempoOf } from '../model/progression/tempo';
 import { survivorOf, timelineOf } from '../model/progression/timeline';
 import type { Progression, Settings } from '../model/schema';
 import { beatsPerCount, soundingPitches } from '../music';
-import { click, PULSE, pulseSeconds, strike } from './patterns';
-import type { Cue } from './schedule';
+import { click, PULSE, pulseSeconds, strike, strokesOf } from './patterns';
+import type { Cue, Showing } from './schedule';
 
 export type Practice = {
   song: Progression;
@@ -16,21 +16,25 @@ export type Practice = {
   settings: Pick<Settings, 'strumMs' | 'click' | 'countIn' | 'guitarPart'>;
 };
 
-/** The coach's first tempo and each step up, as shares of the song's, and the rounds between steps. */
+/** The coach starts at 60% of the song's tempo, and adds 5% every 3 rounds. */
 const COACH = { from: 0.6, step: 0.05, rounds: 3 };
 
 /** `round` counts the times that the loop has come round. */
 type Reached = Moment & { round: number };
 
-/** The song at the tempo that this round has. */
+/** The song as the coach slows it for this round, or the song itself at full speed. */
 function pacedSong({ song, isCoached }: Practice, round: number): Progression {
   if (!isCoached) return song;
-  const share = Math.min(1, COACH.from + COACH.step * Math.floor(round / COACH.rounds));
-  return withTempo(
-    song,
-    share < 1 ? Math.min(tempoOf(song), Math.round(tempoOf(song) * share)) : tempoOf(song),
-  );
+  const share = COACH.from + COACH.step * Math.floor(round / COACH.rounds);
+  if (share >= 1) return song;
+  // This tempo is never stored, so it may be below the slowest that a song can have.
+  return { ...song, tempoBpm: Math.round(tempoOf(song) * share) * beatsPerCount(song.beatsPerBar) };
 }
+
+const paceOf = (song: Progression, paced: Progression): Pick<Showing, 'tempo' | 'strokes'> => ({
+  tempo: paced === song ? null : tempoOf(paced),
+  strokes: strokesOf(paced),
+});
 
 function beatInBar({ song, route }: Practice, { position, beat }: Moment): number {
   // Each chord of a change gets a whole bar, whatever it has in the song.
@@ -39,7 +43,7 @@ function beatInBar({ song, route }: Practice, { position, beat }: Moment): numbe
   return (start + beat) % song.beatsPerBar;
 }
 
-/** The place half a beat on from one in `earlier`, whatever was moved or removed since. */
+/** The place half a beat later. The song may have been edited since `earlier`, so the step is found by its id. */
 function placeAfter(
   { song, route }: Practice,
   earlier: Progression,
@@ -68,7 +72,7 @@ function cueAt(read: () => Practice, place: Reached, isArrival = place.beat === 
   const hasClick = settings.click || settings.guitarPart !== 'all';
   return {
     phrase: {
-      notes: hasClick ? [...click(beat, song.beatsPerBar), ...notes] : notes,
+      notes: hasClick ? [...click(beat, song), ...notes] : notes,
       seconds: pulseSeconds(paced, beat),
       damps: isArrival,
     },
@@ -78,7 +82,7 @@ function cueAt(read: () => Practice, place: Reached, isArrival = place.beat === 
       beat,
       stepBeat: place.beat,
       count: null,
-      tempo: paced === song ? null : tempoOf(paced),
+      ...paceOf(song, paced),
     },
     next: () => cueAt(read, placeAfter(read(), song, place)),
   };
@@ -96,22 +100,22 @@ function countFrom(read: () => Practice, beats: number): Cue | null {
   ];
   const count = 1 + Math.floor(beat / beatsPerCount(song.beatsPerBar));
   return {
-    phrase: { notes: click(beat, song.beatsPerBar), seconds: pulseSeconds(paced, beat) },
+    phrase: { notes: click(beat, song), seconds: pulseSeconds(paced, beat) },
     showing: {
       soundingId: null,
       comingId: step.id,
       beat,
       stepBeat: 0,
       count,
-      tempo: paced === song ? null : tempoOf(paced),
+      ...paceOf(song, paced),
     },
     next: () => countFrom(read, beats + PULSE),
   };
 }
 
 /**
- * A song as cues of half a beat, after a bar of clicks if there is a count-in, as there is for the
- * coach. Each is made from `read` afresh, so that any change is heard at once.
+ * The start of a song's chain of half-beat cues. A count-in comes first if it is on, and always for
+ * the coach. Each cue calls `read` again, so that an edit is heard at once.
  */
 export function firstCue(read: () => Practice): Cue | null {
   const { settings, isCoached } = read();

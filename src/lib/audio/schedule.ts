@@ -5,23 +5,25 @@ import type { Take } from './take';
 const LEAD_SECONDS = 0.05;
 /** Phrases go onto the audio clock this far ahead, so that a busy screen cannot make them late. */
 const LOOKAHEAD_SECONDS = 1;
-/** Edits come in runs, and each note that one takes back holds its memory until it was due. */
+/** A cancelled note holds its memory until it was due. One edit often follows another, so book less after one. */
 const AFTER_EDIT = { lookahead: 0.3, lastsSeconds: 0.5 };
 
 /** What to show while a cue sounds. */
 export type Showing = {
   soundingId: string | null;
   comingId: string | null;
-  /** From the start of the bar, and of the step. */
+  /** `beat` counts from the start of the bar, and `stepBeat` from the start of the step. */
   beat: number;
   stepBeat: number;
   /** The number being counted in, from 1. */
   count: number | null;
-  /** The coach's, while it is slower than the song's. */
+  /** The coach's tempo, or null at the song's own. */
   tempo: number | null;
+  /** The bar's strokes at the tempo being played. */
+  strokes: string;
 };
 
-/** A phrase, and the way to the one after it. `next` is asked repeatedly, so that edits are heard. */
+/** A phrase to play. `next` gives the following one, and is called on every tick so that edits are heard. */
 export type Cue = { phrase: Phrase; showing?: Showing; next: () => Cue | null };
 
 type Booking = { cue: Cue; start: number; cancel: () => void };

@@ -10,7 +10,7 @@ import { CLICK, headStartOf, type Note, type Phrase } from './phrases';
 const MASTER_GAIN = 0.22;
 const DAMP_TIME_CONSTANT = 0.015;
 const DAMP_SECONDS = 0.12;
-/** How often a take that has ended looks for notes to let go. */
+/** After playback ends, finished notes are freed this often. */
 const RELEASE_MS = 250;
 /** The audio thread needs a few blocks to see that a note is over. */
 const FINISH_SECONDS = 0.03;
@@ -18,10 +18,10 @@ const FINISH_SECONDS = 0.03;
 export type Sample = { pitch: number; buffer: AudioBuffer; onset: number };
 export type Instrument = { strings: Sample[]; click: Sample };
 
-/** One play's notes, on the audio clock. */
+/** The notes of one playback, from Play to Stop, timed by the audio clock. */
 export type Take = {
   now: () => number;
-  /** Returns a function that takes the phrase back. Later phrases must be taken back first. */
+  /** Returns a function that cancels the phrase. Cancel later phrases first. */
   book: (phrase: Phrase, start: number) => () => void;
   damp: () => void;
 };
@@ -31,7 +31,7 @@ type Sound = {
   source: AudioBufferSourceNode;
   gain: GainNode;
   start: number;
-  /** When the recording runs out, or 0 once the note is taken back. */
+  /** When the recording runs out, or 0 once the note is cancelled. */
   end: number;
   dampedAt: number;
 };
@@ -48,7 +48,7 @@ function fadeOut(node: GainNode, at: number): void {
   node.gain.setTargetAtTime(0, at, DAMP_TIME_CONSTANT);
 }
 
-/** Infinity lets the sound ring again. */
+/** Fades a note out at a time. A time of Infinity cancels the fade. */
 function dampAt(sound: Sound, at: number): void {
   if (at === Infinity) sound.gain.gain.cancelScheduledValues(sound.dampedAt);
   else fadeOut(sound.gain, at);
@@ -62,8 +62,8 @@ export function createTake(audio: AudioContext, { strings, click }: Instrument):
   master.connect(audio.destination);
   const sounds = new Set<Sound>();
 
-  // On a phone each source holds a copy of its recording. One that is cut off or emptied before
-  // the clock has passed both its start and its stop never finishes, and is never freed.
+  // On a phone each note holds a copy of its recording. The copy leaks if the note is disconnected
+  // before the clock has passed its start and its stop, so wait for both.
   function releaseFinished(now: number): void {
     for (const sound of sounds) {
       if (Math.max(sound.start, silentAt(sound)) + FINISH_SECONDS > now) continue;
@@ -76,7 +76,7 @@ export function createTake(audio: AudioContext, { strings, click }: Instrument):
   function releaseAll(before: number): void {
     setTimeout(() => {
       const now = audio.currentTime;
-      // A clock that has stopped, as in the background, is not waited for.
+      // The clock stops in the background. Then free everything, or this would wait for ever.
       releaseFinished(now === before ? Infinity : now);
       if (sounds.size > 0) releaseAll(now);
       else master.disconnect();

@@ -58,6 +58,7 @@ const STARTING: Showing = {
   stepBeat: 0,
   count: null,
   tempo: null,
+  strokes: '',
 };
 
 const currentSong = (): Progression | undefined =>
@@ -68,6 +69,9 @@ export function enterSong(songId: string): void {
   stopPlayback();
   useSession.setState(({ holds }) => ({ ...useSession.getInitialState(), songId, holds }));
 }
+
+/** The loop in force: this run's own if it has one, or else the player's. */
+export const loopOf = ({ detour, loop }: Session): Loop => detour ?? loop;
 
 /** The step that the music is at, or is counting in to. */
 export const playingIdOf = ({ showing }: Pick<Session, 'showing'>): string | null =>
@@ -123,10 +127,7 @@ function begin(detour: Loop | null, isFromTop = false): void {
   let known: { song: Progression; loop: Loop; route: Route } | undefined;
   function read(): Practice {
     const session = useSession.getState();
-    const [song, loop] = [
-      currentSong() ?? { ...first!, steps: [] },
-      session.detour ?? session.loop,
-    ];
+    const [song, loop] = [currentSong() ?? { ...first!, steps: [] }, loopOf(session)];
     // The player asks many times a second.
     if (known?.song !== song || known.loop !== loop)
       known = { song, loop, route: routeOf(song, loop) };

@@ -4,6 +4,7 @@ import { Button, IconButton } from '../../components/controls/Button';
 import { Header } from '../../components/layout/Header';
 import { StepperRow, SwitchRow } from '../../components/controls/Row';
 import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
+import { usePartSign } from '../../components/song/guitarPart';
 import { PlayingLine } from '../../components/song/PlayingLine';
 import { Text } from '../../components/text/Text';
 import { Toast } from '../../components/feedback/Toast';
@@ -47,6 +48,7 @@ export function Stand({
   const styles = useStyles();
   const tunings = useData((data) => data.tunings);
   const isPlaying = useSession(({ showing }) => !!showing);
+  const partSign = usePartSign();
   const [scrolling, setScrolling] = useState<string | null>(null);
   const dialog = useDialogs<'view'>();
   const key = `${place} ${listing.id}`;
@@ -107,6 +109,11 @@ export function Stand({
         )}
       </View>
       <Toast />
+      {partSign && (
+        <Text variant="action" tone="muted" style={styles.sign} {...text}>
+          {partSign}
+        </Text>
+      )}
       <View style={styles.controls}>
         {onPrevious && !isPlaying && (
           <IconButton label="Previous song" icon="left" onPress={onPrevious} />
@@ -172,6 +179,7 @@ function ViewForm({ song }: { song: Progression }): ReactElement {
 
 const useStyles = themedStyles((color) => ({
   ending: { padding: space.l },
+  sign: { textAlign: 'right', paddingHorizontal: space.l, paddingVertical: space.xs },
   play: { minWidth: 96 },
   controls: {
     ...layout.row,

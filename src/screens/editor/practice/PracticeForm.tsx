@@ -4,9 +4,11 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../components/controls/Button';
 import { ChipChoice } from '../../../components/controls/Chip';
 import { Row, SwitchRow } from '../../../components/controls/Row';
+import { PART_NAMES } from '../../../components/song/guitarPart';
 import { strokeMarks } from '../../../components/song/PlayingLine';
 import { Stepper } from '../../../components/controls/Stepper';
 import { SectionHeading, Text } from '../../../components/text/Text';
+import { strokesOf } from '../../../lib/audio/patterns';
 import { changeSong } from '../../../lib/model/progression/edit';
 import { LOOP_KINDS, loopAt, routeOf } from '../../../lib/model/progression/route';
 import {
@@ -16,27 +18,15 @@ import {
   tempoRange,
   withTap,
 } from '../../../lib/model/progression/tempo';
-import {
-  clamp,
-  GUITAR_PARTS,
-  PATTERNS,
-  type GuitarPart,
-  type Pattern,
-} from '../../../lib/model/ranges';
+import { clamp, GUITAR_PARTS, PATTERNS, type Pattern } from '../../../lib/model/ranges';
 import type { Progression } from '../../../lib/model/schema';
 import { beatsPerCount, timeLabel } from '../../../lib/music';
 import { useData } from '../../../lib/state/data';
-import { playFromTop, setLoop, useSession } from '../../../lib/state/session';
+import { loopOf, playFromTop, setLoop, useSession } from '../../../lib/state/session';
 import { changeSettings } from '../../../lib/state/settingsActions';
 import { setTempo } from '../../../lib/state/songActions';
 import { editSong } from '../../../lib/state/songEdits';
 import { capitalised } from '../../../lib/wording';
-
-const PART_NAMES: Record<GuitarPart, string> = {
-  all: 'Guitar',
-  bass: 'Bass and click',
-  none: 'Click only',
-};
 
 const PATTERN_NAMES: Record<Pattern, string> = {
   chord: 'Once',
@@ -77,15 +67,14 @@ function TempoControls({ song }: { song: Progression }): ReactElement {
 
 function LoopChoice({ song, position }: { song: Progression; position: number }): ReactElement {
   const { kind, label } = useSession(
-    useShallow(({ loop }) => {
-      const route = routeOf(song, loop);
+    useShallow((session) => {
+      const route = routeOf(song, loopOf(session));
       return { kind: route.kind, label: route.label };
     }),
   );
-  const [section, change] = (['section', 'change'] as const).map((offered) =>
-    routeOf(song, loopAt(song, offered, position)),
-  );
-  const offers = `Here, the section is ${section.label === 'section' ? 'unnamed' : section.label}${change.kind === 'off' ? '' : ` and the change is ${change.label}`}.`;
+  const section = loopAt(song, 'section', position);
+  const change = routeOf(song, loopAt(song, 'change', position));
+  const offers = `Here, the section is ${(section.kind === 'section' && section.name) || 'unnamed'}${change.kind === 'off' ? '' : ` and the change is ${change.label}`}.`;
   return (
     <>
       <SectionHeading>{kind === 'off' ? 'Loop' : `Looping ${label}`}</SectionHeading>
@@ -138,7 +127,7 @@ export function PracticeForm({ song, position, onDone }: Props): ReactElement {
         <Text variant="caption" tone="muted">
           {pattern === 'chord'
             ? 'One strum for each chord, held until the next.'
-            : `Each bar: ${strokeMarks(song).join(' ')}`}
+            : `Each bar: ${strokeMarks(strokesOf(song)).join(' ')}`}
         </Text>
         <SectionHeading>Hear</SectionHeading>
         <ChipChoice

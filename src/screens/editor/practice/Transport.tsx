@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../components/controls/Button';
+import { usePartSign } from '../../../components/song/guitarPart';
 import { stopPlayback } from '../../../lib/audio/player';
 import {
   barOf,
@@ -11,31 +13,41 @@ import {
 } from '../../../lib/model/progression/route';
 import { tempoLabel } from '../../../lib/model/progression/tempo';
 import type { Progression } from '../../../lib/model/schema';
-import { startPlaying, useSession } from '../../../lib/state/session';
+import { loopOf, startPlaying, useSession } from '../../../lib/state/session';
 import { layout } from '../../../lib/theme';
 
 type Props = { song: Progression; onDialog: (dialog: 'practice') => void };
 
 /** What Play will do: "Play", "From bar 5" or "Loop G to Am". */
-function playLabel(song: Progression, loop: Loop, start: Bookmark | null): string {
+function playLabels(
+  song: Progression,
+  loop: Loop,
+  start: Bookmark | null,
+): { label: string; spoken?: string } {
   const route = routeOf(song, loop);
   const moment = startOf(song, route, start);
-  if (moment.position !== route.first || moment.beat > 0) return `From bar ${barOf(song, moment)}`;
-  return route.kind === 'off' ? 'Play' : `Loop ${route.label}`;
+  if (moment.position === route.first && moment.beat === 0)
+    return { label: route.kind === 'off' ? 'Play' : `Loop ${route.label}` };
+  const bar = barOf(song, moment);
+  return { label: `From bar ${bar}`, spoken: `Play from bar ${bar}` };
 }
 
 /** Play or Stop, and the tempo, which opens the ways to practise. */
 export function Transport({ song, onDialog }: Props): ReactElement {
-  const label = useSession(({ showing, loop, start }) =>
-    showing ? 'Stop' : playLabel(song, loop, start),
+  const isPlaying = useSession(({ showing }) => !!showing);
+  const { label, spoken = label } = useSession(
+    useShallow(({ showing, loop, start }) =>
+      showing ? { label: 'Stop' } : playLabels(song, loop, start),
+    ),
   );
-  const isLooping = useSession(({ loop }) => routeOf(song, loop).kind !== 'off');
-  const isPlaying = label === 'Stop';
+  const isLooping = useSession((session) => routeOf(song, loopOf(session)).kind !== 'off');
+  const partSign = usePartSign();
+  const lines = [tempoLabel(song), partSign].filter(Boolean);
   return (
     <View style={[layout.row, { gap: 6 }]}>
       <Button
         label={label}
-        aria-label={label.replace(/^From/, 'Play from')}
+        aria-label={spoken}
         icon={isPlaying ? 'stop' : 'play'}
         variant="filled"
         isTight
@@ -43,8 +55,8 @@ export function Transport({ song, onDialog }: Props): ReactElement {
         style={layout.fill}
       />
       <Button
-        label={tempoLabel(song)}
-        aria-label={`Practice: ${tempoLabel(song)}`}
+        label={lines.join('\n')}
+        aria-label={`Practice: ${lines.join(', ')}`}
         icon={isLooping ? 'loop' : 'metronome'}
         variant={isLooping ? 'active' : 'outlined'}
         onPress={() => onDialog('practice')}
