@@ -21,6 +21,13 @@ const ADAPTERS = {
   'react-native-modal': 'src/components/layout/Dialog.tsx',
 };
 
+const NOT_IN_HERMES = "The phones' Hermes lacks toSorted, groupBy and iterator helpers.";
+/** A call that returns an iterator, such as `map.keys()`. `Object.keys()` returns an array. */
+const ITERATOR =
+  'CallExpression[callee.object.name!="Object"]:matches(' +
+  '[callee.property.name=/^(keys|values|entries|matchAll)$/], ' +
+  '[callee.property.property.name="iterator"])';
+
 const oneWay = (regex) => ({
   regex,
   message: 'Imports run one way: navigation, screens, components, lib.',
@@ -68,16 +75,18 @@ export default defineConfig(
     files: ['App.tsx', 'src/**'],
     ignores: TESTS,
     rules: {
+      'no-restricted-globals': ['error', { name: 'Iterator', message: NOT_IN_HERMES }],
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy'].map((property) => ({ property, message: NOT_IN_HERMES })),
+      ],
       'no-restricted-syntax': [
         'error',
-        {
-          selector: [
-            'MemberExpression[property.name=/^(toSorted|groupBy)$/]',
-            'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
-              '[object.callee.object.name!="Object"][property.name!="next"]',
-          ].join(),
-          message: "The phones' Hermes lacks toSorted, groupBy and iterator helpers.",
-        },
+        ...[
+          `MemberExpression[property.name!="next"] > ${ITERATOR}.object`,
+          // ESLint cannot follow an iterator through a variable, so none is kept in one.
+          `VariableDeclarator[id.type="Identifier"] > ${ITERATOR}.init`,
+        ].map((selector) => ({ selector, message: NOT_IN_HERMES })),
       ],
     },
   },

@@ -3,6 +3,7 @@ import { readdirSync } from 'node:fs';
 import { dependencies } from '../../package.json';
 import { checkBundles } from './bundles';
 import { checkCircles } from './circles';
+import { checkHermesLint } from './hermes';
 import { checkAutolinking, checkNativeProjects } from './nativeProjects';
 import { checkAndroidPermissions, checkIosPermissions } from './permissions';
 
@@ -27,6 +28,7 @@ const CHECKS = [
   checkLayout,
   checkCircles,
   checkDependencies,
+  checkHermesLint,
   checkAndroidPermissions,
   checkIosPermissions,
   checkAutolinking,
