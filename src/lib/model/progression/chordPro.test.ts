@@ -197,6 +197,26 @@ test('any song that the editor can make survives text and ChordPro, with its wor
   );
 });
 
+test.each([
+  ['la \\[x2\\]', 'la «x2»'],
+  ['«la» \\\\\\[x2\\]', '«la» \\\\‹x2›'],
+])('the words %s go out as %s, since ChordPro takes any brackets for a chord', (words, shown) => {
+  const song = open(`{title: Mine [live]}\n{comment: Slow [or not] here}\n[G]${words}`);
+  const text = written(song);
+  expect([song.notes, song.steps[0].words]).toEqual([
+    'Slow [or not] here',
+    expect.stringContaining('[x2]'),
+  ]);
+  expect(text).toContain(`\n[G]${shown}\n`);
+  // The pattern that ChordPro splits words and comments by. It does not split a title.
+  expect(text.match(/\[.*?\]/g)).toEqual(['[live]', '[G]']);
+  expect([kept(open(text)), open(text).unread]).toEqual([kept(song), []]);
+});
+
+test('a file that does not name its stand-ins for brackets keeps its quotation marks', () => {
+  expect(open('[G]«la» \\[x2\\]').steps[0].words.trim()).toBe('«la» [x2]');
+});
+
 test('a name that other programs refuse goes out in another spelling of the chord', () => {
   const text = written(open('B°7 C^7 C7(b9,13) C7(b9,#11)'));
   expect(Object.keys(new ChordProParser().parse(text).getChordDefinitions())).toEqual([

@@ -1,6 +1,7 @@
 import { parseChord } from '../names/parseChord';
 import { chordKey } from '../names/print';
 import { spellTogether } from '../notes';
+import { withStandIns } from './brackets';
 import { SILENCE, type Chart, type ChartStep } from './chart';
 import { defineShapes } from './defineShapes';
 import { writeDirective, writeText } from './writeText';
@@ -43,5 +44,5 @@ export function writeChordPro(chart: Chart): string {
     isChordPro: true,
     writeSection,
   };
-  return writeText(chart, dialect, [...tuning, ...definitions]);
+  return withStandIns(writeText(chart, dialect, [...tuning, ...definitions]));
 }

@@ -1,5 +1,6 @@
 import { STANDARD_TUNING } from '../../notes';
 import { isSameTuning } from '../../tunings';
+import { withoutStandIns } from '../brackets';
 import { MAX_STEPS, MAX_TEXT_LENGTH, type Chart, type ChartStep, type Unread } from '../chart';
 import { createDefinitions, definesSixStrings } from './definitions';
 import { gatherDetails } from './details';
@@ -69,7 +70,7 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
     return refusal(`The text is over the limit of ${MAX_TEXT_LENGTH / 1000} KB`);
   const { before = [], takesTuning = () => true } = options;
   const [song, ...otherSongs] = splitSongs(text);
-  const texts = splitLines(song);
+  const texts = splitLines(withoutStandIns(song));
   const { notation, isUnsure, solfegeCase } = chooseNotation(texts, options.notation);
   const lines = sortLines(texts, createTokenizer(notation), solfegeCase);
   const foreign = foreignFault(texts, lines.filter(hasChords).length);
