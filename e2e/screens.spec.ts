@@ -77,3 +77,37 @@ for (const name of TOURS) {
     });
   });
 }
+
+test.describe('on its side, where Close lies over the edge of Voicing', () => {
+  test.use({ viewport: { width: 844, height: 390 } });
+
+  /** Taps Close just above its lower edge, and taps again `below` that edge once the dialog has gone. */
+  async function tapTwice(app, below) {
+    await app.pasteSong('Title: Song\n[G]la [C]la');
+    await app.starting('Key, capo').tap();
+    await app.button('Close').tap({ trial: true });
+    const { x, y, width, height } = await app.button('Close').boundingBox();
+    // The shield must not run out while a busy machine gets to the second tap.
+    await app.page.evaluate(() => {
+      const start = setTimeout;
+      window.setTimeout = (act, ms, ...rest) => start(act, ms > 400 ? 10_000 : ms, ...rest);
+    });
+    await app.page.touchscreen.tap(x + width / 2, y + height - 8);
+    await expect(app.page.getByRole('dialog')).toHaveCount(0);
+    await app.page.touchscreen.tap(x + width / 2, y + height + below);
+    await app.page.waitForTimeout(300);
+  }
+
+  test('a tap on Voicing straight after Close acts', async ({ app }) => {
+    await tapTwice(app, 10);
+    await expect(app.option('Voicing')).toBeChecked();
+  });
+
+  for (const below of [-8, 1])
+    test(`the second half of a double tap, ${below} pt below its edge, does not`, async ({
+      app,
+    }) => {
+      await tapTwice(app, below);
+      await expect(app.option('Chart')).toBeChecked();
+    });
+});

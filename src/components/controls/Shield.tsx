@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SHIELD_RADIUS, useShield } from '../../lib/state/shield';
+import { useShield } from '../../lib/state/shield';
 
 /** Soaks up the second half of a double tap, whatever kind of control lies beneath. */
 export function Shield(): ReactElement | null {
@@ -9,17 +9,16 @@ export function Shield(): ReactElement | null {
   const place =
     over === 'screen'
       ? StyleSheet.absoluteFill
-      : [styles.spot, { left: over.x - SHIELD_RADIUS, top: over.y - SHIELD_RADIUS }];
+      : {
+          left: over.left,
+          top: over.top,
+          width: over.right - over.left,
+          height: over.bottom - over.top,
+        };
   return <View aria-hidden style={[styles.shield, place]} />;
 }
 
 const styles = StyleSheet.create({
   // On Android, gesture-handler reaches through a view that has no background.
-  shield: { backgroundColor: '#00000001' },
-  spot: {
-    position: 'absolute',
-    width: 2 * SHIELD_RADIUS,
-    height: 2 * SHIELD_RADIUS,
-    borderRadius: SHIELD_RADIUS,
-  },
+  shield: { position: 'absolute', backgroundColor: '#00000001' },
 });

@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { isShielded, raiseShield } from '../../lib/state/shield';
+import { isShielded, raiseShield, spotAround } from '../../lib/state/shield';
 import { opacity, size } from '../../lib/theme';
 
 export type TouchableProps = Omit<PressableProps, 'style'> & {
@@ -22,8 +22,9 @@ export function Touchable({ style, repeats, onPress, ...rest }: TouchableProps):
     // A press from a keyboard or a screen reader has no place.
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
     if (x && isShielded({ x, y })) return;
+    const spot = x && !repeats && spotAround({ x, y }, event.currentTarget.getBoundingClientRect());
     onPress?.(event);
-    if (x && !repeats) raiseShield({ x, y });
+    if (spot) raiseShield(spot);
   }
 
   return (
