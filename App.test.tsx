@@ -252,6 +252,7 @@ test('a song is shared as a PDF and as ChordPro, and the copies go at the next l
     { name: 'AC DC 3 🎸.cho', text: expect.stringContaining('{title: AC/DC <3 🎸}') },
   ]);
   expect(phone.printed[0]).toMatchObject({ width: 595, height: 842, margins: { left: 40 } });
+  expect(phone.printed[0].html).not.toContain('@page');
   screen.unmount();
   await launch();
   expect(phone.files.size).toBe(0);

@@ -218,9 +218,15 @@ export class App {
     const path = base.info().outputPath(`${paper} ${Date.now()}.pdf`);
     const pdf = (await this.page.pdf({ path, preferCSSPageSize: true })).toString('latin1');
     const sizes = [...pdf.matchAll(/\/MediaBox \[0 0 (\S+) (\S+)\]/g)];
+    // The app drops the page at the next tap.
+    await this.page.locator('#printed').evaluate(({ shadowRoot: { innerHTML } }) => {
+      document.getElementById('paper')?.remove();
+      const copy = Object.assign(document.createElement('div'), { id: 'paper', hidden: true });
+      document.body.appendChild(copy).attachShadow({ mode: 'open' }).innerHTML = innerHTML;
+    });
     await this.closeSheet();
     return {
-      paper: this.page.locator('#printed'),
+      paper: this.page.locator('#paper'),
       sizes: sizes.map((size) => size.slice(1).map(Math.round).join(' x ')),
     };
   }

@@ -1,4 +1,4 @@
-import { pageRule, type Printable } from '../../lib/device/files/shared';
+import type { Printable } from '../../lib/device/files/shared';
 import type { Settings } from '../../lib/model/schema';
 import type { Voicing } from '../../lib/music';
 import { BOX, boxNameSize, drawBox, NUMBER_STROKE } from '../fretboard/boxDrawing';
@@ -56,10 +56,10 @@ export function boxHtml(
 export const markedHtml = (name: string, mark: string): string =>
   escaped(name) + (mark && `<sup>${mark}</sup>`);
 
-/** Each article starts a new page. */
+/** Each article starts a new page. The margins are left to each platform's printing. */
 export function pageOf(title: string, articles: string[], { paper }: PaperSettings): Printable {
   const html = `<!doctype html><html lang="en"><meta charset="utf-8"><title>${escaped(title)}</title>
-<style>${pageRule(paper)}${STYLE}</style>
-${articles.map((article) => `<article>${article}</article>`).join('\n')}</html>`;
+<style>${STYLE}</style>
+${articles.map((article) => `<article>${article}</article>`).join('\n')}`;
   return { title, html, paper };
 }

@@ -34,3 +34,8 @@ test('a picked file is read where it lies, and one that is too large is not read
     'content://documents/song.txt',
   ]);
 });
+
+test('the margin is in the page, where Android looks for it', async () => {
+  await files.print({ title: 'Song', html: '<p>G C</p>', paper: 'a4' });
+  expect(phone.printed.at(-1).html).toMatch(/<p>G C<\/p>.*@page {.* margin: 40pt }/);
+});

@@ -1,4 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
 
 let locks = 0;
 
@@ -7,7 +8,14 @@ export function keepAwake(): () => void {
   const tag = `awake-${locks++}`;
   // A refused lock only lets the screen dim, which is no reason to interrupt the music.
   const ignore = (): void => {};
-  const locked = activateKeepAwakeAsync(tag);
-  locked.catch(ignore);
-  return () => void locked.then(() => deactivateKeepAwake(tag)).catch(ignore);
+  const lock = (): Promise<void> => activateKeepAwakeAsync(tag).catch(ignore);
+  let locked = lock();
+  // A browser releases the lock whenever the page is hidden.
+  const returns = AppState.addEventListener('change', (state) => {
+    if (state === 'active') locked = lock();
+  });
+  return () => {
+    returns.remove();
+    locked.then(() => deactivateKeepAwake(tag)).catch(ignore);
+  };
 }

@@ -3,7 +3,14 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { PAGE_MARGIN, PAPER_SIZES, pickedText, type PickedText, type Printable } from './shared';
+import {
+  PAGE_MARGIN,
+  pageRule,
+  PAPER_SIZES,
+  pickedText,
+  type PickedText,
+  type Printable,
+} from './shared';
 
 // The phone's printing, sharing and file picker. index.web.ts is a browser's.
 
@@ -16,8 +23,11 @@ function outgoing(name: string): File {
 
 function layoutOf({ html, paper }: Printable): FilePrintOptions {
   const margins = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
-  // iOS takes its margins from here, and Android from the page, which it would scale by the font size.
-  return { html, ...PAPER_SIZES[paper], margins, textZoom: 100 };
+  // Android takes its margins from the page, which it would scale by the font size. iOS takes
+  // them from the options, and since 18.2 may add the page's to those.
+  return Platform.OS === 'android'
+    ? { html: `${html}<style>${pageRule(paper)}</style>`, ...PAPER_SIZES[paper], textZoom: 100 }
+    : { html, ...PAPER_SIZES[paper], margins };
 }
 
 /** Android's print dialog chooses its own paper. */

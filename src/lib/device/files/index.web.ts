@@ -7,15 +7,17 @@ const LINK_MS = 60_000;
 
 /**
  * expo-print would print the app itself, and so would a frame in Chrome on a phone. So the page
- * stays in the document until the next, and index.html shows it, and nothing else, to the printer.
+ * goes into the document, and index.html shows it, and nothing else, to the printer.
  */
 export async function print({ html, paper, title }: Printable): Promise<void> {
-  document.getElementById(PAGE_ID)?.remove();
   const page = Object.assign(document.createElement('div'), { id: PAGE_ID });
   // The shadow keeps its styles from the app, but cannot size the paper.
   page.attachShadow({ mode: 'open' }).innerHTML = html;
   page.innerHTML = `<style>${pageRule(paper)}</style>`;
   document.body.append(page);
+  // A phone goes on reading the page after `afterprint`, so it stays until the player is back in the app.
+  for (const action of ['click', 'keydown', 'popstate'])
+    addEventListener(action, () => page.remove(), { capture: true, once: true });
   // A PDF is named after the document.
   const appTitle = document.title;
   addEventListener('afterprint', () => (document.title = appTitle), { once: true });
@@ -27,8 +29,16 @@ export const printTakesPaper = true;
 export const sharePdf = null;
 export const saveToFolder = null;
 
+/** The share sheet fails with `NotAllowedError` if the player's tap was too long ago. */
 export async function shareText(name: string, text: string, type: string): Promise<void> {
-  const href = URL.createObjectURL(new Blob([text], { type }));
+  const file = new File([text], name, { type });
+  // On an iPhone's Home Screen a download saves nothing.
+  if ('standalone' in navigator && navigator.standalone)
+    return navigator.share({ files: [file] }).catch((error) => {
+      // Cancel is reported as a failure.
+      if (error?.name !== 'AbortError') throw error;
+    });
+  const href = URL.createObjectURL(file);
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), LINK_MS);
 }

@@ -3,7 +3,7 @@ import { Button } from '../../../components/controls/Button';
 import { LiveText } from '../../../components/feedback/LiveText';
 import { useTask } from '../../../components/hooks/useTask';
 import { saveToFolder, shareText } from '../../../lib/device/files';
-import { makeBackup } from '../../../lib/state/backupActions';
+import { makeBackup, type BackupFile } from '../../../lib/state/backupActions';
 import { showToast } from '../../../lib/state/toast';
 
 const TYPE = 'application/json';
@@ -13,19 +13,26 @@ const FAILURE = "Couldn't make the backup";
 export function BackupButtons({ label }: { label: string }): ReactElement {
   const [warning, setWarning] = useState<string | null>(null);
   const [isRefused, setIsRefused] = useState(false);
+  const [ready, setReady] = useState<BackupFile | null>(null);
 
-  async function handOver(deliver: (name: string, text: string) => Promise<void>): Promise<void> {
+  async function handOver(deliver: (file: BackupFile) => Promise<void>): Promise<void> {
     const file = await makeBackup();
     const isFault = typeof file === 'string';
     setIsRefused(isFault);
     setWarning(isFault ? file : file.lacks);
-    if (!isFault && (!file.lacks || file.lacks === warning)) await deliver(file.name, file.text);
+    if (!isFault && (!file.lacks || file.lacks === warning)) await deliver(file);
   }
 
-  const sharing = useTask(() => handOver((name, text) => shareText(name, text, TYPE)), FAILURE);
+  // Safari shares only straight after a tap, so a file that took long to make waits for another.
+  const share = (file: BackupFile): Promise<void> =>
+    shareText(file.name, file.text, TYPE).catch((error) => {
+      if (ready || error?.name !== 'NotAllowedError') throw error;
+      setReady(file);
+    });
+  const sharing = useTask(() => (ready ? share(ready) : handOver(share)), FAILURE);
   const saving = useTask(
     () =>
-      handOver(async (name, text) => {
+      handOver(async ({ name, text }) => {
         if (await saveToFolder!(name, text, TYPE)) showToast(`Saved ${name}`);
       }),
     FAILURE,
@@ -38,7 +45,14 @@ export function BackupButtons({ label }: { label: string }): ReactElement {
           {warning}
         </LiveText>
       )}
-      {!isRefused && <Button label={label + ending} icon="share" variant="filled" {...sharing} />}
+      {!isRefused && (
+        <Button
+          label={ready ? 'The file is ready: save it' : label + ending}
+          icon="share"
+          variant="filled"
+          {...sharing}
+        />
+      )}
       {!isRefused && saveToFolder && (
         <Button label={`Save to a folder${ending}`} icon="file" {...saving} />
       )}
