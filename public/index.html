@@ -4,6 +4,11 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>%WEB_TITLE%</title>
+    <script>
+      // Without its last slash, a sub-path is outside the service worker's scope.
+      if (!/(\/|\.html)$/.test(location.pathname))
+        history.replaceState(null, '', `${location.pathname}/${location.search}`);
+    </script>
     <link rel="manifest" href="manifest.json" />
     <link rel="apple-touch-icon" href="icon-192.png" />
     <style>

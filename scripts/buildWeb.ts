@@ -11,6 +11,8 @@ void generateSW({
   globPatterns: ['**/*'],
   // The default leaves out SQLite, which lies under assets/node_modules.
   globIgnores: ['metadata.json'],
+  // A link may come with a query, such as ?ref=club.
+  ignoreURLParametersMatching: [/./],
   maximumFileSizeToCacheInBytes: 10_000_000,
   swDest: `${folder}/sw.js`,
   inlineWorkboxRuntime: true,

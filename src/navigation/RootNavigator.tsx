@@ -1,7 +1,11 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { keepPlace, takePlaceBeforeReload } from '../lib/device/history';
 import { hideToast } from '../lib/state/toast';
 import { DARK, useColors } from '../lib/theme';
 import { MyShapesScreen } from '../screens/settings/MyShapesScreen';
@@ -13,15 +17,15 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootRoutes>();
 
-/** A browser's Back goes back inside the app. The address never changes, so any static host can serve it. */
-const LINKING = {
-  enabled: Platform.OS === 'web',
-  prefixes: [],
-  getPathFromState: () => location.pathname,
-  getStateFromPath: () => undefined,
-};
-
 export function RootNavigator(): ReactElement {
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  const [initialState] = useState(takePlaceBeforeReload);
+  useEffect(() => () => keepPlace(null), []);
+  function tellBrowser(): void {
+    const { canGoBack, getRootState, goBack } = navigation;
+    keepPlace(canGoBack() ? { state: getRootState()!, goBack } : null);
+  }
+
   const color = useColors();
   const { accent, background, text, divider } = color;
   const colors = { primary: accent, background, card: background, text, border: divider };
@@ -34,8 +38,13 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       theme={theme}
       documentTitle={{ enabled: false }}
-      linking={LINKING}
-      onStateChange={hideToast}
+      ref={navigation}
+      initialState={initialState}
+      onReady={tellBrowser}
+      onStateChange={() => {
+        hideToast();
+        tellBrowser();
+      }}
     >
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} />

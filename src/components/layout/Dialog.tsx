@@ -1,14 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShield } from '../../lib/state/shield';
@@ -18,9 +10,6 @@ import { IconButton } from '../controls/Button';
 import { Frozen } from './Frozen';
 import { Text } from '../text/Text';
 import { Toast } from '../feedback/Toast';
-
-// The modal always listens for Android's back button, which react-native-web logs as an error.
-if (Platform.OS === 'web') BackHandler.addEventListener = () => ({ remove: () => {} });
 
 const ROOMY_HEIGHT = 640;
 
@@ -107,7 +96,7 @@ function ShownDialog({ title, visible, onClose, onHidden, children }: Props): Re
 /** A bottom dialog, mounted only while it shows. Content that can grow long brings its own scroll view. */
 export function Dialog(props: Props): ReactElement | null {
   const [isShown, setIsShown] = useState(false);
-  // A browser's Back can leave the screen from under it.
+  // A modal would otherwise stay above a screen that opens over its own.
   const visible = useIsFocused() && props.visible;
   if (visible && !isShown) setIsShown(true);
   function onHidden(): void {

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useSong } from '../../components/song/useSong';
+import { openProgression } from '../../lib/state/data';
 import type { ProgressionScreen } from '../../navigation/routes';
 import { Editor } from './Editor';
 
@@ -10,11 +11,11 @@ export function EditorScreen({
   const { id, file } = route.params;
   const song = useSong(id);
 
-  // "Clear all data" can remove the progression while its editor is open behind Settings.
-  const isGone = !song;
+  // After a reload the song has yet to be read. After "Clear all data" it is gone.
+  const isMissing = !song;
   useEffect(() => {
-    if (isGone) navigation.popToTop();
-  }, [isGone, navigation]);
+    if (isMissing) void openProgression(id).then((isOpen) => isOpen || navigation.popToTop());
+  }, [id, isMissing, navigation]);
 
   const exits = useMemo(
     () => ({

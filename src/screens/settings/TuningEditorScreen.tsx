@@ -1,9 +1,9 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ConfirmDialog } from '../../components/layout/ConfirmDialog';
 import { Field } from '../../components/controls/Field';
+import { useLeaveGuard } from '../../components/hooks/useLeaveGuard';
 import { Header } from '../../components/layout/Header';
 import { PushedScreen } from '../../components/layout/Screen';
 import { starsAfterRetuning } from '../../lib/model/retune';
@@ -37,7 +37,7 @@ export function TuningEditorScreen({
   const faults = pitchFaults(pitches);
 
   const hasEdits = name !== startName || !isSameTuning(pitches, startPitches);
-  usePreventRemove(hasEdits && stage !== 'done', () => setIsAsking(true));
+  useLeaveGuard(hasEdits && stage !== 'done', () => setIsAsking(true));
   useEffect(() => {
     if (stage === 'done') navigation.goBack();
   }, [stage, navigation]);

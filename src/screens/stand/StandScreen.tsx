@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useSong } from '../../components/song/useSong';
 import { keepAwake } from '../../lib/device/keepAwake';
@@ -16,7 +16,9 @@ export function StandScreen({
 }: ProgressionScreen<'Stand'>): ReactElement | null {
   const { sets, listings } = useData(useShallow(({ sets, listings }) => ({ sets, listings })));
   const set = 'setId' in params ? sets.find(({ id }) => id === params.setId) : undefined;
-  const [index, setIndex] = useState('index' in params ? params.index : 0);
+  // It is kept in the route, so that a reload returns to this song.
+  const index = 'index' in params ? params.index : 0;
+  const setIndex = (to: number): void => navigation.setParams({ index: to });
   const songs = set
     ? entriesOf(set, listings).map(({ listing }) => listing)
     : listings.filter(({ id }) => 'songId' in params && id === params.songId);

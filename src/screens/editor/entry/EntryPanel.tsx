@@ -1,7 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/controls/Button';
+import { useLeaveGuard } from '../../../components/hooks/useLeaveGuard';
 import { ConfirmDialog } from '../../../components/layout/ConfirmDialog';
 import { Footer } from '../../../components/layout/Screen';
 import { namesOf } from '../../../lib/model/progression/progression';
@@ -30,7 +30,7 @@ export function EntryPanel({ song, entry }: { song: Progression; entry: Entry })
   const [isAsking, setIsAsking] = useState(false);
   const chords = useMemo(() => chordsToOffer(song), [song]);
   const hasText = text.trim() !== start.trim();
-  usePreventRemove(hasText, () => setIsAsking(true));
+  useLeaveGuard(hasText, () => setIsAsking(true));
   useEffect(() => {
     if (review) Keyboard.dismiss();
   }, [review]);
