@@ -207,7 +207,7 @@ test('tapping the Identify board names the shape, with a tap for each finger', a
 test('VoiceOver is told of errors, pages and values, which live regions do not tell it', async () => {
   const said = () => AccessibilityInfo.announceForAccessibility.mock.calls.at(-1)[0];
   await launch();
-  fireEvent.changeText(screen.getByLabelText('Chord name'), 'X');
+  fireEvent.changeText(screen.getByLabelText('Chord name'), 'Q');
   expect(said()).toMatch(/^Unknown root/);
   fireEvent.changeText(screen.getByLabelText('Chord name'), 'C');
   await wait();

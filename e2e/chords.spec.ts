@@ -141,8 +141,10 @@ test('a tap outside a sheet closes it', async ({ app, page }) => {
 test('typing a slip and deleting it keeps the page', async ({ app }) => {
   await app.type('Am');
   await app.tap('Next voicing', 2);
-  for (const name of ['Amx', 'Am', 'Am7', 'Am']) await app.type(name);
+  for (const name of ['Amx', 'Am']) await app.type(name);
   await expect(app.part('page')).toHaveText(/^3 \//);
+  for (const name of ['Am7', 'Am']) await app.type(name);
+  await expect(app.part('page')).toHaveText(/^1 \//);
 });
 
 test('Relax filters says first when it will change a saved setting', async ({ app }) => {
@@ -196,4 +198,44 @@ test('the grid opens at the shape on the board', async ({ app }) => {
   const frets = (await app.caption().textContent()).split(' · ')[1];
   await app.caption().tap();
   await expect(app.starting(`${frets},`)).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the name follows the board through a capo and a new lookup', async ({ app }) => {
+  await app.type('Am7');
+  await app.tap('String 3, nut');
+  await expect(app.field('Chord name')).toHaveValue('Am');
+  await app.guitar().tap();
+  await app.tap('Increase Capo', 2);
+  await expect(app.page.getByLabel('Chord name')).toHaveValue('Am7');
+  await app.tap('Decrease Capo', 2);
+  await app.closeSheet();
+  for (const name of ['G', 'Am7']) await app.type(name);
+  expect(await app.frets()).toEqual([null, 0, 2, 0, 1, 0]);
+});
+
+test('typing frets begins with a hint, and no error', async ({ app }) => {
+  await app.type('x5');
+  await expect(app.text('Give a fret or an x for each of the 6 strings')).toBeVisible();
+  await expect(app.page.getByRole('alert')).toHaveCount(0);
+});
+
+test('the grid offers only families that the filters allow', async ({ app }) => {
+  await app.type('C');
+  await app.tap('Filter');
+  await app.tap('Increase Lowest fret', 5);
+  await app.closeSheet();
+  await app.caption().tap();
+  await expect(app.option('Triads')).toBeVisible();
+  await expect(app.option(/^Open$/)).toHaveCount(0);
+});
+
+test('the smallest phone shows the key and the chord box', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.type('F');
+  for (const part of [
+    ...["Don't play", 'Play open', 'One flat finger'].map(app.text),
+    app.part('chord-box'),
+    app.button('Star this shape'),
+  ])
+    await expect(part).toBeInViewport({ ratio: 0.99 });
 });

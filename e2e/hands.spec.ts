@@ -23,7 +23,6 @@ test('starred shapes and fingers lead a new song, and unstarring leaves it alone
   await app.type('A');
   await app.drag(app.button('String 3, fret 2'), 0, 700);
   await setFingers(app, { 4: '2', 3: '1', 2: '3' });
-  await app.tap('Star this shape');
 
   await app.relaunch();
   await app.pasteSong('Title: New\nG D\nA Em');
@@ -101,4 +100,30 @@ test('Simplify changes nothing until it is accepted, and can be undone', async (
   expect(await app.chart()).toEqual(['C', 'D/F#', 'G', 'C']);
   await app.tap('Undo');
   expect((await app.chart())[0]).toBe('Cadd9');
+});
+
+test('fingers are kept unless the player says not, and Identify shows them', async ({ app }) => {
+  await app.inSettings(() => app.option('Fingers').tap());
+  await app.type('A');
+  await app.drag(app.button('String 3, fret 2'), 0, 700);
+  await setFingers(app, { 4: '2', 3: '1', 2: '3' });
+  await expect(app.button('Unstar this shape')).toBeVisible();
+  await app.drag(app.button('String 3, fret 2'), 0, 700);
+  await app.toggle('Keep in My shapes').tap();
+  await setFingers(app, { 2: '4' });
+  expect((await app.dotLabels()).join('')).toBe('02140');
+  await app.tab('Identify');
+  await app.tapShape('x-0-2-2-2-0');
+  expect((await app.dotLabels()).join('')).toBe('02130');
+});
+
+test('unstarring leaves the shape on the board, and can be undone', async ({ app }) => {
+  await app.type('355433');
+  await app.tap('Star this shape');
+  await app.type('G');
+  await app.doubleTap(app.button('Unstar this shape'));
+  expect(await app.frets()).toEqual([3, 5, 5, 4, 3, 3]);
+  await app.tap('Undo unstarring G');
+  for (const name of ['C', 'G']) await app.type(name);
+  expect(await app.frets()).toEqual([3, 5, 5, 4, 3, 3]);
 });

@@ -78,3 +78,17 @@ test('one tap opens the strings that were not touched', async ({ app }) => {
   await app.tap('Open the rest of the strings');
   await expect(app.part('match').first()).toHaveText('Em');
 });
+
+test('turning keeps the shape in view', async ({ app, page }) => {
+  const { x, y } = await centreOf(page.getByRole('slider'));
+  await page.touchscreen.tap(x + 40, y);
+  await app.tapShape('14-16-16-15-14-14');
+  for (const [width, height, frets] of [
+    [844, 390, 12],
+    [390, 844, 7],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect(app.board().getByTestId('fret-number')).toHaveCount(frets);
+    await expect.poll(app.dotLabels).toHaveLength(6);
+  }
+});

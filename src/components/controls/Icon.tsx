@@ -19,7 +19,6 @@ const PATHS = {
   progressions: `${circlePath(4.5, 16, 2.5)}${circlePath(12, 8, 2.5)}${circlePath(19.5, 14, 2.5)}M6.3 14.1l4-4.2M14 9.6l3.5 2.8`,
   identify: `${circlePath(10.5, 10.5, 6.5)}${circlePath(10.5, 10.5, 1.5)}M15.5 15.5L21 21`,
   settings: cog(),
-  filter: `M3 8h10M17 8h4M3 16h4M11 16h10${circlePath(15, 8, 2)}${circlePath(9, 16, 2)}`,
   left: 'M15 5l-7 7 7 7',
   right: 'M9 5l7 7-7 7',
   plus: 'M12 5v14M5 12h14',

@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react';
-import { addStar, removeStar, useIsStarred, type Starrable } from '../../lib/state/stars';
-import { showToast } from '../../lib/state/toast';
+import { star, unstar, useIsStarred, type Starrable } from '../../lib/state/stars';
 import { Button, IconButton } from './Button';
 
-export function StarButton({
-  shape,
-  hasLabel,
-}: {
+type Props = {
   shape: Starrable | null;
+  capo?: number;
   hasLabel?: boolean;
-}): ReactElement {
+  onUnstar?: () => void;
+};
+
+export function StarButton({ shape, capo, hasLabel, onUnstar }: Props): ReactElement {
   const isStarred = useIsStarred(shape);
   function toggle(): void {
     if (!shape) return;
-    (isStarred ? removeStar : addStar)(shape);
-    showToast(
-      isStarred ? 'Taken out of My shapes' : `In My shapes: it now leads for ${shape.chordName}`,
-    );
+    if (!isStarred) return star(shape, capo);
+    onUnstar?.();
+    unstar(shape);
   }
   const shared = {
     icon: isStarred ? 'starred' : 'star',

@@ -9,7 +9,7 @@ import { FRET_NUMBERS_HEIGHT } from './Neck';
 export const STRING_GAP = { min: 26, thumb: size.touch, max: 52, onTablet: 68 };
 const GUTTER = size.touch + 4;
 const USUAL_FRETS = 7;
-/** A board that is wide enough shows as many more frets as there is this much room for. */
+/** A wide board shows more frets, as long as each is at least this wide. */
 const ROOMY_FRET = 58;
 /** A phone on its side shows the octave, in frets no narrower than this. */
 const SIDEWAYS = { frets: 12, fretWidth: 32 };
@@ -29,22 +29,30 @@ type Props = {
   strings: number;
   /** What may go below the board, most wanted first, and the least gap that each must leave the strings. */
   extras: { height: number; gap: number }[];
-  /** Keeps the strings a thumb apart, no more and no less, as it is there to be tapped. */
-  isModest?: boolean;
+  /** Room below the board that is kept on any screen. */
+  reserved?: number;
+  /** Keeps the strings exactly a thumb apart, for a board that is there to be tapped. */
+  isForTapping?: boolean;
   children: (size: BoardSize) => ReactNode;
 };
 
 /** Runs edge to edge, takes the height that the screen has left, and sizes the board to it. */
-export function BoardFrame({ strings, extras, isModest, children }: Props): ReactElement {
+export function BoardFrame({
+  strings,
+  extras,
+  reserved = 0,
+  isForTapping,
+  children,
+}: Props): ReactElement {
   const window = useWindowDimensions();
   const [measured, onLayout] = useSize();
   const heightAt = (gap: number, count: number): number =>
     extras
       .slice(0, count)
-      .reduce((sum, extra) => sum + extra.height, strings * gap + FRET_NUMBERS_HEIGHT);
+      .reduce((sum, extra) => sum + extra.height, strings * gap + FRET_NUMBERS_HEIGHT + reserved);
   const isTablet = Math.min(window.width, window.height) > TALL;
-  const max = isTablet ? STRING_GAP.onTablet : isModest ? STRING_GAP.thumb : STRING_GAP.max;
-  const minHeight = isModest
+  const max = isTablet ? STRING_GAP.onTablet : isForTapping ? STRING_GAP.thumb : STRING_GAP.max;
+  const minHeight = isForTapping
     ? heightAt(STRING_GAP.thumb, extras.length)
     : heightAt(STRING_GAP.min, 0);
   const maxHeight = heightAt(max, extras.length);

@@ -18,7 +18,8 @@ const NUMBERS = {
 export const CHORD_BOX = { width: BOX.width, height: NAME_HEIGHT + BOX.height };
 
 type Props = {
-  name: string;
+  /** Left out where the name stands beside the box. */
+  name?: string;
   tone?: Role;
   /** The name is only a remark, as when every box is the same chord. */
   isNote?: boolean;
@@ -32,7 +33,7 @@ export function ChordName({
   name,
   tone,
   isNote,
-}: Pick<Props, 'name' | 'tone' | 'isNote'>): ReactElement {
+}: Pick<Props, 'tone' | 'isNote'> & { name: string }): ReactElement {
   const fontSize = boxNameSize(name);
   return (
     <Text
@@ -58,9 +59,10 @@ export const ChordBox = memo(function ChordBox({
   const color = useColors();
   const leftHanded = useContext(LeftHanded);
   const drawing = voicing && drawBox(voicing, leftHanded);
+  const nameHeight = name === undefined ? 0 : NAME_HEIGHT;
   return (
-    <View style={{ width: scale * BOX.width, height: NAME_HEIGHT + scale * BOX.height }}>
-      <ChordName {...{ name, tone, isNote }} />
+    <View style={{ width: scale * BOX.width, height: nameHeight + scale * BOX.height }}>
+      {name !== undefined && <ChordName {...{ name, tone, isNote }} />}
       {drawing ? (
         <Svg width={scale * BOX.width} height={scale * BOX.height} viewBox={drawing.viewBox}>
           <Path d={drawing.grid} stroke={color.outline} strokeWidth={0.9} />

@@ -51,8 +51,8 @@ function Dot({ geometry, radius, mark }: Sized & { mark: Mark }): ReactElement {
       <Path
         testID={`muted-${string}`}
         d={crossPath(geometry.x(0) - 9 * geometry.toBridge, y, 5.5)}
-        stroke={color.muted}
-        strokeWidth={1.8}
+        stroke={color.text}
+        strokeWidth={2.2}
         strokeLinecap="round"
       />
     );
@@ -82,7 +82,7 @@ function Dot({ geometry, radius, mark }: Sized & { mark: Mark }): ReactElement {
         d={tonePath(x, y, isOpen ? radius - 1.5 : radius, isRoot)}
         fill={isOpen ? color.background : tint}
         stroke={isOpen ? tint : color.background}
-        strokeWidth={1.5}
+        strokeWidth={isOpen ? 2.5 : 1.5}
       />
       <BoardText
         x={x}

@@ -11,7 +11,7 @@ import { BoardFrame, STRING_GAP, type BoardSize } from './BoardFrame';
 import { ComingDots, Dots } from './Dots';
 import { neckGeometry, windowAround, windowFor } from './geometry';
 import { GhostMap } from './GhostMap';
-import { Legend, LEGEND_ROOM } from './Legend';
+import { KEY_HEIGHT, Legend } from './Legend';
 import { describeMarks, markShape, type Drawn } from './marks';
 import { NeckStrip, stripHeight } from './NeckStrip';
 import { LeftHanded } from './orientation';
@@ -20,7 +20,13 @@ import { TapGrid } from './TapGrid';
 /** How many frets a swipe moves a board that has no pages. */
 const SWIPE_FRETS = 4;
 const FEWEST_FRETS = 5;
-const GHOST = { radius: 7, labelledRadius: 10, openShift: 7 };
+const GHOST = { radius: 5, labelledRadius: 10, openShift: 8 };
+
+/** Where the player moved the window, with the shape and the number of frets that it then showed. */
+type Place = { frets: Frets; centre: number; minFrets: number };
+type PlaceState = [Place | undefined, (place: Place) => void];
+
+export const useBoardPlace = (): PlaceState => useState<Place>();
 
 type Props = {
   pitches: readonly number[];
@@ -37,9 +43,11 @@ type Props = {
   /** The chord whose tones can be tapped. Without one, any fret can. */
   tones?: ChordSpec | null;
   ghosts?: 'plain' | 'labelled';
-  /** Explains the marks under the board, where there is room. */
+  /** Explains the marks under the board. */
   hasLegend?: boolean;
-  /** The strip goes before the strings come closer than a thumb. */
+  /** From `useBoardPlace` in the screen, to outlast a turn, which remounts the board. */
+  place?: PlaceState;
+  /** Hides the strip if it would leave the strings less than a thumb apart. */
   stripYields?: boolean;
   /** Without pages, a swipe moves the board along the neck. */
   paging?: Paging;
@@ -61,13 +69,19 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
   const lastFret = Math.max(props.maxFret, minFrets, ...inView.map((fret) => fret ?? 0));
 
   // The window follows each new shape, but stays where the player put it through their own edits.
-  const [held, setHeld] = useState<{ frets: Frets; centre: number }>();
-  const isHeld = held && !coming && (!props.paging || isSameShape(held.frets, frets));
-  const followed = windowFor(isHeld || !props.paging ? [] : inView, minFrets, lastFret);
-  const { fretCount } = followed;
-  const firstFret = isHeld ? windowAround(held.centre, fretCount, lastFret) : followed.firstFret;
+  const ownPlace = useBoardPlace();
+  const [held, setHeld] = props.place ?? ownPlace;
+  const isHeld =
+    held &&
+    !coming &&
+    (!props.paging || isSameShape(held.frets, frets)) &&
+    // A turn changes how many frets fit, and could leave the shape outside them.
+    (held.minFrets === minFrets || !frets.some(Boolean));
+  const { firstFret, fretCount } = isHeld
+    ? { firstFret: windowAround(held.centre, minFrets, lastFret), fretCount: minFrets }
+    : windowFor(inView, minFrets, lastFret);
   const centre = firstFret + (fretCount - 1) / 2;
-  const centreOn = (fret: number): void => setHeld({ frets, centre: fret });
+  const centreOn = (fret: number): void => setHeld({ frets, centre: fret, minFrets });
   const toBridge = leftHanded ? -1 : 1;
   const paging = props.paging ?? {
     index: 1,
@@ -84,7 +98,7 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
     const edited = frets.map((old, at) => (at !== string ? old : old === fret ? null : fret));
     if (tones && edited.every((left) => left === null)) return;
     tapFeedback();
-    setHeld({ frets: edited, centre });
+    setHeld({ frets: edited, centre, minFrets });
     onEdit?.(edited);
   });
   const onCentre = useLatest((fret: number) => (!isHeld || fret !== held.centre) && centreOn(fret));
@@ -92,7 +106,7 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
     tapFeedback();
     props.onHold?.();
   });
-  // The buttons are unseen and dear to set up, so the board is drawn first.
+  // The buttons are invisible and slow to set up, so the board is drawn first.
   const [isEditor, canHold, shapeFrets] = [!!onEdit, !!props.onHold, shape?.frets];
   const targets = useAfterPaint(
     useMemo(
@@ -145,7 +159,7 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
           />
         </Frozen>
       )}
-      {props.extras > 1 && <Legend />}
+      {props.hasLegend && <Legend />}
     </>
   );
 }
@@ -160,8 +174,9 @@ export function Fretboard(props: Props): ReactElement {
   return (
     <BoardFrame
       strings={strings}
-      extras={props.hasLegend ? [strip, LEGEND_ROOM] : [strip]}
-      isModest={!props.paging}
+      extras={[strip]}
+      reserved={props.hasLegend ? KEY_HEIGHT : 0}
+      isForTapping={!props.paging}
     >
       {(size) => <SizedFretboard {...props} {...size} />}
     </BoardFrame>

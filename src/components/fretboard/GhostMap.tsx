@@ -52,21 +52,19 @@ export const GhostMap = memo(function GhostMap({
           testID="ghost-label"
           {...{ x, y }}
           size={text.length > 2 ? 8.5 : 11}
-          fill={color.text}
+          fill={color.background}
         >
           {text}
         </BoardText>,
       );
     });
   }
-  // A ring, where a finger is solid and an inlay is a diamond. On the strip it is too small to be one.
-  const paint = (tint: string): object =>
-    radius > 3 ? { fill: color.wood, stroke: tint, strokeWidth: 1.5 } : { fill: tint };
+  // Solid, because a ring means an open string.
   return (
     <>
-      <Path testID="ghost-tones" d={paths.tones} {...paint(color.ghost)} />
-      <Path testID="ghost-root" d={paths.root} {...paint(color.ghostRoot)} />
-      <Path testID="ghost-bass" d={paths.slash} {...paint(color.ghostBass)} />
+      <Path testID="ghost-tones" d={paths.tones} fill={color.ghost} />
+      <Path testID="ghost-root" d={paths.root} fill={color.ghostRoot} />
+      <Path testID="ghost-bass" d={paths.slash} fill={color.ghostBass} />
       {labels}
     </>
   );

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { familiesOf, type Family, type HandLimits } from '../../lib/music';
+import { familiesOf, type Family, type Filters } from '../../lib/music';
 import { ChipChoice } from '../controls/Chip';
 import { VoicingGrid, type GridProps } from './VoicingGrid';
 
@@ -15,24 +15,16 @@ export const FAMILY_NAMES: Record<Family, string> = {
 };
 
 type Props = GridProps & {
-  limits: HandLimits;
+  limits: Partial<Filters>;
   family: Family | null;
   onFamily: (family: Family | null) => void;
 };
 
-/** The grid, under the families that have a member. */
-export function FamilyGrid({
-  limits: { maxFret, maxStretch },
-  family,
-  onFamily,
-  ...grid
-}: Props): ReactElement {
+/** The grid, under the families that have a member within the limits. */
+export function FamilyGrid({ limits, family, onFamily, ...grid }: Props): ReactElement {
   const { chord, pitches } = grid;
   const { height } = useWindowDimensions();
-  const families = useMemo(
-    () => familiesOf(chord, pitches, { maxFret, maxStretch }),
-    [chord, pitches, maxFret, maxStretch],
-  );
+  const families = useMemo(() => familiesOf(chord, pitches, limits), [chord, pitches, limits]);
   return (
     <>
       <ChipChoice

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { stringName } from '../../lib/model/tuningRules';
 import {
@@ -15,10 +15,15 @@ import { LiveText } from '../feedback/LiveText';
 import { Segmented } from '../controls/Segmented';
 import { Text } from '../text/Text';
 
-type Props = { name: string; voicing: Voicing; onChange: (voicing: Voicing) => void };
+type Props = {
+  name: string;
+  voicing: Voicing;
+  onChange: (voicing: Voicing) => void;
+  /** Goes above the strings. */ children?: ReactNode;
+};
 
 /** A finger for each fretted string. Barres follow from them. */
-export function FingerForm({ name, voicing, onChange }: Props): ReactElement {
+export function FingerForm({ name, voicing, onChange, children }: Props): ReactElement {
   const { frets, fingers } = voicing;
   const remark = fingeringRemark(voicing);
   const fretted = [...frets.keys()].filter((string) => frets[string]).reverse();
@@ -32,6 +37,7 @@ export function FingerForm({ name, voicing, onChange }: Props): ReactElement {
             : 'One finger on several notes of a fret makes a barre. T is the thumb.'}
         </LiveText>
       </View>
+      {children}
       {fretted.map((string) => (
         <View key={string} style={styles.string}>
           <Text variant="caption" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.label}>

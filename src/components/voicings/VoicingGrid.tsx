@@ -12,6 +12,7 @@ import {
 import { layout, size, space, themedStyles } from '../../lib/theme';
 import { CHORD_BOX, ChordBox } from '../fretboard/ChordBox';
 import { Touchable } from '../controls/Touchable';
+import { Notice } from '../feedback/Notice';
 import { useFollow } from '../hooks/useFollow';
 import { useSize } from '../hooks/useSize';
 
@@ -74,6 +75,11 @@ export function VoicingGrid({
               </Touchable>
             );
           }}
+          ListEmptyComponent={
+            voicings && (
+              <Notice title="No voicings" detail="Try another family, or looser filters." />
+            )
+          }
           getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT })}
           contentContainerStyle={{
             minHeight: Math.ceil((voicings?.length ?? 0) / columns) * ROW_HEIGHT,

@@ -47,6 +47,7 @@ export { CAPO_RANGE, suggestCapos } from './key/capo';
 export { simplerChords, type Simpler } from './key/simplify';
 export { chordsOfKey, findKey, keyName, moveKey, type Key } from './key/findKey';
 export { transposeNames } from './key/transpose';
+export { fitsFilters, starredVoicing } from './voicings/mine';
 export { describeVoicing } from './voicings/describe';
 export { familyFor, isInFamily } from './voicings/families';
 export { startsFromFirst } from './optimize/styles';

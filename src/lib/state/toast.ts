@@ -1,9 +1,11 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-const SHOWN_MS = { least: 3000, aCharacter: 70 };
+const SHOWN_MS = { least: 3000, aCharacter: 70, withUndo: 8000 };
 
-export const useToast = create<{ message: string | null }>(() => ({ message: null }));
+type Undo = { label: string; act: () => void };
+
+export const useToast = create<{ message: string | null; undo?: Undo }>(() => ({ message: null }));
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -11,9 +13,10 @@ export function hideToast(): void {
   if (useToast.getState().message) useToast.setState({ message: null });
 }
 
-export function showToast(message: string): void {
-  useToast.setState({ message });
+export function showToast(message: string, undo?: Undo): void {
+  useToast.setState({ message, undo });
   AccessibilityInfo.announceForAccessibility(message);
   clearTimeout(timer);
-  timer = setTimeout(hideToast, Math.max(SHOWN_MS.least, SHOWN_MS.aCharacter * message.length));
+  const least = undo ? SHOWN_MS.withUndo : SHOWN_MS.least;
+  timer = setTimeout(hideToast, Math.max(least, SHOWN_MS.aCharacter * message.length));
 }

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
-import { Fretboard } from '../../components/fretboard/Fretboard';
+import { Fretboard, useBoardPlace } from '../../components/fretboard/Fretboard';
 import { Frozen } from '../../components/layout/Frozen';
 import { AddToProgression } from '../../components/guitar/AddToProgression';
 import { GuitarChip } from '../../components/guitar/GuitarChip';
@@ -11,28 +11,20 @@ import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
 import { StarButton } from '../../components/controls/StarButton';
 import { useLatest } from '../../components/hooks/useLatest';
 import { FamilyGrid } from '../../components/voicings/FamilyGrid';
-import { FingerForm } from '../../components/voicings/FingerForm';
 import { VoicingGrid } from '../../components/voicings/VoicingGrid';
 import { VoicingPager } from '../../components/voicings/VoicingPager';
 import { shapeUnderCapo } from '../../lib/model/capo';
-import { soundingPitches, type Family, type Voicing } from '../../lib/music';
+import { soundingPitches, voicingOf, type Family } from '../../lib/music';
 import { useData } from '../../lib/state/data';
-import {
-  editShape,
-  fingerShown,
-  narrow,
-  useFilters,
-  useLookup,
-  useNeckLength,
-  useOpenStrings,
-} from '../../lib/state/lookup';
+import { keepOnBoard, narrow, showFrets, useGuitar, useLookup } from '../../lib/state/lookup';
 import { rememberChord } from '../../lib/state/settingsActions';
-import { addStar, starrableOf, useIsStarred } from '../../lib/state/stars';
+import { starrableOf } from '../../lib/state/stars';
 import { layout, space } from '../../lib/theme';
 import type { TabScreen } from '../../navigation/routes';
 import { ChordActions, LabelControls } from './ChordActions';
 import { ChordPicker } from './ChordPicker';
 import { FilterForm } from './FilterForm';
+import { KeptFingerForm } from './KeptFingerForm';
 import { NameField } from './NameField';
 import { NoVoicing } from './NoVoicing';
 import { useShownChord } from './useShownChord';
@@ -45,24 +37,21 @@ export type ChordDialog = 'pick' | 'filter' | 'grid' | 'fingers' | 'add';
 const onFamily = (family: Family | null): void => narrow({ family });
 
 export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement {
-  const { chord, showGhosts, labelGhosts, capo, labelMode: chosenLabels } = useLookup();
+  const { showGhosts, labelGhosts, labelMode: chosenLabels } = useLookup();
   const labelMode = useData((data) => chosenLabels ?? data.settings.labelMode);
-  const [pitches, maxFret, filters] = [useOpenStrings(), useNeckLength(), useFilters()];
-  const { list, voicing, named, paging, shown } = useShownChord(pitches);
-  const openStrings = useMemo(() => ({ frets: pitches.map(() => 0) }), [pitches]);
+  const { capo, openStrings: pitches } = useGuitar();
+  const board = useShownChord();
+  const { chord, filters, list, voicing, named, paging, shown } = board;
+  const allOpen = useMemo(() => voicingOf(pitches.map(() => 0)), [pitches]);
+  const drawn = chord ? (voicing ?? null) : allOpen;
+  const place = useBoardPlace();
   const dialog = useDialogs<ChordDialog>();
-  const isStarred = useIsStarred(shown && starrableOf(shown));
 
   const name = chord?.display;
   useEffect(() => {
     const timer = name ? setTimeout(() => rememberChord(name), DWELL_MS) : undefined;
     return () => clearTimeout(timer);
   }, [name]);
-
-  function setFingers(fingered: Voicing): void {
-    fingerShown(fingered);
-    if (shown && isStarred) addStar(starrableOf({ ...shown, voicing: fingered }));
-  }
 
   const openMyShapes = useLatest(() => {
     dialog.close();
@@ -90,17 +79,18 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
     <>
       <Layout
         header={header}
-        lead={<NameField named={named} onOpen={dialog.open} />}
+        lead={<NameField {...{ board, drawn }} onOpen={dialog.open} />}
         stage={
           <Fretboard
-            {...{ pitches, maxFret, capo, paging }}
-            shape={chord ? (voicing ?? null) : openStrings}
+            {...{ pitches, capo, paging, place }}
+            maxFret={board.neckLength}
+            shape={drawn}
             chord={named ?? chord}
             tones={chord}
             labelMode={chord ? labelMode : 'notes'}
             ghosts={showGhosts ? (labelGhosts ? 'labelled' : 'plain') : undefined}
             hasLegend={!!chord}
-            onEdit={chord ? editShape : undefined}
+            onEdit={chord ? showFrets : undefined}
             onHold={() => dialog.open('fingers')}
           />
         }
@@ -115,11 +105,15 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
                   onOpen={() => dialog.open('grid')}
                 />
               ) : (
-                <NoVoicing chord={chord} pitches={pitches} />
+                <NoVoicing chord={chord} filters={filters} />
               )}
               <View style={[layout.row, { flexWrap: 'wrap', gap: 2, marginRight: -space.m }]}>
                 <LabelControls labelMode={labelMode} />
-                <StarButton shape={shown && starrableOf(shown)} />
+                <StarButton
+                  shape={shown && starrableOf(shown)}
+                  capo={capo}
+                  onUnstar={() => shown && keepOnBoard(shown)}
+                />
               </View>
             </Frozen>
           ) : (
@@ -146,14 +140,14 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
               <ChordPicker onPicked={dialog.close} onMyShapes={openMyShapes} />
             </ScrollView>,
           ],
-          filter: ['Filter', <FilterForm />],
+          filter: ['Filter', <FilterForm board={board} />],
           grid: [
             name ?? '',
             grid && (
               <>
                 <FamilyGrid
                   {...grid}
-                  limits={{ maxFret, maxStretch: filters.maxStretch }}
+                  limits={filters}
                   family={filters.family}
                   onFamily={onFamily}
                 />
@@ -163,12 +157,7 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
               </>
             ),
           ],
-          fingers: [
-            'Fingers',
-            voicing && (
-              <FingerForm name={named?.display ?? ''} voicing={voicing} onChange={setFingers} />
-            ),
-          ],
+          fingers: ['Fingers', voicing && <KeptFingerForm {...{ named, voicing }} />],
           add: [
             'Add to progression',
             shown && <AddToProgression shown={shown} onDone={dialog.close} />,

@@ -1,25 +1,17 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ChipChoice } from '../../components/controls/Chip';
-import { Legend } from '../../components/fretboard/Legend';
 import { FretRange } from '../../components/controls/FretRange';
 import { StepperRow, SwitchRow } from '../../components/controls/Row';
 import { SectionHeading } from '../../components/text/Text';
+import type { Narrowing } from '../../lib/model/lookup';
 import { RANGES, type Range } from '../../lib/model/ranges';
 import { toneAt } from '../../lib/music';
 import { currentTuning, useData } from '../../lib/state/data';
-import {
-  labelGhosts,
-  narrow,
-  NO_NARROWING,
-  useFilters,
-  useLookup,
-  useNeckLength,
-  type Narrowing,
-} from '../../lib/state/lookup';
+import { labelGhosts, narrow, NO_NARROWING, useLookup } from '../../lib/state/lookup';
 import { changeSettings } from '../../lib/state/settingsActions';
-import { space } from '../../lib/theme';
+import type { OnBoard } from './useShownChord';
 
 /** Every run of three or four adjacent strings, from the top. */
 function stringSets(count: number): Narrowing['strings'][] {
@@ -28,11 +20,11 @@ function stringSets(count: number): Narrowing['strings'][] {
   return [null, ...runs(3), ...runs(4)];
 }
 
-export function FilterForm(): ReactElement {
+export function FilterForm({ board }: { board: OnBoard }): ReactElement {
   const settings = useData((data) => data.settings);
-  const { chord, narrowing, labelGhosts: hasLabels } = useLookup();
-  const neckLength = useNeckLength();
-  const { minFret, maxFret, maxStretch, rootInBass, strings, bass } = useFilters();
+  const { chord, filters, neckLength } = board;
+  const { narrowing, labelGhosts: hasLabels } = useLookup();
+  const { minFret, maxFret, maxStretch, rootInBass, strings, bass } = filters;
   const sets = stringSets(useData(currentTuning).pitches.length);
   // A range that reaches the end of the neck grows with it.
   const setFrets = ({ min, max }: Range): void =>
@@ -84,11 +76,13 @@ export function FilterForm(): ReactElement {
             />
           </>
         )}
-        <SwitchRow
-          label="Root in bass only"
-          value={rootInBass}
-          onChange={(isOn) => narrow({ rootInBass: isOn, bass: null })}
-        />
+        {!chord?.bassTone && (
+          <SwitchRow
+            label="Root in bass only"
+            value={rootInBass}
+            onChange={(isOn) => narrow({ rootInBass: isOn, bass: null })}
+          />
+        )}
         <StepperRow
           label="Maximum stretch"
           detail="Saved, and used by progressions"
@@ -104,9 +98,6 @@ export function FilterForm(): ReactElement {
           onChange={(frets) => changeSettings({ maxFret: frets })}
         />
         <SwitchRow label="Label the ghosts" value={hasLabels} onChange={labelGhosts} />
-        <View style={{ paddingVertical: space.s }}>
-          <Legend />
-        </View>
       </ScrollView>
       <Button
         label="Reset"

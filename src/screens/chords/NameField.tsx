@@ -1,12 +1,16 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Chip } from '../../components/controls/Chip';
 import { Field } from '../../components/controls/Field';
+import { BOX } from '../../components/fretboard/boxDrawing';
+import { ChordBox } from '../../components/fretboard/ChordBox';
 import { FAMILY_NAMES } from '../../components/voicings/FamilyGrid';
-import { toneAt, type ChordSpec } from '../../lib/music';
-import { lookUp, useFilters, useLookup, useNeckLength } from '../../lib/state/lookup';
-import { space } from '../../lib/theme';
+import { toneAt, type ChordSpec, type Voicing } from '../../lib/music';
+import { lookUp, useLookup } from '../../lib/state/lookup';
+import { layout, space } from '../../lib/theme';
 import { dotted } from '../../lib/wording';
+import type { OnBoard } from './useShownChord';
 
 /** "C E G B", then any slash bass. */
 function spellOut({ tones, bassTone }: ChordSpec): string {
@@ -14,10 +18,9 @@ function spellOut({ tones, bassTone }: ChordSpec): string {
 }
 
 /** Each thing that narrows the list, in a word or two. */
-function useNarrowings(): string[] {
-  const { minFret, maxFret, rootInBass, family, strings, bass } = useFilters();
-  const { chord, narrowing } = useLookup();
-  const neckLength = useNeckLength();
+function useNarrowings({ chord, filters, neckLength }: OnBoard): string[] {
+  const { minFret, maxFret, rootInBass, family, strings, bass } = filters;
+  const narrowing = useLookup((lookup) => lookup.narrowing);
   const chosen = narrowing.family;
   return [
     chosen && (family ? FAMILY_NAMES[family] : `${FAMILY_NAMES[chosen]}: none here`),
@@ -47,7 +50,6 @@ const FieldButtons = memo(function FieldButtons({
       )}
       <Button
         label={isNarrowed ? 'Filter on' : 'Filter'}
-        icon="filter"
         variant={isNarrowed ? 'active' : 'plain'}
         onPress={() => onOpen('filter')}
       />
@@ -55,41 +57,57 @@ const FieldButtons = memo(function FieldButtons({
   );
 });
 
-/** The chord's name, over its notes and filters, or what is wrong with it. */
-export function NameField({ named, onOpen }: Opens & { named: ChordSpec | null }): ReactElement {
-  const { text, error, readings, chord } = useLookup();
-  const narrowings = useNarrowings();
+type Props = Opens & { board: OnBoard; /** The shape on the board. */ drawn: Voicing | null };
+
+/** The chord's box and name, over its notes and filters, or what is wrong with it. */
+export function NameField({ board, drawn, onOpen }: Props): ReactElement {
+  const { text, fault, chord, named } = board;
+  const readings = fault?.readings ?? [];
+  const narrowings = useNarrowings(board);
+  const notes = named ? spellOut(named) : chord ? 'No named chord' : 'Type a chord, e.g. Cmaj7';
   return (
-    <Field
-      label="Chord name"
-      placeholder="Chord name"
-      // The root may be typed in either case, and a capital M changes the chord.
-      autoCapitalize="none"
-      selectTextOnFocus
-      variant="chord"
-      fits
-      value={text}
-      onChangeText={lookUp}
-      // The chips spell out what the rest of the message would.
-      error={readings.length > 1 ? error!.split(':')[0] : error}
-      hint={dotted(
-        chord ? (named ? spellOut(named) : 'No named chord') : 'Type a chord, e.g. Cmaj7',
-        ...narrowings,
+    <View style={styles.row}>
+      {/* A small phone has no room for the box beside two readings. */}
+      {readings.length < 2 && (
+        <View testID="chord-box" style={styles.box}>
+          <ChordBox voicing={drawn} blank="No shape" />
+        </View>
       )}
-    >
-      {/* In the buttons' place, so that the board does not move. */}
-      {readings.map((reading) => (
-        <Chip
-          key={reading}
-          label={reading}
-          isOn
-          onPress={() => lookUp(reading)}
-          style={{ marginLeft: space.xs }}
-        />
-      ))}
-      {readings.length === 0 && (
-        <FieldButtons canPick={!!chord} isNarrowed={narrowings.length > 0} onOpen={onOpen} />
-      )}
-    </Field>
+      <View style={layout.fill}>
+        <Field
+          label="Chord name"
+          placeholder="Chord name"
+          // The root may be typed in either case, and a capital M changes the chord.
+          autoCapitalize="none"
+          selectTextOnFocus
+          variant="chord"
+          fits
+          value={text}
+          onChangeText={lookUp}
+          error={fault && !fault.isUnfinished ? fault.message : null}
+          hint={fault?.message ?? dotted(notes, ...narrowings)}
+        >
+          {/* In the buttons' place, so that the board does not move. */}
+          {readings.map((reading) => (
+            <Chip
+              key={reading}
+              label={reading}
+              isOn
+              onPress={() => lookUp(reading)}
+              style={{ marginLeft: space.xs }}
+            />
+          ))}
+          {readings.length === 0 && (
+            <FieldButtons canPick={!!chord} isNarrowed={narrowings.length > 0} onOpen={onOpen} />
+          )}
+        </Field>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', minHeight: BOX.height },
+  // The box has a margin of its own, for its fret number.
+  box: { marginLeft: -space.m, marginRight: space.xs },
+});

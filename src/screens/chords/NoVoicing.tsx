@@ -4,9 +4,15 @@ import { Button } from '../../components/controls/Button';
 import { FAMILY_NAMES } from '../../components/voicings/FamilyGrid';
 import { aboveCapo } from '../../lib/model/capo';
 import { RANGES } from '../../lib/model/ranges';
-import { relaxLimits, toneAt, type ChordSpec, type HandLimits } from '../../lib/music';
+import {
+  relaxLimits,
+  toneAt,
+  type ChordSpec,
+  type Filters,
+  type HandLimits,
+} from '../../lib/music';
 import { useData } from '../../lib/state/data';
-import { narrow, NO_NARROWING, useFilters, useLookup } from '../../lib/state/lookup';
+import { narrow, NO_NARROWING, useGuitar } from '../../lib/state/lookup';
 import { changeSettings } from '../../lib/state/settingsActions';
 
 const LIMITS = { maxFret: RANGES.maxFret.max, maxStretch: RANGES.maxStretch.max };
@@ -18,14 +24,14 @@ function relaxTo(limits: HandLimits): void {
 
 export function NoVoicing({
   chord,
-  pitches,
+  filters,
 }: {
   chord: ChordSpec;
-  pitches: readonly number[];
+  filters: Filters;
 }): ReactElement {
   const neckLength = useData((data) => data.settings.maxFret);
-  const { minFret, maxFret, maxStretch, rootInBass, family, strings, bass } = useFilters();
-  const capo = useLookup((lookup) => lookup.capo);
+  const { minFret, maxFret, maxStretch, rootInBass, family, strings, bass } = filters;
+  const { capo, openStrings: pitches } = useGuitar();
   const relaxed = useMemo(() => {
     const from = aboveCapo({ maxFret: neckLength, maxStretch }, capo);
     const found = relaxLimits(chord, pitches, from, aboveCapo(LIMITS, capo));
@@ -42,7 +48,7 @@ export function NoVoicing({
     family && ` among ${FAMILY_NAMES[family]} shapes`,
     strings && ' on those strings',
     bass !== null && ` over ${toneAt(chord, bass).note}`,
-    rootInBass && chord.bass === null && ' with the root in the bass',
+    rootInBass && ' with the root in the bass',
   ];
   const saved = [
     relaxed.maxFret !== neckLength && `neck length to ${relaxed.maxFret}`,

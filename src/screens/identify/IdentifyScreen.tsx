@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
-import { Fretboard } from '../../components/fretboard/Fretboard';
+import { Fretboard, useBoardPlace } from '../../components/fretboard/Fretboard';
 import { AddToProgression } from '../../components/guitar/AddToProgression';
 import { GuitarChip } from '../../components/guitar/GuitarChip';
 import { Header } from '../../components/layout/Header';
@@ -12,19 +12,21 @@ import { StarButton } from '../../components/controls/StarButton';
 import { strum } from '../../lib/audio/phrases';
 import { playPhrase } from '../../lib/audio/player';
 import { shapeUnderCapo } from '../../lib/model/capo';
+import { myShapes } from '../../lib/model/hand';
 import { RANGES } from '../../lib/model/ranges';
 import {
   identifyShape,
   soundingPitches,
   spelledLike,
   spellTogether,
+  starredVoicing,
   voicingOf,
   withPlainNotes,
   type IdentifyMatch,
 } from '../../lib/music';
-import { currentTuning, useData } from '../../lib/state/data';
+import { useData } from '../../lib/state/data';
 import { clearTapped, tapIn, useIdentify } from '../../lib/state/identify';
-import { lookUpShape, useLookup, useOpenStrings } from '../../lib/state/lookup';
+import { showFrets, useGuitar } from '../../lib/state/lookup';
 import { starrableOf } from '../../lib/state/stars';
 import { layout } from '../../lib/theme';
 import { counted } from '../../lib/wording';
@@ -44,9 +46,9 @@ const isExact = ({ missing, extra }: IdentifyMatch): boolean => missing.length +
 
 export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElement {
   const { labelMode, strumMs, thumb } = useData((data) => data.settings);
-  const tuning = useData(currentTuning);
-  const pitches = useOpenStrings();
-  const capo = useLookup((lookup) => lookup.capo);
+  const stars = useData((data) => data.stars);
+  const { pitches: tuning, openStrings: pitches, capo } = useGuitar();
+  const place = useBoardPlace();
   const { tapped } = useIdentify();
   const frets = useMemo(() => tapped.slice(-pitches.length), [tapped, pitches]);
   const matches = useMemo(() => identifyShape(frets, pitches), [frets, pitches]);
@@ -59,11 +61,12 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
   const best = matches.at(choice.rank - 1);
   const listed = choice.isUnfolded || !matches.some(isExact) ? matches : matches.filter(isExact);
   const spelling = best ? withPlainNotes(matches[0].chord) : null;
-  const voicing = voicingOf(frets, { thumb });
+  const starred = best && starredVoicing(frets, best.chord, myShapes(stars, tuning, capo));
+  const voicing = starred ?? voicingOf(frets, { thumb });
   const shown = best && {
     name: best.display,
     voicing,
-    pitches: tuning.pitches,
+    pitches: tuning,
     capo,
     isChosen: true,
     ownFingers: false,
@@ -71,7 +74,7 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
   const dialog = useDialogs<'add'>();
 
   function openInChords(): void {
-    lookUpShape(best!.chord, frets);
+    showFrets(frets, best!.chord);
     navigation.navigate('Chords');
   }
 
@@ -87,7 +90,7 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
         }
         stage={
           <Fretboard
-            {...{ pitches, capo, labelMode }}
+            {...{ pitches, capo, labelMode, place }}
             maxFret={RANGES.maxFret.max - Math.max(0, capo)}
             shape={voicing}
             chord={best && spelling ? spelledLike(best.chord, spelling) : null}
@@ -112,7 +115,7 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
                 disabled={notes.length === 0}
                 onPress={clearTapped}
               />
-              <StarButton shape={shown && isExact(best) ? starrableOf(shown) : null} />
+              <StarButton shape={shown && isExact(best) ? starrableOf(shown) : null} capo={capo} />
             </View>
             {notes.length < 2 && (
               <Notice

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, IconButton } from '../../components/controls/Button';
@@ -12,15 +12,13 @@ import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
 import { Text } from '../../components/text/Text';
 import { Toast } from '../../components/feedback/Toast';
 import { Touchable } from '../../components/controls/Touchable';
-import { UndoBar } from '../../components/feedback/UndoBar';
 import { useSize } from '../../components/hooks/useSize';
 import { strum } from '../../lib/audio/phrases';
 import { playPhrase } from '../../lib/audio/player';
-import type { Star } from '../../lib/model/schema';
 import { spellTuning } from '../../lib/model/tunings';
 import { formatShape, isSameTuning, soundingPitches } from '../../lib/music';
 import { currentTuning, useData, useSetting } from '../../lib/state/data';
-import { addStar, removeStar } from '../../lib/state/stars';
+import { unstar } from '../../lib/state/stars';
 import { layout, space } from '../../lib/theme';
 import { dotted } from '../../lib/wording';
 import type { RootScreen } from '../../navigation/routes';
@@ -31,7 +29,6 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
   const tuning = useData(currentTuning);
   const strumMs = useSetting('strumMs');
   const [measured, onLayout] = useSize();
-  const [removed, setRemoved] = useState<{ star: Star; slot: number } | null>(null);
   const dialog = useDialogs<'share'>();
   const shown = useMemo(
     () =>
@@ -43,14 +40,6 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
   const others = stars.length - shown.length;
   const columns = Math.floor(((measured?.width ?? 0) - 2 * space.l) / CHORD_BOX.width);
 
-  function remove(star: Star): void {
-    removeStar(star);
-    setRemoved({ star, slot: stars.indexOf(star) });
-  }
-  function putBack(star: Star, slot: number): void {
-    addStar(star, slot);
-    setRemoved(null);
-  }
   const articles = (settings: PaperSettings): string[] => [
     `<h1>My shapes</h1><p>${escaped(`Tuning: ${spellTuning(tuning.pitches)}`)}</p>${shown.map(({ chordName, voicing }) => boxHtml(chordName, '', voicing, settings)).join('')}`,
   ];
@@ -91,7 +80,7 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
                 label={`Unstar ${star.chordName}`}
                 icon="starred"
                 tone="accent"
-                onPress={() => remove(star)}
+                onPress={() => unstar(star)}
               />
             </View>
           )}
@@ -101,13 +90,6 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
         />
       )}
       <Toast />
-      {removed && (
-        <UndoBar
-          message={`Unstarred ${removed.star.chordName}`}
-          undoLabel={`Undo unstarring ${removed.star.chordName}`}
-          onUndo={() => putBack(removed.star, removed.slot)}
-        />
-      )}
       <Footer>
         <Button
           label="Print or share"

@@ -8,7 +8,14 @@ import { tokenize } from './tokenize';
 
 export type ParseResult =
   | { ok: true; chord: ChordSpec }
-  | { ok: false; error: string; /** What an ambiguous name may mean. */ readings?: string[] };
+  | {
+      ok: false;
+      error: string;
+      /** The names that an ambiguous one may mean. */
+      readings?: string[];
+      /** The error without those names, for a screen that offers them as buttons. */
+      summary?: string;
+    };
 
 const MAX_NAME_LENGTH = 16;
 /** Leaves room for "sharp" and "flat" as words, which count as one character. */
@@ -58,12 +65,10 @@ function parseWord(word: string): ParseResult {
   const readings = readingsOf(asNote(root), plainQuality).map(
     (reading) => reading + (bass?.[0] ?? ''),
   );
-  if (readings.length > 0)
-    return {
-      ok: false,
-      error: `${name} has two meanings: type ${readings.join(' or ')}`,
-      readings,
-    };
+  if (readings.length > 0) {
+    const summary = `${name} has two meanings`;
+    return { ok: false, error: `${summary}: type ${readings.join(' or ')}`, readings, summary };
+  }
   const tokens = tokenize(plainQuality);
   if (!tokens) return fail(`Unknown quality '${typedQuality}'`);
   const quality = readQuality(tokens);

@@ -24,7 +24,7 @@ export function bestVoicings(
   return [...mine, ...found.filter(isNew)].slice(0, count);
 }
 
-/** A triad or a seventh chord gets its best shape over each of its tones, however dear that is. */
+/** A triad or a seventh chord gets its best shape over each of its tones, however badly that scores. */
 function withEveryInversion(
   voicings: Voicing[],
   chord: ChordSpec,
@@ -46,7 +46,7 @@ function withEveryInversion(
     .flatMap(({ pitchClass: bass }) => searchIdeas(1, chord, pitches, { ...query, bass }))
     .sort((one, other) => one.score - other.score);
   const last = voicings.at(-1)!.score;
-  // One that was only moved down the list still comes after it.
+  // These go at the end, so their scores are raised to keep the list in order of score.
   const placed = missing.map((voicing) => ({ ...voicing, score: Math.max(last, voicing.score) }));
   return [...voicings.slice(0, MAX_VOICINGS - missing.length), ...placed];
 }

@@ -1,8 +1,8 @@
 import { bassOf, soundsChord } from '../names/chord';
 import { chordKey } from '../names/print';
 import { pitchClass } from '../notes';
-import { bassString, slid, soundingPitches, spanOf } from '../shapes';
-import type { ChordSpec, Filters, MyShape, Voicing } from '../types';
+import { bassString, isSameShape, slid, soundingPitches, spanOf } from '../shapes';
+import type { ChordSpec, Filters, Frets, MyShape, Voicing } from '../types';
 import { isInFamily } from './families';
 import { queryOf } from './query';
 import { searchIdeas } from './search';
@@ -31,8 +31,8 @@ function ofQuality(mine: readonly MyShape[], chord: ChordSpec): MyShape[] {
   return indexes.get(mine)!.get(qualityKey(chord)) ?? [];
 }
 
-/** Whether a shape that no search found is the chord, and is within the filters. */
-function fitsFilters(
+/** Whether a shape sounds the chord and is within the filters, without a search. */
+export function fitsFilters(
   voicing: Voicing,
   chord: ChordSpec,
   pitches: readonly number[],
@@ -63,9 +63,18 @@ export const starredFor = (chord: ChordSpec, mine: readonly MyShape[], lowered =
     shape.chord.root === pitchClass(chord.root - lowered) ? shape.voicing : [],
   );
 
+/** These frets with the fingers of their star, if they are starred for this chord. */
+export const starredVoicing = (
+  frets: Frets,
+  chord: ChordSpec,
+  mine: readonly MyShape[],
+): Voicing | undefined =>
+  starredFor(chord, mine).find((starred) => isSameShape(starred.frets, frets));
+
 /**
- * The player's shapes for a chord that fit the filters: its own, or else a movable one of another
- * root, slid to where the usual shape is, if that is movable and has its bass on the same string.
+ * The chord's starred shapes that fit the filters. If it has no star, one from another root is slid
+ * to where its usual shape is: Bb `x1333x` gives B `x2444x`. Both must have no open string, and
+ * their bass on the same string.
  */
 export function myVoicings(
   chord: ChordSpec,
