@@ -92,3 +92,15 @@ test('turning keeps the shape in view', async ({ app, page }) => {
     await expect.poll(app.dotLabels).toHaveLength(6);
   }
 });
+
+test('a near name cannot be added to a song, as the frets are not that chord', async ({ app }) => {
+  await app.tab('Identify');
+  await app.tapShape('x-0-2-2-1-0');
+  await expect(app.button('Add to progression')).toBeEnabled();
+  await app.starting('Show \\d near names').tap();
+  await app
+    .option(/missing G/)
+    .first()
+    .tap();
+  await expect(app.button('Add to progression')).toBeDisabled();
+});

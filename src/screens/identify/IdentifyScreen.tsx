@@ -63,14 +63,16 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
   const spelling = best ? withPlainNotes(matches[0].chord) : null;
   const starred = best && starredVoicing(frets, best.chord, myShapes(stars, tuning, capo));
   const voicing = starred ?? voicingOf(frets, { thumb });
-  const shown = best && {
-    name: best.display,
-    voicing,
-    pitches: tuning,
-    capo,
-    isChosen: true,
-    ownFingers: false,
-  };
+  // A near name is not what the frets sound, so it cannot be starred or added.
+  const shown = !!best &&
+    isExact(best) && {
+      name: best.display,
+      voicing,
+      pitches: tuning,
+      capo,
+      isChosen: true,
+      ownFingers: false,
+    };
   const dialog = useDialogs<'add'>();
 
   function openInChords(): void {
@@ -115,7 +117,7 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
                 disabled={notes.length === 0}
                 onPress={clearTapped}
               />
-              <StarButton shape={shown && isExact(best) ? starrableOf(shown) : null} capo={capo} />
+              <StarButton shape={shown ? starrableOf(shown) : null} capo={capo} />
             </View>
             {notes.length < 2 && (
               <Notice
@@ -177,7 +179,7 @@ export function IdentifyScreen({ navigation }: TabScreen<'Identify'>): ReactElem
         dialogs={{
           add: [
             'Add to progression',
-            shown && <AddToProgression shown={shown} onDone={dialog.close} />,
+            shown ? <AddToProgression shown={shown} onDone={dialog.close} /> : null,
           ],
         }}
       />
