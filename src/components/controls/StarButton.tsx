@@ -4,7 +4,7 @@ import { Button, IconButton } from './Button';
 
 type Props = {
   shape: Starrable | null;
-  capo?: number;
+  capo: number;
   hasLabel?: boolean;
   onUnstar?: () => void;
 };

@@ -43,14 +43,14 @@ export function removeStar(shape: Starrable): void {
 }
 
 /** Stars a shape, and says whether it will be the chord's first. */
-export function star(shape: Starrable, capo = 0): void {
+export function star(shape: Starrable, capo: number): void {
   const { chordName, voicing, pitches } = shape;
   addStar(shape);
   const limits = filtersFor({ pitches, capo }, handOf(useData.getState()));
   const chord = chordOf(chordName);
   showToast(
     chord && fitsFilters(voicing, chord, pitches, { ...DEFAULT_FILTERS, ...limits })
-      ? `In My shapes: it now leads for ${transposeNames([chordName], capo)[0]}`
+      ? 'In My shapes: it now leads for this chord'
       : 'In My shapes. It does not lead, as it is beyond your neck length or stretch',
   );
 }

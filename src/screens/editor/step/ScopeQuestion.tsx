@@ -4,8 +4,7 @@ import { setScope, type Scope } from '../../../lib/model/progression/pins';
 import { isMisnamed } from '../../../lib/model/progression/steps';
 import type { Progression, Step } from '../../../lib/model/schema';
 import { editSong } from '../../../lib/state/songEdits';
-import { addStar } from '../../../lib/state/stars';
-import { showToast } from '../../../lib/state/toast';
+import { star } from '../../../lib/state/stars';
 import type { ShapeChoice } from './useShapeChoice';
 
 type Props = { song: Progression; step: Step; choice: ShapeChoice };
@@ -16,9 +15,8 @@ export function ScopeQuestion({ song, step, choice: { question, ask } }: Props):
     editSong(song.id, setScope(step.id, scope));
     ask(scope === 'everywhere' && !isMisnamed(step, song.pitches) ? 'star' : null);
   }
-  function star(): void {
-    addStar({ chordName: step.chordName!, voicing: step.voicing!, pitches: song.pitches });
-    showToast(`In My shapes: it now leads for ${step.chordName}`);
+  function starEverywhere(): void {
+    star({ chordName: step.chordName!, voicing: step.voicing!, pitches: song.pitches }, song.capo);
     ask(null);
   }
   return question === 'scope' ? (
@@ -33,7 +31,13 @@ export function ScopeQuestion({ song, step, choice: { question, ask } }: Props):
     </>
   ) : (
     <>
-      <Button label="In all my songs" icon="star" variant="active" isTight onPress={star} />
+      <Button
+        label="In all my songs"
+        icon="star"
+        variant="active"
+        isTight
+        onPress={starEverywhere}
+      />
       <Button label="Just this one" isTight onPress={() => ask(null)} />
     </>
   );

@@ -105,6 +105,7 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
           />
           <StarButton
             hasLabel
+            capo={song.capo}
             shape={isMisnamed(step, pitches) ? null : { chordName, voicing, pitches }}
           />
         </View>
