@@ -15,7 +15,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { useSize } from '../../components/hooks/useSize';
 import { strum } from '../../lib/audio/phrases';
 import { playPhrase } from '../../lib/audio/player';
-import { spellTuning } from '../../lib/model/tunings';
+import { allTunings, spellTuning } from '../../lib/model/tunings';
 import { formatShape, isSameTuning, soundingPitches } from '../../lib/music';
 import { currentTuning, useData, useSetting } from '../../lib/state/data';
 import { unstar } from '../../lib/state/stars';
@@ -23,9 +23,9 @@ import { layout, space } from '../../lib/theme';
 import { dotted } from '../../lib/wording';
 import type { RootScreen } from '../../navigation/routes';
 
-/** The starred shapes of the tuning in use, in order of their names. */
+/** The starred shapes of the tuning in use, in order of their names, then those whose tuning is gone. */
 export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactElement {
-  const stars = useData((data) => data.stars);
+  const { stars, tunings } = useData();
   const tuning = useData(currentTuning);
   const strumMs = useSetting('strumMs');
   const [measured, onLayout] = useSize();
@@ -37,7 +37,12 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
         .sort((one, other) => one.chordName.localeCompare(other.chordName)),
     [stars, tuning],
   );
-  const others = stars.length - shown.length;
+  // No tuning can be chosen to reach these, so they are listed under every one.
+  const stranded = stars.filter(
+    (star) => !allTunings(tunings).some(({ pitches }) => isSameTuning(pitches, star.pitches)),
+  );
+  const listed = [...shown, ...stranded];
+  const others = stars.length - listed.length;
   const columns = Math.floor(((measured?.width ?? 0) - 2 * space.l) / CHORD_BOX.width);
 
   const articles = (settings: PaperSettings): string[] => [
@@ -50,11 +55,11 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
       <Text variant="caption" tone="muted" style={styles.inset}>
         {dotted(
           tuning.name,
-          shown.length > 0 && 'tap one to hear it',
+          listed.length > 0 && 'tap one to hear it',
           others > 0 && `${others} more in other tunings`,
         )}
       </Text>
-      {shown.length === 0 || columns < 1 ? (
+      {listed.length === 0 || columns < 1 ? (
         <Notice
           title="No shapes yet"
           detail="Star one in Chords, in a song or in Identify, and it leads from then on."
@@ -62,7 +67,7 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
       ) : (
         <FlatList
           key={columns}
-          data={shown}
+          data={listed}
           numColumns={columns}
           renderItem={({ item: star }) => (
             <View style={[styles.star, { width: `${100 / columns}%` }]}>
@@ -76,6 +81,11 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
               >
                 <ChordBox name={star.chordName} voicing={star.voicing} />
               </Touchable>
+              {stranded.includes(star) && (
+                <Text variant="caption" tone="muted" style={{ textAlign: 'center' }}>
+                  {`Old tuning\n${spellTuning(star.pitches)}`}
+                </Text>
+              )}
               <IconButton
                 label={`Unstar ${star.chordName}`}
                 icon="starred"
