@@ -83,7 +83,7 @@ export function BoardFrame({
 }
 
 const styles = StyleSheet.create({
-  // It grows ahead of its neighbours, which get what is left once it is at its largest.
+  // The board takes spare height first. Its neighbours grow only once it is at its largest.
   frame: { flexGrow: 1000, marginHorizontal: -space.l },
   drawing: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
   unseen: { opacity: 0 },

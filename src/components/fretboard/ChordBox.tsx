@@ -21,7 +21,7 @@ type Props = {
   /** Left out where the name stands beside the box. */
   name?: string;
   tone?: Role;
-  /** The name is only a remark, as when every box is the same chord. */
+  /** Draws the name as a small caption, for a grid in which every box is the same chord. */
   isNote?: boolean;
   voicing: Voicing | null;
   blank?: string;

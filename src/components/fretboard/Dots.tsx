@@ -117,7 +117,7 @@ export function Dots({
   );
 }
 
-/** Where the fingers go next. A ring shows round a dot that stays. */
+/** Outlines of the next shape. Where a finger does not move, the outline surrounds its dot. */
 export function ComingDots({ geometry, radius, shape }: Sized & { shape: Drawn }): ReactElement {
   const color = useColors();
   const places = shape.frets.flatMap((fret, string) =>

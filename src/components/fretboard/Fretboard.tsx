@@ -31,7 +31,7 @@ export const useBoardPlace = (): PlaceState => useState<Place>();
 type Props = {
   pitches: readonly number[];
   maxFret: number;
-  /** Frets count from it. */
+  /** The shape's frets count from the capo. */
   capo: number;
   /** Null draws no marks. */
   shape: Drawn | null;
@@ -45,7 +45,7 @@ type Props = {
   ghosts?: 'plain' | 'labelled';
   /** Explains the marks under the board. */
   hasLegend?: boolean;
-  /** From `useBoardPlace` in the screen, to outlast a turn, which remounts the board. */
+  /** Where the board is scrolled to. The screen holds it, because turning the phone remounts the board. */
   place?: PlaceState;
   /** Hides the strip if it would leave the strings less than a thumb apart. */
   stripYields?: boolean;
@@ -75,7 +75,7 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
     held &&
     !coming &&
     (!props.paging || isSameShape(held.frets, frets)) &&
-    // A turn changes how many frets fit, and could leave the shape outside them.
+    // Turning the phone changes how many frets fit, and could leave the shape outside them.
     (held.minFrets === minFrets || !frets.some(Boolean));
   const { firstFret, fretCount } = isHeld
     ? { firstFret: windowAround(held.centre, minFrets, lastFret), fretCount: minFrets }

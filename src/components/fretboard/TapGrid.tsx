@@ -13,9 +13,9 @@ const ACTIONS = [{ name: 'finger', label: 'Set its finger' }];
 type Props = {
   geometry: Geometry;
   pitches: readonly number[];
-  /** Leaves out the places that are not its tones. */
+  /** With a chord, only places that sound one of its tones can be tapped. */
   only: ChordSpec | null;
-  /** The dots, which can be tapped even where they are no tone of it, and held. */
+  /** The shape's dots. These can always be tapped or held, even if they are outside the chord. */
   frets?: Frets;
   onPress: (string: number, fret: number) => void;
   onHold?: () => void;
@@ -36,7 +36,7 @@ export const TapGrid = memo(function TapGrid({
     isHolding.current = true;
     onHold?.();
   }
-  // A browser may take the finger's lifting for a tap on what has opened under it.
+  // After a hold, a browser can treat lifting the finger as a tap on the dialog that just opened.
   function endHold(): void {
     if (isHolding.current) raiseShield('screen');
     isHolding.current = false;

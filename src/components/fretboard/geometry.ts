@@ -12,7 +12,7 @@ export type NeckLayout = {
 };
 
 export type Geometry = NeckLayout & {
-  /** Of the wood. Fret numbers go below it. */
+  /** The height of the wood. Fret numbers go below it. */
   height: number;
   fretWidth: number;
   /** The sign of a step along x from the nut toward the bridge. */

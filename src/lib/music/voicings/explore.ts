@@ -7,10 +7,10 @@ import { fretsAllowed, ON_BASE, positionAt, requiredMask, type Position } from '
 import { createScorer, handIndex, WIDEST_GAP, type Found } from './score';
 import type { Query } from './query';
 
-/** Takes a shape, and returns the cost from which no other can be of use. That only ever falls. */
+/** Takes a shape that was found. Returns the ceiling: shapes that cost this much are no longer wanted. */
 export type OnFound = (shape: Found) => number;
 
-/** Walks the neck once, a position and a string at a time, and leaves each branch that reaches the ceiling. */
+/** Builds shapes string by string at each position, and drops one as soon as its cost reaches the ceiling. */
 export function explore(
   chord: ChordSpec,
   pitches: readonly number[],
@@ -50,7 +50,7 @@ export function explore(
 
   // `mask` holds the pitch classes so far, and `bassPlace` is eight times the lowest pitch plus its
   // string. `spent` is the cost of the voices alone, and `handCost` the least that the hand will add.
-  // Calls are dear without a JIT, so each branch is tested before it is entered.
+  // Calls are slow without a JIT, so each branch is tested before it is entered.
   function visit(
     string: number,
     muteNode: number,
@@ -65,11 +65,11 @@ export function explore(
     const next = string + 1;
     const isLast = string === last;
     const lacking = wanted & ~mask;
-    // The strings above this one cannot supply these, nor more tones than there are of them.
+    // This string must supply a missing tone if no higher string can, or if too few strings are left.
     const neededNow = lacking & ~position.reach[next];
     const isTight = MASK_SIZE[lacking & 0xfff] > last - string;
     const bass = bassPlace >> 3;
-    // A later string may yet sound lower, and be a better bass, but then the voices cross.
+    // A later string could still sound below this bass, so count no more than that crossing would cost.
     let bassCost = mask === 0 ? 0 : bassCosts[bass % 12];
     if (bassCost > crossingCost && bass > position.lowest[next]) bassCost = crossingCost;
     const soundNode = 2 * muteNode;

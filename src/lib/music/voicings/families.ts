@@ -31,7 +31,7 @@ function shellOf({ tones, root, required }: ChordSpec): number {
   return pitchMask(required, root) & ~shell ? 0 : shell;
 }
 
-/** Raised an octave, the bass lands just above voice `over` of a chord in close order. */
+/** A drop voicing: raise its bass an octave, to just above voice `over`, and all four notes fit in an octave. */
 const dropped = (over: number): Rule => ({
   voices: 4,
   suits: (chord) =>

@@ -7,7 +7,7 @@ import { queryOf, type Query } from './query';
 import { searchAll, searchIdeas } from './search';
 import { MAX_VOICINGS } from './shortlist';
 
-/** The best few voicings, best first, without the search for the rest. The player's own lead. */
+/** The best few voicings, best first, without the search for the rest. Starred shapes come first. */
 export function bestVoicings(
   count: number,
   chord: ChordSpec,

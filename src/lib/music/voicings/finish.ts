@@ -30,7 +30,7 @@ export function fingeringCost(
   return isLittleWithOpen ? cost + weight.littleFingerWithOpen : cost;
 }
 
-/** More than the forms of a few hundred chords. */
+/** The size of the cache, which is enough for a few hundred chords. */
 const MAX_REMEMBERED = 30_000;
 const known: Map<number, CostedFingering | null>[] = [];
 

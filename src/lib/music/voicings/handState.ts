@@ -9,9 +9,9 @@ import { WEIGHT } from './weights';
 export type HandState = {
   /** The span and any open string, to be added to a position's `handIndex`. */
   reach: number;
-  /** The least that fingering it can cost, however it goes on. NEVER if it has run out of fingers. */
+  /** The lowest fingering cost, whatever the other strings play. NEVER if it needs too many fingers. */
   leastCost: number;
-  /** The state after each code of a form, as far as they have been asked for. */
+  /** The state after one more string, by that string's code. Each is worked out when first needed. */
   next: (HandState | undefined)[];
   tally: Tally;
 };
@@ -21,7 +21,7 @@ type Tally = {
   span: number;
   hasOpen: boolean;
   notes: number;
-  /** The fingers needed if only the index bars, and if any may. */
+  /** Fingers needed: `tips` if only the index may make a barre, `fingers` if any finger may. */
   tips: number;
   fingers: number;
   /** A bit for each code whose finger could still lie flat across to the next string. */

@@ -50,7 +50,7 @@ function muteCost(
   return cost + (sounding < 4 ? weight.fewerThanFourStrings : 0);
 }
 
-/** Keeps the shapes that every guitarist knows first on seven strings. No data has seven to fit to. */
+/** Keeps the usual six-string shapes first on seven strings. Set by hand, as there is no seven-string data. */
 const SEVENTH_STRING = 35;
 
 const trees = new WeakMap<Weights, Record<string, number[]>>();

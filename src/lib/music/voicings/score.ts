@@ -5,7 +5,7 @@ import type { ChordSpec, Frets } from '../types';
 import { muteTreeFor, type StringRules } from './mutes';
 import { WEIGHT, type Weights } from './weights';
 
-/** Each string that could ring open in an altered tuning, and does not. The data is all in Standard. */
+/** The cost of each string that could ring open in an altered tuning, but does not. Set by hand, not fitted. */
 const LOST_DRONE = 6;
 
 /** A legal set of notes. `bass` is its lowest pitch. */
@@ -13,7 +13,7 @@ export type Found = {
   form: number;
   baseFret: number;
   bass: number;
-  /** Without its fingering, and the least that it can be with one. */
+  /** `cost` leaves out the fingering. `least` adds the lowest cost that a fingering could have. */
   cost: number;
   least: number;
 };
@@ -26,12 +26,12 @@ export type Scorer = HandTables & {
   bassCosts: number[];
   doublingCosts: number[];
   secondVoiceCosts: number[];
-  /** What only the whole shape shows. `mask` holds its pitch classes, and `hand` is its `handIndex`. */
+  /** The costs that need the finished shape. `mask` holds its pitch classes, and `hand` is its `handIndex`. */
   wholeCost: (form: number, mask: number, hand: number, bassFret: number) => number;
 };
 
 type HandTables = {
-  /** At `handIndex`. */
+  /** Indexed by `handIndex`. */
   handCosts: number[];
   /** By the semitones from the note below, plus `WIDEST_GAP`: for the second voice, and for later ones. */
   gapCosts: [number[], number[]];
@@ -115,7 +115,7 @@ export function createScorer(
     if (!(mask & (1 << root))) cost += weight.missingRoot;
     for (let at = 0; at < drones.length; at++) {
       const upToDrone = form >> (4 * (pitches.length - 1 - drones[at]));
-      // The bass note has a better use for its string.
+      // A string that is needed for the bass note does not count as a lost open string.
       if ((upToDrone & 15) === MUTED || ((upToDrone & 15) !== OPEN && upToDrone > 15))
         cost += LOST_DRONE;
     }
@@ -126,7 +126,7 @@ export function createScorer(
 
   function bassCost(note: number): number {
     if (chord.bass !== null || note === root) return 0;
-    // Leaving a drone in the bass is no excuse for an inversion.
+    // An inversion costs extra, or it would win just by leaving a low string open.
     return (
       (note === (root + 7) % 12 ? weight.fifthInBass : weight.otherInversion) +
       (hasDrones ? 2 * LOST_DRONE : 0)

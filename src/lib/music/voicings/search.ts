@@ -26,7 +26,7 @@ export function searchIdeas(
   return searchWithin(USUAL_ROOM[pitches.length] ?? Infinity);
 }
 
-/** The best shapes that fit the query and pass the test, with those that only leave strings out. */
+/** The best shapes that fit the query and pass the test, even those that only mute strings of another. */
 export function searchAll(
   count: number,
   chord: ChordSpec,

@@ -6,9 +6,9 @@ import { NEVER } from './mutes';
 import type { Found } from './score';
 
 export const MAX_VOICINGS = 60;
-/** A list ends with the last shape that costs less than this over its first. */
+/** A shape is listed only if it costs less than the best shape plus this. */
 const GOOD_MARGIN = 83;
-/** For a shape that is an earlier one without its bass. It is a new inversion, but less of a new idea. */
+/** The extra cost of a shape that is an earlier one with its bass muted, as `xx5353` is to `x35353`. */
 const FRAGMENT_COST = 20;
 /** How many shapes a list may repeat with the string after the bass muted. */
 const MAX_BASS_SKIPS = 2;
