@@ -213,6 +213,16 @@ test("the browser's own Print does not give the last document", async ({ app, pa
   await expect(app.button('Song menu')).toBeVisible();
 });
 
+test('a double tap on Print leaves the page for a phone to read', async ({ app, page }) => {
+  await app.pasteSong('Title: Song\nG C');
+  await page.evaluate(() => (window.print = () => {}));
+  await app.inMenu('Print or share');
+  await app.doubleTap(app.button('Print or save as PDF'));
+  await expect(page.locator('#printed')).toHaveCount(1);
+  await app.closeSheet();
+  await expect(page.locator('#printed')).toHaveCount(0);
+});
+
 test('the stand asks for the wake lock again when the page comes back', async ({ app, page }) => {
   await app.pasteSong('Title: Song\nG C');
   await page.evaluate(() => {

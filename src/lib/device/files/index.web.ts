@@ -1,9 +1,23 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { useShield } from '../../state/shield';
 import { pageRule, pickedText, type PickedText, type Printable } from './shared';
 
 const PAGE_ID = 'printed';
 /** Long enough for a browser to ask where a download should go. */
 const LINK_MS = 60_000;
+
+/** A phone goes on reading the page after `afterprint`, so it stays until the player is back in the app. */
+function removeOnReturn(page: HTMLElement): void {
+  const listening = new AbortController();
+  function remove({ type }: Event): void {
+    // The second half of a double tap on Print comes before the phone has read the page.
+    if (type === 'click' && useShield.getState().over) return;
+    page.remove();
+    listening.abort();
+  }
+  for (const action of ['click', 'keydown', 'popstate'])
+    addEventListener(action, remove, { capture: true, signal: listening.signal });
+}
 
 /**
  * expo-print would print the app itself, and so would a frame in Chrome on a phone. So the page
@@ -15,9 +29,7 @@ export async function print({ html, paper, title }: Printable): Promise<void> {
   page.attachShadow({ mode: 'open' }).innerHTML = html;
   page.innerHTML = `<style>${pageRule(paper)}</style>`;
   document.body.append(page);
-  // A phone goes on reading the page after `afterprint`, so it stays until the player is back in the app.
-  for (const action of ['click', 'keydown', 'popstate'])
-    addEventListener(action, () => page.remove(), { capture: true, once: true });
+  removeOnReturn(page);
   // A PDF is named after the document.
   const appTitle = document.title;
   addEventListener('afterprint', () => (document.title = appTitle), { once: true });
