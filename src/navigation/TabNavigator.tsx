@@ -50,8 +50,8 @@ export function TabNavigator(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { posture, isShort } = usePosture();
 
-  // On its side a phone has width to spare, and a small one gives the editor all of its height,
-  // as any gives the stand.
+  // The stand hides the tabs, and so does the editor on a short screen, to gain height.
+  // On its side a phone has width to spare, so the tabs become a rail.
   function placeBar(route: RouteProp<TabRoutes>): BottomTabNavigationOptions {
     const sceneStyle = { paddingBottom: bottom };
     const screen = getFocusedRouteNameFromRoute(route);

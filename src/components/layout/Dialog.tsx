@@ -69,7 +69,7 @@ function ShownDialog({ title, visible, onClose, onHidden, children }: Props): Re
             },
           ]}
         >
-          {/* As it slides away it shows what it did, and not what its own action made of that. */}
+          {/* Frozen while it slides away, or its own action would change the text in mid-air. */}
           <Frozen isFrozen={!visible}>
             <View style={styles.header}>
               <Text

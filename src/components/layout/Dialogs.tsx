@@ -30,7 +30,7 @@ type Props<Name extends string> = {
   dialogs: Record<Name, [title: string, content: ReactNode]>;
 };
 
-/** A screen's dialogs, as one. So one can lead to another, which iOS refuses while a dialog is closing. */
+/** A screen's dialogs share one modal, because iOS cannot open a second while the first is closing. */
 export function Dialogs<Name extends string>({
   state: { name, isOpen, close, onHidden },
   dialogs,

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 
-/** While it `isFrozen` it goes on showing what it did, and costs nothing to draw. */
+/** While `isFrozen`, it keeps showing its last children and does not redraw. */
 export const Frozen = memo(
   function Frozen({ children }: { isFrozen: boolean; children: ReactNode }): ReactNode {
     return children;

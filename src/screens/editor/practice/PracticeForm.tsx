@@ -100,7 +100,7 @@ function LoopChoice({ song, position }: { song: Progression; position: number })
 
 type Props = {
   song: Progression;
-  /** The step that a new loop is round. */ position: number;
+  /** The step whose section or change a new loop repeats. */ position: number;
   onDone: () => void;
 };
 

@@ -9,7 +9,7 @@ import { showToast } from '../../../lib/state/toast';
 const TYPE = 'application/json';
 const FAILURE = "Couldn't make the backup";
 
-/** A file that lacks anything is handed over only at a second press, after saying what it lacks. */
+/** If some data cannot be read, the first press says what the file lacks, and the second saves it. */
 export function BackupButtons({ label }: { label: string }): ReactElement {
   const [warning, setWarning] = useState<string | null>(null);
   const [isRefused, setIsRefused] = useState(false);

@@ -101,7 +101,7 @@ export function YourData(): ReactElement {
         {found && typeof found === 'object' ? (
           !isWorking && <RestoreForm {...found} onRestore={add} />
         ) : (
-          // Hidden and not removed, so that the backup's buttons keep what they have to say.
+          // Hidden and not removed, so that the backup's buttons keep their warning.
           <ScrollView style={isWorking && layout.hidden} contentContainerStyle={layout.stack}>
             {forms[job]}
           </ScrollView>
