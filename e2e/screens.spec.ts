@@ -111,3 +111,16 @@ test.describe('on its side, where Close lies over the edge of Voicing', () => {
       await expect(app.option('Chart')).toBeChecked();
     });
 });
+
+test('a dialog takes a tap away from the press that opened it, while the shield is still up', async ({
+  app,
+}) => {
+  // The shield would otherwise drop before a slow machine could tap.
+  await app.page.evaluate(() => {
+    const wait = window.setTimeout;
+    window.setTimeout = (act, ms, ...rest) => wait(act, ms === 450 ? 60_000 : ms, ...rest);
+  });
+  await app.guitar().tap();
+  await app.button('Close').tap({ timeout: 5000 });
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
+});

@@ -20,5 +20,5 @@ export function Shield(): ReactElement | null {
 
 const styles = StyleSheet.create({
   // On Android, gesture-handler reaches through a view that has no background.
-  shield: { position: 'absolute', backgroundColor: '#00000001' },
+  shield: { position: 'absolute', backgroundColor: '#00000001', userSelect: 'none' },
 });

@@ -3,10 +3,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useShield } from '../../lib/state/shield';
+import { isShielded } from '../../lib/state/shield';
 import { hideToast } from '../../lib/state/toast';
 import { MAX_CONTROL_TEXT_SCALE, size, space, themedStyles } from '../../lib/theme';
 import { IconButton } from '../controls/Button';
+import { Shield } from '../controls/Shield';
 import { Frozen } from './Frozen';
 import { Text } from '../text/Text';
 import { Toast } from '../feedback/Toast';
@@ -26,8 +27,6 @@ function ShownDialog({ title, visible, onClose, onHidden, children }: Props): Re
   const { bottom } = useSafeAreaInsets();
   const window = useWindowDimensions();
   const isCramped = window.height < ROOMY_HEIGHT;
-  // A modal lies above the app's shield, so the whole dialog waits for that to drop.
-  const takesTaps = useShield(({ over }) => !over) && visible;
   return (
     <Modal
       isVisible={visible}
@@ -40,7 +39,9 @@ function ShownDialog({ title, visible, onClose, onHidden, children }: Props): Re
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={() => takesTaps && onClose()}
+          onPress={({ nativeEvent: { pageX: x, pageY: y } }) =>
+            visible && !isShielded({ x, y }) && onClose()
+          }
           style={styles.backdrop}
         />
       }
@@ -65,7 +66,7 @@ function ShownDialog({ title, visible, onClose, onHidden, children }: Props): Re
             isCramped && styles.tall,
             {
               paddingBottom: bottom + (isCramped ? space.s : space.l),
-              pointerEvents: takesTaps ? 'auto' : 'none',
+              pointerEvents: visible ? 'auto' : 'none',
             },
           ]}
         >
@@ -89,6 +90,8 @@ function ShownDialog({ title, visible, onClose, onHidden, children }: Props): Re
           <Frozen isFrozen={!visible}>{children}</Frozen>
         </View>
       </KeyboardAvoidingView>
+      {/* A modal lies above the app's shield, so it draws its own. */}
+      <Shield />
     </Modal>
   );
 }
