@@ -77,7 +77,7 @@ test.each([
     [/^Practice/],
     [/^More for/, 'Fingers'],
     [/^Show all/],
-    ...['Print or share', /^Style/, 'Simplify'].map((item) => ['Song menu', item]),
+    ...['Sections', 'Print or share', /^Style/, 'Simplify'].map((item) => ['Song menu', item]),
   ]) {
     for (const name of taps) {
       await press(name);
@@ -182,6 +182,26 @@ test('a screen reader can move and remove cards, and delete a progression', asyn
   await press('Back');
   await perform(screen.getByText('Untitled'), 'delete');
   expect(screen.getByText('No progressions yet')).toBeOnTheScreen();
+});
+
+test('a screen reader can move sections, as far as the ends', async () => {
+  const passes = () => screen.getAllByTestId('pass');
+  await launch();
+  await press(/^Progressions/);
+  await press('Create');
+  fireEvent.changeText(screen.getByLabelText('Chords to add'), '[Verse]\nC G\n[Chorus]\nF Am');
+  for (const name of ['Add 4 chords', 'Song menu', 'Sections']) await press(name);
+  for (const [at, actionName] of [
+    [1, 'later'],
+    [1, 'earlier'],
+    [0, 'earlier'],
+  ]) {
+    fireEvent(passes()[at], 'accessibilityAction', { nativeEvent: { actionName } });
+    await wait();
+  }
+  expect(passes()[0]).toBeChecked();
+  expect(passes()[0]).toHaveTextContent(/Chorus/);
+  expect(passes()[1]).toHaveTextContent(/Verse/);
 });
 
 test('backgrounding the app ends playback and the wake lock', async () => {
@@ -326,7 +346,7 @@ test('a screen that fails to draw offers a way back, and the data is left alone'
   const stored = disk.dump();
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
   const [song] = Object.values(useData.getState().opened);
-  act(() => useData.setState({ opened: { [song.id]: { ...song, steps: null } } }));
+  act(() => useData.setState({ opened: { [song.id]: { ...song, order: null } } }));
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   quiet.mockRestore();
   await press('Back to the start');

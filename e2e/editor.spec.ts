@@ -104,7 +104,7 @@ test('a bad name or a 1,001st chord is refused, and the text is kept', async ({ 
   await app.tap('Add chords');
   for (const [name, message] of [
     ['Xm7', "Unknown root 'X': use A to G"],
-    ['D', 'A progression can have at most 1000 chords'],
+    ['D', 'A progression can have at most 1000 chords, counting repeats'],
   ]) {
     await app.addChords([name]);
     await expect(app.page.getByRole('alert')).toHaveText(message);

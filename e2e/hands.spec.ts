@@ -85,7 +85,11 @@ test('a choice is for one step or the song, can be starred, and one tap takes it
   await app.tap('Next voicing');
   await app.tap('Everywhere in this song');
   await app.tap('In all my songs');
-  expect(await app.cards()).toEqual(['1. G, 320033', '2. C, x32010', '3. G, 320033, pinned']);
+  expect(await app.cards()).toEqual([
+    '1. G, 320033, pinned',
+    '2. C, x32010',
+    '3. G, 320033, pinned',
+  ]);
   await app.tab('Chords');
   await app.type('G');
   expect(await app.frets()).toEqual([3, 2, 0, 0, 3, 3]);

@@ -22,6 +22,7 @@ const BOARD_HEIGHTS = {
   chords: 300,
   voicing: 264,
   'voicing chosen': 264,
+  'voicing repeated': 264,
   playing: 264,
   transition: 264,
 };

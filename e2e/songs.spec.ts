@@ -104,7 +104,7 @@ test('steps are edited one by one or as text, and Undo and Redo retrace it all',
   await app.addChords(['E7']);
   await app.inMenu('Edit as text');
   const text = await app.field('Chart as text').inputValue();
-  expect(text).toContain('| C | G |\n\n[Bridge]\n| E7 | Am Am | F |');
+  expect(text).toContain('| C | G |\n\n[Bridge]\n| E7 Am Am / | F |');
   await app.field('Chart as text').fill(text.replace('| C | G |', '| D |'));
   await app.tap('Apply');
   expect(await app.chart()).toEqual(['D', 'E7', 'Am', 'Am', 'F']);

@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { formatShape } from '../src/lib/music';
+import { formatShape, stepsOf } from '../src/lib/music';
 import { makeBackup, pickBackup, restore } from '../src/lib/state/backupActions';
 import { openProgression, useData } from '../src/lib/state/data';
+import { acceptSong } from '../src/lib/state/songEdits';
 import { phone } from './files';
 import { relaunch } from './launch';
+import { edited } from './songs';
 import { disk } from './sqlite';
 
 export const fixture = (format) => readFileSync(`src/lib/storage/fixtures/format-${format}.db`);
@@ -12,8 +14,11 @@ export const state = useData.getState;
 export const untilSaved = () => jest.advanceTimersByTimeAsync(0);
 export const idOf = (name) => state().listings.find((listing) => listing.name === name).id;
 
-export const summary = ({ steps }) =>
-  steps.map(
+/** Makes an edit of an open song. `kind` is for one that comes in runs. */
+export const editSong = (id, edit, kind) => acceptSong(edited(state().opened[id], edit), kind);
+
+export const summary = (song) =>
+  stepsOf(song).map(
     ({ chordName, voicing, pinned }) =>
       `${chordName} ${voicing ? formatShape(voicing.frets) : 'none'}${pinned ? ' pinned' : ''}`,
   );

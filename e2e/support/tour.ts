@@ -108,6 +108,17 @@ export async function tour(app, isDemanding, visit) {
   await inSheet(/^Practice/, 'practice', 'Play from the top');
   await app.tap('Song menu');
   await visit('menu');
+  await button('Sections').tap();
+  await app.tap('Repeat');
+  await visit('sections', 'Close', 'Move later', 'Only this time', 'Remove');
+  await app.closeSheet();
+  await visit('voicing repeated', 'Play', 'Next voicing', 'Only this time');
+  if (hasTabs) {
+    await app.option('Chart').tap();
+    await app.part('chart-chord').nth(2).tap();
+    await visit('chart repeated', 'Play', 'Only this time');
+  }
+  await app.tap('Song menu');
   await inSheet(/^Style/, 'style', 'Use Familiar');
   await app.tap('Song menu');
   await inSheet('Simplify', 'simplify');

@@ -105,6 +105,10 @@ export const TIGHT_TEXT_SCALE = 1.1;
 /** Svg text in a browser would otherwise be set in a serif. */
 export const boardFont = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, sans-serif' });
 
+/** For tablature, whose columns must line up. */
+export const MONO_FONTS = 'Menlo, Consolas, monospace';
+export const monoFont = Platform.select({ ios: 'Menlo', android: 'monospace', web: MONO_FONTS });
+
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1, flexShrink: 1 },

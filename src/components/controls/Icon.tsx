@@ -32,6 +32,7 @@ const PATHS = {
   undo: 'M9 5L4 10l5 5M4 10h10a5 5 0 0 1 0 10h-3',
   redo: 'M15 5l5 5-5 5M20 10H10a5 5 0 0 0 0 10h3',
   more: `${circlePath(5, 12, 1)}${circlePath(12, 12, 1)}${circlePath(19, 12, 1)}`,
+  up: 'M6 15l6-6 6 6',
   down: 'M6 9l6 6 6-6',
   copy: 'M9 9h11v11H9zM15 9V4H4v11h5',
   edit: 'M4 20l1-4L16.5 4.5l3 3L8 19zM14 7l3 3',

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { tidyName } from '../../lib/model/names';
-import { titleFault, UNTITLED } from '../../lib/model/progression/progression';
+import { titleFault, UNTITLED } from '../../lib/model/song/titles';
 import { Field } from './Field';
 
 const nameFrom = (typed: string): string => tidyName(typed) || UNTITLED;

@@ -1,17 +1,17 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { Button } from '../controls/Button';
-import { Field } from '../controls/Field';
-import { ProgressionLabel } from '../song/ProgressionLabel';
-import { Row } from '../controls/Row';
-import { Touchable } from '../controls/Touchable';
 import { listed } from '../../lib/model/listings';
 import { tidyName } from '../../lib/model/names';
-import { titleFault, UNTITLED } from '../../lib/model/progression/progression';
-import { substituteIn, type ShownChord } from '../../lib/model/progression/shownChord';
+import { substituteIn, type ShownChord } from '../../lib/model/song/shownChord';
+import { titleFault, UNTITLED } from '../../lib/model/song/titles';
 import { useData, useHand } from '../../lib/state/data';
 import { addShownChord } from '../../lib/state/songActions';
 import { layout } from '../../lib/theme';
+import { Button } from '../controls/Button';
+import { Field } from '../controls/Field';
+import { Row } from '../controls/Row';
+import { Touchable } from '../controls/Touchable';
+import { ProgressionLabel } from '../song/ProgressionLabel';
 
 /** Asks which progression, and says beforehand what one gets if that is not the shape on screen. */
 export function AddToProgression({

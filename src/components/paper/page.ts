@@ -1,7 +1,9 @@
 import type { Printable } from '../../lib/device/files/shared';
 import type { Settings } from '../../lib/model/schema';
 import type { Voicing } from '../../lib/music';
+import { MONO_FONTS } from '../../lib/theme';
 import { BOX, boxNameSize, drawBox, NUMBER_STROKE } from '../fretboard/boxDrawing';
+import { TEXT_SIZES } from '../song/lineLayout';
 
 const STYLE = `
   body, :host { margin: 0; color: #000; background: #fff; font: 14px -apple-system, Roboto, Arial, sans-serif }
@@ -10,6 +12,9 @@ const STYLE = `
   p { margin: 0 0 12px; padding-bottom: 10px; border-bottom: 1.5px solid }
   h2 { margin: 0; padding: 10px 0 0; font-size: 14px; overflow-wrap: anywhere }
   aside { margin: 0 0 12px; white-space: pre-wrap; overflow-wrap: anywhere; unicode-bidi: plaintext }
+  address { margin: 0 0 6px; font-size: 16px; font-style: normal; overflow-wrap: anywhere }
+  pre { margin: 6px 0 10px; font: ${TEXT_SIZES.tab}px/15px ${MONO_FONTS} }
+  .cue { font-style: italic; line-height: 22px; color: #444 }
   sup { font-size: 0.65em; line-height: 0 }
   figure { display: inline-block; margin: 0 4px 10px 0; text-align: center; vertical-align: top }
   figcaption { font-weight: 700; line-height: 1.35; white-space: nowrap }

@@ -1,63 +1,71 @@
 import { capoLabel } from '../../lib/model/capo';
-import {
-  differentShapes,
-  songKeys,
-  labelOf,
-  namesOf,
-  shapeKey,
-} from '../../lib/model/progression/progression';
-import { tempoLabel } from '../../lib/model/progression/tempo';
-import type { Progression, Step, Tuning } from '../../lib/model/schema';
+import type { Progression, Tuning } from '../../lib/model/schema';
+import { labelOf, namesOf } from '../../lib/model/song/chordNames';
+import { songKeys } from '../../lib/model/song/keys';
+import { differentShapes, shapeKey } from '../../lib/model/song/shapes';
+import { tempoLabel } from '../../lib/model/song/tempo';
 import { spellTuning, tuningLabel } from '../../lib/model/tunings';
-import { numberShapes, timeLabel, type Passage, type Piece } from '../../lib/music';
+import {
+  chordsIn,
+  numberShapes,
+  passesOf,
+  stepsOf,
+  timeLabel,
+  type Chord,
+  type Piece,
+} from '../../lib/music';
 import { dotted } from '../../lib/wording';
-import { barRows, BARS_A_ROW, widthOf, type ChartCell } from '../song/barRows';
-import { passagesOf } from '../song/songRows';
-import { isRightToLeft, wrapWords } from '../song/wrapWords';
-import { ems } from '../text/textWidth';
+import { BARS_A_ROW, widthOf, type ChartCell } from '../song/barRows';
+import type { Content } from '../song/lineLayout';
+import { passRows, type PlacedRow } from '../song/songRows';
+import { nameOf } from '../song/stepLooks';
 import { boxHtml, escaped, markedHtml, type PaperSettings } from './page';
 
 /** The song is laid out for this many CSS pixels, which both papers have inside their margins. */
 const WIDTH = 660;
-const WORDS_EMS = WIDTH / 16 - 1;
 
-type MarkOf = (step: Step) => string;
+type MarkOf = (chord: Chord) => string;
 
 function barsHtml(bars: ChartCell[][], isLast: boolean, markOf: MarkOf): string {
   const drawn = bars.map((cells) => {
     const cellsHtml = cells.map(
-      ({ step, beats, isStart, minWidth, fontSize }) =>
-        `<b style="flex-grow: ${beats}; min-width: ${minWidth}px; font-size: ${fontSize}px">${isStart ? markedHtml(labelOf(step), markOf(step)) : '/'}</b>`,
+      ({ chord, text, beats, offset, minWidth, fontSize }) =>
+        `<b style="flex-grow: ${beats}; min-width: ${minWidth}px; font-size: ${fontSize}px">${markedHtml(text, offset === 0 ? markOf(chord) : '')}</b>`,
     );
     return `<div class="bar" style="min-width: ${widthOf(cells)}px">${cellsHtml.join('')}</div>`;
   });
   return `<div class="row">${drawn.join('')}<div class="end" style="flex: ${isLast ? BARS_A_ROW - bars.length : 0} 1 0"></div></div>`;
 }
 
-function sungHtml(pieces: Piece<Step>[], markOf: MarkOf): string {
-  const direction = isRightToLeft(pieces.map(({ text }) => text).join('')) ? 'rtl' : 'ltr';
-  const pieceHtml = ({ step, hasChord, text }: Piece<Step>): string =>
-    `<span>${hasChord ? `<b>${markedHtml(labelOf(step), markOf(step))}</b>` : ''}${escaped(text || ' ')}</span>`;
-  return wrapWords(pieces, (step) => labelOf(step) + markOf(step), WORDS_EMS)
-    .map((row) => `<div class="sung" dir="${direction}">${row.map(pieceHtml).join('')}</div>`)
-    .join('');
+const pieceHtml = ({ chord, text }: Piece, markOf: MarkOf): string =>
+  `<span>${chord ? `<b>${markedHtml(nameOf(chord), markOf(chord))}</b>` : ''}${escaped(text || ' ')}</span>`;
+
+function contentHtml(content: Content, markOf: MarkOf): string {
+  switch (content.kind) {
+    case 'bars':
+      return barsHtml(content.bars, content.isLast, markOf);
+    case 'sung':
+      return `<div class="sung" dir="${content.isRightToLeft ? 'rtl' : 'ltr'}">${content.pieces.map((piece) => pieceHtml(piece, markOf)).join('')}</div>`;
+    case 'tab':
+      // HTML drops a line end that opens a <pre>, so a blank first row needs this one before it.
+      return `<pre dir="ltr">\n${escaped(content.staff.join('\n'))}</pre>`;
+    case 'empty':
+      return '';
+    default:
+      return `<div class="cue" dir="auto">${escaped(content.text)}</div>`;
+  }
 }
 
-/** A row is never split between pages, nor parted from its heading. */
-function passageHtml(passage: Passage<Step>, beatsPerBar: number, markOf: MarkOf): string {
-  const rows =
-    'pieces' in passage
-      ? [sungHtml(passage.pieces, markOf)]
-      : barRows(passage.steps, { beatsPerBar, width: WIDTH, scale: 1 }, (step) =>
-          ems(markOf(step)),
-        ).map((bars, at, all) => barsHtml(bars, at === all.length - 1, markOf));
-  const heading = passage.section ? `<h2>${escaped(passage.section)}</h2>` : '';
-  return rows
-    .map(
-      (row, at) =>
-        `<section${at === 0 && passage.followsGap ? ' class="gap"' : ''}>${at === 0 ? heading : ''}${row}</section>`,
-    )
-    .join('\n');
+/** A row or a sung line is never split between pages, nor parted from its heading. */
+function rowsHtml(rows: PlacedRow[], markOf: MarkOf): string {
+  const parts: string[] = [];
+  for (const { content, heading, followsGap } of rows) {
+    const html = contentHtml(content, markOf);
+    if (content.kind === 'sung' && content.isIndented) parts[parts.length - 1] += html;
+    else if (heading) parts.push(`<section><h2>${escaped(heading)}</h2>${html}`);
+    else parts.push(`<section${followsGap ? ' class="gap"' : ''}>${html}`);
+  }
+  return parts.map((part) => `${part}</section>`).join('\n');
 }
 
 function factsOf(song: Progression, tunings: Tuning[], leftHanded: boolean): string {
@@ -77,16 +85,20 @@ function factsOf(song: Progression, tunings: Tuning[], leftHanded: boolean): str
 
 /** The song as a sheet for paper. A chord's second shape is marked [2]. */
 export function songArticle(song: Progression, settings: PaperSettings, tunings: Tuning[]): string {
-  const { name, notes, steps, beatsPerBar } = song;
+  const { name, artist, notes } = song;
+  const steps = stepsOf(song);
   const numbers = numberShapes(steps, (step) => [step.chordName, shapeKey(step)]);
   // In brackets, or it would read as part of the chord's name.
-  const marks = new Map(steps.map((step, at) => [step, numbers[at] > 1 ? `[${numbers[at]}]` : '']));
-  const markOf: MarkOf = (step) => marks.get(step)!;
+  const marks = numbers.map((number) => (number > 1 ? `[${number}]` : ''));
+  const played = passesOf(song).flatMap(({ section }) => section.lines.flatMap(chordsIn));
+  const positions = new Map(played.map((chord, position) => [chord, position]));
+  const markOf: MarkOf = (chord) => marks[positions.get(chord)!];
   const boxes = differentShapes(steps).map((step) =>
-    boxHtml(labelOf(step), markOf(step), step.voicing, settings),
+    boxHtml(labelOf(step), marks[step.position], step.voicing, settings),
   );
-  const passages = passagesOf(steps, settings.showsWords);
-  return `<h1 dir="auto">${escaped(name)}</h1><p>${escaped(factsOf(song, tunings, settings.leftHanded))}</p>
+  const rows = passRows(song, { width: WIDTH, scale: 1, showsWords: settings.showsWords, markOf });
+  return `<h1 dir="auto">${escaped(name)}</h1>${artist && `<address dir="auto">${escaped(artist)}</address>`}
+<p>${escaped(factsOf(song, tunings, settings.leftHanded))}</p>
 ${notes && `<aside>${escaped(notes)}</aside>`}<div>${boxes.join('')}</div>
-${passages.map((passage) => passageHtml(passage, beatsPerBar, markOf)).join('\n')}`;
+${rowsHtml(rows, markOf)}`;
 }

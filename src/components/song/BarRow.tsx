@@ -1,13 +1,14 @@
 import { Fragment, memo, type ReactElement } from 'react';
 import { Text as NativeText, View } from 'react-native';
+import { stepIdOf } from '../../lib/music';
 import { size, space, themedStyles } from '../../lib/theme';
 import { BARS_A_ROW, widthOf, type ChartCell } from './barRows';
-import { spokenStep, useLooks, type RowMarks, type StepLook } from './stepLooks';
+import { spokenChord, useLooks, type RowMarks, type StepLook } from './stepLooks';
 
 /** A cell's padding and borders. Every bar starts from this width, so that bar lines align. */
 const CELL_EDGES = space.xs + 2;
 
-type CellProps = Omit<ChartCell, 'step'> & {
+type CellProps = Omit<ChartCell, 'chord'> & {
   id: string;
   share: number;
   spoken: string;
@@ -18,14 +19,15 @@ type CellProps = Omit<ChartCell, 'step'> & {
 
 /** Bare text, since one edit can shift every cell in view and a `Touchable` is several views. */
 const ChordCell = memo(function ChordCell(props: CellProps): ReactElement {
-  const { id, text, share, minWidth, fontSize, isStart, look, height, onSelect } = props;
+  const { id, text, share, minWidth, fontSize, offset, look, height, onSelect } = props;
+  const isStart = offset === 0;
   const [styles, looks] = [useStyles(), useLooks()];
   return (
     <NativeText
       testID={isStart ? 'chart-chord' : undefined}
       role="button"
       aria-label={props.spoken}
-      onPress={() => onSelect(id, props.offset)}
+      onPress={() => onSelect(id, offset)}
       numberOfLines={1}
       // Its size is already scaled. A phone would scale the line's height too, past the row's.
       allowFontScaling={false}
@@ -46,29 +48,32 @@ const BarLine = memo(function BarLine(): ReactElement {
 });
 
 type Props = RowMarks & {
+  passId: string;
   bars: ChartCell[][];
   /** Whether a short row leaves its empty bars blank, rather than spreading out. */
   isLast: boolean;
   height: number;
 };
 
-export function BarRow({ bars, isLast, height, lookOf, onSelect }: Props): ReactElement {
+export function BarRow({ passId, bars, isLast, height, lookOf, onSelect }: Props): ReactElement {
   const styles = useStyles();
   const blanks = isLast ? BARS_A_ROW - bars.length : 0;
   return (
     <View style={styles.row}>
       {bars.map((cells, bar) => {
-        const drawn = cells.map(({ step, ...cell }, slot) => (
-          <ChordCell
-            key={slot}
-            {...cell}
-            {...{ height, onSelect }}
-            share={cells.length === 1 ? 1 : cell.beats}
-            id={step.id}
-            look={lookOf(step)}
-            spoken={spokenStep(step, lookOf(step), cell.isStart)}
-          />
-        ));
+        const drawn = cells.map(({ chord, ...cell }, slot) => {
+          const id = stepIdOf(passId, chord);
+          const look = lookOf(id);
+          return (
+            <ChordCell
+              key={slot}
+              {...cell}
+              {...{ id, look, height, onSelect }}
+              share={cells.length === 1 ? 1 : cell.beats}
+              spoken={spokenChord(chord, look, cell.offset === 0)}
+            />
+          );
+        });
         // Most bars are one chord, which needs no view around it.
         return (
           <Fragment key={bar}>

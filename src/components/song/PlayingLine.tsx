@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PULSE } from '../../lib/audio/patterns';
 import type { Showing } from '../../lib/audio/schedule';
-import { labelOf } from '../../lib/model/progression/progression';
-import { tempoLabel } from '../../lib/model/progression/tempo';
-import { timelineOf } from '../../lib/model/progression/timeline';
-import type { Progression, Step } from '../../lib/model/schema';
+import type { Progression } from '../../lib/model/schema';
+import { labelOf } from '../../lib/model/song/chordNames';
+import { tempoLabel } from '../../lib/model/song/tempo';
+import { stepOf } from '../../lib/model/song/timeline';
 import { useSession } from '../../lib/state/session';
 import { layout, size } from '../../lib/theme';
 import { dotted } from '../../lib/wording';
@@ -21,9 +21,7 @@ function describe(
   song: Progression,
   { soundingId, comingId, stepBeat, count, tempo }: Showing,
 ): string {
-  const stepOf = (id: string | null): Step | undefined =>
-    song.steps[timelineOf(song).places.get(id ?? '')?.position ?? -1];
-  const [sounding, coming] = [stepOf(soundingId), stepOf(comingId)];
+  const [sounding, coming] = [stepOf(song, soundingId), stepOf(song, comingId)];
   const pace = tempo !== null && `${Math.round(tempo)} of ${tempoLabel(song)}`;
   if (!sounding) return dotted(count !== null && `Count-in: ${count}`, pace);
   const bars = Math.ceil(sounding.beats / song.beatsPerBar);

@@ -7,13 +7,14 @@ import {
   type FlatListProps,
   type GestureResponderEvent,
 } from 'react-native';
-import type { Step } from '../../lib/model/schema';
+import { stepIdOf } from '../../lib/music';
 import { space, type } from '../../lib/theme';
 import { Text } from '../text/Text';
 import { BarRow } from './BarRow';
-import { NOTE_SIZE, type SongRow } from './songRows';
+import { chordsOf, type SongRow } from './songRows';
 import type { RowMarks } from './stepLooks';
 import { SungRow } from './SungRow';
+import { QuietRow, StaffRow } from './TextRows';
 
 type RowProps = RowMarks & {
   row: SongRow;
@@ -24,10 +25,10 @@ type RowProps = RowMarks & {
 
 const Line = memo(
   function Line({ row, scale, drawnAs: _drawnAs, ...marks }: RowProps): ReactElement {
-    const { section, above, height } = row;
+    const { content, passId, heading, above, height } = row;
     return (
       <View testID="chart-row" style={[styles.row, { height }]}>
-        {section && (
+        {!!heading && (
           <Text
             role="heading"
             variant="section"
@@ -36,23 +37,15 @@ const Line = memo(
             allowFontScaling={false}
             style={{ fontSize: type.section.fontSize * scale, lineHeight: Math.floor(0.7 * above) }}
           >
-            {section}
+            {heading}
           </Text>
         )}
-        {'bars' in row && (
-          <BarRow {...marks} bars={row.bars} isLast={row.isLast} height={height - above} />
+        {content.kind === 'bars' && (
+          <BarRow {...marks} {...content} passId={passId} height={height - above} />
         )}
-        {'pieces' in row && <SungRow {...marks} {...{ row, scale }} />}
-        {'note' in row && (
-          <Text
-            tone="muted"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={{ fontSize: NOTE_SIZE * scale, lineHeight: height - above }}
-          >
-            {row.note}
-          </Text>
-        )}
+        {content.kind === 'sung' && <SungRow {...marks} {...{ passId, content, scale }} />}
+        {content.kind === 'tab' && <StaffRow staff={content.staff} scale={scale} />}
+        {'text' in content && <QuietRow {...content} scale={scale} />}
       </View>
     );
   },
@@ -82,11 +75,13 @@ export function SongLines({
   ...scrolling
 }: Props): ReactElement {
   const last = rows.at(-1);
-  const describe = (key: string, value: unknown): unknown => {
-    if (key !== 'step') return key === 'top' ? undefined : value;
-    const step = value as Step;
-    return [step.id, step.chordName, step.beats, lookOf(step)];
-  };
+  function drawnAs({ content, passId, heading, height }: SongRow): string {
+    const looks = chordsOf(content).map((chord) => lookOf(stepIdOf(passId, chord)));
+    // A chord's own shape is not drawn here.
+    return JSON.stringify([scale, content, passId, heading, height, looks], (key, value) =>
+      key === 'shape' ? undefined : value,
+    );
+  }
   return (
     <FlatList
       ref={list}
@@ -96,7 +91,7 @@ export function SongLines({
         const line = (
           <Line
             row={item}
-            drawnAs={scale + JSON.stringify(item, describe)}
+            drawnAs={drawnAs(item)}
             {...{ scale, lookOf, onSelect }}
             chordsOnly={!!onPressBeside}
           />

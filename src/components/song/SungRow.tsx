@@ -1,21 +1,27 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, View } from 'react-native';
-import { labelOf } from '../../lib/model/progression/progression';
+import { stepIdOf } from '../../lib/music';
 import { size, themedStyles } from '../../lib/theme';
-import { HEIGHTS, INDENT, type SongRow } from './songRows';
-import { spokenStep, useLooks, type RowMarks } from './stepLooks';
-import { WORD_SIZE } from './wrapWords';
+import { INDENT, type SungContent } from './lineLayout';
+import { HEIGHTS } from './songRows';
+import { nameOf, spokenChord, useLooks, type RowMarks } from './stepLooks';
+import { hard, WORD_SIZE } from './wrapWords';
 
-type Props = RowMarks & { row: Extract<SongRow, { pieces: unknown }>; scale: number };
+type Props = RowMarks & { passId: string; content: SungContent; scale: number };
 
-/** Spaces that neither break a line nor vanish at its end. */
-const hard = (text: string): string => text.replace(/ /g, '\u00a0');
 const GAP = hard('  ');
 
 /** Each chord and its words are one text of two lines, so the chord cannot leave its syllable. */
-export function SungRow({ row, scale, lookOf, onSelect, chordsOnly }: Props): ReactElement {
+export function SungRow({
+  passId,
+  content,
+  scale,
+  lookOf,
+  onSelect,
+  chordsOnly,
+}: Props): ReactElement {
   const [styles, looks] = [useStyles(), useLooks()];
-  const { pieces, hasChords, isIndented, isRightToLeft } = row;
+  const { pieces, hasChords, isIndented, isRightToLeft } = content;
   const fontSize = WORD_SIZE * scale;
   const type = {
     fontSize,
@@ -29,16 +35,16 @@ export function SungRow({ row, scale, lookOf, onSelect, chordsOnly }: Props): Re
         [isRightToLeft ? 'paddingRight' : 'paddingLeft']: isIndented ? INDENT * fontSize : 0,
       }}
     >
-      {pieces.map(({ step, hasChord, text }, slot) => {
-        const look = hasChord ? lookOf(step) : undefined;
-        const button = hasChord && {
+      {pieces.map(({ chord, text }, slot) => {
+        const look = chord && lookOf(stepIdOf(passId, chord));
+        const button = chord && {
           role: 'button',
-          'aria-label': spokenStep(step, look, true, text.trim()),
-          onPress: () => onSelect(step.id, 0),
+          'aria-label': spokenChord(chord, look, true, text.trim()),
+          onPress: () => onSelect(stepIdOf(passId, chord), 0),
         };
-        const chord = hasChord && (
+        const name = chord && (
           <NativeText testID="chart-chord" style={[styles.chord, look && looks[look]]}>
-            {labelOf(step)}
+            {nameOf(chord)}
           </NativeText>
         );
         return (
@@ -48,15 +54,15 @@ export function SungRow({ row, scale, lookOf, onSelect, chordsOnly }: Props): Re
             allowFontScaling={false}
             style={[styles.words, type, look === 'selected' && looks.selected]}
           >
-            {hasChord && chordsOnly ? (
+            {chord && chordsOnly ? (
               <NativeText {...(button as object)}>
-                {chord}
+                {name}
                 {GAP}
               </NativeText>
             ) : (
-              chord
+              name
             )}
-            {(hasChords ? `${hasChord && chordsOnly ? '' : GAP}\n` : '') + hard(text || ' ')}
+            {(hasChords ? `${chord && chordsOnly ? '' : GAP}\n` : '') + hard(text || ' ')}
           </NativeText>
         );
       })}

@@ -1,23 +1,23 @@
-import { labelOf } from '../../lib/model/progression/progression';
-import type { Step } from '../../lib/model/schema';
-import { intoBars, type Cell } from '../../lib/music';
+import { intoBars, type Cell, type Chord } from '../../lib/music';
 import { size } from '../../lib/theme';
 import { ems } from '../text/textWidth';
+import { nameOf } from './stepLooks';
 
 export const BARS_A_ROW = 4;
 
 const CELL_PADDING = 7;
 const TYPE = { large: 18, small: 13 };
 
-export type ChartCell = Cell<Step> & { text: string; minWidth: number; fontSize: number };
+export type ChartCell = Cell & { text: string; minWidth: number; fontSize: number };
 
 export const widthOf = (cells: ChartCell[]): number =>
   cells.reduce((sum, { minWidth }) => sum + minWidth, 0);
 
 /** Type is as large as the cell's share of a plain bar allows. */
-function sized(cell: Cell<Step>, share: number, scale: number, markEms: number): ChartCell {
-  const text = cell.isStart ? labelOf(cell.step) : '/';
-  const across = (ems(text) + (cell.isStart ? markEms : 0)) * scale;
+function sized(cell: Cell, share: number, scale: number, markEms: number): ChartCell {
+  const isStart = cell.offset === 0;
+  const text = isStart ? nameOf(cell.chord) : '/';
+  const across = (ems(text) + (isStart ? markEms : 0)) * scale;
   const fontSize = Math.max(
     TYPE.small,
     Math.min(TYPE.large, Math.floor((share - CELL_PADDING) / across)),
@@ -42,15 +42,19 @@ function fitted(bars: ChartCell[][], width: number): ChartCell[][][] {
   return parts.flatMap((part) => fitted(part, width));
 }
 
-/** Four bars a row, or fewer where they are too crowded to read and tap. `markEms` is room after a step's name. */
+/** Four bars a row, or fewer where they are too crowded to read and tap. `markEms` is room after a chord's name. */
 export function barRows(
-  steps: Step[],
+  runs: Chord[][],
   { beatsPerBar, width, scale }: { beatsPerBar: number; width: number; scale: number },
-  markEms: (step: Step) => number = () => 0,
+  markEms: (chord: Chord) => number,
 ): ChartCell[][][] {
-  const bars = intoBars(steps, beatsPerBar).map(({ cells }) =>
-    cells.map((cell) => sized(cell, width / BARS_A_ROW / cells.length, scale, markEms(cell.step))),
-  );
+  const bars = runs
+    .flatMap((run) => intoBars(run, beatsPerBar))
+    .map((cells) =>
+      cells.map((cell) =>
+        sized(cell, width / BARS_A_ROW / cells.length, scale, markEms(cell.chord)),
+      ),
+    );
   return bars.flatMap((_, at) =>
     at % BARS_A_ROW ? [] : fitted(bars.slice(at, at + BARS_A_ROW), width),
   );

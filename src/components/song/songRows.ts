@@ -1,136 +1,130 @@
-import { labelOf } from '../../lib/model/progression/progression';
-import type { Progression, Step } from '../../lib/model/schema';
-import { hasWords, intoPassages, type Passage, type Piece } from '../../lib/music';
+import type { Progression } from '../../lib/model/schema';
+import {
+  hasChord,
+  hasWords,
+  passesOf,
+  withoutWords,
+  type Body,
+  type Chord,
+  type Step,
+} from '../../lib/music';
 import { size } from '../../lib/theme';
-import { barRows, type ChartCell } from './barRows';
-import { isRightToLeft, WORD_SIZE, wrapWords } from './wrapWords';
+import { blocksOf, contentsOf, textRows, type Content, type Measures } from './lineLayout';
 
 /** At a scale of 1. A sung row is a line of chords over a line of words. */
-export const HEIGHTS = { bars: size.touch, line: 23, heading: 26, gap: 12, note: 19 };
-export const NOTE_SIZE = 13;
-/** Of a row that goes on from the one above, in ems. */
-export const INDENT = 0.8;
+export const HEIGHTS = {
+  bars: size.touch,
+  line: 23,
+  heading: 26,
+  gap: 12,
+  note: 19,
+  cue: 23,
+  string: 15,
+};
 /** Notes of more rows than this go below the song, so that it starts in view. */
 const NOTES_ABOVE = 3;
 
-type Content =
-  | { bars: ChartCell[][]; isLast: boolean }
-  | { pieces: Piece<Step>[]; hasChords: boolean; isIndented: boolean; isRightToLeft: boolean }
-  | { note: string };
-
-/** `above` is the room over its content, which holds the heading if it has one. */
-export type SongRow = Content & {
-  key: string;
-  section?: string;
-  top: number;
-  above: number;
-  height: number;
+export type PlacedRow = {
+  content: Content;
+  /** Empty for the artist and the notes. */
+  passId: string;
+  /** The index of its line among those drawn for the pass. For tablature, the staff's first. */
+  line: number;
+  heading?: string;
+  followsGap?: boolean;
 };
 
-export type RowOptions = { width: number; scale: number; showsWords: boolean };
+/** `above` is the room over its content, which holds the heading if it has one. */
+export type SongRow = PlacedRow & { key: string; top: number; above: number; height: number };
 
-/** Each section as one run of chords. */
-const withoutWords = (steps: Step[]): Passage<Step>[] =>
-  steps.reduce<(Passage<Step> & { steps: Step[] })[]>((passages, step) => {
-    if (step.section || passages.length === 0)
-      passages.push({ section: step.section, followsGap: false, steps: [] });
-    passages[passages.length - 1].steps.push(step);
-    return passages;
-  }, []);
+export type RowOptions = Omit<Measures, 'beatsPerBar'> & { showsWords: boolean };
 
-export const passagesOf = (steps: Step[], showsWords: boolean): Passage<Step>[] =>
-  showsWords && hasWords(steps) ? intoPassages(steps) : withoutWords(steps);
+/** Whether the words can be turned off. With no chords, that would leave nothing to play from. */
+export const hasBarsView = (song: Body): boolean =>
+  hasWords(song) && song.sections.some(({ lines }) => hasChord(lines));
 
-function contentsOf(
-  passage: Passage<Step>,
-  beatsPerBar: number,
-  { width, scale }: RowOptions,
-): [Content, number][] {
-  if ('steps' in passage)
-    return barRows(passage.steps, { beatsPerBar, width, scale }).map((bars, at, all) => [
-      { bars, isLast: at === all.length - 1 },
-      HEIGHTS.bars,
-    ]);
-  const isMirrored = isRightToLeft(passage.pieces.map(({ text }) => text).join(''));
-  return wrapWords(passage.pieces, labelOf, width / (WORD_SIZE * scale) - INDENT).map(
-    (pieces, at) => {
-      const hasChords = pieces.some(({ hasChord }) => hasChord);
-      return [
-        { pieces, hasChords, isIndented: at > 0, isRightToLeft: isMirrored },
-        HEIGHTS.line * (hasChords ? 2 : 1),
-      ];
-    },
-  );
-}
-
-/** A song as rows of known height, so that only those on screen need be drawn. */
-export function songRows(
-  { steps, beatsPerBar, notes }: Pick<Progression, 'steps' | 'beatsPerBar' | 'notes'>,
-  options: RowOptions,
-): SongRow[] {
-  const { width, scale, showsWords } = options;
-  const rows: SongRow[] = [];
-  let top = 0;
-  const counts = new Map<string, number>();
-  function add(content: Content, height: number, above = 0, section?: string): void {
-    // Words keep their rows when others come and go. Bars shift along, and are redrawn in place.
-    const kind = 'pieces' in content ? content.pieces[0].step.id : '';
-    counts.set(kind, (counts.get(kind) ?? 0) + 1);
-    rows.push({
-      ...content,
-      key: `${kind} ${counts.get(kind)}`,
-      section,
-      top,
-      above: Math.round(above * scale),
-      height: Math.round(above * scale) + Math.round(height * scale),
-    });
-    top += rows[rows.length - 1].height;
+/** Every pass in order, as the rows that the chart, the stand and paper all draw. */
+export function passRows(song: Progression, options: RowOptions): PlacedRow[] {
+  const { beatsPerBar } = song;
+  const measures = { ...options, beatsPerBar };
+  const asBars = !options.showsWords && hasBarsView(song);
+  const rows: PlacedRow[] = [];
+  for (const { id: passId, section } of passesOf(song)) {
+    let [heading, followsGap] = [section.name, rows.length > 0];
+    const lines = asBars ? withoutWords(section.lines, beatsPerBar) : section.lines;
+    for (const { at: line, block } of blocksOf(lines)) {
+      followsGap ||= block[0].kind === 'gap';
+      for (const content of contentsOf(block, measures)) {
+        rows.push({ content, passId, line, heading, followsGap });
+        [heading, followsGap] = ['', false];
+      }
+    }
+    if (heading) rows.push({ content: { kind: 'empty' }, passId, line: 0, heading });
   }
-  const noteRows = (notes.match(/.+/g) ?? []).flatMap((text) =>
-    wrapWords([{ step: null, hasChord: false, text }], String, width / (NOTE_SIZE * scale)),
-  );
-  const addNotes = (): void =>
-    noteRows.forEach(([{ text }], at) =>
-      add({ note: text }, HEIGHTS.note, at === 0 ? HEIGHTS.gap / 2 : 0),
-    );
-
-  if (noteRows.length <= NOTES_ABOVE) addNotes();
-  for (const passage of passagesOf(steps, showsWords)) {
-    const { section, followsGap } = passage;
-    contentsOf(passage, beatsPerBar, options).forEach(([content, height], at) =>
-      at === 0
-        ? add(content, height, section ? HEIGHTS.heading : followsGap ? HEIGHTS.gap : 0, section)
-        : add(content, height),
-    );
-  }
-  if (noteRows.length > NOTES_ABOVE) addNotes();
   return rows;
 }
 
-function stepsIn(row: SongRow): Step[] {
-  if ('bars' in row) return row.bars.flat().map(({ step }) => step);
-  return 'pieces' in row
-    ? row.pieces.filter(({ hasChord }) => hasChord).map(({ step }) => step)
-    : [];
+function heightOf(content: Content): number {
+  if (content.kind === 'sung') return HEIGHTS.line * (content.hasChords ? 2 : 1);
+  if (content.kind === 'tab') return HEIGHTS.string * content.staff.length + HEIGHTS.gap;
+  return content.kind === 'empty' ? 0 : HEIGHTS[content.kind];
 }
 
-/** The row in which a step is, `beat` beats into it, with the next row that has chords or words. */
+export function chordsOf(content: Content): Chord[] {
+  if (content.kind === 'bars') return content.bars.flat().map(({ chord }) => chord);
+  return content.kind === 'sung' ? content.pieces.flatMap(({ chord }) => chord ?? []) : [];
+}
+
+/** A song and its notes as rows of known height, so that only those on screen need be drawn. */
+export function songRows(song: Progression, options: RowOptions): SongRow[] {
+  const measures = { ...options, beatsPerBar: song.beatsPerBar };
+  const [artist, notes] = [song.artist, song.notes].map((text) =>
+    (text.match(/.+/g) ?? [])
+      .flatMap((line) => textRows('note', line, measures))
+      .map((content): PlacedRow => ({ content, passId: '', line: 0 })),
+  );
+  const passes = passRows(song, options);
+  const placed =
+    notes.length > NOTES_ABOVE
+      ? [...artist, ...passes, ...notes]
+      : [...artist, ...notes, ...passes];
+
+  let top = 0;
+  const counts = new Map<string, number>();
+  return placed.map((row, at) => {
+    const { content, passId, heading, followsGap } = row;
+    const opensNotes = content.kind === 'note' && placed[at - 1]?.content.kind !== 'note';
+    const room = heading ? HEIGHTS.heading : followsGap ? HEIGHTS.gap : 0;
+    const above = Math.round((opensNotes ? HEIGHTS.gap / 2 : room) * options.scale);
+    const height = above + Math.round(heightOf(content) * options.scale);
+    // Words keep their rows when others come and go. Bars shift along, and are redrawn in place.
+    const chord = content.kind === 'sung' && content.pieces.find(({ chord }) => chord)?.chord;
+    const group = chord ? `${passId} ${chord.id}` : content.kind;
+    counts.set(group, (counts.get(group) ?? 0) + 1);
+    top += height;
+    return { ...row, key: `${group} ${counts.get(group)}`, top: top - height, above, height };
+  });
+}
+
+/** The row in which a step is, `beat` beats into it, and on to the next row that has chords or words. */
 export function stretchOf(
   rows: SongRow[],
-  id: string | null | undefined,
+  step: Step | undefined,
   withNext: boolean,
   beat = 0,
 ): { start: number; length: number } {
-  const has = (row: SongRow): boolean =>
-    'bars' in row
-      ? row.bars.some((cells) =>
-          cells.some(({ step, offset, beats }) => step.id === id && beat < offset + beats),
+  const has = ({ content }: SongRow): boolean =>
+    content.kind === 'bars'
+      ? content.bars.some((cells) =>
+          cells.some(
+            ({ chord, offset, beats }) => chord.id === step?.chordId && beat < offset + beats,
+          ),
         )
-      : stepsIn(row).some((step) => step.id === id);
-  const at = id ? rows.findIndex(has) : -1;
+      : chordsOf(content).some(({ id }) => id === step?.chordId);
+  const at = rows.findIndex((row) => row.passId === step?.passId && has(row));
   if (at < 0) return { start: -1, length: 0 };
-  return {
-    start: rows[at].top,
-    length: rows[at].height + ((withNext && rows[at + 1]?.height) || 0),
-  };
+  const isNext = ({ content: { kind } }: SongRow, place: number): boolean =>
+    place > at && (kind === 'sung' || kind === 'bars');
+  const last = (withNext && rows.find(isNext)) || rows[at];
+  return { start: rows[at].top, length: last.top + last.height - rows[at].top };
 }

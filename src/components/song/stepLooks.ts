@@ -1,20 +1,27 @@
-import { labelOf } from '../../lib/model/progression/progression';
-import type { Step } from '../../lib/model/schema';
+import { labelOf } from '../../lib/model/song/chordNames';
+import type { Chord } from '../../lib/music';
 import { themedStyles } from '../../lib/theme';
 import { counted } from '../../lib/wording';
 
 export type StepLook = 'sounding' | 'selected' | 'faulty' | undefined;
 
 export type RowMarks = {
-  lookOf: (step: Step) => StepLook;
+  lookOf: (id: string) => StepLook;
   onSelect: (id: string, beat: number) => void;
   /** Only a chord's name takes a tap, and not the words under it. */
   chordsOnly?: boolean;
 };
 
-export function spokenStep(step: Step, look: StepLook, isStart = true, words = ''): string {
+export const nameOf = ({ name }: Chord): string => labelOf({ chordName: name });
+
+export function spokenChord(chord: Chord, look: StepLook, isStart = true, words = ''): string {
   const state = { sounding: 'playing', selected: 'selected', faulty: 'needs a look' };
-  return [labelOf(step), words, isStart ? counted(step.beats, 'beat') : 'held', look && state[look]]
+  return [
+    nameOf(chord),
+    words,
+    isStart ? counted(chord.beats, 'beat') : 'held',
+    look && state[look],
+  ]
     .filter(Boolean)
     .join(', ');
 }

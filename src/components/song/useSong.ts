@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { stopPlayback } from '../../lib/audio/player';
-import { momentOf } from '../../lib/model/progression/route';
-import { timelineOf } from '../../lib/model/progression/timeline';
-import type { Progression, Step } from '../../lib/model/schema';
+import type { Progression } from '../../lib/model/schema';
+import { momentOf } from '../../lib/model/song/route';
+import { stepOf } from '../../lib/model/song/timeline';
+import { stepsOf, type Step } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { enterSong, focusOf, useSession } from '../../lib/state/session';
 
@@ -42,17 +43,13 @@ export function useCursor(song: Progression): Cursor {
       const position = focusOf(song, { selected, showing, holds: session.holds });
       const [soundingId, comingId] = [showing?.soundingId ?? null, showing?.comingId ?? null];
       const moment = selected && momentOf(song, selected);
-      const next =
-        song.steps[position]?.id === soundingId
-          ? timelineOf(song).places.get(comingId ?? '')
-          : undefined;
       return {
         ...{ position, soundingId, comingId },
-        selected: moment && !session.isOnlyShown ? song.steps[moment.position] : undefined,
+        selected: moment && !session.isOnlyShown ? stepsOf(song)[moment.position] : undefined,
         selectedBeat: moment?.beat ?? 0,
         isPlaying: !!showing,
         isHeld: !!showing && session.holds > 0,
-        coming: next && song.steps[next.position],
+        coming: stepsOf(song)[position]?.id === soundingId ? stepOf(song, comingId) : undefined,
       };
     }),
   );

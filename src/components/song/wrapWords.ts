@@ -1,4 +1,4 @@
-import type { Piece } from '../../lib/music';
+import type { Chord, Piece } from '../../lib/music';
 import { ems, wordEms } from '../text/textWidth';
 
 export const WORD_SIZE = 17;
@@ -6,7 +6,7 @@ export const WORD_SIZE = 17;
 const CHORD_GAP_EMS = 0.6;
 
 /** Part of a word, under the chord that starts it if there is one. */
-type Unit<Step> = Piece<Step> & { ems: number; chordEms: number; canStartRow: boolean };
+type Unit = Piece & { ems: number; chordEms: number; canStartRow: boolean };
 
 /** Cuts a word that no row could hold. */
 function chunksOf(word: string, most: number): string[] {
@@ -22,44 +22,43 @@ function chunksOf(word: string, most: number): string[] {
   return chunks;
 }
 
-function widthOfRow(units: Unit<unknown>[]): number {
+function widthOfRow(units: Unit[]): number {
   let [words, chords] = [0, 0];
-  for (const { hasChord, ems, chordEms } of units) {
-    if (hasChord) [words, chords] = [Math.max(words, chords), Math.max(words, chords) + chordEms];
+  for (const { chord, ems, chordEms } of units) {
+    if (chord) [words, chords] = [Math.max(words, chords), Math.max(words, chords) + chordEms];
     words += ems;
   }
   return Math.max(words, chords);
 }
 
-function joinUnits<Step>(units: Unit<Step>[]): Piece<Step>[] {
-  const pieces: Piece<Step>[] = [];
-  for (const { step, hasChord, text } of units) {
-    if (hasChord || pieces.length === 0) pieces.push({ step, hasChord, text });
+function joinUnits(units: Unit[]): Piece[] {
+  const pieces: Piece[] = [];
+  for (const { chord, text } of units) {
+    if (chord || pieces.length === 0) pieces.push({ chord, text });
     else pieces[pieces.length - 1].text += text;
   }
   return pieces;
 }
 
 /** Breaks a sung line between words into rows of at most `most` ems. Each chord stays on its syllable. */
-export function wrapWords<Step>(
-  pieces: Piece<Step>[],
-  nameOf: (step: Step) => string,
+export function wrapWords(
+  pieces: Piece[],
+  nameOf: (chord: Chord) => string,
   most: number,
-): Piece<Step>[][] {
-  const rows: Unit<Step>[][] = [[]];
+): Piece[][] {
+  const rows: Unit[][] = [[]];
   let isAfterSpace = true;
-  for (const { step, hasChord, text } of pieces) {
+  for (const { chord, text } of pieces) {
     const parts = text
       .match(/\S*\s*/g)!
       .filter(Boolean)
       .flatMap((word) => chunksOf(word, most));
     (parts.length > 0 ? parts : ['']).forEach((part, at) => {
-      const opens = hasChord && at === 0;
-      const chordEms = opens ? ems(nameOf(step)) + CHORD_GAP_EMS : 0;
+      const opens = at === 0 ? chord : undefined;
+      const chordEms = opens ? ems(nameOf(opens)) + CHORD_GAP_EMS : 0;
       const row = rows[rows.length - 1];
       row.push({
-        step,
-        hasChord: opens,
+        chord: opens,
         text: part,
         ems: wordEms(part),
         chordEms,
@@ -74,6 +73,9 @@ export function wrapWords<Step>(
   }
   return rows.map(joinUnits);
 }
+
+/** Spaces that neither break a line nor vanish at its end. */
+export const hard = (text: string): string => text.replace(/ /g, '\u00a0');
 
 /** Whether a line's first letter is of a script that runs from right to left. */
 export const isRightToLeft = (text: string): boolean =>

@@ -41,6 +41,9 @@ export function wordEms(text: string): number {
   return sum;
 }
 
+/** The width of any character at one point of monospace type, erring wide. */
+export const MONO_EMS = 0.62;
+
 /** How much larger than usual the text of controls is. */
 export function useTextScale(): number {
   return Math.min(useWindowDimensions().fontScale, MAX_CONTROL_TEXT_SCALE);

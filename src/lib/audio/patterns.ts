@@ -1,7 +1,7 @@
-import { tempoOf } from '../model/progression/tempo';
-import type { GuitarPart, Pattern } from '../model/ranges';
+import type { GuitarPart } from '../model/ranges';
 import type { Progression } from '../model/schema';
-import { beatsPerCount } from '../music';
+import { tempoOf } from '../model/song/tempo';
+import { beatsPerCount, type Pattern } from '../music';
 import { CLICK, sweep, type Note } from './phrases';
 
 /** Patterns move in half beats, which is also the shortest step. */

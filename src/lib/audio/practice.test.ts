@@ -1,8 +1,8 @@
 import { songOf } from '../../../jest/songs';
 import { DEFAULT_SETTINGS } from '../model/appData';
-import { loopAt, routeOf } from '../model/progression/route';
-import { moveStep, removeStep } from '../model/progression/stepEdits';
-import { PATTERNS } from '../model/ranges';
+import { moveChord, removeChord } from '../model/song/edits';
+import { loopAt, routeOf } from '../model/song/route';
+import { EMPTY_BODY, PATTERNS, stepsOf } from '../music';
 import { strokesOf } from './patterns';
 import { CLICK } from './phrases';
 import { firstCue } from './practice';
@@ -30,7 +30,7 @@ function practise(
     for (let cue; cues.length < 2 * beats && (cue = next()); next = cue.next) cues.push(cue);
     return cues;
   };
-  const nameOf = (id) => run.song.steps.find((step) => step.id === id)?.chordName ?? '-';
+  const nameOf = (id) => stepsOf(run.song).find((step) => step.id === id)?.chordName ?? '-';
   run.names = (beats, which = 'soundingId') =>
     run
       .hear(beats)
@@ -113,13 +113,13 @@ test('a new tempo is heard within the chord that is sounding', () => {
 });
 
 test('playback keeps its place when steps move or go', () => {
-  const run = practise('| C G | A D |', { loop: 'song' });
+  const run = practise('[C:2]one [G:2]two [A:2]three [D:2]four', { loop: 'song' });
   expect(run.names(3)).toBe('CCG');
-  run.song = moveStep(0, 3)(run.song);
+  run.song = moveChord(0, 3)(run.song);
   expect(run.names(6)).toBe('GAADDC');
-  run.song = removeStep(run.song.steps[3].id)(run.song);
+  run.song = removeChord(stepsOf(run.song)[3].id)(run.song);
   expect(run.names(3)).toBe('GGA');
-  run.song = { ...run.song, steps: [] };
+  run.song = { ...run.song, ...EMPTY_BODY };
   expect(run.hear(1)).toEqual([]);
 });
 

@@ -1,9 +1,9 @@
 import { withCapo } from '../model/capo';
-import type { Moment, Route } from '../model/progression/route';
-import { tempoOf } from '../model/progression/tempo';
-import { survivorOf, timelineOf } from '../model/progression/timeline';
 import type { Progression, Settings } from '../model/schema';
-import { beatsPerCount, soundingPitches } from '../music';
+import type { Moment, Route } from '../model/song/route';
+import { tempoOf } from '../model/song/tempo';
+import { survivorOf, traceStep } from '../model/song/timeline';
+import { beatsPerCount, soundingPitches, stepsOf } from '../music';
 import { click, PULSE, pulseSeconds, strike, strokesOf } from './patterns';
 import type { Cue, Showing } from './schedule';
 
@@ -38,8 +38,7 @@ const paceOf = (song: Progression, paced: Progression): Pick<Showing, 'tempo' | 
 
 function beatInBar({ song, route }: Practice, { position, beat }: Moment): number {
   // Each chord of a change gets a whole bar, whatever it has in the song.
-  const start =
-    route.kind === 'change' ? 0 : timelineOf(song).places.get(song.steps[position].id)!.beat;
+  const start = route.kind === 'change' ? 0 : stepsOf(song)[position].beat;
   return (start + beat) % song.beatsPerBar;
 }
 
@@ -49,22 +48,24 @@ function placeAfter(
   earlier: Progression,
   { round, ...moment }: Reached,
 ): Reached {
-  const { id } = earlier.steps[moment.position];
-  const position = timelineOf(song).places.get(id)?.position;
+  const among = stepsOf(earlier);
+  const position = traceStep(song, among, among[moment.position])?.position;
   const beat = moment.beat + PULSE;
   if (
     position !== undefined &&
-    beat < (route.kind === 'change' ? song.beatsPerBar : song.steps[position].beats)
+    beat < (route.kind === 'change' ? song.beatsPerBar : stepsOf(song)[position].beats)
   )
     return { position, beat, round };
-  const next = route.after(position ?? survivorOf(song, earlier.steps, id) - 1);
+  const next = route.after(
+    position ?? (survivorOf(song, among, moment.position)?.position ?? stepsOf(song).length) - 1,
+  );
   return { position: next, beat: 0, round: next === route.first ? round + 1 : round };
 }
 
 function cueAt(read: () => Practice, place: Reached, isArrival = place.beat === 0): Cue | null {
   const practice = read();
   const { song, route, settings } = practice;
-  const step = song.steps[place.position];
+  const step = stepsOf(song)[place.position];
   if (!step) return null;
   const [paced, beat] = [pacedSong(practice, place.round), beatInBar(practice, place)];
   const pitches = soundingPitches(step.voicing?.frets ?? [], withCapo(song.pitches, song.capo));
@@ -78,7 +79,7 @@ function cueAt(read: () => Practice, place: Reached, isArrival = place.beat === 
     },
     showing: {
       soundingId: step.id,
-      comingId: song.steps[route.after(place.position)]?.id ?? null,
+      comingId: stepsOf(song)[route.after(place.position)]?.id ?? null,
       beat,
       stepBeat: place.beat,
       count: null,
@@ -91,7 +92,7 @@ function cueAt(read: () => Practice, place: Reached, isArrival = place.beat === 
 function countFrom(read: () => Practice, beats: number): Cue | null {
   const practice = read();
   const { song, start } = practice;
-  const step = song.steps[start.position];
+  const step = stepsOf(song)[start.position];
   if (!step) return null;
   if (beats >= song.beatsPerBar) return cueAt(read, { ...start, round: 0 }, true);
   const [paced, beat] = [

@@ -12,7 +12,7 @@ export type AppData = {
   sets: SongSet[];
   listings: Listing[];
   /**
-   * The progressions that have been opened, so that launch need not read every step. A new one has
+   * The progressions that have been opened, so that launch need not read every body. A new one has
    * no listing, and so is neither listed nor stored, until its first edit.
    */
   opened: Record<string, Progression | undefined>;
@@ -70,7 +70,7 @@ export const NO_ADDITIONS: Additions = {
   settings: {},
 };
 
-/** The songs are only listed. Their steps are read when they are opened. */
+/** The songs are only listed. Their bodies are read when they are opened. */
 export function withAdditions(data: AppData, additions: Additions): AppData {
   return {
     ...data,
@@ -91,8 +91,9 @@ export function withoutSongs(data: AppData, isGone: (listing: Listing) => boolea
     ...data,
     listings: data.listings.filter(({ id }) => isKept(id)),
     opened: Object.fromEntries(Object.entries(data.opened).filter(([id]) => isKept(id))),
-    sets: data.sets.map((set) =>
-      set.songIds.every(isKept) ? set : { ...set, songIds: set.songIds.filter(isKept) },
-    ),
+    sets: data.sets.map((set) => {
+      const entries = set.entries.filter(({ songId }) => isKept(songId));
+      return entries.length === set.entries.length ? set : { ...set, entries };
+    }),
   };
 }

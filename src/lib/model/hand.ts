@@ -7,8 +7,9 @@ import {
   type MyShape,
 } from '../music';
 import { aboveCapo } from './capo';
-import { chordOf, identityOf } from './progression/steps';
+import { newId } from './ids';
 import type { Listing, Settings, Star } from './schema';
+import { chordOf, identityOf } from './song/chordNames';
 
 /** What the player's hand can do, and the shapes that it prefers. */
 export type Hand = Pick<Settings, 'maxFret' | 'maxStretch' | 'thumb'> & { stars: Star[] };
@@ -37,7 +38,11 @@ export function myShapes(stars: Star[], pitches: readonly number[], raised = 0):
   const known = remembered.get(stars)!;
   const key = `${pitches} ${raised}`;
   if (!known.has(key)) {
-    const shapes = stars.flatMap(({ chordName, voicing, ...star }) => {
+    // Of a shape's two stars, only the later counts.
+    const leading = new Map(
+      stars.map((star) => [starId(star.chordName, star.voicing.frets, star.pitches), star]),
+    );
+    const shapes = [...leading.values()].flatMap(({ chordName, voicing, ...star }) => {
       const chord =
         isSameTuning(star.pitches, pitches) &&
         chordOf(raised ? transposeNames([chordName], raised)[0] : chordName);
@@ -59,3 +64,12 @@ export function filtersFor(
 /** The same on every phone, so that a restore knows a star that is here. */
 export const starId = (chordName: string, frets: Frets, pitches: readonly number[]): string =>
   `${pitches.join(' ')}/${identityOf(chordName)}/${formatShape(frets)}`;
+
+/** A restore can bring a shape's second star, with other fingers. Its id has an ending of its own. */
+export const secondStarId = (star: Star): string => `${shapeIdOf(star)}|${newId()}`;
+
+export const shapeIdOf = ({ id }: Pick<Star, 'id'>): string => id.split('|')[0];
+
+/** Equal for stars of one shape with the same fingers. */
+export const fingeredId = (star: Pick<Star, 'id' | 'voicing'>): string =>
+  `${shapeIdOf(star)} ${star.voicing.fingers.join()}`;

@@ -1,11 +1,19 @@
+import { stepsOf } from '../music';
 import { nameKey } from './names';
-import { namesOf } from './progression/progression';
 import type { Listing, Progression } from './schema';
+import { namesOf } from './song/chordNames';
 
-export function listingOf({ steps, notes: _notes, ...details }: Progression): Listing {
-  const chords = namesOf({ steps }).join(' ');
-  return { ...details, stepCount: steps.length, chords, deletedAt: null };
+export function listingOf(song: Progression): Listing {
+  const { sections: _sections, order: _order, shapes: _shapes, notes: _notes, ...details } = song;
+  const chords = namesOf(song).join(' ');
+  return { ...details, stepCount: stepsOf(song).length, chords, deletedAt: null };
 }
+
+/** What is sung, a line at a time, for search. */
+export const wordsOf = ({ sections }: Progression): string =>
+  sections
+    .flatMap(({ lines }) => lines.flatMap((line) => (line.kind === 'sung' ? line.words : [])))
+    .join('\n');
 
 export const differentChords = ({ chords }: Listing): string[] => [...new Set(chords.split(' '))];
 
@@ -18,12 +26,15 @@ const searchKey = (text: string): string =>
 // Each keystroke searches every song.
 const searchTexts = new WeakMap<Listing, string>();
 
-/** Those not being deleted, last edited first. Each word of `search` is in the name or the chords. */
+/** Those not being deleted, last edited first. Each word of `search` is in the name, artist or chords. */
 export function listed(listings: Listing[], search = ''): Listing[] {
   const words = searchKey(search).split(' ').filter(Boolean);
   const matches = (listing: Listing): boolean => {
     if (!searchTexts.has(listing))
-      searchTexts.set(listing, searchKey([listing.name, ...differentChords(listing)].join(' ')));
+      searchTexts.set(
+        listing,
+        searchKey([listing.name, listing.artist, ...differentChords(listing)].join(' ')),
+      );
     return words.every((word) => searchTexts.get(listing)!.includes(word));
   };
   return listings

@@ -14,9 +14,9 @@ import {
 } from '../music';
 import { aboveCapo, withCapo } from './capo';
 import { myShapes, type Hand } from './hand';
-import type { ShownChord } from './progression/shownChord';
-import { nameOfShape } from './progression/steps';
 import { RANGES } from './ranges';
+import { nameOfShape } from './song/chordNames';
+import type { ShownChord } from './song/shownChord';
 
 /** The tuning, and the capo on it. */
 export type Guitar = Pick<ShownChord, 'pitches' | 'capo'>;

@@ -1,10 +1,7 @@
-import { MAX_SPAN, TEMPO_RANGE } from '../music';
+import { MAX_SPAN, SCROLL_RANGE, TEMPO_RANGE } from '../music';
 
 export const LABEL_MODES = ['notes', 'degrees', 'fingers'] as const;
 export type LabelMode = (typeof LABEL_MODES)[number];
-
-export const PATTERNS = ['chord', 'beat', 'downUp', 'picking'] as const;
-export type Pattern = (typeof PATTERNS)[number];
 
 export const GUITAR_PARTS = ['all', 'bass', 'none'] as const;
 export type GuitarPart = (typeof GUITAR_PARTS)[number];
@@ -23,7 +20,7 @@ export const RANGES = {
   maxFret: { min: 12, max: 24 },
   maxStretch: { min: 3, max: MAX_SPAN },
   tempoBpm: { min: TEMPO_RANGE.min, max: 3 * TEMPO_RANGE.max },
-  scrollSpeed: { min: 1, max: 20 },
+  scrollSpeed: SCROLL_RANGE,
   standTextSize: { min: 16, max: 56, step: 4 },
 } satisfies Record<string, Range>;
 

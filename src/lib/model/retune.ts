@@ -1,6 +1,6 @@
 import { isSameTuning, soundsSameIn } from '../music';
 import type { AppData } from './appData';
-import { starId } from './hand';
+import { shapeIdOf, starId } from './hand';
 import type { Star, Tuning } from './schema';
 import { allTunings } from './tunings';
 
@@ -20,7 +20,11 @@ export function starsAfterRetuning(
   const own = stars.filter((star) => isSameTuning(star.pitches, old.pitches));
   const moved = own
     .filter(({ voicing }) => soundsSameIn(voicing.frets, old.pitches, pitches))
-    .map((star) => ({ ...star, pitches, id: starId(star.chordName, star.voicing.frets, pitches) }));
+    .map((star) => ({
+      ...star,
+      pitches,
+      id: star.id.replace(shapeIdOf(star), starId(star.chordName, star.voicing.frets, pitches)),
+    }));
   const kept = isStillUsed ? stars : stars.filter((star) => !own.includes(star));
   return {
     stars: [...kept, ...moved.filter(({ id }) => !kept.some((star) => star.id === id))],

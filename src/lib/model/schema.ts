@@ -1,6 +1,17 @@
 import * as v from 'valibot';
-import { BAR_RANGE, BEATS_RANGE, CAPO_RANGE, MAX_STEPS, MAX_TEXT_LENGTH, STYLES } from '../music';
-import { GUITAR_PARTS, LABEL_MODES, PAPERS, PATTERNS, RANGES, THEMES, type Range } from './ranges';
+import {
+  BAR_RANGE,
+  BEATS_RANGE,
+  CAPO_RANGE,
+  KEY_NAME,
+  MAX_STEPS,
+  MAX_TEXT_LENGTH,
+  PATTERNS,
+  STRUM,
+  STYLES,
+  type Body,
+} from '../music';
+import { GUITAR_PARTS, LABEL_MODES, PAPERS, RANGES, THEMES, type Range } from './ranges';
 import { isTuning } from './tuningRules';
 
 // All that is stored. The types come from here, and whatever is read back is checked here.
@@ -55,29 +66,44 @@ export const VoicingSchema = v.object({
   score: v.optional(v.number(), 0),
 });
 
-export const StepSchema = v.object({
-  id: text,
-  /** The name of the shape, whatever a capo makes it sound. Null is silence. */
-  chordName: v.nullable(text),
-  beats: within(BEATS_RANGE, BEATS_RANGE.min),
-  /** The section that starts here. */
-  section: v.optional(text),
-  /** Null when the chord has no voicing. Frets count from the capo. */
+const ShapeSchema = v.object({
   voicing: v.nullable(VoicingSchema),
-  pinned: v.boolean(),
-  /** The pin is for this step alone, and not for its chord throughout the song. */
-  onlyHere: v.optional(v.boolean()),
-  /** The fingers are the player's, or came in a file. */
-  ownFingers: v.optional(v.boolean()),
-  /** What is sung from this chord up to the next, with its line ends. */
-  words: v.optional(text),
-  /** How many characters of `words` come before the chord, where it opens a section in mid-line. */
-  pickup: v.optional(within({ min: 1, max: MAX_TEXT_LENGTH })),
+  pinned: v.optional(v.literal(true)),
+  ownFingers: v.optional(v.literal(true)),
 });
 
-export const ProgressionSchema = v.object({
+export const ChordSchema = v.object({
+  id: text,
+  name: v.nullable(text),
+  beats: within(BEATS_RANGE, BEATS_RANGE.min),
+  shape: v.optional(ShapeSchema),
+  top: v.optional(within({ min: 0, max: 127 })),
+});
+
+const LineSchema = v.variant('kind', [
+  v.object({
+    kind: v.literal('sung'),
+    words: text,
+    chords: v.array(
+      v.object({ ...ChordSchema.entries, at: within({ min: 0, max: MAX_TEXT_LENGTH }) }),
+    ),
+  }),
+  v.object({ kind: v.literal('bars'), bars: v.array(v.array(ChordSchema)) }),
+  v.object({ kind: v.picklist(['cue', 'tab']), text }),
+  v.object({ kind: v.literal('gap') }),
+]);
+
+/** The music module has the type, since its reader gives the same value. */
+export const BodySchema = v.object({
+  sections: v.array(v.object({ id: text, name: v.string(), lines: v.array(LineSchema) })),
+  order: v.array(v.object({ id: text, sectionId: text })),
+  shapes: v.record(v.string(), ShapeSchema),
+}) satisfies v.GenericSchema<unknown, Body>;
+
+export const DetailsSchema = v.object({
   id: text,
   name: text,
+  artist: v.string(),
   tuningId: v.string(),
   /** Its own copy, so that changing or deleting the tuning cannot change it. */
   pitches,
@@ -87,19 +113,25 @@ export const ProgressionSchema = v.object({
   beatsPerBar: within(BAR_RANGE),
   style: v.picklist(STYLES),
   pattern: v.picklist(PATTERNS),
+  strum: v.pipe(v.string(), v.regex(STRUM)),
+  key: v.pipe(v.string(), v.regex(KEY_NAME)),
   swing: v.boolean(),
   scrollSpeed: within(RANGES.scrollSpeed),
   /** The pitches of the player's own tuning when this song's was last accepted. */
-  settledUnder: v.string(),
+  acceptedUnder: v.string(),
   createdAt: time,
   updatedAt: time,
-  notes: v.string(),
-  steps: v.pipe(v.array(StepSchema), v.maxLength(MAX_STEPS)),
 });
 
-/** What the list needs of a progression, without its notes and steps. */
+export const ProgressionSchema = v.object({
+  ...DetailsSchema.entries,
+  notes: v.string(),
+  ...BodySchema.entries,
+});
+
+/** What the list needs of a progression, without its notes and body. */
 export const ListingSchema = v.object({
-  ...v.omit(ProgressionSchema, ['notes', 'steps']).entries,
+  ...DetailsSchema.entries,
   stepCount: within({ min: 0, max: MAX_STEPS }),
   /** The name of every chord, in order. */
   chords: v.string(),
@@ -110,12 +142,19 @@ export const ListingSchema = v.object({
 /** A shape that the player starred. Its name is that of the shape, as if there were no capo. */
 export const StarSchema = v.object({ id: text, chordName: text, pitches, voicing: VoicingSchema });
 
-export const SetSchema = v.object({ id: text, name: text, songIds: v.array(text) });
+/** A song in a set, moved by `shift` semitones. A null `capo` is the song's own. */
+export const SetEntrySchema = v.object({
+  songId: text,
+  shift: within({ min: -11, max: 11 }),
+  capo: v.nullable(within(CAPO_RANGE)),
+});
+
+export const SetSchema = v.object({ id: text, name: text, entries: v.array(SetEntrySchema) });
 
 export type Star = v.InferOutput<typeof StarSchema>;
+export type SetEntry = v.InferOutput<typeof SetEntrySchema>;
 export type SongSet = v.InferOutput<typeof SetSchema>;
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 export type Tuning = v.InferOutput<typeof TuningSchema>;
-export type Step = v.InferOutput<typeof StepSchema>;
-export type Progression = v.InferOutput<typeof ProgressionSchema>;
+export type Progression = Omit<v.InferOutput<typeof ProgressionSchema>, keyof Body> & Body;
 export type Listing = v.InferOutput<typeof ListingSchema>;

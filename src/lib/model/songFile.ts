@@ -2,9 +2,9 @@ import type { ReadSheet } from '../music';
 import { dotted, someOf } from '../wording';
 import { isBackup } from './backup/format';
 import type { Hand } from './hand';
-import { editFor, readTyped, type Typed } from './progression/entry';
-import { shapeKey } from './progression/progression';
 import type { Progression } from './schema';
+import { applyEdit } from './song/applyEdit';
+import { enterText, readTyped, type Typed } from './song/entry';
 
 /** `title` comes from the file's name, for a sheet that has none. */
 export type SongFile = { title: string; text: string };
@@ -19,37 +19,6 @@ export function songFileFault(text: string | null): string | null {
   return /^(%PDF|\{\\rtf)|\0/.test(text)
     ? 'This is not plain text. Save it as UTF-8 text, or copy its chords and paste them'
     : null;
-}
-
-const written = ({ name, capo, steps }: Progression): string =>
-  JSON.stringify([
-    name,
-    capo,
-    steps.map(({ chordName, beats, section, words }) => [chordName, beats, section, words]),
-  ]);
-
-/** Songs that are here. One is a file's twin whatever shapes it has been given since, unless the file defines others. */
-export function createTwinFinder(songs: Progression[]): {
-  add: (song: Progression) => void;
-  has: (fromFile: Progression) => boolean;
-} {
-  const known = new Map<string, Progression[]>();
-  function add(song: Progression): void {
-    const key = written(song);
-    known.set(key, [...(known.get(key) ?? []), song]);
-  }
-  songs.forEach(add);
-  return {
-    add,
-    has: (fromFile) =>
-      !!known
-        .get(written(fromFile))
-        ?.some(({ steps }) =>
-          fromFile.steps.every(
-            (step, at) => !step.pinned || shapeKey(step) === shapeKey(steps[at]),
-          ),
-        ),
-  };
 }
 
 /** What a player should look at in a song that was added without a preview, or null. */
@@ -75,6 +44,6 @@ export function songFromFile(
   const typed: Typed = { purpose: { kind: 'append' }, ...file };
   const sheet = readTyped(empty, typed);
   return sheet.ok
-    ? { song: editFor(typed, sheet.chart)(empty, hand), doubts: doubtsOf(sheet) }
+    ? { song: applyEdit(enterText(typed, sheet), empty, hand), doubts: doubtsOf(sheet) }
     : { doubts: sheet.error };
 }

@@ -25,10 +25,13 @@ export { effortOf, hardestChanges, type Effort } from './optimize/effort';
 export { countLine, describeTransition, fingerLine, placeOf, type Transition } from './transition';
 export { relaxLimits, type HandLimits } from './voicings/relax';
 export { chordKey } from './names/print';
-export { intoBars, type Cell, type ChartBar } from './charts/bars';
+export * from './song/bars';
+export * from './song/body';
+export * from './song/limits';
+export * from './song/lines';
+export * from './song/steps';
 export * from './charts/chart';
 export { numberShapes } from './charts/defineShapes';
-export { hasWords, intoPassages, type Passage, type Piece } from './charts/passages';
 export { NOTATIONS, type Notation } from './charts/read/notation';
 export {
   readChart,
@@ -38,7 +41,7 @@ export {
   type ReadSheet,
   type SheetResult,
 } from './charts/read/readSheet';
-export type { LineKind } from './charts/read/sheetLine';
+export type { LineKind, LineMemory } from './charts/read/sheetLine';
 export { splitSongs } from './charts/read/text';
 export { BUILT_IN_TUNINGS, isSameTuning, soundsSameIn } from './tunings';
 export { writeChart } from './charts/writeChart';
@@ -50,4 +53,4 @@ export { transposeNames } from './key/transpose';
 export { fitsFilters, starredVoicing } from './voicings/mine';
 export { describeVoicing } from './voicings/describe';
 export { familyFor, isInFamily } from './voicings/families';
-export { startsFromFirst } from './optimize/styles';
+export { leadsVoices, startsFromFirst } from './optimize/styles';

@@ -7,16 +7,12 @@ import {
   writeSong,
   type Backup,
 } from '../model/backup/format';
-import { namesakes, planRestore, versionKey, type Plan } from '../model/backup/plan';
+import { planRestore, type Plan } from '../model/backup/plan';
+import { isoDate } from '../model/copyNames';
 import type { Listing } from '../model/schema';
 import { counted, someOf } from '../wording';
-import { addAll, addingFault, mapSongs, useData } from './data';
+import { addAll, addingFault, mapSongs, namesakePrints, useData } from './data';
 import { walk, withProgress } from './progress';
-
-function today(): string {
-  const now = new Date();
-  return new Date(+now - now.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
-}
 
 /** `lacks` says what had to be left out, which the player is to see before they take the file. */
 export type BackupFile = { name: string; text: string; lacks: string | null };
@@ -48,7 +44,7 @@ export async function makeBackup(): Promise<BackupFile | string> {
   if (text.length > MAX_BACKUP_BYTES)
     return `The backup would be over the limit of ${MAX_BACKUP_BYTES / 1e6} MB.`;
   const lacks = describeGaps(live.filter((_, at) => songs[at] === null));
-  return { name: `Guitar Chord Finder ${today()}.json`, text, lacks };
+  return { name: `Guitar Chord Finder ${isoDate(Date.now())}.json`, text, lacks };
 }
 
 export type PickedBackup = { backup: Backup; plan: Plan };
@@ -63,14 +59,8 @@ export async function pickBackup(): Promise<PickedBackup | string | null> {
     readBackup(await file.read(), walk),
   );
   if (typeof backup === 'string') return backup;
-  const data = useData.getState();
-  const twins = await withProgress('Comparing', () =>
-    mapSongs(
-      namesakes(backup, data),
-      (song, { id }) => [song ? versionKey(song) : '', id] as const,
-    ),
-  );
-  return { backup, plan: planRestore(backup, data, new Map(twins)) };
+  const prints = await withProgress('Comparing', () => namesakePrints(backup.songs));
+  return { backup, plan: planRestore(backup, useData.getState(), prints) };
 }
 
 /** Adds it all, or rejects having changed nothing. */

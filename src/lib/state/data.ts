@@ -9,6 +9,7 @@ import {
 } from '../model/appData';
 import { handOf, type Hand } from '../model/hand';
 import type { Listing, Progression, Settings, Tuning } from '../model/schema';
+import { fingerprint, namesakes } from '../model/song/sameSong';
 import { tuningById } from '../model/tunings';
 import {
   deleteDatabase,
@@ -102,20 +103,28 @@ export async function mapSongs<Result>(
   work: (song: Progression | null, listing: Listing) => Result,
 ): Promise<Result[]> {
   const batches = await walk(inBatches(listings), async (batch) => {
-    const stored = await storage?.peek(batch);
+    const stored = await storage?.read(batch);
     const { opened } = useData.getState();
     return batch.map((listing, at) => work(opened[listing.id] ?? stored?.[at] ?? null, listing));
   });
   return batches.flat();
 }
 
-/** Resolves to whether the progression is now in the store, with its steps. */
+/** The fingerprint of each song here that one of these may repeat, by its id. */
+export async function namesakePrints(songs: Progression[]): Promise<Map<string, string>> {
+  const prints = await mapSongs(namesakes(songs, useData.getState().listings), (song) =>
+    song ? [[song.id, fingerprint(song)] as const] : [],
+  );
+  return new Map(prints.flat());
+}
+
+/** Resolves to whether the progression is now in the store, with its body. */
 export async function openProgression(id: string): Promise<boolean> {
   const { opened, listings } = useData.getState();
   if (opened[id]) return true;
   const listing = listings.find((candidate) => candidate.id === id);
   if (!listing) return false;
-  const song = await storage?.open(listing).catch(() => null);
+  const song = (await storage?.read([listing]).catch(() => null))?.[0];
   if (song)
     useData.setState((data) => ({ opened: { ...data.opened, [id]: data.opened[id] ?? song } }));
   else showToast("Couldn't open the progression");

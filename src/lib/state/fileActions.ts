@@ -1,19 +1,16 @@
 import { pickTexts } from '../device/files';
 import type { PickedText } from '../device/files/shared';
 import { NO_ADDITIONS } from '../model/appData';
+import { createNamer } from '../model/copyNames';
 import { handOf } from '../model/hand';
 import { listed } from '../model/listings';
-import { newProgression } from '../model/progression/progression';
 import type { Progression } from '../model/schema';
-import {
-  createTwinFinder,
-  MAX_FILE_BYTES,
-  songFileFault,
-  songFromFile,
-  type SongFile,
-} from '../model/songFile';
+import { newProgression } from '../model/song/newSong';
+import { fingerprint } from '../model/song/sameSong';
+import { MAX_FILE_BYTES, songFileFault, songFromFile, type SongFile } from '../model/songFile';
 import { splitSongs } from '../music';
-import { addAll, addingFault, currentTuning, mapSongs, useData } from './data';
+import { dotted } from '../wording';
+import { addAll, addingFault, currentTuning, namesakePrints, useData } from './data';
 import { walk, withProgress } from './progress';
 import { showToast } from './toast';
 
@@ -22,8 +19,8 @@ export type Doubt = { id?: string; name: string; doubts: string };
 
 export type Summary = { added: number; known: number; doubts: Doubt[] };
 
-/** One song is previewed, and several are added at once. */
-export type Opened = { file: SongFile } | { summary: Summary };
+/** One song is previewed, and several are added at once. `name` is for a copy of a song that is here. */
+export type Opened = { file: SongFile; name?: string } | { summary: Summary };
 
 async function readFiles(picked: PickedText[], doubts: Doubt[]): Promise<SongFile[]> {
   const files = await walk(picked, async ({ name, read }) => {
@@ -41,13 +38,6 @@ async function readFiles(picked: PickedText[], doubts: Doubt[]): Promise<SongFil
   return files.flat();
 }
 
-/** The songs here that have one of these names. */
-async function namesakesOf(songs: Progression[]): Promise<Progression[]> {
-  const names = new Set(songs.map(({ name }) => name));
-  const namesakes = listed(useData.getState().listings).filter(({ name }) => names.has(name));
-  return (await mapSongs(namesakes, (song) => song ?? [])).flat();
-}
-
 async function open(picked: PickedText[]): Promise<Opened | null> {
   const data = useData.getState();
   const doubts: Doubt[] = [];
@@ -55,22 +45,31 @@ async function open(picked: PickedText[]): Promise<Opened | null> {
   const read = await walk(files, (file) =>
     songFromFile(newProgression(currentTuning(data), 0, Date.now()), file, handOf(data)),
   );
-  const known = createTwinFinder(await namesakesOf(read.flatMap(({ song }) => song ?? [])));
+  const prints = await namesakePrints(read.flatMap(({ song }) => song ?? []));
+  const known = new Set(prints.values());
+  const names = createNamer(listed(data.listings));
+  const copyName = ({ name, updatedAt }: Progression): string | undefined =>
+    names.isTaken(name) ? names.copy(name, updatedAt) : undefined;
 
   if (picked.length === 1 && files.length <= 1) {
-    const twin = read[0]?.song && known.has(read[0].song) && `${read[0].song.name} is here already`;
+    const song = read[0]?.song;
+    const twin = song && known.has(fingerprint(song)) && `${song.name} is here already`;
     const fault = doubts[0]?.doubts ?? twin;
     if (fault) showToast(fault);
-    return fault ? null : { file: files[0] };
+    return fault ? null : { file: files[0], name: song && copyName(song) };
   }
   const songs: Progression[] = [];
   read.forEach(({ song, doubts: said }, at) => {
-    if (song && known.has(song)) return;
-    if (song) {
-      known.add(song);
-      songs.push(song);
-    }
-    if (said) doubts.push({ id: song?.id, name: song?.name ?? files[at].title, doubts: said });
+    if (!song) return void doubts.push({ name: files[at].title, doubts: said });
+    const print = fingerprint(song);
+    if (known.has(print)) return;
+    known.add(print);
+    const copy = copyName(song);
+    const name = copy ?? song.name;
+    names.take(name);
+    songs.push({ ...song, name });
+    const remarks = dotted(copy && `It differs from ${song.name}, so both are kept`, said);
+    if (remarks) doubts.push({ id: song.id, name, doubts: remarks });
   });
   const fault = addingFault();
   if (fault) {

@@ -1,8 +1,11 @@
 import { phone } from '../../../jest/files';
+import { typing } from '../../../jest/songs';
 import { disk } from '../../../jest/sqlite';
 import {
   backupText,
   contents,
+  editSong,
+  fixture,
   idOf,
   launch,
   restoreAll,
@@ -10,9 +13,12 @@ import {
   state,
   summary,
 } from '../../../jest/stored';
-import { entriesOf } from '../model/sets';
+import { isoDate } from '../model/copyNames';
+import { entriesOf, plainEntry } from '../model/sets';
+import { toShapedChart } from '../model/song/toChart';
+import { writeChordPro } from '../music';
 import { openFiles } from './fileActions';
-import { deleteProgression, undoDelete } from './progressionActions';
+import { createProgression, deleteProgression, undoDelete } from './progressionActions';
 import { addToSet, createSet, moveInSet } from './setActions';
 import { clearAllData } from './resetActions';
 import { useToast } from './toast';
@@ -40,29 +46,55 @@ const FILES = {
 
 test('every song of many files is added, with one summary, and again adds no twins', async () => {
   expect((await open(FILES)).summary).toEqual({
-    added: 3,
+    added: 4,
     known: 0,
     doubts: [
       { name: 'scan.pdf', doubts: expect.stringContaining('not plain text') },
       { id: idOf('Three'), name: 'Three', doubts: expect.stringContaining('Not read: Fmja7') },
-      { name: 'book 3', doubts: 'No chords were found' },
     ],
   });
   await launch();
-  expect((await open(FILES)).summary).toMatchObject({ added: 0, known: 3 });
+  expect((await open(FILES)).summary).toMatchObject({ added: 0, known: 4 });
   expect(await open({ 'One.txt': FILES['One.txt'] })).toBeNull();
   expect([useToast.getState().message, state().listings.length]).toEqual([
     'One is here already',
-    3,
+    4,
   ]);
 });
 
 test("a file that brings other shapes is no twin, and the player's files are left in place", async () => {
   await open(FILES);
   await open({ ...FILES, 'One.txt': `{define: G frets 355433}\n${FILES['One.txt']}` });
-  const ones = (await launch()).songs.filter(({ name }) => name === 'One');
+  const ones = (await launch()).songs.filter(({ name }) => name.startsWith('One'));
   expect(ones.map((one) => summary(one)[0])).toEqual(['G 320003', 'G 355433 pinned']);
   expect(phone.files.size).toBe(3);
+});
+
+test.each([
+  ['tempo', '{tempo: 120}'],
+  ['homework', 'Homework: slowly, every day\n'],
+  ['tuning', '{meta: tuning D2 A2 D3 G3 B3 E4}'],
+])("a teacher's file with new %s comes as a dated copy, once", async (_, line) => {
+  const lesson = (extra) => `{title: Blues}\n${extra}\n[Verse]\n| A7 | D7 |`;
+  const date = isoDate(Date.now());
+  await open({ 'a.cho': lesson(''), 'b.txt': 'C G' });
+
+  const { file, name } = await open({ 'a.cho': lesson(line) });
+  expect(editSong(createProgression(name), typing(file.text)).song.name).toBe(`Blues (${date})`);
+  expect(await open({ 'a.cho': lesson(line) })).toBeNull();
+
+  const { summary } = await open({ 'a.cho': lesson(line), 'c.cho': lesson('{capo: 1}') });
+  expect(summary).toMatchObject({
+    ...{ added: 1, known: 1 },
+    doubts: [{ name: `Blues (${date}, 2)`, doubts: 'It differs from Blues, so both are kept' }],
+  });
+});
+
+test('a song is the same as its own ChordPro', async () => {
+  for (const { id, name } of (await launch(fixture(4))).songs) {
+    const opened = await open({ 'a.cho': writeChordPro(toShapedChart(state().opened[id])) });
+    expect([opened, useToast.getState().message]).toEqual([null, `${name} is here already`]);
+  }
 });
 
 describe('a set', () => {
@@ -74,7 +106,7 @@ describe('a set', () => {
   beforeEach(async () => {
     await open(FILES);
     const id = createSet('Friday <&>');
-    for (const name of ['One', 'Two', 'One', 'Three']) addToSet(id, idOf(name));
+    for (const name of ['One', 'Two', 'One', 'Three']) addToSet(id, plainEntry(idOf(name)));
     moveInSet(id, 3, 0);
     await untilSaved();
   });
@@ -87,7 +119,7 @@ describe('a set', () => {
     expect(names()).toBe('Three One Two One');
     await deleteProgression(id);
     await launch();
-    expect([names(), state().sets[0].songIds.length]).toEqual(['Three Two', 2]);
+    expect([names(), state().sets[0].entries.length]).toEqual(['Three Two', 2]);
   });
 
   test('is whole after backup, clear and restore, and a second restore adds nothing', async () => {

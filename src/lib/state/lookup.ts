@@ -10,8 +10,8 @@ import {
   type Narrowing,
   type Request,
 } from '../model/lookup';
-import type { ShownChord } from '../model/progression/shownChord';
 import { RANGES, type LabelMode } from '../model/ranges';
+import type { ShownChord } from '../model/song/shownChord';
 import { parseShape, voicingOf, type ChordSpec, type Frets, type Voicing } from '../music';
 import { currentTuning, useData } from './data';
 

@@ -1,12 +1,14 @@
 import { withoutSongs } from '../model/appData';
 import { EXAMPLE_SHEET, EXAMPLE_TITLE } from '../model/example';
+import { handOf } from '../model/hand';
 import { newId } from '../model/ids';
 import { listed } from '../model/listings';
-import { fitTitle, newProgression } from '../model/progression/progression';
+import { newProgression } from '../model/song/newSong';
+import { fitTitle, UNTITLED } from '../model/song/titles';
 import { songFromFile } from '../model/songFile';
 import { currentTuning, edit, openProgression, useData } from './data';
 import { useLookup } from './lookup';
-import { editSong, storeSong } from './songEdits';
+import { acceptSong, storeSong } from './songEdits';
 
 const UNDO_MS = 5000;
 
@@ -20,12 +22,13 @@ function markDeleted(id: string, deletedAt: number | null): Promise<boolean> {
 }
 
 /** Returns the id of an empty progression for the guitar as it is now. Its first edit stores it. */
-export function createProgression(): string {
-  const song = newProgression(
+export function createProgression(name = UNTITLED): string {
+  const blank = newProgression(
     currentTuning(useData.getState()),
     useLookup.getState().capo,
     Date.now(),
   );
+  const song = { ...blank, name };
   useData.setState(({ opened }) => ({ opened: { ...opened, [song.id]: song } }));
   return song.id;
 }
@@ -35,9 +38,9 @@ export function exampleSongId(): string {
   const here = listed(useData.getState().listings).find(({ name }) => name === EXAMPLE_TITLE);
   if (here) return here.id;
   const id = createProgression();
-  editSong(
-    id,
-    (song, hand) => songFromFile(song, { title: '', text: EXAMPLE_SHEET }, hand).song ?? song,
+  const data = useData.getState();
+  acceptSong(
+    songFromFile(data.opened[id]!, { title: '', text: EXAMPLE_SHEET }, handOf(data)).song!,
   );
   return id;
 }

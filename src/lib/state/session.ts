@@ -3,19 +3,20 @@ import { play, stopPlayback } from '../audio/player';
 import { firstCue, type Practice } from '../audio/practice';
 import type { Showing } from '../audio/schedule';
 import { keepAwake } from '../device/keepAwake';
+import type { Progression } from '../model/schema';
 import {
   loopAt,
   momentOf,
   NO_LOOP,
   routeOf,
   startOf,
+  type Bookmark,
   type Loop,
   type LoopKind,
-  type Bookmark,
   type Route,
-} from '../model/progression/route';
-import { timelineOf } from '../model/progression/timeline';
-import type { Progression } from '../model/schema';
+} from '../model/song/route';
+import { stepOf } from '../model/song/timeline';
+import { EMPTY_BODY, stepsOf } from '../music';
 import { useData } from './data';
 
 /** After a chord is touched, the screen waits this long before it follows the music again. */
@@ -83,8 +84,7 @@ export function focusOf(
   session: Pick<Session, 'selected' | 'showing' | 'holds'>,
 ): number {
   const { selected, holds } = session;
-  const playing =
-    holds > 0 && selected ? undefined : timelineOf(song).places.get(playingIdOf(session) ?? '');
+  const playing = holds > 0 && selected ? undefined : stepOf(song, playingIdOf(session));
   return playing?.position ?? (selected ? momentOf(song, selected).position : 0);
 }
 
@@ -98,8 +98,8 @@ export function holdFocus(): () => void {
 
 function bookmarkOf(id: string, beat: number): Bookmark | null {
   const song = currentSong();
-  const place = song && timelineOf(song).places.get(id);
-  return place ? { among: song.steps, beat, position: place.position } : null;
+  const step = song && stepOf(song, id);
+  return step ? { among: stepsOf(song), beat, position: step.position } : null;
 }
 
 export function selectStep(id: string, beat = 0): void {
@@ -127,7 +127,7 @@ function begin(detour: Loop | null, isFromTop = false): void {
   let known: { song: Progression; loop: Loop; route: Route } | undefined;
   function read(): Practice {
     const session = useSession.getState();
-    const [song, loop] = [currentSong() ?? { ...first!, steps: [] }, loopOf(session)];
+    const [song, loop] = [currentSong() ?? { ...first!, ...EMPTY_BODY }, loopOf(session)];
     // The player asks many times a second.
     if (known?.song !== song || known.loop !== loop)
       known = { song, loop, route: routeOf(song, loop) };
@@ -179,6 +179,6 @@ export function playFrom(id: string, beat: number): void {
 export function coach(position: number): void {
   const song = currentSong();
   if (!song) return;
-  showStep(song.steps[position].id);
+  showStep(stepsOf(song)[position].id);
   begin(loopAt(song, 'change', position));
 }

@@ -1,5 +1,5 @@
 import { newId } from '../model/ids';
-import type { SongSet } from '../model/schema';
+import type { SetEntry, SongSet } from '../model/schema';
 import { MAX_SET_SONGS } from '../model/sets';
 import { edit, useData } from './data';
 import { showToast } from './toast';
@@ -12,26 +12,26 @@ function changeSet(id: string, change: (set: SongSet) => Partial<SongSet>): void
 
 /** Returns its id. */
 export function createSet(name: string): string {
-  const set = { id: newId(), name, songIds: [] };
+  const set = { id: newId(), name, entries: [] };
   void edit(({ sets }) => ({ sets: [...sets, set] }));
   return set.id;
 }
 
 export const renameSet = (id: string, name: string): void => changeSet(id, () => ({ name }));
 
-export function addToSet(id: string, songId: string, slot = Infinity): void {
+export function addToSet(id: string, entry: SetEntry, slot = Infinity): void {
   const isFull =
-    useData.getState().sets.find((set) => set.id === id)!.songIds.length >= MAX_SET_SONGS;
+    useData.getState().sets.find((set) => set.id === id)!.entries.length >= MAX_SET_SONGS;
   if (isFull) showToast(`A set can have at most ${MAX_SET_SONGS} songs`);
-  else changeSet(id, ({ songIds }) => ({ songIds: songIds.toSpliced(slot, 0, songId) }));
+  else changeSet(id, ({ entries }) => ({ entries: entries.toSpliced(slot, 0, entry) }));
 }
 
 export const removeFromSet = (id: string, slot: number): void =>
-  changeSet(id, ({ songIds }) => ({ songIds: songIds.toSpliced(slot, 1) }));
+  changeSet(id, ({ entries }) => ({ entries: entries.toSpliced(slot, 1) }));
 
 export const moveInSet = (id: string, from: number, to: number): void =>
-  changeSet(id, ({ songIds }) => ({
-    songIds: songIds.toSpliced(from, 1).toSpliced(to, 0, songIds[from]),
+  changeSet(id, ({ entries }) => ({
+    entries: entries.toSpliced(from, 1).toSpliced(to, 0, entries[from]),
   }));
 
 export function deleteSet(id: string): void {

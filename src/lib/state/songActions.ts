@@ -1,56 +1,79 @@
 import { handOf } from '../model/hand';
-import { changeSong, changeStep, withFields, type Edit } from '../model/progression/edit';
-import { unpin } from '../model/progression/pins';
-import { appendShown, substituteIn, type ShownChord } from '../model/progression/shownChord';
-import { isHeldByPins, optimize } from '../model/progression/solver';
-import { duplicateStep } from '../model/progression/stepEdits';
-import { withTempo } from '../model/progression/tempo';
-import type { Progression, Step } from '../model/schema';
+import type { Progression } from '../model/schema';
+import { applyEdit } from '../model/song/applyEdit';
+import type { Edit } from '../model/song/edit';
+import * as edits from '../model/song/edits';
+import { isSameVoicing } from '../model/song/shapes';
+import { substituteIn, type ShownChord } from '../model/song/shownChord';
+import { pinsAgainstStyle } from '../model/song/solver';
+import { stepsOf, type Step } from '../music';
 import { counted } from '../wording';
 import { currentTuning, openProgression, useData } from './data';
 import { createProgression } from './progressionActions';
-import { editSong } from './songEdits';
+import { acceptSong, markSong, type Outcome } from './songEdits';
 import { showToast } from './toast';
 
-// What the editor's controls do to a song, where that is more than one plain edit.
+type Edits = typeof edits;
+type Actions = {
+  [Name in keyof Edits]: (songId: string, ...given: Parameters<Edits[Name]>) => Outcome;
+};
 
-export function renameSong(id: string, name: string): void {
-  editSong(id, changeSong({ name }), 'rename');
+/** These come in runs, as with typing or a stepper. A run on one thing is undone as one. */
+const RUNS: Partial<Record<keyof Edits, 'song' | 'part'>> = {
+  rename: 'song',
+  setTempo: 'song',
+  setPattern: 'song',
+  setScrollSpeed: 'song',
+  setBeats: 'part',
+  chooseShape: 'part',
+  setFingers: 'part',
+  nameSectionAt: 'part',
+  renameSection: 'part',
+};
+
+function act(name: keyof Edits, songId: string, given: unknown[]): Outcome {
+  const data = useData.getState();
+  const song = data.opened[songId];
+  if (!song) return {};
+  const change = (edits[name] as (...given: unknown[]) => Edit)(...given);
+  const run = RUNS[name] && (RUNS[name] === 'part' ? `${name} ${given[0]}` : name);
+  const outcome = acceptSong(applyEdit(change, song, handOf(data)), run);
+  if (outcome.refusal) showToast(outcome.refusal);
+  return outcome;
 }
 
-export function setTempo(id: string, tempo: number): void {
-  editSong(id, (song) => withTempo(song, tempo), 'tempo');
-}
+/** Each edit as an action on an open song: `songActions.removeChord(songId, stepId)`. */
+export const songActions = Object.fromEntries(
+  (Object.keys(edits) as (keyof Edits)[]).map((name) => [
+    name,
+    (songId: string, ...given: unknown[]) => act(name, songId, given),
+  ]),
+) as Actions;
 
 export function optimizeSong(id: string): void {
   const data = useData.getState();
-  const [before, { song: after }] = [data.opened[id], editSong(id, optimize)];
+  const [before, { song: after }] = [data.opened[id], songActions.optimize(id)];
   if (!before || !after) return;
-  const changed = after.steps.filter((step, at) => step !== before.steps[at]).length;
-  if (changed > 0) showToast(`Changed ${counted(changed, 'chord')}`);
-  else if (isHeldByPins(after, handOf(data)))
+  const was = stepsOf(before);
+  const changed = stepsOf(after).filter(
+    ({ voicing }, at) => !isSameVoicing(voicing, was[at].voicing),
+  );
+  if (changed.length > 0) showToast(`Changed ${counted(changed.length, 'chord')}`);
+  else if (pinsAgainstStyle(after, handOf(data)) > 0)
     showToast('Nothing changed: unpin a chord to get smoother shapes');
   else showToast('Nothing changed: these are already the smoothest');
 }
 
 export function togglePin(id: string, step: Step): void {
-  editSong(id, step.pinned ? unpin(step.id) : changeStep(step.id, { pinned: true }));
+  songActions[step.pinned ? 'unpin' : 'pin'](id, step.id);
 }
 
-export function duplicateChord(id: string, stepId: string): void {
-  const { refusal } = editSong(id, duplicateStep(stepId));
-  if (refusal) showToast(refusal);
-}
+/** Says that a song's tuning is as the player wants it, until they next change their own. */
+export const tuningAccepted = (): Pick<Progression, 'acceptedUnder'> => ({
+  acceptedUnder: currentTuning(useData.getState()).pitches.join(),
+});
 
-/** Makes the song a value that the player has previewed. */
-export function acceptSong(song: Progression, kind?: string): void {
-  editSong(song.id, () => song, kind);
-}
-
-/** Says that the song's tuning is as the player wants it, until they next change their own. */
-export function withTuningAccepted(song: Progression): Progression {
-  return withFields(song, { settledUnder: currentTuning(useData.getState()).pitches.join() });
-}
+export const dismissRevoicing = (id: string): void => markSong(id, tuningAccepted());
 
 /** Adds a chord from Chords or Identify, to a new song if there is no `id`, and says what was stored. */
 export async function addShownChord(
@@ -58,13 +81,8 @@ export async function addShownChord(
   { id, name }: { id?: string; name: string },
 ): Promise<void> {
   if (id && !(await openProgression(id))) return;
-  const append: Edit = (song, hand) => appendShown(shown)({ ...song, name }, hand);
-  const { song, refusal } = editSong(id ?? createProgression(), append);
-  const substitute = song && substituteIn(song, shown, handOf(useData.getState()));
-  showToast(
-    refusal ??
-      (substitute
-        ? `Added ${shown.name} to ${name} as ${substitute}`
-        : `Added ${shown.name} to ${name}`),
-  );
+  const { song, refusal } = songActions.appendShown(id ?? createProgression(name), shown);
+  if (!song || refusal) return;
+  const substitute = substituteIn(song, shown, handOf(useData.getState()));
+  showToast(`Added ${shown.name} to ${name}${substitute ? ` as ${substitute}` : ''}`);
 }

@@ -1,9 +1,7 @@
 import { create } from 'zustand';
-import { handOf } from '../model/hand';
 import { listingOf } from '../model/listings';
-import type { Edit } from '../model/progression/edit';
 import type { Progression } from '../model/schema';
-import { MAX_STEPS, MAX_TEXT_LENGTH } from '../music';
+import { sizeFault } from '../music';
 import { edit, useData } from './data';
 import { hideToast } from './toast';
 
@@ -18,33 +16,41 @@ const NO_HISTORY: History = { undo: [], redo: [] };
 /** Each progression's earlier and undone values, until the app closes. */
 export const useHistory = create<Record<string, History | undefined>>(() => ({}));
 
-/** Makes this the progression's value, in the list too, and saves it. */
-export function storeSong(value: Progression): void {
-  // What was said of the song as it was may no longer be true.
-  hideToast();
-  const song = { ...value, updatedAt: Date.now() };
+function store(song: Progression): void {
   void edit(({ listings, opened }) => ({
     listings: [...listings.filter(({ id }) => id !== song.id), listingOf(song)],
     opened: { ...opened, [song.id]: song },
   }));
 }
 
+/** Makes this the progression's value, in the list too, and saves it. */
+export function storeSong(song: Progression): void {
+  // What was said of the song as it was may no longer be true.
+  hideToast();
+  store({ ...song, updatedAt: Date.now() });
+}
+
+/** Stores something that is not an edit. It leaves the song's time alone, and Undo does not take it back. */
+export function markSong(id: string, mark: Pick<Progression, 'acceptedUnder'>): void {
+  const marked = (song: Progression): Progression => ({ ...song, ...mark });
+  const { undo, redo } = useHistory.getState()[id] ?? NO_HISTORY;
+  useHistory.setState({ [id]: { undo: undo.map(marked), redo: redo.map(marked) } });
+  store(marked(useData.getState().opened[id]!));
+}
+
 /** The song after an edit, and why it is unchanged if the edit was refused. */
 export type Outcome = { song?: Progression; refusal?: string };
 
-/** Applies an edit to an open progression. `kind` names an edit that comes in runs, as typing does. */
-export function editSong(id: string, change: Edit, kind?: string): Outcome {
-  const data = useData.getState();
-  const before = data.opened[id];
-  const after = before && change(before, handOf(data));
-  if (!before || !after || after === before) return { song: before };
-  if (after.steps.length > MAX_STEPS)
-    return { song: before, refusal: `A progression can have at most ${MAX_STEPS} chords` };
-  if (
-    after.steps.reduce((sum, { words = '' }) => sum + words.length, after.notes.length) >
-    MAX_TEXT_LENGTH
-  )
-    return { song: before, refusal: `A song's words can be at most ${MAX_TEXT_LENGTH / 1000} KB` };
+/**
+ * Makes an open progression a value that an edit gave, which the player may have previewed. `kind`
+ * names an edit that comes in runs, as typing does.
+ */
+export function acceptSong(after: Progression, kind?: string): Outcome {
+  const { id } = after;
+  const before = useData.getState().opened[id];
+  if (!before || after === before) return { song: before };
+  const refusal = sizeFault(after);
+  if (refusal) return { song: before, refusal };
 
   const { undo, run } = useHistory.getState()[id] ?? NO_HISTORY;
   const at = Date.now();

@@ -1,7 +1,7 @@
-import { filtersFor, handOf, starId } from '../model/hand';
-import type { ShownChord } from '../model/progression/shownChord';
-import { chordOf } from '../model/progression/steps';
+import { filtersFor, fingeredId, handOf, shapeIdOf, starId } from '../model/hand';
 import type { Star } from '../model/schema';
+import { chordOf } from '../model/song/chordNames';
+import type { ShownChord } from '../model/song/shownChord';
 import { DEFAULT_FILTERS, fitsFilters, transposeNames } from '../music';
 import { edit, useData } from './data';
 import { showToast } from './toast';
@@ -14,15 +14,23 @@ const idOf = ({ chordName, voicing, pitches }: Starrable): string =>
 
 export function useIsStarred(shape: Starrable | null): boolean {
   const id = shape && idOf(shape);
-  return useData(({ stars }) => stars.some((starred) => starred.id === id));
+  return useData(({ stars }) => stars.some((starred) => shapeIdOf(starred) === id));
 }
 
-/** A shape's star, and its place among the stars. */
+/** A shape's star, and its place among the stars. Of two, it is the one with these fingers, or else the later. */
 export function findStar(shape: Starrable): { star: Star; slot: number } | null {
   const { stars } = useData.getState();
-  const wanted = idOf(shape);
-  const slot = stars.findIndex(({ id }) => id === wanted);
+  const wanted = { ...shape, id: idOf(shape) };
+  const exact = stars.findIndex((starred) => fingeredId(starred) === fingeredId(wanted));
+  const slot =
+    exact >= 0 ? exact : stars.findLastIndex((starred) => shapeIdOf(starred) === wanted.id);
   return slot < 0 ? null : { star: stars[slot], slot };
+}
+
+function placeStar(placed: Star, slot: number): void {
+  void edit(({ stars }) => ({
+    stars: stars.filter(({ id }) => id !== placed.id).toSpliced(slot, 0, placed),
+  }));
 }
 
 /**
@@ -31,14 +39,11 @@ export function findStar(shape: Starrable): { star: Star; slot: number } | null 
  */
 export function addStar(shape: Starrable, slot = Infinity): void {
   const { chordName, pitches, voicing } = shape;
-  const added = { id: idOf(shape), chordName, pitches, voicing };
-  void edit(({ stars }) => ({
-    stars: stars.filter(({ id }) => id !== added.id).toSpliced(slot, 0, added),
-  }));
+  placeStar({ id: findStar(shape)?.star.id ?? idOf(shape), chordName, pitches, voicing }, slot);
 }
 
 export function removeStar(shape: Starrable): void {
-  const gone = idOf(shape);
+  const gone = findStar(shape)?.star.id;
   void edit(({ stars }) => ({ stars: stars.filter(({ id }) => id !== gone) }));
 }
 
@@ -62,7 +67,7 @@ export function unstar(shape: Starrable): void {
   removeStar(shape);
   showToast('Taken out of My shapes', {
     label: `Undo unstarring ${shape.chordName}`,
-    act: () => addStar(found.star, found.slot),
+    act: () => placeStar(found.star, found.slot),
   });
 }
 

@@ -1,34 +1,39 @@
 import { readFileSync } from 'node:fs';
 import { phone } from '../../../jest/files';
 import { relaunch } from '../../../jest/launch';
+import { typing as add } from '../../../jest/songs';
 import { disk } from '../../../jest/sqlite';
 import {
   backupText,
   contents,
+  editSong,
   fixture,
   idOf,
   launch,
   pick,
   restoreAll,
-  untilSaved,
   state,
+  untilSaved,
 } from '../../../jest/stored';
-import { appendChart } from '../model/progression/chartEdits';
-import { readChart } from '../music';
+import { isoDate } from '../model/copyNames';
+import { myShapes } from '../model/hand';
+import { entriesOf } from '../model/sets';
+import { withFingers } from '../music';
 import { makeBackup, restore } from '../state/backupActions';
 import { createProgression, deleteProgression } from '../state/progressionActions';
 import { clearAllData } from '../state/resetActions';
 import { changeSettings } from '../state/settingsActions';
+import { dismissRevoicing } from '../state/songActions';
+import { addStar, unstar } from '../state/stars';
 import { addTuning, changeTuning, chooseStringCount, chooseTuning } from '../state/tuningActions';
-import { editSong } from '../state/songEdits';
 
-const RELEASED = readFileSync('src/lib/storage/fixtures/backup-1.json', 'utf8');
+const released = (format) => readFileSync(`src/lib/storage/fixtures/backup-${format}.json`, 'utf8');
+const RELEASED = released(1);
 
 const names = () =>
   state()
     .listings.map(({ name }) => name)
     .sort();
-const add = (text) => appendChart(readChart(text).chart);
 
 async function emptyPhone() {
   await disk.reset();
@@ -40,7 +45,7 @@ beforeEach(() => {
   phone.reset();
 });
 
-test.each([1, 2, 3])(
+test.each([1, 2, 3, 4])(
   'data of format %d is backed up, cleared and restored whole',
   async (format) => {
     await launch(fixture(format));
@@ -74,10 +79,10 @@ test('more songs than fit in one statement are backed up, cleared and restored',
   expect([before.songs.length, await launch()]).toEqual([100, before]);
 });
 
-test.each([1, 2])('backup format %d opens whole', async (format) => {
+test.each([1, 2, 3])('backup format %d opens whole', async (format) => {
   const expected = await launch(fixture(format + 1));
   await emptyPhone();
-  await restoreAll(readFileSync(`src/lib/storage/fixtures/backup-${format}.json`));
+  await restoreAll(released(format));
   expect(await launch()).toEqual(expected);
 });
 
@@ -111,16 +116,11 @@ test('a song that differs comes only as a copy, and one that is equal again not 
   editSong(id, add('F#m'));
   const mine = state().opened[id];
   expect(await restoreAll(RELEASED)).toMatchObject({
-    versions: [{ name: 'Evening song (backup)' }],
-    hasLaterVersion: false,
+    versions: [{ name: 'Evening song (2027-01-05)' }],
   });
   expect((await pick(RELEASED)).plan.versions).toEqual([]);
   await launch();
   expect(state().opened[id]).toEqual(mine);
-
-  const later = await backupText();
-  await launch(fixture(2));
-  expect((await pick(later)).plan.hasLaterVersion).toBe(true);
 });
 
 test('settings that were changed here stay, and a tuning never replaces its namesake', async () => {
@@ -148,20 +148,98 @@ test('settings that were changed here stay, and a tuning never replaces its name
   ]);
 });
 
-test('if any statement fails nothing is restored, then or later', async () => {
-  const empty = await emptyPhone();
-  disk.statements = [];
-  await restoreAll(RELEASED);
-  const { length } = disk.statements;
-  expect(length).toBeGreaterThan(6);
-  for (let failing = 1; failing <= length; failing++) {
-    await emptyPhone();
-    let count = 0;
-    disk.fails = () => ++count === failing;
-    await expect(restoreAll(RELEASED)).rejects.toThrow();
-    await jest.advanceTimersByTimeAsync(5000);
-    expect([contents(), await launch()]).toEqual([empty, empty]);
+test.each([1, 2, 3])(
+  'if any statement fails nothing of backup %d is restored, then or later',
+  async (format) => {
+    const empty = await emptyPhone();
+    disk.statements = [];
+    await restoreAll(released(format));
+    const { length } = disk.statements;
+    expect(length).toBeGreaterThan(6);
+    for (let failing = 1; failing <= length; failing++) {
+      await emptyPhone();
+      let count = 0;
+      disk.fails = () => ++count === failing;
+      await expect(restoreAll(released(format))).rejects.toThrow();
+      await jest.advanceTimersByTimeAsync(5000);
+      expect([contents(), await launch()]).toEqual([empty, empty]);
+    }
+  },
+);
+
+describe('between two phones', () => {
+  const NOTHING = { songs: [], versions: [], sets: [], stars: [], tunings: [] };
+
+  async function backupAfter(change) {
+    await launch(fixture(3));
+    change();
+    await untilSaved();
+    return backupText();
   }
+  const withTempo = (tempoBpm) => () =>
+    editSong(idOf('Harbour'), (song) => ({ ...song, tempoBpm }));
+
+  test('dismissing a banner is no difference, and hides no edit', async () => {
+    const text = await backupAfter(withTempo(180));
+    await launch(fixture(3));
+    jest.advanceTimersByTime(1000);
+    dismissRevoicing(idOf('Harbour'));
+    dismissRevoicing(idOf('Evening song'));
+    expect((await pick(text)).plan.versions).toMatchObject([{ tempoBpm: 180 }]);
+  });
+
+  test('copies have distinct names, each set holds its own, and nothing comes twice', async () => {
+    const texts = [await backupAfter(withTempo(180)), await backupAfter(withTempo(210))];
+    await launch(fixture(3));
+    expect((await pick(texts[0])).plan.setsWithoutVersions).toEqual([]);
+    for (const text of texts) await restoreAll(text);
+    const { sets } = await launch();
+    const firsts = sets.map((set) => entriesOf(set, state().listings)[0].listing);
+    const date = isoDate(Date.now());
+    expect(firsts).toMatchObject([
+      { name: 'Harbour', tempoBpm: 150 },
+      { name: `Harbour (${date})`, tempoBpm: 180 },
+      { name: `Harbour (${date}, 2)`, tempoBpm: 210 },
+    ]);
+    expect(new Set(sets.map(({ name }) => name)).size).toBe(3);
+    for (const text of texts) expect((await pick(text)).plan).toMatchObject(NOTHING);
+  });
+
+  test("a star's new fingers arrive beside the old, and either can be unstarred", async () => {
+    const fingers = () =>
+      state()
+        .stars.filter(({ chordName }) => chordName === 'A')
+        .map(({ voicing }) => voicing.fingers.join(''));
+    const text = await backupAfter(() => {
+      const [star] = state().stars;
+      addStar({ ...star, voicing: withFingers(star.voicing.frets, [null, 0, 2, 3, 4, 0]) });
+    });
+    await launch(fixture(3));
+    expect(await restoreAll(text)).toMatchObject({ refingered: 1 });
+    const { stars } = await launch();
+    expect(fingers()).toEqual(['02340', '02130']);
+    expect((await pick(text)).plan).toMatchObject(NOTHING);
+    expect(myShapes(stars, stars[0].pitches).map(({ voicing }) => voicing)).toEqual([
+      stars[2].voicing,
+      stars[1].voicing,
+    ]);
+    unstar(stars[1]);
+    expect(fingers()).toEqual(['02340']);
+  });
+});
+
+test.each([
+  ['a pass that names no section', (song) => (song.order[0].sectionId = 'gone')],
+  ['a shape for five strings', (song) => song.shapes.G.voicing.frets.pop()],
+  ['too many chords', (song) => (song.order = Array(999).fill(song.order[0]))],
+])('in backup format 3, %s costs only its song', async (_, change) => {
+  await emptyPhone();
+  const backup = JSON.parse(released(3));
+  change(backup.progressions.find(({ name }) => name === 'Ferry'));
+  expect((await pick(JSON.stringify(backup))).backup).toMatchObject({
+    songs: { length: 4 },
+    damaged: 1,
+  });
 });
 
 test('an edit made while a restore is being written loses neither', async () => {
@@ -189,7 +267,7 @@ test.each([
   ['not a Guitar Chord Finder backup', '{"name": "something else", "version": 1}'],
   ['not a Guitar Chord Finder backup', 'null'],
   ['not a Guitar Chord Finder backup', fixture(2)],
-  ['newer version', changed((backup) => Object.assign(backup, { version: 3, progressions: 0 }))],
+  ['newer version', changed((backup) => Object.assign(backup, { version: 4, progressions: 0 }))],
   ['over the limit of 50 MB', Buffer.alloc(50_000_001)],
   ['damaged, at settings.maxFret', changed((backup) => (backup.settings.maxFret = 99))],
 ])('file %# is refused as "%s"', async (message, content) => {

@@ -1,12 +1,13 @@
 import { relaunch } from '../../../jest/launch';
 import { disk } from '../../../jest/sqlite';
-import { fixture, idOf, launch, untilSaved, summary } from '../../../jest/stored';
+import { editSong, fixture, idOf, launch, summary, untilSaved } from '../../../jest/stored';
 import { SEVEN_STRING, STANDARD } from '../../../scripts/accuracy/cases';
 import { DEFAULT_SETTINGS } from '../model/appData';
-import { moveStep } from '../model/progression/stepEdits';
+import { plainEntry } from '../model/sets';
+import { stepsOf } from '../music';
 import { clearAllData } from '../state/resetActions';
 import { changeSettings } from '../state/settingsActions';
-import { editSong } from '../state/songEdits';
+import { songActions } from '../state/songActions';
 
 const format = () => disk.rows('PRAGMA user_version')[0].user_version;
 
@@ -53,13 +54,13 @@ test('format 1 migrates whole, with four beats a step and its one tempo on each 
     'F 133211',
     'C13b9#9#11b5#5 none',
   ]);
-  expect(songs[0].steps.map(({ beats }) => beats)).toEqual([4, 4, 4, 4]);
-  expect(songs[0].steps[2].voicing).toMatchObject({
+  expect(stepsOf(songs[0]).map(({ beats }) => beats)).toEqual([4, 4, 4, 4]);
+  expect(stepsOf(songs[0])[2].voicing).toMatchObject({
     fingers: [1, 3, 4, 2, 1, 1],
     barres: [{ fret: 1, fromString: 0, toString: 5 }],
     baseFret: 1,
   });
-  expect([format(), await launch()]).toEqual([3, migrated]);
+  expect([format(), await launch()]).toEqual([4, migrated]);
 });
 
 test('migrating keeps steps in their order, and copes with no settings and no steps', async () => {
@@ -70,7 +71,7 @@ test('migrating keeps steps in their order, and copes with no settings and no st
   );
   expect(songs).toMatchObject([
     { tempoBpm: 80, chords: 'C13b9#9#11b5#5 F Am C' },
-    { steps: [], chords: '' },
+    { sections: [], chords: '' },
   ]);
   expect(summary(songs[0]).slice(1)).toEqual(['F 133211', 'Am 577555 pinned', 'C x32010']);
 });
@@ -78,6 +79,7 @@ test('migrating keeps steps in their order, and copes with no settings and no st
 test.each([
   ['the migration from format 1', fixture(1)],
   ['the migration from format 2', fixture(2)],
+  ['the migration from format 3', fixture(3)],
   ['the first launch', undefined],
 ])(
   'a failure at any statement of %s loses nothing, and the next launch succeeds',
@@ -91,9 +93,9 @@ test.each([
       await disk.reset(bytes);
       disk.fails = () => disk.statements.length === failing;
       expect((await relaunch()).status).toBe('unreadable');
-      expect(disk.dump()).toEqual(format() === 3 ? migrated : untouched);
+      expect(disk.dump()).toEqual(format() === 4 ? migrated : untouched);
       expect((await relaunch()).status).toBe('stored');
-      expect([format(), disk.dump()]).toEqual([3, migrated]);
+      expect([format(), disk.dump()]).toEqual([4, migrated]);
     }
   },
 );
@@ -102,6 +104,7 @@ test('format 2 migrates whole', async () => {
   const { settings, songs } = await launch(fixture(2));
   expect(settings).toMatchObject({
     tuningId: 'drop-a-7',
+    earlierTuningIds: ['myinqbmo5lzn43j4'],
     leftHanded: true,
     arpMs: 240,
   });
@@ -119,12 +122,9 @@ test('format 2 migrates whole', async () => {
     stepCount: 5,
     chords: 'C G/B Am F',
   });
-  expect(songs[2].steps.map(({ beats, section }) => [beats, section])).toEqual([
-    [2, 'Verse'],
-    [1, undefined],
-    [6, undefined],
-    [1.5, 'Chorus'],
-    [1.5, undefined],
+  expect(songs[2].sections).toMatchObject([
+    { name: 'Verse', lines: [{ bars: [[{ beats: 2 }, { beats: 1 }], [{ beats: 6 }]] }] },
+    { name: 'Chorus', lines: [{ bars: [[{ beats: 1.5 }, { beats: 1.5 }]] }] },
   ]);
   expect(summary(songs[2])).toEqual([
     'C x32010',
@@ -135,11 +135,8 @@ test('format 2 migrates whole', async () => {
   ]);
 });
 
-test('format 3 opens whole, and is not written to', async () => {
-  await disk.reset(fixture(3));
-  const untouched = disk.dump();
+test('format 3 migrates whole', async () => {
   const { settings, stars, sets, songs } = await launch(fixture(3));
-  expect(disk.dump()).toEqual(untouched);
   expect(settings).toMatchObject({
     thumb: true,
     guitarPart: 'bass',
@@ -152,17 +149,88 @@ test('format 3 opens whole, and is not written to', async () => {
     { chordName: 'G', voicing: { frets: [3, 2, 0, 0, 3, 3] } },
   ]);
   expect(sets).toMatchObject([
-    { name: 'Friday <&>', songIds: ['Harbour', 'Evening song', 'Harbour'].map(idOf) },
+    {
+      name: 'Friday <&>',
+      entries: ['Harbour', 'Evening song', 'Harbour'].map(idOf).map(plainEntry),
+    },
   ]);
   expect(songs[3]).toMatchObject({
     ...{ name: 'Harbour', notes: 'Gently <3', pitches: STANDARD, capo: 2, style: 'ringing' },
     ...{ beatsPerBar: 6, tempoBpm: 150, swing: true, scrollSpeed: 8 },
-    steps: [
-      { section: 'Verse', words: 'Oh lamps are a', pickup: 3, pinned: false },
-      { words: 'light 🎸\n', ownFingers: true, voicing: { fingers: [5, 0, 0, 1, 3, 2] } },
-      { words: 'שלום & ', pinned: true, onlyHere: true, voicing: { frets: [3, 5, 5, 4, 3, 3] } },
-      { chordName: 'Cadd9', words: 'home\n' },
+    acceptedUnder: '33,40,45,50,55,59,64',
+    sections: [
+      {
+        name: 'Verse',
+        lines: [
+          { words: 'Oh lamps are alight 🎸', chords: [{ at: 3 }, { at: 14 }] },
+          { words: 'שלום & home', chords: [{ at: 0 }, { at: 7 }] },
+        ],
+      },
     ],
+  });
+  expect(stepsOf(songs[3])).toMatchObject([
+    { chordName: 'G', pinned: false },
+    { pinned: true, ownFingers: true, voicing: { fingers: [5, 0, 0, 1, 3, 2] } },
+    { pinned: true, onlyHere: true, voicing: { frets: [3, 5, 5, 4, 3, 3] } },
+    { chordName: 'Cadd9' },
+  ]);
+  expect(disk.dump().progressions[3].words).toBe('Oh lamps are alight 🎸\nשלום & home');
+});
+
+test('format 4 opens whole, and is not written to', async () => {
+  await disk.reset(fixture(4));
+  const untouched = disk.dump();
+  const { sets, songs } = await launch(fixture(4));
+  expect(disk.dump()).toEqual(untouched);
+  expect(sets[1].entries).toEqual([{ songId: idOf('Ferry'), shift: -2, capo: 3 }]);
+  const ferry = songs[4];
+  expect(ferry).toMatchObject({ artist: 'Ann Other', key: 'Em', strum: 'D.DU.UDU' });
+  expect(
+    ferry.order.map(({ sectionId }) => ferry.sections.find(({ id }) => id === sectionId).name),
+  ).toEqual(['Intro', 'Verse', 'Chorus', 'Outro', 'Chorus']);
+  expect(new Set(ferry.sections.flatMap(({ lines }) => lines.map(({ kind }) => kind)))).toEqual(
+    new Set(['sung', 'bars', 'cue', 'tab', 'gap']),
+  );
+  expect(stepsOf(ferry).slice(0, 2)).toMatchObject([
+    { chordName: 'Em', top: 67, pinned: true, onlyHere: false },
+    { chordName: 'C', pinned: true, onlyHere: true },
+  ]);
+});
+
+test('launch reads neither the words nor the body of a song', async () => {
+  await disk.reset(fixture(4));
+  await relaunch();
+  expect(disk.statements.join()).not.toMatch(/\b(words|notes|body)\b|\* FROM progressions/);
+});
+
+describe('in a body', () => {
+  const ferry = async (change) =>
+    (
+      await launch(
+        fixture(4),
+        change && `UPDATE progressions SET body = ${change} WHERE name = 'Ferry'`,
+      )
+    ).songs[4];
+
+  test.each([
+    [
+      'a pass that names no section',
+      `json_insert(body, '$.order[#]', json('{"id":"x","sectionId":"x"}'))`,
+    ],
+    ['a pass that is null', `json_insert(body, '$.order[#]', NULL)`],
+    ['a bad kind of line', `json_set(body, '$.sections[1].lines[0].kind', 7)`],
+    ['a bad place for a chord', `json_set(body, '$.sections[1].lines[0].chords[0].at', -3)`],
+    ['a bad length', `json_set(body, '$.sections[1].lines[0].chords[0].beats', 'x')`],
+    ['a shape for four strings', `json_set(body, '$.shapes.G.voicing.frets', json('[0,0,0,3]'))`],
+    ['a name with no shape', `json_remove(body, '$.shapes.G')`],
+  ])('%s costs nothing else', async (_, change) => {
+    const whole = await ferry();
+    expect(await ferry(change)).toEqual(whole);
+  });
+
+  test('a lost order plays each section once', async () => {
+    const { sections, order } = await ferry(`json_remove(body, '$.order')`);
+    expect(order.map(({ sectionId }) => sectionId)).toEqual(sections.map(({ id }) => id));
   });
 });
 
@@ -199,22 +267,19 @@ describe('a damaged database', () => {
       `UPDATE progression_steps SET voicing = json_remove(voicing, '$.${key}')`,
     );
     expect(summary(songs[0])[1]).toBe('Am 577555 pinned');
-    expect(songs[0].steps[1].voicing.fingers).toEqual([1, 3, 4, 1, 1, 1]);
+    expect(stepsOf(songs[0])[1].voicing.fingers).toEqual([1, 3, 4, 1, 1, 1]);
   });
 
   test('an edit to something else overwrites no value that could not be read', async () => {
     await launch(
       fixture(1),
-      `UPDATE progressions SET pitches = 'a'; UPDATE settings SET arpMs = 'b';
-       UPDATE progression_steps SET voicing = 'c' WHERE chordName = 'Am'`,
+      "UPDATE progressions SET pitches = 'a'; UPDATE settings SET arpMs = 'b'",
     );
     const id = idOf('Evening song');
     editSong(id, (song) => ({ ...song, name: 'Renamed' }));
-    editSong(id, moveStep(0, 3));
     await changeSettings({ haptics: true });
     const { progressions, settings } = disk.dump();
     expect(progressions[0]).toMatchObject({ name: 'Renamed', pitches: 'a' });
-    expect(JSON.parse(progressions[0].steps)[0]).toMatchObject({ chordName: 'Am', voicing: 'c' });
     expect(settings).toEqual(
       expect.arrayContaining([
         { id: 'haptics', value: 'true' },
@@ -239,9 +304,9 @@ describe('a damaged database', () => {
       fixture(2),
       "UPDATE progressions SET steps = '[{' WHERE capo = 3",
     );
-    editSong(songs[2].id, (song) => ({ ...song, steps: [] }));
+    songActions.rename(songs[2].id, 'Other');
     await untilSaved();
-    expect([songs[2].stepCount, disk.dump().progressions[2].steps]).toEqual([5, '[{']);
+    expect([songs[2].stepCount, disk.dump().progressions[2].body]).toEqual([5, '[{']);
   });
 
   test('an unreadable tuning is left out but not deleted, until all data is cleared', async () => {

@@ -1,6 +1,6 @@
 import { claimData, isDataClaimed } from '../device/browser';
 import { withAdditions, type Additions, type AppData } from '../model/appData';
-import type { Listing, Progression, Step } from '../model/schema';
+import type { Listing, Progression } from '../model/schema';
 import { openDatabase } from './database';
 import { readData, readSongs } from './read';
 import { writeChanges } from './write';
@@ -17,9 +17,8 @@ export type Storage = {
   save: (data: AppData) => Promise<void>;
   /** Writes what is not yet on screen. `onStored` must put it there, before any later save. */
   add: (additions: Additions, onStored: () => void) => Promise<void>;
-  /** Reads songs that will not be edited. Takes one of `inBatches` at most. */
-  peek: (listings: Listing[]) => Promise<(Progression | null)[]>;
-  open: (listing: Listing) => Promise<Progression | null>;
+  /** Takes one of `inBatches` at most. Null is a song that cannot be read. */
+  read: (listings: Listing[]) => Promise<(Progression | null)[]>;
 };
 
 export type StorageFault = 'newer' | 'inUse' | 'unreadable';
@@ -34,7 +33,6 @@ export async function openStorage(
     const { data, hidden } = await readData(database);
     claimData();
     let [saved, latest] = [data, data];
-    const sources = new Map<string, Map<Step, unknown>>();
 
     // One queue for every call: overlapping transactions would share the connection and mix.
     let queue: Promise<unknown> = Promise.resolve();
@@ -51,7 +49,7 @@ export async function openStorage(
         latest = wanted;
         return enqueue(async () => {
           const target = latest;
-          await writeChanges(database, saved, target, sources, onProgress);
+          await writeChanges(database, saved, target, onProgress);
           saved = target;
         });
       },
@@ -59,17 +57,11 @@ export async function openStorage(
         enqueue(async () => {
           const target = withAdditions(saved, additions);
           const opened = Object.fromEntries(additions.songs.map((song) => [song.id, song]));
-          await writeChanges(database, saved, { ...target, opened }, sources, onProgress);
+          await writeChanges(database, saved, { ...target, opened }, onProgress);
           saved = target;
           onStored();
         }),
-      peek: async (listings) =>
-        (await enqueue(() => readSongs(database, listings))).map((read) => read?.song ?? null),
-      async open(listing) {
-        const [read] = await enqueue(() => readSongs(database, [listing]));
-        if (read) sources.set(listing.id, read.sources);
-        return read?.song ?? null;
-      },
+      read: (listings) => enqueue(() => readSongs(database, listings)),
     };
   } catch {
     return (await isDataClaimed()) ? 'inUse' : 'unreadable';

@@ -126,4 +126,53 @@ export const MIGRATIONS: string[][] = [
      )`,
     'CREATE TABLE sets (id TEXT PRIMARY KEY NOT NULL, name TEXT NOT NULL, songIds TEXT NOT NULL)',
   ],
+  [
+    'ALTER TABLE progressions RENAME TO old_progressions',
+    `CREATE TABLE progressions (
+       id TEXT PRIMARY KEY NOT NULL,
+       name TEXT NOT NULL,
+       artist TEXT NOT NULL,
+       tuningId TEXT NOT NULL,
+       pitches TEXT NOT NULL,
+       createdAt INTEGER NOT NULL,
+       updatedAt INTEGER NOT NULL,
+       deletedAt INTEGER,
+       capo INTEGER NOT NULL,
+       key TEXT NOT NULL,
+       tempoBpm INTEGER NOT NULL,
+       beatsPerBar INTEGER NOT NULL,
+       style TEXT NOT NULL,
+       pattern TEXT NOT NULL,
+       strum TEXT NOT NULL,
+       swing INTEGER NOT NULL,
+       scrollSpeed INTEGER NOT NULL,
+       acceptedUnder TEXT NOT NULL,
+       stepCount INTEGER NOT NULL,
+       chords TEXT NOT NULL,
+       words TEXT NOT NULL DEFAULT '',
+       notes TEXT NOT NULL DEFAULT '',
+       body TEXT NOT NULL DEFAULT '[]'
+     )`,
+    // The steps stay as they are, and become sections when the song is opened.
+    `INSERT INTO progressions
+       SELECT id, name, '', tuningId, pitches, createdAt, updatedAt, deletedAt, capo, '', tempoBpm,
+         beatsPerBar, style, pattern, '', swing, scrollSpeed, settledUnder, stepCount, chords,
+         coalesce((SELECT trim(group_concat(
+                     iif(json_extract(value, '$.section') IS NULL, '', char(10)) ||
+                     coalesce(json_extract(value, '$.words'), ''), ''), char(10))
+                   FROM json_each(iif(instr(steps, '"words"') AND json_valid(steps), steps, '[]'))
+                   WHERE type = 'object'), ''),
+         notes, steps
+       FROM old_progressions`,
+    'DROP TABLE old_progressions',
+    'ALTER TABLE tunings DROP COLUMN stringCount',
+    'ALTER TABLE sets RENAME COLUMN songIds TO entries',
+    `UPDATE sets SET entries = (
+       SELECT json_group_array(json_object('songId', value, 'shift', 0, 'capo', NULL))
+       FROM json_each(sets.entries))
+     WHERE json_type(iif(json_valid(entries), entries, 'null')) = 'array'`,
+    `INSERT OR IGNORE INTO settings
+       SELECT 'earlierTuningIds', '[' || value || ']' FROM settings WHERE id = 'otherTuningId'`,
+    "DELETE FROM settings WHERE id = 'otherTuningId'",
+  ],
 ];

@@ -1,18 +1,9 @@
 import { EMPTY_DATA, type AppData } from '../model/appData';
-import { withUniqueIds } from '../model/ids';
-import { ListingSchema, type Listing, type Progression, type Step } from '../model/schema';
+import { ListingSchema, type Listing, type Progression } from '../model/schema';
+import { soundBody } from '../model/soundBody';
 import { slots } from './batches';
 import type { Database } from './database';
-import {
-  json,
-  toListing,
-  toSet,
-  toSettings,
-  toStar,
-  toStep,
-  toTuning,
-  type TableRow,
-} from './rows';
+import { json, toListing, toSet, toSettings, toStar, toTuning, type TableRow } from './rows';
 
 /** `hidden` counts the tunings, stars and sets that could not be read, and are left as they are. */
 export async function readData(database: Database): Promise<{ data: AppData; hidden: number }> {
@@ -34,33 +25,25 @@ export async function readData(database: Database): Promise<{ data: AppData; hid
     tunings,
   );
   const listingRows = await database.getAllAsync<TableRow>(
-    `SELECT stringCount, ${Object.keys(ListingSchema.entries).join(', ')} FROM progressions`,
+    `SELECT ${Object.keys(ListingSchema.entries).join(', ')} FROM progressions`,
   );
   const listings = listingRows.map((row) => toListing(row, tunings));
   return { data: { ...EMPTY_DATA, settings, tunings, stars, sets, listings }, hidden };
 }
 
-/** A song, and what each of its steps was read from. */
-export type StoredSong = { song: Progression; sources: Map<Step, unknown> };
-
-function toSong(row: TableRow | undefined, listing: Listing): StoredSong | null {
-  const list = json(row?.steps);
-  if (!Array.isArray(list)) return null;
+function toSong(row: TableRow | undefined, listing: Listing): Progression | null {
   const { stepCount: _count, chords: _chords, deletedAt: _deleted, ...details } = listing;
-  const read = list.map((stored) => toStep(Object(stored), listing));
-  return {
-    song: { ...details, notes: String(row!.notes), steps: withUniqueIds(read) },
-    sources: new Map(read.map((step, at) => [step, list[at]])),
-  };
+  const body = soundBody(json(row?.body), listing);
+  return body && { ...details, notes: String(row!.notes), ...body };
 }
 
-/** Null where the steps are not a list, so that such a progression is never opened and overwritten. */
+/** Null where the body cannot be read at all, so that such a song is never opened and overwritten. */
 export async function readSongs(
   database: Database,
   listings: Listing[],
-): Promise<(StoredSong | null)[]> {
+): Promise<(Progression | null)[]> {
   const rows = await database.getAllAsync<TableRow>(
-    `SELECT id, notes, steps FROM progressions WHERE id IN ${slots(listings.length)}`,
+    `SELECT id, notes, body FROM progressions WHERE id IN ${slots(listings.length)}`,
     listings.map(({ id }) => id),
   );
   return listings.map((listing) =>

@@ -1,41 +1,24 @@
-import * as v from 'valibot';
 import { DEFAULT_SETTINGS } from '../model/appData';
-import { newId } from '../model/ids';
-import { UNTITLED, USUAL } from '../model/progression/progression';
-import { firstVoicing } from '../model/progression/steps';
 import {
   ListingSchema,
+  SetEntrySchema,
   SetSchema,
   SettingsSchema,
   StarSchema,
-  StepSchema,
   TuningSchema,
-  VoicingSchema,
   type Listing,
   type Settings,
   type SongSet,
   type Star,
-  type Step,
   type Tuning,
 } from '../model/schema';
+import { plainEntry } from '../model/sets';
+import { USUAL } from '../model/song/newSong';
+import { UNTITLED } from '../model/song/titles';
+import { itemsOf, soundFields, soundVoicing } from '../model/soundFields';
 import { allTunings, spellTuning, tuningById, tuningsFor } from '../model/tunings';
-import { voicingOf, type Voicing } from '../music';
 
 export type TableRow = Record<string, unknown>;
-
-/** The fields that pass the schema. Each is checked alone, so that a bad value costs only itself. */
-function soundFields<Schema extends v.ObjectSchema<v.ObjectEntries, undefined>>(
-  schema: Schema,
-  row: TableRow,
-): Partial<v.InferOutput<Schema>> {
-  const fields: TableRow = {};
-  for (const key in schema.entries) {
-    if (row[key] === undefined) continue;
-    const { success, output } = v.safeParse(schema.entries[key], row[key]);
-    if (success) fields[key] = output;
-  }
-  return fields;
-}
 
 export function json(value: unknown): unknown {
   try {
@@ -45,7 +28,7 @@ export function json(value: unknown): unknown {
   }
 }
 
-/** The tuning that a row names, or else the Standard for its string count. */
+/** The tuning that a row names, or else the Standard for the string count that old settings have. */
 function tuningOf({ tuningId, stringCount }: TableRow, custom: Tuning[]): Tuning {
   const named = allTunings(custom).find(({ id }) => id === tuningId);
   return named ?? tuningsFor(Number(stringCount), []).at(0) ?? tuningById('', []);
@@ -83,48 +66,18 @@ export function toListing(row: TableRow, custom: Tuning[]): Listing {
   };
 }
 
-/** Only the frets must be whole, as the rest can be worked out from them. */
-function toVoicing(stored: unknown, strings: number): Voicing | undefined {
-  const whole = v.safeParse(VoicingSchema, stored);
-  const { frets } = whole.success ? whole.output : soundFields(VoicingSchema, Object(stored));
-  if (frets?.length !== strings) return undefined;
-  return whole.success && whole.output.fingers.length === strings ? whole.output : voicingOf(frets);
-}
-
 export function toStar(row: TableRow): Star | undefined {
   const { chordName, pitches } = soundFields(StarSchema, { ...row, pitches: json(row.pitches) });
-  const voicing = pitches && toVoicing(json(row.voicing), pitches.length);
+  const voicing = pitches && soundVoicing(json(row.voicing), pitches);
   return chordName && voicing ? { id: String(row.id), chordName, pitches, voicing } : undefined;
 }
 
 export function toSet(row: TableRow): SongSet | undefined {
-  const { name = UNTITLED, songIds } = soundFields(SetSchema, {
-    ...row,
-    songIds: json(row.songIds),
+  const stored = json(row.entries);
+  if (!Array.isArray(stored)) return undefined;
+  const entries = itemsOf(stored).flatMap((entry) => {
+    const { songId, ...fields } = soundFields(SetEntrySchema, entry);
+    return songId ? { ...plainEntry(songId), ...fields } : [];
   });
-  return songIds && { id: String(row.id), name, songIds };
-}
-
-const MAX_REMEMBERED = 5000;
-/** Songs share a few hundred shapes between them, so each is checked once. */
-const voicings = new Map<string, Voicing | undefined>();
-
-export function toStep(stored: TableRow, { pitches, beatsPerBar }: Listing): Step {
-  const fields = soundFields(StepSchema, { ...stored, voicing: null });
-  const step = {
-    id: fields.id ?? newId(),
-    chordName: '?',
-    beats: beatsPerBar,
-    pinned: false,
-    ...fields,
-    voicing: null,
-  };
-  if (stored.voicing === null) return step;
-  const key = `${pitches.length} ${JSON.stringify(stored.voicing)}`;
-  if (voicings.size === MAX_REMEMBERED) voicings.clear();
-  if (!voicings.has(key)) voicings.set(key, toVoicing(stored.voicing, pitches.length));
-  const voicing = voicings.get(key);
-  return voicing
-    ? { ...step, voicing }
-    : { ...step, voicing: firstVoicing(step.chordName, pitches), pinned: false };
+  return { id: String(row.id), name: soundFields(SetSchema, row).name ?? UNTITLED, entries };
 }

@@ -1,18 +1,24 @@
 import { relaunch } from '../../../jest/launch';
-import { at } from '../../../jest/songs';
+import { at, rewriting, typing as add } from '../../../jest/songs';
 import { disk } from '../../../jest/sqlite';
-import { contents, fixture, idOf, launch, untilSaved, state, summary } from '../../../jest/stored';
+import {
+  contents,
+  editSong,
+  fixture,
+  idOf,
+  launch,
+  state,
+  summary,
+  untilSaved,
+} from '../../../jest/stored';
 import { STANDARD } from '../../../scripts/accuracy/cases';
 import { DEFAULT_SETTINGS } from '../model/appData';
-import { appendChart, rewriteChart } from '../model/progression/chartEdits';
-import { revoice, transpose } from '../model/progression/setup';
-import { restyle } from '../model/progression/solver';
-import { moveStep, setBeatsPerBar } from '../model/progression/stepEdits';
-import { changeSong } from '../model/progression/edit';
-import { setFingers, setScope } from '../model/progression/pins';
-import { readChart, voicingOf, withFingers } from '../music';
-import { createSet } from '../state/setActions';
-import { addStar } from '../state/stars';
+import { duplicateChord, moveChord } from '../model/song/edits';
+import { setBeatsPerBar } from '../model/song/metre';
+import { setFingers, setScope } from '../model/song/pins';
+import { revoice, transpose } from '../model/song/setup';
+import { restyle } from '../model/song/solver';
+import { stepsOf, voicingOf, withFingers } from '../music';
 import { currentTuning, openData } from '../state/data';
 import {
   createProgression,
@@ -21,7 +27,10 @@ import {
   undoDelete,
 } from '../state/progressionActions';
 import { clearAllData } from '../state/resetActions';
+import { createSet } from '../state/setActions';
 import { changeSettings } from '../state/settingsActions';
+import { redoEdit, undoEdit } from '../state/songEdits';
+import { addStar } from '../state/stars';
 import {
   addTuning,
   changeTuning,
@@ -29,19 +38,18 @@ import {
   chooseTuning,
   deleteTuning,
 } from '../state/tuningActions';
-import { editSong, redoEdit, undoEdit } from '../state/songEdits';
 
 const SAVED = fixture(2);
 
 const song = () => idOf('Evening song');
-const add = (text) => appendChart(readChart(text).chart);
-const rename = (name) => (before) => ({ ...before, name });
+const changeSong = (fields) => (before) => ({ ...before, ...fields });
+const rename = (name) => changeSong({ name });
 
 const SONG_EDITS = [
   ['renaming', rename('Morning song')],
   ['adding steps', add('[Coda]\n| G7 N.C. |')],
-  ['reordering', moveStep(0, 2)],
-  ['rewriting', rewriteChart(readChart('{tempo: 60}\nAm D').chart)],
+  ['reordering', moveChord(0, 2)],
+  ['rewriting', rewriting(() => '{tempo: 60}\nAm D')],
   ['transposing', transpose(2)],
   ['moving the capo', changeSong({ capo: 2 })],
   ['adding words and notes', add('Slowly, please\n\n[Coda]\nOh [G]la <la>')],
@@ -51,6 +59,7 @@ const SONG_EDITS = [
   ],
   ['pinning only here', at(2, (id) => setScope(id, 'here'))],
   ['swing and a scroll speed', changeSong({ swing: true, scrollSpeed: 9, style: 'ringing' })],
+  ['an artist, a key and a strum', changeSong({ artist: 'Ann', key: 'F#m', strum: 'D.DU' })],
   ['changing the time', setBeatsPerBar(3)],
   ['optimizing in another style', restyle('barre')],
   ['re-voicing', revoice({ id: 'other', pitches: [38, 45, 50, 55, 57, 62] })],
@@ -130,7 +139,7 @@ test('a run of typing is undone at once, and an edit after Undo ends Redo', asyn
   const id = song();
   for (const name of ['M', 'Mo', 'Mor']) editSong(id, rename(name), 'rename');
   undoEdit(id);
-  editSong(id, moveStep(0, 1));
+  editSong(id, moveChord(0, 1));
   redoEdit(id);
   expect(contents().songs[0]).toMatchObject({
     name: 'Evening song',
@@ -141,9 +150,9 @@ test('a run of typing is undone at once, and an edit after Undo ends Redo', asyn
 test('a song takes 1,000 steps, and refuses one more', async () => {
   await launch(SAVED);
   expect(editSong(song(), add('C G '.repeat(498))).refusal).toBeUndefined();
-  expect(editSong(song(), add('D')).refusal).toContain('at most 1000');
+  expect(editSong(song(), at(0, duplicateChord)).refusal).toContain('at most 1000');
   await untilSaved();
-  expect((await launch()).songs[0].steps).toHaveLength(1000);
+  expect(stepsOf((await launch()).songs[0])).toHaveLength(1000);
 });
 
 test('edits made while a save is under way are all saved', async () => {
@@ -151,7 +160,7 @@ test('edits made while a save is under way are all saved', async () => {
   for (const name of ['D', 'E', 'G', 'A']) {
     editSong(song(), add(name));
     await Promise.resolve();
-    editSong(song(), moveStep(0, 3));
+    editSong(song(), moveChord(0, 3));
   }
   await untilSaved();
   const shown = contents();

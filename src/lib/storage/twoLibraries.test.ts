@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { phone } from '../../../jest/files';
 import { disk } from '../../../jest/sqlite';
-import { backupText, launch, restoreAll, untilSaved, state } from '../../../jest/stored';
+import { backupText, editSong, launch, restoreAll, state, untilSaved } from '../../../jest/stored';
 import { createProgression, deleteProgression } from '../state/progressionActions';
-import { editSong } from '../state/songEdits';
 
 /** Two phones, and the files that they have made. Each version of a song has a tempo of its own. */
 async function play(actions) {

@@ -1,5 +1,7 @@
 import { EMPTY_DATA, type AppData } from '../model/appData';
-import type { Settings, Step } from '../model/schema';
+import { wordsOf } from '../model/listings';
+import type { Settings } from '../model/schema';
+import { bodyOf } from '../music';
 import { inBatches, slots } from './batches';
 import type { Database } from './database';
 
@@ -9,9 +11,7 @@ type Statement = [sql: string, values: Value[]];
 type Table = (typeof TABLES)[number];
 
 const TABLES = ['settings', 'tunings', 'stars', 'sets', 'progressions'] as const;
-
-/** For each opened song, what its steps were read from. That is written back until a step is edited. */
-export type Sources = ReadonlyMap<string, Map<Step, unknown>>;
+const BODY_PARTS = ['sections', 'order', 'shapes'] as const;
 
 /**
  * Updates only the columns that differ from `before`, so that a value that could not be read is
@@ -39,9 +39,6 @@ function rowOf(item: object): Columns {
   );
 }
 
-const tunedRowOf = (item: { pitches: readonly number[] }): Columns =>
-  rowOf({ ...item, stringCount: item.pitches.length });
-
 const insertions = (table: Table, rows: Columns[]): Statement[] =>
   inBatches(rows).flatMap((batch) => upsert(table, batch));
 
@@ -68,15 +65,17 @@ function settingChanges(before: Settings, after: Settings): Statement[] {
     .flatMap((id) => upsert('settings', [{ id, value: JSON.stringify(after[id]) }]));
 }
 
-function songChanges(before: AppData, after: AppData, sources: Sources): Statement[] {
+function songChanges(before: AppData, after: AppData): Statement[] {
   const added: Columns[] = [];
   const updates = edited(before.listings, after.listings).flatMap(([listing, earlier]) => {
-    const row = tunedRowOf(listing);
+    const row = rowOf(listing);
     const [song, old] = [after.opened[listing.id], earlier && before.opened[listing.id]];
     if (song && song.notes !== old?.notes) row.notes = song.notes;
-    if (song && song.steps !== old?.steps)
-      row.steps = JSON.stringify(song.steps.map((step) => sources.get(song.id)?.get(step) ?? step));
-    if (earlier) return upsert('progressions', [row], tunedRowOf(earlier));
+    if (song && BODY_PARTS.some((part) => song[part] !== old?.[part])) {
+      row.words = wordsOf(song);
+      row.body = JSON.stringify(bodyOf(song));
+    }
+    if (earlier) return upsert('progressions', [row], rowOf(earlier));
     added.push(row);
     return [];
   });
@@ -91,13 +90,13 @@ function starChanges({ stars: before }: AppData, { stars: after }: AppData): Sta
   return insertions('stars', rows);
 }
 
-function changes(before: AppData, after: AppData, sources: Sources): Statement[] {
+function changes(before: AppData, after: AppData): Statement[] {
   if (before.clearings !== after.clearings) {
     const clear = TABLES.map((table): Statement => [`DELETE FROM ${table}`, []]);
     // In batches first, so that progress can be shown.
     const batches = deletions('progressions', before.listings, []);
     const empty = { ...EMPTY_DATA, clearings: after.clearings };
-    return [...batches, ...clear, ...changes(empty, after, sources)];
+    return [...batches, ...clear, ...changes(empty, after)];
   }
   return [
     ...(['tunings', 'stars', 'sets'] as const).flatMap((table) =>
@@ -107,14 +106,14 @@ function changes(before: AppData, after: AppData, sources: Sources): Statement[]
     ...settingChanges(before.settings, after.settings),
     ...insertions(
       'tunings',
-      edited(before.tunings, after.tunings).map(([tuning]) => tunedRowOf(tuning)),
+      edited(before.tunings, after.tunings).map(([tuning]) => rowOf(tuning)),
     ),
     ...insertions(
       'sets',
       edited(before.sets, after.sets).map(([set]) => rowOf(set)),
     ),
     ...starChanges(before, after),
-    ...songChanges(before, after, sources),
+    ...songChanges(before, after),
   ];
 }
 
@@ -123,10 +122,9 @@ export async function writeChanges(
   database: Database,
   before: AppData,
   after: AppData,
-  sources: Sources,
   onProgress: (share: number) => void,
 ): Promise<void> {
-  const statements = changes(before, after, sources);
+  const statements = changes(before, after);
   if (statements.length === 0) return;
   await database.withTransactionAsync(async () => {
     for (const [done, [sql, values]] of statements.entries()) {

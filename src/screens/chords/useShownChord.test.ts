@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { disk } from '../../../jest/sqlite';
 import { launch, state } from '../../../jest/stored';
 import { withCapo } from '../../lib/model/capo';
-import { chordOf } from '../../lib/model/progression/steps';
+import { chordOf } from '../../lib/model/song/chordNames';
 import {
   BUILT_IN_TUNINGS,
   formatShape,
@@ -24,10 +24,10 @@ import {
   useLookup,
 } from '../../lib/state/lookup';
 import { changeSettings } from '../../lib/state/settingsActions';
-import { addTuning } from '../../lib/state/tuningActions';
 import { addShownChord } from '../../lib/state/songActions';
 import { star, starrableOf, unstar } from '../../lib/state/stars';
 import { useToast } from '../../lib/state/toast';
+import { addTuning } from '../../lib/state/tuningActions';
 import { useShownChord } from './useShownChord';
 
 let hook;

@@ -1,22 +1,24 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Layout, usePosture } from '../../components/layout/Layout';
 import { Segmented } from '../../components/controls/Segmented';
-import { useDialogs } from '../../components/layout/Dialogs';
-import { useCursor } from '../../components/song/useSong';
 import { useLatest } from '../../components/hooks/useLatest';
+import { useDialogs } from '../../components/layout/Dialogs';
+import { Layout, usePosture } from '../../components/layout/Layout';
+import { useCursor } from '../../components/song/useSong';
 import type { Progression } from '../../lib/model/schema';
 import type { SongFile } from '../../lib/model/songFile';
+import { stepsOf } from '../../lib/music';
 import { holdFocus, selectStep } from '../../lib/state/session';
 import { layout } from '../../lib/theme';
 import { ChangeBoard, ChangePager } from './changes/TransitionView';
 import { ChartView } from './chart/ChartView';
-import { EditorHeader } from './EditorHeader';
 import { EditorDialogs } from './EditorDialogs';
-import { VIEWS, type EditorDialog, type EditorView } from './parts';
+import { EditorHeader } from './EditorHeader';
 import { EntryPanel } from './entry/EntryPanel';
 import { fillsScreen, useEntry } from './entry/useEntry';
+import { VIEWS, type EditorDialog, type EditorView } from './parts';
 import { Transport } from './practice/Transport';
+import { RepeatNote } from './sections/RepeatNote';
 import { EmptySong } from './song/EmptySong';
 import { RevoiceBanner } from './song/RevoiceBanner';
 import { StepBoard } from './step/StepBoard';
@@ -40,13 +42,14 @@ export function Editor({ song, file, exits }: Props): ReactElement {
   const entry = useEntry(song, file);
   const { draft } = entry;
   // The chart's tools are for the chord that was tapped, and the board's are for the one on it.
-  const step = (view === 'Chart' && cursor.selected) || song.steps.at(cursor.position);
+  const step = (view === 'Chart' && cursor.selected) || stepsOf(song).at(cursor.position);
   const choice = useShapeChoice(song, step, view === 'Voicing');
 
-  const isAtWork = !!draft || (dialog.isOpen && dialog.name !== 'practice');
+  const isAtWork =
+    !!draft || choice.question === 'scope' || (dialog.isOpen && dialog.name !== 'practice');
   useEffect(() => (isAtWork ? holdFocus() : undefined), [isAtWork]);
   const openForStep = useLatest((name: EditorDialog) => {
-    if (step !== cursor.selected) selectStep(step!.id);
+    if (step?.id !== cursor.selected?.id) selectStep(step!.id);
     dialog.open(name);
   });
   const openShape = useLatest((stepId: string) => {
@@ -64,8 +67,10 @@ export function Editor({ song, file, exits }: Props): ReactElement {
       onStand={exits.onStand}
     />
   );
+  const chartPane = { stage: chart, scrolls: true };
+  const emptyPane = { stage: <EmptySong song={song} onDialog={dialog.open} /> };
   const boards = step && {
-    Chart: { stage: chart, scrolls: true },
+    Chart: chartPane,
     Voicing: {
       stage: (
         <StepBoard {...{ song, step, cursor, choice }} onHold={() => openForStep('fingers')} />
@@ -101,11 +106,14 @@ export function Editor({ song, file, exits }: Props): ReactElement {
               <Segmented label="View" options={views} value={view} onChange={setView} />
             )
           }
-          {...(boards?.[view] ?? { stage: <EmptySong song={song} onDialog={dialog.open} /> })}
+          {...(boards?.[view] ?? (song.order.length === 0 ? emptyPane : chartPane))}
           aside={step && chart}
           actions={
             showsControls && (
               <>
+                {view === 'Chart' && (!cursor.isPlaying || cursor.isHeld) && (
+                  <RepeatNote song={song} step={cursor.selected} />
+                )}
                 <Tools
                   {...{ song, view, step, cursor, choice }}
                   onType={entry.open}

@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import { Dialogs, type DialogState } from '../../components/layout/Dialogs';
 import type { Cursor } from '../../components/song/useSong';
 import { FingerForm } from '../../components/voicings/FingerForm';
-import type { Purpose } from '../../lib/model/progression/entry';
-import { setFingers } from '../../lib/model/progression/pins';
-import { labelOf } from '../../lib/model/progression/progression';
-import type { Progression, Step } from '../../lib/model/schema';
-import { editSong } from '../../lib/state/songEdits';
+import type { Progression } from '../../lib/model/schema';
+import { labelOf } from '../../lib/model/song/chordNames';
+import type { Purpose } from '../../lib/model/song/entry';
+import type { Step } from '../../lib/music';
+import { songActions } from '../../lib/state/songActions';
 import { ChangeList } from './changes/ChangeList';
 import type { EditorDialog } from './parts';
 import { PracticeForm } from './practice/PracticeForm';
+import { RepeatNote } from './sections/RepeatNote';
+import { SectionsForm } from './sections/SectionsForm';
 import { RevoiceForm, SetupForm } from './song/SetupForm';
 import { SimplifyForm } from './song/SimplifyForm';
 import { SongMenu } from './song/SongMenu';
@@ -52,6 +54,7 @@ export function EditorDialogs({
             onDone={onDone}
           />,
         ],
+        sections: ['Sections', <SectionsForm {...{ song, step }} />],
         setup: ['Key, capo and tuning', <SetupForm {...{ song, onDone }} />],
         revoice: ['Re-voice', <RevoiceForm {...{ song, onDone }} />],
         style: ['Style of shapes', <StyleForm {...{ song, onDone }} />],
@@ -66,17 +69,24 @@ export function EditorDialogs({
           ),
         ],
         simplifyStep: [`Simplify ${name}`, <SimplifyForm {...{ song, step, onDone }} />],
-        grid: [name, <StepGrid {...{ song, choice, onDone }} />],
+        grid: [
+          name,
+          <>
+            <RepeatNote {...{ song, step }} />
+            <StepGrid {...{ song, choice, onDone }} />
+          </>,
+        ],
         fingers: [
           'Fingers',
           step?.voicing && (
-            <FingerForm
-              name={name}
-              voicing={step.voicing}
-              onChange={(voicing) =>
-                editSong(song.id, setFingers(step.id, voicing), `fingers ${step.id}`)
-              }
-            />
+            <>
+              <RepeatNote {...{ song, step }} />
+              <FingerForm
+                name={name}
+                voicing={step.voicing}
+                onChange={(voicing) => songActions.setFingers(song.id, step.id, voicing)}
+              />
+            </>
           ),
         ],
       }}

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { Button, IconButton } from '../../components/controls/Button';
-import { Header } from '../../components/layout/Header';
 import { TitleField } from '../../components/controls/TitleField';
-import type { Purpose } from '../../lib/model/progression/entry';
-import { renameSong } from '../../lib/state/songActions';
+import { Header } from '../../components/layout/Header';
+import type { Purpose } from '../../lib/model/song/entry';
+import { songActions } from '../../lib/state/songActions';
 import { undoEdit, useHistory } from '../../lib/state/songEdits';
 
 type Props = {
@@ -55,7 +55,7 @@ export const EditorHeader = memo(function EditorHeader({
       <TitleField
         label="Progression name"
         name={name}
-        onRename={(typed) => renameSong(id, typed)}
+        onRename={(typed) => songActions.rename(id, typed)}
       />
     </Header>
   );

@@ -1,17 +1,20 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/controls/Button';
+import { useTask } from '../../components/hooks/useTask';
 import { PlayingLine } from '../../components/song/PlayingLine';
 import type { Cursor } from '../../components/song/useSong';
-import { useTask } from '../../components/hooks/useTask';
-import type { Purpose } from '../../lib/model/progression/entry';
-import { labelOf } from '../../lib/model/progression/progression';
-import { timelineOf } from '../../lib/model/progression/timeline';
-import type { Progression, Step } from '../../lib/model/schema';
+import { Text } from '../../components/text/Text';
+import type { Progression } from '../../lib/model/schema';
+import { labelOf } from '../../lib/model/song/chordNames';
+import type { Purpose } from '../../lib/model/song/entry';
+import { changesOf } from '../../lib/model/song/timeline';
+import type { Step } from '../../lib/music';
 import { coach, playFrom, selectStep } from '../../lib/state/session';
 import { optimizeSong, togglePin } from '../../lib/state/songActions';
 import { layout, space } from '../../lib/theme';
 import type { EditorView } from './parts';
+import { isRepeated, OnlyThisTime } from './sections/RepeatNote';
 import { ScopeQuestion } from './step/ScopeQuestion';
 import type { ShapeChoice } from './step/useShapeChoice';
 
@@ -43,11 +46,13 @@ function toolsFor({ song, view, step, cursor, choice, onType, onMore }: Props): 
   );
   if (!step) return add;
   if (view === 'Voicing' && choice.question) return <ScopeQuestion {...{ song, step, choice }} />;
-  const isEditing = view !== 'Transition' && step === cursor.selected;
+  const isEditing = view !== 'Transition' && step.id === cursor.selected?.id;
   // While it plays, tools come only for a chord that is tapped.
   if (cursor.isPlaying && !(isEditing && cursor.isHeld)) return <PlayingLine song={song} />;
 
   const name = labelOf(step);
+  // Only this time takes the place of the tools for the whole song, so that the screen stays as calm.
+  const repeats = isRepeated(song, step);
   const optimize = <OptimizeButton id={song.id} />;
   const more = (
     <IconButton
@@ -60,7 +65,7 @@ function toolsFor({ song, view, step, cursor, choice, onType, onMore }: Props): 
   if (view === 'Chart' && isEditing)
     return (
       <>
-        {!cursor.isPlaying && optimize}
+        {!cursor.isPlaying && !repeats && optimize}
         <Button
           label="Replace"
           aria-label={`Replace ${name}`}
@@ -79,8 +84,19 @@ function toolsFor({ song, view, step, cursor, choice, onType, onMore }: Props): 
   const pinLabel = step.pinned ? 'Unpin' : 'Pin';
   return (
     <>
-      {add}
-      {optimize}
+      {view === 'Voicing' && repeats ? (
+        <>
+          <Text variant="caption" numberOfLines={3} maxFontSizeMultiplier={1} style={styles.repeat}>
+            Changes every time through
+          </Text>
+          <OnlyThisTime songId={song.id} passId={step.passId} style={styles.snug} />
+        </>
+      ) : (
+        <>
+          {add}
+          {optimize}
+        </>
+      )}
       {view === 'Voicing' && (
         <>
           <Button
@@ -88,6 +104,7 @@ function toolsFor({ song, view, step, cursor, choice, onType, onMore }: Props): 
             aria-label={`${pinLabel} ${name}`}
             variant={step.pinned ? 'active' : 'outlined'}
             isTight
+            style={repeats && styles.snug}
             disabled={!step.voicing}
             onPress={() => togglePin(song.id, step)}
           />
@@ -100,7 +117,7 @@ function toolsFor({ song, view, step, cursor, choice, onType, onMore }: Props): 
           aria-label="Coach this change"
           icon="loop"
           isTight
-          disabled={timelineOf(song).changes.length === 0}
+          disabled={changesOf(song).length === 0}
           onPress={() => coach(cursor.position)}
         />
       )}
@@ -121,3 +138,9 @@ export function Tools(props: Props): ReactElement {
     </View>
   );
 }
+
+// The board has no height to spare for a band, so the words share the row.
+const styles = StyleSheet.create({
+  repeat: { flex: 1, lineHeight: 14 },
+  snug: { flexGrow: 0, flexShrink: 0 },
+});

@@ -3,6 +3,7 @@ export type EditorView = (typeof VIEWS)[number];
 
 export type EditorDialog =
   | 'menu'
+  | 'sections'
   | 'setup'
   | 'revoice'
   | 'style'

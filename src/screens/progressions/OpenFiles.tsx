@@ -24,7 +24,7 @@ export function OpenFiles({
   const task = useTask(async () => {
     const opened = await openFiles();
     if (!opened) return;
-    if ('file' in opened) return onOpen(createProgression(), opened.file);
+    if ('file' in opened) return onOpen(createProgression(opened.name), opened.file);
     setSummary(opened.summary);
     dialog.open('summary');
   }, "Couldn't open the files");

@@ -5,6 +5,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { ActionRow } from '../../components/controls/Row';
 import { listed } from '../../lib/model/listings';
 import type { SongSet } from '../../lib/model/schema';
+import { plainEntry } from '../../lib/model/sets';
 import { useData } from '../../lib/state/data';
 import { addToSet } from '../../lib/state/setActions';
 
@@ -28,7 +29,7 @@ export function AddSongs({ set }: { set: SongSet }): ReactElement {
         data={rows}
         extraData={set}
         renderItem={({ item: { id, name } }) => {
-          const count = set.songIds.filter((songId) => songId === id).length;
+          const count = set.entries.filter(({ songId }) => songId === id).length;
           const detail =
             count === 0 ? undefined : count === 1 ? 'In the set' : `In the set ${count} times`;
           return (
@@ -36,7 +37,7 @@ export function AddSongs({ set }: { set: SongSet }): ReactElement {
               label={name}
               detail={detail}
               icon={count > 0 ? 'check' : 'plus'}
-              onPress={() => addToSet(set.id, id)}
+              onPress={() => addToSet(set.id, plainEntry(id))}
             />
           );
         }}

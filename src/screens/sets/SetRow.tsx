@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/controls/Button';
-import { Text } from '../../components/text/Text';
 import { Touchable } from '../../components/controls/Touchable';
+import { Text } from '../../components/text/Text';
 import { capoLabel } from '../../lib/model/capo';
-import { songKeys } from '../../lib/model/progression/progression';
 import type { Listing } from '../../lib/model/schema';
+import { songKeys } from '../../lib/model/song/keys';
 import { tuningLabel } from '../../lib/model/tunings';
 import { useData } from '../../lib/state/data';
 import { layout, MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../../lib/theme';

@@ -14,7 +14,7 @@ import { TitleField } from '../../components/controls/TitleField';
 import { Toast } from '../../components/feedback/Toast';
 import { UndoBar } from '../../components/feedback/UndoBar';
 import type { Tuning } from '../../lib/model/schema';
-import { entriesOf, type SetEntry } from '../../lib/model/sets';
+import { entriesOf, type SetPlace } from '../../lib/model/sets';
 import { mapSongs, useData } from '../../lib/state/data';
 import {
   addToSet,
@@ -34,7 +34,7 @@ export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): Reac
   const listings = useData((data) => data.listings);
   const dialog = useDialogs<'add' | 'share'>();
   const [isAsking, setIsAsking] = useState(false);
-  const [removed, setRemoved] = useState<SetEntry | null>(null);
+  const [removed, setRemoved] = useState<SetPlace | null>(null);
   const isGone = !set;
   useEffect(() => {
     if (isGone) navigation.popToTop();
@@ -48,12 +48,12 @@ export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): Reac
     moveInSet(id, entries[from].slot, entries[to].slot);
     setRemoved(null);
   }
-  function remove(entry: SetEntry): void {
+  function remove(entry: SetPlace): void {
     removeFromSet(id, entry.slot);
     setRemoved(entry);
   }
-  function putBack({ listing, slot }: SetEntry): void {
-    addToSet(id, listing.id, slot);
+  function putBack({ entry, slot }: SetPlace): void {
+    addToSet(id, entry, slot);
     setRemoved(null);
   }
   const articles = (settings: PaperSettings, tunings: Tuning[]): Promise<string[]> =>

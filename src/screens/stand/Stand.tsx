@@ -1,24 +1,24 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, IconButton } from '../../components/controls/Button';
-import { Header } from '../../components/layout/Header';
 import { StepperRow, SwitchRow } from '../../components/controls/Row';
+import { Toast } from '../../components/feedback/Toast';
 import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
+import { Header } from '../../components/layout/Header';
 import { usePartSign } from '../../components/song/guitarPart';
 import { PlayingLine } from '../../components/song/PlayingLine';
+import { hasBarsView } from '../../components/song/songRows';
 import { Text } from '../../components/text/Text';
-import { Toast } from '../../components/feedback/Toast';
 import { stopPlayback } from '../../lib/audio/player';
 import { capoLabel } from '../../lib/model/capo';
-import { changeSong } from '../../lib/model/progression/edit';
 import { RANGES } from '../../lib/model/ranges';
 import type { Listing, Progression } from '../../lib/model/schema';
 import { tuningLabel } from '../../lib/model/tunings';
-import { hasWords, isSameTuning } from '../../lib/music';
+import { isSameTuning } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { playThrough, useSession } from '../../lib/state/session';
 import { changeSettings } from '../../lib/state/settingsActions';
-import { editSong } from '../../lib/state/songEdits';
+import { songActions } from '../../lib/state/songActions';
 import { layout, space, themedStyles, TIGHT_TEXT_SCALE } from '../../lib/theme';
 import { capitalised, dotted } from '../../lib/wording';
 import { StandPages } from './StandPages';
@@ -133,6 +133,7 @@ export function Stand({
           label={isPlaying ? 'Stop' : 'Play'}
           icon={isPlaying ? 'stop' : 'play'}
           isTight={!isPlaying}
+          disabled={listing.stepCount === 0}
           style={styles.play}
           onPress={isPlaying ? stopPlayback : play}
         />
@@ -161,9 +162,9 @@ function ViewForm({ song }: { song: Progression }): ReactElement {
         detail="Saved with the song"
         value={song.scrollSpeed}
         range={RANGES.scrollSpeed}
-        onChange={(scrollSpeed) => editSong(song.id, changeSong({ scrollSpeed }), 'scroll')}
+        onChange={(scrollSpeed) => songActions.setScrollSpeed(song.id, scrollSpeed)}
       />
-      {hasWords(song.steps) && (
+      {hasBarsView(song) && (
         <SwitchRow
           label="Words"
           value={showsWords}

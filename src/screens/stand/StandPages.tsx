@@ -2,15 +2,16 @@ import { useCallback, useEffect, useMemo, useState, type ReactElement } from 're
 import { useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
+import { Touchable } from '../../components/controls/Touchable';
 import { ChordBox } from '../../components/fretboard/ChordBox';
+import { useSize } from '../../components/hooks/useSize';
 import { SongLines } from '../../components/song/SongLines';
 import { songRows, stretchOf } from '../../components/song/songRows';
 import type { StepLook } from '../../components/song/stepLooks';
 import { WORD_SIZE } from '../../components/song/wrapWords';
-import { Touchable } from '../../components/controls/Touchable';
-import { useSize } from '../../components/hooks/useSize';
-import { labelOf } from '../../lib/model/progression/progression';
-import type { Progression, Step } from '../../lib/model/schema';
+import type { Progression } from '../../lib/model/schema';
+import { labelOf } from '../../lib/model/song/chordNames';
+import { stepOf } from '../../lib/model/song/timeline';
 import { formatShape } from '../../lib/music';
 import { useSetting } from '../../lib/state/data';
 import { playingIdOf, useSession } from '../../lib/state/session';
@@ -31,7 +32,7 @@ type Props = {
 
 export function StandPages({ song, isScrolling, ending, onScrolledOut }: Props): ReactElement {
   const styles = useStyles();
-  const { steps, beatsPerBar, notes, scrollSpeed: speed } = song;
+  const { beatsPerBar, scrollSpeed: speed } = song;
   const window = useWindowDimensions();
   const [measured, onLayout] = useSize();
   const { width: whole, height: room } = measured ?? window;
@@ -39,8 +40,8 @@ export function StandPages({ song, isScrolling, ending, onScrolledOut }: Props):
   const [showsWords, scale] = [useSetting('showsWords'), useSetting('standTextSize') / WORD_SIZE];
   const width = whole / columns - 2 * space.l;
   const rows = useMemo(
-    () => songRows({ steps, beatsPerBar, notes }, { width, scale, showsWords }),
-    [steps, beatsPerBar, notes, width, scale, showsWords],
+    () => songRows(song, { width, scale, showsWords }),
+    [song, width, scale, showsWords],
   );
   const { lists, onScroll, turnPage, reveal } = useStandScroll({
     room,
@@ -62,14 +63,14 @@ export function StandPages({ song, isScrolling, ending, onScrolledOut }: Props):
     ),
   );
   useEffect(
-    () => reveal(stretchOf(rows, playingId, true, bar * beatsPerBar)),
-    [rows, playingId, bar, beatsPerBar, reveal],
+    () => reveal(stretchOf(rows, stepOf(song, playingId), true, bar * beatsPerBar)),
+    [song, rows, playingId, bar, beatsPerBar, reveal],
   );
 
   const [boxedId, setBoxedId] = useState<string | null>(null);
-  const boxed = steps.find(({ id }) => id === boxedId);
+  const boxed = stepOf(song, boxedId);
   const onSelect = useCallback((id: string) => setBoxedId((last) => (last === id ? null : id)), []);
-  const lookOf = ({ id }: Step): StepLook =>
+  const lookOf = (id: string): StepLook =>
     id === soundingId ? 'sounding' : id === boxedId ? 'selected' : undefined;
   const { top } = useSafeAreaInsets();
 

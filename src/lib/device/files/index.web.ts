@@ -28,6 +28,7 @@ export async function print({ html, paper, title }: Printable): Promise<void> {
   // The shadow keeps its styles from the app, but cannot size the paper.
   page.attachShadow({ mode: 'open' }).innerHTML = html;
   page.innerHTML = `<style>${pageRule(paper)}</style>`;
+  document.getElementById(PAGE_ID)?.remove();
   document.body.append(page);
   removeOnReturn(page);
   // A PDF is named after the document.

@@ -9,10 +9,12 @@ import {
   TuningSchema,
   type Progression,
 } from '../schema';
-import { fitsStrings, packSong, unpackSong } from './packedSong';
+import { plainEntry } from '../sets';
+import { fitsStrings } from '../soundFields';
+import { readOldSong, readSong, wholeSong } from './song';
 
 const MARK = 'guitar-chord-finder-backup';
-const VERSION = 2;
+const VERSION = 3;
 export const MAX_BACKUP_BYTES = 50_000_000;
 
 /** Its settings lack those that the release that made it did not have. */
@@ -36,6 +38,26 @@ const EnvelopeSchema = v.object({
   progressions: v.array(v.unknown()),
 });
 
+/** In formats 1 and 2 a set is a list of ids, and one earlier tuning is remembered. */
+const OldEnvelopeSchema = v.object({
+  ...EnvelopeSchema.entries,
+  settings: v.pipe(
+    v.object({ ...EnvelopeSchema.entries.settings.entries, otherTuningId: v.nullish(v.string()) }),
+    v.transform(({ otherTuningId, ...settings }) =>
+      otherTuningId ? { earlierTuningIds: [otherTuningId], ...settings } : settings,
+    ),
+  ),
+  sets: v.optional(
+    v.array(
+      v.pipe(
+        v.object({ ...v.omit(SetSchema, ['entries']).entries, songIds: v.array(v.string()) }),
+        v.transform(({ songIds, ...set }) => ({ ...set, entries: songIds.map(plainEntry) })),
+      ),
+    ),
+    [],
+  ),
+});
+
 /** Only ASCII, which no mail program or editor can spoil. */
 function toJson(value: unknown): string {
   return JSON.stringify(value).replace(
@@ -46,8 +68,8 @@ function toJson(value: unknown): string {
 
 /** A song as a line of the file. Null if it would not read back. */
 export function writeSong(song: Progression): string | null {
-  const packed = packSong(song);
-  return unpackSong(packed) && toJson(packed);
+  const whole = wholeSong(song);
+  return whole && toJson(whole);
 }
 
 /** `songs` come from `writeSong`. Throws if the rest would not read back. */
@@ -77,11 +99,13 @@ export async function readBackup(text: string | null, walk: Walk): Promise<Backu
   const { format, version } = Object(json.success && json.output);
   if (format !== MARK) return 'This is not a Guitar Chord Finder backup.';
   if (version > VERSION) return 'This backup is from a newer version. Update the app to open it.';
-  const envelope = v.safeParse(EnvelopeSchema, json.output, { abortEarly: true });
+  const [schema, read] =
+    version < 3 ? [OldEnvelopeSchema, readOldSong] : [EnvelopeSchema, readSong];
+  const envelope = v.safeParse(schema, json.output, { abortEarly: true });
   if (!envelope.success) return `This backup is damaged, at ${v.getDotPath(envelope.issues[0])}.`;
 
   const { progressions, tunings, sets, ...rest } = envelope.output;
-  const songs = (await walk(progressions, unpackSong)).filter((song) => song !== null);
+  const songs = (await walk(progressions, read)).filter((song) => song !== null);
   return {
     ...rest,
     tunings: withUniqueIds(tunings),

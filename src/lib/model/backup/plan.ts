@@ -1,10 +1,12 @@
 import { DEFAULT_SETTINGS, type Additions, type AppData } from '../appData';
+import { createNamer, familyOf } from '../copyNames';
+import { fingeredId, secondStarId, shapeIdOf } from '../hand';
 import { newId } from '../ids';
 import { listed } from '../listings';
 import { nameKey } from '../names';
-import { fingerprint } from '../progression/fingerprint';
-import { fitTitle } from '../progression/progression';
-import type { Listing, Progression, Settings, SongSet, Tuning } from '../schema';
+import type { Progression, Settings, SongSet, Star, Tuning } from '../schema';
+import { fingerprint } from '../song/sameSong';
+import { fitTitle } from '../song/titles';
 import { MAX_TUNING_NAME, tuningWith } from '../tunings';
 import type { Backup } from './format';
 
@@ -12,27 +14,11 @@ import type { Backup } from './format';
 export type Plan = Additions & {
   /** The backup's versions of songs that are here and differ, as copies. */
   versions: Progression[];
-  /** Whether any of those was edited later than the one here. */
-  hasLaterVersion: boolean;
+  /** The sets to add if the player leaves those out. */
+  setsWithoutVersions: SongSet[];
+  /** How many of the stars are here with other fingers. */
+  refingered: number;
 };
-
-const COPY_ENDING = ' (backup)';
-const copyName = (name: string): string => fitTitle(name, COPY_ENDING);
-
-/** Equal for a name and those of its copies. */
-const family = (name: string): string => copyName(name.replace(/( \(backup\))+$/, ''));
-
-/** Equal for a song and an unedited copy of it, on any phone. */
-export const versionKey = (song: Progression): string => family(song.name) + fingerprint(song);
-
-const liveIn = ({ listings }: AppData): Map<string, Listing> =>
-  new Map(listed(listings).map((listing) => [listing.id, listing]));
-
-/** The songs here that one in the backup may repeat. Only their contents can tell. */
-export function namesakes(backup: Backup, data: AppData): Listing[] {
-  const names = new Set(backup.songs.map(({ name }) => family(name)));
-  return listed(data.listings).filter(({ name }) => names.has(family(name)));
-}
 
 /** Each of the backup's tunings as it will be here, by its id in the backup. */
 function placeTunings(tunings: Tuning[], here: Tuning[]): Map<string, Tuning> {
@@ -59,22 +45,42 @@ function untouchedSettings(wanted: Partial<Settings>, { settings }: AppData): Pa
   );
 }
 
-/** A set that is here and differs comes as a copy. */
-function newSets(sets: SongSet[], here: SongSet[], idsHere: (id: string) => string[]): SongSet[] {
-  const keyOf = ({ name, songIds }: SongSet): string => family(name) + songIds.join();
+/** A set that is here and differs comes as a copy. `sameAs` gives one id for songs that are the same. */
+function newSets(
+  { sets, createdAt }: Backup,
+  here: SongSet[],
+  songHere: Map<string, string>,
+  sameAs: (songId: string) => string,
+): SongSet[] {
+  const keyOf = ({ name, entries }: SongSet): string =>
+    familyOf(name) + entries.map(({ songId, shift, capo }) => [sameAs(songId), shift, capo]).join();
   const known = new Set(here.map(keyOf));
-  return sets
-    .map((set) => ({ ...set, songIds: set.songIds.flatMap(idsHere) }))
-    .filter((set) => !known.has(keyOf(set)))
-    .map((set) =>
-      here.some(({ id }) => id === set.id)
-        ? { ...set, id: newId(), name: copyName(set.name) }
-        : set,
-    );
+  const [ids, names] = [new Set(here.map(({ id }) => id)), createNamer(here)];
+  return sets.flatMap((found) => {
+    const entries = found.entries.flatMap((entry) => {
+      const songId = songHere.get(entry.songId);
+      return songId ? { ...entry, songId } : [];
+    });
+    const set = { ...found, entries };
+    if (known.has(keyOf(set))) return [];
+    const isCopy = ids.has(set.id) || names.isTaken(set.name);
+    return isCopy ? { ...set, id: newId(), name: names.copy(set.name, createdAt) } : set;
+  });
 }
 
-/** `twins` gives the id of each of the `namesakes`, by its `versionKey`. */
-export function planRestore(backup: Backup, data: AppData, twins: Map<string, string>): Plan {
+/** A shape that is starred here with other fingers comes as a second star. */
+function newStars(stars: Star[], here: Star[]): Pick<Plan, 'stars' | 'refingered'> {
+  const [known, shapes] = [new Set(here.map(fingeredId)), new Set(here.map(shapeIdOf))];
+  const fresh = stars.filter((star) => !known.has(fingeredId(star)));
+  const isSecond = (star: Star): boolean => shapes.has(shapeIdOf(star));
+  return {
+    stars: fresh.map((star) => (isSecond(star) ? { ...star, id: secondStarId(star) } : star)),
+    refingered: fresh.filter(isSecond).length,
+  };
+}
+
+/** `prints` has the fingerprint of each of the backup's `namesakes`, by its id. */
+export function planRestore(backup: Backup, data: AppData, prints: Map<string, string>): Plan {
   const placed = placeTunings(backup.tunings, data.tunings);
   const tuningHere = (id: string): string => placed.get(id)?.id ?? id;
   const { tuningId = DEFAULT_SETTINGS.tuningId, earlierTuningIds = [] } = backup.settings;
@@ -83,31 +89,39 @@ export function planRestore(backup: Backup, data: AppData, twins: Map<string, st
     earlierTuningIds: earlierTuningIds.map(tuningHere),
   };
 
-  const live = liveIn(data);
-  const taken = new Set(data.listings.map(({ id }) => id));
-  const songHere = new Map([...live.keys()].map((id) => [id, id]));
+  const here = listed(data.listings);
+  const [live, taken] = [here, data.listings].map((list) => new Set(list.map(({ id }) => id)));
+  const names = createNamer(here);
+  const twins = new Map([...prints].map(([id, print]) => [print, id]));
+  const sameAs = (id: string): string => twins.get(prints.get(id) ?? '') ?? id;
+
+  const songHere = new Map([...live].map((id) => [id, id]));
+  const versionHere = new Map<string, string>();
   const [songs, versions]: Progression[][] = [[], []];
-  let hasLaterVersion = false;
   for (const found of backup.songs) {
-    const twin = twins.size > 0 ? twins.get(versionKey(found)) : undefined;
-    const mine = live.get(found.id);
+    const print = twins.size > 0 ? fingerprint(found) : '';
+    const twin = prints.get(found.id) === print ? found.id : twins.get(print);
     const id = twin ?? (taken.has(found.id) ? newId() : found.id);
-    if (!mine) songHere.set(found.id, id);
+    const isVersion = !twin && live.has(found.id);
+    (isVersion ? versionHere : songHere).set(found.id, id);
     if (twin) continue;
-    const song = { ...found, id, tuningId: tuningHere(found.tuningId) };
-    if (mine) versions.push({ ...song, name: copyName(song.name) });
-    else songs.push(song);
-    hasLaterVersion ||= !!mine && song.updatedAt > mine.updatedAt;
+    const isCopy = isVersion || names.isTaken(found.name);
+    const name = isCopy ? names.copy(found.name, found.updatedAt) : found.name;
+    (isVersion ? versions : songs).push({
+      ...found,
+      id,
+      name,
+      tuningId: tuningHere(found.tuningId),
+    });
   }
 
-  const starred = new Set(data.stars.map(({ id }) => id));
   return {
     songs,
     versions,
-    hasLaterVersion,
     tunings: [...placed.values()].filter((tuning) => !data.tunings.includes(tuning)),
-    stars: backup.stars.filter(({ id }) => !starred.has(id)),
-    sets: newSets(backup.sets, data.sets, (id) => (songHere.has(id) ? [songHere.get(id)!] : [])),
+    ...newStars(backup.stars, data.stars),
+    sets: newSets(backup, data.sets, new Map([...songHere, ...versionHere]), sameAs),
+    setsWithoutVersions: newSets(backup, data.sets, songHere, sameAs),
     settings: untouchedSettings({ ...backup.settings, ...guitar }, data),
   };
 }

@@ -1,6 +1,8 @@
 import { fingerName } from '../fingers';
+import type { Body, Chord, Shape } from '../song/body';
+import { allChords } from '../song/lines';
 import type { Voicing } from '../types';
-import type { ChartStep } from './chart';
+import { SILENCE } from './chart';
 
 /** A shape that ends within these frets is written from the nut. */
 const NUT_FRETS = 4;
@@ -30,21 +32,46 @@ function writeDefinition(label: string, { frets, fingers, baseFret }: Voicing): 
   return `{define: ${label} base-fret ${base} frets ${places.join(' ')}${hand}}`;
 }
 
-/** A `{define}` for each different shape, and each step's label. A chord's second shape is `G(v2)`. */
+/**
+ * A `{define}` for each shape, and the label of each chord. The song's shape for G is `G`, and one
+ * that a chord has to itself is `G(v2)`. `spell` gives the name as it is written.
+ */
 export function defineShapes(
-  steps: ChartStep[],
-  nameOf: (step: ChartStep) => string,
-): { labels: Map<ChartStep, string>; definitions: string[] } {
-  const numbers = numberShapes(steps, (step) => [
-    nameOf(step),
-    `${step.shape?.frets} ${step.shape?.fingers}`,
-  ]);
-  const definitions = new Map<string, string>();
-  const labels = steps.map((step, at): [ChartStep, string] => {
-    const label = nameOf(step) + (numbers[at] > 1 ? `(v${numbers[at]})` : '');
-    if (step.shape && !definitions.has(label))
-      definitions.set(label, writeDefinition(label, step.shape));
-    return [step, label];
-  });
-  return { labels: new Map(labels), definitions: [...definitions.values()] };
+  song: Body,
+  spell: (name: string) => string,
+): { labelOf: (chord: Chord) => string; definitions: string[] } {
+  const labels = new Map<Chord, string>();
+  const variants = new Map<string, Map<string, string>>();
+  const defined = new Map<string, Shape>();
+  function labelFor(name: string, shape: Shape | undefined, isOwn: boolean): string {
+    const { voicing, pinned, ownFingers } = shape ?? {};
+    const key = [isOwn, voicing?.frets, voicing?.fingers, pinned, ownFingers].join();
+    const known = variants.get(name) ?? new Map<string, string>();
+    if (!known.has(key)) {
+      const label = known.size > 0 ? `${name}(v${known.size + 1})` : name;
+      variants.set(name, known.set(key, label));
+      if (shape?.voicing) defined.set(label, shape);
+    }
+    return known.get(key)!;
+  }
+  for (const chord of allChords(song)) {
+    if (chord.name === null) continue;
+    const name = spell(chord.name);
+    const usual = labelFor(name, song.shapes[chord.name], false);
+    labels.set(chord, chord.shape ? labelFor(name, chord.shape, true) : usual);
+  }
+
+  // A definition is read as pinned, with its fingers, unless one of these lists has it.
+  const listing = (directive: string, has: (shape: Shape) => unknown): string[] => {
+    const listed = [...defined].flatMap(([label, shape]) => (has(shape) ? label : []));
+    return listed.length > 0 ? [`{${directive}: ${listed.join(' ')}}`] : [];
+  };
+  return {
+    labelOf: (chord) => labels.get(chord) ?? SILENCE,
+    definitions: [
+      ...[...defined].map(([label, { voicing }]) => writeDefinition(label, voicing!)),
+      ...listing('x_free_shapes', ({ pinned }) => !pinned),
+      ...listing('x_free_fingers', ({ pinned, ownFingers }) => pinned && !ownFingers),
+    ],
+  };
 }

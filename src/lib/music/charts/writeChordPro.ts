@@ -1,10 +1,12 @@
 import { parseChord } from '../names/parseChord';
 import { chordKey } from '../names/print';
 import { spellTogether } from '../notes';
+import type { Section } from '../song/body';
+import { hasChord } from '../song/lines';
 import { withStandIns } from './brackets';
-import { SILENCE, type Chart, type ChartStep } from './chart';
-import { defineShapes } from './defineShapes';
-import { writeDirective, writeText } from './writeText';
+import { CHORDPRO_VERSION, type WrittenSong } from './chart';
+import { writeDirective } from './writeLines';
+import { writeAgain, writeText, type Dialect } from './writeText';
 
 /** The same chord without the signs that other programs refuse in a name, if it can be. */
 function portable(name: string): string {
@@ -20,29 +22,31 @@ function portable(name: string): string {
   return plain === name || keyOf(plain) === keyOf(name) ? plain : name;
 }
 
-function writeSection(name: string, lines: string[]): string[] {
+function writeSection({ name, lines: own }: Section, lines: string[]): string[] {
+  const mark = writeDirective('x_section', name);
+  if (!name) return [mark, ...lines];
   const kind = /^(chorus|bridge)/i.exec(name)?.[1].toLowerCase() ?? 'verse';
-  return [writeDirective(`start_of_${kind}`, name), ...lines, `{end_of_${kind}}`];
+  // Without the mark, a section with no chords would take an earlier one's.
+  const opening = [...(hasChord(own) ? [] : [mark]), writeDirective(`start_of_${kind}`, name)];
+  return [...opening, ...lines, `{end_of_${kind}}`];
 }
 
-/** A chart as ChordPro, with its words and a `{define}` for each shape. */
-export function writeChordPro(chart: Chart): string {
-  const { steps, pitches } = chart;
-  const names = new Map(
-    [...new Set(steps.map(({ name }) => name))].map((name) => [
-      name,
-      name ? portable(name) : SILENCE,
-    ]),
-  );
-  const { labels, definitions } = defineShapes(steps, ({ name }) => names.get(name)!);
-  // Other programs show comments, and not metadata that they do not know.
-  const tuning = pitches
-    ? [writeDirective('comment', `Tuning: ${spellTogether(pitches).join(' ')}`)]
+/** A song as ChordPro, with its words and a `{define}` for each shape. */
+export function writeChordPro(song: WrittenSong): string {
+  const names = new Map<string, string>();
+  // Other programs show comments, and not the directives that they do not know.
+  const tuning = song.pitches
+    ? [writeDirective('comment', `Tuning: ${spellTogether(song.pitches).join(' ')}`)]
     : [];
-  const dialect = {
-    labelOf: (step: ChartStep) => labels.get(step)!,
+  const dialect: Dialect = {
     isChordPro: true,
+    spell: (name) => names.get(name) ?? names.set(name, portable(name)).get(name)!,
+    preface: [writeDirective('x_guitar_chord_finder', CHORDPRO_VERSION), ...tuning],
     writeSection,
+    writeRepeat: (section, all) => [
+      writeAgain(section, all),
+      ...(section.name ? [writeDirective('comment', section.name)] : []),
+    ],
   };
-  return withStandIns(writeText(chart, dialect, [...tuning, ...definitions]));
+  return withStandIns(writeText(song, dialect, new Map()));
 }

@@ -116,3 +116,6 @@ export function startsFromFirst(
     !!starts && idioms.every((idiom) => idiom.variants({ chords, pitches, pins: [] }).length === 0)
   );
 }
+
+/** Whether a chord's shape depends on its neighbours, and so may differ each time that it comes. */
+export const leadsVoices = (style: Style): boolean => !!STYLE_RULES[style].leadsVoices;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { SectionList } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Row, RowLabel } from '../../../components/controls/Row';
-import { SectionHeading } from '../../../components/text/Text';
 import { Touchable } from '../../../components/controls/Touchable';
-import { timelineOf } from '../../../lib/model/progression/timeline';
+import { SectionHeading } from '../../../components/text/Text';
 import type { Progression } from '../../../lib/model/schema';
-import { countLine, describeTransition, hardestChanges } from '../../../lib/music';
+import { changesOf } from '../../../lib/model/song/timeline';
+import { countLine, describeTransition, hardestChanges, stepsOf } from '../../../lib/music';
 import { coach, selectStep } from '../../../lib/state/session';
 import { layout } from '../../../lib/theme';
 
@@ -16,8 +16,8 @@ type Props = { song: Progression; onDone: () => void };
 
 /** The hardest changes of a song, then each different one in the order that they first come. */
 export function ChangeList({ song, onDone }: Props): ReactElement {
-  const { steps } = song;
-  const { changes } = timelineOf(song);
+  const steps = stepsOf(song);
+  const changes = changesOf(song);
   // Each change leads from the shape that the one before it led to.
   const shapes = [...changes, changes[0]].flatMap((change) =>
     change ? steps[change.from].voicing! : [],

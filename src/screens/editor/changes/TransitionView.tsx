@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { TransitionBoard } from '../../../components/fretboard/TransitionBoard';
-import { Notice } from '../../../components/feedback/Notice';
 import { Pager, type Paging } from '../../../components/controls/Pager';
+import { Notice } from '../../../components/feedback/Notice';
+import { TransitionBoard } from '../../../components/fretboard/TransitionBoard';
 import type { Cursor } from '../../../components/song/useSong';
 import { Text } from '../../../components/text/Text';
-import { changeAt, timelineOf } from '../../../lib/model/progression/timeline';
 import type { Progression } from '../../../lib/model/schema';
+import { changeAt, changesOf } from '../../../lib/model/song/timeline';
 import {
   countLine,
   describeTransition,
   fingerLine,
+  stepsOf,
   type Transition,
   type Voicing,
 } from '../../../lib/music';
@@ -31,10 +32,10 @@ type ShownChange = {
 
 /** The change that comes next from the step on the board, or the one that is being played. */
 function shownChange({ song, cursor: { position, coming } }: Props): ShownChange | null {
-  const { steps } = song;
-  const timeline = timelineOf(song);
-  const index = changeAt(timeline, position);
-  const change = timeline.changes.at(index);
+  const steps = stepsOf(song);
+  const changes = changesOf(song);
+  const index = changeAt(song, position);
+  const change = changes.at(index);
   if (!change) return null;
   const [from, to] =
     steps[position].voicing && coming?.voicing
@@ -47,8 +48,8 @@ function shownChange({ song, cursor: { position, coming } }: Props): ShownChange
     transition: describeTransition(from.voicing!, to.voicing!),
     paging: {
       index,
-      count: timeline.changes.length,
-      onChange: (page) => selectStep(steps[timeline.changes[page].from].id),
+      count: changes.length,
+      onChange: (page) => selectStep(steps[changes[page].from].id),
     },
   };
 }

@@ -1,18 +1,19 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { SongLines } from '../../../components/song/SongLines';
-import { songRows, stretchOf, type SongRow } from '../../../components/song/songRows';
-import type { StepLook } from '../../../components/song/stepLooks';
-import type { Cursor } from '../../../components/song/useSong';
-import { useTextScale } from '../../../components/text/textWidth';
 import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
 import { useFollow } from '../../../components/hooks/useFollow';
 import { useLatest } from '../../../components/hooks/useLatest';
 import { useSize } from '../../../components/hooks/useSize';
-import { isMisnamed } from '../../../lib/model/progression/steps';
-import type { Progression, Step } from '../../../lib/model/schema';
-import { hasWords } from '../../../lib/music';
+import { SongLines } from '../../../components/song/SongLines';
+import { hasBarsView, songRows, stretchOf, type SongRow } from '../../../components/song/songRows';
+import type { StepLook } from '../../../components/song/stepLooks';
+import type { Cursor } from '../../../components/song/useSong';
+import { useTextScale } from '../../../components/text/textWidth';
+import type { Progression } from '../../../lib/model/schema';
+import { isMisnamed } from '../../../lib/model/song/chordNames';
+import { stepOf } from '../../../lib/model/song/timeline';
+import { stepsOf } from '../../../lib/music';
 import { useSetting } from '../../../lib/state/data';
 import { selectStep, showStep } from '../../../lib/state/session';
 import { changeSettings } from '../../../lib/state/settingsActions';
@@ -30,7 +31,7 @@ type Props = {
 
 /** The song's chord boxes over its words or bars, scrolled to the step at hand. */
 export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): ReactElement {
-  const { steps, beatsPerBar, notes, pitches } = song;
+  const steps = stepsOf(song);
   const { position, selected, soundingId, comingId, isPlaying } = cursor;
   const window = useWindowDimensions();
   const [pane, onPane] = useSize();
@@ -38,21 +39,25 @@ export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): R
   const [showsWords, scale] = [useSetting('showsWords'), useTextScale()];
   const width = (pane?.width ?? window.width) - 2 * space.l;
   const rows = useMemo(
-    () => songRows({ steps, beatsPerBar, notes }, { width, scale, showsWords }),
-    [steps, beatsPerBar, notes, width, scale, showsWords],
+    () => songRows(song, { width, scale, showsWords }),
+    [song, width, scale, showsWords],
   );
-  const step = steps[position];
+  const step = steps.at(position);
+  // A song opens at its top, even if tablature or words put its first chord out of view.
+  const [isAtOpening, setIsAtOpening] = useState(true);
+  if (isAtOpening && (position > 0 || selected || isPlaying)) setIsAtOpening(false);
   // A player reads ahead, so playback keeps the next row in view too.
   const { list, onScroll } = useFollow<SongRow>(
-    stretchOf(rows, step.id, step.id === soundingId),
+    stretchOf(rows, step, step?.id === soundingId),
     measured?.height ?? 0,
-    { viewKey: width + Number(showsWords) },
+    { isPaused: isAtOpening, viewKey: width + Number(showsWords) },
   );
 
-  function lookOf(other: Step): StepLook {
-    if (other.id === soundingId) return 'sounding';
-    if (other.id === selected?.id) return 'selected';
-    return isMisnamed(other, pitches) || (other.chordName !== null && !other.voicing)
+  function lookOf(id: string): StepLook {
+    if (id === soundingId) return 'sounding';
+    if (id === selected?.id) return 'selected';
+    const other = stepOf(song, id)!;
+    return isMisnamed(other, song.pitches) || (other.chordName !== null && !other.voicing)
       ? 'faulty'
       : undefined;
   }
@@ -61,7 +66,7 @@ export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): R
       ? showStep(id)
       : selectStep(id, beat),
   );
-  const last = rows[rows.length - 1];
+  const last = rows.at(-1);
   // After an edit the lines are drawn first.
   const boxes = {
     steps: useAfterPaint(steps) ?? steps,
@@ -77,7 +82,7 @@ export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): R
         <View style={styles.bar}>
           <SetupChip {...{ song, onDialog }} />
           <View style={layout.grow} />
-          {hasWords(steps) && (
+          {hasBarsView(song) && (
             <Button
               label={showsWords ? 'Bars' : 'Words'}
               aria-label={showsWords ? 'Show bars' : 'Show words'}
@@ -89,11 +94,13 @@ export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): R
         </View>
       )}
       <View onLayout={onPane} style={layout.fill}>
-        <ShapeBoxes
-          {...boxes}
-          spare={(pane?.height ?? 0) - last.top - last.height}
-          pane={pane?.height ?? window.height}
-        />
+        {step && (
+          <ShapeBoxes
+            {...boxes}
+            spare={(pane?.height ?? 0) - (last ? last.top + last.height : 0)}
+            pane={pane?.height ?? window.height}
+          />
+        )}
         <View onLayout={onLayout} style={layout.fill}>
           <SongLines
             {...{ rows, scale, list, lookOf, onSelect, onScroll }}

@@ -1,11 +1,11 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
 import { Touchable } from '../../../components/controls/Touchable';
+import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
 import { useFollow } from '../../../components/hooks/useFollow';
-import { differentShapes, labelOf, shapeKey } from '../../../lib/model/progression/progression';
-import type { Step } from '../../../lib/model/schema';
-import { formatShape } from '../../../lib/music';
+import { labelOf } from '../../../lib/model/song/chordNames';
+import { differentShapes, shapeKey } from '../../../lib/model/song/shapes';
+import { formatShape, type Step } from '../../../lib/music';
 import { size, space, themedStyles } from '../../../lib/theme';
 
 /** The most of the chart's height that boxes take from a long song. */
@@ -36,7 +36,7 @@ const ShapeBox = memo(function ShapeBox({
 
 type Props = {
   steps: Step[];
-  step: Step;
+  step: Step | undefined;
   comingId: string | null;
   onOpen: (id: string) => void;
   width: number;
@@ -86,7 +86,7 @@ export const ShapeBoxes = memo(function ShapeBoxes({
         keyExtractor={(_, index) => String(index)}
         renderItem={({ item, index }) => (
           <ShapeBox
-            step={index === current ? step : item}
+            step={(index === current && step) || item}
             look={index === current ? 'current' : index === coming ? 'coming' : undefined}
             onOpen={onOpen}
           />

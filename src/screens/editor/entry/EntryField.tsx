@@ -10,16 +10,17 @@ import { Button, IconButton } from '../../../components/controls/Button';
 import { Field } from '../../../components/controls/Field';
 import { layout, space } from '../../../lib/theme';
 import { KeyRow } from './KeyRow';
-import { actionFor, promptFor } from './prompts';
+import { actionFor } from './prompts';
 import { fillsScreen, type Entry } from './useEntry';
 
 const LOW_WINDOW = 450;
 
-type Props = { entry: Entry; chords: string[]; onClose: () => void };
+type Props = { entry: Entry; prompt: string; chords: string[]; onClose: () => void };
 
 /** One field for a chord, a line or a sheet. It grows into a page when it holds several lines. */
 export function EntryField({
   entry: { draft, type, submit },
+  prompt,
   chords,
   onClose,
 }: Props): ReactElement {
@@ -80,7 +81,7 @@ export function EntryField({
         autoCapitalize={isPage ? 'sentences' : 'words'}
         autoFocus
         error={error}
-        hint={hasRoom || draft!.section ? promptFor(draft!) : undefined}
+        hint={hasRoom ? prompt : undefined}
       >
         {!isPage && action}
         {!isPage && <IconButton label="Stop typing" icon="close" tone="muted" onPress={onClose} />}

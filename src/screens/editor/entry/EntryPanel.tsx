@@ -4,14 +4,15 @@ import { Button } from '../../../components/controls/Button';
 import { useLeaveGuard } from '../../../components/hooks/useLeaveGuard';
 import { ConfirmDialog } from '../../../components/layout/ConfirmDialog';
 import { Footer } from '../../../components/layout/Screen';
-import { namesOf } from '../../../lib/model/progression/progression';
-import { chordOf } from '../../../lib/model/progression/steps';
 import type { Progression } from '../../../lib/model/schema';
+import { chordOf, namesOf } from '../../../lib/model/song/chordNames';
+import { stepOf } from '../../../lib/model/song/timeline';
 import { chordsOfKey, findKey } from '../../../lib/music';
 import { layout } from '../../../lib/theme';
+import { RepeatNote } from '../sections/RepeatNote';
 import { EntryField } from './EntryField';
 import { Preview } from './Preview';
-import { actionFor } from './prompts';
+import { actionFor, promptFor } from './prompts';
 import type { Entry } from './useEntry';
 
 const MAX_CHIPS = 24;
@@ -37,22 +38,14 @@ export function EntryPanel({ song, entry }: { song: Progression; entry: Entry })
 
   return (
     <>
+      {'step' in purpose && <RepeatNote song={song} step={stepOf(song, purpose.step.id)} />}
       {review ? (
         <>
-          <Preview
-            song={song}
-            review={review}
-            takesDetails={
-              purpose.kind === 'rewrite' ||
-              song.steps.length === 0 ||
-              review.chart.steps.length === 0
-            }
-            onNotation={entry.readAs}
-          />
+          <Preview song={song} review={review} onNotation={entry.readAs} />
           <Footer>
             <Button label="Edit text" onPress={entry.revise} style={layout.grow} />
             <Button
-              label={actionFor(purpose, review.chart.steps.length)}
+              label={actionFor(purpose, review.chords)}
               variant="filled"
               onPress={entry.submit}
               style={layout.grow}
@@ -62,6 +55,7 @@ export function EntryPanel({ song, entry }: { song: Progression; entry: Entry })
       ) : (
         <EntryField
           entry={entry}
+          prompt={promptFor(purpose, song)}
           chords={chords}
           onClose={() => (hasText ? setIsAsking(true) : entry.close())}
         />

@@ -4,8 +4,8 @@ import { ChipChoice } from '../../../components/controls/Chip';
 import { LiveText } from '../../../components/feedback/LiveText';
 import { Text } from '../../../components/text/Text';
 import { capoLabel } from '../../../lib/model/capo';
-import { fitTitle } from '../../../lib/model/progression/progression';
 import type { Progression, Tuning } from '../../../lib/model/schema';
+import { fitTitle } from '../../../lib/model/song/titles';
 import { tuningLabel } from '../../../lib/model/tunings';
 import {
   NOTATIONS,
@@ -17,7 +17,7 @@ import {
 import { useData } from '../../../lib/state/data';
 import { layout, MAX_CONTROL_TEXT_SCALE, space, themedStyles, type Role } from '../../../lib/theme';
 import { counted, dotted } from '../../../lib/wording';
-import type { Review } from './useEntry';
+import type { Review } from './review';
 
 const MAX_LISTED = 100;
 const LINE_HEIGHT = 22;
@@ -34,6 +34,8 @@ const KINDS: Record<LineKind, [word: string, tone: Role]> = {
   heading: ['Heading', 'bass'],
   detail: ['Detail', 'capo'],
   note: ['Note', 'muted'],
+  cue: ['Cue', 'muted'],
+  tab: ['Tab', 'text'],
   leftOut: ['Left out', 'danger'],
   unread: ['Unread', 'danger'],
 };
@@ -41,18 +43,17 @@ const KINDS: Record<LineKind, [word: string, tone: Role]> = {
 type Props = {
   song: Progression;
   review: Review;
-  takesDetails: boolean;
   onNotation: (notation: Notation) => void;
 };
 
-function factsOf({ song, review: { chart }, takesDetails }: Props, tunings: Tuning[]): string {
-  const { title, steps, tempo, beatsPerBar } = chart;
+function factsOf({ song, review }: Props, tunings: Tuning[]): string {
+  const { chart, chords, sections, shapes, takesDetails } = review;
+  const { title, artist, tempo, beatsPerBar } = chart;
   const { capo = song.capo, pitches = song.pitches } = takesDetails ? chart : song;
-  const sections = steps.filter(({ section }) => section).length;
-  const shapes = new Set(steps.flatMap(({ shape }) => shape ?? [])).size;
   return dotted(
     takesDetails && title && fitTitle(title),
-    counted(steps.length, 'chord'),
+    takesDetails && artist,
+    counted(chords, 'chord'),
     sections > 0 && counted(sections, 'section'),
     shapes > 0 && `${counted(shapes, 'shape')} to pin`,
     tuningLabel({ tuningId: song.tuningId, pitches }, tunings),
@@ -82,7 +83,7 @@ function Line({ line: { kind, text } }: { line: ListedLine }): ReactElement {
 export function Preview(props: Props): ReactElement {
   const styles = useStyles();
   const tunings = useData((data) => data.tunings);
-  const { lines, unread, notation, isUnsure, lostPins } = props.review;
+  const { lines, unread, notation, isUnsure, takesDetails, warnings } = props.review;
   // Once the choice has been offered it stays, so that it can be taken back.
   const [asksNotation] = useState(isUnsure || notation !== 'letters' || unread.length > 0);
   return (
@@ -96,17 +97,16 @@ export function Preview(props: Props): ReactElement {
         <LiveText role="alert" variant="action" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
           {factsOf(props, tunings)}
         </LiveText>
-        {!props.takesDetails && (
+        {!takesDetails && (
           <Text variant="caption" tone="muted">
             This song keeps its own name, tuning, capo, tempo and time.
           </Text>
         )}
-        {lostPins > 0 && (
-          <Text
-            variant="caption"
-            tone="danger"
-          >{`This takes the pins from ${counted(lostPins, 'chord')}.`}</Text>
-        )}
+        {warnings.map((warning) => (
+          <Text key={warning} variant="caption" tone="danger">
+            {warning}
+          </Text>
+        ))}
         {isUnsure && (
           <Text variant="caption" tone="danger">
             Is its B a B, as in Letters, or a Bb, as in German?

@@ -1,9 +1,11 @@
-import type { Purpose, Typed } from '../../../lib/model/progression/entry';
-import { labelOf } from '../../../lib/model/progression/progression';
+import type { Progression } from '../../../lib/model/schema';
+import { labelOf } from '../../../lib/model/song/chordNames';
+import type { Purpose } from '../../../lib/model/song/entry';
 import { counted } from '../../../lib/wording';
 
-export function promptFor({ purpose, section }: Typed): string {
-  if (section) return `The next chords start ${section}`;
+export function promptFor(purpose: Purpose, song: Progression): string {
+  if (purpose.kind === 'rewrite' && song.order.length > song.sections.length)
+    return 'Editing a repeated section changes every time through. Sections has Only this time';
   if (!('step' in purpose))
     return purpose.kind === 'append'
       ? 'Type a chord or a line, or paste a whole sheet'

@@ -1,25 +1,21 @@
 import { useEffect, useState } from 'react';
 import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
 import { useLatest } from '../../../components/hooks/useLatest';
-import { remembered, type Edit } from '../../../lib/model/progression/edit';
+import type { Progression } from '../../../lib/model/schema';
 import {
-  editFor,
+  isPastedOver,
   isSheetText,
   readTyped,
+  textOf,
   type Purpose,
   type Typed,
-} from '../../../lib/model/progression/entry';
-import { pinsLost } from '../../../lib/model/progression/pins';
-import { toChart } from '../../../lib/model/progression/progression';
-import type { Progression } from '../../../lib/model/schema';
+} from '../../../lib/model/song/entry';
 import type { SongFile } from '../../../lib/model/songFile';
-import { writeChart, type Notation, type ReadSheet } from '../../../lib/music';
+import { stepsOf, type Notation } from '../../../lib/music';
 import { useHand } from '../../../lib/state/data';
 import { showStep } from '../../../lib/state/session';
-import { editSong } from '../../../lib/state/songEdits';
-
-/** What was read, the edit that applies it, and how many pins that would cost. */
-export type Review = ReadSheet & { edit: Edit; lostPins: number };
+import { acceptSong } from '../../../lib/state/songEdits';
+import { reviewOf, type Review } from './review';
 
 export type Draft = Typed & {
   start: string;
@@ -45,22 +41,23 @@ export function fillsScreen({ purpose, text, review }: Draft): boolean {
 }
 
 function draftFor(purpose: Purpose, song: Progression): Draft {
-  const start = purpose.kind === 'rewrite' ? writeChart(toChart(song)) : '';
-  return { purpose, start, text: start, error: null, review: null };
+  const { text, memory } =
+    purpose.kind === 'rewrite' ? textOf(song) : { text: '', memory: undefined };
+  return { purpose, start: text, text, memory, error: null, review: null };
 }
 
-/** A sheet is always previewed, and anything else if some of it would be lost or may be misread. */
+/** A new sheet is always previewed, and anything else if something would be lost or may be misread. */
 function needsPreview(
-  { purpose, text }: Draft,
-  { unread, lines, notation, isUnsure, lostPins }: Review,
+  draft: Draft,
+  { unread, lines, notation, isUnsure, warnings }: Review,
 ): boolean {
   const losesSomething =
-    unread.length > 0 || lostPins > 0 || lines.some(({ kind }) => kind === 'leftOut');
+    unread.length > 0 || warnings.length > 0 || lines.some(({ kind }) => kind === 'leftOut');
   return (
     losesSomething ||
     isUnsure ||
     notation !== 'letters' ||
-    (purpose.kind !== 'rewrite' && isSheetText(text))
+    (draft.purpose.kind === 'rewrite' ? isPastedOver(draft) : isSheetText(draft.text))
   );
 }
 
@@ -71,24 +68,18 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
   function read(current: Draft): Draft {
     const result = readTyped(song, current);
     if (!result.ok) return { ...current, review: null, error: result.error };
-    // Replacing one chord is aimed at its pin, and adding chords takes none.
-    const mayLosePins =
-      song.steps.some(({ pinned }) => pinned) &&
-      (current.purpose.kind === 'rewrite' || result.chart.steps.length === 0);
-    const edit = remembered(editFor(current, result.chart));
-    const lostPins = mayLosePins ? pinsLost(song, edit(song, hand)) : 0;
-    return { ...current, error: null, review: { ...result, edit, lostPins } };
+    return { ...current, error: null, review: reviewOf(song, current, result, hand) };
   }
 
   const [draft, setDraft] = useState(() => {
-    if (song.steps.length > 0) return null;
+    if (song.order.length > 0) return null;
     const blank = draftFor({ kind: 'append' }, song);
     return file ? read({ ...blank, ...file }) : blank;
   });
 
   // The shapes are found while the player reads the preview.
   const previewed = useAfterPaint(draft?.review);
-  const prepare = useLatest(() => void previewed?.edit(song, hand));
+  const prepare = useLatest(() => void previewed?.resultFor(song));
   useEffect(prepare, [previewed, prepare]);
 
   function type(text: string): void {
@@ -105,14 +96,12 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
     const { purpose, text, title, review } = checked;
     if (!review || (!draft.review && needsPreview(draft, review))) return setDraft(checked);
 
-    const { song: after = song, refusal } = editSong(song.id, review.edit);
+    const { song: after = song, refusal } = acceptSong(review.resultFor(song));
     if (refusal) return setDraft({ ...draft, review: null, error: refusal });
     const staysOpen = purpose.kind === 'append' && !isSheetText(text) && title === undefined;
-    const section =
-      review.chart.steps.length === 0 ? (review.nextSection ?? draft.section) : undefined;
-    const last = after.steps.at(-1);
+    const last = stepsOf(after).at(-1);
     if (staysOpen && last) showStep(last.id);
-    setDraft(staysOpen ? { ...draftFor(purpose, after), section } : null);
+    setDraft(staysOpen ? draftFor(purpose, after) : null);
   }
 
   return {

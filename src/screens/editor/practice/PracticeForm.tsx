@@ -4,28 +4,26 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../components/controls/Button';
 import { ChipChoice } from '../../../components/controls/Chip';
 import { Row, SwitchRow } from '../../../components/controls/Row';
+import { Stepper } from '../../../components/controls/Stepper';
 import { PART_NAMES } from '../../../components/song/guitarPart';
 import { strokeMarks } from '../../../components/song/PlayingLine';
-import { Stepper } from '../../../components/controls/Stepper';
 import { SectionHeading, Text } from '../../../components/text/Text';
 import { strokesOf } from '../../../lib/audio/patterns';
-import { changeSong } from '../../../lib/model/progression/edit';
-import { LOOP_KINDS, loopAt, routeOf } from '../../../lib/model/progression/route';
+import { clamp, GUITAR_PARTS } from '../../../lib/model/ranges';
+import type { Progression } from '../../../lib/model/schema';
+import { LOOP_KINDS, loopAt, routeOf, sectionNameOf } from '../../../lib/model/song/route';
 import {
   tappedTempo,
   tempoLabel,
   tempoOf,
   tempoRange,
   withTap,
-} from '../../../lib/model/progression/tempo';
-import { clamp, GUITAR_PARTS, PATTERNS, type Pattern } from '../../../lib/model/ranges';
-import type { Progression } from '../../../lib/model/schema';
-import { beatsPerCount, timeLabel } from '../../../lib/music';
+} from '../../../lib/model/song/tempo';
+import { beatsPerCount, PATTERNS, stepsOf, timeLabel, type Pattern } from '../../../lib/music';
 import { useData } from '../../../lib/state/data';
 import { loopOf, playFromTop, setLoop, useSession } from '../../../lib/state/session';
 import { changeSettings } from '../../../lib/state/settingsActions';
-import { setTempo } from '../../../lib/state/songActions';
-import { editSong } from '../../../lib/state/songEdits';
+import { songActions } from '../../../lib/state/songActions';
 import { capitalised } from '../../../lib/wording';
 
 const PATTERN_NAMES: Record<Pattern, string> = {
@@ -41,7 +39,7 @@ function TempoControls({ song }: { song: Progression }): ReactElement {
   function tap(): void {
     taps.current = withTap(taps.current, Date.now());
     const tempo = tappedTempo(taps.current);
-    if (tempo) setTempo(song.id, clamp(tempo, range));
+    if (tempo) songActions.setTempo(song.id, clamp(tempo, range));
   }
   return (
     <>
@@ -51,7 +49,7 @@ function TempoControls({ song }: { song: Progression }): ReactElement {
           value={Math.round(tempoOf(song))}
           text={tempoLabel(song)}
           range={range}
-          onChange={(tempo) => setTempo(song.id, tempo)}
+          onChange={(tempo) => songActions.setTempo(song.id, tempo)}
         />
         <Button label="Tap tempo" isTight repeats onPress={tap} />
       </Row>
@@ -72,9 +70,9 @@ function LoopChoice({ song, position }: { song: Progression; position: number })
       return { kind: route.kind, label: route.label };
     }),
   );
-  const section = loopAt(song, 'section', position);
+  const step = stepsOf(song).at(position);
   const change = routeOf(song, loopAt(song, 'change', position));
-  const offers = `Here, the section is ${(section.kind === 'section' && section.name) || 'unnamed'}${change.kind === 'off' ? '' : ` and the change is ${change.label}`}.`;
+  const offers = `Here, the section is ${(step && sectionNameOf(song, step)) || 'unnamed'}${change.kind === 'off' ? '' : ` and the change is ${change.label}`}.`;
   return (
     <>
       <SectionHeading>{kind === 'off' ? 'Loop' : `Looping ${label}`}</SectionHeading>
@@ -122,7 +120,7 @@ export function PracticeForm({ song, position, onDone }: Props): ReactElement {
           options={PATTERNS}
           value={pattern}
           describe={(option) => PATTERN_NAMES[option]}
-          onChange={(option) => editSong(id, changeSong({ pattern: option }), 'pattern')}
+          onChange={(option) => songActions.setPattern(id, option)}
         />
         <Text variant="caption" tone="muted">
           {pattern === 'chord'
@@ -141,7 +139,7 @@ export function PracticeForm({ song, position, onDone }: Props): ReactElement {
           <SwitchRow
             label="Swing"
             value={swing}
-            onChange={(isOn) => editSong(id, changeSong({ swing: isOn }))}
+            onChange={(isOn) => songActions.setSwing(id, isOn)}
           />
         )}
         <SwitchRow

@@ -4,15 +4,9 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../components/controls/Button';
 import { usePartSign } from '../../../components/song/guitarPart';
 import { stopPlayback } from '../../../lib/audio/player';
-import {
-  barOf,
-  routeOf,
-  startOf,
-  type Bookmark,
-  type Loop,
-} from '../../../lib/model/progression/route';
-import { tempoLabel } from '../../../lib/model/progression/tempo';
 import type { Progression } from '../../../lib/model/schema';
+import { barOf, routeOf, startOf, type Bookmark, type Loop } from '../../../lib/model/song/route';
+import { tempoLabel } from '../../../lib/model/song/tempo';
 import { loopOf, startPlaying, useSession } from '../../../lib/state/session';
 import { layout } from '../../../lib/theme';
 

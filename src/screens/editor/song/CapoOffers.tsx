@@ -2,8 +2,8 @@ import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../../components/controls/Button';
 import { SectionHeading } from '../../../components/text/Text';
 import { capoLabel } from '../../../lib/model/capo';
-import { capoOffers } from '../../../lib/model/progression/capoOffers';
 import type { Progression } from '../../../lib/model/schema';
+import { capoOffers } from '../../../lib/model/song/capoOffers';
 import { useHand } from '../../../lib/state/data';
 import { capitalised, counted, dotted } from '../../../lib/wording';
 

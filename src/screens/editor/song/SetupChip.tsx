@@ -1,8 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { Chip } from '../../../components/controls/Chip';
 import { briefCapo, capoLabel } from '../../../lib/model/capo';
-import { songKeys, namesOf } from '../../../lib/model/progression/progression';
 import type { Progression } from '../../../lib/model/schema';
+import { namesOf } from '../../../lib/model/song/chordNames';
+import { songKeys } from '../../../lib/model/song/keys';
 import { tuningLabel } from '../../../lib/model/tunings';
 import { isSameTuning } from '../../../lib/music';
 import { currentTuning, useData } from '../../../lib/state/data';
@@ -12,8 +13,8 @@ type Props = { song: Progression; onDialog: (dialog: 'setup') => void };
 
 /** Says what key the song sounds in, with its capo, and its tuning unless that is the player's own. */
 export function SetupChip({ song, onDialog }: Props): ReactElement {
-  const { capo, steps, pitches } = song;
-  const keys = useMemo(() => songKeys(namesOf({ steps }), capo), [capo, steps]);
+  const { capo, pitches } = song;
+  const keys = useMemo(() => songKeys(namesOf(song), capo), [capo, song]);
   const tuning = useData(
     (data) =>
       !isSameTuning(pitches, currentTuning(data).pitches) && tuningLabel(song, data.tunings),

@@ -2,18 +2,19 @@ import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { ChipChoice } from '../../../components/controls/Chip';
-import { CapoStepper } from '../../../components/guitar/CapoStepper';
-import { TuningList } from '../../../components/guitar/TuningList';
-import { LiveText } from '../../../components/feedback/LiveText';
 import { ActionRow, StepperRow } from '../../../components/controls/Row';
 import { Segmented } from '../../../components/controls/Segmented';
-import { SectionHeading, Text } from '../../../components/text/Text';
+import { LiveText } from '../../../components/feedback/LiveText';
+import { CapoStepper } from '../../../components/guitar/CapoStepper';
+import { TuningList } from '../../../components/guitar/TuningList';
 import { useLatest } from '../../../components/hooks/useLatest';
-import { songKeys, namesOf } from '../../../lib/model/progression/progression';
-import { withCapoAt, type CapoKeeps } from '../../../lib/model/progression/setup';
+import { SectionHeading, Text } from '../../../components/text/Text';
 import type { Progression } from '../../../lib/model/schema';
+import { namesOf } from '../../../lib/model/song/chordNames';
+import { songKeys } from '../../../lib/model/song/keys';
+import { withCapoAt, type CapoKeeps } from '../../../lib/model/song/setup';
 import { allTunings, tuningLabel, tuningWith } from '../../../lib/model/tunings';
-import { BAR_RANGE } from '../../../lib/music';
+import { BAR_RANGE, stepsOf } from '../../../lib/music';
 import { currentTuning, useData } from '../../../lib/state/data';
 import { layout, size } from '../../../lib/theme';
 import { counted } from '../../../lib/wording';
@@ -115,7 +116,10 @@ export function SetupForm({ song, onDone }: Props): ReactElement {
       </ScrollView>
       {/* Its room is kept, or a stepper would move from under the finger. */}
       <View
-        style={[layout.row, song.steps.some(({ pinned }) => pinned) && { minHeight: size.header }]}
+        style={[
+          layout.row,
+          stepsOf(song).some(({ pinned }) => pinned) && { minHeight: size.header },
+        ]}
       >
         {dropping > 0 && (
           <>

@@ -1,23 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { ChordBox } from '../../../components/fretboard/ChordBox';
 import { Icon } from '../../../components/controls/Icon';
-import { Notice } from '../../../components/feedback/Notice';
 import { Row } from '../../../components/controls/Row';
-import { Text } from '../../../components/text/Text';
 import { Touchable } from '../../../components/controls/Touchable';
-import { labelOf } from '../../../lib/model/progression/progression';
-import {
-  simplifications,
-  simplify,
-  type Simplification,
-} from '../../../lib/model/progression/simplify';
-import { identityOf } from '../../../lib/model/progression/steps';
-import type { Progression, Step } from '../../../lib/model/schema';
-import { formatShape } from '../../../lib/music';
+import { Notice } from '../../../components/feedback/Notice';
+import { ChordBox } from '../../../components/fretboard/ChordBox';
+import { Text } from '../../../components/text/Text';
+import type { Progression } from '../../../lib/model/schema';
+import { identityOf, labelOf } from '../../../lib/model/song/chordNames';
+import { simplifications, type Simplification } from '../../../lib/model/song/simplify';
+import { countPins } from '../../../lib/model/song/solver';
+import { formatShape, stepsOf, type Step } from '../../../lib/music';
 import { useHand } from '../../../lib/state/data';
-import { editSong } from '../../../lib/state/songEdits';
+import { songActions } from '../../../lib/state/songActions';
 import { space } from '../../../lib/theme';
 import { counted } from '../../../lib/wording';
 
@@ -33,7 +29,7 @@ export function SimplifyForm({ song, step, onDone }: Props): ReactElement {
       ? offers.slice(0, 1)
       : offers.filter(
           ({ from }) =>
-            !song.steps.some((other) => other.pinned && other.chordName === from.chordName),
+            !stepsOf(song).some((other) => other.pinned && other.chordName === from.chordName),
         ),
   );
   if (offers.length === 0)
@@ -50,11 +46,9 @@ export function SimplifyForm({ song, step, onDone }: Props): ReactElement {
           : [...chosen, offer],
     );
   const names = new Set(chosen.map(({ from }) => identityOf(from.chordName)));
-  const pins = song.steps.filter(
-    ({ pinned, chordName }) => pinned && names.has(identityOf(chordName)),
-  ).length;
+  const pins = countPins(stepsOf(song).filter(({ chordName }) => names.has(identityOf(chordName))));
   function accept(): void {
-    editSong(song.id, simplify(chosen));
+    songActions.simplify(song.id, chosen);
     onDone();
   }
 

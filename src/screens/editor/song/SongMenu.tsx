@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { ActionRow } from '../../../components/controls/Row';
-import type { Purpose } from '../../../lib/model/progression/entry';
 import type { Progression } from '../../../lib/model/schema';
+import type { Purpose } from '../../../lib/model/song/entry';
+import { stepsOf } from '../../../lib/music';
 import { redoEdit, useHistory } from '../../../lib/state/songEdits';
 import type { EditorDialog } from '../parts';
 import { STYLE_WORDS } from './StyleForm';
@@ -17,7 +18,8 @@ type Props = {
 
 export function SongMenu({ song, onDialog, onType, onSettings, onDone }: Props): ReactElement {
   const redoCount = useHistory((histories) => histories[song.id]?.redo.length ?? 0);
-  const disabled = song.steps.length === 0;
+  const disabled = stepsOf(song).length === 0;
+  const isEmpty = song.order.length === 0;
   function openSettings(): void {
     onDone();
     onSettings();
@@ -25,6 +27,12 @@ export function SongMenu({ song, onDialog, onType, onSettings, onDone }: Props):
   return (
     <ScrollView>
       <ActionRow label="Edit as text" icon="text" onPress={() => onType({ kind: 'rewrite' })} />
+      <ActionRow
+        label="Sections"
+        icon="right"
+        disabled={isEmpty}
+        onPress={() => onDialog('sections')}
+      />
       <ActionRow
         label={`Style: ${STYLE_WORDS[song.style][0]}`}
         icon="right"
@@ -40,7 +48,7 @@ export function SongMenu({ song, onDialog, onType, onSettings, onDone }: Props):
       <ActionRow
         label="Print or share"
         icon="share"
-        disabled={disabled}
+        disabled={isEmpty}
         onPress={() => onDialog('share')}
       />
       <ActionRow

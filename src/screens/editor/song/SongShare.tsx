@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/controls/Button';
+import { useTask } from '../../../components/hooks/useTask';
 import { ShareForm } from '../../../components/paper/ShareForm';
 import { songArticle } from '../../../components/paper/songPage';
-import { useTask } from '../../../components/hooks/useTask';
+import { hasBarsView } from '../../../components/song/songRows';
 import { shareText } from '../../../lib/device/files';
 import { fileName } from '../../../lib/model/names';
-import { toShapedChart } from '../../../lib/model/progression/progression';
 import type { Progression } from '../../../lib/model/schema';
-import { hasWords, writeChordPro } from '../../../lib/music';
+import { toShapedChart } from '../../../lib/model/song/toChart';
+import { writeChordPro } from '../../../lib/music';
 
 export function SongShare({ song }: { song: Progression }): ReactElement {
   const chordPro = useTask(
@@ -22,7 +23,7 @@ export function SongShare({ song }: { song: Progression }): ReactElement {
   return (
     <ShareForm
       name={song.name}
-      hasWords={hasWords(song.steps)}
+      hasWords={hasBarsView(song)}
       articles={(settings, tunings) => [songArticle(song, settings, tunings)]}
     >
       <Button label="Share as ChordPro" icon="file" {...chordPro} />

@@ -2,16 +2,27 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { ChipChoice } from '../../../components/controls/Chip';
-import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
+import { SwitchRow } from '../../../components/controls/Row';
 import { LiveText } from '../../../components/feedback/LiveText';
+import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
 import { Text } from '../../../components/text/Text';
-import { differentShapes, labelOf, shapeKey } from '../../../lib/model/progression/progression';
-import { restyle } from '../../../lib/model/progression/solver';
 import type { Progression } from '../../../lib/model/schema';
-import { effortOf, formatShape, STYLES, type Effort, type Style } from '../../../lib/music';
+import { applyEdit } from '../../../lib/model/song/applyEdit';
+import { labelOf } from '../../../lib/model/song/chordNames';
+import { differentShapes, shapeKey } from '../../../lib/model/song/shapes';
+import { countPins, pinsAgainstStyle, restyle } from '../../../lib/model/song/solver';
+import {
+  effortOf,
+  formatShape,
+  stepsOf,
+  STYLES,
+  type Effort,
+  type Style,
+} from '../../../lib/music';
 import { useHand } from '../../../lib/state/data';
-import { acceptSong } from '../../../lib/state/songActions';
+import { acceptSong } from '../../../lib/state/songEdits';
 import { layout, space, useColors } from '../../../lib/theme';
+import { counted } from '../../../lib/wording';
 
 export const STYLE_WORDS: Record<Style, [name: string, promise: string]> = {
   familiar: ['Familiar', 'The shapes that players use, of the same kind as any that you pin.'],
@@ -27,8 +38,8 @@ const MEASURES: [keyof Effort, string][] = [
   ['travel', 'Frets that the hand travels'],
 ];
 
-const effortIn = ({ steps }: Progression): Effort =>
-  effortOf(steps.flatMap(({ voicing }) => voicing ?? []));
+const effortIn = (song: Progression): Effort =>
+  effortOf(stepsOf(song).flatMap(({ voicing }) => voicing ?? []));
 
 /** Previews each style, with what it gains. */
 export function StyleForm({
@@ -43,7 +54,17 @@ export function StyleForm({
   const [style, setStyle] = useState(song.style);
   // The choice and a spinner are drawn before the solver takes the thread.
   const solved = useDeferredValue<Style | null>(style, null);
-  const preview = useMemo(() => solved && restyle(solved)(song, hand), [solved, song, hand]);
+  const [liftsPins, setLiftsPins] = useState(false);
+  const kept = useMemo(
+    () => solved && applyEdit(restyle(solved), song, hand),
+    [solved, song, hand],
+  );
+  const against = useMemo(() => (kept ? pinsAgainstStyle(kept, hand) : 0), [kept, hand]);
+  const preview = useMemo(
+    () => (solved && liftsPins ? applyEdit(restyle(solved, true), song, hand) : kept),
+    [solved, liftsPins, song, hand, kept],
+  );
+  const pins = countPins(stepsOf(song));
   const isReady = !!preview && solved === style;
   const [now, then] = useMemo(() => [effortIn(song), effortIn(preview ?? song)], [song, preview]);
   const [name, promise] = STYLE_WORDS[style];
@@ -71,7 +92,7 @@ export function StyleForm({
             <FlatList
               horizontal
               tabIndex={0}
-              data={differentShapes(preview.steps)}
+              data={differentShapes(stepsOf(preview))}
               keyExtractor={shapeKey}
               renderItem={({ item }) => (
                 <View
@@ -90,6 +111,19 @@ export function StyleForm({
             <ActivityIndicator color={color.accent} />
           )}
         </View>
+        {/* It stays from style to style, or the chips would move from under the finger. */}
+        {pins > 0 && (
+          <SwitchRow
+            label={`Lift ${pins === 1 ? 'the pin' : `all ${pins} pins`}`}
+            detail={
+              against > 0
+                ? `Pins keep ${counted(against, 'chord')} from this style.`
+                : 'No pin is in the way of this style.'
+            }
+            value={liftsPins}
+            onChange={setLiftsPins}
+          />
+        )}
         <LiveText variant="caption" style={styles.gains}>
           {MEASURES.map(
             ([measure, label]) =>

@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { pinsLost } from '../../../lib/model/progression/pins';
-import { applySetup, setupOf, type Setup } from '../../../lib/model/progression/setup';
 import type { Progression } from '../../../lib/model/schema';
+import { applyEdit } from '../../../lib/model/song/applyEdit';
+import { pinsLost } from '../../../lib/model/song/pins';
+import { applySetup, setupOf, type Setup } from '../../../lib/model/song/setup';
 import { useHand } from '../../../lib/state/data';
-import { acceptSong, withTuningAccepted } from '../../../lib/state/songActions';
+import { tuningAccepted } from '../../../lib/state/songActions';
+import { acceptSong } from '../../../lib/state/songEdits';
 
 export type SetupVisit = {
   setup: Setup;
@@ -26,8 +28,8 @@ export function useSetup(
   const hand = useHand();
   const [base] = useState(song);
   const resultOf = (setup: Setup): Progression => {
-    const result = applySetup(setup)(base, hand);
-    return result.pitches === base.pitches ? result : withTuningAccepted(result);
+    const result = applyEdit(applySetup(setup), base, hand);
+    return result.pitches === base.pitches ? result : { ...result, ...tuningAccepted() };
   };
   const [visit, setVisit] = useState(() => {
     const setup = first(setupOf(base));

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/controls/Button';
-import { setScope, type Scope } from '../../../lib/model/progression/pins';
-import { isMisnamed } from '../../../lib/model/progression/steps';
-import type { Progression, Step } from '../../../lib/model/schema';
-import { editSong } from '../../../lib/state/songEdits';
+import type { Progression } from '../../../lib/model/schema';
+import { isMisnamed } from '../../../lib/model/song/chordNames';
+import type { Scope } from '../../../lib/model/song/pins';
+import type { Step } from '../../../lib/music';
+import { songActions } from '../../../lib/state/songActions';
 import { star } from '../../../lib/state/stars';
 import type { ShapeChoice } from './useShapeChoice';
 
@@ -12,7 +13,7 @@ type Props = { song: Progression; step: Step; choice: ShapeChoice };
 /** Asks how far a shape that was just chosen should go. */
 export function ScopeQuestion({ song, step, choice: { question, ask } }: Props): ReactElement {
   function answer(scope: Scope): void {
-    editSong(song.id, setScope(step.id, scope));
+    songActions.setScope(song.id, step.id, scope);
     ask(scope === 'everywhere' && !isMisnamed(step, song.pitches) ? 'star' : null);
   }
   function starEverywhere(): void {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Fretboard } from '../../../components/fretboard/Fretboard';
 import type { Cursor } from '../../../components/song/useSong';
-import { chordOf, isMisnamed } from '../../../lib/model/progression/steps';
-import type { Progression, Step } from '../../../lib/model/schema';
-import { voicingOf } from '../../../lib/music';
+import type { Progression } from '../../../lib/model/schema';
+import { chordOf, isMisnamed } from '../../../lib/model/song/chordNames';
+import { voicingOf, type Step } from '../../../lib/music';
 import { useSetting } from '../../../lib/state/data';
 import { useLookup } from '../../../lib/state/lookup';
 import { StepCards } from './StepCards';

@@ -1,18 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 import { DragList } from '../../../components/controls/DragList';
-import { CHORD_BOX, ChordBox, ChordName } from '../../../components/fretboard/ChordBox';
 import { Icon } from '../../../components/controls/Icon';
-import type { Cursor } from '../../../components/song/useSong';
 import { Touchable } from '../../../components/controls/Touchable';
-import { labelOf } from '../../../lib/model/progression/progression';
-import { moveStep, removeStep } from '../../../lib/model/progression/stepEdits';
-import { isMisnamed } from '../../../lib/model/progression/steps';
-import type { Progression, Step } from '../../../lib/model/schema';
-import { formatShape } from '../../../lib/music';
+import { CHORD_BOX, ChordBox, ChordName } from '../../../components/fretboard/ChordBox';
+import type { Cursor } from '../../../components/song/useSong';
+import type { Progression } from '../../../lib/model/schema';
+import { isMisnamed, labelOf } from '../../../lib/model/song/chordNames';
+import { formatShape, stepsOf, type Step } from '../../../lib/music';
 import { selectStep } from '../../../lib/state/session';
-import { editSong } from '../../../lib/state/songEdits';
+import { songActions } from '../../../lib/state/songActions';
+import { undoEdit } from '../../../lib/state/songEdits';
+import { showToast } from '../../../lib/state/toast';
 import { size, themedStyles } from '../../../lib/theme';
+import { isRepeated } from '../sections/RepeatNote';
 
 // Four cards fit across a 390 pt phone.
 const CARD_WIDTH = CHORD_BOX.width + 2;
@@ -63,7 +64,8 @@ const StepCard = memo(function StepCard({
 
   function act({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     const to = position + (actionName === 'later' ? 1 : -1);
-    editSong(id, actionName === 'delete' ? removeStep(step.id) : moveStep(position, to));
+    if (actionName === 'delete') songActions.removeChord(id, step.id);
+    else songActions.moveChord(id, position, to);
   }
 
   return (
@@ -90,20 +92,21 @@ const StepCard = memo(function StepCard({
   );
 });
 
-export function StepCards({
-  song: { id, pitches, steps },
-  cursor,
-}: {
-  song: Progression;
-  cursor: Cursor;
-}): ReactElement {
+export function StepCards({ song, cursor }: { song: Progression; cursor: Cursor }): ReactElement {
   const styles = useStyles();
+  const { id, pitches } = song;
+  const steps = stepsOf(song);
   const { position, soundingId, comingId } = cursor;
   const isBrief = useWindowDimensions().height < ROOM_FOR_BOXES;
   // A slow tap arrives as a move to the same place, and selects the card too.
   function move(from: number, to: number): void {
-    editSong(id, moveStep(from, to));
     selectStep(steps[from].id);
+    const { song: moved, refusal } = songActions.moveChord(id, from, to);
+    if (moved !== song && !refusal && [from, to].some((at) => isRepeated(song, steps[at])))
+      showToast('That changed every time through', {
+        label: 'Undo the move',
+        act: () => undoEdit(id),
+      });
   }
 
   return (
@@ -119,7 +122,7 @@ export function StepCards({
             position={index}
             isSounding={step.id === soundingId}
             isComing={step.id === comingId}
-            look={isDragged ? 'dragged' : step === steps[position] ? 'selected' : undefined}
+            look={isDragged ? 'dragged' : index === position ? 'selected' : undefined}
           />
         )}
       />

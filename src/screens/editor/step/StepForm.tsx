@@ -6,19 +6,18 @@ import { StepperRow } from '../../../components/controls/Row';
 import { Segmented } from '../../../components/controls/Segmented';
 import { StarButton } from '../../../components/controls/StarButton';
 import { tidyName } from '../../../lib/model/names';
-import { changeStep } from '../../../lib/model/progression/edit';
-import type { Purpose } from '../../../lib/model/progression/entry';
-import { setScope, type Scope } from '../../../lib/model/progression/pins';
-import { titleFault } from '../../../lib/model/progression/progression';
-import { removeStep } from '../../../lib/model/progression/stepEdits';
-import { chordOf, isMisnamed } from '../../../lib/model/progression/steps';
-import type { Progression, Step } from '../../../lib/model/schema';
-import { BEATS_RANGE } from '../../../lib/music';
+import type { Progression } from '../../../lib/model/schema';
+import { chordOf, isMisnamed } from '../../../lib/model/song/chordNames';
+import type { Purpose } from '../../../lib/model/song/entry';
+import type { Scope } from '../../../lib/model/song/pins';
+import { sectionStartingAt } from '../../../lib/model/song/sectionEdits';
+import { titleFault } from '../../../lib/model/song/titles';
+import { BEATS_RANGE, type Step } from '../../../lib/music';
 import { playFrom } from '../../../lib/state/session';
-import { duplicateChord, togglePin } from '../../../lib/state/songActions';
-import { editSong } from '../../../lib/state/songEdits';
+import { songActions, togglePin } from '../../../lib/state/songActions';
 import { layout } from '../../../lib/theme';
 import type { EditorDialog } from '../parts';
+import { RepeatNote } from '../sections/RepeatNote';
 
 type Props = {
   song: Progression;
@@ -36,16 +35,11 @@ const SCOPES: Scope[] = ['everywhere', 'here'];
 export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props): ReactElement {
   const { id, pitches } = song;
   const { chordName, voicing, pinned } = step;
-  const [section, setSection] = useState(step.section ?? '');
+  const [section, setSection] = useState(() => sectionStartingAt(song, step) ?? '');
 
   function nameSection(text: string): void {
     setSection(text);
-    if (!titleFault(text))
-      editSong(
-        id,
-        changeStep(step.id, { section: tidyName(text) || undefined }),
-        `section ${step.id}`,
-      );
+    if (!titleFault(text)) songActions.nameSectionAt(id, step.id, tidyName(text));
   }
 
   const closing = (act: () => unknown) => (): void => {
@@ -55,6 +49,7 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>
+      <RepeatNote {...{ song, step }} />
       <View style={layout.row}>
         <Button label="Replace" isTight onPress={() => onType({ kind: 'replace', step })} />
         <Button
@@ -67,7 +62,7 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
           label="Remove"
           variant="danger"
           isTight
-          onPress={closing(() => editSong(id, removeStep(step.id)))}
+          onPress={closing(() => songActions.removeChord(id, step.id))}
         />
       </View>
       <View style={layout.row}>
@@ -79,7 +74,7 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
           label="Duplicate"
           icon="copy"
           isTight
-          onPress={closing(() => duplicateChord(id, step.id))}
+          onPress={closing(() => songActions.duplicateChord(id, step.id))}
         />
         <Button
           label="Play from here"
@@ -114,7 +109,7 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
         label="Beats"
         value={step.beats}
         range={BEATS_RANGE}
-        onChange={(beats) => editSong(id, changeStep(step.id, { beats }), `beats ${step.id}`)}
+        onChange={(beats) => songActions.setBeats(id, step.id, beats)}
       />
       <Field
         label="Section name"
@@ -123,7 +118,7 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
         value={section}
         onChangeText={nameSection}
         error={titleFault(section)}
-        hint="Names a section that starts at this chord"
+        hint="Names a section that starts at this chord's bar or line"
       />
       {chordName && voicing && (
         <Segmented
@@ -131,7 +126,7 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
           options={SCOPES}
           value={pinned ? SCOPES[Number(!!step.onlyHere)] : undefined}
           describe={(scope) => (scope === 'here' ? 'Pin only here' : 'Pin throughout')}
-          onChange={(scope) => editSong(id, setScope(step.id, scope!))}
+          onChange={(scope) => songActions.setScope(id, step.id, scope!)}
         />
       )}
     </ScrollView>

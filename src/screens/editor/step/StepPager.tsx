@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../../components/feedback/Banner';
 import { FAMILY_NAMES, FamilyGrid } from '../../../components/voicings/FamilyGrid';
 import { VoicingPager } from '../../../components/voicings/VoicingPager';
-import { chordOf, isMisnamed } from '../../../lib/model/progression/steps';
-import type { Progression, Step } from '../../../lib/model/schema';
-import { transposeNames } from '../../../lib/music';
+import type { Progression } from '../../../lib/model/schema';
+import { chordOf, isMisnamed } from '../../../lib/model/song/chordNames';
+import { transposeNames, type Step } from '../../../lib/music';
 import { dotted } from '../../../lib/wording';
 import type { ShapeChoice } from './useShapeChoice';
 

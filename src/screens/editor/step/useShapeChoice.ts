@@ -1,24 +1,25 @@
 import { useMemo, useState } from 'react';
 import type { Paging } from '../../../components/controls/Pager';
 import { useVoicingList, type VoicingList } from '../../../components/voicings/useVoicingList';
-import { afterPaint } from '../../../lib/device/afterPaint';
 import { strum } from '../../../lib/audio/phrases';
 import { audition } from '../../../lib/audio/player';
+import { afterPaint } from '../../../lib/device/afterPaint';
 import { withCapo } from '../../../lib/model/capo';
 import { filtersFor, type HandFilters } from '../../../lib/model/hand';
-import { chooseShape, othersLike } from '../../../lib/model/progression/pins';
-import { chordOf, nameOfShape } from '../../../lib/model/progression/steps';
-import type { Progression, Step } from '../../../lib/model/schema';
+import type { Progression } from '../../../lib/model/schema';
+import { chordOf, nameOfShape } from '../../../lib/model/song/chordNames';
+import { othersLike } from '../../../lib/model/song/pins';
 import {
   familyFor,
   soundingPitches,
   type ChordSpec,
   type Family,
+  type Step,
   type Voicing,
 } from '../../../lib/music';
 import { useHand, useSetting } from '../../../lib/state/data';
 import { selectStep } from '../../../lib/state/session';
-import { editSong } from '../../../lib/state/songEdits';
+import { songActions } from '../../../lib/state/songActions';
 
 export type ShapeChoice = {
   /** The chord that the list and the ghosts are for. */
@@ -67,16 +68,16 @@ export function useShapeChoice(
     );
     selectStep(step.id);
     setLast({ id: step.id, from: name, to, question: 'scope' });
-    editSong(song.id, chooseShape(step.id, to, voicing), `shape ${step.id}`);
+    songActions.chooseShape(song.id, step.id, to, voicing);
   }
 
   const isOpen =
     step?.pinned &&
-    (last?.question !== 'scope' || (!step.onlyHere && othersLike(song, step).length > 0));
+    (last?.question !== 'scope' || (step.onlyHere && othersLike(song, step).length > 0));
   return {
     ...{ chord, filters, list, setFamily, choose },
     paging: list.pagingFor(step?.voicing, choose),
-    question: (isOpen && last?.question) || null,
+    question: (isShown && isOpen && last?.question) || null,
     ask: (question) => setLast(last && { ...last, question }),
   };
 }

@@ -7,10 +7,15 @@ import type { Additions } from '../../../lib/model/appData';
 import type { PickedBackup } from '../../../lib/state/backupActions';
 import { counted, someOf, TIME_FORMAT } from '../../../lib/wording';
 
-function tally(fresh: { name: string }[], known: number): string | undefined {
+function tally(
+  fresh: { name: string }[],
+  known: number,
+  remark?: string | false,
+): string | undefined {
   const parts = [
     fresh.length > 0 && `${fresh.length} new: ${someOf(fresh)}`,
     known > 0 && `${known} already here`,
+    remark,
   ];
   return parts.filter(Boolean).join('\n') || undefined;
 }
@@ -19,15 +24,24 @@ type Props = PickedBackup & { onRestore: (additions: Additions) => void };
 
 /** What a backup holds, and what of it will be added. */
 export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {
-  const { versions, tunings, sets, stars } = plan;
-  const [addsVersions, setAddsVersions] = useState(plan.hasLaterVersion);
+  const { versions, tunings, stars } = plan;
+  const [addsVersions, setAddsVersions] = useState(true);
   const [addsSettings, setAddsSettings] = useState(true);
   const songs = addsVersions ? [...plan.songs, ...versions] : plan.songs;
+  const sets = addsVersions ? plan.sets : plan.setsWithoutVersions;
   const settings = addsSettings ? plan.settings : {};
   const isEmpty = [songs, tunings, sets, stars, Object.keys(settings)].flat().length === 0;
+  const refingered =
+    plan.refingered > 0 &&
+    `${plan.refingered} with other fingers than yours: both are kept, and yours lead`;
   const others = [
     ['set', backup.sets.length, sets],
-    ['starred shape', backup.stars.length, stars.map(({ chordName }) => ({ name: chordName }))],
+    [
+      'starred shape',
+      backup.stars.length,
+      stars.map(({ chordName }) => ({ name: chordName })),
+      refingered,
+    ],
     ['tuning', backup.tunings.length, tunings],
   ] as const;
   return (
@@ -52,12 +66,12 @@ export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {
           />
         )}
         {others.map(
-          ([noun, count, fresh]) =>
+          ([noun, count, fresh, remark]) =>
             count > 0 && (
               <Row key={noun}>
                 <RowLabel
                   label={counted(count, noun)}
-                  detail={tally(fresh, count - fresh.length)}
+                  detail={tally(fresh, count - fresh.length, remark)}
                 />
               </Row>
             ),

@@ -2,9 +2,9 @@ import { FINGERS, THUMB } from '../../fingers';
 import { soundsChord } from '../../names/chord';
 import { parseChord } from '../../names/parseChord';
 import { soundingPitches, voicingOf, withFingers } from '../../shapes';
+import type { Shape } from '../../song/body';
 import type { Finger, Frets, Voicing } from '../../types';
 import { bestVoicings } from '../../voicings/findVoicings';
-import type { ChartStep } from '../chart';
 import type { SheetLine } from './sheetLine';
 
 // ChordPro's `{define: G base-fret 1 frets 3 2 0 0 0 3 fingers 2 1 0 0 0 3}`.
@@ -13,8 +13,7 @@ const LAST_FRET = 24;
 /** More than any definition needs. */
 const LONGEST = 300;
 
-type Defined = Pick<ChartStep, 'shape' | 'ownFingers'>;
-type Definition = { line: SheetLine; label: string; value: string; read?: Defined | string };
+type Definition = { line: SheetLine; label: string; value: string; read?: Shape | string };
 
 /** Some files leave out the spaces between positions. */
 function positionsIn(list = ''): string[] {
@@ -48,7 +47,7 @@ function fretsOf(value: string, isChord: (frets: Frets) => boolean): Frets {
   return places.length > 0 ? fretsAt(base, places) : oldFrets(value, isChord);
 }
 
-function withWrittenFingers(frets: Frets, value: string): Defined {
+function withWrittenFingers(frets: Frets, value: string): Shape {
   const written = positionsAfter(value, 'fingers').map((finger) =>
     /t/i.test(finger) ? THUMB : Number(finger),
   );
@@ -57,14 +56,14 @@ function withWrittenFingers(frets: Frets, value: string): Defined {
     (fret, string) => !fret || FINGERS.includes(fingers[string] as Finger),
   );
   return isWhole && frets.some(Boolean)
-    ? { shape: withFingers(frets, fingers), ownFingers: true }
-    : { shape: voicingOf(frets) };
+    ? { voicing: withFingers(frets, fingers), pinned: true, ownFingers: true }
+    : { voicing: voicingOf(frets), pinned: true };
 }
 
 export type Definitions = {
   /** From this line on, its chord has its shape. */
   reach: (line: SheetLine) => void;
-  shapeFor: (label: string, name: string) => Defined | undefined;
+  shapeFor: (label: string, name: string) => Shape | undefined;
 };
 
 const definitionsIn = (lines: SheetLine[]): Definition[] =>
@@ -92,7 +91,10 @@ export function createDefinitions(
     [...byLine.values()].reverse().map((definition) => [definition.label, definition]),
   );
 
-  function read({ value }: Definition, name: string): Defined | string {
+  const freeShapes = new Set(lines.flatMap((line) => line.freeShapes ?? []));
+  const freeFingers = new Set(lines.flatMap((line) => line.freeFingers ?? []));
+
+  function read({ label, value }: Definition, name: string): Shape | string {
     const source = /\bcopy(?:all)? (\S+)/i.exec(value)?.[1];
     const parsed = parseChord(source ?? name);
     const copied = source && current.get(source)?.value;
@@ -107,7 +109,10 @@ export function createDefinitions(
     if (frets.length !== pitches.length)
       return `It is for ${frets.length} strings, and this guitar has ${pitches.length}`;
     if (frets.some((fret) => fret! > LAST_FRET)) return `It goes past fret ${LAST_FRET}`;
-    return fault ?? withWrittenFingers(frets, whole);
+    if (fault) return fault;
+    const shape = withWrittenFingers(frets, whole);
+    if (freeShapes.has(label)) return { voicing: shape.voicing };
+    return freeFingers.has(label) ? { voicing: shape.voicing, pinned: true } : shape;
   }
 
   return {

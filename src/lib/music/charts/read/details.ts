@@ -1,5 +1,7 @@
 import { CAPO_RANGE } from '../../key/capo';
-import { BAR_RANGE, beatsPerCount, TEMPO_RANGE, type Chart } from '../chart';
+import type { Body } from '../../song/body';
+import { BAR_RANGE, TEMPO_RANGE } from '../../song/limits';
+import { beatsPerCount, type WrittenSong } from '../chart';
 import type { Detail, DetailName, LineContent, SheetLine } from './sheetLine';
 import { readTuning } from './tuningLine';
 
@@ -81,13 +83,13 @@ export function readDetailLine(line: string): LineContent | null {
     return value === undefined ? [] : [[name, value]];
   });
   if (details.length === 0) return null;
-  const saysMore = (line.match(/[a-z]{2,}/gi)?.length ?? 0) > PLAIN_WORDS * details.length;
+  const saysMore =
+    (line.replace(/\b[A-G]b\b/g, '').match(/[a-z]{2,}/gi)?.length ?? 0) >
+    PLAIN_WORDS * details.length;
   return { kind: 'detail', details, note: saysMore ? line : undefined };
 }
 
-export type Details = Pick<Chart, 'title' | 'capo' | 'tempo' | 'pitches'> & {
-  beatsPerBar?: number;
-};
+export type Details = Partial<Omit<WrittenSong, keyof Body>>;
 
 /** The song's details, from its first line that gives each. `refuse` is told of any that will not do. */
 export function gatherDetails(
@@ -134,7 +136,12 @@ export function gatherDetails(
   // A tempo in 6/4, or one too fast for dotted quarters, counts every beat.
   const countsBeats = given('time')[0]?.[1].endsWith('/4') || tempo! > TEMPO_RANGE.max;
   return {
+    ...Object.fromEntries(lines.flatMap(({ playing = {} }) => Object.entries(playing))),
     title: given('title')[0]?.[1],
+    artist:
+      given('artist')
+        .map(([, name]) => name)
+        .join(', ') || undefined,
     capo: tuning?.lowered ? Math.max(CAPO_RANGE.min, (capo ?? 0) - tuning.lowered) : capo,
     tempo: tempo && (countsBeats ? tempo / count : tempo),
     pitches: tuning?.pitches,

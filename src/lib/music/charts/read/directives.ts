@@ -1,7 +1,8 @@
 import { headingOf, isSectionName } from './headings';
-import { asNote, type DetailName, type Heading, type LineContent } from './sheetLine';
+import { readOwnDirective } from './ownDirectives';
+import { asAside, asNote, type DetailName, type Heading, type LineContent } from './sheetLine';
 import { unescaped } from './text';
-import { isLength, type Tokenizer } from './tokens';
+import type { Tokenizer } from './tokens';
 
 // ChordPro's lines in braces.
 
@@ -18,10 +19,10 @@ const LONG_NAMES = new Map([
   ['chord', 'define'],
   ['x_notation', 'notation'],
 ]);
-const DETAILS = /^(?:title|key|capo|tempo|time|tuning|notation)$/;
+const DETAILS = /^(?:title|artist|key|capo|tempo|time|tuning|notation)$/;
 const COMMENTS = /^(?:c|ci|cb|gc|comment\w*|guitar_comment|highlight)$/;
-/** Blocks that are for another program to draw, as tablature is for the eye. */
-const FOREIGN_BLOCKS = /^(?:tab|abc|ly|svg|grille|strum)$/;
+/** Blocks that are for another program to draw. */
+const FOREIGN_BLOCKS = /^(?:abc|ly|svg|grille|strum)$/;
 const LAYOUT =
   /^(?:x_\w+|\w*(?:font|size|colou?r)|n[gp]|npp|g|col[bs]?|columns?|column_break|new_\w*page|(?:no_)?grid|diagrams|titles|pagetype|image)$/;
 
@@ -35,6 +36,7 @@ type Context = { tokenize: Tokenizer; readText: (text: string) => LineContent };
 
 function readBlock(kind: string, value: string, { tokenize }: Context): LineContent {
   if (FOREIGN_BLOCKS.test(kind)) return { kind: 'leftOut', block: 'leftOut' };
+  if (kind === 'tab') return { kind: 'detail', block: 'tab', note: labelIn(value) || undefined };
   if (kind === 'textblock') return { kind: 'detail' };
   const isGrid = kind === 'grid';
   // A grid may give its size before its name: `1+4x2+4 Intro`.
@@ -78,33 +80,22 @@ function read(name: string, value: string, context: Context): LineContent | null
       const [, item = 'meta', rest = ''] = /^(\w+):? ?(.*)$/.exec(value) ?? [];
       return DETAILS.test(item.toLowerCase())
         ? read(item.toLowerCase(), rest, context)
-        : asNote(rest ? `${capitalised(item)}: ${rest}` : value);
+        : asAside(rest ? `${capitalised(item)}: ${rest}` : value);
     }
     case 'define':
       return { kind: 'detail', definition: value.includes(' ') ? value : undefined };
     case 'chorus':
       return {
         kind: 'heading',
-        heading: { ...headingOf(labelIn(value) || 'Chorus'), memory: 'chorus' },
-        isChorusAgain: true,
+        heading: { ...headingOf(labelIn(value) || 'Chorus'), memory: 'chorus', isRecall: true },
       };
     case 'transpose':
       return /^(?:[+-]?\d{1,2}[sfk]?)?$/.test(value)
         ? { kind: 'detail', transpose: value ? parseInt(value) : null }
         : { kind: 'unread', error: 'A transposition must be a number of semitones' };
-    case 'x_sung':
-      return {
-        kind: 'detail',
-        sungBeats:
-          value
-            .match(/[\d.]+/g)
-            ?.map(Number)
-            .filter(isLength) ?? [],
-      };
     case 'st':
     case 'subtitle':
-    case 'x_note':
-      return { kind: 'note', note: value };
+      return { kind: 'note', note: value, isAside: true };
   }
   return LAYOUT.test(name) ? { kind: 'leftOut' } : null;
 }
@@ -121,9 +112,9 @@ export function readDirective(line: string, context: Context): LineContent | nul
   // A selector keeps a directive for one instrument, or with "!" for all the others.
   if (selector && (selector.toLowerCase() === 'guitar') === !!negation)
     return { kind: 'leftOut', block: name.startsWith('start_of_') ? 'leftOut' : undefined };
-  const known = read(name, value, context);
+  const known = readOwnDirective(name, value) ?? read(name, value, context);
   if (known || !colon) return known;
-  return value ? asNote(`${capitalised(name)}: ${value}`) : { kind: 'leftOut' };
+  return value ? asAside(`${capitalised(name)}: ${value}`) : { kind: 'leftOut' };
 }
 
 /** Some files put several directives, or a sung line between two, on one line. */

@@ -1,67 +1,38 @@
-import type { ReadStep } from './timing';
+import { cutAtBarLines } from '../../song/bars';
+import type { Line, SungLine } from '../../song/body';
+import { hasChord, unplaced } from '../../song/lines';
 
-/** The run of steps on each line that is sung. */
-function sungLinesOf(steps: ReadStep[]): { start: number; end: number }[] {
-  const lines: { start: number; end: number }[] = [];
-  let isOpen = false;
-  steps.forEach(({ opensSungLine, words, pickup }, at) => {
-    if (opensSungLine) lines.push({ start: at, end: at });
-    isOpen ||= !!opensSungLine;
-    if (isOpen) lines[lines.length - 1].end = at + 1;
-    if (words?.includes('\n', pickup)) isOpen = false;
-  });
-  return lines;
-}
-
-/** For each chord, the start of the word that is as far along `line` as the chord was along its own. */
-function cutsIn(line: string, steps: ReadStep[]): number[] {
-  const lead = steps[0].words!.slice(0, steps[0].pickup).split('\n').at(-1)!.length;
-  const lengths = steps.map(({ words = '', pickup }) => words.slice(pickup).split('\n')[0].length);
-  const total = lengths.reduce((sum, length) => sum + length, lead) || 1;
-  const starts = [...[...line.matchAll(/\S+/g)].map(({ index }) => index), line.length];
-  let [along, word] = [lead, 0];
-  return lengths.map((length) => {
-    const wanted = (along / total) * line.length;
+/** Puts each chord of `model` at the start of the word that is as far along `words` as it was along its own. */
+function under(model: SungLine, words: string): SungLine {
+  const starts = [...[...words.matchAll(/\S+/g)].map(({ index }) => index), words.length];
+  let word = 0;
+  const chords = model.chords.map((chord) => {
+    const wanted = (chord.at / model.words.length) * words.length;
     while (word < starts.length - 1 && starts[word + 1] - wanted < wanted - starts[word]) word++;
-    along += length;
-    return starts[word];
+    return { ...chord, at: starts[word] };
   });
+  return { kind: 'sung', words, chords };
 }
 
-/** A section's chords under the words of another verse, line by line. Lines left over follow the last. */
-export function withOtherWords(model: ReadStep[], words: string): ReadStep[] {
-  const steps = model.map((step): ReadStep => ({
-    ...step,
-    words: undefined,
-    pickup: 0,
-    opensSungLine: false,
-  }));
-  const lines = (words.match(/[^\n]+\n*/g) ?? []).reverse();
-  const take = (count: number): string =>
-    lines
-      .splice(Math.max(0, lines.length - count))
-      .reverse()
-      .join('');
-  for (const { start, end } of sungLinesOf(model)) {
-    if (lines.length === 0) break;
-    const [first, last] = [model[start], model[end - 1]];
-    // The lines around it that had no chord have none here either.
-    const above = take(
-      Math.min(lines.length - 1, first.words!.slice(0, first.pickup).match(/.\n/g)?.length ?? 0),
+/** A section's chords over the words of another verse, line by line. Lines left over follow the last. */
+export function withOtherWords(model: Line[], verse: Line[], beatsPerBar: number): Line[] {
+  const waiting = [...verse].reverse();
+  let sungLeft = verse.filter(({ kind }) => kind === 'sung').length;
+  let chordLinesLeft = model.filter((line) => line.kind === 'sung' && hasChord([line])).length;
+  const lines: Line[] = [];
+  for (const line of model) {
+    if (line.kind === 'bars') lines.push(line);
+    if (line.kind !== 'sung') continue;
+    const hasOwn = line.chords.length > 0;
+    // A line that had no chords takes words only while there are more than the chords need.
+    if (!hasOwn && sungLeft <= Math.min(1, chordLinesLeft)) continue;
+    chordLinesLeft -= Number(hasOwn);
+    while (sungLeft > 0 && waiting.at(-1)!.kind !== 'sung') lines.push(waiting.pop()!);
+    lines.push(
+      sungLeft-- > 0
+        ? under(line, (waiting.pop() as SungLine).words)
+        : { kind: 'bars', bars: cutAtBarLines(line.chords.map(unplaced), beatsPerBar) },
     );
-    const line = take(1);
-    const below = take(last.words?.slice(last.pickup).match(/\n./g)?.length ?? 0);
-    const cuts = cutsIn(line.trimEnd(), model.slice(start, end));
-    cuts.forEach((cut, at) => (steps[start + at].words = line.slice(cut, cuts[at + 1])));
-    const lead = above + line.slice(0, cuts[0]);
-    Object.assign(steps[start], {
-      words: lead + steps[start].words,
-      pickup: lead.length,
-      opensSungLine: true,
-    });
-    steps[end - 1].words += below;
   }
-  const last = steps[steps.length - 1];
-  if (lines.length > 0) last.words = (last.words ?? '\n') + take(Infinity);
-  return steps;
+  return [...lines, ...waiting.reverse()];
 }

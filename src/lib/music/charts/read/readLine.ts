@@ -2,7 +2,7 @@ import { isAboutChords, isChordLine, isSureChord, isTablature, readChordLine } f
 import { readDetailLine } from './details';
 import { readDirective } from './directives';
 import { readHeading, SECTION_LETTER } from './headings';
-import { asNote, type LineContent } from './sheetLine';
+import { asAside, asNote, type LineContent } from './sheetLine';
 import { readBracketed, readWords, withoutBrackets } from './sungLine';
 import type { Tokenizer } from './tokens';
 
@@ -16,7 +16,7 @@ function readBody(line: string, tokenize: Tokenizer): LineContent {
   const hasBrackets = line.includes('[');
   // A chord set against its syllable settles it, though the words look like chords: `[G]A-[D]men`.
   const isOnSyllable = hasBrackets && ON_SYLLABLE.test(line);
-  if (!isOnSyllable && isTablature(line)) return { kind: 'leftOut' };
+  if (!isOnSyllable && isTablature(line)) return { kind: 'tab' };
   const outside = tokenize(hasBrackets ? withoutBrackets(line) : line);
   if (!hasBrackets && isAboutChords(line, outside)) return asNote(line);
   const isMostlyBare = !isOnSyllable && outside.some(isSureChord) && isChordLine(outside);
@@ -42,7 +42,8 @@ function readText(line: string, tokenize: Tokenizer): LineContent {
 /** What a line holds, as far as it can tell alone. It has single spaces, and none at either end. */
 export function readLine(line: string, tokenize: Tokenizer): LineContent {
   if (!line) return { kind: 'blank' };
-  if (line.startsWith('#')) return asNote(line.replace(/^#+ ?/, ''));
+  if (line.startsWith('#')) return asAside(line.replace(/^#+ ?/, ''));
+  if (line === '[]') return { kind: 'heading', heading: { name: '' } };
   const context = { tokenize, readText: (text: string) => readText(text, tokenize) };
   return readDirective(line, context) ?? readText(line, tokenize);
 }

@@ -1,39 +1,50 @@
 import { STANDARD_TUNING } from '../../notes';
+import { EMPTY_BODY, passesOf, type Body } from '../../song/body';
+import { MAX_TEXT_LENGTH, sizeFault } from '../../song/limits';
+import { hasMusic } from '../../song/lines';
 import { isSameTuning } from '../../tunings';
 import { withoutStandIns } from '../brackets';
-import { MAX_STEPS, MAX_TEXT_LENGTH, type Chart, type ChartStep, type Unread } from '../chart';
+import type { Chart, Unread, WrittenSong } from '../chart';
+import { chartSteps, renumbered } from '../chartSteps';
+import { arrange } from './arrange';
+import { createChordMaker, type ChordMaker } from './chordMaker';
 import { createDefinitions, definesSixStrings } from './definitions';
 import { gatherDetails } from './details';
-import { writeForm } from './repeats';
 import { foreignFault, guessNotation, NOTATIONS, type Guess, type Notation } from './notation';
 import { resolveChords } from './resolveChords';
-import { hasChords, type LineKind, type SheetLine } from './sheetLine';
+import { hasChords, type LineMemory, type SheetLine } from './sheetLine';
 import { sortLines } from './sortLines';
+import { strayBracket } from './sungLine';
 import { splitLines, splitSongs } from './text';
 import { createTokenizer } from './tokens';
+import { writeOut } from './writeOut';
 
 export type SheetOptions = {
   /** The length of a bar, unless the text gives one. */
   beatsPerBar?: number;
+  /** The bars have that length whatever the text says, as they join a song. */
+  keepsTime?: boolean;
   /** The tuning, unless the text gives one that `takesTuning` accepts. */
   pitches?: readonly number[];
   takesTuning?: (pitches: readonly number[]) => boolean;
-  /** The steps that the text goes on from. */
-  before?: ChartStep[];
+  /** The song that the text goes on from. What is read then includes it. */
+  before?: Body;
+  /** From `writeChart`: these lines are not read again. */
+  memory?: LineMemory;
+  newId?: () => string;
   /** The player's choice, in place of a guess. */
   notation?: Notation;
 };
 
 export type ListedLine = Pick<SheetLine, 'number' | 'text' | 'kind'>;
 
-export type ReadSheet = Pick<Guess, 'notation' | 'isUnsure'> & {
-  chart: Chart;
-  unread: Unread[];
-  /** Every line that is not blank, with what it was taken for. */
-  lines: ListedLine[];
-  /** A heading that ends the text, and so is for the chords that come next. */
-  nextSection?: string;
-};
+export type ReadSheet = Pick<Guess, 'notation' | 'isUnsure'> &
+  Pick<ChordMaker, 'implied' | 'untimed'> & {
+    chart: WrittenSong;
+    unread: Unread[];
+    /** Every line that is not blank, with what it was taken for. */
+    lines: ListedLine[];
+  };
 
 type Refusal = { ok: false; error: string };
 export type SheetResult = ({ ok: true } & ReadSheet) | Refusal;
@@ -44,17 +55,27 @@ const LOST_LETTER = '\ufffd';
 
 const refusal = (error: string): Refusal => ({ ok: false, error });
 
-function notesOf(lines: SheetLine[], idle: Set<number>): string {
-  const notes = lines.flatMap(({ number, note, tokens = [], heading }) => [
-    idle.has(number) && heading?.name,
-    ...tokens.map(({ kind, text }) => kind === 'remark' && text),
-    note,
-  ]);
-  return notes.flatMap((note) => (note && note.trim()) || []).join('\n');
+/** Text above the song is its notes, and inside it is a cue. `isInside` if the text goes on from a song. */
+function withoutNotes(
+  lines: SheetLine[],
+  isInside: boolean,
+): { lines: SheetLine[]; notes: string } {
+  const first = lines.findIndex(
+    ({ kind, heading, tokens }) => heading || tokens || kind === 'tab' || kind === 'cue',
+  );
+  const start = first >= 0 ? first : isInside ? 0 : lines.length;
+  const notes: string[] = [];
+  const kept = lines.map((line, at): SheetLine => {
+    if (!line.note) return line;
+    if (at >= start && !line.isAside) return line.kind === 'note' ? { ...line, kind: 'cue' } : line;
+    notes.push(line.note.trim());
+    return { ...line, note: undefined };
+  });
+  return { lines: kept, notes: notes.filter(Boolean).join('\n') };
 }
 
-function chooseNotation(texts: string[], chosen?: Notation): Guess {
-  const guess = guessNotation(texts);
+function chooseNotation(texts: string[], { notation: chosen, memory }: SheetOptions): Guess {
+  const guess = guessNotation(texts.filter((text) => !memory?.has(text)));
   const notation = chosen ?? NOTATIONS.find((name) => texts.includes(`{x_notation: ${name}}`));
   if (!notation) return guess;
   return {
@@ -68,11 +89,11 @@ function chooseNotation(texts: string[], chosen?: Notation): Guess {
 export function readSheet(text: string, options: SheetOptions = {}): SheetResult {
   if (text.length > MAX_TEXT_LENGTH)
     return refusal(`The text is over the limit of ${MAX_TEXT_LENGTH / 1000} KB`);
-  const { before = [], takesTuning = () => true } = options;
+  const { before = EMPTY_BODY, memory, takesTuning = () => true } = options;
   const [song, ...otherSongs] = splitSongs(text);
   const texts = splitLines(withoutStandIns(song));
-  const { notation, isUnsure, solfegeCase } = chooseNotation(texts, options.notation);
-  const lines = sortLines(texts, createTokenizer(notation), solfegeCase);
+  const { notation, isUnsure, solfegeCase } = chooseNotation(texts, options);
+  const lines = sortLines(texts, createTokenizer(notation), solfegeCase, memory);
   const foreign = foreignFault(texts, lines.filter(hasChords).length);
   if (foreign) return refusal(foreign);
 
@@ -82,7 +103,11 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
     unread.push({ line: number, token: token ?? whole.trim(), error });
     if (!token) refused.add(number);
   }
-  for (const line of lines) if (line.error) refuse(line, line.error);
+  for (const line of lines) {
+    if (line.error) refuse(line, line.error);
+    const stray = !memory?.has(line.text) && strayBracket(line, !!memory);
+    if (stray) refuse(line, 'This is not a chord in brackets, so it is kept as words', stray);
+  }
   const garbled = lines.find((line) => line.text.includes(LOST_LETTER));
   if (garbled) refuse(garbled, 'A letter is lost: save the file as UTF-8', LOST_LETTER);
   if (otherSongs.length > 0)
@@ -95,9 +120,10 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
   const usualBeats = options.beatsPerBar ?? 4;
   const {
     pitches: written,
-    beatsPerBar = usualBeats,
+    beatsPerBar: writtenBeats,
     ...details
   } = gatherDetails(lines, usualBeats, refuse);
+  const beatsPerBar = (!options.keepsTime && writtenBeats) || usualBeats;
   const usual = options.pitches ?? STANDARD_TUNING;
   const meant =
     written ??
@@ -112,54 +138,47 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
     isOtherTuning ? 'It is for another tuning' : null,
     refuse,
   );
-  const { steps, idle } = writeForm(
-    resolveChords(lines, notation, definitions, refuse),
+  const resolved = resolveChords(lines, notation, definitions, before.shapes, refuse);
+  const { lines: placed, notes } = withoutNotes(resolved.lines, before.order.length > 0);
+  const maker = createChordMaker(options.newId);
+  const items = writeOut(placed, passesOf(before).at(-1)?.section.lines ?? [], beatsPerBar, maker);
+  if (typeof items === 'string') return refusal(items);
+  const given = Object.entries({ ...details, pitches, notes: notes || undefined });
+  const chart = {
+    ...Object.fromEntries(given.filter(([, value]) => value !== undefined)),
     beatsPerBar,
-    before,
-  );
+    ...arrange(items, before, beatsPerBar, maker),
+    shapes: resolved.shapes,
+  };
   unread.sort((one, other) => one.line - other.line);
 
-  if (steps.length > MAX_STEPS)
-    return refusal(`A progression can have at most ${MAX_STEPS} chords, counting repeats`);
-  if (steps.reduce((sum, { words = '' }) => sum + words.length, 0) > MAX_TEXT_LENGTH)
-    return refusal(
-      `The words are over the limit of ${MAX_TEXT_LENGTH / 1000} KB, counting repeats`,
-    );
-  const isSetting =
-    unread.length === 0 &&
-    lines.some(({ kind }) => kind !== 'blank') &&
-    lines.every(({ kind }) => kind === 'blank' || kind === 'detail' || kind === 'heading');
-  if (steps.every(({ name, implied }) => name === null && implied) && !isSetting)
+  const tooLong = sizeFault(chart);
+  if (tooLong) return refusal(tooLong);
+  const added = items.flatMap(({ from, line }) => (from && line) || []);
+  const saysSomething =
+    added.some(({ kind }) => kind === 'cue') ||
+    placed.some(({ kind }) => kind === 'detail' || kind === 'heading' || kind === 'note');
+  if (!hasMusic(added) && (unread.length > 0 || !saysSomething))
     return refusal(unread[0]?.error ?? 'No chords were found');
 
-  const nextSection = steps.length === 0 ? idle.pop()?.heading?.name : undefined;
-  const idleLines = new Set(idle.map(({ number }) => number));
-  const kindOf = ({ number, kind }: SheetLine): LineKind =>
-    refused.has(number) ? 'unread' : idleLines.has(number) ? 'note' : kind;
-  const given = Object.entries({
-    ...details,
-    pitches,
-    notes: notesOf(lines, idleLines) || undefined,
-  });
   return {
     ok: true,
-    chart: {
-      ...Object.fromEntries(given.filter(([, value]) => value !== undefined)),
-      beatsPerBar,
-      steps,
-    },
+    chart,
     unread,
-    lines: lines.flatMap((line) =>
-      line.kind === 'blank' ? [] : { number: line.number, text: line.text, kind: kindOf(line) },
+    lines: placed.flatMap(({ number, text, kind }) =>
+      kind === 'blank' ? [] : { number, text, kind: refused.has(number) ? 'unread' : kind },
     ),
     notation,
     isUnsure,
-    nextSection,
+    implied: maker.implied,
+    untimed: maker.untimed,
   };
 }
 
 /** Reads a chord, a line of them or a whole sheet: `'| Am7 D7 | G |'` is steps of 2, 2 and 4 beats. */
 export function readChart(text: string): ChartResult {
   const result = readSheet(text);
-  return result.ok ? { ok: true, chart: result.chart, unread: result.unread } : result;
+  if (!result.ok) return result;
+  const { chart, implied, unread } = result;
+  return { ok: true, chart: { ...renumbered(chart), steps: chartSteps(chart, implied) }, unread };
 }

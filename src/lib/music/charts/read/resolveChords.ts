@@ -1,5 +1,6 @@
 import { transposeNames } from '../../key/transpose';
 import { pitchClass } from '../../notes';
+import type { Body, Shape } from '../../song/body';
 import { hasSmallRoot } from './chordLine';
 import type { Definitions } from './definitions';
 import { sectionKey } from './headings';
@@ -49,14 +50,16 @@ function smallRootFault({ text }: ChartToken): string {
 
 /**
  * Gives each chord its last name and any shape, and takes out the tokens that cannot be played.
- * `refuse` is told of those.
+ * `refuse` is told of those. A name's first shape becomes the song's, unless `known` has one.
  */
 export function resolveChords(
   written: SheetLine[],
   notation: Notation,
   definitions: Definitions,
+  known: Body['shapes'],
   refuse: (line: SheetLine, error: string, token: string) => void,
-): SheetLine[] {
+): { lines: SheetLine[]; shapes: Body['shapes'] } {
+  const shapes = { ...known };
   const lines = withRecalls(written);
   const shifts = shiftsOf(lines);
   const chordsOf = ({ tokens = [] }: SheetLine): (ChartToken & { kind: 'chord' })[] =>
@@ -72,22 +75,32 @@ export function resolveChords(
   const mixesCase =
     notation === 'letters' && lines.some((line) => !chordsOf(line).every(hasSmallRoot));
 
-  return lines.map((line, at) => {
+  function ownShape(label: string, variant: string | undefined, name: string): Shape | undefined {
+    const usual = definitions.shapeFor(label, name);
+    if (usual) shapes[name] ??= usual;
+    const own = variant && definitions.shapeFor(label + variant, name);
+    return own || (usual === shapes[name] ? undefined : usual);
+  }
+
+  let tops: number[] = [];
+  const resolved = lines.map((line, at) => {
     definitions.reach(written[at]);
+    tops = line.tops ? [...line.tops].reverse() : tops;
     const tokens = line.tokens?.flatMap((token): ChartToken[] => {
       const error =
         token.kind === 'unread'
           ? token.error
           : mixesCase && hasSmallRoot(token) && smallRootFault(token);
       if (error) refuse(line, error, token.text);
-      if (error || token.kind === 'remark') return [];
+      if (error) return [];
+      const top = token.kind === 'chord' || token.kind === 'silence' ? tops.pop() : undefined;
       if (token.kind !== 'chord') return [token];
-      const name = moved.get(shifts[at])?.get(token.name);
-      const label = (name ?? token.text) + (token.variant ?? '');
-      return [
-        { ...token, name: name ?? token.name, ...definitions.shapeFor(label, name ?? token.name) },
-      ];
+      const movedName = moved.get(shifts[at])?.get(token.name);
+      const name = movedName ?? token.name;
+      const shape = ownShape(movedName ?? token.text, token.variant, name);
+      return [{ ...token, name, shape, top: top || undefined }];
     });
     return tokens ? { ...line, tokens } : line;
   });
+  return { lines: resolved, shapes };
 }

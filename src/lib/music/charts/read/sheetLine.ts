@@ -1,11 +1,22 @@
+import type { Playing } from '../chart';
 import type { ChartToken } from './tokens';
 
-export type DetailName = 'title' | 'key' | 'capo' | 'tempo' | 'time' | 'tuning' | 'notation';
+export type DetailName =
+  'title' | 'artist' | 'key' | 'capo' | 'tempo' | 'time' | 'tuning' | 'notation';
 export type Detail = [name: DetailName, value: string];
 
-/** What a line of a sheet was taken for. Tablature and other programs' blocks are left out. */
+/** What a line of a sheet was taken for. Page layout and other programs' blocks are left out. */
 export type LineKind =
-  'blank' | 'chords' | 'words' | 'heading' | 'detail' | 'note' | 'leftOut' | 'unread';
+  | 'blank'
+  | 'chords'
+  | 'words'
+  | 'heading'
+  | 'detail'
+  | 'note'
+  | 'cue'
+  | 'tab'
+  | 'leftOut'
+  | 'unread';
 
 export type Heading = {
   name: string;
@@ -17,6 +28,12 @@ export type Heading = {
   remembered?: ChartToken[];
   /** Not in the text, as for the verse that follows the end of a chorus. */
   isUnwritten?: boolean;
+  /** It starts a section whatever follows, and takes nothing from an earlier one. */
+  isNew?: boolean;
+  /** `{chorus}`, which has no lines of its own, so a verse goes on after it. */
+  isRecall?: boolean;
+  /** Which of the sections with this name is played again, from 1. */
+  again?: number;
 };
 
 /** What a line holds. One line may hold several things, as `Intro: G D (softly)` does. */
@@ -25,23 +42,32 @@ export type LineContent = {
   heading?: Heading;
   tokens?: ChartToken[];
   details?: Detail[];
+  playing?: Partial<Playing>;
+  /** Text that is not sung. Inside the song it is a cue, unless it `isAside`. */
   note?: string;
+  isAside?: boolean;
   error?: string;
   /** Its chords stand alone, so they may be over the next line's words. */
   isBare?: boolean;
   /** It could as well be words, as `A` or `And I said:` could. The lines around it decide. */
   isDoubtful?: boolean;
   /** The lines that follow belong to a block, until one ends it. */
-  block?: 'leftOut' | 'grid' | 'legend' | 'end';
+  block?: 'leftOut' | 'tab' | 'grid' | 'legend' | 'end';
   /** What follows `{define:`. */
   definition?: string;
   /** Semitones from here on. Null takes back the latest. */
   transpose?: number | null;
-  /** `{chorus}`, after which a verse goes on. */
-  isChorusAgain?: boolean;
   /** The next line is sung whatever it looks like, and its chords have these lengths. */
   sungBeats?: number[];
+  /** The top notes of the next chords, with NaN for one that has none. */
+  tops?: number[];
+  /** The labels of definitions that are not pinned, and of those whose fingers may change. */
+  freeShapes?: string[];
+  freeFingers?: string[];
 };
+
+/** What lines were read as, by their text. */
+export type LineMemory = Map<string, LineContent>;
 
 /** Lines count from 1. */
 export type SheetLine = LineContent & { number: number; text: string };
@@ -52,3 +78,6 @@ export const hasChords = ({ tokens = [] }: LineContent): boolean =>
 /** A line that is only a row of dashes or stars says nothing. */
 export const asNote = (note: string): LineContent =>
   /[^\s\-–—~_*=#]/.test(note) ? { kind: 'note', note } : { kind: 'leftOut' };
+
+/** A note about the song, wherever it stands. */
+export const asAside = (note: string): LineContent => ({ ...asNote(note), isAside: true });

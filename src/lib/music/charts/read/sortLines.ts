@@ -4,11 +4,11 @@ import { splitAtDirectives } from './directives';
 import { SECTION_LETTER } from './headings';
 import { caseOf } from './notation';
 import { readLine } from './readLine';
-import { asNote, hasChords, type LineContent, type SheetLine } from './sheetLine';
+import { asNote, hasChords, type LineContent, type LineMemory, type SheetLine } from './sheetLine';
 import { placeOver, readVerbatim, readWords } from './sungLine';
 import { squeezed } from './text';
 import type { Tokenizer } from './tokens';
-import { readTuning } from './tuningLine';
+import { isOnlyTuning } from './tuningLine';
 
 // Each line is first read alone. These passes then decide what depends on the lines around it.
 
@@ -26,7 +26,7 @@ const isOnlyWords = (line?: SheetLine): boolean =>
 /** With no sheet around it a line is meant as chords, or as one name with spaces, like "B flat". */
 function readAlone(line: SheetLine, tokenize: Tokenizer): SheetLine {
   const text = plain(line);
-  if (line.heading || line.details || /^\{|\]/.test(text)) return line;
+  if (line.heading || line.details || line.kind === 'tab' || /^\{|\]/.test(text)) return line;
   const tokens = line.isBare ? line.tokens! : tokenize(text);
   const whole =
     tokens.some((token) => token.kind === 'unread' || hasSmallRoot(token)) && parseChord(text);
@@ -48,6 +48,9 @@ function markBlocks(lines: SheetLine[], tokenize: Tokenizer): SheetLine[] {
       (line.heading || line.kind === 'words' || after?.kind === 'words' || isGap)
     )
       block = 'end';
+    const isDirective = /^\s*\{\s*[a-z_]+.*\}$/i.test(line.text);
+    if (block === 'tab' && line.kind !== 'blank' && !isDirective)
+      return reread(line, { kind: 'tab' });
     const isLeftOut = block === 'leftOut';
     block = line.block ?? block;
     if (isLeftOut && line.kind !== 'blank') return reread(line, { kind: 'leftOut' });
@@ -65,8 +68,9 @@ function markTunings(lines: SheetLine[]): SheetLine[] {
     const text = plain(line);
     const isTuning =
       (isAnnounced || /^e\W+a\W+d\W+g\W+b\W+e$/i.test(text)) &&
-      text.length < 40 &&
-      readTuning(text);
+      line.kind !== 'tab' &&
+      !line.heading &&
+      isOnlyTuning(text);
     isAnnounced = /tuning\W{0,3}$/i.test(text) && !line.details?.some(([, value]) => value);
     return isTuning ? reread(line, { kind: 'detail', details: [['tuning', text]] }) : line;
   });
@@ -103,7 +107,8 @@ function decideDoubts(lines: SheetLine[], tokenize: Tokenizer, solfegeCase?: str
 /** Text above the song is its notes, but for the start of a first verse, and an OnSong file's title. */
 function markOpening(lines: SheetLine[]): SheetLine[] {
   const first = lines.findIndex(
-    (line, at) => line.heading || hasChords(line) || lines[at - 1]?.sungBeats,
+    (line, at) =>
+      line.heading || line.kind === 'tab' || hasChords(line) || lines[at - 1]?.sungBeats,
   );
   if (first < 0) return lines;
   let start = first;
@@ -119,6 +124,15 @@ function markOpening(lines: SheetLine[]): SheetLine[] {
   });
 }
 
+/** In our ChordPro, the line after one of our headings says it again for other programs. */
+function withoutEchoes(lines: SheetLine[]): SheetLine[] {
+  return lines.map((line, at) => {
+    const { name, isNew, again } = lines[at - 1]?.heading ?? {};
+    const echo = isNew ? /^\{start_of_(?:verse|chorus|bridge):/ : again ? /^\{comment:/ : null;
+    return name && echo?.test(line.text) ? reread(line, { kind: 'detail' }) : line;
+  });
+}
+
 function joinChordsToWords(lines: SheetLine[]): SheetLine[] {
   const isOver = (at: number): boolean =>
     !!lines[at]?.isBare && lines[at].tokens!.some(isMeantAsChord) && isOnlyWords(lines[at + 1]);
@@ -129,16 +143,21 @@ function joinChordsToWords(lines: SheetLine[]): SheetLine[] {
 }
 
 /** Says what each line of a sheet is. `solfegeCase` is that of its chords, if it is in solfège. */
-export function sortLines(texts: string[], tokenize: Tokenizer, solfegeCase?: string): SheetLine[] {
+export function sortLines(
+  texts: string[],
+  tokenize: Tokenizer,
+  solfegeCase?: string,
+  memory?: LineMemory,
+): SheetLine[] {
   const lines = texts.flatMap((whole, at) =>
     splitAtDirectives(whole).map((text) => ({
       number: at + 1,
       text,
-      ...readLine(squeezed(text).trim(), tokenize),
+      ...(memory?.get(text) ?? readLine(squeezed(text).trim(), tokenize)),
     })),
   );
   if (lines.filter(({ kind }) => kind !== 'blank').length === 1)
     return lines.map((line) => (line.kind === 'blank' ? line : readAlone(line, tokenize)));
-  const decided = decideDoubts(markTunings(markBlocks(lines, tokenize)), tokenize, solfegeCase);
-  return joinChordsToWords(markOpening(decided));
+  const decided = decideDoubts(markBlocks(markTunings(lines), tokenize), tokenize, solfegeCase);
+  return joinChordsToWords(markOpening(withoutEchoes(decided)));
 }

@@ -105,3 +105,21 @@ export function placeOver(chords: SheetLine, sung: string): ChartToken[] {
   tokens.splice(last, 0, ...words(characters.slice(taken).join('')));
   return tokens;
 }
+
+const UNCLOSED = /\[[A-H][^\s[\]]{0,15}|(?<![^ ])[A-H][^\s[\]]{0,15}\]/;
+const ANY_BRACKET = /\[[^\s[\]]{0,16}\]?|[^\s[\]]{0,16}\]/;
+
+/**
+ * A chord that a slip has turned into words, as in `[Gm7b5la`. Our own text escapes the brackets of
+ * its words, so there `isOurs` makes any bracket a slip.
+ */
+export function strayBracket(
+  { text, tokens = [] }: SheetLine,
+  isOurs: boolean,
+): string | undefined {
+  const sung = tokens.map((token) => (token.kind === 'words' ? token.text : '')).join('');
+  const count = (within: string, pattern: RegExp): number => within.match(pattern)?.length ?? 0;
+  if (count(sung, /[[\]]/g) <= count(text, /\\[[\]]/g)) return undefined;
+  const unclosed = withoutBrackets(text);
+  return (UNCLOSED.exec(unclosed) ?? (isOurs ? ANY_BRACKET.exec(sung) : null))?.[0];
+}

@@ -1,50 +1,15 @@
-import { shareBeats } from '../bars';
-import type { ChartStep } from '../chart';
-import { squeezed } from './text';
+import { barsIn, cutAtBarLines, intoBars, shareBeats, type Cell } from '../../song/bars';
+import type { Chord, Line } from '../../song/body';
+import { BEATS_RANGE, MAX_STEPS } from '../../song/limits';
+import { sungLineOf, type Piece } from '../../song/lines';
+import type { ChordMaker } from './chordMaker';
 import type { ChartToken } from './tokens';
-
-/** A step as it is being written. It keeps its pickup, so that a repeat takes those words along. */
-export type ReadStep = ChartStep & { opensSungLine?: boolean };
-
-/** A chord, a rest or a mark that takes time, with what is sung to it. */
-export type Timed = ChartToken & Pick<ReadStep, 'words' | 'pickup' | 'opensSungLine'>;
 
 export const takesTime = ({ kind }: ChartToken): boolean =>
   kind === 'chord' || kind === 'silence' || kind === 'hold' || kind === 'sameBars';
 
-/** Hands a line's words to the tokens that they are sung to. `alone` is those of a line with no chord. */
-export function withWords(tokens: ChartToken[]): { tokens: Timed[]; alone: string } {
-  const result: Timed[] = [];
-  const sung: Timed[] = [];
-  let lead = '';
-  let hasSpace = true;
-  for (const token of tokens) {
-    if (token.kind !== 'words') {
-      result.push({ ...token });
-      if (token.kind === 'chord' || token.kind === 'silence') sung.push(result.at(-1)!);
-      continue;
-    }
-    const text: string = hasSpace ? squeezed(token.text).trimStart() : squeezed(token.text);
-    if (text) hasSpace = text.endsWith(' ');
-    const last = sung.at(-1);
-    if (last) last.words = (last.words ?? '') + text;
-    else lead += text;
-  }
-  if (sung.length === 0) return { tokens: result, alone: lead.trimEnd() };
-  if (!lead && !sung.some(({ words }) => words)) return { tokens: result, alone: '' };
-
-  const [first, last] = [sung[0], sung[sung.length - 1]];
-  last.words = `${last.words?.trimEnd() ?? ''}\n`;
-  Object.assign(first, {
-    words: lead + (first.words ?? ''),
-    pickup: lead.length,
-    opensSungLine: true,
-  });
-  return { tokens: result, alone: '' };
-}
-
 /** The length of each token of a bar. Those that state none share what is left. */
-export function lengthsIn(bar: ChartToken[], beatsPerBar: number): number[] {
+function lengthsIn(bar: ChartToken[], beatsPerBar: number): number[] {
   const stated = bar.reduce((sum, { beats = 0 }) => sum + beats, 0);
   const cells: ChartToken[][] = [];
   for (const token of bar.filter(({ beats }) => !beats)) {
@@ -57,26 +22,88 @@ export function lengthsIn(bar: ChartToken[], beatsPerBar: number): number[] {
   return bar.map(({ beats }) => beats ?? shares.pop()!);
 }
 
-/** Makes drafts into steps: each holds the words up to the next chord, and a section ends its line. */
-export function finishSteps(drafts: ReadStep[]): ChartStep[] {
-  const steps = drafts.map(({ opensSungLine: _opens, ...step }): ChartStep => step);
-  steps.forEach((step, at) => {
-    const before = step.section ? undefined : steps[at - 1];
-    if (!before || !drafts[at].opensSungLine) return;
-    const ended = before.words?.endsWith('\n') ? before.words : `${before.words ?? ''}\n`;
-    before.words = ended + (step.words ?? '').slice(0, step.pickup);
-    step.words = step.words?.slice(step.pickup);
-    step.pickup = 0;
-  });
-  steps.forEach((step, at) => {
-    if (step.words?.endsWith('\n\n') && (steps[at + 1]?.section ?? at === steps.length - 1))
-      step.words = step.words.slice(0, -1);
-  });
-  return steps.map(withoutBlanks);
-}
+const tokenOf = ({ chord: { name, shape }, beats }: Cell): ChartToken =>
+  name ? { kind: 'chord', text: name, name, shape, beats } : { kind: 'silence', text: '', beats };
 
-/** Leaves out fields that say nothing. */
-const withoutBlanks = <Fields extends object>(fields: Fields): Fields =>
-  Object.fromEntries(
-    Object.entries(fields).filter(([, value]) => value || value === null),
-  ) as Fields;
+/**
+ * Makes a line from tokens that have no repeat marks. Without `hasBars`, each chord is a bar.
+ * `start` holds the bars that it goes on from, whose last chord a `/` may lengthen.
+ */
+export type LineTimer = (tokens: ChartToken[], hasBars: boolean, start?: Chord[][]) => Line | null;
+
+/** `before` holds the lines that `%` and `/` may reach back into. */
+export function createLineTimer(beatsPerBar: number, before: Line[], maker: ChordMaker): LineTimer {
+  const earlier = barsIn(before, beatsPerBar);
+  const written = earlier
+    .slice(-2)
+    .flatMap((run) => intoBars(run, beatsPerBar).map((cells) => cells.map(tokenOf)));
+  let last = earlier.at(-1)?.at(-1);
+  let blankBars = 0;
+
+  return (tokens, hasBars, start = []) => {
+    const runs = start.map((run) => run.map((chord) => ({ ...chord })));
+    const made = new Map<ChartToken, Chord[]>();
+    let count = 0;
+
+    function addChord(token: ChartToken, beats: number, isImplied: boolean): Chord {
+      const {
+        name = null,
+        shape,
+        top,
+      } = (token.kind === 'hold' ? last : token.kind === 'chord' ? token : null) ?? {};
+      const id = maker.newId();
+      last = { id, name, beats, ...(shape && { shape }), ...(top && { top }) };
+      if (isImplied || (token.kind === 'chord' && token.implied)) maker.implied.add(id);
+      if (!hasBars && !token.beats) maker.untimed.add(id);
+      count++;
+      return last;
+    }
+
+    /** `source` is the `%` that this bar stands for. */
+    function addBar(bar: ChartToken[], source?: ChartToken): void {
+      const [first] = bar;
+      if (!first || count > MAX_STEPS) return;
+      if (first.kind === 'sameBars') {
+        for (const again of written.slice(-first.count)) addBar(again, first);
+        blankBars = first.count - 1;
+        return addBar(bar.slice(1).filter(({ kind }) => kind === 'chord'));
+      }
+      // In a grid, the bar after `%%` is left blank.
+      if (blankBars-- > 0 && !source && bar.every(({ kind }) => kind === 'hold')) return;
+      if (runs.length === 0 || (hasBars && first.kind !== 'hold')) runs.push([]);
+      const run = runs[runs.length - 1];
+      lengthsIn(bar, beatsPerBar).forEach((beats, at) => {
+        const [token, held] = [bar[at], run.at(-1)];
+        const holds = token.kind === 'hold' || token.kind === 'sameBars';
+        if (holds && held && held.beats + beats <= BEATS_RANGE.max) return (held.beats += beats);
+        const chord = addChord(holds ? { ...token, kind: 'hold' } : token, beats, !!source);
+        made.set(source ?? token, [...(made.get(source ?? token) ?? []), chord]);
+        run.push(chord);
+      });
+      written.push(bar);
+    }
+
+    // The tokenizer gives one object for each time that a word comes.
+    const own = tokens.map((token) => ({ ...token }));
+    let bar: ChartToken[] = [];
+    for (const token of own) {
+      if (takesTime(token) && hasBars) bar.push(token);
+      else if (takesTime(token) && token.kind !== 'hold') addBar([token]);
+      if (token.kind !== 'bar') continue;
+      addBar(bar);
+      bar = [];
+    }
+    addBar(bar);
+
+    const sung = sungLineOf(
+      own.flatMap((token): Piece[] =>
+        token.kind === 'words'
+          ? [{ text: token.text }]
+          : (made.get(token) ?? []).map((chord) => ({ chord, text: '' })),
+      ),
+    );
+    if (sung.words) return sung;
+    const bars = runs.flatMap((run) => cutAtBarLines(run, beatsPerBar));
+    return bars.length > 0 ? { kind: 'bars', bars } : null;
+  };
+}

@@ -1,6 +1,6 @@
 import { parseChord, type ParseResult } from '../../names/parseChord';
-import type { Voicing } from '../../types';
-import { BEATS_RANGE } from '../chart';
+import type { Shape } from '../../song/body';
+import { BEATS_RANGE } from '../../song/limits';
 import { inLetters, type Notation } from './notation';
 
 /**
@@ -8,7 +8,7 @@ import { inLetters, type Notation } from './notation';
  * another shape for the chord, as in `G*` and `G(v2)`. `isTied` shares the last chord's beat: `C~G`.
  */
 export type ChartToken = { text: string; beats?: number; variant?: string; isTied?: boolean } & (
-  | { kind: 'chord'; name: string; shape?: Voicing; ownFingers?: boolean; implied?: boolean }
+  | { kind: 'chord'; name: string; shape?: Shape; top?: number; implied?: boolean }
   | { kind: 'times' | 'sameBars'; count: number }
   | { kind: 'unread'; error: string }
   | { kind: 'silence' | 'hold' | 'recall' | 'bar' | 'open' | 'close' | 'ending' }

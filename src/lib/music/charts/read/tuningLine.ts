@@ -67,3 +67,7 @@ export function readTuning(text: string): SheetTuning | undefined {
     ? { pitches: STANDARD_TUNING, lowered: below || (lowered ?? 0) }
     : { pitches, lowered: 0 };
 }
+
+/** Whether a line with no label could be a tuning. */
+export const isOnlyTuning = (text: string): boolean =>
+  text.length < 40 && !/[|{]/.test(text) && !!readTuning(text);

@@ -1,0 +1,26 @@
+import { hasWideBarre, suggestCapos, transposeNames } from '../../music';
+import { filtersFor, myShapes, type Hand } from '../hand';
+import type { Progression } from '../schema';
+import { chordOf, namesOf } from './chordNames';
+import { firstVoicing } from './shapes';
+
+const OFFERS = 3;
+
+/** A capo, with the different shapes that give the song's sound under it, and how many are barres. */
+export type CapoOffer = { capo: number; names: string[]; barres: number };
+
+/** The best few capos for a song, which may include its own. */
+export function capoOffers(song: Progression, hand: Hand): CapoOffer[] {
+  const names = namesOf(song).filter(chordOf);
+  const sounding = transposeNames(names, song.capo).flatMap((name) => chordOf(name) ?? []);
+  if (sounding.length === 0) return [];
+  return suggestCapos(sounding, song.pitches, myShapes(hand.stars, song.pitches))
+    .slice(0, OFFERS)
+    .map((capo) => {
+      const shapes = [...new Set(transposeNames(names, song.capo - capo))];
+      const voicings = shapes.flatMap(
+        (name) => firstVoicing(name, song.pitches, filtersFor({ ...song, capo }, hand)) ?? [],
+      );
+      return { capo, names: shapes, barres: voicings.filter(hasWideBarre).length };
+    });
+}

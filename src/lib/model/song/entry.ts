@@ -1,0 +1,76 @@
+import {
+  readSheet,
+  writeChart,
+  type LineMemory,
+  type Notation,
+  type ReadSheet,
+  type SheetResult,
+  type Step,
+} from '../../music';
+import { newPartId } from '../ids';
+import type { Progression } from '../schema';
+import { isTuning } from '../tuningRules';
+import type { Edit } from './edit';
+import { appendText, insertText, rewriteText } from './textEdits';
+import { toChart } from './toChart';
+
+/** What typed chords are for. */
+export type Purpose =
+  { kind: 'append' | 'rewrite' } | { kind: 'replace' | 'before' | 'after'; step: Step };
+
+/** Text on its way into a song. `title` is for a sheet that gives none, and `memory` is from `textOf`. */
+export type Typed = {
+  purpose: Purpose;
+  text: string;
+  title?: string;
+  notation?: Notation;
+  memory?: LineMemory;
+};
+
+export const isSheetText = (text: string): boolean => /[\r\n]/.test(text.trim());
+
+/** The song for Edit as text, and what its lines read as, so that only changed ones are read again. */
+export function textOf(song: Progression): { text: string; memory: LineMemory } {
+  const memory: LineMemory = new Map();
+  return { text: writeChart(toChart(song), memory), memory };
+}
+
+/** Whether the song's text was replaced by a sheet, and not edited. Its `{time}` line is then gone too. */
+export const isPastedOver = ({ purpose, text }: Typed): boolean =>
+  purpose.kind === 'rewrite' && !/^\{(?:time|tempo): /m.test(text);
+
+/** Reads text for its purpose. Only an empty song, or its whole text, can take another tuning. */
+export function readTyped(
+  song: Progression,
+  { purpose, text, title, notation, memory }: Typed,
+): SheetResult {
+  const isEmpty = song.order.length === 0;
+  const { beatsPerBar, pitches } = song;
+  const before = purpose.kind === 'append' ? song : undefined;
+  const read = readSheet(text, {
+    ...{ beatsPerBar, pitches, notation, memory, before },
+    newId: newPartId,
+    keepsTime: 'step' in purpose || (!isEmpty && !!before && isSheetText(text)),
+    takesTuning: (given) =>
+      (isEmpty || purpose.kind === 'rewrite' || !isSheetText(text)) && isTuning(given),
+  });
+  if (!read.ok) return read;
+  const { sections } = read.chart;
+  const mayBeEmpty = purpose.kind === 'append' ? title === undefined : isEmpty;
+  if (sections.length === 0 && !mayBeEmpty)
+    return { ok: false, error: 'No chords or words were found' };
+  if ('step' in purpose && (sections.length > 1 || sections[0].name))
+    return { ok: false, error: 'A section cannot go inside another. Use Add, or Edit as text' };
+  // A new sheet or file that names no capo has none, whatever the song began with.
+  const isNewSheet = isEmpty && sections.length > 0 && (title !== undefined || isSheetText(text));
+  return { ...read, chart: { title, ...(isNewSheet && { capo: 0 }), ...read.chart } };
+}
+
+/** The edit that text makes, once `readTyped` has read it for this song. */
+export function enterText(typed: Typed, { chart, untimed }: ReadSheet): Edit {
+  const { purpose, text } = typed;
+  if ('step' in purpose) return insertText(purpose.step.id, purpose.kind, chart, /:\d/.test(text));
+  return purpose.kind === 'append'
+    ? appendText(chart, !isSheetText(text))
+    : rewriteText(chart, untimed, isPastedOver(typed));
+}

@@ -1,0 +1,34 @@
+import { familyOf } from '../copyNames';
+import { listed } from '../listings';
+import type { Listing, Progression } from '../schema';
+
+/** What the player can neither see nor hear. Any field that a song gains is compared without more ado. */
+const UNSEEN = new Set([
+  'id',
+  'sectionId',
+  'createdAt',
+  'updatedAt',
+  'acceptedUnder',
+  'tuningId',
+  'score',
+]);
+
+/** In one order, so that equal values give equal text. */
+function seen(_key: string, value: unknown): unknown {
+  if (!value || typeof value !== 'object' || Array.isArray(value)) return value;
+  const fields = Object.entries(value).filter(([key]) => !UNSEEN.has(key));
+  return Object.fromEntries(fields.sort(([one], [other]) => (one < other ? -1 : 1)));
+}
+
+/** Equal for songs that a player could not tell apart, but for the date in a copy's name. */
+export function fingerprint(song: Progression): string {
+  const places = new Map(song.sections.map(({ id }, at) => [id, at]));
+  const order = song.order.map(({ sectionId }) => places.get(sectionId));
+  return JSON.stringify({ ...song, name: familyOf(song.name), order }, seen);
+}
+
+/** The songs here that one of these may repeat. Only their fingerprints can tell. */
+export function namesakes(songs: Progression[], here: Listing[]): Listing[] {
+  const families = new Set(songs.map(({ name }) => familyOf(name)));
+  return listed(here).filter(({ name }) => families.has(familyOf(name)));
+}

@@ -1,0 +1,138 @@
+import { passesOf, type Body, type Line, type Section } from '../../song/body';
+import { MAX_PASSES } from '../../song/limits';
+import { hasChord, hasMusic, isSung, withFields, withoutLooseGaps } from '../../song/lines';
+import type { ChordMaker } from './chordMaker';
+import { sectionKey } from './headings';
+import { withOtherWords } from './otherWords';
+import type { Heading } from './sheetLine';
+import type { Item } from './writeOut';
+
+// Cuts a song's lines into sections at its headings, and finds the order in which they are played.
+
+type Part = { heading?: Heading; lines: Line[] };
+
+/** What is sung before any heading is the first verse. */
+const kindOf = ({ name, lines }: Section): string =>
+  name ? sectionKey(name) : isSung(lines) ? 'verse' : '';
+
+const needsModel = (lines: Line[]): boolean =>
+  !hasChord(lines) && lines.every(({ kind }) => kind !== 'tab');
+
+/** Words need a section with chords to sing them to. A bare heading takes any that has music. */
+const canServe = (model: Section, lines: Line[]): boolean =>
+  isSung(lines) ? hasChord(model.lines) : hasMusic(model.lines);
+
+/** Whether a plain heading over these lines would take something from an earlier section. */
+export const takesFromAny = ({ name, lines }: Section, earlier: Section[]): boolean =>
+  !!name &&
+  needsModel(lines) &&
+  earlier.some((model) => kindOf(model) === sectionKey(name) && canServe(model, lines));
+
+/** Whether a heading is only said twice, as `{comment: Chorus}` above `{start_of_chorus}` is. */
+function isEchoed({ heading, lines }: Part, next: Heading | undefined): boolean {
+  return (
+    !!heading &&
+    !!next &&
+    !hasMusic(lines) &&
+    ![heading, next].some((one) => one.isUnwritten || one.isNew || one.again) &&
+    !next.isRecall &&
+    sectionKey(next.name) === sectionKey(heading.name) &&
+    !!(heading.memory ?? next.memory)
+  );
+}
+
+function partsOf(items: Item[]): Part[] {
+  const parts: Part[] = [{ lines: [] }];
+  for (const item of items) {
+    const last = parts[parts.length - 1];
+    if (item.line) last.lines.push(item.line);
+    else if (isEchoed(last, item.heading)) last.heading = { ...last.heading, ...item.heading };
+    else parts.push({ heading: item.heading, lines: [] });
+  }
+  return parts;
+}
+
+/** The song `before`, with the items after it. The first of them are its last section's lines. */
+export function arrange(
+  items: Item[],
+  before: Body,
+  beatsPerBar: number,
+  maker: ChordMaker,
+): Pick<Body, 'sections' | 'order'> {
+  const [sections, order] = [[...before.sections], [...before.order]];
+  /** By `=name`, by kind and by ChordPro's `#memory`, the latest last. */
+  const known = new Map<string, Section[]>();
+  const namesOf = ({ name, memory }: Heading): string[] => [
+    `=${name.toLowerCase()}`,
+    sectionKey(name),
+    ...(memory ? [`#${memory}`] : []),
+  ];
+  function remember(section: Section, memory?: string): void {
+    const { name, lines } = section;
+    const names = name ? namesOf({ name, memory }) : [kindOf(section)];
+    // Only the last with chords, and the last with any music, can be asked for.
+    for (const key of hasMusic(lines) ? names : [])
+      known.set(key, [
+        ...(known.get(key) ?? []).filter((model) => hasChord(model.lines)).slice(-1),
+        section,
+      ]);
+  }
+
+  function play({ id: sectionId }: Section, times = 1): void {
+    for (let pass = 0; pass < Math.max(1, times) && order.length <= MAX_PASSES; pass++)
+      order.push({ id: maker.newId(), sectionId });
+  }
+  function add(name: string, written: Line[], { memory, times }: Partial<Heading> = {}): void {
+    const section = { id: maker.newId(), name, lines: withoutLooseGaps(written) };
+    if (!name && section.lines.length === 0) return;
+    sections.push(section);
+    remember(section, memory);
+    play(section, times);
+  }
+
+  function addPart(heading: Heading, lines: Line[]): void {
+    const { name, again, isNew, isUnwritten, times } = heading;
+    const repeated = again && sections.filter((section) => section.name === name)[again - 1];
+    if (repeated) {
+      play(repeated);
+      return add('', lines);
+    }
+    if (isUnwritten && !isSung(lines) && !hasChord(lines)) return add('', lines);
+    const model =
+      name && !isNew && needsModel(lines)
+        ? namesOf(heading)
+            .map((key) => known.get(key)?.findLast((section) => canServe(section, lines)))
+            .find(Boolean)
+        : undefined;
+    if (!model) return add(name, lines, heading);
+    const copies = (): Line[] => model.lines.map(maker.copy);
+    if (isSung(lines)) return add(name, withOtherWords(copies(), lines, beatsPerBar), heading);
+    // "Chorus" plays "Chorus 1" again, but "Chorus 2" keeps its own name, and so is a copy.
+    const isSame =
+      name.toLowerCase() === model.name.toLowerCase() ||
+      (!!model.name &&
+        !/\d/.test(name) &&
+        (name === 'Chorus' || kindOf(model) === sectionKey(name)));
+    if (!isSame) return add(name, [...copies(), ...lines], heading);
+    play(model, times);
+    add('', lines);
+  }
+
+  const [opening, ...parts] = partsOf(items);
+  const last = passesOf(before).at(-1);
+  // New lines would otherwise change the earlier times that the last section is played.
+  const goesOn = last && !last.isRepeat;
+  if (goesOn)
+    sections[sections.indexOf(last.section)] = withFields(last.section, {
+      lines: withoutLooseGaps(opening.lines),
+    });
+  sections.forEach((section) => remember(section));
+  const fresh = new Set(items.flatMap(({ from, line }) => (from && line) || []));
+  if (!goesOn)
+    add(
+      '',
+      opening.lines.filter((line) => fresh.has(line)),
+    );
+  for (const { heading, lines } of parts) if (order.length <= MAX_PASSES) addPart(heading!, lines);
+  return { sections, order };
+}

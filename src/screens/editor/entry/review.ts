@@ -1,0 +1,98 @@
+import { capoLabel } from '../../../lib/model/capo';
+import type { Hand } from '../../../lib/model/hand';
+import type { Progression } from '../../../lib/model/schema';
+import { applyEdit } from '../../../lib/model/song/applyEdit';
+import { enterText, isPastedOver, type Typed } from '../../../lib/model/song/entry';
+import { pinsLost } from '../../../lib/model/song/pins';
+import { takesDetails } from '../../../lib/model/song/textEdits';
+import { spellTuning } from '../../../lib/model/tunings';
+import {
+  EMPTY_BODY,
+  isSameTuning,
+  passesOf,
+  stepsOf,
+  type Body,
+  type Line,
+  type ReadSheet,
+} from '../../../lib/music';
+import { counted } from '../../../lib/wording';
+
+/** What was read, and what it would do to the song. The counts leave out what an Add goes on from. */
+export type Review = ReadSheet & {
+  chords: number;
+  sections: number;
+  shapes: number;
+  takesDetails: boolean;
+  /** What the player must hear of first. */
+  warnings: string[];
+  resultFor: (song: Progression) => Progression;
+};
+
+const TEXT_KINDS = [
+  ['sung', 'line', ' of words'],
+  ['cue', 'cue', ''],
+  ['tab', 'line', ' of tablature'],
+] as const;
+
+function textsIn({ sections }: Body, kind: Line['kind']): string[] {
+  return sections
+    .flatMap(({ lines }) => lines.filter((line) => line.kind === kind))
+    .map((line) => ('words' in line ? line.words : 'text' in line ? line.text : ''))
+    .filter(Boolean);
+}
+
+/** The words, cues and tablature that `after` no longer has. */
+export function textLost(before: Body, after: Body): string[] {
+  return TEXT_KINDS.flatMap(([kind, noun, ending]) => {
+    const kept = new Set(textsIn(after, kind));
+    const { length } = textsIn(before, kind).filter((text) => !kept.has(text));
+    return length > 0 ? counted(length, noun) + ending : [];
+  });
+}
+
+/** A pasted sheet may bring a capo or tuning that the player did not notice. */
+function guitarChanges(song: Progression, { capo, pitches }: ReadSheet['chart']): string[] {
+  return [
+    capo !== undefined &&
+      capo !== song.capo &&
+      `This changes ${capoLabel(song.capo)} to ${capoLabel(capo)}.`,
+    !!pitches &&
+      !isSameTuning(pitches, song.pitches) &&
+      `This changes the tuning to ${spellTuning(pitches)}, and re-voices the song.`,
+  ].flatMap((change) => change || []);
+}
+
+const namedPasses = (body: Body): number =>
+  passesOf(body).filter(({ section }) => section.name).length;
+
+export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand: Hand): Review {
+  const { chart } = read;
+  const { kind } = typed.purpose;
+  let last: [Progression, Progression] | undefined;
+  function resultFor(before: Progression): Progression {
+    if (last?.[0] !== before) last = [before, applyEdit(enterText(typed, read), before, hand)];
+    return last[1];
+  }
+
+  const hasDetails = kind === 'rewrite' || (kind === 'append' && takesDetails(song, chart));
+  // Replacing one chord is aimed at its pin, and adding chords takes none.
+  const mayLosePins = hasDetails && stepsOf(song).some(({ pinned }) => pinned);
+  const pins = mayLosePins ? pinsLost(song, resultFor(song)) : 0;
+  const isPasted = isPastedOver(typed);
+  const lost = isPasted ? textLost(song, chart) : [];
+  const base = kind === 'append' ? song : { ...EMPTY_BODY, beatsPerBar: song.beatsPerBar };
+  return {
+    ...read,
+    chords: stepsOf(chart).length - stepsOf(base).length,
+    sections: namedPasses(chart) - namedPasses(base),
+    shapes: Object.entries(chart.shapes).filter(([name, shape]) => shape !== base.shapes[name])
+      .length,
+    takesDetails: hasDetails,
+    warnings: [
+      ...(pins > 0 ? [`This takes the pins from ${counted(pins, 'chord')}.`] : []),
+      ...(lost.length > 0 ? [`This removes ${lost.join(', ')}.`] : []),
+      ...(isPasted && song.order.length > 0 ? guitarChanges(song, chart) : []),
+    ],
+    resultFor,
+  };
+}
