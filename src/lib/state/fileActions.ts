@@ -6,7 +6,7 @@ import { handOf } from '../model/hand';
 import { listed } from '../model/listings';
 import type { Progression } from '../model/schema';
 import { newProgression } from '../model/song/newSong';
-import { fingerprint } from '../model/song/sameSong';
+import { fingerprint, fingerprints } from '../model/song/sameSong';
 import { MAX_FILE_BYTES, songFileFault, songFromFile, type SongFile } from '../model/songFile';
 import { splitSongs } from '../music';
 import { dotted } from '../wording';
@@ -47,13 +47,15 @@ async function open(picked: PickedText[]): Promise<Opened | null> {
   );
   const prints = await namesakePrints(read.flatMap(({ song }) => song ?? []));
   const known = new Set(prints.values());
+  const isKnown = (song: Progression): boolean =>
+    fingerprints(song).some((print) => known.has(print));
   const names = createNamer(listed(data.listings));
   const copyName = ({ name, updatedAt }: Progression): string | undefined =>
     names.isTaken(name) ? names.copy(name, updatedAt) : undefined;
 
   if (picked.length === 1 && files.length <= 1) {
     const song = read[0]?.song;
-    const twin = song && known.has(fingerprint(song)) && `${song.name} is here already`;
+    const twin = song && isKnown(song) && `${song.name} is here already`;
     const fault = doubts[0]?.doubts ?? twin;
     if (fault) showToast(fault);
     return fault ? null : { file: files[0], name: song && copyName(song) };
@@ -61,9 +63,8 @@ async function open(picked: PickedText[]): Promise<Opened | null> {
   const songs: Progression[] = [];
   read.forEach(({ song, doubts: said }, at) => {
     if (!song) return void doubts.push({ name: files[at].title, doubts: said });
-    const print = fingerprint(song);
-    if (known.has(print)) return;
-    known.add(print);
+    if (isKnown(song)) return;
+    known.add(fingerprint(song));
     const copy = copyName(song);
     const name = copy ?? song.name;
     names.take(name);

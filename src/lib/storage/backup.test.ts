@@ -205,6 +205,40 @@ describe('between two phones', () => {
     for (const text of texts) expect((await pick(text)).plan).toMatchObject(NOTHING);
   });
 
+  const named = (name, chords) => editSong(createProgression(), add(`{title: ${name}}\n${chords}`));
+  const LONG = 'Twelve-bar blues for the Tuesday class, second term, week';
+
+  test('long names that differ at the end are two songs, and a cut copy is still known', async () => {
+    const text = await backupAfter(() => [1, 2].map((week) => named(`${LONG} ${week}`, 'A D')));
+    await launch(fixture(3));
+    named(`${LONG} 3`, 'A D');
+    named(`${LONG} 2`, 'E A');
+    expect((await restoreAll(text)).songs).toHaveLength(2);
+    expect((await pick(text)).plan).toMatchObject(NOTHING);
+  });
+
+  test('a copy does not take the name of one that comes with it', async () => {
+    const text = await backupAfter(() => {
+      named(`Blues (${isoDate(Date.now())})`, 'A D');
+      jest.advanceTimersByTime(1);
+      named('Blues', 'E A');
+      jest.advanceTimersByTime(1);
+      named(`Blues (${isoDate(Date.now())}, 2)`, 'G C');
+    });
+    await launch(fixture(3));
+    named('Blues', 'C F');
+    await restoreAll(text);
+    expect(names()).toEqual([...new Set(names())]);
+  });
+
+  test('a tuning that is here under another name is pointed out', async () => {
+    const text = await backupAfter(() => {});
+    const [tuning] = state().tunings;
+    expect((await pick(text)).plan.renamedTunings).toEqual([]);
+    await changeTuning(tuning, 'Mine', tuning.pitches);
+    expect((await pick(text)).plan.renamedTunings).toEqual([{ name: tuning.name, here: 'Mine' }]);
+  });
+
   test("a star's new fingers arrive beside the old, and either can be unstarred", async () => {
     const fingers = () =>
       state()

@@ -1,11 +1,11 @@
 import { DEFAULT_SETTINGS, type Additions, type AppData } from '../appData';
-import { createNamer, familyOf } from '../copyNames';
+import { createNamer, stemOf, stemsOf } from '../copyNames';
 import { fingeredId, secondStarId, shapeIdOf } from '../hand';
 import { newId } from '../ids';
 import { listed } from '../listings';
 import { nameKey } from '../names';
 import type { Progression, Settings, SongSet, Star, Tuning } from '../schema';
-import { fingerprint } from '../song/sameSong';
+import { fingerprints } from '../song/sameSong';
 import { fitTitle } from '../song/titles';
 import { MAX_TUNING_NAME, tuningWith } from '../tunings';
 import type { Backup } from './format';
@@ -18,6 +18,8 @@ export type Plan = Additions & {
   setsWithoutVersions: SongSet[];
   /** How many of the stars are here with other fingers. */
   refingered: number;
+  /** The backup's tunings whose notes are here under another name. */
+  renamedTunings: { name: string; here: string }[];
 };
 
 /** Each of the backup's tunings as it will be here, by its id in the backup. */
@@ -53,16 +55,16 @@ function newSets(
   sameAs: (songId: string) => string,
 ): SongSet[] {
   const keyOf = ({ name, entries }: SongSet): string =>
-    familyOf(name) + entries.map(({ songId, shift, capo }) => [sameAs(songId), shift, capo]).join();
+    stemOf(name) + entries.map(({ songId, shift, capo }) => [sameAs(songId), shift, capo]).join();
   const known = new Set(here.map(keyOf));
-  const [ids, names] = [new Set(here.map(({ id }) => id)), createNamer(here)];
+  const [ids, names] = [new Set(here.map(({ id }) => id)), createNamer(here, sets)];
   return sets.flatMap((found) => {
     const entries = found.entries.flatMap((entry) => {
       const songId = songHere.get(entry.songId);
       return songId ? { ...entry, songId } : [];
     });
     const set = { ...found, entries };
-    if (known.has(keyOf(set))) return [];
+    if (stemsOf(set.name).some((name) => known.has(keyOf({ ...set, name })))) return [];
     const isCopy = ids.has(set.id) || names.isTaken(set.name);
     return isCopy ? { ...set, id: newId(), name: names.copy(set.name, createdAt) } : set;
   });
@@ -91,7 +93,7 @@ export function planRestore(backup: Backup, data: AppData, prints: Map<string, s
 
   const here = listed(data.listings);
   const [live, taken] = [here, data.listings].map((list) => new Set(list.map(({ id }) => id)));
-  const names = createNamer(here);
+  const names = createNamer(here, backup.songs);
   const twins = new Map([...prints].map(([id, print]) => [print, id]));
   const sameAs = (id: string): string => twins.get(prints.get(id) ?? '') ?? id;
 
@@ -99,9 +101,9 @@ export function planRestore(backup: Backup, data: AppData, prints: Map<string, s
   const versionHere = new Map<string, string>();
   const [songs, versions]: Progression[][] = [[], []];
   for (const found of backup.songs) {
-    const print = twins.size > 0 ? fingerprint(found) : '';
-    const twin = prints.get(found.id) === print ? found.id : twins.get(print);
-    const id = twin ?? (taken.has(found.id) ? newId() : found.id);
+    const print = twins.size > 0 && fingerprints(found).find((one) => twins.has(one));
+    const twin = print && (prints.get(found.id) === print ? found.id : twins.get(print));
+    const id = twin || (taken.has(found.id) ? newId() : found.id);
     const isVersion = !twin && live.has(found.id);
     (isVersion ? versionHere : songHere).set(found.id, id);
     if (twin) continue;
@@ -119,6 +121,10 @@ export function planRestore(backup: Backup, data: AppData, prints: Map<string, s
     songs,
     versions,
     tunings: [...placed.values()].filter((tuning) => !data.tunings.includes(tuning)),
+    renamedTunings: backup.tunings.flatMap(({ id, name }) => {
+      const same = placed.get(id)!;
+      return data.tunings.includes(same) && same.name !== name ? { name, here: same.name } : [];
+    }),
     ...newStars(backup.stars, data.stars),
     sets: newSets(backup, data.sets, new Map([...songHere, ...versionHere]), sameAs),
     setsWithoutVersions: newSets(backup, data.sets, songHere, sameAs),

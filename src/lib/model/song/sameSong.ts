@@ -1,4 +1,4 @@
-import { familyOf } from '../copyNames';
+import { familyOf, stemOf, stemsOf } from '../copyNames';
 import { listed } from '../listings';
 import type { Listing, Progression } from '../schema';
 
@@ -24,8 +24,12 @@ function seen(_key: string, value: unknown): unknown {
 export function fingerprint(song: Progression): string {
   const places = new Map(song.sections.map(({ id }, at) => [id, at]));
   const order = song.order.map(({ sectionId }) => places.get(sectionId));
-  return JSON.stringify({ ...song, name: familyOf(song.name), order }, seen);
+  return JSON.stringify({ ...song, name: stemOf(song.name), order }, seen);
 }
+
+/** A song's fingerprint, and those of its copies whose names were cut to fit. */
+export const fingerprints = (song: Progression): string[] =>
+  stemsOf(song.name).map((name) => fingerprint({ ...song, name }));
 
 /** The songs here that one of these may repeat. Only their fingerprints can tell. */
 export function namesakes(songs: Progression[], here: Listing[]): Listing[] {

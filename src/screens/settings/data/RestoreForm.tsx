@@ -34,6 +34,7 @@ export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {
   const refingered =
     plan.refingered > 0 &&
     `${plan.refingered} with other fingers than yours: both are kept, and yours lead`;
+  const renamed = plan.renamedTunings.map(({ name, here }) => `${name} is here as ${here}`);
   const others = [
     ['set', backup.sets.length, sets],
     [
@@ -42,7 +43,7 @@ export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {
       stars.map(({ chordName }) => ({ name: chordName })),
       refingered,
     ],
-    ['tuning', backup.tunings.length, tunings],
+    ['tuning', backup.tunings.length, tunings, renamed.join('\n')],
   ] as const;
   return (
     <>
