@@ -22,6 +22,8 @@ export type Purpose =
 export type Typed = {
   purpose: Purpose;
   text: string;
+  /** What the field held when it opened. */
+  start?: string;
   title?: string;
   notation?: Notation;
   memory?: LineMemory;
@@ -35,9 +37,13 @@ export function textOf(song: Progression): { text: string; memory: LineMemory } 
   return { text: writeChart(toChart(song), memory), memory };
 }
 
-/** Whether the song's text was replaced by a sheet, and not edited. Its `{time}` line is then gone too. */
-export const isPastedOver = ({ purpose, text }: Typed): boolean =>
-  purpose.kind === 'rewrite' && !/^\{(?:time|tempo): /m.test(text);
+/** Whether the song's text was replaced, and not edited: its tempo and time are gone, or most of its lines. */
+export function isPastedOver({ purpose, text, start = '' }: Typed): boolean {
+  if (purpose.kind !== 'rewrite') return false;
+  const [old, now] = [start, text].map((whole) => new Set(whole.match(/.+/g)));
+  const kept = [...old].filter((line) => now.has(line));
+  return kept.length < old.size / 2 || !/^\{(?:time|tempo): /m.test(text);
+}
 
 /** Reads text for its purpose. Only an empty song, or its whole text, can take another tuning. */
 export function readTyped(
@@ -50,6 +56,7 @@ export function readTyped(
   const read = readSheet(text, {
     ...{ beatsPerBar, pitches, notation, memory, before },
     newId: newPartId,
+    isInserted: 'step' in purpose,
     keepsTime: 'step' in purpose || (!isEmpty && !!before && isSheetText(text)),
     takesTuning: (given) =>
       (isEmpty || purpose.kind === 'rewrite' || !isSheetText(text)) && isTuning(given),

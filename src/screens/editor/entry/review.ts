@@ -7,9 +7,11 @@ import { pinsLost } from '../../../lib/model/song/pins';
 import { takesDetails } from '../../../lib/model/song/textEdits';
 import { spellTuning } from '../../../lib/model/tunings';
 import {
+  allChords,
   EMPTY_BODY,
   isSameTuning,
   passesOf,
+  shapeOf,
   stepsOf,
   type Body,
   type Line,
@@ -62,6 +64,36 @@ function guitarChanges(song: Progression, { capo, pitches }: ReadSheet['chart'])
   ].flatMap((change) => change || []);
 }
 
+/** A sheet of words alone takes every chord with it. */
+function chordsLost(before: Body, after: Body): string[] {
+  const { length } = allChords(before);
+  return length > 0 && allChords(after).length === 0 ? [counted(length, 'chord')] : [];
+}
+
+/** A bare heading plays nothing once the section that it repeated is renamed or deleted. */
+function repeatsLost(before: Body, after: Body): string[] {
+  const repeated = passesOf(before).filter(
+    ({ isRepeat, section }) => isRepeat && section.lines.length > 0,
+  );
+  const names = new Set(repeated.map(({ section }) => section.name));
+  const isEmptied = (name: string): boolean => {
+    const namesakes = after.sections.filter((section) => section.name === name);
+    return namesakes.length > 0 && namesakes.every(({ lines }) => lines.length === 0);
+  };
+  return [...names]
+    .filter(isEmptied)
+    .map((name) => `This leaves ${name} empty, as no section above has that name.`);
+}
+
+function pinnedShapes(body: Body): Set<string> {
+  return new Set(
+    allChords(body).flatMap((chord) => {
+      const shape = shapeOf(chord, body);
+      return shape?.pinned ? `${chord.name} ${shape.voicing?.frets}` : [];
+    }),
+  );
+}
+
 const namedPasses = (body: Body): number =>
   passesOf(body).filter(({ section }) => section.name).length;
 
@@ -79,18 +111,19 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
   const mayLosePins = hasDetails && stepsOf(song).some(({ pinned }) => pinned);
   const pins = mayLosePins ? pinsLost(song, resultFor(song)) : 0;
   const isPasted = isPastedOver(typed);
-  const lost = isPasted ? textLost(song, chart) : [];
+  const lost = isPasted ? [...chordsLost(song, chart), ...textLost(song, chart)] : [];
   const base = kind === 'append' ? song : { ...EMPTY_BODY, beatsPerBar: song.beatsPerBar };
+  const pinned = pinnedShapes(base);
   return {
     ...read,
     chords: stepsOf(chart).length - stepsOf(base).length,
     sections: namedPasses(chart) - namedPasses(base),
-    shapes: Object.entries(chart.shapes).filter(([name, shape]) => shape !== base.shapes[name])
-      .length,
+    shapes: [...pinnedShapes(chart)].filter((shape) => !pinned.has(shape)).length,
     takesDetails: hasDetails,
     warnings: [
       ...(pins > 0 ? [`This takes the pins from ${counted(pins, 'chord')}.`] : []),
       ...(lost.length > 0 ? [`This removes ${lost.join(', ')}.`] : []),
+      ...(kind === 'rewrite' ? repeatsLost(song, chart) : []),
       ...(isPasted && song.order.length > 0 ? guitarChanges(song, chart) : []),
     ],
     resultFor,

@@ -29,6 +29,8 @@ export type SheetOptions = {
   takesTuning?: (pitches: readonly number[]) => boolean;
   /** The song that the text goes on from. What is read then includes it. */
   before?: Body;
+  /** The text goes in at a chord, so none of it is above the song. */
+  isInserted?: boolean;
   /** From `writeChart`: these lines are not read again. */
   memory?: LineMemory;
   newId?: () => string;
@@ -59,11 +61,12 @@ const refusal = (error: string): Refusal => ({ ok: false, error });
 function withoutNotes(
   lines: SheetLine[],
   isInside: boolean,
+  isInserted = false,
 ): { lines: SheetLine[]; notes: string } {
   const first = lines.findIndex(
     ({ kind, heading, tokens }) => heading || tokens || kind === 'tab' || kind === 'cue',
   );
-  const start = first >= 0 ? first : isInside ? 0 : lines.length;
+  const start = isInserted ? 0 : first >= 0 ? first : isInside ? 0 : lines.length;
   const notes: string[] = [];
   const kept = lines.map((line, at): SheetLine => {
     if (!line.note) return line;
@@ -139,7 +142,11 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
     refuse,
   );
   const resolved = resolveChords(lines, notation, definitions, before.shapes, refuse);
-  const { lines: placed, notes } = withoutNotes(resolved.lines, before.order.length > 0);
+  const { lines: placed, notes } = withoutNotes(
+    resolved.lines,
+    before.order.length > 0,
+    options.isInserted,
+  );
   const maker = createChordMaker(options.newId);
   const items = writeOut(placed, passesOf(before).at(-1)?.section.lines ?? [], beatsPerBar, maker);
   if (typeof items === 'string') return refusal(items);

@@ -1,0 +1,55 @@
+import { blank, HAND, songOf } from '../../../../jest/songs';
+import { readTyped, textOf } from '../../../lib/model/song/entry';
+import { stepsOf } from '../../../lib/music';
+import { reviewOf } from './review';
+
+function reviewed(song, typed) {
+  const review = reviewOf(song, typed, readTyped(song, typed), HAND);
+  return { ...review, after: review.resultFor(song) };
+}
+
+function rewritten(song, change) {
+  const { text: start, memory } = textOf(song);
+  return reviewed(song, { purpose: { kind: 'rewrite' }, start, memory, text: change(start) });
+}
+
+const SONG =
+  '{capo: 2}\n{c: Gently}\n[Chorus]\n[C]Old [G]words\n{c: hold}\n[Verse]\n| D |\n[Chorus]';
+
+test('only pinned shapes are counted, those of one chord too', () => {
+  const defined = (name, frets) => `{define: ${name} base-fret 1 frets ${frets}}\n`;
+  const count = (text) => reviewed(blank(), { purpose: { kind: 'append' }, text }).shapes;
+  const both = defined('G', '3 2 0 0 0 3') + defined('G(v2)', '3 5 5 4 3 3');
+  expect(count(`${both}[G]la [G(v2)]la [G(v2)]la [C]la`)).toBe(2);
+});
+
+test('a pasted sheet with a tempo and time of its own says what it takes, and keeps the notes', () => {
+  const sheet = '{title: New}\n{tempo: 90}\n{time: 4/4}\n{capo: 0}\n[Verse]\n[C]Lamps [G]are';
+  const { warnings, after } = rewritten(songOf(SONG), () => sheet);
+  expect(warnings).toEqual([
+    'This removes 1 line of words, 1 cue.',
+    'This changes capo 2 to no capo.',
+  ]);
+  expect(after.notes).toBe('Gently');
+});
+
+test('an edit of the words and the capo needs no warning', () => {
+  const change = (text) => text.replace('Old', 'New').replace('capo: 2', 'capo: 3');
+  expect(rewritten(songOf(SONG), change).warnings).toEqual([]);
+});
+
+test('words that are pasted over the chords say that those go', () => {
+  const { warnings } = rewritten(songOf('C G Am'), () => 'Lamps are lit\nAnd all is well');
+  expect(warnings).toEqual(['This removes 3 chords.']);
+});
+
+test('renaming only the first heading of a repeated section says that the repeat is left empty', () => {
+  const { warnings } = rewritten(songOf(SONG), (text) => text.replace('Chorus', 'Refrain'));
+  expect(warnings).toEqual(['This leaves Chorus empty, as no section above has that name.']);
+});
+
+test.each(['{comment: slower}', '{comment: slower}\nD'])('%j at a chord is a cue there', (text) => {
+  const song = songOf('| C | G |');
+  const { after } = reviewed(song, { purpose: { kind: 'before', step: stepsOf(song)[1] }, text });
+  expect([after.sections[0].lines[1], after.notes]).toEqual([{ kind: 'cue', text: 'slower' }, '']);
+});
