@@ -27,6 +27,8 @@ function ShownDialog({ title, visible, onClose, onHidden, children }: Props): Re
   const { bottom } = useSafeAreaInsets();
   const window = useWindowDimensions();
   const isCramped = window.height < ROOMY_HEIGHT;
+  // A tap on a dialog that is still sliding would land on whatever passed under the finger.
+  const [isInPlace, setIsInPlace] = useState(false);
   return (
     <Modal
       isVisible={visible}
@@ -45,6 +47,7 @@ function ShownDialog({ title, visible, onClose, onHidden, children }: Props): Re
           style={styles.backdrop}
         />
       }
+      onModalShow={() => setIsInPlace(true)}
       onModalHide={onHidden}
       onBackButtonPress={onClose}
       animationInTiming={220}
@@ -66,7 +69,7 @@ function ShownDialog({ title, visible, onClose, onHidden, children }: Props): Re
             isCramped && styles.tall,
             {
               paddingBottom: bottom + (isCramped ? space.s : space.l),
-              pointerEvents: visible ? 'auto' : 'none',
+              pointerEvents: visible && isInPlace ? 'auto' : 'none',
             },
           ]}
         >

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { useShield } from '../../state/shield';
+import { isShielded } from '../../state/shield';
 import { pageRule, pickedText, type PickedText, type Printable } from './shared';
 
 const PAGE_ID = 'printed';
@@ -9,9 +9,9 @@ const LINK_MS = 60_000;
 /** A phone goes on reading the page after `afterprint`, so it stays until the player is back in the app. */
 function removeOnReturn(page: HTMLElement): void {
   const listening = new AbortController();
-  function remove({ type }: Event): void {
+  function remove(event: Event): void {
     // The second half of a double tap on Print comes before the phone has read the page.
-    if (type === 'click' && useShield.getState().over) return;
+    if (event instanceof MouseEvent && isShielded({ x: event.pageX, y: event.pageY })) return;
     page.remove();
     listening.abort();
   }
