@@ -7,7 +7,7 @@ import { momentOf } from '../../lib/model/song/route';
 import { stepOf } from '../../lib/model/song/timeline';
 import { stepsOf, type Step } from '../../lib/music';
 import { useData } from '../../lib/state/data';
-import { enterSong, focusOf, useSession } from '../../lib/state/session';
+import { enterSong, focusOf, useSession, type Session } from '../../lib/state/session';
 
 /** An open song, which is the session's while its screen is in front. Leaving the screen stops the music. */
 export function useSong(id: string): Progression | undefined {
@@ -35,22 +35,34 @@ export type Cursor = {
   coming: Step | undefined;
 };
 
+/** A song that is not the session's has nothing selected or playing. */
+const sessionFor = (song: Progression, session: Session): Session =>
+  session.songId === song.id ? session : useSession.getInitialState();
+
 export function useCursor(song: Progression): Cursor {
-  return useSession(
+  const position = useSession((session) => focusOf(song, sessionFor(song, session)));
+  // Steps are looked up outside the selector. An edit makes them anew, which would draw the screen twice.
+  const { bookmark, isOnlyShown, ...playback } = useSession(
     useShallow((session) => {
-      const { selected, showing } =
-        session.songId === song.id ? session : useSession.getInitialState();
-      const position = focusOf(song, { selected, showing, holds: session.holds });
-      const [soundingId, comingId] = [showing?.soundingId ?? null, showing?.comingId ?? null];
-      const moment = selected && momentOf(song, selected);
+      const { selected, isOnlyShown, showing, holds } = sessionFor(song, session);
       return {
-        ...{ position, soundingId, comingId },
-        selected: moment && !session.isOnlyShown ? stepsOf(song)[moment.position] : undefined,
-        selectedBeat: moment?.beat ?? 0,
+        bookmark: selected,
+        isOnlyShown,
+        soundingId: showing?.soundingId ?? null,
+        comingId: showing?.comingId ?? null,
         isPlaying: !!showing,
-        isHeld: !!showing && session.holds > 0,
-        coming: stepsOf(song)[position]?.id === soundingId ? stepOf(song, comingId) : undefined,
+        isHeld: !!showing && holds > 0,
       };
     }),
   );
+  const steps = stepsOf(song);
+  const moment = bookmark && momentOf(song, bookmark);
+  return {
+    ...playback,
+    position,
+    selected: moment && !isOnlyShown ? steps[moment.position] : undefined,
+    selectedBeat: moment?.beat ?? 0,
+    coming:
+      steps[position]?.id === playback.soundingId ? stepOf(song, playback.comingId) : undefined,
+  };
 }

@@ -26,7 +26,7 @@ const HOLD_MS = 4000;
  * The song in the editor or on the stand. The step being edited, where Play starts and what is looped
  * are three things, and no action changes more than the one that it names.
  */
-type Session = {
+export type Session = {
   songId: string;
   selected: Bookmark | null;
   /** The selected step is only brought into view, as a chord that was just typed is, and was not tapped. */

@@ -11,6 +11,7 @@ import { stepsOf } from '../../lib/music';
 import { holdFocus, selectStep } from '../../lib/state/session';
 import { layout } from '../../lib/theme';
 import { ChangeBoard, ChangePager } from './changes/TransitionView';
+import { Behind } from './chart/Behind';
 import { ChartView } from './chart/ChartView';
 import { EditorDialogs } from './EditorDialogs';
 import { EditorHeader } from './EditorHeader';
@@ -60,12 +61,14 @@ export function Editor({ song, file, exits }: Props): ReactElement {
   const isCovered = !!draft && fillsScreen(draft);
   const showsControls = !draft || isCovered;
   const chart = (
-    <ChartView
-      {...{ song, cursor }}
-      onOpen={openShape}
-      onDialog={dialog.open}
-      onStand={exits.onStand}
-    />
+    <Behind isBehind={dialog.isOpen && dialog.name === 'sections'}>
+      <ChartView
+        {...{ song, cursor }}
+        onOpen={openShape}
+        onDialog={dialog.open}
+        onStand={exits.onStand}
+      />
+    </Behind>
   );
   const chartPane = { stage: chart, scrolls: true };
   const emptyPane = { stage: <EmptySong song={song} onDialog={dialog.open} /> };
