@@ -46,6 +46,8 @@ const FORBIDDEN = {
   'src/lib/music/*': [pure('^(?!\\./)')],
   'src/lib/music/*/*': [pure('^(?!\\.)|^\\.\\./\\.\\.')],
   'src/lib/music/*/*/*': [pure('^(?!\\.)|^\\.\\./\\.\\./\\.\\.')],
+  // XML is not ours to parse.
+  'src/lib/music/charts/read/openSong.ts': [pure('^(?!\\./|@rgrove/parse-xml$)')],
 };
 
 function importRules(files, patterns) {

@@ -32,9 +32,8 @@ test('a pasted sheet is a playing chart in five taps, at its true pitch, and is 
   await expect(app.field('Chords to add')).toBeFocused();
   // On a phone this is two taps: one in the field, and one on Paste.
   await page.keyboard.press('Control+V');
-  await expect(
-    app.text('Long road · 7 chords · 2 sections · Standard · capo 3 · 200 BPM · 4/4'),
-  ).toBeVisible();
+  await expect(app.text('7 chords · 2 sections · Standard · capo 3 · 200 BPM · 4/4')).toBeVisible();
+  await expect(app.part('unread')).toContainText('Long road');
   await expect(app.part('unread')).toContainText("Line 8: Fxyz · Unknown quality 'xyz'");
   await app.tap('Add 7 chords');
   await app.tap('Play');
@@ -156,6 +155,7 @@ test('a 32-bar tune fits a screen, and a long one draws only what is near and is
       `{tempo: 200}\n{time: 2/4}\n${'[A1 part]\n| C:0.5 |\n'.repeat(12)}| E7 |\n${'G '.repeat(987)}`,
     );
   await app.tap('Apply');
+  await app.tap('Apply 1000 chords');
   expect(await app.part('chart-row').count()).toBeLessThan(30);
   await app.tap('Play');
   await expect(app.page.getByRole('button', { name: /^E7.*playing/ }).first()).toBeInViewport();

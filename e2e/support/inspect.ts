@@ -22,7 +22,10 @@ export function fixedControls(page) {
     [...document.querySelectorAll('[role=button], [role=radio], [role=switch], input, textarea')]
       .filter((part) => part.checkVisibility() && !part.closest('[aria-hidden=true], [inert]'))
       .filter(
-        (part) => !part.closest('[data-testid=card], [data-testid^=chart], [data-testid=keys]'),
+        (part) =>
+          !part.closest(
+            '[data-testid=card], [data-testid^=chart], [data-testid=keys], [data-testid=sheet-line]',
+          ),
       )
       .map((part) => part.ariaLabel ?? part.textContent)
       .filter((name) => !/^String \d, /.test(name)),

@@ -77,6 +77,9 @@ export async function tour(app, isDemanding, visit) {
   await visit('typing', 'Add', 'Type sharp');
   await app.field('Chords to add').fill(sheet);
   await visit('preview', /^Add \d/);
+  await app.part('sheet-line').nth(1).getByRole('button').first().tap();
+  await visit('line', 'Close');
+  await app.closeSheet();
   await button(/^Add \d/).tap();
   const hasTabs = await app.option('Chart').isVisible();
   await visit('chart', 'Play', 'Add chords', 'Stand');
@@ -145,9 +148,15 @@ export async function tour(app, isDemanding, visit) {
   await app.tap('Back');
   await app.upload(
     'Open files',
-    Buffer.from('{title: One}\n[C]la\n{new_song}\n{title: Two}\n[G]la [Fmja7]la'),
+    Buffer.from('{title: One}\n[C]la\n{new_song}\n{title: Two}\n[G]l\xe0 [Fmja7]la', 'latin1'),
   );
-  await visit('files opened', 'Close');
+  await visit('alphabet', 'Close', /^Western/);
+  await button(/^Western/).tap();
+  await visit('files opened', 'Close', /^Two Not read/);
+  await button(/^Two Not read/).tap();
+  await visit('preview again', 'Use this reading');
+  await app.tap('Back');
+  await visit('files opened again', 'Close');
   await app.closeSheet();
   await visit('list', 'Create');
 

@@ -1,5 +1,7 @@
 import { parseArgs } from 'node:util';
 import { publishedChords, publishedShapeCount } from './chordsDb';
+import type { Figure } from './figure';
+import { looseSheetFigures } from './looseSheets';
 import { identifyFigures, publishedNameFigures } from './naming';
 import { playedShapeFigures } from './playedShapes';
 import { playedSongFigures } from './playedSongs';
@@ -7,28 +9,41 @@ import { progressionFigures } from './progressions';
 import { songFigures } from './songs';
 import { fingerFigures, voicingFigures } from './voicings';
 
-const { names: nameTable, songs: songFolder } = parseArgs({
-  options: { names: { type: 'string' }, songs: { type: 'string' } },
+const {
+  names: nameTable,
+  songs: songFolder,
+  sheets: sheetFolder,
+} = parseArgs({
+  options: { names: { type: 'string' }, songs: { type: 'string' }, sheets: { type: 'string' } },
 }).values;
-const figures = [
-  ...voicingFigures(),
-  ...fingerFigures(),
-  ...identifyFigures(),
-  ...progressionFigures(),
-  ...(songFolder
-    ? [
-        ...songFigures(songFolder),
-        ...playedShapeFigures(songFolder),
-        ...playedSongFigures(songFolder),
-      ]
-    : []),
-  ...(nameTable ? publishedNameFigures(nameTable) : []),
+
+const readingFigures = (folder: string): Figure[] => [
+  ...songFigures(folder),
+  ...looseSheetFigures(folder),
 ];
 
-const usable = publishedChords.flatMap(({ shapes }) => shapes).length;
-console.log(
-  `chords-db: ${usable} of its ${publishedShapeCount} shapes have the notes of their name`,
-);
+function allFigures(): Figure[] {
+  const usable = publishedChords.flatMap(({ shapes }) => shapes).length;
+  console.log(
+    `chords-db: ${usable} of its ${publishedShapeCount} shapes have the notes of their name`,
+  );
+  return [
+    ...voicingFigures(),
+    ...fingerFigures(),
+    ...identifyFigures(),
+    ...progressionFigures(),
+    ...(songFolder
+      ? [
+          ...readingFigures(songFolder),
+          ...playedShapeFigures(songFolder),
+          ...playedSongFigures(songFolder),
+        ]
+      : []),
+    ...(nameTable ? publishedNameFigures(nameTable) : []),
+  ];
+}
+
+const figures = sheetFolder ? readingFigures(sheetFolder) : allFigures();
 for (const { label, value, target, text } of figures) {
   console.log(`${value >= target ? 'ok    ' : 'MISSED'} ${label}: ${text}`);
   if (value < target) process.exitCode = 1;

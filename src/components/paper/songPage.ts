@@ -17,7 +17,7 @@ import {
 import { dotted } from '../../lib/wording';
 import { BARS_A_ROW, widthOf, type ChartCell } from '../song/barRows';
 import type { Content } from '../song/lineLayout';
-import { passRows, type PlacedRow } from '../song/songRows';
+import { shownNotes, passRows, type PlacedRow } from '../song/songRows';
 import { nameOf } from '../song/stepLooks';
 import { boxHtml, escaped, markedHtml, type PaperSettings } from './page';
 
@@ -85,7 +85,8 @@ function factsOf(song: Progression, tunings: Tuning[], leftHanded: boolean): str
 
 /** The song as a sheet for paper. A chord's second shape is marked [2]. */
 export function songArticle(song: Progression, settings: PaperSettings, tunings: Tuning[]): string {
-  const { name, artist, notes } = song;
+  const { name, artist } = song;
+  const notes = shownNotes(song);
   const steps = stepsOf(song);
   const numbers = numberShapes(steps, (step) => [step.chordName, shapeKey(step)]);
   // In brackets, or it would read as part of the chord's name.

@@ -75,10 +75,13 @@ export function chordsOf(content: Content): Chord[] {
   return content.kind === 'sung' ? content.pieces.flatMap(({ chord }) => chord ?? []) : [];
 }
 
+/** A line that starts with `#` is a file's comment, which is only kept. */
+export const shownNotes = ({ notes }: Progression): string => notes.replace(/^#.*\n?/gm, '').trim();
+
 /** A song and its notes as rows of known height, so that only those on screen need be drawn. */
 export function songRows(song: Progression, options: RowOptions): SongRow[] {
   const measures = { ...options, beatsPerBar: song.beatsPerBar };
-  const [artist, notes] = [song.artist, song.notes].map((text) =>
+  const [artist, notes] = [song.artist, shownNotes(song)].map((text) =>
     (text.match(/.+/g) ?? [])
       .flatMap((line) => textRows('note', line, measures))
       .map((content): PlacedRow => ({ content, passId: '', line: 0 })),

@@ -1,12 +1,13 @@
-import type { Chord, Piece } from '../../lib/music';
 import { ems, wordEms } from '../text/textWidth';
 
 export const WORD_SIZE = 17;
 /** After a chord's name, so that the next cannot touch it. */
 const CHORD_GAP_EMS = 0.6;
 
+type Piece<Chord> = { chord?: Chord; text: string };
+
 /** Part of a word, under the chord that starts it if there is one. */
-type Unit = Piece & { ems: number; chordEms: number; canStartRow: boolean };
+type Unit<Chord> = Piece<Chord> & { ems: number; chordEms: number; canStartRow: boolean };
 
 /** Cuts a word that no row could hold. */
 function chunksOf(word: string, most: number): string[] {
@@ -22,7 +23,7 @@ function chunksOf(word: string, most: number): string[] {
   return chunks;
 }
 
-function widthOfRow(units: Unit[]): number {
+function widthOfRow(units: Unit<unknown>[]): number {
   let [words, chords] = [0, 0];
   for (const { chord, ems, chordEms } of units) {
     if (chord) [words, chords] = [Math.max(words, chords), Math.max(words, chords) + chordEms];
@@ -31,8 +32,8 @@ function widthOfRow(units: Unit[]): number {
   return Math.max(words, chords);
 }
 
-function joinUnits(units: Unit[]): Piece[] {
-  const pieces: Piece[] = [];
+function joinUnits<Chord>(units: Unit<Chord>[]): Piece<Chord>[] {
+  const pieces: Piece<Chord>[] = [];
   for (const { chord, text } of units) {
     if (chord || pieces.length === 0) pieces.push({ chord, text });
     else pieces[pieces.length - 1].text += text;
@@ -41,12 +42,12 @@ function joinUnits(units: Unit[]): Piece[] {
 }
 
 /** Breaks a sung line between words into rows of at most `most` ems. Each chord stays on its syllable. */
-export function wrapWords(
-  pieces: Piece[],
+export function wrapWords<Chord>(
+  pieces: Piece<Chord>[],
   nameOf: (chord: Chord) => string,
   most: number,
-): Piece[][] {
-  const rows: Unit[][] = [[]];
+): Piece<Chord>[][] {
+  const rows: Unit<Chord>[][] = [[]];
   let isAfterSpace = true;
   for (const { chord, text } of pieces) {
     const parts = text

@@ -32,16 +32,17 @@ export * from './song/lines';
 export * from './song/steps';
 export * from './charts/chart';
 export { numberShapes } from './charts/defineShapes';
+export type { ListedLine } from './charts/read/listLines';
 export { NOTATIONS, type Notation } from './charts/read/notation';
 export {
+  hasDoubt,
   readChart,
   readSheet,
   type ChartResult,
-  type ListedLine,
   type ReadSheet,
   type SheetResult,
 } from './charts/read/readSheet';
-export type { LineKind, LineMemory } from './charts/read/sheetLine';
+export { OVERRULES, type LineKind, type LineMemory, type Overrule } from './charts/read/sheetLine';
 export { splitSongs } from './charts/read/text';
 export { BUILT_IN_TUNINGS, isSameTuning, soundsSameIn } from './tunings';
 export { writeChart } from './charts/writeChart';

@@ -1,94 +1,180 @@
 import { pickTexts } from '../device/files';
-import type { PickedText } from '../device/files/shared';
+import { ALPHABETS, type Alphabet, type PickedText } from '../device/files/shared';
 import { NO_ADDITIONS } from '../model/appData';
 import { createNamer } from '../model/copyNames';
 import { handOf } from '../model/hand';
 import { listed } from '../model/listings';
 import type { Progression } from '../model/schema';
 import { newProgression } from '../model/song/newSong';
-import { fingerprint, fingerprints } from '../model/song/sameSong';
 import { MAX_FILE_BYTES, songFileFault, songFromFile, type SongFile } from '../model/songFile';
 import { splitSongs } from '../music';
 import { dotted } from '../wording';
-import { addAll, addingFault, currentTuning, namesakePrints, useData } from './data';
-import { walk, withProgress } from './progress';
+import { addAll, addingFault, currentTuning, useData } from './data';
+import { knownSongs } from './knownSongs';
+import { walk } from './progress';
 import { showToast } from './toast';
 
-/** A song or file that needs a look. It has an `id` if it was added all the same. */
-export type Doubt = { id?: string; name: string; doubts: string };
+/** Songs are stored once this many wait, or this many characters of them, so memory stays flat. */
+const BATCH = { songs: 200, length: 2_000_000 };
+const SAMPLE = { files: 3, lines: 3, letters: 80 };
+/** OpenSong's files often have none, so "St.Louis" and "Psalm 23.1" stay whole. */
+const EXTENSION = /\.([a-z][a-z\d]{1,7}|[A-Z]{3})$/;
 
-export type Summary = { added: number; known: number; doubts: Doubt[] };
+/** A song or file that needs a look. It has an `id` and its `file` if it was added all the same. */
+export type Doubt = { id?: string; file?: SongFile; name: string; doubts: string };
+
+export type Summary = {
+  added: number;
+  known: number;
+  /** Songs that were not added because a batch could not be stored. */
+  unsaved: number;
+  /** Lines of the added songs. */
+  leftOut: number;
+  isAllRead: boolean;
+  doubts: Doubt[];
+};
 
 /** One song is previewed, and several are added at once. `name` is for a copy of a song that is here. */
 export type Opened = { file: SongFile; name?: string } | { summary: Summary };
 
-async function readFiles(picked: PickedText[], doubts: Doubt[]): Promise<SongFile[]> {
-  const files = await walk(picked, async ({ name, read }) => {
-    const text = await read().catch(() => undefined);
-    const fault = text === undefined ? "Couldn't read the file" : songFileFault(text);
-    if (fault) doubts.push({ name, doubts: fault });
-    const title = name.replace(/\.\w+$/, '');
-    return fault
-      ? []
-      : splitSongs(text!).map((song, at) => ({
-          title: at ? `${title} ${at + 1}` : title,
-          text: song,
-        }));
+/** Files that are not Unicode, and how some of their lines look in each alphabet. */
+export type AlphabetQuestion = { files: { name: string }[]; samples: [Alphabet, string][] };
+
+type Player = {
+  /** Null cancels the opening. */
+  askAlphabet: (question: AlphabetQuestion) => Promise<Alphabet | null>;
+  onProgress: (share: number) => void;
+};
+
+async function sampleOf(files: PickedText[], alphabet: Alphabet): Promise<[Alphabet, string]> {
+  const texts = await Promise.all(files.slice(0, SAMPLE.files).map(({ read }) => read(alphabet)));
+  const lines = texts.map((text) =>
+    text!
+      .split(/[\r\n]+/)
+      .filter((line) => /[^\0-\x7f]/.test(line))
+      .slice(0, Math.ceil(SAMPLE.lines / texts.length)),
+  );
+  const cut = lines.flat().map((line) => {
+    const start = Math.max(0, line.search(/[^\0-\x7f]/) - SAMPLE.letters / 2);
+    return line.slice(start, start + SAMPLE.letters).trim();
   });
-  return files.flat();
+  return [alphabet, cut.join('\n')];
 }
 
-async function open(picked: PickedText[]): Promise<Opened | null> {
-  const data = useData.getState();
-  const doubts: Doubt[] = [];
-  const files = await readFiles(picked, doubts);
-  const read = await walk(files, (file) =>
-    songFromFile(newProgression(currentTuning(data), 0, Date.now()), file, handOf(data)),
-  );
-  const prints = await namesakePrints(read.flatMap(({ song }) => song ?? []));
-  const known = new Set(prints.values());
-  const isKnown = (song: Progression): boolean =>
-    fingerprints(song).some((print) => known.has(print));
-  const names = createNamer(listed(data.listings));
-  const copyName = ({ name, updatedAt }: Progression): string | undefined =>
-    names.isTaken(name) ? names.copy(name, updatedAt) : undefined;
-
-  if (picked.length === 1 && files.length <= 1) {
-    const song = read[0]?.song;
-    const twin = song && isKnown(song) && `${song.name} is here already`;
-    const fault = doubts[0]?.doubts ?? twin;
-    if (fault) showToast(fault);
-    return fault ? null : { file: files[0], name: song && copyName(song) };
-  }
-  const songs: Progression[] = [];
-  read.forEach(({ song, doubts: said }, at) => {
-    if (!song) return void doubts.push({ name: files[at].title, doubts: said });
-    if (isKnown(song)) return;
-    known.add(fingerprint(song));
-    const copy = copyName(song);
-    const name = copy ?? song.name;
-    names.take(name);
-    songs.push({ ...song, name });
-    const remarks = dotted(copy && `It differs from ${song.name}, so both are kept`, said);
-    if (remarks) doubts.push({ id: song.id, name, doubts: remarks });
+async function readFiles(
+  picked: PickedText[],
+  doubts: Doubt[],
+  { askAlphabet }: Player,
+): Promise<SongFile[] | null> {
+  const texts = new Map<PickedText, string>();
+  const older: PickedText[] = [];
+  await walk(picked, async (file) => {
+    const text = await file.read().catch(() => undefined);
+    const fault = text === undefined ? "Couldn't read the file" : songFileFault(text);
+    if (fault) return void doubts.push({ name: file.name, doubts: fault });
+    texts.set(file, text!);
+    if (text!.includes('\ufffd') && !(await file.isUnicode())) older.push(file);
   });
-  const fault = addingFault();
-  if (fault) {
-    showToast(fault);
-    return null;
+  if (older.length > 0) {
+    const samples = await Promise.all(ALPHABETS.map((alphabet) => sampleOf(older, alphabet)));
+    const alphabet = await askAlphabet({ files: older, samples });
+    if (!alphabet) return null;
+    await walk(older, async (file) => texts.set(file, (await file.read(alphabet))!));
   }
-  await addAll({ ...NO_ADDITIONS, songs });
+  return [...texts].flatMap(([{ name }, whole]) => {
+    const title = name.replace(EXTENSION, '');
+    return splitSongs(whole).map((text, at) => ({
+      title: at ? `${title} ${at + 1}` : title,
+      text,
+    }));
+  });
+}
+
+function readSong(file: SongFile): ReturnType<typeof songFromFile> {
+  const data = useData.getState();
+  return songFromFile(newProgression(currentTuning(data), 0, Date.now()), file, handOf(data));
+}
+
+async function openOne(file: SongFile): Promise<Opened | string> {
+  const { song } = readSong(file);
+  if (!song) return { file };
+  if (await knownSongs().has(song)) return `${song.name} is here already`;
+  const names = createNamer(listed(useData.getState().listings));
   return {
-    summary: {
-      added: songs.length,
-      known: read.filter(({ song }) => song).length - songs.length,
-      doubts,
-    },
+    file,
+    name: names.isTaken(song.name) ? names.copy(song.name, song.updatedAt) : undefined,
   };
 }
 
+async function addMany(
+  files: SongFile[],
+  doubts: Doubt[],
+  { onProgress }: Player,
+): Promise<Opened> {
+  const summary = { added: 0, known: 0, unsaved: 0, leftOut: 0, isAllRead: true, doubts };
+  const known = knownSongs();
+  const names = createNamer(listed(useData.getState().listings));
+  const emptyBatch = (): {
+    songs: Progression[];
+    doubts: Doubt[];
+    length: number;
+    leftOut: number;
+  } => ({ songs: [], doubts: [], length: 0, leftOut: 0 });
+  let batch = emptyBatch();
+
+  async function store(): Promise<void> {
+    const { songs } = batch;
+    if (songs.length === 0) return;
+    try {
+      await addAll({ ...NO_ADDITIONS, songs });
+      summary.added += songs.length;
+      summary.leftOut += batch.leftOut;
+      doubts.push(...batch.doubts);
+    } catch {
+      summary.unsaved = songs.length;
+    }
+    batch = emptyBatch();
+  }
+
+  await walk([...files.entries()], async ([at, file]) => {
+    if (summary.unsaved > 0) return void summary.unsaved++;
+    onProgress(at / files.length);
+    const read = readSong(file);
+    if (!read.song) return void doubts.push({ name: file.title, doubts: read.doubts });
+    const { song, leftOut } = read;
+    if (read.doubts || leftOut > 0) summary.isAllRead = false;
+    if (await known.has(song)) return void summary.known++;
+
+    const isCopy = names.isTaken(song.name);
+    const name = isCopy ? names.copy(song.name, song.updatedAt) : song.name;
+    names.take(name);
+    const remarks = dotted(isCopy && `It differs from ${song.name}, so both are kept`, read.doubts);
+    const added = { name: song.name, updatedAt: song.updatedAt };
+    if (remarks)
+      batch.doubts.push({ id: song.id, name, doubts: remarks, file: { ...file, added } });
+    batch.songs.push({ ...song, name });
+    batch.leftOut += leftOut;
+    batch.length += known.add(song);
+    if (batch.songs.length >= BATCH.songs || batch.length >= BATCH.length) await store();
+  });
+  await store();
+  summary.isAllRead &&= doubts.length + summary.unsaved === 0;
+  return { summary };
+}
+
+async function open(picked: PickedText[], player: Player): Promise<Opened | string | null> {
+  const doubts: Doubt[] = [];
+  const files = await readFiles(picked, doubts, player);
+  if (!files) return null;
+  if (picked.length === 1 && files.length <= 1) return doubts[0]?.doubts ?? openOne(files[0]);
+  return addingFault() ?? addMany(files, doubts, player);
+}
+
 /** Null if the player cancels, or has been told why the file will not do. */
-export async function openFiles(): Promise<Opened | null> {
+export async function openFiles(player: Player): Promise<Opened | null> {
   const picked = await pickTexts(MAX_FILE_BYTES, 'many');
-  return picked.length > 0 ? withProgress('Opening', () => open(picked)) : null;
+  const opened = picked.length > 0 ? await open(picked, player) : null;
+  if (typeof opened !== 'string') return opened;
+  showToast(opened);
+  return null;
 }

@@ -23,9 +23,11 @@ import { addToSet, createSet, moveInSet } from './setActions';
 import { clearAllData } from './resetActions';
 import { useToast } from './toast';
 
+const askAlphabet = jest.fn();
+
 async function open(files) {
   phone.chosen = Object.entries(files).map(([name, content]) => ({ name, content }));
-  const opening = openFiles();
+  const opening = openFiles({ askAlphabet, onProgress: () => {} });
   await jest.advanceTimersByTimeAsync(500);
   return opening;
 }
@@ -33,6 +35,7 @@ async function open(files) {
 beforeEach(async () => {
   jest.useFakeTimers({ now: 1_900_000_000_000 });
   phone.reset();
+  askAlphabet.mockReset();
   await disk.reset();
   await launch();
 });
@@ -45,7 +48,8 @@ const FILES = {
 };
 
 test('every song of many files is added, with one summary, and again adds no twins', async () => {
-  expect((await open(FILES)).summary).toEqual({
+  expect((await open(FILES)).summary).toMatchObject({
+    isAllRead: false,
     added: 4,
     known: 0,
     doubts: [
@@ -88,6 +92,56 @@ test.each([
     ...{ added: 1, known: 1 },
     doubts: [{ name: `Blues (${date}, 2)`, doubts: 'It differs from Blues, so both are kept' }],
   });
+});
+
+test('every line is said to be read only if none is left out, and a name may have no extension', async () => {
+  const { summary } = await open({ 'St.Louis': '[C]la', 'b.cho': '[G]la' });
+  expect([summary.isAllRead, !!idOf('St.Louis')]).toEqual([true, true]);
+  const other = await open({ c: '[D]la\n{start_of_abc}\nX:1\n{end_of_abc}', d: '[A]la' });
+  expect(other.summary).toMatchObject({ isAllRead: false, leftOut: 3 });
+});
+
+describe('files in an older encoding', () => {
+  const older = (title) => Buffer.from(`{title: ${title}}\n[C]la`, 'latin1');
+  const MIXED = {
+    a: older('\xcf\xe5\xf1\xed\xff'),
+    b: older('\xe8'),
+    c: '{title: Été}\n[G]l\ufffd',
+  };
+
+  test.each([
+    ['Western', 'Ïåñíÿ', 'è'],
+    ['Central European', 'Ďĺńí˙', 'č'],
+    ['Cyrillic', 'Песня', 'и'],
+  ])('are read as %s, asked once, and Unicode ones are left alone', async (alphabet, ...titles) => {
+    askAlphabet.mockResolvedValue(alphabet);
+    await open(MIXED);
+    expect(state().listings.map(({ name }) => name)).toEqual([...titles, 'Été']);
+    expect(askAlphabet).toHaveBeenCalledTimes(1);
+    const { files, samples } = askAlphabet.mock.calls[0][0];
+    expect(files.map(({ name }) => name)).toEqual(['a', 'b']);
+    expect(samples).toContainEqual([alphabet, expect.stringContaining(titles[0])]);
+  });
+
+  test('add nothing without an answer', async () => {
+    askAlphabet.mockResolvedValue(null);
+    expect([await open(MIXED), state().listings]).toEqual([null, []]);
+  });
+});
+
+test('songs are stored in batches, and a batch that fails leaves those before it', async () => {
+  const book = Array.from({ length: 450 }, (_, at) => `{title: S${at}}\nla la`).join(
+    '\n{new_song}\n',
+  );
+  disk.fails = (sql) => sql === 'COMMIT' && state().listings.length > 0;
+  expect((await open({ book })).summary).toMatchObject({
+    added: 200,
+    unsaved: 250,
+    isAllRead: false,
+  });
+  disk.fails = () => false;
+  expect((await open({ book })).summary).toMatchObject({ added: 250, known: 200, unsaved: 0 });
+  expect((await launch()).songs).toHaveLength(450);
 });
 
 test('a song is the same as its own ChordPro', async () => {

@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import type { Paper } from '../../model/ranges';
 
 /** In points, as is the margin. */
@@ -10,8 +10,30 @@ export const pageRule = (paper: Paper): string =>
 
 export type Printable = { title: string; html: string; paper: Paper };
 
-/** `read` gives null, without reading, if the file is over the limit. */
-export type PickedText = { name: string; read: () => Promise<string | null> };
+/** The encodings that older files are in, by their alphabets. */
+const ENCODINGS = {
+  Western: 'windows-1252',
+  'Central European': 'windows-1250',
+  Cyrillic: 'windows-1251',
+};
+export type Alphabet = keyof typeof ENCODINGS;
+export const ALPHABETS = Object.keys(ENCODINGS) as Alphabet[];
+
+export type PickedText = {
+  name: string;
+  /** Null, without reading, if the file is over the limit. It is Unicode unless an alphabet is given. */
+  read: (alphabet?: Alphabet) => Promise<string | null>;
+  isUnicode: () => Promise<boolean>;
+};
+
+function isUnicode(bytes: Uint8Array): boolean {
+  try {
+    new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return true;
+  } catch {
+    return !!getBOMEncoding(bytes);
+  }
+}
 
 export function pickedText(
   name: string,
@@ -20,6 +42,10 @@ export function pickedText(
 ): PickedText {
   return {
     name,
-    read: async () => (file.size > maxBytes ? null : legacyHookDecode(await file.arrayBuffer())),
+    read: async (alphabet) =>
+      file.size > maxBytes
+        ? null
+        : legacyHookDecode(await file.arrayBuffer(), alphabet && ENCODINGS[alphabet]),
+    isUnicode: async () => isUnicode(new Uint8Array(await file.arrayBuffer())),
   };
 }

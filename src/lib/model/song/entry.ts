@@ -3,6 +3,7 @@ import {
   writeChart,
   type LineMemory,
   type Notation,
+  type Overrule,
   type ReadSheet,
   type SheetResult,
   type Step,
@@ -11,12 +12,16 @@ import { newPartId } from '../ids';
 import type { Progression } from '../schema';
 import { isTuning } from '../tuningRules';
 import type { Edit } from './edit';
+import { pairEqual } from './pairing';
 import { appendText, insertText, rewriteText } from './textEdits';
 import { toChart } from './toChart';
 
 /** What typed chords are for. */
 export type Purpose =
   { kind: 'append' | 'rewrite' } | { kind: 'replace' | 'before' | 'after'; step: Step };
+
+/** What the player says that lines are, by their numbers. */
+export type Overrules = Record<number, Overrule>;
 
 /** Text on its way into a song. `title` is for a sheet that gives none, and `memory` is from `textOf`. */
 export type Typed = {
@@ -26,6 +31,7 @@ export type Typed = {
   start?: string;
   title?: string;
   notation?: Notation;
+  overrules?: Overrules;
   memory?: LineMemory;
 };
 
@@ -45,16 +51,31 @@ export function isPastedOver({ purpose, text, start = '' }: Typed): boolean {
   return kept.length < old.size / 2 || !/^\{(?:time|tempo): /m.test(text);
 }
 
+/** The overrules of the lines that an edit of the text left as they were, under their new numbers. */
+export function movedOverrules(overrules: Overrules, before: string, after: string): Overrules {
+  if (before === after || Object.keys(overrules).length === 0) return overrules;
+  const [old, fresh] = [before, after].map((whole) =>
+    whole.split(/\r\n?|\n/).map((text, at) => ({ text, number: at + 1 })),
+  );
+  const pairs = new Map<(typeof old)[number], (typeof old)[number]>();
+  pairEqual(old, fresh, pairs, ({ text }) => text);
+  return Object.fromEntries(
+    [...pairs].flatMap(([now, was]) =>
+      overrules[was.number] ? [[now.number, overrules[was.number]]] : [],
+    ),
+  );
+}
+
 /** Reads text for its purpose. Only an empty song, or its whole text, can take another tuning. */
 export function readTyped(
   song: Progression,
-  { purpose, text, title, notation, memory }: Typed,
+  { purpose, text, title, notation, overrules, memory }: Typed,
 ): SheetResult {
   const isEmpty = song.order.length === 0;
   const { beatsPerBar, pitches } = song;
   const before = purpose.kind === 'append' ? song : undefined;
   const read = readSheet(text, {
-    ...{ beatsPerBar, pitches, notation, memory, before },
+    ...{ beatsPerBar, pitches, notation, overrules, memory, before },
     newId: newPartId,
     isInserted: 'step' in purpose,
     keepsTime: 'step' in purpose || (!isEmpty && !!before && isSheetText(text)),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { chord, readTable } from '../../../../scripts/accuracy/cases';
-import { chordKey, readChart, writeChart, writeChordPro } from '..';
+import { chordKey, hasDoubt, readChart, readSheet, writeChart, writeChordPro } from '..';
 import { cutAtBarLines } from '../song/bars';
 import { sungLineOf, withoutLooseGaps } from '../song/lines';
 import { chartSteps, renumbered } from './chartSteps';
@@ -25,6 +25,7 @@ function expectToReadBack(chart) {
     const text = write(chart);
     const back = readChart(text);
     expect([text, back.error, back.unread]).toEqual([text, undefined, []]);
+    expect([text, hasDoubt(readSheet(text))]).toEqual([text, false]);
     expect([text, unmarked(back.chart)]).toEqual([text, unmarked(chart)]);
   }
 }

@@ -87,7 +87,9 @@ test.each([
     'Verse 1: Oh [G]paper [C]boats / [D]drift / Verse 2: My [G]copper [C]kites / [D]fall / slowly',
   ],
   ['[G]One\n{soc}\n[C]Two\n{eoc}\nThree', '[G]One / Chorus: [C]Two / Verse: [G]Three'],
-  ['[G]One\n[Bridge]\nSpoken', '[G]One / Bridge: Spoken'],
+  ['[G]One\n[Bridge]\nAway', '[G]One / Bridge: Away'],
+  ['[G]One\n[Bridge]\nSpoken', '[G]One / Bridge: <cue Spoken>'],
+  ['G Dxyz C\nLamps', '[G]Lamps[C] / <cue G Dxyz C>'],
   ['Lamps are lit\n\nBoats come home', 'Lamps are lit / <gap> / Boats come home'],
   ['[G]One\n[Solo]\n[Outro]\nD', '[G]One / Solo:  / Outro: D'],
   ['[Riff]\ne|--0--3--|\n[Verse]\nG\n[Riff]', 'Riff: <tab e|--0--3--|> / Verse: G / Riff again'],
@@ -134,6 +136,8 @@ test.each([
   ],
   ['{soc-piano}\n[C]a\n{eoc}\n{soc-piano!}\n[G]b\n{eoc}', 'Chorus: G'],
   ['{start_of_ly}\nc4 d e\n{end_of_ly}\nG', 'G'],
+  ['G(////)Em7(/)C', 'G Em7 C'],
+  ['[G]a [dm]b', 'G Dm'],
   ['Do Re- Sol7/Si Fa7+', 'C Dm G7/B Fmaj7'],
   ['[Asus4]a [Assus4]b [fis7]c [D/Fis]d [B]e', 'Asus4 Absus4 F#m7 D/F# Bb'],
 ])('%j plays %s', (text, expected) => {
@@ -199,7 +203,7 @@ test.each([
   ['{time: 6/4}\n{tempo: 150}', { tempo: 50 }],
   [
     'Difficulty: easy\nKey: G\nBy a friend\n{artist: Nobody}',
-    { notes: 'Difficulty: easy\nBy a friend', artist: 'Nobody' },
+    { notes: 'Difficulty: easy\nKey: G\nBy a friend', artist: 'Nobody' },
   ],
 ])('%j gives %j', (text, details) => {
   const { chart } = read(`${text}\n\nG D`);
@@ -226,7 +230,7 @@ test.each([
 });
 
 test('each line is listed as what it was taken for', () => {
-  const text = 'By a friend\nCapo 2\nTempo: 999\n\n[Verse]\nG  D\nPaper boats\ne|--3--2--|';
+  const text = 'by a friend\nCapo 2\nTempo: 999\n\n[Verse]\nG  D\nPaper boats\ne|--3--2--|';
   expect(
     read(text)
       .lines.map(({ kind }) => kind)

@@ -26,8 +26,11 @@ function writeSection({ name, lines: own }: Section, lines: string[]): string[] 
   const mark = writeDirective('x_section', name);
   if (!name) return [mark, ...lines];
   const kind = /^(chorus|bridge)/i.exec(name)?.[1].toLowerCase() ?? 'verse';
-  // Without the mark, a section with no chords would take an earlier one's.
-  const opening = [...(hasChord(own) ? [] : [mark]), writeDirective(`start_of_${kind}`, name)];
+  // Without the mark, a section with no chords would take an earlier one's, and `<b>` would go.
+  const opening = [
+    ...(hasChord(own) && !name.includes('<') ? [] : [mark]),
+    writeDirective(`start_of_${kind}`, name),
+  ];
   return [...opening, ...lines, `{end_of_${kind}}`];
 }
 

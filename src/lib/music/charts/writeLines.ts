@@ -2,8 +2,10 @@ import { pitchName } from '../notes';
 import { beatsIn, intoBars, shareBeats, type Cell } from '../song/bars';
 import type { BarsLine, Chord, Line, SungLine } from '../song/body';
 import { chordsIn, piecesOf } from '../song/lines';
+import { mayBeUnsung } from './read/margins';
 import type { LineContent } from './read/sheetLine';
 import { readVerbatim } from './read/sungLine';
+import { isBoxRow } from './read/tablature';
 import type { Tokenizer } from './read/tokens';
 import { isOnlyTuning } from './read/tuningLine';
 import { OPEN_REPEAT } from './read/writeOut';
@@ -59,12 +61,15 @@ function writeSung(line: SungLine, isExposed: boolean, style: LineStyle): string
     .replace(/^#/, '\\#');
   if (isChordPro && lengths.some((beats) => beats !== beatsPerBar))
     return [writeDirective('x_sung', lengths.join(' ')), text];
-  const { kind, heading, tokens } = read(text);
+  const { kind, heading, tokens, evidence } = read(text);
   const readsBack =
     kind === 'words' &&
     !heading &&
+    !evidence &&
+    !isBoxRow(text) &&
     JSON.stringify(tokens) === JSON.stringify(readVerbatim(text, [], tokenize).tokens);
-  const isSafe = readsBack && !isOnlyTuning(text) && !(isExposed && lengths.length === 0);
+  const isSafe =
+    readsBack && !isOnlyTuning(text) && !(lengths.length === 0 && (isExposed || mayBeUnsung(text)));
   return isSafe ? [text] : ['{x_sung}', text];
 }
 

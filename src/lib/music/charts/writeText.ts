@@ -67,7 +67,10 @@ export function writeText(song: WrittenSong, dialect: Dialect, memory: LineMemor
   const details = writeDetails(song);
   const { notation, isUnsure } = guessNotation(body.flat());
   if (notation !== 'letters' || isUnsure) details.push(writeDirective('x_notation', 'letters'));
-  const remarks = (notes?.match(/.+/g) ?? []).map((note) => writeComment(note, 'x_note', style));
+  const remarks = (notes?.match(/.+/g) ?? []).map((note) =>
+    // A `#` comment stays one, so that other programs hide it too.
+    /^#[^\\]*$/.test(note) && read(note).note === note ? note : writeComment(note, 'x_note', style),
+  );
   const blocks = [[...details, ...remarks], [...preface, ...definitions], ...body];
   return `${blocks.flatMap((lines) => (lines.length > 0 ? lines.join('\n') : [])).join('\n\n')}\n`;
 }

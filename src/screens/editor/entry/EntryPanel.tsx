@@ -11,9 +11,9 @@ import { chordsOfKey, findKey } from '../../../lib/music';
 import { layout } from '../../../lib/theme';
 import { RepeatNote } from '../sections/RepeatNote';
 import { EntryField } from './EntryField';
-import { Preview } from './Preview';
+import { Preview } from './preview/Preview';
 import { actionFor, promptFor } from './prompts';
-import type { Entry } from './useEntry';
+import { isChanged, type Entry } from './useEntry';
 
 const MAX_CHIPS = 24;
 
@@ -27,10 +27,10 @@ function chordsToOffer(song: Progression): string[] {
 
 /** The field, or the preview of what it holds. It asks before typed text is thrown away. */
 export function EntryPanel({ song, entry }: { song: Progression; entry: Entry }): ReactElement {
-  const { purpose, start, text, review } = entry.draft!;
+  const { purpose, redo, review } = entry.draft!;
   const [isAsking, setIsAsking] = useState(false);
   const chords = useMemo(() => chordsToOffer(song), [song]);
-  const hasText = text.trim() !== start.trim();
+  const hasText = isChanged(entry.draft!);
   useLeaveGuard(hasText, () => setIsAsking(true));
   useEffect(() => {
     if (review) Keyboard.dismiss();
@@ -41,11 +41,11 @@ export function EntryPanel({ song, entry }: { song: Progression; entry: Entry })
       {'step' in purpose && <RepeatNote song={song} step={stepOf(song, purpose.step.id)} />}
       {review ? (
         <>
-          <Preview song={song} review={review} onNotation={entry.readAs} />
+          <Preview {...{ song, review, entry }} />
           <Footer>
             <Button label="Edit text" onPress={entry.revise} style={layout.grow} />
             <Button
-              label={actionFor(purpose, review.chords)}
+              label={redo ? 'Use this reading' : actionFor(purpose, review.chords)}
               variant="filled"
               onPress={entry.submit}
               style={layout.grow}

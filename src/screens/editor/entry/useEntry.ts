@@ -5,14 +5,16 @@ import type { Progression } from '../../../lib/model/schema';
 import {
   isPastedOver,
   isSheetText,
+  movedOverrules,
   readTyped,
   textOf,
   type Purpose,
   type Typed,
 } from '../../../lib/model/song/entry';
+import { newProgression } from '../../../lib/model/song/newSong';
 import type { SongFile } from '../../../lib/model/songFile';
-import { stepsOf, type Notation } from '../../../lib/music';
-import { useHand } from '../../../lib/state/data';
+import { hasDoubt, stepsOf, type Notation, type Overrule } from '../../../lib/music';
+import { currentTuning, useData, useHand } from '../../../lib/state/data';
 import { showStep } from '../../../lib/state/session';
 import { acceptSong } from '../../../lib/state/songEdits';
 import { reviewOf, type Review } from './review';
@@ -21,6 +23,10 @@ export type Draft = Typed & {
   start: string;
   error: string | null;
   review: Review | null;
+  /** The text whose lines `overrules` counts. */
+  previewed?: string;
+  /** Set when the text is a file that is read again: the empty song that it fills, and the name that it gave before. */
+  redo?: { empty: Progression; name: string };
 };
 
 export type Entry = {
@@ -32,12 +38,19 @@ export type Entry = {
   /** Leaves the preview for the text. */
   revise: () => void;
   readAs: (notation: Notation) => void;
+  /** With no kind, the lines are left to the reader again. */
+  overrule: (lines: number[], kind?: Overrule) => void;
   submit: () => void;
 };
 
 /** Whether the text, or its preview, needs the room that the song would take. */
 export function fillsScreen({ purpose, text, review }: Draft): boolean {
   return purpose.kind === 'rewrite' || !!review || isSheetText(text);
+}
+
+/** Whether leaving would lose anything that the player did. */
+export function isChanged({ text, start, notation, overrules = {} }: Draft): boolean {
+  return text.trim() !== start.trim() || !!notation || Object.keys(overrules).length > 0;
 }
 
 function draftFor(purpose: Purpose, song: Progression): Draft {
@@ -47,16 +60,15 @@ function draftFor(purpose: Purpose, song: Progression): Draft {
 }
 
 /** A new sheet is always previewed, and anything else if something would be lost or may be misread. */
-function needsPreview(
-  draft: Draft,
-  { unread, lines, notation, isUnsure, warnings }: Review,
-): boolean {
-  const losesSomething =
-    unread.length > 0 || warnings.length > 0 || lines.some(({ kind }) => kind === 'leftOut');
+function needsPreview(draft: Draft, review: Review): boolean {
+  const { lines, notation, warnings } = review;
   return (
-    losesSomething ||
-    isUnsure ||
+    hasDoubt(review) ||
+    warnings.length > 0 ||
+    lines.some(({ kind }) => kind === 'leftOut') ||
     notation !== 'letters' ||
+    !!draft.error ||
+    Object.keys(draft.overrules ?? {}).length > 0 ||
     (draft.purpose.kind === 'rewrite' ? isPastedOver(draft) : isSheetText(draft.text))
   );
 }
@@ -66,21 +78,53 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
   const hand = useHand();
 
   function read(current: Draft): Draft {
-    const result = readTyped(song, current);
+    const { text, previewed = text, redo } = current;
+    const overrules = movedOverrules(current.overrules ?? {}, previewed, text);
+    const typed = { ...current, overrules, previewed: text };
+    const into = redo?.empty ?? song;
+    const result = readTyped(into, typed);
     if (!result.ok) return { ...current, review: null, error: result.error };
-    return { ...current, error: null, review: reviewOf(song, current, result, hand) };
+    return { ...typed, error: null, review: reviewOf(into, typed, result, hand) };
+  }
+
+  /** Choices that leave nothing to preview go back to `fallback`, or there would be no way to undo them. */
+  function readOr(wanted: Draft, fallback: Draft): Draft {
+    const result = read(wanted);
+    const other = result.review ? result : read(fallback);
+    if (other === result || !other.review) return result;
+    return { ...other, error: `${result.error}, so your choice was taken back.` };
   }
 
   const [draft, setDraft] = useState(() => {
-    if (song.order.length > 0) return null;
     const blank = draftFor({ kind: 'append' }, song);
+    if (file?.added?.updatedAt === song.updatedAt) {
+      const fresh = newProgression(currentTuning(useData.getState()), 0, song.createdAt);
+      const redo = { empty: { ...fresh, id: song.id }, name: file.added.name };
+      return read({ ...blank, ...file, start: file.text, redo });
+    }
+    if (song.order.length > 0) return null;
     return file ? read({ ...blank, ...file }) : blank;
   });
 
   // The shapes are found while the player reads the preview.
-  const previewed = useAfterPaint(draft?.review);
-  const prepare = useLatest(() => void previewed?.resultFor(song));
-  useEffect(prepare, [previewed, prepare]);
+  const shown = useAfterPaint(draft?.review);
+  const prepare = useLatest(() => void shown?.resultFor(draft?.redo?.empty ?? song));
+  useEffect(prepare, [shown, prepare]);
+
+  function resultOf({ redo }: Draft, review: Review): Progression {
+    const result = review.resultFor(redo?.empty ?? song);
+    // A copy keeps its dated name, unless it now has another title.
+    return result.name === redo?.name ? { ...result, name: song.name } : result;
+  }
+
+  function overrule(lines: number[], kind?: Overrule): void {
+    if (!draft) return;
+    const overrules = { ...draft.overrules };
+    for (const line of lines)
+      if (kind) overrules[line] = kind;
+      else delete overrules[line];
+    setDraft(readOr({ ...draft, overrules }, draft));
+  }
 
   function type(text: string): void {
     if (!draft) return;
@@ -91,12 +135,14 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
   }
 
   function submit(): void {
-    if (!draft || draft.text.trim() === draft.start.trim()) return setDraft(null);
-    const checked = draft.review ? draft : read(draft);
+    if (!draft || !(draft.redo || isChanged(draft))) return setDraft(null);
+    const checked = draft.review
+      ? draft
+      : readOr(draft, { ...draft, overrules: {}, notation: undefined });
     const { purpose, text, title, review } = checked;
-    if (!review || (!draft.review && needsPreview(draft, review))) return setDraft(checked);
+    if (!review || (!draft.review && needsPreview(checked, review))) return setDraft(checked);
 
-    const { song: after = song, refusal } = acceptSong(review.resultFor(song));
+    const { song: after = song, refusal } = acceptSong(resultOf(checked, review));
     if (refusal) return setDraft({ ...draft, review: null, error: refusal });
     const staysOpen = purpose.kind === 'append' && !isSheetText(text) && title === undefined;
     const last = stepsOf(after).at(-1);
@@ -109,8 +155,9 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
     open: (purpose) => setDraft(draftFor(purpose, song)),
     close: () => setDraft(null),
     type,
-    revise: () => setDraft(draft && { ...draft, review: null }),
-    readAs: (notation) => setDraft(draft && read({ ...draft, notation })),
+    revise: () => setDraft(draft && { ...draft, review: null, error: null }),
+    readAs: (notation) => setDraft(draft && readOr({ ...draft, notation }, draft)),
+    overrule,
     submit,
   };
 }

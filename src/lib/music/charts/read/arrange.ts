@@ -2,9 +2,11 @@ import { passesOf, type Body, type Line, type Section } from '../../song/body';
 import { MAX_PASSES } from '../../song/limits';
 import { hasChord, hasMusic, isSung, withFields, withoutLooseGaps } from '../../song/lines';
 import type { ChordMaker } from './chordMaker';
+import { detailOf } from './details';
+import { followFlow, type Played } from './flow';
 import { sectionKey } from './headings';
 import { withOtherWords } from './otherWords';
-import type { Heading } from './sheetLine';
+import type { Heading, SheetLine } from './sheetLine';
 import type { Item } from './writeOut';
 
 // Cuts a song's lines into sections at its headings, and finds the order in which they are played.
@@ -52,24 +54,34 @@ function partsOf(items: Item[]): Part[] {
   return parts;
 }
 
+/** Equal for "Verse 1" and "VERSE-1". */
+const exactKey = (name: string): string => `=${name.toLowerCase().replace(/[\s.:#-]/g, '')}`;
+
+/** The lines of which one may give the playing order, and where its slips are reported. */
+type Flow = { lines: SheetLine[]; refuse: (line: SheetLine, error: string, token: string) => void };
+
 /** The song `before`, with the items after it. The first of them are its last section's lines. */
 export function arrange(
   items: Item[],
   before: Body,
   beatsPerBar: number,
   maker: ChordMaker,
+  flow: Flow,
 ): Pick<Body, 'sections' | 'order'> {
   const [sections, order] = [[...before.sections], [...before.order]];
   /** By `=name`, by kind and by ChordPro's `#memory`, the latest last. */
   const known = new Map<string, Section[]>();
   const namesOf = ({ name, memory }: Heading): string[] => [
-    `=${name.toLowerCase()}`,
+    exactKey(name),
     sectionKey(name),
     ...(memory ? [`#${memory}`] : []),
   ];
   function remember(section: Section, memory?: string): void {
     const { name, lines } = section;
     const names = name ? namesOf({ name, memory }) : [kindOf(section)];
+    // The first of a kind is its number 1, though it may not say so.
+    const first = exactKey(`${kindOf(section)}1`);
+    if (!/\d/.test(name) && !known.has(first)) names.push(first);
     // Only the last with chords, and the last with any music, can be asked for.
     for (const key of hasMusic(lines) ? names : [])
       known.set(key, [
@@ -78,7 +90,7 @@ export function arrange(
       ]);
   }
 
-  function play({ id: sectionId }: Section, times = 1): void {
+  function play({ id: sectionId }: Pick<Section, 'id'>, times = 1): void {
     for (let pass = 0; pass < Math.max(1, times) && order.length <= MAX_PASSES; pass++)
       order.push({ id: maker.newId(), sectionId });
   }
@@ -109,7 +121,7 @@ export function arrange(
     if (isSung(lines)) return add(name, withOtherWords(copies(), lines, beatsPerBar), heading);
     // "Chorus" plays "Chorus 1" again, but "Chorus 2" keeps its own name, and so is a copy.
     const isSame =
-      name.toLowerCase() === model.name.toLowerCase() ||
+      exactKey(name) === exactKey(model.name) ||
       (!!model.name &&
         !/\d/.test(name) &&
         (name === 'Chorus' || kindOf(model) === sectionKey(name)));
@@ -133,6 +145,21 @@ export function arrange(
       '',
       opening.lines.filter((line) => fresh.has(line)),
     );
-  for (const { heading, lines } of parts) if (order.length <= MAX_PASSES) addPart(heading!, lines);
-  return { sections, order };
+  const start = order.length;
+  const written = parts.map(({ heading, lines }): Played => {
+    const from = order.length;
+    if (from <= MAX_PASSES) addPart(heading!, lines);
+    return { name: heading!.name, sectionIds: order.slice(from).map(({ sectionId }) => sectionId) };
+  });
+  const flowLine = flow.lines.find((line) => detailOf(line, 'flow'));
+  const entries = flowLine && detailOf(flowLine, 'flow');
+  if (!entries || order.length > MAX_PASSES) return { sections, order };
+
+  const flowing = followFlow(entries, written, (error, token) =>
+    flow.refuse(flowLine, error, token),
+  );
+  order.splice(start);
+  flowing.forEach((id) => play({ id }));
+  const byId = new Map(sections.map((section) => [section.id, section]));
+  return { sections: [...new Set(order.map(({ sectionId }) => byId.get(sectionId)!))], order };
 }

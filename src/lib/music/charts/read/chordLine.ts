@@ -1,4 +1,4 @@
-import { asNote, type LineContent } from './sheetLine';
+import { asNote, type Evidence, type LineContent } from './sheetLine';
 import type { ChartToken, Tokenizer } from './tokens';
 
 // A line of bare chords: what makes it one, and what else may stand on it.
@@ -6,8 +6,6 @@ import type { ChartToken, Tokenizer } from './tokens';
 /** Chords that are also words. */
 const WORDLIKE = /^(?:A|Am|As|Es|Des|[A-H]o|[a-h].*)$/;
 const CHORDLIKE = /^[A-H][#b♭♯]?(?:m|maj|min|dim|aug|sus|add|M)?(?:[#+/(].*|[a-z]{0,6}\d.*)?$/;
-const TABLATURE =
-  /^\w{0,2} ?[|:[]{1,3}[-–—\d][-–—\dx]|\d[-–—]{1,30}\d\d?[-–—]{1,30}\d|^[a-g][#b]? ?[-–—]{2}[-–—\d|]{2}[^A-G]*$|^[-–—\d]{4}/i;
 const DIAGRAM = /(?:^|[^\w#/])(?:[\dx]{6,7}|(?:[\dx]{1,2}[-. ]){5,6}[\dx]{1,2})(?!\w)/gi;
 /** "A = G", which says what a shape sounds as. */
 const CAPO_TABLE = /^[^\s=]+ ?= ?[^\s=]+$/;
@@ -22,13 +20,11 @@ export const isMeantAsChord = ({ kind, text }: ChartToken): boolean =>
 export const isSureChord = (token: ChartToken): boolean =>
   isMeantAsChord(token) && !WORDLIKE.test(token.text);
 
-const isWord = (token: ChartToken): boolean => token.kind === 'unread' && !isMeantAsChord(token);
+export const isWord = (token: ChartToken): boolean =>
+  token.kind === 'unread' && !isMeantAsChord(token);
 
 export const hasSmallRoot = ({ kind, text }: ChartToken): boolean =>
   kind === 'chord' && /^[a-h]/.test(text);
-
-export const isTablature = (line: string): boolean =>
-  (line.match(/[-–—]/g)?.length ?? 0) >= 4 && TABLATURE.test(line);
 
 /** Whether chords outweigh words. "A" and "Am" alone are not enough, since they are words too. */
 export function isChordLine(tokens: ChartToken[]): boolean {
@@ -60,6 +56,29 @@ function remarkStart(line: string, tokens: ChartToken[]): number {
   return isRemark ? line.indexOf(` ${tail[0].text}`) : -1;
 }
 
+/** Undefined unless the chords could be sung, as "A", "Do" and "Mi manchi" could. */
+function chordsEvidence(tokens: ChartToken[]): Evidence | undefined {
+  const [chords, words] = [isMeantAsChord, isWord].map((test) => tokens.filter(test).length);
+  const hasBars = tokens.some(({ kind }) => kind === 'bar');
+  if (chords === 0 || (hasBars && words < Math.max(2, chords))) return undefined;
+  if (words > 0)
+    return chords > words + 1 ? undefined : { chords: 2 * chords, words: 2 * words + 1 };
+  if (!tokens.every((token) => token.kind === 'chord' && !isSureChord(token))) return undefined;
+  // Go and Do are seldom meant as diminished chords.
+  if (tokens.some(({ text }) => /^.o$/.test(text))) return { chords: 4, words: 8 };
+  return {
+    chords: 4,
+    words: tokens.every(({ text }) => /^(?:[ae][ms]?|des)$/i.test(text)) ? 1 : 0,
+  };
+}
+
+/** Undefined unless there are so many chords among the words that it could be a line of chords. */
+export function wordsEvidence(tokens: ChartToken[]): Evidence | undefined {
+  const [chords, words] = [isSureChord, isWord].map((test) => tokens.filter(test).length);
+  if (words === 0 && tokens.some(isMeantAsChord)) return { words: 2, chords: 2 };
+  return chords > 0 && words <= 2 * chords ? { words: 4, chords: Math.min(chords, 2) } : undefined;
+}
+
 /** Null if it is not a line of chords. */
 export function readChordLine(line: string, tokenize: Tokenizer): LineContent | null {
   // OpenSong starts a chord line with a dot, and some grids do.
@@ -74,9 +93,7 @@ export function readChordLine(line: string, tokenize: Tokenizer): LineContent | 
     tokens,
     note: remarks.join(' ').trim() || undefined,
     isBare: true,
-    isDoubtful:
-      tokens.some(isMeantAsChord) &&
-      tokens.every((token) => token.kind === 'chord' && !isSureChord(token)),
+    evidence: chordsEvidence(tokens),
   };
 }
 

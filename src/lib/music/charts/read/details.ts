@@ -1,9 +1,10 @@
 import { CAPO_RANGE } from '../../key/capo';
 import type { Body } from '../../song/body';
 import { BAR_RANGE, TEMPO_RANGE } from '../../song/limits';
+import { isSameTuning } from '../../tunings';
 import { beatsPerCount, type WrittenSong } from '../chart';
 import type { Detail, DetailName, LineContent, SheetLine } from './sheetLine';
-import { readTuning } from './tuningLine';
+import { readTuning, type SheetTuning } from './tuningLine';
 
 const ORDINALS = [
   'first',
@@ -35,59 +36,92 @@ function capoFret(value: string): number | undefined {
 
 const numberIn = (value: string): number => Number(/\d+(?:\.\d+)?/.exec(value) ?? NaN);
 
-const KEYWORD = /\b(title|key|time)(?: signature)? ?:|\b(capo|tempo|bpm|tuning|tuned?)\b ?[:=]?/gi;
+const LABELLED: [DetailName, RegExp][] = [
+  ['title', /^(?:title|titel|titolo|t[ií]tulo|titre|název|tytuł) ?:(.*)/i],
+  ['artist', /^(?:artist[ae]?|artiest|interpret|wykonawca) ?:(.*)/i],
+  ['flow', /^flow ?:(.*)/i],
+];
+const KEYWORD =
+  /\b(title|key|time)(?: signature)? ?:|\b([ck]app?o(?:ed|d?aster|tasto|traste)?|cejilla|tempo|bpm|tuning|tuned?)(?![a-z]) ?[:=]?/gi;
 const LONGEST_LINE = 120;
-/** A line with more words than this also says something else, which is kept as a note. */
-const PLAIN_WORDS = 6;
+
+/** All that a plain statement of a capo or a tuning is made of, beside notes and numbers. */
+const STATING_WORDS = new Set([
+  ...`the an on at in to of for is with and this song guitar play played use put place no none key
+  chords fret frets fr st nd rd th standard drop dropped open half whole full step steps tone semitone
+  down lower flat dadgad eadgbe bund im mit tasto traste casa case al`.split(/\s+/),
+  ...ORDINALS,
+  ...CARDINALS,
+  ...ROMANS,
+]);
+const ADVICE = /\b(?:can|could|may|might|also|if|or|try|need|not|don.t|without|instead)\b/i;
+const CLAUSE_END = /[.,;:(|]|\s[-–—]\s/;
+
+const onlyStates = (text: string): boolean =>
+  (text.match(/\p{L}+/gu) ?? []).every(
+    (word) => STATING_WORDS.has(word.toLowerCase()) || /^(?:[A-H][bm]?)+e?$|^[a-h]b?$/.test(word),
+  );
+
+const nameOf = (word: string): DetailName =>
+  (word === 'bpm'
+    ? 'tempo'
+    : word.startsWith('tun')
+      ? 'tuning'
+      : word[0] === 'c' || word.startsWith('ka')
+        ? 'capo'
+        : word) as DetailName;
 
 /** Without a colon, these words are details only beside a value, as they are also sung. */
 const IS_VALUE: Partial<Record<DetailName, (text: string) => unknown>> = {
-  capo: (text) =>
-    capoFret(/[a-z\d]+/i.exec(text.replace(/\b(?:on|at|in|the|fret)\b/gi, ''))?.[0] ?? '') !==
-    undefined,
+  capo: (text) => {
+    const fret = /[a-z\d]+/i.exec(text.replace(/\b(?:on|at|in|im|al|the|fret)\b/gi, ''))?.[0] ?? '';
+    return (
+      capoFret(fret) !== undefined && (/\d/.test(fret) || onlyStates(text.split(CLAUSE_END)[0]))
+    );
+  },
   tempo: (text) => /^[^a-z]{0,6}\d/i.test(text),
-  tuning: readTuning,
+  tuning: (text) => onlyStates(text.split(CLAUSE_END)[0]) && readTuning(text),
 };
 
 /** The value of one detail, which may also come first: "Drop D tuning", "96 bpm", "no capo". */
-function valueOf(
-  name: DetailName,
-  before: string,
-  after: string,
-  isLabelled: boolean,
-): string | undefined {
-  const lead = name === 'capo' ? (/\b(?:no|\w+ fret)$/i.exec(before)?.[0] ?? '') : before;
-  return [after, lead].find((text) => IS_VALUE[name]?.(text)) ?? (isLabelled ? after : undefined);
+function valueOf(name: DetailName, before: string, after: string): string | undefined {
+  const clause = before.split(CLAUSE_END).at(-1)!;
+  if (name === 'tempo') return [after, before].find(IS_VALUE.tempo!);
+  if (ADVICE.test(before) || !onlyStates(clause)) return undefined;
+  const lead = name === 'capo' ? (/\b(?:no|\w+ fret)$/i.exec(before)?.[0] ?? '') : clause.trim();
+  return [after, lead].find((text) => IS_VALUE[name]?.(text));
 }
 
-/** "Capo 2", or several at once: "Key: A   Capo: 2". Null if the line gives none. */
+/** "Capo 2", or several at once: "Key: A   Capo: 2". Null if the line states none. */
 export function readDetailLine(line: string): LineContent | null {
-  const title = /^title ?:(.*)$/i.exec(line);
-  if (title) return { kind: 'detail', details: [['title', title[1].trim()]] };
-  const found = line.length > LONGEST_LINE ? [] : [...line.matchAll(KEYWORD)];
+  for (const [name, pattern] of LABELLED) {
+    const value = pattern.exec(line)?.[1];
+    if (value !== undefined) return { kind: 'detail', details: [[name, value.trim()]] };
+  }
+  if (line.length > LONGEST_LINE) return null;
+  if (/^\W?(?:drop|open|dadgad|half|whole)/i.test(line) && onlyStates(line) && readTuning(line))
+    return { kind: 'detail', details: [['tuning', line]] };
+
+  const found = [...line.matchAll(KEYWORD)];
   const between = (from: number, to?: number): string =>
     line.slice(from, to).replace(/^[\s,;|*([]+|[\s,;|*)\]]+$/g, '');
   const details = found.flatMap(({ 0: whole, 1: labelled, 2: free, index }, at): Detail[] => {
-    const word = (labelled ?? free).toLowerCase();
-    const name = (
-      word === 'bpm' ? 'tempo' : word.startsWith('tun') ? 'tuning' : word
-    ) as DetailName;
-    const before = between(at === 0 ? 0 : found[at - 1].index + found[at - 1][0].length, index);
-    const isLabelled = whole.endsWith(':') && (at > 0 || !/\w/.test(before));
-    const value = valueOf(
-      name,
-      before,
-      between(index + whole.length, found[at + 1]?.index),
-      isLabelled,
-    );
+    const name = nameOf((labelled ?? free).toLowerCase());
+    const start = at === 0 ? 0 : found[at - 1].index + found[at - 1][0].length;
+    const after = between(index + whole.length, found[at + 1]?.index);
+    const isLabelled = whole.endsWith(':') && (at > 0 || !/\w/.test(between(start, index)));
+    const before = line.slice(start, index).trim();
+    const value = valueOf(name, before, after) ?? (isLabelled ? after : undefined);
     return value === undefined ? [] : [[name, value]];
   });
   if (details.length === 0) return null;
-  const saysMore =
-    (line.replace(/\b[A-G]b\b/g, '').match(/[a-z]{2,}/gi)?.length ?? 0) >
-    PLAIN_WORDS * details.length;
+  // What else the line says is kept as a note.
+  const saysMore = !onlyStates(line.replace(KEYWORD, ' '));
   return { kind: 'detail', details, note: saysMore ? line : undefined };
 }
+
+export const detailOf = ({ details }: LineContent, wanted: DetailName): string | undefined =>
+  details?.find(([name]) => name === wanted)?.[1];
 
 export type Details = Partial<Omit<WrittenSong, keyof Body>>;
 
@@ -120,12 +154,14 @@ export function gatherDetails(
     return first;
   }
 
-  const tunings = given('tuning').map(([line, value]) => {
-    const tuning = readTuning(value);
-    if (!tuning) refuse(line, 'This tuning is not known. Give its notes, as in D A D G A D');
-    return tuning;
-  });
-  const tuning = tunings.find(Boolean);
+  let tuning: SheetTuning | undefined;
+  for (const [line, value] of given('tuning')) {
+    const found = readTuning(value);
+    if (!found) refuse(line, 'This tuning is not known. Give its notes, as in D A D G A D');
+    else if (!isSameTuning((tuning ??= found).pitches, found.pitches))
+      refuse(line, 'The tuning cannot change within a song');
+  }
+  for (const [line] of given('flow').slice(1)) refuse(line, 'Only the first order is followed');
   const capo = number('capo', 'The capo', CAPO_RANGE, (value) => capoFret(value) ?? NaN);
   const beatsPerBar = number('time', 'The beats in a bar', BAR_RANGE, (value) =>
     Math.floor(numberIn(value)),

@@ -19,25 +19,27 @@ const LONG_NAMES = new Map([
   ['chord', 'define'],
   ['x_notation', 'notation'],
 ]);
-const DETAILS = /^(?:title|artist|key|capo|tempo|time|tuning|notation)$/;
+const DETAILS = /^(?:title|artist|key|capo|tempo|time|tuning|notation|flow)$/;
 const COMMENTS = /^(?:c|ci|cb|gc|comment\w*|guitar_comment|highlight)$/;
 /** Blocks that are for another program to draw. */
 const FOREIGN_BLOCKS = /^(?:abc|ly|svg|grille|strum)$/;
 const LAYOUT =
   /^(?:x_\w+|\w*(?:font|size|colou?r)|n[gp]|npp|g|col[bs]?|columns?|column_break|new_\w*page|(?:no_)?grid|diagrams|titles|pagetype|image)$/;
 
+const MARKUP = /<\/?(?:b|i|u|big|small|span)\b[^<>]*>/g;
+
 const capitalised = (word: string): string => word[0].toUpperCase() + word.slice(1);
 const attribute = (value: string, name: string): string | undefined =>
   new RegExp(`(?:^| )${name}=(?:"([^"]*)"|'([^']*)')`).exec(value)?.slice(1).join('');
 const labelIn = (value: string): string =>
-  attribute(value, 'label') ?? (/^(?:cc|shape)=/.test(value) ? '' : value);
+  (attribute(value, 'label') ?? (/^(?:cc|shape)=/.test(value) ? '' : value)).replace(MARKUP, '');
 
 type Context = { tokenize: Tokenizer; readText: (text: string) => LineContent };
 
 function readBlock(kind: string, value: string, { tokenize }: Context): LineContent {
   if (FOREIGN_BLOCKS.test(kind)) return { kind: 'leftOut', block: 'leftOut' };
   if (kind === 'tab') return { kind: 'detail', block: 'tab', note: labelIn(value) || undefined };
-  if (kind === 'textblock') return { kind: 'detail' };
+  if (kind === 'textblock') return { kind: 'detail', block: 'text' };
   const isGrid = kind === 'grid';
   // A grid may give its size before its name: `1+4x2+4 Intro`.
   const name = isGrid

@@ -1,13 +1,16 @@
 import { isMeantAsChord } from './chordLine';
-import { hasChords, type Heading, type LineContent } from './sheetLine';
+import { hasChords, type Evidence, type Heading, type LineContent } from './sheetLine';
 import type { Tokenizer } from './tokens';
+import { isOnlyTuning } from './tuningLine';
+import { SECTION_WORDS } from './vocabulary';
 
-const SECTION_WORDS = [
-  'intro|verse|chorus|pre[- ]?chorus|post[- ]?chorus|bridge|outro|solo|interlude|instrumental',
-  'refrain|ending|coda|tag|break|riff|turnaround|hook',
-  'strophe|sloka|refrén|strofa|ritornello|rit|couplet|estribillo|coro|refrão',
-].join('|');
-const SECTION = new RegExp(`^(?:${SECTION_WORDS})(?: ?\\d+)?(?![\\p{L}\\d'’])\\.?`, 'iu');
+const ROMAN = 'I{1,3}|I?V|VI{1,3}';
+/** "Verse", "VERSE-1", "Verse II" and "1. Strophe". */
+const SECTION = new RegExp(
+  `^(?:\\d\\. ?)?(?:${SECTION_WORDS})(?:[ -]?\\d+| (?:${ROMAN}))?(?![\\p{L}\\d'’])\\.?`,
+  'iu',
+);
+const NUMBER = new RegExp(` (?:${ROMAN})$|[\\d\\s.:#-]`, 'gi');
 const LABEL = /^(?:\[([^[\]]{1,60})\]|([^\s:|[][^:|[]{0,29}):(?![|\d/]))/;
 const AGAIN = /^[([]?(?:repeat|back to|to) (?:the )?([^()[\]:]{1,30})[)\]:]?$/i;
 const TIMES = /\s\(?(?:[x×] ?(\d+)|(\d+)[x×])\)?$/i;
@@ -17,14 +20,24 @@ export const SECTION_LETTER = /^(?:\[([A-Z]\d?'?)\]|([A-F]):(?!\S))/;
 export const isSectionName = (text: string): boolean => SECTION.test(text);
 
 /** Equal for "Verse 1" and "VERSE 2". */
-export const sectionKey = (name: string): string =>
-  name.toLowerCase().replace(/[\d\s.:#-]/g, '') || name;
+export const sectionKey = (name: string): string => name.toLowerCase().replace(NUMBER, '') || name;
 
 export function headingOf(label: string): Heading {
   const times = TIMES.exec(label);
   const name = label.slice(0, times?.index).replace(/:$/, '');
   return times ? { name, times: Number(times[1] ?? times[2]) } : { name };
 }
+
+/** "Solo" and "Break" are also sung. */
+const LONE_WORD: Evidence = { heading: 4, words: 0 };
+
+const STATEMENT: Evidence = { chords: 3, cue: 4 };
+
+/** Any words before a colon may name a section, but seldom a sentence such as "And I said:". */
+const labelEvidence = (label: string): Evidence => ({
+  heading: 3,
+  words: /^\p{Ll}| .* /u.test(label) ? 5 : 1,
+});
 
 /** A heading, with whatever follows it on its line. Null if the line only begins like one. */
 export function readHeading(
@@ -40,7 +53,8 @@ export function readHeading(
   );
   const [whole = '', bracketed, beforeColon] = LABEL.exec(plain) ?? SECTION.exec(plain) ?? [];
   const label = (bracketed ?? beforeColon ?? whole).trim();
-  if (!label) return null;
+  // The colon of "(Key: G)" or of a smiley ends no label.
+  if (!label || /\([^)]*$/.test(beforeColon ?? '') || /^[^:]* :[DP]$/.test(plain)) return null;
   const isKnown = isSectionName(label);
   const isChords = tokenize(label).every(
     (token) => token.kind !== 'unread' || isMeantAsChord(token),
@@ -49,7 +63,14 @@ export function readHeading(
 
   const heading = headingOf(label);
   const after = plain.slice(whole.length).trim();
-  if (!after) return { kind: 'heading', heading, isDoubtful: !isKnown && !bracketed };
+  if (!after) {
+    const evidence = isKnown
+      ? /^\p{L}+$/u.test(line)
+        ? LONE_WORD
+        : undefined
+      : labelEvidence(label);
+    return { kind: 'heading', heading, evidence: bracketed ? undefined : evidence };
+  }
   const rest = readRest(after);
   const [first, ...others] = rest.tokens ?? [];
   if (first?.kind === 'times' && rest.kind === 'chords')
@@ -58,13 +79,19 @@ export function readHeading(
       kind: 'heading',
       heading: { ...heading, times: first.count },
       tokens: others,
+      evidence: undefined,
       isBare: false,
     };
-  if (rest.kind === 'chords' && (isKnown || !after.includes('[')))
-    return { ...rest, heading, isBare: false, isDoubtful: false };
+  if (rest.kind === 'chords' && (isKnown || !after.includes('['))) {
+    // "Original: F#m" gives a key, and six bare notes may be a tuning.
+    const isStated = !isKnown && !bracketed && (rest.tokens!.length === 1 || isOnlyTuning(after));
+    return { ...rest, heading, isBare: false, evidence: isStated ? STATEMENT : undefined };
+  }
   // Words that merely begin like a heading: "Break my heart", "He said: [G]go".
   const isRemark = /^\(.*\)$/.test(after);
   if (!isKnown || (!bracketed && !beforeColon && !isRemark)) return null;
   const isSung = rest.kind === 'words' && !isRemark && (!bracketed || hasChords(rest));
-  return isSung ? { ...rest, heading } : { kind: 'heading', heading, note: after };
+  return isSung
+    ? { ...rest, heading, evidence: undefined }
+    : { kind: 'heading', heading, note: after };
 }

@@ -1,4 +1,5 @@
 import { parseChord } from '../../names/parseChord';
+import { SECTION_WORDS_WITH_H } from './vocabulary';
 
 export const NOTATIONS = ['letters', 'german', 'solfege'] as const;
 export type Notation = (typeof NOTATIONS)[number];
@@ -16,8 +17,13 @@ const SOLFEGE_NOTES: Record<string, string> = {
 };
 /** Asus is A and sus, where Assus is As and sus. */
 const GERMAN = /^([ae](?=s(?!us))|[a-h])(is|es|s(?!us)|[#b♭♯])?/i;
-const GERMAN_ONLY = /^(?:H|[ACDFG]is|[CDG]es|[AE]s(?!us))|\/H/;
+const GERMAN_ONLY = /^(?:[Hh]|[ACDFG]is|[CDG]es|[AE]s(?!us))|\/H/;
 const ALSO_WORDS = /^(?:As|Es|Des|Dis|Ho|Hm|A|Am|[a-z].*)$/;
+
+const HEADING_WITH_H = new RegExp(
+  `^[\\W\\d]{0,4}(?:c\\w*: ?)?(?:${SECTION_WORDS_WITH_H})[\\W\\d]*$`,
+  'i',
+);
 
 type Root = { note: string; rest: string };
 
@@ -124,10 +130,21 @@ export function guessNotation(lines: string[]): Guess {
   if (german.size > 0) return { notation: 'german', isUnsure: false };
 
   const has = (pattern: RegExp): boolean => [...letters].some((word) => pattern.test(word));
-  const isUnsure = has(/^.#?mi(?!n)/) && has(/^B(?![b♭])/) && !has(/^B[b♭]/);
-  // Until the player answers, B is the note that suits the other chords.
+  if (!has(/^B(?![b♭])/) || has(/^B[b♭]/)) return { notation: 'letters', isUnsure: false };
   const isFlatKey = has(/^(?:F(?!#)|[DG]mi)/) && !has(/^.#/);
-  return { notation: isUnsure && isFlatKey ? 'german' : 'letters', isUnsure };
+  const isAmongFlats =
+    isFlatKey &&
+    has(/^B(?:$|\/|maj)/) &&
+    [/^F(?![#m])/, /^Dm(?!aj)/, /^Gm(?!aj)/].filter(has).length > 1;
+  // Many German sheets write B in the English way, so the headings count only in a flat key.
+  if (isFlatKey && !has(/^Bm(?!aj)|^B7/) && lines.some((line) => HEADING_WITH_H.test(line.trim())))
+    return { notation: 'german', isUnsure: false };
+  // Czech sheets write "mi" for minor. Until the player answers, B suits the other chords.
+  const isCzech = has(/^.#?mi(?!n)/);
+  return {
+    notation: isCzech && isFlatKey ? 'german' : 'letters',
+    isUnsure: isCzech || isAmongFlats,
+  };
 }
 
 const NUMBERED = /^[b#]?[1-7](?:m|-|maj7|sus[24]?|add9|7|°)*(?:\/[b#]?[1-7])?$/;

@@ -10,9 +10,12 @@ import { arrange } from './arrange';
 import { createChordMaker, type ChordMaker } from './chordMaker';
 import { createDefinitions, definesSixStrings } from './definitions';
 import { gatherDetails } from './details';
+import { listLines, type ListedLine } from './listLines';
+import { markMargins, withoutNotes } from './margins';
 import { foreignFault, guessNotation, NOTATIONS, type Guess, type Notation } from './notation';
+import { asSheet, withImplied } from './openSong';
 import { resolveChords } from './resolveChords';
-import { hasChords, type LineMemory, type SheetLine } from './sheetLine';
+import { hasChords, type LineMemory, type Overrule, type SheetLine } from './sheetLine';
 import { sortLines } from './sortLines';
 import { strayBracket } from './sungLine';
 import { splitLines, splitSongs } from './text';
@@ -36,9 +39,9 @@ export type SheetOptions = {
   newId?: () => string;
   /** The player's choice, in place of a guess. */
   notation?: Notation;
+  /** What the player says that lines are, by their numbers. The rest is read around them. */
+  overrules?: Record<number, Overrule>;
 };
-
-export type ListedLine = Pick<SheetLine, 'number' | 'text' | 'kind'>;
 
 export type ReadSheet = Pick<Guess, 'notation' | 'isUnsure'> &
   Pick<ChordMaker, 'implied' | 'untimed'> & {
@@ -57,35 +60,28 @@ const LOST_LETTER = '\ufffd';
 
 const refusal = (error: string): Refusal => ({ ok: false, error });
 
-/** Text above the song is its notes, and inside it is a cue. `isInside` if the text goes on from a song. */
-function withoutNotes(
-  lines: SheetLine[],
-  isInside: boolean,
-  isInserted = false,
-): { lines: SheetLine[]; notes: string } {
-  const first = lines.findIndex(
-    ({ kind, heading, tokens }) => heading || tokens || kind === 'tab' || kind === 'cue',
-  );
-  const start = isInserted ? 0 : first >= 0 ? first : isInside ? 0 : lines.length;
-  const notes: string[] = [];
-  const kept = lines.map((line, at): SheetLine => {
-    if (!line.note) return line;
-    if (at >= start && !line.isAside) return line.kind === 'note' ? { ...line, kind: 'cue' } : line;
-    notes.push(line.note.trim());
-    return { ...line, note: undefined };
-  });
-  return { lines: kept, notes: notes.filter(Boolean).join('\n') };
-}
+/** Sorts the lines in the sheet's notation, of which only lines that may hold chords are evidence. */
+function sortInNotation(texts: string[], options: SheetOptions): Guess & { sorted: SheetLine[] } {
+  const { memory, overrules = {} } = options;
+  const chosen =
+    options.notation ?? NOTATIONS.find((name) => texts.includes(`{x_notation: ${name}}`));
+  function guessWithout(tabs: Set<number>): Guess {
+    const isEvidence = (text: string, at: number): boolean =>
+      !memory?.has(text) && !tabs.has(at + 1) && (overrules[at + 1] ?? 'chords') === 'chords';
+    const guess = guessNotation(texts.filter(isEvidence));
+    const solfegeCase = chosen === 'solfege' ? guess.solfegeCase : undefined;
+    return chosen ? { notation: chosen, isUnsure: false, solfegeCase } : guess;
+  }
+  const sort = ({ notation, solfegeCase }: Guess): SheetLine[] =>
+    sortLines(texts, createTokenizer(notation), { solfegeCase, memory, overrules });
 
-function chooseNotation(texts: string[], { notation: chosen, memory }: SheetOptions): Guess {
-  const guess = guessNotation(texts.filter((text) => !memory?.has(text)));
-  const notation = chosen ?? NOTATIONS.find((name) => texts.includes(`{x_notation: ${name}}`));
-  if (!notation) return guess;
-  return {
-    notation,
-    isUnsure: false,
-    solfegeCase: notation === 'solfege' ? guess.solfegeCase : undefined,
-  };
+  const first = guessWithout(new Set());
+  const sorted = sort(first);
+  // Tablature is known only now, and the H of a hammer-on is not a German B.
+  const tabs = new Set(sorted.flatMap(({ kind, number }) => (kind === 'tab' ? number : [])));
+  const isPlain = first.notation === 'letters' && !first.isUnsure;
+  const guess = tabs.size > 0 && !isPlain ? guessWithout(tabs) : first;
+  return { ...guess, sorted: guess.notation === first.notation ? sorted : sort(guess) };
 }
 
 /** Reads one song, and accounts for each of its lines. Never throws. */
@@ -93,10 +89,14 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
   if (text.length > MAX_TEXT_LENGTH)
     return refusal(`The text is over the limit of ${MAX_TEXT_LENGTH / 1000} KB`);
   const { before = EMPTY_BODY, memory, takesTuning = () => true } = options;
-  const [song, ...otherSongs] = splitSongs(text);
+  const source = asSheet(text);
+  if ('error' in source) return refusal(source.error);
+  const [song, ...otherSongs] = splitSongs(source.sheet);
   const texts = splitLines(withoutStandIns(song));
-  const { notation, isUnsure, solfegeCase } = chooseNotation(texts, options);
-  const lines = sortLines(texts, createTokenizer(notation), solfegeCase, memory);
+  const { notation, isUnsure, sorted } = sortInNotation(texts, options);
+  const isNewSong =
+    before.order.length === 0 && !options.isInserted && !texts.some((line) => memory?.has(line));
+  const lines = markMargins(withImplied(sorted, source.implied), isNewSong);
   const foreign = foreignFault(texts, lines.filter(hasChords).length);
   if (foreign) return refusal(foreign);
 
@@ -154,7 +154,7 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
   const chart = {
     ...Object.fromEntries(given.filter(([, value]) => value !== undefined)),
     beatsPerBar,
-    ...arrange(items, before, beatsPerBar, maker),
+    ...arrange(items, before, beatsPerBar, maker, { lines, refuse }),
     shapes: resolved.shapes,
   };
   unread.sort((one, other) => one.line - other.line);
@@ -172,15 +172,17 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
     ok: true,
     chart,
     unread,
-    lines: placed.flatMap(({ number, text, kind }) =>
-      kind === 'blank' ? [] : { number, text, kind: refused.has(number) ? 'unread' : kind },
-    ),
+    lines: listLines(placed, refused),
     notation,
     isUnsure,
     implied: maker.implied,
     untimed: maker.untimed,
   };
 }
+
+/** Whether the player should look at how it was read. */
+export const hasDoubt = ({ lines, unread, isUnsure }: ReadSheet): boolean =>
+  isUnsure || unread.length > 0 || lines.some(({ doubt }) => doubt);
 
 /** Reads a chord, a line of them or a whole sheet: `'| Am7 D7 | G |'` is steps of 2, 2 and 4 beats. */
 export function readChart(text: string): ChartResult {

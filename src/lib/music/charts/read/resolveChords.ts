@@ -43,6 +43,9 @@ function withRecalls(lines: SheetLine[]): SheetLine[] {
   });
 }
 
+/** "dm" is minor whichever way its small letter is meant. */
+const SMALL_MINOR = /^.[#b]?m(?!aj)/;
+
 function smallRootFault({ text }: ChartToken): string {
   const root = text[0].toUpperCase();
   return `A small letter among capitals can mean minor: type ${root} or ${root}m`;
@@ -90,9 +93,13 @@ export function resolveChords(
       const error =
         token.kind === 'unread'
           ? token.error
-          : mixesCase && hasSmallRoot(token) && smallRootFault(token);
+          : mixesCase &&
+            hasSmallRoot(token) &&
+            !SMALL_MINOR.test(token.text) &&
+            smallRootFault(token);
       if (error) refuse(line, error, token.text);
-      if (error) return [];
+      // Among words it stays as a cue. A line of chords is kept whole.
+      if (error) return line.kind === 'words' ? [{ kind: 'remark', text: token.text }] : [];
       const top = token.kind === 'chord' || token.kind === 'silence' ? tops.pop() : undefined;
       if (token.kind !== 'chord') return [token];
       const movedName = moved.get(shifts[at])?.get(token.name);

@@ -1,8 +1,9 @@
 import type { Playing } from '../chart';
+import { squeezed } from './text';
 import type { ChartToken } from './tokens';
 
 export type DetailName =
-  'title' | 'artist' | 'key' | 'capo' | 'tempo' | 'time' | 'tuning' | 'notation';
+  'title' | 'artist' | 'key' | 'capo' | 'tempo' | 'time' | 'tuning' | 'notation' | 'flow';
 export type Detail = [name: DetailName, value: string];
 
 /** What a line of a sheet was taken for. Page layout and other programs' blocks are left out. */
@@ -11,12 +12,20 @@ export type LineKind =
   | 'chords'
   | 'words'
   | 'heading'
+  | 'title'
   | 'detail'
   | 'note'
   | 'cue'
   | 'tab'
   | 'leftOut'
   | 'unread';
+
+/** What the player can say that a line is. */
+export const OVERRULES = ['chords', 'words', 'heading', 'cue', 'tab', 'title'] as const;
+export type Overrule = (typeof OVERRULES)[number];
+
+/** Points for each kind that a line may be. */
+export type Evidence = Partial<Record<LineKind, number>>;
 
 export type Heading = {
   name: string;
@@ -49,10 +58,10 @@ export type LineContent = {
   error?: string;
   /** Its chords stand alone, so they may be over the next line's words. */
   isBare?: boolean;
-  /** It could as well be words, as `A` or `And I said:` could. The lines around it decide. */
-  isDoubtful?: boolean;
+  /** Only where it could be of more than one kind, as `A` or `And I said:` could. */
+  evidence?: Evidence;
   /** The lines that follow belong to a block, until one ends it. */
-  block?: 'leftOut' | 'tab' | 'grid' | 'legend' | 'end';
+  block?: 'leftOut' | 'tab' | 'grid' | 'text' | 'legend' | 'end';
   /** What follows `{define:`. */
   definition?: string;
   /** Semitones from here on. Null takes back the latest. */
@@ -70,7 +79,16 @@ export type LineContent = {
 export type LineMemory = Map<string, LineContent>;
 
 /** Lines count from 1. */
-export type SheetLine = LineContent & { number: number; text: string };
+export type SheetLine = LineContent & {
+  number: number;
+  text: string;
+  /** What else it may well be. */
+  doubt?: Overrule;
+  /** What the player said that it is. */
+  overrule?: Overrule;
+  /** The player or another line has said what it is. */
+  isSettled?: boolean;
+};
 
 export const hasChords = ({ tokens = [] }: LineContent): boolean =>
   tokens.some(({ kind }) => kind === 'chord');
@@ -81,3 +99,14 @@ export const asNote = (note: string): LineContent =>
 
 /** A note about the song, wherever it stands. */
 export const asAside = (note: string): LineContent => ({ ...asNote(note), isAside: true });
+
+export const plain = ({ text }: SheetLine): string => squeezed(text).trim();
+
+export const reread = ({ number, text }: SheetLine, reading: LineContent): SheetLine => ({
+  number,
+  text,
+  ...reading,
+});
+
+export const isOnlyWords = (line?: SheetLine): boolean =>
+  line?.kind === 'words' && !line.heading && !!line.tokens?.every(({ kind }) => kind === 'words');

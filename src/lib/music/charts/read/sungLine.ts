@@ -16,6 +16,10 @@ const REPEATS = /(:\|+:?(?: ?\(?[x×]\d+\)?)?|\|{1,2}:)/i;
 /** One character as a reader sees it, with its accents and joined emoji. */
 const CHARACTER = /.(?:\p{M}|\u200d.)*/gu;
 
+/** Chinese, Japanese and Korean characters, which take two columns. */
+const WIDE =
+  /^[\u1100-\u115f\u2e80-\ua4cf\uac00-\ud7a3\uf900-\ufaff\uff01-\uff60\u{20000}-\u{3fffd}]/u;
+
 const words = (text: string): ChartToken[] => (text ? [{ kind: 'words', text }] : []);
 
 export const withoutBrackets = (line: string): string => line.replace(BRACKETED, ' ');
@@ -23,6 +27,7 @@ export const withoutBrackets = (line: string): string => line.replace(BRACKETED,
 /** Null if the brackets hold words, and no chord. */
 function bracketTokens(inside: string, tokenize: Tokenizer): ChartToken[] | null {
   if (inside === '^') return [{ kind: 'recall', text: inside }];
+  if (/^\*(?:\|+:|:\|+)$/.test(inside)) return tokenize(inside.slice(1));
   if (inside.startsWith('*')) return [{ kind: 'remark', text: inside.slice(1) }];
   const tokens = tokenize(inside);
   if (tokens.every(({ kind }) => kind !== 'unread')) return tokens;
@@ -88,7 +93,9 @@ export function readVerbatim(line: string, beats: number[], tokenize: Tokenizer)
 
 /** Gives each chord of a bare line the words under it, up to the next chord's column. */
 export function placeOver(chords: SheetLine, sung: string): ChartToken[] {
-  const characters = sung.match(CHARACTER) ?? [];
+  const columns = (sung.match(CHARACTER) ?? []).flatMap((one) =>
+    WIDE.test(one) ? ['', one] : one,
+  );
   const tokens: ChartToken[] = [];
   let [searched, taken] = [0, 0];
   for (const token of chords.tokens!) {
@@ -96,13 +103,13 @@ export function placeOver(chords: SheetLine, sung: string): ChartToken[] {
     if (column >= 0) {
       // Before any bar line that leads up to the chord, so that a repeat keeps its own words.
       const at = tokens.findLastIndex(isMeantAsChord) + 1 || tokens.length;
-      tokens.splice(at, 0, ...words(characters.slice(taken, column).join('')));
+      tokens.splice(at, 0, ...words(columns.slice(taken, column).join('')));
       [searched, taken] = [column + token.text.length, column];
     }
     tokens.push(token);
   }
   const last = tokens.findLastIndex(isMeantAsChord) + 1;
-  tokens.splice(last, 0, ...words(characters.slice(taken).join('')));
+  tokens.splice(last, 0, ...words(columns.slice(taken).join('')));
   return tokens;
 }
 

@@ -24,6 +24,7 @@ export function splitLines(text: string): string[] {
     .map((line) =>
       (line.includes('\t') ? withoutTabs(line) : line)
         .replace(DIRECTION_MARKS, '')
+        .replace(/\u3000/g, '  ')
         .replace(/[^\S ]/g, ' ')
         .trimEnd(),
     );

@@ -20,13 +20,23 @@ export type Tokenizer = (line: string) => ChartToken[];
 /** With six or seven characters it is a shape, such as x32010. */
 const TIMES = /^(?!.{6,7}$)(?:[x×](\d+)|(\d+)[x×])$/i;
 const SILENT = /^(n\.?c\.?|n\/c|tacet)$/i;
-const FILLER = /^[-–—~_*>→=;:!^↓↑()[\]\u200e\u200f]*$/;
+/** D.C. and D.S., which would otherwise be chords with dots. */
+export const JUMP = /^D\.[CS]\.?(?![^ ])/;
+/** A shape or a time signature among chords. */
+const ASIDE = /^(?:[\dx]{6}|\d\d?\/[48])$/i;
+/** `D7(hold)` and `C(III)`, but not `C(add9)`. */
+const JOINED_REMARK =
+  /(?<![^ |])([A-H][^\s(|]{0,9})(\((?!add|sus|maj|min|dim|aug|no ?\d|omit)(?=[^()]*[a-z]{3}|[IVX]+\)|[\dx]{6}\))[^()]{1,40}\))/g;
+/** `C sus2` and `Eadd9 (no3)`. */
+const PARTED_NAME =
+  /(?<![^ |])([A-H][^\s|]{0,9}) ((?:sus|add|maj|dim|aug)\d{0,2}|\(no\d\))(?![^ |])/g;
+const FILLER = /^[-–—~_*>→=;:!^↓↑()[\]\\\u200e\u200f]*$/;
 /** A bar line with the number of any ending, or a word, which may hold commas between its own brackets. */
 const PIECE =
   /:?\|+(?::|\.$|(?: ?\[)?[1-4](?:[.,-]{1,2}[1-4])*[.>\]]{0,2}(?![^ ])| [1-4]\.(?![^ ]))?|(?:[^\s|,(:]|:(?!\|))(?:\([^\s()|]{1,24}\)|[^\s|,:]|:(?!\|)){0,200}/g;
 const DASH_BEFORE_ROOT = /[-–—−]>?(?=\(?[A-H])|[-–—]{2,}|[>→]/;
-/** Ways in which chords are run together: `am-f-c`, `G...C` and `C~G`. */
-const JOINED_PARTS = [/[^-–—−]+/g, /[^.]+\.*/g, /~?[^~]+/g];
+/** Ways in which chords are run together: `am-f-c`, `G...C`, `C~G` and `G///D///`. */
+const JOINED_PARTS = [/[^-–—−]+/g, /[^.]+\.*/g, /~?[^~]+/g, /(?:[^/]|\/(?!\/))+\/*/g];
 const IN_BRACKETS = /(?:^| )(\([^()]*\)|\*\w[^*]{0,40}\*)(?![^ |])/;
 const LENGTH = /^(.+):(\d+(?:\.5)?)$/;
 const VARIANT = /^([A-Za-z][^*]*)(\*{1,9}|\(v\d{1,4}\))$/;
@@ -46,26 +56,39 @@ function barTokens(text: string): ChartToken[] {
 
 /** Takes off the brackets and stars of `(C)`, `G)` and `D7*`, but not those of `C7(b9)`. */
 function unwrapped(word: string): string {
-  const bare = word.replace(/^[[*~]+|[\]*~;!↓↑]{1,9}$/g, '');
+  const bare = word.replace(/^[[*~]+|[\]*~;!↓↑]{1,9}$|(?<!_)_+$/g, '');
   const isClosing = bare.split(')').length > bare.split('(').length;
   return isClosing ? bare.replace(/\)$/, '').replace(/\*{1,9}$/, '') : bare;
 }
 
-/** Splits chord lines. It remembers each word that it has read, as a song has few. */
-export function createTokenizer(notation: Notation = 'letters'): Tokenizer {
+function remembering(read: Tokenizer): Tokenizer {
   const known = new Map<string, ChartToken[]>();
-  function wordTokens(word: string): ChartToken[] {
-    if (!known.has(word)) known.set(word, readWord(word));
-    return known.get(word)!;
-  }
+  return (text) => known.get(text) ?? known.set(text, read(text)).get(text)!;
+}
+
+/** Splits chord lines. It remembers each word and line that it has read, as a song has few. */
+export function createTokenizer(notation: Notation = 'letters'): Tokenizer {
+  const wordTokens = remembering(readWord);
+  const pieceTokens = remembering((piece) =>
+    piece.includes('|') ? barTokens(piece) : piece.split(DASH_BEFORE_ROOT).flatMap(wordTokens),
+  );
 
   function parse(name: string): ParseResult {
-    const lettered = inLetters(name, notation);
+    // Some sheets put the fifth's sign after it: `E5+` and `Am5-`.
+    const signed = name.replace(/^([A-H][#b]?)5\+$/, '$1+').replace(/(?<=[m7])5-$/, '(b5)');
+    const lettered = inLetters(signed, notation);
     return lettered === null ? { ok: false, error: `'${name}' has no root` } : parseChord(lettered);
   }
 
+  const isChord = (name: string): boolean => parse(name).ok;
+
   function readWord(word: string): ChartToken[] {
     if (FILLER.test(word)) return [];
+    if (ASIDE.test(word)) return [{ kind: 'remark', text: word }];
+    if (JUMP.test(word))
+      return [
+        { kind: 'unread', text: word, error: 'A jump is not played, so it is kept as a cue' },
+      ];
     const [, plain, variant] = VARIANT.exec(word) ?? [];
     if (variant) return wordTokens(plain).map((token) => ({ ...token, variant }));
     const text = unwrapped(word);
@@ -95,13 +118,19 @@ export function createTokenizer(notation: Notation = 'letters'): Tokenizer {
       );
       if (tokens.every(({ kind }) => kind !== 'unread')) return tokens;
     }
+    // Two parts are a chord and its bass, so it takes three to be a row: `Dm/Gm/A`.
+    const row = text.split('/');
+    if (row.length > 2 && row.every(isChord)) return row.flatMap(wordTokens);
+    if (text.endsWith('?') && isChord(text.slice(0, -1)))
+      return [
+        ...wordTokens(text.slice(0, -1)),
+        { kind: 'unread', text, error: 'The sheet is not sure of this chord' },
+      ];
     return [{ kind: 'unread', text, error: result.error }];
   }
 
   function plainTokens(text: string): ChartToken[] {
-    return (text.match(PIECE) ?? []).flatMap((piece) =>
-      piece.includes('|') ? barTokens(piece) : piece.split(DASH_BEFORE_ROOT).flatMap(wordTokens),
-    );
+    return (text.match(PIECE) ?? []).flatMap(pieceTokens);
   }
 
   /** "(C G)" is two chords, but "(hold the G)" is a remark, with no chord to play. */
@@ -111,10 +140,16 @@ export function createTokenizer(notation: Notation = 'letters'): Tokenizer {
     return isRemark ? [{ kind: 'remark', text }] : tokens;
   }
 
-  return (line) =>
+  return remembering((line) =>
     line
+      .replace(/\((\/+)\)/g, '$1 ')
       .replace(/\b[x×] (?=\d)|\b(\d{1,9}) ?times\b/gi, 'x$1')
       .replace(/\brepeat:? (?=[x×]\d|\d+[x×])/gi, '')
+      .replace(PARTED_NAME, (whole, name, rest) => (isChord(name + rest) ? name + rest : whole))
+      .replace(JOINED_REMARK, (whole, name, rest) =>
+        isChord(name) && !isChord(whole) ? `${name} ${rest}` : whole,
+      )
       .split(IN_BRACKETS)
-      .flatMap((text, at) => (at % 2 === 1 ? bracketTokens(text) : plainTokens(text)));
+      .flatMap((text, at) => (at % 2 === 1 ? bracketTokens(text) : plainTokens(text))),
+  );
 }

@@ -19,6 +19,12 @@ type Repeat = { start: number; mark?: Item; body?: Item[]; times?: number };
 
 const REPEAT_MARKS: ChartToken['kind'][] = ['open', 'close', 'ending', 'times'];
 
+/** ChordPro files write repeat marks as annotations: `[*|:]`. */
+function asRepeatMark(token: ChartToken): ChartToken {
+  const kind = /^\|+:$/.test(token.text) ? 'open' : /^:\|+$/.test(token.text) ? 'close' : null;
+  return kind && token.kind === 'remark' ? { kind, text: token.text } : token;
+}
+
 /** Repeat marks cut a line of bars into parts. These join again while a line has room. */
 function withPartsJoined(items: Item[]): Item[] {
   const joined: Item[] = [];
@@ -145,7 +151,8 @@ export function writeOut(
 
   for (const from of lines) {
     if (isFull()) break;
-    const { heading, kind, text, tokens = [], note } = from;
+    const { heading, kind, text, note } = from;
+    const tokens = from.tokens?.map(asRepeatMark) ?? [];
     const addCue = (cue: string): unknown =>
       cue.trim() && push({ from, line: { kind: 'cue', text: cue.trim() } });
     if (heading) open(heading, from);

@@ -1,0 +1,55 @@
+// The words by which sheets name their parts and direct the player. Each is a regular expression.
+
+type Language = {
+  sections: string;
+  /** Words that open a direction to the player. */
+  cues: string;
+  /** Its players write H for B, and B for Bb. */
+  writesH?: boolean;
+};
+
+const LANGUAGES: Record<string, Language> = {
+  english: {
+    sections:
+      'intro|introduction|verse|chorus|pre[- ]?chorus|post[- ]?chorus|bridge|outro|solo|interlude|' +
+      'instrumental|refrain|ending|coda|tag|break|riff|turnaround|hook',
+    cues: 'repeat|same as|as before|fade out|to fade|back to|key change|let ring|spoken|softly',
+  },
+  german: {
+    sections: 'strophe|vers|kehrvers|zwischenspiel|vorspiel|nachspiel|brücke|schluss',
+    cues: 'wiederholen|wiederholung|wie oben|gesprochen',
+    writesH: true,
+  },
+  italian: {
+    sections: 'strofa|ritornello|rit|introduzione|ponte|inciso|finale|strumentale|assolo',
+    cues: 'ripeti|ripetere|come sopra|parlato',
+  },
+  spanish: {
+    sections: 'estrofa|verso|estribillo|(?:pre[- ]?)?coro|puente|introducción|interludio',
+    cues: 'repetir|se repite|hablado',
+  },
+  portuguese: {
+    sections: 'estrofe|(?:pré[- ]?)?refrão|introdução|interlúdio|(?:primeira|segunda) parte',
+    cues: 'repete|falado',
+  },
+  french: { sections: 'couplet|pont|pré[- ]?refrain|ref', cues: 'répéter|reprendre|parlé' },
+  dutch: { sections: 'refrein|brug|tussenspel|voorspel|naspel', cues: 'herhaal|gesproken' },
+  czech: {
+    sections: 'sloka|refrén|předehra|mezihra|dohra|sólo',
+    cues: 'opakovat|recitativ',
+    writesH: true,
+  },
+  polish: {
+    sections: 'zwrotka|refren|wstęp|przejście|mostek|zakończenie',
+    cues: 'powtórz|powtórzyć',
+    writesH: true,
+  },
+};
+
+const all = Object.values(LANGUAGES);
+const sectionsOf = (languages: Language[]): string =>
+  languages.map(({ sections }) => sections).join('|');
+
+export const SECTION_WORDS = sectionsOf(all);
+export const SECTION_WORDS_WITH_H = sectionsOf(all.filter(({ writesH }) => writesH));
+export const CUE_WORDS = all.map(({ cues }) => cues).join('|');

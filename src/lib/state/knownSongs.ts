@@ -1,0 +1,45 @@
+import { familyOf } from '../model/copyNames';
+import { listed } from '../model/listings';
+import type { Listing, Progression } from '../model/schema';
+import { fingerprint, fingerprints } from '../model/song/sameSong';
+import { mapSongs, useData } from './data';
+
+/** A fingerprint is as long as its song, so only its length and 64 bits of hash are kept. */
+function digestOf(print: string): string {
+  let [one, other] = [0xdeadbeef, 0x41c6ce57];
+  for (let at = 0; at < print.length; at++) {
+    const code = print.charCodeAt(at);
+    one = Math.imul(one ^ code ^ (one >>> 15), 2654435761);
+    other = Math.imul(other ^ code ^ (other >>> 13), 1597334677);
+  }
+  return `${print.length} ${one} ${other}`;
+}
+
+type KnownSongs = {
+  has: (song: Progression) => Promise<boolean>;
+  /** Gives the song's size in characters. */
+  add: (song: Progression) => number;
+};
+
+/** The songs that are here, to tell a repeat by. One is read only when a namesake comes, and is not held. */
+export function knownSongs(): KnownSongs {
+  const digests = new Set<string>();
+  const unread = new Map<string, Listing[]>();
+  for (const listing of listed(useData.getState().listings)) {
+    const family = familyOf(listing.name);
+    if (!unread.has(family)) unread.set(family, []);
+    unread.get(family)!.push(listing);
+  }
+  function add(song: Progression): number {
+    const print = fingerprint(song);
+    digests.add(digestOf(print));
+    return print.length;
+  }
+  async function has(song: Progression): Promise<boolean> {
+    const family = familyOf(song.name);
+    await mapSongs(unread.get(family) ?? [], (here) => here && add(here));
+    unread.delete(family);
+    return fingerprints(song).some((print) => digests.has(digestOf(print)));
+  }
+  return { has, add };
+}

@@ -1,0 +1,114 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ChipChoice } from '../../../../components/controls/Chip';
+import { LiveText } from '../../../../components/feedback/LiveText';
+import { Text } from '../../../../components/text/Text';
+import { capoLabel } from '../../../../lib/model/capo';
+import type { Progression, Tuning } from '../../../../lib/model/schema';
+import { fitTitle } from '../../../../lib/model/song/titles';
+import { tuningLabel } from '../../../../lib/model/tunings';
+import { NOTATIONS, timeLabel, type Notation } from '../../../../lib/music';
+import { useData } from '../../../../lib/state/data';
+import { space, themedStyles } from '../../../../lib/theme';
+import { counted, dotted } from '../../../../lib/wording';
+import type { Review } from '../review';
+
+/** The rest are at their lines. */
+const MAX_LISTED = 3;
+
+const NOTATION_NAMES: Record<Notation, string> = {
+  letters: 'Letters',
+  german: 'German',
+  solfege: 'Do Re Mi',
+};
+
+type Props = {
+  song: Progression;
+  name: string;
+  review: Review;
+  onNotation: (notation: Notation) => void;
+};
+
+function factsOf({ song, review }: Props, tunings: Tuning[]): string {
+  const { chart, chords, sections, shapes, takesDetails } = review;
+  const { tempo, beatsPerBar } = chart;
+  const { capo = song.capo, pitches = song.pitches } = takesDetails ? chart : song;
+  return dotted(
+    counted(chords, 'chord'),
+    sections > 0 && counted(sections, 'section'),
+    shapes > 0 && `${counted(shapes, 'shape')} to pin`,
+    tuningLabel({ tuningId: song.tuningId, pitches }, tunings),
+    capoLabel(capo),
+    takesDetails && !!tempo && `${Math.round(tempo)} BPM`,
+    takesDetails && timeLabel(beatsPerBar),
+  );
+}
+
+/** What the song will be, and anything that would be lost. */
+export function Summary(props: Props): ReactElement {
+  const styles = useStyles();
+  const tunings = useData((data) => data.tunings);
+  const { chart, lines, unread, notation, isUnsure, takesDetails, warnings } = props.review;
+  const numbers = new Set(lines.map(({ number }) => number));
+  const listed = unread
+    .filter(({ line }, at) => at < MAX_LISTED || !numbers.has(line))
+    .slice(0, 100);
+  const question = isUnsure ? ['Is its B a B, as in Letters, or a Bb, as in German?'] : [];
+  return (
+    <View testID="unread" style={styles.summary}>
+      {/* The header may show the title already. */}
+      {takesDetails && !!chart.title && fitTitle(chart.title) !== props.name && (
+        <Text role="heading" variant="title" numberOfLines={2}>
+          {fitTitle(chart.title)}
+        </Text>
+      )}
+      {takesDetails && !!chart.artist && <Text numberOfLines={1}>{chart.artist}</Text>}
+      <LiveText role="alert" variant="caption" tone="muted">
+        {factsOf(props, tunings)}
+      </LiveText>
+      {!takesDetails && (
+        <Text variant="caption" tone="muted">
+          This song keeps its own name, tuning, capo, tempo and time.
+        </Text>
+      )}
+      {[...warnings, ...question].map((warning) => (
+        <Text key={warning} variant="caption" tone="danger">
+          {warning}
+        </Text>
+      ))}
+      <ChipChoice
+        label="Note names"
+        options={NOTATIONS}
+        value={notation}
+        describe={(option) => NOTATION_NAMES[option]}
+        onChange={props.onNotation}
+      />
+      {unread.length > 0 && (
+        <Text variant="section" tone="danger">{`Not read: ${unread.length}`}</Text>
+      )}
+      {listed.map(({ line, token, error }, at) => (
+        <Text key={at} variant="caption" tone="muted" numberOfLines={3}>
+          {`Line ${line}: `}
+          <Text variant="caption">{token.slice(0, 80)}</Text>
+          {` · ${error.slice(0, 160)}`}
+        </Text>
+      ))}
+      {unread.length > listed.length && (
+        <Text
+          variant="caption"
+          tone="muted"
+        >{`And ${unread.length - listed.length} more, marked below`}</Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((color) => ({
+  summary: {
+    gap: 2,
+    marginHorizontal: space.l,
+    paddingVertical: space.s,
+    borderBottomWidth: 1,
+    borderColor: color.divider,
+  },
+}));
