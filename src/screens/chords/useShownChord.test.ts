@@ -11,6 +11,7 @@ import {
   parseShape,
   soundingPitches,
   soundsChord,
+  stepsOf,
   transposeNames,
 } from '../../lib/music';
 import { currentTuning } from '../../lib/state/data';
@@ -154,7 +155,8 @@ async function expectOneChord() {
   expect(soundsChord(notes, chordOf(shown.name))).toBe(true);
 
   await after(() => addShownChord(shown, { name: 'Song' }));
-  const { steps, pitches, capo } = Object.values(state().opened).at(-1);
+  const song = Object.values(state().opened).at(-1);
+  const [steps, { pitches, capo }] = [stepsOf(song), song];
   expect(soundingPitches(steps[0].voicing.frets, withCapo(pitches, capo))).toEqual(notes);
   expect(steps[0].voicing.fingers).toEqual(voicing.fingers);
   expect(steps[0].chordName).toBe(transposeNames([shown.name], -capo)[0]);
