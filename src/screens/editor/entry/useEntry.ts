@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
 import { useLatest } from '../../../components/hooks/useLatest';
 import type { Progression } from '../../../lib/model/schema';
@@ -73,6 +73,8 @@ function needsPreview(draft: Draft, review: Review): boolean {
   );
 }
 
+const PAUSE_MS = 500;
+
 /** Text on its way into a song. */
 export function useEntry(song: Progression, file?: SongFile): Entry {
   const hand = useHand();
@@ -111,6 +113,23 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
   const prepare = useLatest(() => void shown?.resultFor(draft?.redo?.empty ?? song));
   useEffect(prepare, [shown, prepare]);
 
+  const lastCheck = useRef<{ draft: Draft; song: Progression; checked: Draft }>(null);
+  function check(typed: Draft): Draft {
+    if (lastCheck.current?.draft !== typed || lastCheck.current.song !== song) {
+      const checked = readOr(typed, { ...typed, overrules: {}, notation: undefined });
+      lastCheck.current = { draft: typed, song, checked };
+    }
+    return lastCheck.current.checked;
+  }
+
+  // The song's text is read when the typing pauses, so that Apply has only to draw it.
+  const readAhead = useLatest((typed: Draft) => void check(typed).review?.resultFor(song));
+  useEffect(() => {
+    if (draft?.purpose.kind !== 'rewrite' || draft.review || !isChanged(draft)) return undefined;
+    const timer = setTimeout(readAhead, PAUSE_MS, draft);
+    return () => clearTimeout(timer);
+  }, [draft, readAhead]);
+
   function resultOf({ redo }: Draft, review: Review): Progression {
     const result = review.resultFor(redo?.empty ?? song);
     // A copy keeps its dated name, unless it now has another title.
@@ -136,9 +155,7 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
 
   function submit(): void {
     if (!draft || !(draft.redo || isChanged(draft))) return setDraft(null);
-    const checked = draft.review
-      ? draft
-      : readOr(draft, { ...draft, overrules: {}, notation: undefined });
+    const checked = draft.review ? draft : check(draft);
     const { purpose, text, title, review } = checked;
     if (!review || (!draft.review && needsPreview(checked, review))) return setDraft(checked);
 
