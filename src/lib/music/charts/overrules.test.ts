@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { hasDoubt, OVERRULES, readSheet, writeChart } from '..';
+import { passesOf } from '../song/body';
 
 const read = (text, overrules) => {
   const result = readSheet(text, { overrules });
@@ -57,6 +58,27 @@ test('a # comment keeps its mark, in the notes and in our text', () => {
   expect(writeChart(chart)).toContain('\n# from a friend\n');
 });
 
+/** What only tells the reader what follows, and so is not the song's own text. */
+const SYNTAX = /^(?:\{(?:c|title|artist):|\{(?:[se]o[ctg]|chorus|\w+_of_abc)\}|Title:|Capo)/gm;
+const lettersOf = (text) => text.toLowerCase().match(/\p{L}/gu) ?? [];
+
+/** The text in a value, without its field names, ids and kinds, whose letters would hide a loss. */
+const textIn = (value) =>
+  value && typeof value === 'object'
+    ? Object.entries(value)
+        .map(([key, part]) => (/^(?:id|kind|order|doubt|overrule)$/.test(key) ? '' : textIn(part)))
+        .join(' ')
+    : typeof value === 'string'
+      ? value
+      : '';
+
+function lostLetters(text, kept) {
+  const left = lettersOf(kept);
+  return lettersOf(text).filter(
+    (letter) => !(left.includes(letter) && left.splice(left.indexOf(letter), 1)),
+  );
+}
+
 test('every letter is in the song or on a line that is listed as left out, however lines are overruled', () => {
   const forms = [
     ...['@', '@ @', 'G @', 'G D @ @', 'G (@) D', 'G(@) D', 'G D // @', '| G | @ |', 'G D', 'A', ''],
@@ -80,7 +102,16 @@ test('every letter is in the song or on a line that is listed as left out, howev
     );
     const { chart, lines } = read(text, overrules);
     const leftOut = lines.filter(({ kind }) => kind === 'leftOut' || kind === 'unread');
-    const kept = JSON.stringify([chart, leftOut]);
+    // A section that is played again stands for each heading that recalls it.
+    const recalled = passesOf(chart).flatMap(({ isRepeat, section }) =>
+      isRepeat ? section.name : [],
+    );
+    // A title that is said twice is kept once.
+    const echoes = lines.filter(({ kind }) => kind === 'title').map(() => chart.title);
+    const kept = textIn([chart, recalled, echoes.slice(1), leftOut.map((line) => line.text)]);
+    // So is a heading that `{soc}` says again.
+    const own = text.replace(/(?<=\{soc\}[^]*)Chorus/g, '').replace(SYNTAX, '');
+    expect(lostLetters(own, kept)).toEqual([]);
     expect((text.match(/zz[k-t]+z/g) ?? []).filter((word) => !kept.includes(word))).toEqual([]);
     expect(lines.filter(({ number, doubt }) => doubt && overrules[number])).toEqual([]);
   };
