@@ -42,14 +42,14 @@ const LABELLED: [DetailName, RegExp][] = [
   ['flow', /^flow ?:(.*)/i],
 ];
 const KEYWORD =
-  /\b(title|key|time)(?: signature)? ?:|\b([ck]app?o(?:ed|d?aster|tasto|traste)?|cejilla|tempo|bpm|tuning|tuned?)(?![a-z]) ?[:=]?/gi;
+  /\b(title|key|time)(?: signature)? ?:|\b([ck]app?o(?:ed|d?aste?r|tasto|traste)?|cejilla|tempo|bpm|tuning|tuned?)(?![a-z]) ?[:=]?/gi;
 const LONGEST_LINE = 120;
 
 /** All that a plain statement of a capo or a tuning is made of, beside notes and numbers. */
 const STATING_WORDS = new Set([
   ...`the an on at in to of for is with and this song guitar play played use put place no none key
   chords fret frets fr st nd rd th standard drop dropped open half whole full step steps tone semitone
-  down lower flat dadgad eadgbe bund im mit tasto traste casa case al`.split(/\s+/),
+  down lower flat dadgad eadgbe bund im mit tasto traste casa case al na en el op ª`.split(/\s+/),
   ...ORDINALS,
   ...CARDINALS,
   ...ROMANS,
@@ -74,7 +74,10 @@ const nameOf = (word: string): DetailName =>
 /** Without a colon, these words are details only beside a value, as they are also sung. */
 const IS_VALUE: Partial<Record<DetailName, (text: string) => unknown>> = {
   capo: (text) => {
-    const fret = /[a-z\d]+/i.exec(text.replace(/\b(?:on|at|in|im|al|the|fret)\b/gi, ''))?.[0] ?? '';
+    const fret =
+      /[a-z\d]+/i.exec(
+        text.replace(/\b(?:on|at|in|im|al|na|en|el|op|the|fret|traste)\b/gi, ''),
+      )?.[0] ?? '';
     return (
       capoFret(fret) !== undefined && (/\d/.test(fret) || onlyStates(text.split(CLAUSE_END)[0]))
     );

@@ -22,7 +22,9 @@ function headingFor({ letters, number }: Name, names: Name[]): Name | undefined 
   const shortened = names.filter(
     (name) => letters && (name.letters.startsWith(letters) || name.initials === letters),
   );
-  const fitting = [...whole, ...shortened];
+  // "C" is the chorus, even where there is a coda.
+  const choruses = shortened.filter((name) => name.letters === 'chorus');
+  const fitting = [...whole, ...choruses, ...shortened];
   return (
     fitting.find((name) => name.number === number) ??
     fitting.find((name) => (name.number || '1') === (number || '1'))

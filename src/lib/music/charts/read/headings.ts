@@ -2,7 +2,7 @@ import { isMeantAsChord } from './chordLine';
 import { hasChords, type Evidence, type Heading, type LineContent } from './sheetLine';
 import type { Tokenizer } from './tokens';
 import { isOnlyTuning } from './tuningLine';
-import { SECTION_WORDS } from './vocabulary';
+import { REPEAT_WORDS, SECTION_WORDS } from './vocabulary';
 
 const ROMAN = 'I{1,3}|I?V|VI{1,3}';
 /** "Verse", "VERSE-1", "Verse II" and "1. Strophe". */
@@ -12,8 +12,15 @@ const SECTION = new RegExp(
 );
 const NUMBER = new RegExp(` (?:${ROMAN})$|[\\d\\s.:#-]`, 'gi');
 const LABEL = /^(?:\[([^[\]]{1,60})\]|([^\s:|[][^:|[]{0,29}):(?![|\d/]))/;
-const AGAIN = /^[([]?(?:repeat|back to|to) (?:the )?([^()[\]:]{1,30})[)\]:]?$/i;
-const TIMES = /\s\(?(?:[x×] ?(\d+)|(\d+)[x×])\)?$/i;
+const RECALLED = '([^()[\\]:]{1,30})';
+/** "Repeat the chorus", or "Refrain wiederholen". */
+const AGAIN = new RegExp(
+  `^[([]?(?:(?:${REPEAT_WORDS}|back to|to) (?:(?:the|il|el|le|o|het) )?${RECALLED}|${RECALLED} wiederholen)[)\\]:]?$`,
+  'iu',
+);
+/** Where a remark starts, as in "Repeat Chorus and fade". */
+const REMARK = /(?:,| (?:and|&|then|to|until|till|with)) /i;
+const TIMES = /\s\(?(?:[x×] ?(\d+)|(\d+)(?:[x×]| times)|twice)\)?$/i;
 /** Lead sheets letter their sections, and OpenSong does. */
 export const SECTION_LETTER = /^(?:\[([A-Z]\d?'?)\]|([A-F]):(?!\S))/;
 
@@ -25,11 +32,23 @@ export const sectionKey = (name: string): string => name.toLowerCase().replace(N
 export function headingOf(label: string): Heading {
   const times = TIMES.exec(label);
   const name = label.slice(0, times?.index).replace(/:$/, '');
-  return times ? { name, times: Number(times[1] ?? times[2]) } : { name };
+  return times ? { name, times: Number(times[1] ?? times[2] ?? 2) } : { name };
 }
 
-/** "Solo" and "Break" are also sung. */
-const LONE_WORD: Evidence = { heading: 4, words: 0 };
+function readRecall(text: string): LineContent {
+  const [name, ...others] = text.split(REMARK);
+  return {
+    kind: 'heading',
+    heading: headingOf(name[0].toUpperCase() + name.slice(1)),
+    note: text.slice(name.length).replace(/^,? /, '') || undefined,
+    error: others.some(isSectionName)
+      ? 'Only the first of these sections is played again. Give each a line of its own'
+      : undefined,
+  };
+}
+
+/** "Solo", "Break" and "Back to the bridge" are also sung. */
+const MAY_BE_SUNG: Evidence = { heading: 4, words: 0 };
 
 const STATEMENT: Evidence = { chords: 3, cue: 4 };
 
@@ -45,9 +64,9 @@ export function readHeading(
   tokenize: Tokenizer,
   readRest: (text: string) => LineContent,
 ): LineContent | null {
-  const again = AGAIN.exec(line)?.[1];
+  const again = AGAIN.exec(line)?.slice(1).find(Boolean);
   if (again && isSectionName(again))
-    return { kind: 'heading', heading: headingOf(again[0].toUpperCase() + again.slice(1)) };
+    return { ...readRecall(again), evidence: /^\p{L}/u.test(line) ? MAY_BE_SUNG : undefined };
   const plain = line.replace(/^\(([^()]{1,30})\)$/, (whole, name) =>
     isSectionName(name) ? name : whole,
   );
@@ -66,7 +85,7 @@ export function readHeading(
   if (!after) {
     const evidence = isKnown
       ? /^\p{L}+$/u.test(line)
-        ? LONE_WORD
+        ? MAY_BE_SUNG
         : undefined
       : labelEvidence(label);
     return { kind: 'heading', heading, evidence: bracketed ? undefined : evidence };

@@ -133,9 +133,15 @@ function markClosing(lines: SheetLine[]): SheetLine[] {
     const isListed = line.kind === 'note' && /[:=]|[\dx]{6}/.test(line.text);
     return CREDIT.test(plain(line)) || (isApart && (isListed || SIGN_OFF.test(plain(line))));
   });
-  return lines.map((line, at) =>
-    start >= 0 && at >= start && isText(at) ? reread(line, asAside(plain(line))) : line,
-  );
+  if (start < 0) return lines;
+  // A verse may mention chords or a tab too.
+  const mayBeSung =
+    isLoose(lines, start) && isLoose(lines, start + 1) && !CREDIT.test(plain(lines[start]));
+  return lines.map((line, at) => {
+    if (at < start || !isText(at)) return line;
+    const note = reread(line, asAside(plain(line)));
+    return at === start && mayBeSung ? { ...note, doubt: 'words' } : note;
+  });
 }
 
 /** `takesTitle` unless the text joins a song, or is a song's own. */

@@ -11,7 +11,7 @@ import { withEndingMark } from './timing';
 
 const LABELLED_NOTE =
   /^(?:\w+ )?(?:key|artist|author|album|book|flow|notes?|strum\w*|pattern|picking|difficulty|ccli|copyright)\b[^:]{0,12}:/i;
-const LEGEND = /^\[?chords?\b(?: used| shapes)?\W{0,9}(?:$|[:(])/i;
+const LEGEND = /^(?:\[?|\((?=chords used))chords?\b(?: used| shapes)?\W{0,9}(?:$|[:(])/i;
 /** Sections by their initials, as in "I V1 C V2 B C". */
 const INITIALS = /^(?=.*V)(?=.*[BC])(?:(?:[IVCBOTE]|PC)\d?(?:,? |$)){4,}$/;
 const ON_SYLLABLE = /\[([^[\]]{1,16})\](?![x×]\d)\p{L}/u;

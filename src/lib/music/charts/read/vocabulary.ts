@@ -2,8 +2,10 @@
 
 type Language = {
   sections: string;
-  /** Words that open a direction to the player. */
-  cues: string;
+  /** Words that ask for a section again. */
+  repeats: string;
+  /** Other words that open a direction to the player. */
+  cues?: string;
   /** Its players write H for B, and B for Bb. */
   writesH?: boolean;
 };
@@ -13,35 +15,49 @@ const LANGUAGES: Record<string, Language> = {
     sections:
       'intro|introduction|verse|chorus|pre[- ]?chorus|post[- ]?chorus|bridge|outro|solo|interlude|' +
       'instrumental|refrain|ending|coda|tag|break|riff|turnaround|hook',
-    cues: 'repeat|same as|as before|fade out|to fade|back to|key change|let ring|spoken|softly',
+    repeats: 'repeat',
+    cues: 'same as|as before|fade out|to fade|back to|key change|let ring|spoken|softly',
   },
   german: {
     sections: 'strophe|vers|kehrvers|zwischenspiel|vorspiel|nachspiel|brücke|schluss',
-    cues: 'wiederholen|wiederholung|wie oben|gesprochen',
+    repeats: 'wiederholen|wiederholung',
+    cues: 'wie oben|gesprochen',
     writesH: true,
   },
   italian: {
     sections: 'strofa|ritornello|rit|introduzione|ponte|inciso|finale|strumentale|assolo',
-    cues: 'ripeti|ripetere|come sopra|parlato',
+    repeats: 'ripeti|ripetere',
+    cues: 'come sopra|parlato',
   },
   spanish: {
     sections: 'estrofa|verso|estribillo|(?:pre[- ]?)?coro|puente|introducción|interludio',
-    cues: 'repetir|se repite|hablado',
+    repeats: 'repetir|se repite',
+    cues: 'hablado',
   },
   portuguese: {
     sections: 'estrofe|(?:pré[- ]?)?refrão|introdução|interlúdio|(?:primeira|segunda) parte',
-    cues: 'repete|falado',
+    repeats: 'repete',
+    cues: 'falado',
   },
-  french: { sections: 'couplet|pont|pré[- ]?refrain|ref', cues: 'répéter|reprendre|parlé' },
-  dutch: { sections: 'refrein|brug|tussenspel|voorspel|naspel', cues: 'herhaal|gesproken' },
+  french: {
+    sections: 'couplet|pont|pré[- ]?refrain|ref',
+    repeats: 'répéter|reprendre',
+    cues: 'parlé',
+  },
+  dutch: {
+    sections: 'refrein|brug|tussenspel|voorspel|naspel',
+    repeats: 'herhaal',
+    cues: 'gesproken',
+  },
   czech: {
     sections: 'sloka|refrén|předehra|mezihra|dohra|sólo',
-    cues: 'opakovat|recitativ',
+    repeats: 'opakovat',
+    cues: 'recitativ',
     writesH: true,
   },
   polish: {
     sections: 'zwrotka|refren|wstęp|przejście|mostek|zakończenie',
-    cues: 'powtórz|powtórzyć',
+    repeats: 'powtórz|powtórzyć',
     writesH: true,
   },
 };
@@ -52,4 +68,5 @@ const sectionsOf = (languages: Language[]): string =>
 
 export const SECTION_WORDS = sectionsOf(all);
 export const SECTION_WORDS_WITH_H = sectionsOf(all.filter(({ writesH }) => writesH));
-export const CUE_WORDS = all.map(({ cues }) => cues).join('|');
+export const REPEAT_WORDS = all.map(({ repeats }) => repeats).join('|');
+export const CUE_WORDS = [REPEAT_WORDS, ...all.flatMap(({ cues }) => cues ?? [])].join('|');
