@@ -77,7 +77,8 @@ test.each([
     [/^Practice/],
     [/^More for/, 'Fingers'],
     [/^Show all/],
-    ...['Sections', 'Print or share', /^Style/, 'Simplify'].map((item) => ['Song menu', item]),
+    [/^Style/],
+    ...['Sections', 'Print or share', 'Simplify'].map((item) => ['Song menu', item]),
   ]) {
     for (const name of taps) {
       await press(name);

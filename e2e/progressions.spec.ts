@@ -135,7 +135,7 @@ test('a progression outlives its tuning, and can be re-voiced for the current on
     await expect(app.field('Tuning name')).toHaveCount(0);
   });
   await app.createProgression('Song', ['D']);
-  await app.tap('Pin D');
+  await app.setPin('Pin');
   await expect(app.button('Re-voice for current tuning')).toHaveCount(0);
   await app.inSettings(async () => {
     await app.tap('Delete Low');

@@ -112,17 +112,17 @@ test('a shape for the whole song outlasts Only here, Optimize, a removal and Clo
   expect(own).not.toContain('x35553');
   expect(others).toEqual(['x35553, pinned', 'x35553, pinned']);
   await app.forStep('Remove');
-  await app.inMenu('Style');
+  await app.starting('Style').tap();
   await app.option('Closest').tap();
   await expect(app.toggle(/^Lift the pin/)).toContainText('Pins keep 1 chord from this style');
   await app.tap('Use Closest');
   expect(await cs()).toEqual(others);
 
   await app.part('card').nth(3).tap();
-  await app.tap('Unpin C');
+  await app.setPin('Unpin');
   expect(String(await cs())).not.toContain('pinned');
   await app.tap('Undo');
-  await app.inMenu('Style');
+  await app.starting('Style').tap();
   await app.toggle(/^Lift the pin/).tap();
   await app.tap('Use Closest');
   expect(String(await cs())).not.toMatch(/pinned|x35553/);

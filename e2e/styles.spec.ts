@@ -2,25 +2,49 @@ import { expect, test } from './support/app';
 
 const shapes = async (app) => (await app.cards()).map((card) => card.split(', ')[1]).join(' ');
 
-test('a style is previewed with what it gains, saved, and used for new chords', async ({
-  app,
-  page,
-}) => {
+test('a style is previewed, saved, and used for new chords', async ({ app }) => {
   await app.createProgression('Song', ['C', 'Am', 'F', 'G']);
-  await app.inMenu('Style: Familiar');
+  await app.starting('Style').tap();
   await app.option('Easy').tap();
   await expect(app.part('style-box').nth(2)).toHaveAccessibleName(/^F, x+321x?$/);
-  await expect(page.getByText('Barre chords to play: 0, from 1 now')).toBeVisible();
   await app.option('Jazz').tap();
   await app.tap('Use Jazz');
   await app.relaunch();
   await app.openProgression('Song');
-  await app.tap('Song menu');
   await expect(app.button('Style: Jazz')).toBeVisible();
-  await app.closeSheet();
   await app.tap('Add chords');
   await app.addChords(['D7']);
   expect(await shapes(app)).toMatch(/^[^0]*x5757x$/);
+});
+
+test('Ringing offers chords that ring, which are off until chosen and take one Undo', async ({
+  app,
+}) => {
+  await app.pasteSong('G C\nEm D');
+  await app.tap('Style: Familiar');
+  await app.option('Ringing').tap();
+  await expect(app.toggle(/^Use chords that ring/)).not.toBeChecked();
+  await expect(app.part('style-box').nth(1)).toHaveAccessibleName(/^C, /);
+  await app.toggle(/^Use chords that ring/).tap();
+  await expect(app.part('style-box').nth(1)).toHaveAccessibleName('Cadd9, x32033');
+  await app.tap('Use Ringing');
+  await expect.poll(app.chart).toEqual(['G', 'Cadd9', 'Em7', 'Dsus4']);
+  await app.tap('Undo');
+  await expect.poll(app.chart).toEqual(['G', 'C', 'Em', 'D']);
+  await expect(app.button('Style: Familiar')).toBeVisible();
+});
+
+test('First names the chord that it has no shape for, and offers a plainer one', async ({
+  app,
+}) => {
+  await app.pasteSong('G Em\nD/F# G');
+  await app.tap('Style: Familiar');
+  await app.option('First').tap();
+  await expect(app.text('There is no such shape for D/F#.')).toBeVisible();
+  await app.toggle(/^Use plainer chords/).tap();
+  await expect(app.text('There is no such shape for D/F#.')).toBeHidden();
+  await app.tap('Use First');
+  await expect.poll(async () => (await app.chart())[2]).toBe('D');
 });
 
 test('a chosen shape can go everywhere, leads Optimize, and is blamed when it holds the rest', async ({

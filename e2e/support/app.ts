@@ -101,6 +101,11 @@ export class App {
       await expect(this.page.getByRole('dialog')).toHaveCount(0);
   }
 
+  async setPin(action) {
+    await this.forStep(action);
+    await this.closeSheet();
+  }
+
   async inSettings(change) {
     if (await this.button('Song menu').isVisible()) await this.tap('Song menu');
     await this.tap('Settings');

@@ -108,6 +108,11 @@ export async function tour(app, isDemanding, visit) {
   await app.tap('Stop');
   await app.option('Voicing').tap();
   await inSheet(/^More for/, 'step');
+  await app.tap('Style: Familiar');
+  await visit('style', 'Close', 'Use Familiar');
+  await app.option('Easy').tap();
+  await visit('style easy', 'Close', 'Use Easy');
+  await app.closeSheet();
   await inSheet(/^Practice/, 'practice', 'Play from the top');
   await app.tap('Song menu');
   await visit('menu');
@@ -121,8 +126,6 @@ export async function tour(app, isDemanding, visit) {
     await app.part('chart-chord').nth(2).tap();
     await visit('chart repeated', 'Play', 'Only this time');
   }
-  await app.tap('Song menu');
-  await inSheet(/^Style/, 'style', 'Use Familiar');
   await app.tap('Song menu');
   await inSheet('Simplify', 'simplify');
   await app.tap('Song menu');

@@ -6,6 +6,7 @@ import { identifyFigures, publishedNameFigures } from './naming';
 import { playedShapeFigures } from './playedShapes';
 import { playedSongFigures } from './playedSongs';
 import { progressionFigures } from './progressions';
+import { shapeRuleFigures } from './shapeRules';
 import { songFigures } from './songs';
 import { fingerFigures, voicingFigures } from './voicings';
 
@@ -37,6 +38,7 @@ function allFigures(): Figure[] {
           ...readingFigures(songFolder),
           ...playedShapeFigures(songFolder),
           ...playedSongFigures(songFolder),
+          ...shapeRuleFigures(songFolder),
         ]
       : []),
     ...(nameTable ? publishedNameFigures(nameTable) : []),

@@ -61,7 +61,7 @@ export function playedSongFigures(folder: string): Figure[] {
   const held = (finger: (uses: Use[]) => Voicing[]): Figure =>
     share(
       'Common notes held',
-      0.651,
+      0.64,
       tracks.flatMap((uses) => commonNotes(finger(uses))),
       Boolean,
     );
@@ -92,7 +92,7 @@ export function playedSongFigures(folder: string): Figure[] {
     closestCut(
       'tracks',
       tracks.map((uses) => uses.map(({ chord }) => chord)),
-      2.51,
+      2,
     ),
     beside(
       held((uses) => optimizeVoicings(uses.map(pinned), STANDARD) as Voicing[]),

@@ -109,7 +109,7 @@ export function progressionFigures(): Figure[] {
       ([tuning, style, names, shapes]) => isTaught([tuning, style, names, '', shapes]),
     ),
     share('Idioms, idioms.tsv', 8 / 9, readTable('cases/idioms.tsv'), isTaught),
-    closestCut('short progressions', songs, 2.5),
+    closestCut('short progressions', songs, 2),
     share(
       `Solved as well as by brute force (worst gap ${Math.max(...gaps).toFixed(2)})`,
       0.9,

@@ -39,9 +39,7 @@ export function myShapes(stars: Star[], pitches: readonly number[], raised = 0):
   const key = `${pitches} ${raised}`;
   if (!known.has(key)) {
     // Of a shape's two stars, only the later counts.
-    const leading = new Map(
-      stars.map((star) => [starId(star.chordName, star.voicing.frets, star.pitches), star]),
-    );
+    const leading = new Map(stars.map((star) => [shapeIdOf(star), star]));
     const shapes = [...leading.values()].flatMap(({ chordName, voicing, ...star }) => {
       const chord =
         isSameTuning(star.pitches, pitches) &&
@@ -68,8 +66,15 @@ export const starId = (chordName: string, frets: Frets, pitches: readonly number
 /** A restore can bring a shape's second star, with other fingers. Its id has an ending of its own. */
 export const secondStarId = (star: Star): string => `${shapeIdOf(star)}|${newId()}`;
 
-export const shapeIdOf = ({ id }: Pick<Star, 'id'>): string => id.split('|')[0];
+const shapeIds = new WeakMap<Star, string>();
+
+/** Worked out afresh, since a stored id may come from an older reading of the name: A2 was once Aadd9. */
+export function shapeIdOf(star: Star): string {
+  if (!shapeIds.has(star))
+    shapeIds.set(star, starId(star.chordName, star.voicing.frets, star.pitches));
+  return shapeIds.get(star)!;
+}
 
 /** Equal for stars of one shape with the same fingers. */
-export const fingeredId = (star: Pick<Star, 'id' | 'voicing'>): string =>
+export const fingeredId = (star: Star): string =>
   `${shapeIdOf(star)} ${star.voicing.fingers.join()}`;

@@ -1,6 +1,6 @@
 import { isSameTuning, soundsSameIn } from '../music';
 import type { AppData } from './appData';
-import { shapeIdOf, starId } from './hand';
+import { starId } from './hand';
 import type { Star, Tuning } from './schema';
 import { allTunings } from './tunings';
 
@@ -23,7 +23,7 @@ export function starsAfterRetuning(
     .map((star) => ({
       ...star,
       pitches,
-      id: star.id.replace(shapeIdOf(star), starId(star.chordName, star.voicing.frets, pitches)),
+      id: star.id.replace(/^[^|]*/, starId(star.chordName, star.voicing.frets, pitches)),
     }));
   const kept = isStillUsed ? stars : stars.filter((star) => !own.includes(star));
   return {

@@ -34,8 +34,16 @@ export function baseFretOf(frets: Frets): number {
 }
 
 /** Whether one finger lies across more than two strings. */
-export function hasWideBarre({ barres }: Voicing): boolean {
+export function hasWideBarre({ barres }: Pick<Voicing, 'barres'>): boolean {
   return barres.some(({ fromString, toString }) => toString - fromString > 1);
+}
+
+/** A C or G shape in full, as in `476454`: one of the lowest three notes is three frets above the barre. */
+export function isFullCOrGShape(voicing: Pick<Voicing, 'frets' | 'barres'>): boolean {
+  if (!hasWideBarre(voicing)) return false;
+  const sounding = voicing.frets.filter((fret) => fret !== null);
+  const far = baseFretOf(voicing.frets) + 3;
+  return sounding.length >= 5 && sounding.slice(0, 3).some((fret) => fret >= far);
 }
 
 /** A shape that no search found, such as one tapped in. If no hand can play it, it has no fingers. */

@@ -62,5 +62,5 @@ export type Filters = {
 
 export type MyShape = { chord: ChordSpec; voicing: Voicing };
 
-export const STYLES = ['familiar', 'easy', 'ringing', 'barre', 'jazz', 'closest'] as const;
+export const STYLES = ['familiar', 'first', 'easy', 'ringing', 'barre', 'jazz', 'closest'] as const;
 export type Style = (typeof STYLES)[number];

@@ -1,4 +1,4 @@
-import { filtersFor, fingeredId, handOf, shapeIdOf, starId } from '../model/hand';
+import { filtersFor, fingeredId, handOf, secondStarId, shapeIdOf, starId } from '../model/hand';
 import type { Star } from '../model/schema';
 import { chordOf } from '../model/song/chordNames';
 import type { ShownChord } from '../model/song/shownChord';
@@ -39,7 +39,11 @@ function placeStar(placed: Star, slot: number): void {
  */
 export function addStar(shape: Starrable, slot = Infinity): void {
   const { chordName, pitches, voicing } = shape;
-  placeStar({ id: findStar(shape)?.star.id ?? idOf(shape), chordName, pitches, voicing }, slot);
+  const fresh = { id: idOf(shape), chordName, pitches, voicing };
+  // An old star of A2 has the id that Aadd9 gets now.
+  const isTaken = useData.getState().stars.some(({ id }) => id === fresh.id);
+  const id = findStar(shape)?.star.id ?? (isTaken ? secondStarId(fresh) : fresh.id);
+  placeStar({ ...fresh, id }, slot);
 }
 
 export function removeStar(shape: Starrable): void {

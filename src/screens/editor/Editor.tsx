@@ -121,6 +121,7 @@ export function Editor({ song, file, exits }: Props): ReactElement {
                   {...{ song, view, step, cursor, choice }}
                   onType={entry.open}
                   onMore={openForStep}
+                  onDialog={dialog.open}
                 />
                 {step && <Transport song={song} onDialog={dialog.open} />}
               </>

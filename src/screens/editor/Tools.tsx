@@ -11,10 +11,11 @@ import type { Purpose } from '../../lib/model/song/entry';
 import { changesOf } from '../../lib/model/song/timeline';
 import type { Step } from '../../lib/music';
 import { coach, playFrom, selectStep } from '../../lib/state/session';
-import { optimizeSong, togglePin } from '../../lib/state/songActions';
+import { optimizeSong } from '../../lib/state/songActions';
 import { layout, space } from '../../lib/theme';
 import type { EditorView } from './parts';
 import { isRepeated, OnlyThisTime } from './sections/RepeatNote';
+import { STYLE_WORDS } from './song/StyleForm';
 import { ScopeQuestion } from './step/ScopeQuestion';
 import type { ShapeChoice } from './step/useShapeChoice';
 
@@ -26,6 +27,7 @@ type Props = {
   choice: ShapeChoice;
   onType: (purpose: Purpose) => void;
   onMore: (dialog: 'step') => void;
+  onDialog: (dialog: 'style') => void;
 };
 
 const OptimizeButton = memo(function OptimizeButton({ id }: { id: string }): ReactElement {
@@ -33,12 +35,13 @@ const OptimizeButton = memo(function OptimizeButton({ id }: { id: string }): Rea
   return <Button label="Optimize" aria-label="Optimize voicings" isTight {...press} />;
 });
 
-function toolsFor({ song, view, step, cursor, choice, onType, onMore }: Props): ReactNode {
+function toolsFor(props: Props): ReactNode {
+  const { song, view, step, cursor, choice, onType, onMore, onDialog } = props;
   const add = (
     <Button
       label={step ? 'Add' : 'Add chords'}
       aria-label="Add chords"
-      icon="plus"
+      icon={step ? undefined : 'plus'}
       variant={step ? 'outlined' : 'filled'}
       isTight
       onPress={() => onType({ kind: 'append' })}
@@ -81,7 +84,7 @@ function toolsFor({ song, view, step, cursor, choice, onType, onMore }: Props): 
         {more}
       </>
     );
-  const pinLabel = step.pinned ? 'Unpin' : 'Pin';
+  const [styleName] = STYLE_WORDS[song.style];
   return (
     <>
       {view === 'Voicing' && repeats ? (
@@ -93,24 +96,18 @@ function toolsFor({ song, view, step, cursor, choice, onType, onMore }: Props): 
         </>
       ) : (
         <>
-          {add}
+          {view !== 'Transition' && add}
           {optimize}
-        </>
-      )}
-      {view === 'Voicing' && (
-        <>
           <Button
-            label={pinLabel}
-            aria-label={`${pinLabel} ${name}`}
-            variant={step.pinned ? 'active' : 'outlined'}
+            label={styleName}
+            aria-label={`Style: ${styleName}`}
+            icon="down"
             isTight
-            style={repeats && styles.snug}
-            disabled={!step.voicing}
-            onPress={() => togglePin(song.id, step)}
+            onPress={() => onDialog('style')}
           />
-          {more}
         </>
       )}
+      {view === 'Voicing' && more}
       {view === 'Transition' && (
         <Button
           label="Coach"

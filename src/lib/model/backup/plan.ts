@@ -74,9 +74,12 @@ function newSets(
 function newStars(stars: Star[], here: Star[]): Pick<Plan, 'stars' | 'refingered'> {
   const [known, shapes] = [new Set(here.map(fingeredId)), new Set(here.map(shapeIdOf))];
   const fresh = stars.filter((star) => !known.has(fingeredId(star)));
+  const ids = new Set(here.map(({ id }) => id));
   const isSecond = (star: Star): boolean => shapes.has(shapeIdOf(star));
   return {
-    stars: fresh.map((star) => (isSecond(star) ? { ...star, id: secondStarId(star) } : star)),
+    stars: fresh.map((star) =>
+      isSecond(star) || ids.has(star.id) ? { ...star, id: secondStarId(star) } : star,
+    ),
     refingered: fresh.filter(isSecond).length,
   };
 }

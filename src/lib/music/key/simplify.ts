@@ -1,37 +1,31 @@
 import { parseChord } from '../names/parseChord';
 import { chordKey, printName } from '../names/print';
 import { pitchMask } from '../notes';
-import { hasWideBarre } from '../shapes';
-import type { ChordSpec, Filters, Voicing } from '../types';
-import { bestVoicings } from '../voicings/findVoicings';
+import { hasWideBarre, spanOf } from '../shapes';
+import type { ChordSpec, Voicing } from '../types';
 import { scaleOf, type Key } from './findKey';
 
-/** What a barre, and a shape up the neck, cost a beginner. Each finger costs 1. */
-const [BARRE, UP_THE_NECK] = [3, 2];
+/** What makes a shape hard for a beginner. Each finger costs 1. */
+export const HARDNESS = { barre: 3, upTheNeck: 2, stretch: 1 };
 
-/** A shape that scores within this of voicing 1 also counts as a usual shape. */
-const AS_USUAL = 0.5;
-
-function hardnessOf(voicing: Voicing | undefined): number {
+export function hardnessOf(voicing: Voicing | null): number {
   if (!voicing) return Infinity;
-  const fingers = new Set(voicing.fingers.filter(Boolean)).size;
   return (
-    fingers + BARRE * Number(hasWideBarre(voicing)) + UP_THE_NECK * Number(voicing.baseFret > 4)
+    new Set(voicing.fingers.filter(Boolean)).size +
+    HARDNESS.barre * Number(hasWideBarre(voicing)) +
+    HARDNESS.upTheNeck * Number(voicing.baseFret > 4) +
+    HARDNESS.stretch * Number(spanOf(voicing.frets) >= 3)
   );
 }
 
-/** A name, with the easiest of its usual shapes. */
-export type Simpler = { name: string; voicing: Voicing };
+const notesOf = ({ intervals, root }: ChordSpec): number => pitchMask(intervals, root);
 
-function easiestUsual(
-  chord: ChordSpec,
-  pitches: readonly number[],
-  filters: Partial<Filters>,
-): Voicing | undefined {
-  const [first, ...others] = bestVoicings(3, chord, pitches, filters);
-  const usual = others.filter(({ score }) => score <= first.score + AS_USUAL);
-  return [first, ...usual].sort((one, other) => hardnessOf(one) - hardnessOf(other))[0];
-}
+/** The chord's root with each of these qualities, and no slash bass. */
+const onRootOf = (chord: ChordSpec, qualities: string[]): ChordSpec[] =>
+  [...new Set(qualities)].flatMap((quality) => {
+    const parsed = parseChord(printName({ root: chord.tones[0].note, quality }));
+    return parsed.ok ? parsed.chord : [];
+  });
 
 /** The triad under a chord. A sus chord takes the key's third, so in C, Dsus4 becomes Dm. */
 function triadUnder({ root, tones }: ChordSpec, key: Key): string {
@@ -41,38 +35,40 @@ function triadUnder({ root, tones }: ChordSpec, key: Key): string {
 }
 
 /**
- * Chords that can replace this one, easiest first: plainer ones that need no new barre (Cadd9 as C, D/F#
- * as D), and easier ones that add a note of the key (F as Fmaj7). `played` is the shape that it has now.
+ * Chords that can replace this one: plainer ones (Cadd9 as C, D/F# as D), and those that add a seventh
+ * of the key (F as Fmaj7).
  */
-export function simplerChords(
-  chord: ChordSpec,
-  played: Voicing | undefined,
-  key: Key,
-  pitches: readonly number[],
-  filters: Partial<Filters> = {},
-): Simpler[] {
+export function standIns(chord: ChordSpec, key: Key): { name: string; isPlainer: boolean }[] {
   if (chord.tones.length < 3) return [];
   const triad = triadUnder(chord, key);
   const sevenths = triad === 'dim' ? ['m7b5'] : triad === 'm' ? ['m7'] : ['7', 'maj7'];
-  const notesOf = ({ intervals, root }: ChordSpec): number => pitchMask(intervals, root);
-  const offers = [...new Set([triad, ...sevenths, chord.quality])].flatMap((quality) => {
-    const name = printName({ root: chord.tones[0].note, quality });
-    const parsed = parseChord(name);
-    const voicing =
-      parsed.ok &&
-      chordKey(parsed.chord) !== chordKey(chord) &&
-      easiestUsual(parsed.chord, pitches, filters);
-    if (!voicing) return [];
-    const added = notesOf(parsed.chord) & ~notesOf(chord);
-    const gain = hardnessOf(played) - hardnessOf(voicing);
-    const isPlainer = (quality === triad || added === 0) && gain > -UP_THE_NECK;
-    // A seventh is added only to be rid of a barre or a move up the neck.
-    const seventh = added & ~pitchMask(parsed.chord.intervals.slice(0, 3), chord.root);
-    return isPlainer || (gain >= BARRE && !(seventh & ~scaleOf(key)))
-      ? { name, voicing, gain }
+  return onRootOf(chord, [triad, ...sevenths, chord.quality]).flatMap((other) => {
+    const added = notesOf(other) & ~notesOf(chord);
+    const seventh = added & ~pitchMask(other.intervals.slice(0, 3), chord.root);
+    const isPlainer = other.intervals.length === 3 || added === 0;
+    return chordKey(other) !== chordKey(chord) && (isPlainer || !(seventh & ~scaleOf(key)))
+      ? { name: other.display, isPlainer }
       : [];
   });
-  return offers
-    .sort((one, other) => other.gain - one.gain)
-    .map(({ name, voicing }) => ({ name, voicing }));
+}
+
+/** What a plain triad may become, plainest first. */
+const COLOURS = [
+  ['', 'add9', 'sus4'],
+  ['m', 'm7', 'm7add11'],
+];
+
+/**
+ * A triad of the key, coloured to hold the first and fifth notes of the key's major scale. Those can
+ * then ring through every chord: in G, C is Cadd9 and D is Dsus4. Null if the chord is best left alone.
+ */
+export function ringingName(chord: ChordSpec, key: Key): string | null {
+  const isInKey = (other: ChordSpec): boolean => !(notesOf(other) & ~scaleOf(key));
+  if (chord.bass !== null || !isInKey(chord)) return null;
+  const held = pitchMask([0, 7], key.tonic + (key.isMinor ? 3 : 0));
+  const colours = COLOURS.map((qualities) => onRootOf(chord, qualities)).find(
+    ([triad]) => notesOf(triad) === notesOf(chord),
+  );
+  const ringing = colours?.find((other) => isInKey(other) && !(held & ~notesOf(other)));
+  return ringing && notesOf(ringing) !== notesOf(chord) ? ringing.display : null;
 }

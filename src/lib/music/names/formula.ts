@@ -34,7 +34,7 @@ function stackThirds({ triad, majorSeventh, size }: Quality): Formula {
 }
 
 /** Returns false when the modifier contradicts the rest of the name. */
-function modify(formula: Formula, { kind, degree }: Modifier, quality: Quality): boolean {
+function modify(formula: Formula, { kind, degree, text }: Modifier, quality: Quality): boolean {
   const natural = String(degreeNumber(degree));
   const isPlainFifth = formula.get('5') === 'optional';
   const namesakes = [...formula.keys()].filter((other) => String(degreeNumber(other)) === natural);
@@ -51,6 +51,8 @@ function modify(formula: Formula, { kind, degree }: Modifier, quality: Quality):
       break;
     case 'add':
       if (formula.get(degree) === 'required') return false;
+      // Players take A2 as x02200, where Aadd9 keeps its third.
+      if (text === '2' && formula.has('3') && !quality.size) formula.set('3', 'optional');
       if (natural === '7' && (formula.has('b7') || formula.has('7'))) return false;
       break;
     case 'omit':

@@ -7,8 +7,9 @@ import {
   usualFingering,
   type Fingering,
 } from '../fingers';
-import { isSameShape, spanOf } from '../shapes';
+import { baseFretOf, isSameShape, spanOf } from '../shapes';
 import type { Frets } from '../types';
+import { crowdsFingertips } from './faults';
 
 /** How much harder than the easiest a fingering may be, and still be one that a teacher would accept. */
 const ACCEPTED_EFFORT = 16;
@@ -56,6 +57,7 @@ function withFingertips(frets: Frets, usual: Fingering, all: Fingering[]): Finge
       (other) =>
         other.barres.length === 0 &&
         !isCramped(other) &&
+        !crowdsFingertips({ ...other, frets, baseFret: baseFretOf(frets) }) &&
         reachOf(frets, other) <= Math.max(1, reachOf(frets, usual)),
     )
     .sort((one, other) => one.effort - other.effort)
@@ -83,8 +85,11 @@ export function acceptedFingerings(frets: Frets, thumb: boolean): Fingering[] {
     frets.includes(0) &&
     frets.includes(3) &&
     fingers.every((finger, string) => Math.min(finger!, RING) === (usual.fingers[string] ?? 0));
+  // Nobody is taught the little finger for one or two notes at the first two frets.
+  const isSmall = frets.filter(Boolean).length <= 2 && frets.every((fret) => (fret ?? 0) <= 2);
   const liesAlike = (other: Fingering): boolean =>
     other.barres.length === 0 &&
+    !(isSmall && other.fingers.includes(4)) &&
     (!frets.includes(1) ||
       isSameShape(other.fingers, usual.fingers) ||
       (isFull ? spanOf(frets) <= 1 && isShifted(other) : savesRing(other))) &&

@@ -2,21 +2,9 @@ import { hasWideBarre } from '../shapes';
 import { describeTransition, transitionCost } from '../transition';
 import type { Voicing } from '../types';
 
-/** What a song asks of the hand: steps with a barre, fingers held through changes, and frets travelled. */
-export type Effort = { barres: number; held: number; travel: number };
-
 /** The hand does not leave the first position to play open strings. */
 const travelOf = (from: Voicing, to: Voicing): number =>
   Math.abs(Math.max(1, from.baseFret) - Math.max(1, to.baseFret));
-
-export function effortOf(voicings: Voicing[]): Effort {
-  const effort = { barres: voicings.filter(hasWideBarre).length, held: 0, travel: 0 };
-  voicings.slice(1).forEach((to, before) => {
-    effort.held += describeTransition(voicings[before], to).held.length;
-    effort.travel += travelOf(voicings[before], to);
-  });
-  return effort;
-}
 
 /** What makes a change hard to learn. */
 const HARDNESS = { fingerDown: 2, fingerHeld: -2, newBarre: 4, fretTravelled: 1, transition: 0.1 };

@@ -3,7 +3,7 @@ import { soundingPitches } from '../shapes';
 import type { ChordSpec } from '../types';
 import { queryOf, type Query } from '../voicings/query';
 import { searchAll } from '../voicings/search';
-import { isChosenKind, isFarFromBarre, isKind, isStretched, type Profile } from './profiles';
+import { isChosenKind, isKind, isStretched, type Profile } from './profiles';
 
 /** A song's different chords, and the pinned shapes that the others should resemble. */
 export type SongFacts = { chords: ChordSpec[]; pitches: readonly number[]; pins: Profile[] };
@@ -23,7 +23,7 @@ export type Idiom = {
   variants: (facts: SongFacts) => Variant[];
 };
 
-const isPower = ({ intervals, bass }: ChordSpec): boolean =>
+export const isPower = ({ intervals, bass }: ChordSpec): boolean =>
   intervals.join() === '0,7' && bass === null;
 const isMajor = ({ intervals, bass }: ChordSpec): boolean =>
   intervals.join() === '0,4,7' && bass === null;
@@ -47,10 +47,7 @@ export const ONE_POWER_GRIP: Idiom = {
 
 /** The E and A shapes and their like, and not the C and G shapes or a fragment. */
 const isPlainBarre = (profile: Profile): boolean =>
-  profile.voices >= 4 &&
-  !isFarFromBarre(profile) &&
-  !isStretched(profile) &&
-  !isKind(profile, 'inverted');
+  profile.voices >= 4 && !isStretched(profile) && !isKind(profile, 'inverted');
 
 /** If the player pins a barre for a chord that is usually open, the other chords take movable shapes too. */
 export const BARRE_LEADS: Idiom = {
@@ -67,6 +64,12 @@ function isOpenTuning(pitches: readonly number[]): boolean {
   const notes = pitchMask(pitches);
   return pitches.some((root) => notes === pitchMask([0, 4, 7], root));
 }
+
+/** In an open tuning, the chord of the open strings is played with no fingers. */
+export const OPEN_STRINGS: Idiom = {
+  binds: ({ intervals, root }, pitches) => pitchMask(intervals, root) === pitchMask(pitches),
+  variants: ({ pitches }) => (isOpenTuning(pitches) ? [{ query: { maxFret: 0 } }] : []),
+};
 
 /** In an open tuning, a major chord with no easy open shape is one finger across the neck. */
 export const STRAIGHT_BARRE: Idiom = {
@@ -92,6 +95,12 @@ export const STRAIGHT_BARRE: Idiom = {
 const TOP_FRETS = [0, 1, 2, 3];
 const TOPS_TRIED = 4;
 
+/** Holding the top is not worth a barre shape, or a string that is hard to mute. */
+function ringsEasily(profile: Profile): boolean {
+  const mutesEasily = profile.voicing.frets[0] && !isKind(profile, 'ringing');
+  return !isKind(profile, 'movable') && (!isKind(profile, 'innerMute') || !!mutesEasily);
+}
+
 /** The top two strings stay the same through as many chords as they can. */
 export const RINGING_TOP: Idiom = {
   binds: (chord) => !isPower(chord),
@@ -112,8 +121,8 @@ export const RINGING_TOP: Idiom = {
       .sort((one, other) => fitting(other) - fitting(one))
       .slice(0, TOPS_TRIED)
       .map((top) => ({
-        query: { top, rootInBass: true },
-        allows: (profile) => !isKind(profile, 'innerMute') || !isKind(profile, 'ringing'),
+        query: { top, rootInBass: true, maxStretch: 2 },
+        allows: ringsEasily,
       }));
   },
 };

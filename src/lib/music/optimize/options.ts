@@ -1,4 +1,5 @@
 import { MASK_SIZE } from '../notes';
+import { isFullCOrGShape } from '../shapes';
 import type { ChordSpec, Filters, Voicing } from '../types';
 import { isInFamily } from '../voicings/families';
 import { bestVoicings } from '../voicings/findVoicings';
@@ -6,9 +7,9 @@ import { myVoicings, starredFor } from '../voicings/mine';
 import { requiredMask } from '../voicings/position';
 import type { Query } from '../voicings/query';
 import { searchAll } from '../voicings/search';
-import type { Idiom, SongFacts, Variant } from './idioms';
+import { isPower, type Idiom, type SongFacts, type Variant } from './idioms';
 import { isKind, profileOf, type Profile } from './profiles';
-import type { StyleRules } from './styles';
+import { STYLE_RULES, type StyleRules } from './styles';
 
 /** How many shapes of each chord are weighed when the song has a pin: of any kind, and on the pin's strings. */
 const AFTER_PIN = { any: 40, alike: 20 };
@@ -33,38 +34,42 @@ function find(
     ...filters,
     ...asked,
     minFret: Math.max(filters.minFret, asked.minFret ?? 0),
+    maxFret: Math.min(filters.maxFret, asked.maxFret ?? Infinity),
     maxStretch: Math.min(filters.maxStretch, asked.maxStretch ?? Infinity),
-    rootInBass: filters.rootInBass || !!asked.rootInBass,
+    rootInBass:
+      filters.rootInBass || !!asked.rootInBass || (isPower(chord) && filters.bass === null),
     strings: filters.strings ?? asked.strings ?? null,
     family: filters.family ?? asked.family ?? null,
   };
   const tests = variants.flatMap(({ allows }) => allows ?? []);
+  const isAllowed = (profile: Profile): boolean => tests.every((test) => test(profile));
   const passes = (voicing: Voicing): boolean =>
+    !isFullCOrGShape(voicing) &&
     (!asked.family ||
       asked.family === query.family ||
       isInFamily(asked.family, voicing, chord, pitches)) &&
-    (tests.length === 0 || tests.every((test) => test(profileOf(voicing, chord, pitches))));
+    (tests.length === 0 || isAllowed(profileOf(voicing, chord, pitches)));
   return searchAll(count, chord, pitches, query, passes).map((voicing) =>
     profileOf(voicing, chord, pitches),
   );
 }
 
-/** Shapes on adjacent strings, with as many voices as a pin has, or else the fewest that can play every chord. */
+/** Shapes on adjacent strings: as many voices as a pin has, or else four if any chord has four tones. */
 function closeProfiles(chord: ChordSpec, setting: Setting): Profile[] {
   const { pitches, rules, pins, chords } = setting;
-  const needed = (other: ChordSpec): number => MASK_SIZE[requiredMask(other)];
-  const voices = Math.max(3, pins[0]?.voices ?? 0, ...chords.map(needed));
-  const tones = Math.min(voices, Math.max(needed(chord), Math.min(chord.tones.length, 3)));
-  const close: Variant = {
-    query: { voices },
-    allows: (profile) => isAdjacent(profile) && profile.tones >= tones,
-  };
-  // Close voices are muddy on the bass strings, so they go there only after a pin.
-  const lowest = Math.max(0, Math.min(pitches.length - voices - 1, pins[0]?.low ?? Infinity));
-  const high = find(rules.options, chord, setting, close, {
-    query: { strings: [lowest, pitches.length - 1] },
-  });
-  return high.length > 0 ? high : find(rules.options, chord, setting, close);
+  const isRich = !isPower(chord) && chords.some(({ tones }) => tones.length > 3);
+  const voices = Math.max(3, pins[0]?.voices ?? 3 + Number(isRich), MASK_SIZE[requiredMask(chord)]);
+  const close = (tones: number, lowest: number): Profile[] =>
+    find(rules.options, chord, setting, rules, {
+      query: { voices, strings: [Math.max(0, lowest), pitches.length - 1] },
+      allows: (profile) => isAdjacent(profile) && profile.tones >= tones,
+    });
+  // Close voices are muddy on the bass strings, so only power chords and pins lead there.
+  const lowest = isPower(chord)
+    ? 0
+    : Math.min(pitches.length - voices - 1, pins[0]?.low ?? Infinity);
+  const whole = close(Math.min(voices, chord.tones.length), lowest);
+  return whole.length > 0 ? whole : close(Math.min(3, chord.tones.length), lowest - 1);
 }
 
 /** The shapes of a style. Unlike the list on screen, they include those with strings left out. */
@@ -135,10 +140,18 @@ export function createOptions(setting: Setting): (chord: ChordSpec) => Profile[]
       ? styleProfiles(chord, setting, variant).filter(({ voicing }) => voicing.score < BEYOND_IDIOM)
       : [];
     const styled = idiomatic.length > 0 ? idiomatic : styleProfiles(chord, setting);
-    const isNarrowed = !!(rules.query.family ?? rules.leadsVoices);
-    return styled.length > 0 || !isNarrowed
-      ? styled
-      : bestVoicings(rules.options, chord, pitches, filters).map((voicing) =>
+    if (styled.length === 0 && rules.otherwise) {
+      const next = STYLE_RULES[rules.otherwise];
+      return createOptions({ ...setting, rules: next })(chord)
+        .sort((one, other) => next.shapeCost(one) - next.shapeCost(other))
+        .slice(0, 1);
+    }
+    if (styled.length > 0) return styled;
+    const ordinary = find(rules.options, chord, setting);
+    // The player's filters may leave only a shape that no style would choose.
+    return ordinary.length > 0
+      ? ordinary
+      : bestVoicings(1, chord, pitches, filters).map((voicing) =>
           profileOf(voicing, chord, pitches),
         );
   };

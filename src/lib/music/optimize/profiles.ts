@@ -1,7 +1,7 @@
 import { formOf } from '../form';
 import { bassOf } from '../names/chord';
 import { MASK_SIZE, pitchMask } from '../notes';
-import { hasWideBarre, soundingPitches, spanOf } from '../shapes';
+import { soundingPitches, spanOf } from '../shapes';
 import { transitionCost } from '../transition';
 import type { ChordSpec, Voicing } from '../types';
 import { hasNotesOf } from '../voicings/families';
@@ -26,6 +26,9 @@ export const KINDS = [
 /** A voicing, with what the solver compares it by. */
 export type Profile = {
   voicing: Voicing;
+  chord: ChordSpec;
+  /** The pitches that it sounds, in string order. */
+  notes: number[];
   kinds: number;
   /** The kinds that a pin has and its chord's voicing 1 lacks. A barre pinned for an open G has `movable`. */
   chosenKinds: number;
@@ -68,15 +71,18 @@ export function profileOf(voicing: Voicing, chord: ChordSpec, pitches: readonly 
     openPosition: hasOpen && topFret <= 4,
   };
   const kinds = KINDS.reduce((bits, kind, bit) => bits | (Number(is[kind]) << bit), 0);
+  const notes = soundingPitches(frets, pitches);
   return {
     voicing,
+    chord,
+    notes,
     kinds,
     chosenKinds: 0,
     low,
     top,
     voices,
     strings,
-    tones: MASK_SIZE[pitchMask(soundingPitches(frets, pitches))],
+    tones: MASK_SIZE[pitchMask(notes)],
     form: formOf(frets, baseFret),
   };
 }
@@ -135,10 +141,6 @@ export function changeCoster(
     return cost;
   };
 }
-
-/** A barre with the bass three frets above it, as in the C and G shapes. */
-export const isFarFromBarre = ({ voicing, low }: Profile): boolean =>
-  voicing.frets[low]! - voicing.baseFret >= 3 && hasWideBarre(voicing);
 
 /** A muted string that the finger on the bass note cannot damp, as in `x54x35`. */
 export const hasHighGap = ({ voicing, low, top }: Profile): boolean =>

@@ -1,13 +1,27 @@
-import { LITTLE } from '../fingers';
-import type { ChordSpec, Filters, Style } from '../types';
+import { LITTLE, RING } from '../fingers';
+import { hasWideBarre } from '../shapes';
+import type { ChordSpec, Filters, Style, Voicing } from '../types';
+import { fitsFilters } from '../voicings/mine';
+import { queryOf } from '../voicings/query';
 import { CHANGE_WEIGHT, SHAPE_WEIGHT, type ChangeWeights } from './changeWeights';
-import { BARRE_LEADS, ONE_POWER_GRIP, RINGING_TOP, STRAIGHT_BARRE, type Idiom } from './idioms';
-import { hasHighGap, isFarFromBarre, isKind, isStretched, KINDS, type Profile } from './profiles';
+import { crowdsFingertips, hasCrossedVoices, hasStrayMinorNinth, isMuddy } from './faults';
+import {
+  BARRE_LEADS,
+  isPower,
+  ONE_POWER_GRIP,
+  OPEN_STRINGS,
+  RINGING_TOP,
+  STRAIGHT_BARRE,
+  type Idiom,
+} from './idioms';
+import { hasHighGap, isKind, isStretched, KINDS, profileOf, type Profile } from './profiles';
 
 export type StyleRules = {
   /** `query` narrows the search, and `allows` filters its results. A chord with no match takes any shape. */
   query: Partial<Filters>;
   allows?: (profile: Profile) => boolean;
+  /** The style that a chord with no match tries next. */
+  otherwise?: Style;
   /** How many shapes of each chord it weighs. */
   options: number;
   shapeCost: (profile: Profile) => number;
@@ -44,66 +58,185 @@ const lowestStringNumber = ({ voicing, low }: Profile): number => voicing.frets.
 /** The cost of an awkward shape, high enough that moving the hand is cheaper. */
 const AWKWARD = 2.5;
 
+/** The top three strings, and the next one too if it is open and gives the bass or a missing tone. */
+function isOnTopThree(profile: Profile): boolean {
+  const { voicing, voices, tones } = profile;
+  const string = lowestStringNumber(profile);
+  const isUseful = !isKind(profile, 'inverted') || voices === tones;
+  return (
+    (voices === 2 || !isKind(profile, 'trimmed')) &&
+    (string <= 3 || (string === 4 && voicing.frets.at(-4) === 0 && isUseful))
+  );
+}
+
+/** No muddy low inversion. Power chords aside, it reaches the top three strings, and lies flat only there. */
+function isClearEasyShape(profile: Profile): boolean {
+  const { frets, barres } = profile.voicing;
+  const third = frets.length - 3;
+  return (
+    (lowestStringNumber(profile) < 5 || !isKind(profile, 'inverted')) &&
+    (isPower(profile.chord) ||
+      (profile.top >= third && barres.every(({ fromString }) => fromString >= third)))
+  );
+}
+
+/**
+ * An E or A shape that books print: the index alone lies from the root to the top string, the chord has
+ * a plain 5th, and the little finger does not reach back over the ring finger, as in `132211`.
+ */
+function isBookBarre(profile: Profile): boolean {
+  const { voicing, chord, low, voices } = profile;
+  const { frets, fingers, baseFret } = voicing;
+  return (
+    isKind(profile, 'fullBarre') &&
+    low + voices === frets.length &&
+    frets[low] === baseFret &&
+    voicing.barres.length === 1 &&
+    chord.bass === null &&
+    chord.intervals.includes(7) &&
+    !fingers.slice(0, Math.max(0, fingers.indexOf(RING))).includes(LITTLE)
+  );
+}
+
+/** A stretch with no barre to steady the hand, or a place so high that the frets are cramped. */
+const strainOf = (profile: Profile): number =>
+  Number(isStretched(profile) && !hasWideBarre(profile.voicing)) +
+  Number(profile.voicing.baseFret > 10);
+
+/** A child does best low on the neck, strumming through the top string, and without the little finger. */
+function beginnerCost(profile: Profile): number {
+  const { baseFret, barres, fingers, frets } = profile.voicing;
+  const mutesTop = isKind(profile, 'trimmed') && profile.tones > 2;
+  const faults = [
+    fingers.includes(LITTLE),
+    isKind(profile, 'ringing'),
+    mutesTop && frets.at(-2) === null,
+    // A hand that lies flat, or reaches for the lowest string, cannot easily mute the top one too.
+    mutesTop && (barres.length > 0 || lowestStringNumber(profile) >= 6),
+  ];
+  return 0.6 * baseFret + Number(mutesTop) + AWKWARD * faults.filter(Boolean).length;
+}
+
 const USUAL = { query: {}, options: 6, shapeCost: scoreCost, change: CHANGE_WEIGHT, pull: 0.1 };
 
 export const STYLE_RULES: Record<Style, StyleRules> = {
   familiar: {
     ...USUAL,
-    idioms: [ONE_POWER_GRIP, BARRE_LEADS, STRAIGHT_BARRE],
+    idioms: [ONE_POWER_GRIP, BARRE_LEADS, OPEN_STRINGS, STRAIGHT_BARRE],
     usesMine: true,
     followsPins: true,
     startsFromFirst: true,
   },
+  first: {
+    ...USUAL,
+    query: { family: 'easy', maxFret: 7 },
+    allows: isOnTopThree,
+    otherwise: 'easy',
+    options: 12,
+    shapeCost: (profile) =>
+      profile.voicing.frets.filter(Boolean).length +
+      0.1 * profile.voices -
+      Math.min(profile.tones, 3) +
+      beginnerCost(profile),
+    pull: 0,
+    keepsUsualFingers: true,
+  },
   easy: {
     ...USUAL,
     query: { family: 'easy' },
-    // A child does best low on the neck, on the top strings, and without the little finger.
-    shapeCost: (profile) =>
-      scoreCost(profile) +
-      0.6 * profile.voicing.baseFret +
-      AWKWARD *
-        (Number(profile.voicing.fingers.includes(LITTLE)) +
-          Number(profile.voicing.frets.at(-2) === null)),
+    allows: isClearEasyShape,
+    options: 8,
+    idioms: [ONE_POWER_GRIP, OPEN_STRINGS],
+    shapeCost: (profile) => scoreCost(profile) + beginnerCost(profile),
     keepsUsualFingers: true,
     usesMine: true,
   },
   ringing: {
     ...USUAL,
-    idioms: [RINGING_TOP],
+    idioms: [OPEN_STRINGS, STRAIGHT_BARRE, RINGING_TOP],
     shapeCost: (profile) =>
-      scoreCost(profile) + AWKWARD * (2 * Number(isStretched(profile)) - profile.tones),
+      scoreCost(profile) +
+      AWKWARD *
+        (2 * Number(isStretched(profile) && !isKind(profile, 'movable')) +
+          Number(isKind(profile, 'inverted')) -
+          Math.min(profile.tones, 4)),
   },
   barre: {
-    query: { family: 'movable', rootInBass: true },
+    query: { family: 'movable', rootInBass: true, maxStretch: 3 },
     options: 8,
-    // Players jump between the E and A shapes sooner than stay put in a C or G shape.
+    // Where books print no E or A shape, a compact four-note grip from string 5 or 6 is next best.
     shapeCost: (profile) =>
-      0.5 * scoreCost(profile) -
-      1.5 * Number(isKind(profile, 'fullBarre')) +
-      AWKWARD * Number(isFarFromBarre(profile)),
+      0.5 * scoreCost(profile) +
+      AWKWARD *
+        (isBookBarre(profile)
+          ? -1
+          : strainOf(profile) +
+            2 * Number(isMuddy(profile)) +
+            Number(hasHighGap(profile)) +
+            0.5 * (Number(profile.voices > 4) + Number(isStretched(profile))) +
+            0.7 * Number(lowestStringNumber(profile) < 5)),
     change: { shift: 0.18 },
     pull: 1,
   },
   jazz: {
-    query: { family: 'movable', rootInBass: true },
-    allows: (profile) => profile.voices <= 4 && lowestStringNumber(profile) >= 5,
+    query: { family: 'movable', rootInBass: true, maxStretch: 3 },
+    allows: (profile) =>
+      profile.voices <= 4 && lowestStringNumber(profile) >= 4 && !isMuddy(profile),
+    otherwise: 'barre',
     options: 8,
+    // The usual grip has its root on string 5 or 6, and its top note on string 2.
     shapeCost: (profile) =>
       0.5 * scoreCost(profile) +
       AWKWARD *
-        (Number(isStretched(profile)) + Number(hasHighGap(profile)) + Number(profile.tones < 4)),
+        (Number(isStretched(profile)) +
+          strainOf(profile) +
+          2 * Number(hasHighGap(profile)) +
+          Number(lowestStringNumber(profile) === 4) +
+          Number(profile.top < profile.voicing.frets.length - 2 && !isPower(profile.chord)) +
+          Number(profile.tones < 4)),
     change: { shift: 0.25 },
     pull: 1,
   },
   closest: {
-    query: {},
-    options: 24,
-    shapeCost: (profile) => 0.02 * scoreCost(profile),
+    query: { maxStretch: 3 },
+    allows: (profile) =>
+      !hasStrayMinorNinth(profile) &&
+      !hasCrossedVoices(profile) &&
+      !crowdsFingertips(profile.voicing) &&
+      !isMuddy(profile),
+    options: 16,
+    // Without its root a chord can sound like another: Cmaj9 would be Em7.
+    shapeCost: (profile) =>
+      0.25 * scoreCost(profile) +
+      AWKWARD *
+        (0.5 * Number(isStretched(profile)) +
+          2 * strainOf(profile) +
+          Number(isKind(profile, 'ringing')) +
+          2 * Number(profile.notes.every((note) => note % 12 !== profile.chord.root))),
     change: { movement: 1 },
     pull: 1,
     leadsVoices: true,
   },
 };
+
+/** Whether a shape keeps the style's promise. A chord with no such shape is given one that does not. */
+export function fitsStyle(
+  style: Style,
+  voicing: Voicing,
+  chord: ChordSpec,
+  pitches: readonly number[],
+): boolean {
+  const { query, allows } = STYLE_RULES[style];
+  return (
+    fitsFilters(
+      voicing,
+      chord,
+      pitches,
+      queryOf({ maxFret: Infinity, maxStretch: Infinity, ...query }),
+    ) &&
+    (allows?.(profileOf(voicing, chord, pitches)) ?? true)
+  );
+}
 
 /** Whether a chord that is added to a song with no pins can simply take voicing 1. */
 export function startsFromFirst(

@@ -58,7 +58,10 @@ export const FAMILY_RULES: Record<Family, Rule> = {
         isUnbroken && frets.filter(Boolean).length <= EASY_FINGERS && spanOf(frets) <= EASY_SPAN
       );
     },
-    hasFingers: ({ barres, fingers }) => barres.length === 0 && !fingers.includes(THUMB),
+    // A finger may lie flat on the top three strings, or where it plays every fretted note.
+    hasFingers: ({ barres, fingers, frets }) =>
+      barres.every(({ fromString }) => fromString >= frets.length - 3 || spanOf(frets) === 0) &&
+      !fingers.includes(THUMB),
   },
   movable: {
     narrow: ({ minFret }) => ({ minFret: Math.max(minFret, 1) }),

@@ -185,7 +185,8 @@ function isMember(family, frets, spec, pitches) {
       Math.max(...fretted) - Math.min(...fretted) <= 2 &&
       fretted.length <= 3 &&
       /^x*o+x*$/.test(frets.map((fret) => (fret === null ? 'x' : 'o')).join('')) &&
-      fingerShape(frets).barres.length === 0,
+      (new Set(fretted).size === 1 ||
+        fingerShape(frets).barres.every(({ fromString }) => fromString >= frets.length - 3)),
     movable: () => !frets.includes(0),
     triad: () =>
       spec.tones.length === 3 &&

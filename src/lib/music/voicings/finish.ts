@@ -1,5 +1,6 @@
 import { LITTLE, OPEN_POSITION, UNTAUGHT, usualFingering, type Fingering } from '../fingers';
 import { fretsOfForm, hasOpenString } from '../form';
+import { isFullCOrGShape } from '../shapes';
 import type { Barre, Frets, Voicing } from '../types';
 import type { Found } from './score';
 import { WEIGHT, type Weights } from './weights';
@@ -18,14 +19,18 @@ export function fingeringCost(
   weight: Weights = WEIGHT,
 ): number {
   let cost = (effort * weight.effort) / 10;
+  const first = frets.findIndex(Boolean);
   for (let at = 0; at < barres.length; at++) {
     const { fret, fromString, toString } = barres[at];
     let string = fromString;
     while (string < toString && frets[string] === fret) string++;
     if (string === toString) cost += weight.flatBarre;
     else if (frets.some((other) => other && other < fret)) cost += weight.buriedBarre;
-    else cost += frets.findIndex(Boolean) < fromString ? weight.barreBehindBass : weight.fullBarre;
+    else cost += first < fromString ? weight.barreBehindBass : weight.fullBarre;
+    const isFarReach = frets[first]! - fret >= 2 && fromString - first >= 4;
+    if (isFarReach && frets.slice(first, fromString).includes(0)) cost += weight.reachOverOpen;
   }
+  if (barres.length > 0 && isFullCOrGShape({ frets, barres })) cost += weight.farFromBarre;
   const isLittleWithOpen = barres.length === 0 && fingers.includes(LITTLE) && frets.includes(0);
   return isLittleWithOpen ? cost + weight.littleFingerWithOpen : cost;
 }

@@ -7,6 +7,8 @@ import { WEIGHT, type Weights } from './weights';
 
 /** The cost of each string that could ring open in an altered tuning, but does not. Set by hand, not fitted. */
 const LOST_DRONE = 6;
+/** The cost of a third straight above the bass there, where players put the fifth. Also set by hand. */
+const LOW_THIRD = 3;
 
 /** A legal set of notes. `bass` is its lowest pitch. */
 export type Found = {
@@ -45,12 +47,14 @@ export const handIndex = (baseFret: number, span: number, hasOpen: boolean): num
 
 const tables = new WeakMap<Weights, HandTables[]>();
 
-function buildTables(weight: Weights, hasDrones: boolean): HandTables {
+function buildTables(weight: Weights, hasDrones: boolean, isDrop: boolean): HandTables {
   function handCost(baseFret: number, span: number, hasOpen: boolean): number {
     const topFret = baseFret + span;
     let cost = baseFret * weight.position + span * weight.span;
     if (baseFret > 9) cost += (baseFret - 9) * weight.highPosition;
-    if (span >= 3) cost += weight.thirdFretOfSpan + (span - 3) * weight.widerSpan;
+    // Players gladly reach a third fret to keep an altered tuning's open strings.
+    if (span > 3 || (span === 3 && !(hasOpen && hasDrones && !isDrop)))
+      cost += weight.thirdFretOfSpan + (span - 3) * weight.widerSpan;
     if (hasOpen && topFret >= 4 && !hasDrones)
       cost += weight.openAtFourthFret + (topFret > 4 ? weight.openUpTheNeck : 0);
     return cost;
@@ -67,6 +71,9 @@ function buildTables(weight: Weights, hasDrones: boolean): HandTables {
     gapCosts: [gaps(0), gaps(weight.leap)],
   };
 }
+
+/** A form below this mutes every string but the top three. */
+const TOP_THREE_ONLY = 0x1000;
 
 const PITCH_CLASSES = [...Array(12).keys()];
 
@@ -85,22 +92,34 @@ export function createScorer(
   const colours = ~maskOf([0, 3, 4, 7]);
   const foreign = ~maskOf(intervals);
   const tensions = maskOf([1, 2, 5]);
+  const thirds = maskOf([3, 4]);
+  const hasMajorSeventh = intervals.includes(11);
+  const hasAddedTone =
+    kind === 'larger' && !hasMajorSeventh && !intervals.includes(10) && intervals.includes(7);
+  const highBassCost = chord.bass === null ? 0 : weight.highSlashBass;
 
   // Players choose another tuning for its open strings, and the unisons that they bring.
   const hasDrones = kind !== 'power' && !hasUsualIntervals(pitches);
-  const drones = hasDrones
-    ? [...pitches.keys()].filter((string) => !((1 << (pitches[string] % 12)) & foreign))
-    : [];
+  // A drop tuning alters only its lowest string, and players keep their usual shapes on the others.
+  const isDrop = hasDrones && hasUsualIntervals([pitches[1] - 5, ...pitches.slice(1)]);
+  const drones = (hasDrones ? (isDrop ? [0] : [...pitches.keys()]) : []).filter(
+    (string) => !((1 << (pitches[string] % 12)) & foreign),
+  );
 
   function openStringCost(form: number, span: number): number {
     let fingerRuns = 0;
     let isSplit = false;
+    let hasBase = false;
+    let isPastOpen = false;
     for (let shift = 4 * pitches.length - 4, before = OPEN; shift >= 0; shift -= 4) {
       const code = (form >> shift) & 15;
       if (code === MUTED) continue;
       if (code !== OPEN && before === OPEN) fingerRuns++;
-      if (code === OPEN && before === AT_BASE && (((form << 4) >> shift) & 15) === AT_BASE)
-        isSplit = true;
+      if (code === OPEN) isPastOpen = hasBase;
+      if (code === AT_BASE) {
+        isSplit = isPastOpen;
+        hasBase = true;
+      }
       before = code;
     }
     const cost = isSplit && span >= 2 ? weight.splitBarre : 0;
@@ -112,6 +131,7 @@ export function createScorer(
     let cost =
       MASK_SIZE[missed & ~mask] * missingCost + MASK_SIZE[mask & unasked] * weight.unaskedTone;
     if (bassFret - baseFret >= 2) cost += weight.farBass;
+    if (form < TOP_THREE_ONLY) cost += highBassCost;
     if (!(mask & (1 << root))) cost += weight.missingRoot;
     for (let at = 0; at < drones.length; at++) {
       const upToDrone = form >> (4 * (pitches.length - 1 - drones[at]));
@@ -129,24 +149,32 @@ export function createScorer(
     // An inversion costs extra, or it would win just by leaving a low string open.
     return (
       (note === (root + 7) % 12 ? weight.fifthInBass : weight.otherInversion) +
+      (hasAddedTone ? weight.invertedAddedTone : 0) +
       (hasDrones ? 2 * LOST_DRONE : 0)
     );
   }
-  const doublingCost = (note: number): number =>
-    (1 << note) & colours
-      ? (1 << note) & foreign
-        ? weight.doubledForeignBass
-        : weight.doubledColour
-      : 0;
+  function doublingCost(note: number): number {
+    if (note === root) return hasMajorSeventh ? weight.doubledRootOverSeventh : 0;
+    if (!((1 << note) & colours)) return 0;
+    return (1 << note) & foreign ? weight.doubledForeignBass : weight.doubledColour;
+  }
+  function secondVoiceCost(note: number): number {
+    if ((1 << note) & tensions) return weight.lowTension;
+    return hasDrones && (1 << note) & thirds ? LOW_THIRD : 0;
+  }
 
   if (!tables.has(weight)) tables.set(weight, []);
   return {
-    ...(tables.get(weight)![Number(hasDrones)] ??= buildTables(weight, hasDrones)),
+    ...(tables.get(weight)![Number(hasDrones) + Number(isDrop)] ??= buildTables(
+      weight,
+      hasDrones,
+      isDrop,
+    )),
     muteTree: muteTreeFor({ count: pitches.length, kind, strings, voices }, weight),
     crossingCost: weight.crossing,
     bassCosts: PITCH_CLASSES.map(bassCost),
     doublingCosts: PITCH_CLASSES.map(doublingCost),
-    secondVoiceCosts: PITCH_CLASSES.map((note) => ((1 << note) & tensions ? weight.lowTension : 0)),
+    secondVoiceCosts: PITCH_CLASSES.map(secondVoiceCost),
     wholeCost,
   };
 }

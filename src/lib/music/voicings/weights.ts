@@ -18,8 +18,12 @@ export const WEIGHT = {
   fullBarre: 11,
   /** An index barre under other fingers, one of which reaches back over it for the bass. */
   barreBehindBass: 18,
+  /** An open string must ring between a barre and a bass two frets and four strings from it, as in `303211`. */
+  reachOverOpen: 15,
   /** A barre by another finger that lies under further fingers. */
   buriedBarre: 24,
+  /** A barre shape of five strings or more, with a finger three frets up on a bass string: the C and G shapes. */
+  farFromBarre: 12,
   /** The bass is two frets or more above the lowest finger. */
   farBass: 4,
 
@@ -57,6 +61,10 @@ export const WEIGHT = {
   // The notes
   fifthInBass: 35,
   otherInversion: 52,
+  /** More for a sixth or an added tone, as such a chord inverted sounds like another. */
+  invertedAddedTone: 8,
+  /** A slash bass on one of the top three strings, too high to be heard as a bass. */
+  highSlashBass: 8,
   missingTone: 1,
   missingFifthOfTriad: 19,
   missingRoot: 28,
@@ -64,6 +72,8 @@ export const WEIGHT = {
   unaskedTone: 3,
   /** Each repeat of a tone other than root, third and fifth. */
   doubledColour: 7,
+  /** Each repeat of the root in a major seventh chord, where it rubs against the seventh. */
+  doubledRootOverSeventh: 2,
   /** Each repeat of a slash bass that is outside the chord. */
   doubledForeignBass: 248,
   /** A 2nd or 4th straight above the bass. */

@@ -34,7 +34,7 @@ export function SimplifyForm({ song, step, onDone }: Props): ReactElement {
   );
   if (offers.length === 0)
     return (
-      <Notice title="Nothing simpler" detail="The Easy style or a capo may give easier shapes." />
+      <Notice title="Nothing simpler" detail="Another style or a capo may give easier shapes." />
     );
 
   const toggle = (offer: Simplification): void =>

@@ -6,19 +6,14 @@ import { SwitchRow } from '../../../components/controls/Row';
 import { LiveText } from '../../../components/feedback/LiveText';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
 import { Text } from '../../../components/text/Text';
+import { capoLabel } from '../../../lib/model/capo';
 import type { Progression } from '../../../lib/model/schema';
 import { applyEdit } from '../../../lib/model/song/applyEdit';
 import { labelOf } from '../../../lib/model/song/chordNames';
 import { differentShapes, shapeKey } from '../../../lib/model/song/shapes';
 import { countPins, pinsAgainstStyle, restyle } from '../../../lib/model/song/solver';
-import {
-  effortOf,
-  formatShape,
-  stepsOf,
-  STYLES,
-  type Effort,
-  type Style,
-} from '../../../lib/music';
+import { beyondStyle, styleOffer, type StyleOffer } from '../../../lib/model/song/styleOffers';
+import { formatShape, stepsOf, STYLES, type Style } from '../../../lib/music';
 import { useHand } from '../../../lib/state/data';
 import { acceptSong } from '../../../lib/state/songEdits';
 import { layout, space, useColors } from '../../../lib/theme';
@@ -26,22 +21,38 @@ import { counted } from '../../../lib/wording';
 
 export const STYLE_WORDS: Record<Style, [name: string, promise: string]> = {
   familiar: ['Familiar', 'The shapes that players use, of the same kind as any that you pin.'],
-  easy: ['Easy', 'Three fingers at most, with no barre or stretch.'],
+  first: [
+    'First',
+    'For the first lessons: few fingers, on the top three strings and at times the open fourth.',
+  ],
+  easy: [
+    'Easy',
+    'Three fingers at most, and no stretch. One may lie flat on the top three strings.',
+  ],
   ringing: ['Ringing', 'The top two strings stay the same through as many chords as they can.'],
-  barre: ['Barre', 'Movable shapes with the root in the bass, in one part of the neck.'],
-  jazz: ['Jazz', 'Grips of three or four notes, with the root on a low string.'],
-  closest: ['Closest', 'The least movement: any inversion, on adjacent strings.'],
+  barre: ['Barre', 'Movable E and A shapes, as books print them. Some chords take a small grip.'],
+  jazz: ['Jazz', 'Grips of three or four notes, with the bass on a low string.'],
+  closest: ['Closest', 'Small moves between chords: any inversion, on adjacent strings.'],
 };
-const MEASURES: [keyof Effort, string][] = [
-  ['barres', 'Barre chords to play'],
-  ['held', 'Fingers held through changes'],
-  ['travel', 'Frets that the hand travels'],
-];
 
-const effortIn = (song: Progression): Effort =>
-  effortOf(stepsOf(song).flatMap(({ voicing }) => voicing ?? []));
+const NAMES_SHOWN = 4;
+const listed = (names: string[]): string =>
+  names.slice(0, NAMES_SHOWN).join(', ') +
+  (names.length > NAMES_SHOWN ? ` and ${names.length - NAMES_SHOWN} more` : '');
 
-/** Previews each style, with what it gains. */
+function offerWords(offer: StyleOffer): { label: string; detail: string } {
+  if (offer.kind === 'capo')
+    return {
+      label: `Play with ${capoLabel(offer.song.capo)}`,
+      detail: `The same sound, as ${listed(offer.names)}`,
+    };
+  return {
+    label: offer.kind === 'ringing' ? 'Use chords that ring' : 'Use plainer chords',
+    detail: listed(offer.renamings.map(({ from, to }) => `${labelOf(from)} as ${to.name}`)),
+  };
+}
+
+/** Previews each style, with any change of chords or capo that would help it. */
 export function StyleForm({
   song,
   onDone,
@@ -60,15 +71,22 @@ export function StyleForm({
     [solved, song, hand],
   );
   const against = useMemo(() => (kept ? pinsAgainstStyle(kept, hand) : 0), [kept, hand]);
-  const preview = useMemo(
+  const restyled = useMemo(
     () => (solved && liftsPins ? applyEdit(restyle(solved, true), song, hand) : kept),
     [solved, liftsPins, song, hand, kept],
   );
+  const offer = useMemo(() => restyled && styleOffer(restyled, hand), [restyled, hand]);
+  const [takesOffer, setTakesOffer] = useState(false);
+  const preview = takesOffer && offer ? offer.song : restyled;
   const pins = countPins(stepsOf(song));
   const isReady = !!preview && solved === style;
-  const [now, then] = useMemo(() => [effortIn(song), effortIn(preview ?? song)], [song, preview]);
+  const beyond = isReady ? beyondStyle(preview, hand).map(labelOf) : [];
   const [name, promise] = STYLE_WORDS[style];
 
+  function choose(option: Style): void {
+    setStyle(option);
+    setTakesOffer(false);
+  }
   function accept(): void {
     if (preview) acceptSong(preview);
     onDone();
@@ -82,11 +100,16 @@ export function StyleForm({
           options={STYLES}
           value={style}
           describe={(option) => STYLE_WORDS[option][0]}
-          onChange={setStyle}
+          onChange={choose}
         />
-        <Text variant="caption" tone="muted" style={styles.promise}>
-          {promise}
-        </Text>
+        <View style={styles.promise}>
+          <Text variant="caption" tone="muted">
+            {promise}
+          </Text>
+          <LiveText variant="caption">
+            {beyond.length > 0 ? `There is no such shape for ${listed(beyond)}.` : ''}
+          </LiveText>
+        </View>
         <View style={styles.boxes}>
           {isReady ? (
             <FlatList
@@ -111,7 +134,12 @@ export function StyleForm({
             <ActivityIndicator color={color.accent} />
           )}
         </View>
-        {/* It stays from style to style, or the chips would move from under the finger. */}
+        {/* This room and the pins' row stay from style to style, or the chips would move from under the finger. */}
+        <View style={styles.offer}>
+          {isReady && offer && (
+            <SwitchRow {...offerWords(offer)} value={takesOffer} onChange={setTakesOffer} />
+          )}
+        </View>
         {pins > 0 && (
           <SwitchRow
             label={`Lift ${pins === 1 ? 'the pin' : `all ${pins} pins`}`}
@@ -124,12 +152,6 @@ export function StyleForm({
             onChange={setLiftsPins}
           />
         )}
-        <LiveText variant="caption" style={styles.gains}>
-          {MEASURES.map(
-            ([measure, label]) =>
-              `${label}: ${then[measure]}${then[measure] === now[measure] ? ', as now' : `, from ${now[measure]} now`}`,
-          ).join('\n')}
-        </LiveText>
       </ScrollView>
       <Button label={`Use ${name}`} variant="filled" disabled={!isReady} onPress={accept} />
     </>
@@ -137,7 +159,7 @@ export function StyleForm({
 }
 
 const styles = StyleSheet.create({
-  promise: { minHeight: 32 },
+  promise: { minHeight: 52 },
   boxes: { height: CHORD_BOX.height + space.xs, justifyContent: 'center' },
-  gains: { lineHeight: 20 },
+  offer: { minHeight: 60 },
 });
