@@ -73,6 +73,7 @@ function barreEffort(
   let effort = 0;
   let isUnderFingers = false;
   let isOverMute = false;
+  let notes = 2;
   for (let string = from + 1; string < to; string++) {
     const under = frets[string];
     if (under === null ? finger !== INDEX : under < fret) return Infinity;
@@ -80,8 +81,10 @@ function barreEffort(
       effort += EFFORT.barreOverMute;
       isOverMute = true;
     } else if (under !== fret) isUnderFingers = true;
+    else notes++;
   }
-  if ((isUnderFingers || isOverMute) && isCompact) effort += EFFORT.needlessBarre;
+  // A barre that plays three notes earns its place, as in `xx1211`.
+  if (((isUnderFingers && notes < 3) || isOverMute) && isCompact) effort += EFFORT.needlessBarre;
 
   let lowestBeside = fret;
   for (let string = to + 1; string < frets.length; string++) {

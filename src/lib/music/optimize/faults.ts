@@ -22,6 +22,16 @@ export const isMuddy = ({ notes }: Profile): boolean =>
     return gap <= 4 && notes[below] < (gap <= 2 ? LOWEST_CLEAR_SECOND : LOWEST_CLEAR_THIRD);
   });
 
+/** The bass lies three frets above the index, so the little finger must cross the neck, as in `8x575x`. */
+export const reachesForBass = ({ voicing, low }: Profile): boolean =>
+  voicing.frets[low]! - voicing.baseFret >= 3;
+
+/** A 9th in the bass makes another chord: Cadd9 as `xx0010` is C/D. */
+export const hasNinthInBass = ({ notes, chord }: Profile): boolean =>
+  chord.bass === null &&
+  chord.tones.some(({ degree }) => degree === '9') &&
+  notes[0] % 12 === (chord.root + 2) % 12;
+
 /** Three neighbouring strings on the lowest fret, which the index could cover but does not. */
 export const crowdsFingertips = ({
   frets,

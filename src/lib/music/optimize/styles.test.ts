@@ -1,5 +1,6 @@
-import { chord, STANDARD } from '../../../../scripts/accuracy/cases';
-import { optimizeVoicings } from '..';
+import { chord, shape, STANDARD } from '../../../../scripts/accuracy/cases';
+import { chordsOf, handoutOf } from '../../../../scripts/accuracy/handout';
+import { optimizeVoicings, voicingOf } from '..';
 import { spanOf } from '../shapes';
 
 test.each(['C7 F7 C7 A7 Dm7 G7', 'Fmaj7 Em7b5 A7 Dm7 Bbmaj7 Eb7#11'])(
@@ -27,4 +28,30 @@ test.each(PROGRESSIONS)('Barre plays %s with the bass under the first finger', (
 test.each(PROGRESSIONS)('Jazz plays %s with no muted string but the one after the bass', (line) => {
   for (const { frets } of shapesOf(line, 'jazz'))
     expect(frets.map((fret) => (fret === null ? 'x' : 'o')).join('')).toMatch(/^x?ox?o+x*$/);
+});
+
+const handout = (line, style, pitches = STANDARD) => handoutOf(chordsOf(line), style, pitches);
+
+test.each(['barre', 'jazz'])('%s does not reach three frets back for the bass', (style) => {
+  for (const { voicing, low } of handout('G C Am7 Dadd9 Cadd9', style))
+    expect(voicing.frets[low]! - voicing.baseFret).toBeLessThan(3);
+});
+
+test.each(['barre', 'jazz'])('%s does not huddle a chord on the four lowest strings', (style) => {
+  for (const { top } of handout('Fm7 Fm7b5 Bb7b9 Gm7', style)) expect(top).toBeGreaterThan(3);
+});
+
+test('Barre in Drop D does not stretch three frets from a six-string barre', () => {
+  for (const { voicing } of handout('Cm Gm Fm', 'barre', [38, ...STANDARD.slice(1)]))
+    expect(spanOf(voicing.frets)).toBeLessThanOrEqual(2);
+});
+
+test('Closest keeps an added 9th out of the bass, where Cadd9 would be C/D', () => {
+  for (const { notes, chord } of handout('G D Cadd9 F Dadd9', 'closest'))
+    expect(notes[0] % 12).not.toBe((chord.root + 2) % 12);
+});
+
+test('Closest barres the small seventh shape', () => {
+  const steps = [{ chord: chord('F7'), pinned: voicingOf(shape('xx1211')) }];
+  expect(optimizeVoicings(steps, STANDARD, {}, 'closest')[0]!.fingers.join('')).toBe('1211');
 });

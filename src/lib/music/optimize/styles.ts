@@ -4,7 +4,14 @@ import type { ChordSpec, Filters, Style, Voicing } from '../types';
 import { fitsFilters } from '../voicings/mine';
 import { queryOf } from '../voicings/query';
 import { CHANGE_WEIGHT, SHAPE_WEIGHT, type ChangeWeights } from './changeWeights';
-import { crowdsFingertips, hasCrossedVoices, hasStrayMinorNinth, isMuddy } from './faults';
+import {
+  crowdsFingertips,
+  hasCrossedVoices,
+  hasNinthInBass,
+  hasStrayMinorNinth,
+  isMuddy,
+  reachesForBass,
+} from './faults';
 import {
   BARRE_LEADS,
   isPower,
@@ -83,6 +90,7 @@ function isClearEasyShape(profile: Profile): boolean {
 /**
  * An E or A shape that books print: the index alone lies from the root to the top string, the chord has
  * a plain 5th, and the little finger does not reach back over the ring finger, as in `132211`.
+ * Only a barre that sounds the top string too may have a stretch above it.
  */
 function isBookBarre(profile: Profile): boolean {
   const { voicing, chord, low, voices } = profile;
@@ -91,6 +99,7 @@ function isBookBarre(profile: Profile): boolean {
     isKind(profile, 'fullBarre') &&
     low + voices === frets.length &&
     frets[low] === baseFret &&
+    (frets.at(-1) === baseFret || !isStretched(profile)) &&
     voicing.barres.length === 1 &&
     chord.bass === null &&
     chord.intervals.includes(7) &&
@@ -102,6 +111,10 @@ function isBookBarre(profile: Profile): boolean {
 const strainOf = (profile: Profile): number =>
   Number(isStretched(profile) && !hasWideBarre(profile.voicing)) +
   Number(profile.voicing.baseFret > 10);
+
+/** A chord that leaves out both top strings sounds dull, as Fm7b5 does as `1211xx`. */
+const isDull = ({ top, voicing, chord }: Profile): boolean =>
+  top < voicing.frets.length - 2 && !isPower(chord);
 
 /** A child does best low on the neck, strumming through the top string, and without the little finger. */
 function beginnerCost(profile: Profile): number {
@@ -172,6 +185,8 @@ export const STYLE_RULES: Record<Style, StyleRules> = {
           ? -1
           : strainOf(profile) +
             2 * Number(isMuddy(profile)) +
+            Number(isDull(profile)) +
+            Number(reachesForBass(profile)) +
             Number(hasHighGap(profile)) +
             0.5 * (Number(profile.voices > 4) + Number(isStretched(profile))) +
             0.7 * Number(lowestStringNumber(profile) < 5)),
@@ -192,7 +207,8 @@ export const STYLE_RULES: Record<Style, StyleRules> = {
           strainOf(profile) +
           2 * Number(hasHighGap(profile)) +
           Number(lowestStringNumber(profile) === 4) +
-          Number(profile.top < profile.voicing.frets.length - 2 && !isPower(profile.chord)) +
+          2 * Number(isDull(profile)) +
+          Number(reachesForBass(profile)) +
           Number(profile.tones < 4)),
     change: { shift: 0.25 },
     pull: 1,
@@ -211,6 +227,8 @@ export const STYLE_RULES: Record<Style, StyleRules> = {
       AWKWARD *
         (0.5 * Number(isStretched(profile)) +
           2 * strainOf(profile) +
+          Number(reachesForBass(profile)) +
+          3 * Number(hasNinthInBass(profile)) +
           Number(isKind(profile, 'ringing')) +
           2 * Number(profile.notes.every((note) => note % 12 !== profile.chord.root))),
     change: { movement: 1 },
