@@ -48,8 +48,13 @@ test('a line that is not chords is no evidence of a notation', () => {
   ]);
 });
 
-test('a B among F and Dm is asked about', () => {
-  expect(['F Dm B C', 'F Dm B7 Em'].map((text) => read(text).isUnsure)).toEqual([true, false]);
+test.each([
+  ['F Dm\nB C', true],
+  ['F Dm\nB7 Em', false],
+  ['F Dm\nB Bm', false],
+  ['F Dm B C\n', false],
+])('whether the B of %j is asked about: %s', (text, isAsked) => {
+  expect(read(text).isUnsure).toBe(isAsked);
 });
 
 test('a # comment keeps its mark, in the notes and in our text', () => {

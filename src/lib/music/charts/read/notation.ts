@@ -132,8 +132,11 @@ export function guessNotation(lines: string[]): Guess {
   const has = (pattern: RegExp): boolean => [...letters].some((word) => pattern.test(word));
   if (!has(/^B(?![b♭])/) || has(/^B[b♭]/)) return { notation: 'letters', isUnsure: false };
   const isFlatKey = has(/^(?:F(?!#)|[DG]mi)/) && !has(/^.#/);
+  // A Bm shows that B is natural here, and one line is typed by a player, who means what they type.
   const isAmongFlats =
     isFlatKey &&
+    !has(/^Bm(?!aj)/) &&
+    lines.filter((line) => line.trim()).length > 1 &&
     has(/^B(?:$|\/|maj)/) &&
     [/^F(?![#m])/, /^Dm(?!aj)/, /^Gm(?!aj)/].filter(has).length > 1;
   // Many German sheets write B in the English way, so the headings count only in a flat key.
