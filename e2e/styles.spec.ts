@@ -94,3 +94,25 @@ test('the hardest changes are listed and jumped to, and no two fingers overlap',
     if (next) await app.tap('Next change');
   }
 });
+
+test('the style is in reach from a repeated section, and while the song plays', async ({ app }) => {
+  await app.pasteSong('[Verse]\nG C\nEm D\n[Verse]');
+  await app.option('Voicing').tap();
+  await app.tap('Play');
+  await app.inMenu('Style: Familiar');
+  await app.option('Barre').tap();
+  await app.tap('Use Barre');
+  await expect.poll(() => shapes(app)).toMatch(/^355433/);
+  await expect(app.button('Stop')).toBeVisible();
+});
+
+test('Ringing says that a pin keeps its chord from the offer', async ({ app }) => {
+  await app.createProgression('Song', ['G', 'C', 'Em', 'D', 'F']);
+  await app.part('card').nth(1).tap();
+  await app.setPin('Pin');
+  await app.tap('Style: Familiar');
+  await app.option('Ringing').tap();
+  await expect(app.toggle(/^Lift the pin/)).toContainText('A pinned chord keeps its name');
+  await app.toggle(/^Lift the pin/).tap();
+  await expect(app.toggle(/^Use chords that ring/)).toContainText('C as Cadd9');
+});

@@ -6,6 +6,7 @@ import type { Purpose } from '../../../lib/model/song/entry';
 import { stepsOf } from '../../../lib/music';
 import { redoEdit, useHistory } from '../../../lib/state/songEdits';
 import type { EditorDialog } from '../parts';
+import { STYLE_WORDS } from './StyleForm';
 
 type Props = {
   song: Progression;
@@ -31,6 +32,12 @@ export function SongMenu({ song, onDialog, onType, onSettings, onDone }: Props):
         icon="right"
         disabled={isEmpty}
         onPress={() => onDialog('sections')}
+      />
+      <ActionRow
+        label={`Style: ${STYLE_WORDS[song.style][0]}`}
+        icon="right"
+        disabled={disabled}
+        onPress={() => onDialog('style')}
       />
       <ActionRow
         label="Simplify"

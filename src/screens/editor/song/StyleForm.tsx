@@ -146,7 +146,9 @@ export function StyleForm({
             detail={
               against > 0
                 ? `Pins keep ${counted(against, 'chord')} from this style.`
-                : 'No pin is in the way of this style.'
+                : style === 'ringing'
+                  ? 'A pinned chord keeps its name, so it may not ring.'
+                  : 'No pin is in the way of this style.'
             }
             value={liftsPins}
             onChange={setLiftsPins}
