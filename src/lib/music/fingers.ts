@@ -192,7 +192,9 @@ export function easiestFingering(
       strings[1] - strings[0] >= 3 &&
       from < strings[1];
 
-    for (let finger = lastFinger + 1; finger <= highestFinger; finger++) {
+    // A lone note at the third fret takes the ring finger, as in G `xxx003`, so the hand stays in place.
+    const lowestFinger = count === 1 && isOpenPosition && fret === 3 ? RING : lastFinger + 1;
+    for (let finger = lowestFinger; finger <= highestFinger; finger++) {
       const effort =
         spent +
         (isOutOfReach

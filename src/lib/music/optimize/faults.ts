@@ -32,6 +32,13 @@ export const hasNinthInBass = ({ notes, chord }: Profile): boolean =>
   chord.tones.some(({ degree }) => degree === '9') &&
   notes[0] % 12 === (chord.root + 2) % 12;
 
+/** A barre shape taken apart to free a string, as in F `103211`, which is harder than the barre. */
+export function isBrokenBarre({ voicing: { frets, baseFret }, low }: Profile): boolean {
+  const fretted = frets.filter(Boolean).length;
+  const holdsBothEdges = frets[low] === baseFret && frets.at(-1) === baseFret;
+  return frets.includes(0, low + 1) && fretted >= (holdsBothEdges ? 4 : 5);
+}
+
 /** Three neighbouring strings on the lowest fret, which the index could cover but does not. */
 export const crowdsFingertips = ({
   frets,

@@ -3,6 +3,7 @@ import { soundingPitches } from '../shapes';
 import type { ChordSpec } from '../types';
 import { queryOf, type Query } from '../voicings/query';
 import { searchAll } from '../voicings/search';
+import { isBrokenBarre } from './faults';
 import { isChosenKind, isKind, isStretched, type Profile } from './profiles';
 
 /** A song's different chords, and the pinned shapes that the others should resemble. */
@@ -98,7 +99,11 @@ const TOPS_TRIED = 4;
 /** Holding the top is not worth a barre shape, or a string that is hard to mute. */
 function ringsEasily(profile: Profile): boolean {
   const mutesEasily = profile.voicing.frets[0] && !isKind(profile, 'ringing');
-  return !isKind(profile, 'movable') && (!isKind(profile, 'innerMute') || !!mutesEasily);
+  return (
+    !isKind(profile, 'movable') &&
+    !isBrokenBarre(profile) &&
+    (!isKind(profile, 'innerMute') || !!mutesEasily)
+  );
 }
 
 /** The top two strings stay the same through as many chords as they can. */

@@ -147,6 +147,8 @@ export function createOptions(setting: Setting): (chord: ChordSpec) => Profile[]
         .slice(0, 1);
     }
     if (styled.length > 0) return styled;
+    const nextBest = rules.nextBest ? find(rules.options, chord, setting, rules.nextBest) : [];
+    if (nextBest.length > 0) return nextBest;
     const ordinary = find(rules.options, chord, setting);
     // The player's filters may leave only a shape that no style would choose.
     return ordinary.length > 0

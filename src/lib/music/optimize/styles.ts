@@ -9,6 +9,7 @@ import {
   hasCrossedVoices,
   hasNinthInBass,
   hasStrayMinorNinth,
+  isBrokenBarre,
   isMuddy,
   reachesForBass,
 } from './faults';
@@ -20,6 +21,7 @@ import {
   RINGING_TOP,
   STRAIGHT_BARRE,
   type Idiom,
+  type Variant,
 } from './idioms';
 import { hasHighGap, isKind, isStretched, KINDS, profileOf, type Profile } from './profiles';
 
@@ -29,6 +31,8 @@ export type StyleRules = {
   allows?: (profile: Profile) => boolean;
   /** The style that a chord with no match tries next. */
   otherwise?: Style;
+  /** The shapes that such a chord tries before it takes any. */
+  nextBest?: Variant;
   /** How many shapes of each chord it weighs. */
   options: number;
   shapeCost: (profile: Profile) => number;
@@ -76,6 +80,23 @@ function isOnTopThree(profile: Profile): boolean {
   );
 }
 
+/** Beginners stay below the crowded frets, and leave open strings behind when they move up. */
+const isWithinReach = (profile: Profile): boolean =>
+  profile.voicing.frets.every((fret) => (fret ?? 0) <= 7) && !isKind(profile, 'ringing');
+
+/** A hand that reaches for the lowest string cannot easily mute the top one too. */
+const mutesAcrossNeck = (profile: Profile): boolean =>
+  isKind(profile, 'trimmed') && lowestStringNumber(profile) >= 6;
+
+/** Four neighbouring strings, as in `xx1111`, are still easier than a full barre. */
+const SMALL_GRIP: Variant = {
+  query: { voices: 4, maxStretch: 2 },
+  allows: (profile) =>
+    isWithinReach(profile) &&
+    !isKind(profile, 'innerMute') &&
+    lowestStringNumber(profile) <= (isKind(profile, 'inverted') ? 4 : 5),
+};
+
 /** No muddy low inversion. Power chords aside, it reaches the top three strings, and lies flat only there. */
 function isClearEasyShape(profile: Profile): boolean {
   const { frets, barres } = profile.voicing;
@@ -83,7 +104,10 @@ function isClearEasyShape(profile: Profile): boolean {
   return (
     (lowestStringNumber(profile) < 5 || !isKind(profile, 'inverted')) &&
     (isPower(profile.chord) ||
-      (profile.top >= third && barres.every(({ fromString }) => fromString >= third)))
+      (isWithinReach(profile) &&
+        !mutesAcrossNeck(profile) &&
+        profile.top >= third &&
+        barres.every(({ fromString }) => fromString >= third)))
   );
 }
 
@@ -122,13 +146,20 @@ function beginnerCost(profile: Profile): number {
   const mutesTop = isKind(profile, 'trimmed') && profile.tones > 2;
   const faults = [
     fingers.includes(LITTLE),
-    isKind(profile, 'ringing'),
     mutesTop && frets.at(-2) === null,
-    // A hand that lies flat, or reaches for the lowest string, cannot easily mute the top one too.
-    mutesTop && (barres.length > 0 || lowestStringNumber(profile) >= 6),
+    // A finger that lies flat cannot easily mute the top string too.
+    mutesTop && barres.length > 0,
   ];
   return 0.6 * baseFret + Number(mutesTop) + AWKWARD * faults.filter(Boolean).length;
 }
+
+/** A full open shape of a larger chord does not miss its 5th, as C7 `x32310` shows. */
+const sparesFifth = (profile: Profile): boolean =>
+  isKind(profile, 'openPosition') &&
+  profile.voices >= 5 &&
+  !hasCrossedVoices(profile) &&
+  profile.chord.tones.length > 3 &&
+  profile.notes.every((note) => note % 12 !== (profile.chord.root + 7) % 12);
 
 const USUAL = { query: {}, options: 6, shapeCost: scoreCost, change: CHANGE_WEIGHT, pull: 0.1 };
 
@@ -143,7 +174,7 @@ export const STYLE_RULES: Record<Style, StyleRules> = {
   first: {
     ...USUAL,
     query: { family: 'easy', maxFret: 7 },
-    allows: isOnTopThree,
+    allows: (profile) => isOnTopThree(profile) && isWithinReach(profile),
     otherwise: 'easy',
     options: 12,
     shapeCost: (profile) =>
@@ -158,6 +189,7 @@ export const STYLE_RULES: Record<Style, StyleRules> = {
     ...USUAL,
     query: { family: 'easy' },
     allows: isClearEasyShape,
+    nextBest: SMALL_GRIP,
     options: 8,
     idioms: [ONE_POWER_GRIP, OPEN_STRINGS],
     shapeCost: (profile) => scoreCost(profile) + beginnerCost(profile),
@@ -169,10 +201,12 @@ export const STYLE_RULES: Record<Style, StyleRules> = {
     idioms: [OPEN_STRINGS, STRAIGHT_BARRE, RINGING_TOP],
     shapeCost: (profile) =>
       scoreCost(profile) +
+      2 * AWKWARD * Number(isBrokenBarre(profile)) +
       AWKWARD *
         (2 * Number(isStretched(profile) && !isKind(profile, 'movable')) +
-          Number(isKind(profile, 'inverted')) -
-          Math.min(profile.tones, 4)),
+          Number(isKind(profile, 'inverted')) +
+          Number(isKind(profile, 'thin') && !isPower(profile.chord)) -
+          Math.min(profile.tones + Number(sparesFifth(profile)), 4)),
   },
   barre: {
     query: { family: 'movable', rootInBass: true, maxStretch: 3 },
