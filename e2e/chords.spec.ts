@@ -110,14 +110,14 @@ test('touching the strip moves the window, and open and muted marks stay', async
 test('filters narrow the voicings, and Relax filters leads back to one', async ({ app }) => {
   await app.type('C');
   await app.tap('Filter');
-  await app.tap('Increase Lowest fret', 7);
-  await app.toggle('Root in bass only').tap();
+  await app.slide('Lowest fret', 7);
+  await app.option('Root in the bass').tap();
   await app.closeSheet();
   expect(await app.frets()).toEqual([8, 10, 10, 9, 8, 8]);
 
   await app.tap('Filter on');
-  await app.tap('Decrease Highest fret', 8);
-  await app.toggle('Root in bass only').tap();
+  await app.slide('Highest fret', -8);
+  await app.option('Any note in the bass').tap();
   await app.closeSheet();
   await expect(app.text('No voicing within frets 7–7 and span 4')).toBeVisible();
   await app.tap('Relax filters');
@@ -133,7 +133,7 @@ test('a chord that no setting can voice says so', async ({ app }) => {
 
 test('a tap outside a sheet closes it', async ({ app, page }) => {
   await app.tap('Filter');
-  await app.tap('Increase Lowest fret');
+  await app.slide('Lowest fret', 1);
   await page.touchscreen.tap(100, 100);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
@@ -171,7 +171,7 @@ test('filters still act after a tap on the board, and a family can be seen and c
   await app.type('C');
   await app.tap('String 1, fret 3');
   await app.tap('Filter');
-  await app.tap('Increase Lowest fret', 7);
+  await app.slide('Lowest fret', 7);
   await app.closeSheet();
   expect(await app.frets()).toEqual([8, 10, 10, 9, 8, 8]);
   await app.caption().tap();
@@ -222,7 +222,7 @@ test('typing frets begins with a hint, and no error', async ({ app }) => {
 test('the grid offers only families that the filters allow', async ({ app }) => {
   await app.type('C');
   await app.tap('Filter');
-  await app.tap('Increase Lowest fret', 5);
+  await app.slide('Lowest fret', 5);
   await app.closeSheet();
   await app.caption().tap();
   await expect(app.option('Triads')).toBeVisible();

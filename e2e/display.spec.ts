@@ -98,7 +98,8 @@ test('sideways, the field and its keys fit above a keyboard', async ({ app, page
   await app.createProgression('Song', ['C', 'G']);
   await page.setViewportSize({ ...SIDEWAYS, height: 180 });
   await app.tap('Add chords');
-  for (const part of [app.field('Chords to add'), app.button('Add'), app.button('Type C')])
+  await app.field('Chords to add').tap();
+  for (const part of [app.field('Chords to add'), app.button('Add'), app.starting('Add C,')])
     await expect(part).toBeInViewport({ ratio: 1 });
   await app.tap('Stop typing');
   await app.inMenu('Edit as text');

@@ -54,7 +54,7 @@ test('check 8: a step overridden to voicing 5 is still voicing 5 after Optimize'
   await app.openProgression('Song');
   expect((await app.cards())[1]).toBe(pinned);
   await app.part('card').nth(1).tap();
-  await app.setPin('Unpin');
+  await app.setPin('No pin');
   await app.optimize();
   await expect(app.part('page')).not.toHaveText(/^5 \//);
 });

@@ -80,7 +80,7 @@ test('a choice is for one step or the song, can be starred, and one tap takes it
   await app.tap('Next voicing');
   await app.tap('Only here');
   expect(await app.cards()).toEqual(['1. G, 320003', '2. C, x32010', '3. G, 320033, pinned']);
-  await app.setPin('Unpin');
+  await app.setPin('No pin');
   expect((await app.cards())[2]).toBe('3. G, 320003');
   await app.tap('Next voicing');
   await app.tap('Everywhere in this song');

@@ -92,7 +92,7 @@ test('Add to progression stores only what is on screen, or says so first', async
   }
   await app.type('Am');
   await app.tap('Filter');
-  await app.tap('Increase Lowest fret', 5);
+  await app.slide('Lowest fret', 5);
   await app.closeSheet();
   await app.tap('Add to progression');
   await app.row('Song').tap();
@@ -135,7 +135,7 @@ test('a progression outlives its tuning, and can be re-voiced for the current on
     await expect(app.field('Tuning name')).toHaveCount(0);
   });
   await app.createProgression('Song', ['D']);
-  await app.setPin('Pin');
+  await app.setPin('Pin throughout');
   await expect(app.button('Re-voice for current tuning')).toHaveCount(0);
   await app.inSettings(async () => {
     await app.tap('Delete Low');

@@ -65,11 +65,11 @@ test('an edit changes every time through and says so, until Only this time', asy
   const warning = app.text('Played 2 times. An edit changes every time through.');
   await app.part('chart-chord').nth(6).tap();
   await expect(warning).toBeVisible();
-  await app.tap('Replace F');
+  await app.typeInstead('F');
   await expect(warning).toBeVisible();
   await app.addChords(['Bb']);
   expect(await played(app)).toBe('C G Bb Am Dm E7 Bb Am');
-  await app.tap('Replace Bb');
+  await app.typeInstead('Bb');
   await app.tap('Only this time');
   await expect(warning).toBeHidden();
   await app.addChords(['D']);
@@ -119,7 +119,7 @@ test('a shape for the whole song outlasts Only here, Optimize, a removal and Clo
   expect(await cs()).toEqual(others);
 
   await app.part('card').nth(3).tap();
-  await app.setPin('Unpin');
+  await app.setPin('No pin');
   expect(String(await cs())).not.toContain('pinned');
   await app.tap('Undo');
   await app.starting('Style').tap();
@@ -146,7 +146,7 @@ test('Edit as text leaves a pin in its own chorus', async ({ app }) => {
   await app.pasteSong([verse, chorus, '[Bridge]\n| Dm |', chorus].join('\n\n'));
   await app.part('chart-chord').last().tap();
   await app.starting('More for').tap();
-  await app.option('Pin only here').tap();
+  await app.option('Pin here').tap();
   await app.closeSheet();
   await app.editAsText((text) => `${text.replace(verse, '').replace('Dm', 'D7')}\n${verse}`);
   expect(await played(app)).toBe('F G D7 F G Am Em');
@@ -196,7 +196,7 @@ test('a chord duplicated or split in a shared bar leaves the next bar alone', as
   await app.forStep('Duplicate');
   expect(await textOf(app)).toMatch(/\| Dm7\S* Db7\S* Db7\S* \| Em7 A7 \|/);
   await app.tap('Undo');
-  await app.tap('Replace Db7');
+  await app.typeInstead('Db7');
   await app.addChords(['Ab7', 'G7']);
   expect(await textOf(app)).toMatch(/\| Dm7\S* Ab7\S* G7\S* \| Em7 A7 \|/);
 });

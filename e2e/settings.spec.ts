@@ -50,7 +50,7 @@ test('check 11: seven strings show the low B, and E5 may use it', async ({ app }
 test('settings and a custom tuning survive a relaunch', async ({ app }) => {
   await app.tap('Filter');
   await app.tap('Increase Neck length', 2);
-  await app.tap('Increase Lowest fret');
+  await app.slide('Lowest fret', 1);
   await app.closeSheet();
   await app.inSettings(async () => {
     await app.toggle('Left-handed').tap();
@@ -70,7 +70,10 @@ test('settings and a custom tuning survive a relaunch', async ({ app }) => {
   expect((await centreOf(app.part('nut'))).x).toBeGreaterThan(300);
   await app.tap('Filter');
   await expect(app.page.getByRole('group', { name: 'Neck length' })).toHaveText('17');
-  await expect(app.page.getByRole('group', { name: 'Lowest fret' })).toHaveText('0');
+  await expect(app.page.getByRole('slider', { name: 'Lowest fret' })).toHaveAttribute(
+    'aria-valuenow',
+    '0',
+  );
 });
 
 test('the tuning editor names the string at fault, and asks before discarding', async ({ app }) => {

@@ -29,8 +29,8 @@ test('a pasted sheet is a playing chart in five taps, at its true pitch, and is 
   await app.tab('Progressions');
 
   await app.tap('Create');
-  await expect(app.field('Chords to add')).toBeFocused();
-  // On a phone this is two taps: one in the field, and one on Paste.
+  await app.field('Chords to add').tap();
+  // On a phone this is a tap on Paste.
   await page.keyboard.press('Control+V');
   await expect(app.text('7 chords · 2 sections · Standard · capo 3 · 200 BPM · 4/4')).toBeVisible();
   await expect(app.part('unread')).toContainText('Long road');
@@ -59,10 +59,10 @@ test('a pasted sheet is a playing chart in five taps, at its true pitch, and is 
   await expect(app.text('200 BPM')).toBeVisible();
 });
 
-test('one wrong chord is corrected in three taps and its name', async ({ app, page }) => {
+test('one wrong chord is corrected in four taps and its name', async ({ app, page }) => {
   await app.pasteSong(SHEET);
   await app.tap('F, 2 beats');
-  await app.tap('Replace F');
+  await app.typeInstead('F');
   await page.keyboard.type('Dm7');
   await app.tap('Replace');
   await app.relaunch();
@@ -74,6 +74,7 @@ test('one wrong chord is corrected in three taps and its name', async ({ app, pa
 test('the key row and the chips type at the caret', async ({ app, page }) => {
   await app.createProgression('Song', ['Am']);
   await app.tap('Add chords');
+  await app.field('Chords to add').tap();
   await page.keyboard.type('F');
   for (const key of ['sharp', '7']) await app.tap(`Type ${key}`);
   await page.keyboard.press('ArrowLeft');
@@ -94,7 +95,8 @@ test('steps are edited one by one or as text, and Undo and Redo retrace it all',
 }) => {
   await app.pasteSong('C G\nAm F');
   await app.tap('Am, 4 beats');
-  await app.forStep('Pin');
+  await app.starting('More for').tap();
+  await app.option('Pin throughout').tap();
   await app.field('Section name').fill('Bridge');
   await app.tap('Decrease Beats', 2);
   await app.tap('Duplicate');
@@ -128,10 +130,10 @@ test('Eb Bb Cm Ab offers capo 3 in one tap, and can be transposed', async ({ app
   await app.tap('Capo 3: C G Am F · 1 barre');
   expect(await app.chart()).toEqual(['C', 'G', 'Am', 'F']);
   await setup(app).tap();
-  await app.tap('Increase Transpose', 2);
-  await app.option('Keep the shapes').tap();
+  await app.option(/^Key of F$/).tap();
+  await app.toggle('Keep the sound').tap();
   await app.tap('Decrease Capo', 4);
-  await app.option('3 beats a bar').tap();
+  await app.tap('Decrease Beats a bar');
   await app.closeSheet();
   expect(await app.chart()).toEqual(['D', 'A', 'Bm', 'G']);
   await expect(app.button('G, 3 beats')).toBeVisible();

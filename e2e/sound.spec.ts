@@ -39,7 +39,7 @@ test('strums are even and within 10 cents, from the lowest recording to the high
     await app.tap('Play Strum');
   }
   await app.tap('Filter');
-  await app.tap('Increase Lowest fret', 7);
+  await app.slide('Lowest fret', 7);
   await app.closeSheet();
   for (const name of ['C', 'Am7', 'D', 'E']) {
     await app.type(name);

@@ -74,7 +74,10 @@ test('one drag sets the fret range, with a string set and a bass, and Reset clea
   await app.drag(app.part('fret-range'), 102);
   await app.option('Strings 1 to 3').tap();
   await app.option(/^E in the bass/).tap();
-  await expect(app.page.getByRole('group', { name: 'Highest fret' })).toHaveText('12');
+  await expect(app.page.getByRole('slider', { name: 'Highest fret' })).toHaveAttribute(
+    'aria-valuenow',
+    '12',
+  );
   await app.closeSheet();
   expect(await app.frets()).toEqual(shape('xxx988'));
   await app.tap('Filter on');

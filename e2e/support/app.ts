@@ -51,6 +51,11 @@ export class App {
     for (let tap = 0; tap < times; tap++) await this.button(name).tap();
   }
 
+  async slide(name, by) {
+    for (let step = 0; step < Math.abs(by); step++)
+      await this.page.getByRole('slider', { name }).press(by > 0 ? 'ArrowRight' : 'ArrowLeft');
+  }
+
   tab = (name) => this.page.getByRole('tab', { name }).tap();
 
   /** Also waits for the list, which follows the first shape by a frame. */
@@ -97,13 +102,21 @@ export class App {
   async forStep(action) {
     await this.starting('More for').tap();
     await this.page.getByRole('dialog').getByRole('button', { name: action, exact: true }).tap();
-    if (!/^(Fingers|Simplify|Pin|Unpin|Star)/.test(action))
+    if (!/^(Fingers|Instead|Top note|Move|Star)/.test(action))
       await expect(this.page.getByRole('dialog')).toHaveCount(0);
   }
 
-  async setPin(action) {
-    await this.forStep(action);
+  async setPin(choice) {
+    await this.starting('More for').tap();
+    await this.option(choice).tap();
     await this.closeSheet();
+  }
+
+  /** Opens the field that replaces the chord at hand. */
+  async typeInstead(name) {
+    await this.starting(`Instead of ${name}`).tap();
+    await this.tap('Type another chord');
+    await expect(this.field('Chords to add')).toBeFocused();
   }
 
   async inSettings(change) {

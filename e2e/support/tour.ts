@@ -87,6 +87,9 @@ export async function tour(app, isDemanding, visit) {
   await app.part('chart-chord').nth(1).tap();
   await visit('bars', 'Play', /^More for/);
   await app.tap('Show words');
+  await app.starting('Place chords on').first().press('Enter');
+  await visit('syllables', 'Close', 'Other chord');
+  await app.closeSheet();
   await inSheet(/^Key, capo/, 'key');
   await app.option('Voicing').tap();
   await visit('voicing', 'Play', 'Next voicing');
@@ -108,6 +111,8 @@ export async function tour(app, isDemanding, visit) {
   await app.tap('Stop');
   await app.option('Voicing').tap();
   await inSheet(/^More for/, 'step');
+  await app.starting('More for').tap();
+  await inSheet('Instead', 'instead', 'Type another chord');
   await app.tap('Style: Familiar');
   await visit('style', 'Close', 'Use Familiar');
   await app.option('Easy').tap();

@@ -3,6 +3,7 @@ import { publishedChords, publishedShapeCount } from './chordsDb';
 import type { Figure } from './figure';
 import { looseSheetFigures } from './looseSheets';
 import { identifyFigures, publishedNameFigures } from './naming';
+import { nextChordFigures } from './nextChord';
 import { playedShapeFigures } from './playedShapes';
 import { playedSongFigures } from './playedSongs';
 import { progressionFigures } from './progressions';
@@ -36,6 +37,7 @@ function allFigures(): Figure[] {
     ...(songFolder
       ? [
           ...readingFigures(songFolder),
+          ...nextChordFigures(songFolder),
           ...playedShapeFigures(songFolder),
           ...playedSongFigures(songFolder),
           ...shapeRuleFigures(songFolder),

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../../lib/theme';
-import { Icon } from './Icon';
 import { Text } from '../text/Text';
+import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 type Props = TouchableProps & {
@@ -11,10 +11,20 @@ type Props = TouchableProps & {
   ending?: string;
   isOn?: boolean;
   opensDialog?: boolean;
+  /** For a chip whose width is set from outside. */
+  isTight?: boolean;
 };
 
 /** A small control, drawn lighter than the thumb-sized target that it is. */
-export function Chip({ label, ending, isOn, opensDialog, style, ...rest }: Props): ReactElement {
+export function Chip({
+  label,
+  ending,
+  isOn,
+  opensDialog,
+  isTight,
+  style,
+  ...rest
+}: Props): ReactElement {
   const styles = useStyles();
   const text = {
     variant: 'action',
@@ -24,7 +34,7 @@ export function Chip({ label, ending, isOn, opensDialog, style, ...rest }: Props
   } as const;
   return (
     <Touchable {...rest} style={[styles.target, style]}>
-      <View style={[styles.chip, isOn && styles.on]}>
+      <View style={[styles.chip, isOn && styles.on, isTight && styles.tight]}>
         <Text {...text} style={styles.label}>
           {label}
         </Text>
@@ -80,6 +90,8 @@ type ChoiceProps<T> = {
   value?: T;
   describe: (option: T) => string;
   speak?: (option: T) => string;
+  /** False if a choice moves the chips, so that a double tap does not land on something else. */
+  repeats?: boolean;
   onChange: (option: T) => void;
 };
 
@@ -90,6 +102,7 @@ export function ChipChoice<T>({
   value,
   describe,
   speak,
+  repeats = true,
   onChange,
 }: ChoiceProps<T>): ReactElement {
   return (
@@ -102,7 +115,7 @@ export function ChipChoice<T>({
           aria-label={speak?.(option)}
           aria-checked={option === value}
           isOn={option === value}
-          repeats
+          repeats={repeats}
           onPress={() => onChange(option)}
         />
       ))}
@@ -127,6 +140,7 @@ const useStyles = themedStyles((color) => ({
     backgroundColor: color.surface,
   },
   on: { borderColor: color.accent, backgroundColor: color.accentWash },
+  tight: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
   ending: { flexShrink: 0 },
   scroller: { flexGrow: 0, flexShrink: 0 },

@@ -10,8 +10,8 @@ import {
   useColors,
 } from '../../lib/theme';
 import { LiveText } from '../feedback/LiveText';
-import { fittingSize, useTextScale } from '../text/textWidth';
 import { useSize } from '../hooks/useSize';
+import { fittingSize, useTextScale } from '../text/textWidth';
 
 type Props = TextInputProps & {
   label: string;
@@ -73,10 +73,13 @@ export function Field({
           selectionColor={color.outline}
           cursorColor={color.accent}
           maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
-          onFocus={() => setHasFocus(true)}
           onBlur={() => setHasFocus(false)}
           onLayout={fits ? onLayout : undefined}
           {...input}
+          onFocus={(event) => {
+            setHasFocus(true);
+            input.onFocus?.(event);
+          }}
           style={[
             type[variant],
             styles.input,

@@ -6,18 +6,27 @@ import { LeftHanded } from '../fretboard/orientation';
 import { Text } from '../text/Text';
 import { useSize } from '../hooks/useSize';
 
+const STEPS: Record<string, number> = {
+  increment: 1,
+  decrement: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+};
+
 type Props = {
   lastFret: number;
   value: Range;
   onChange: (range: Range) => void;
 };
 
-/** The frets in a line. One drag across them sets both ends. Screen readers have steppers instead. */
+/** The frets in a line. A drag across them sets both ends, and a tap moves the nearer one. */
 export function FretRange({ lastFret, value, onChange }: Props): ReactElement {
   const styles = useStyles();
   const leftHanded = useContext(LeftHanded);
   const [measured, onLayout] = useSize();
-  const start = useRef({ left: 0, fret: 0 });
+  const start = useRef({ left: 0, fret: 0, isDrag: false });
   const frets = Array.from({ length: lastFret + 1 }, (_, fret) => fret);
 
   function fretAt(x: number): number {
@@ -31,33 +40,65 @@ export function FretRange({ lastFret, value, onChange }: Props): ReactElement {
   function follow({ nativeEvent }: GestureResponderEvent): void {
     const ends = [start.current.fret, fretAt(nativeEvent.pageX - start.current.left)];
     const [min, max] = [Math.min(...ends), Math.max(...ends)];
-    if (min !== max && (min !== value.min || max !== value.max)) onChange({ min, max });
+    if (min === max) return;
+    start.current.isDrag = true;
+    if (min !== value.min || max !== value.max) onChange({ min, max });
+  }
+
+  function release(event: GestureResponderEvent): void {
+    follow(event);
+    const { fret, isDrag } = start.current;
+    const isLow = fret < value.min || 2 * fret < value.min + value.max;
+    if (!isDrag) onChange({ ...value, [isLow ? 'min' : 'max']: fret });
+  }
+
+  /** Each end is a slider to a screen reader or a keyboard. */
+  function slider(end: 'min' | 'max', label: string, range: Range): ReactElement {
+    const step = (by = 0): void => onChange({ ...value, [end]: clamp(value[end] + by, range) });
+    const keys = { onKeyDown: ({ key }: { key: string }) => key in STEPS && step(STEPS[key]) };
+    return (
+      <View
+        accessible
+        role="slider"
+        tabIndex={0}
+        aria-label={label}
+        aria-valuemin={range.min}
+        aria-valuemax={range.max}
+        aria-valuenow={value[end]}
+        aria-valuetext={`Fret ${value[end]}`}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) => step(STEPS[nativeEvent.actionName])}
+        style={[styles.end, end === 'max' && styles.highEnd]}
+        {...keys}
+      />
+    );
   }
 
   return (
     <View
-      aria-hidden
       testID="fret-range"
       onLayout={onLayout}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={({ nativeEvent: { pageX, locationX } }) => {
-        start.current = { left: pageX - locationX, fret: fretAt(locationX) };
+        start.current = { left: pageX - locationX, fret: fretAt(locationX), isDrag: false };
       }}
       onResponderMove={follow}
-      onResponderRelease={follow}
+      onResponderRelease={release}
       style={[styles.line, leftHanded && styles.mirrored]}
     >
       {frets.map((fret) => {
         const isIn = fret >= value.min && fret <= value.max;
         return (
-          <View key={fret} style={[styles.fret, isIn && styles.chosen]}>
+          <View key={fret} aria-hidden style={[styles.fret, isIn && styles.chosen]}>
             <Text tone={isIn ? 'accent' : 'muted'} allowFontScaling={false} style={styles.number}>
               {lastFret > 17 && fret % 2 ? '' : fret}
             </Text>
           </View>
         );
       })}
+      {slider('min', 'Lowest fret', { min: 0, max: value.max })}
+      {slider('max', 'Highest fret', { min: value.min, max: lastFret })}
     </View>
   );
 }
@@ -72,6 +113,8 @@ const useStyles = themedStyles((color) => ({
     backgroundColor: color.wood,
     pointerEvents: 'none',
   },
+  end: { position: 'absolute', left: 0, width: '50%', height: '100%', pointerEvents: 'none' },
+  highEnd: { left: '50%' },
   chosen: { backgroundColor: color.accentWash },
   number: { fontSize: 11 },
 }));

@@ -14,6 +14,10 @@ const STYLE = `
   aside { margin: 0 0 12px; white-space: pre-wrap; overflow-wrap: anywhere; unicode-bidi: plaintext }
   address { margin: 0 0 6px; font-size: 16px; font-style: normal; overflow-wrap: anywhere }
   pre { margin: 6px 0 10px; font: ${TEXT_SIZES.tab}px/15px ${MONO_FONTS} }
+  .strum { display: flex; margin: 0 0 12px; text-align: center }
+  .strum h2 { padding: 20px 8px 0 0 }
+  .strum span { width: 24px }
+  .strum b { display: block; font-size: 20px }
   .cue { font-style: italic; line-height: 22px; color: #444 }
   sup { font-size: 0.65em; line-height: 0 }
   figure { display: inline-block; margin: 0 4px 10px 0; text-align: center; vertical-align: top }

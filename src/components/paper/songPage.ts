@@ -1,12 +1,14 @@
+import { strokeMarks, strokesOf } from '../../lib/audio/patterns';
 import { capoLabel } from '../../lib/model/capo';
 import type { Progression, Tuning } from '../../lib/model/schema';
-import { labelOf, namesOf } from '../../lib/model/song/chordNames';
+import { labelOf } from '../../lib/model/song/chordNames';
 import { songKeys } from '../../lib/model/song/keys';
 import { differentShapes, shapeKey } from '../../lib/model/song/shapes';
 import { tempoLabel } from '../../lib/model/song/tempo';
 import { spellTuning, tuningLabel } from '../../lib/model/tunings';
 import {
   chordsIn,
+  countAt,
   numberShapes,
   passesOf,
   stepsOf,
@@ -17,7 +19,7 @@ import {
 import { dotted } from '../../lib/wording';
 import { BARS_A_ROW, widthOf, type ChartCell } from '../song/barRows';
 import type { Content } from '../song/lineLayout';
-import { shownNotes, passRows, type PlacedRow } from '../song/songRows';
+import { passRows, shownNotes, type PlacedRow } from '../song/songRows';
 import { nameOf } from '../song/stepLooks';
 import { boxHtml, escaped, markedHtml, type PaperSettings } from './page';
 
@@ -71,7 +73,7 @@ function rowsHtml(rows: PlacedRow[], markOf: MarkOf): string {
 function factsOf(song: Progression, tunings: Tuning[], leftHanded: boolean): string {
   const { capo, pitches, beatsPerBar } = song;
   const [name, notes] = [tuningLabel(song, tunings), spellTuning(pitches)];
-  const keys = songKeys(namesOf(song), capo);
+  const keys = songKeys(song);
   return dotted(
     `Tuning: ${name === notes ? notes : `${name} (${notes})`}`,
     capoLabel(capo),
@@ -81,6 +83,15 @@ function factsOf(song: Progression, tunings: Tuning[], leftHanded: boolean): str
     song.swing && 'swing',
     leftHanded && 'left-handed',
   );
+}
+
+/** The player's own strum, under its counts. */
+function strumHtml(song: Progression): string {
+  if (song.pattern !== 'own') return '';
+  const strokes = strokeMarks(strokesOf(song)).map(
+    (mark, pulse) => `<span>${escaped(countAt(pulse))}<b>${mark}</b></span>`,
+  );
+  return `<div class="strum"><h2>Strum</h2>${strokes.join('')}</div>`;
 }
 
 /** The song as a sheet for paper. A chord's second shape is marked [2]. */
@@ -100,6 +111,6 @@ export function songArticle(song: Progression, settings: PaperSettings, tunings:
   const rows = passRows(song, { width: WIDTH, scale: 1, showsWords: settings.showsWords, markOf });
   return `<h1 dir="auto">${escaped(name)}</h1>${artist && `<address dir="auto">${escaped(artist)}</address>`}
 <p>${escaped(factsOf(song, tunings, settings.leftHanded))}</p>
-${notes && `<aside>${escaped(notes)}</aside>`}<div>${boxes.join('')}</div>
+${strumHtml(song)}${notes && `<aside>${escaped(notes)}</aside>`}<div>${boxes.join('')}</div>
 ${rowsHtml(rows, markOf)}`;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PULSE } from '../../lib/audio/patterns';
+import { PULSE, strokeMarks } from '../../lib/audio/patterns';
 import type { Showing } from '../../lib/audio/schedule';
 import type { Progression } from '../../lib/model/schema';
 import { labelOf } from '../../lib/model/song/chordNames';
@@ -10,12 +10,6 @@ import { useSession } from '../../lib/state/session';
 import { layout, size } from '../../lib/theme';
 import { dotted } from '../../lib/wording';
 import { Text } from '../text/Text';
-
-const STROKES: Record<string, string> = { D: '↓', U: '↑', '.': '·', B: 'B' };
-
-/** A bar of the pattern as arrows, or as the strings to pick. */
-export const strokeMarks = (strokes: string): string[] =>
-  [...strokes].map((stroke) => STROKES[stroke] ?? stroke);
 
 function describe(
   song: Progression,

@@ -19,7 +19,7 @@ export function ProgressionLabel({ listing, tunings, remark }: Props): ReactElem
   const guitar = [tuningLabel(listing, tunings), capo !== 0 && capoLabel(capo)]
     .filter(Boolean)
     .join(', ');
-  const key = useMemo(() => songKeys(chords.split(' '), capo)?.sounding, [chords, capo]);
+  const key = useMemo(() => songKeys(listing)?.sounding, [listing]);
   return (
     <View style={styles.label}>
       <Text>{name}</Text>

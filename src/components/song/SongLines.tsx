@@ -12,7 +12,7 @@ import { space, type } from '../../lib/theme';
 import { Text } from '../text/Text';
 import { BarRow } from './BarRow';
 import { chordsOf, type SongRow } from './songRows';
-import type { RowMarks } from './stepLooks';
+import type { OnWord, RowMarks } from './stepLooks';
 import { SungRow } from './SungRow';
 import { QuietRow, StaffRow } from './TextRows';
 
@@ -21,10 +21,11 @@ type RowProps = RowMarks & {
   scale: number;
   /** Equal while the row would be drawn the same. */
   drawnAs: string;
+  onWord?: OnWord;
 };
 
 const Line = memo(
-  function Line({ row, scale, drawnAs: _drawnAs, ...marks }: RowProps): ReactElement {
+  function Line({ row, scale, drawnAs: _drawnAs, onWord, ...marks }: RowProps): ReactElement {
     const { content, passId, heading, above, height } = row;
     return (
       <View testID="chart-row" style={[styles.row, { height }]}>
@@ -43,7 +44,9 @@ const Line = memo(
         {content.kind === 'bars' && (
           <BarRow {...marks} {...content} passId={passId} height={height - above} />
         )}
-        {content.kind === 'sung' && <SungRow {...marks} {...{ passId, content, scale }} />}
+        {content.kind === 'sung' && (
+          <SungRow {...marks} {...{ passId, content, scale, onWord }} rowKey={row.key} />
+        )}
         {content.kind === 'tab' && <StaffRow staff={content.staff} scale={scale} />}
         {'text' in content && <QuietRow {...content} scale={scale} />}
       </View>
@@ -61,6 +64,8 @@ type Props = RowMarks &
     room: number;
     /** A tap on a row that misses its chords. */
     onPressBeside?: (event: GestureResponderEvent) => void;
+    /** It must not change, since rows are not redrawn for it. */
+    onWord?: OnWord;
   };
 
 /** A song with its words, or as bars. Only the rows near the screen are drawn. */
@@ -72,6 +77,7 @@ export function SongLines({
   lookOf,
   onSelect,
   onPressBeside,
+  onWord,
   ...scrolling
 }: Props): ReactElement {
   const last = rows.at(-1);
@@ -92,7 +98,7 @@ export function SongLines({
           <Line
             row={item}
             drawnAs={drawnAs(item)}
-            {...{ scale, lookOf, onSelect }}
+            {...{ scale, lookOf, onSelect, onWord }}
             chordsOnly={!!onPressBeside}
           />
         );

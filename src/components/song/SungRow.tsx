@@ -1,15 +1,24 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { Pressable, Text as NativeText, View, type GestureResponderEvent } from 'react-native';
 import { stepIdOf } from '../../lib/music';
-import { size, themedStyles } from '../../lib/theme';
+import { layout, size, themedStyles } from '../../lib/theme';
 import { INDENT, type SungContent } from './lineLayout';
 import { HEIGHTS } from './songRows';
-import { nameOf, spokenChord, useLooks, type RowMarks } from './stepLooks';
-import { hard, WORD_SIZE } from './wrapWords';
+import { nameOf, spokenChord, useLooks, type OnWord, type RowMarks } from './stepLooks';
+import { hard, indexAcross, WORD_SIZE } from './wrapWords';
 
-type Props = RowMarks & { passId: string; content: SungContent; scale: number };
+type Props = RowMarks & {
+  passId: string;
+  content: SungContent;
+  scale: number;
+  rowKey: string;
+  onWord?: OnWord;
+};
 
 const GAP = hard('  ');
+
+/** Of a piece's height. A screen reader taps the very middle, which must be the chord's. */
+const NAME_SHARE = 0.55;
 
 /** Each chord and its words are one text of two lines, so the chord cannot leave its syllable. */
 export function SungRow({
@@ -19,6 +28,8 @@ export function SungRow({
   lookOf,
   onSelect,
   chordsOnly,
+  rowKey,
+  onWord,
 }: Props): ReactElement {
   const [styles, looks] = [useStyles(), useLooks()];
   const { pieces, hasChords, isIndented, isRightToLeft } = content;
@@ -28,6 +39,11 @@ export function SungRow({
     lineHeight: Math.floor(HEIGHTS.line * scale),
     textAlign: isRightToLeft ? 'right' : 'left',
   } as const;
+  const textUpTo = (slot?: number): string =>
+    pieces
+      .slice(0, slot)
+      .map(({ text }) => text)
+      .join('');
   return (
     <View
       style={{
@@ -37,10 +53,24 @@ export function SungRow({
     >
       {pieces.map(({ chord, text }, slot) => {
         const look = chord && lookOf(stepIdOf(passId, chord));
+        // The word is found from where the tap lands, since a text for each word would slow every edit.
+        function press({ nativeEvent, currentTarget }: GestureResponderEvent): void {
+          const id = chord && stepIdOf(passId, chord);
+          if (!onWord || !text || !nativeEvent.pageX) return id ? onSelect(id, 0) : undefined;
+          const { left, top, width, height } = currentTarget.getBoundingClientRect();
+          if (id && nativeEvent.pageY - top < NAME_SHARE * height) return onSelect(id, 0);
+          const share = (nativeEvent.pageX - left) / width;
+          const at = indexAcross(
+            text,
+            chord ? nameOf(chord) : '',
+            isRightToLeft ? 1 - share : share,
+          );
+          onWord(rowKey, textUpTo(slot).length + at, id);
+        }
         const button = chord && {
           role: 'button',
           'aria-label': spokenChord(chord, look, true, text.trim()),
-          onPress: () => onSelect(stepIdOf(passId, chord), 0),
+          onPress: press,
         };
         const name = chord && (
           <NativeText testID="chart-chord" style={[styles.chord, look && looks[look]]}>
@@ -50,6 +80,7 @@ export function SungRow({
         return (
           <NativeText
             key={slot}
+            onPress={onWord && press}
             {...(!chordsOnly && (button as object))}
             allowFontScaling={false}
             style={[styles.words, type, look === 'selected' && looks.selected]}
@@ -66,6 +97,15 @@ export function SungRow({
           </NativeText>
         );
       })}
+      {/* The room after a line's words. A screen reader has this in place of a stop at each word. */}
+      {onWord && !isIndented && (
+        <Pressable
+          role="button"
+          aria-label={`Place chords on ${textUpTo().trim()}`}
+          onPress={() => onWord(rowKey, 0)}
+          style={layout.fill}
+        />
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { Progression } from '../../lib/model/schema';
+import type { Place } from '../../lib/model/song/syllables';
 import {
   hasChord,
   hasWords,
@@ -73,6 +74,17 @@ function heightOf(content: Content): number {
 export function chordsOf(content: Content): Chord[] {
   if (content.kind === 'bars') return content.bars.flat().map(({ chord }) => chord);
   return content.kind === 'sung' ? content.pieces.flatMap(({ chord }) => chord ?? []) : [];
+}
+
+/** The place in a song's words that is `at` characters into a sung row. */
+export function placeIn(rows: SongRow[], rowKey: string, at: number): Place {
+  const index = rows.findIndex(({ key }) => key === rowKey);
+  const { passId, line } = rows[index];
+  const above = rows
+    .slice(0, index)
+    .filter((row) => row.passId === passId && row.line === line)
+    .flatMap(({ content }) => (content.kind === 'sung' ? content.pieces : []));
+  return { passId, line, at: above.reduce((sum, { text }) => sum + text.length, at) };
 }
 
 /** A line that starts with `#` is a file's comment, which is only kept. */

@@ -12,6 +12,9 @@ export type RowMarks = {
   chordsOnly?: boolean;
 };
 
+/** A tap on a word, `at` characters into a row. `stepId` is of the chord that it is sung to in that row. */
+export type OnWord = (rowKey: string, at: number, stepId?: string) => void;
+
 export const nameOf = ({ name }: Chord): string => labelOf({ chordName: name });
 
 export function spokenChord(chord: Chord, look: StepLook, isStart = true, words = ''): string {

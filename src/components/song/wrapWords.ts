@@ -75,6 +75,14 @@ export function wrapWords<Chord>(
   return rows.map(joinUnits);
 }
 
+/** The index of the character that lies a share of the way across some words under a chord's name. */
+export function indexAcross(text: string, name: string, share: number): number {
+  const reach = share * Math.max(wordEms(text), ems(name) + CHORD_GAP_EMS);
+  let at = 0;
+  while (at < text.length - 1 && wordEms(text.slice(0, at + 1)) < reach) at++;
+  return at;
+}
+
 /** Spaces that neither break a line nor vanish at its end. */
 export const hard = (text: string): string => text.replace(/ /g, '\u00a0');
 

@@ -1,7 +1,7 @@
 import type { GuitarPart } from '../model/ranges';
 import type { Progression } from '../model/schema';
 import { tempoOf } from '../model/song/tempo';
-import { beatsPerCount, type Pattern } from '../music';
+import { beatsPerCount, fitStrum, type Pattern } from '../music';
 import { CLICK, sweep, type Note } from './phrases';
 
 /** Patterns move in half beats, which is also the shortest step. */
@@ -9,7 +9,7 @@ export const PULSE = 0.5;
 
 // One letter a half beat, for a group of 2, 3 or 4 beats. D and U are strokes, B is the bass note,
 // and a number is a string, counted from the highest that sounds.
-const GROUPS: Record<Pattern, Record<number, string>> = {
+const GROUPS: Record<Exclude<Pattern, 'own'>, Record<number, string>> = {
   chord: { 2: '....', 3: '......', 4: '........' },
   beat: { 2: 'D.D.', 3: 'D.D.D.', 4: 'D.D.D.D.' },
   downUp: { 2: 'D.DU', 3: 'D.DUDU', 4: 'D.DU.UDU' },
@@ -35,12 +35,21 @@ function groupsOf(beats: number): number[] {
 
 /** A bar of the song's pattern as it is played at the song's tempo, such as `D.DU.UDU`. */
 export function strokesOf(song: Progression): string {
+  const { pattern, strum, beatsPerBar } = song;
+  // The player's own strokes are all played, however fast.
+  if (pattern === 'own' && strum) return fitStrum(strum, beatsPerBar);
   const isRushed = pulseSeconds(song, PULSE) < QUICKEST_STROKE_SECONDS;
-  return groupsOf(song.beatsPerBar)
-    .flatMap((beats) => [...GROUPS[song.pattern][beats]])
+  return groupsOf(beatsPerBar)
+    .flatMap((beats) => [...GROUPS[pattern === 'own' ? 'downUp' : pattern][beats]])
     .map((stroke, pulse) => (isRushed && pulse % 2 === 1 ? '.' : stroke))
     .join('');
 }
+
+const MARKS: Record<string, string> = { D: '↓', U: '↑', '.': '·' };
+
+/** A bar of the pattern as arrows, or as the strings to pick. */
+export const strokeMarks = (strokes: string): string[] =>
+  [...strokes].map((stroke) => MARKS[stroke] ?? stroke);
 
 function accentAt(beat: number, beatsPerBar: number): keyof typeof ACCENTS {
   if (beat === 0) return 'bar';
@@ -64,7 +73,7 @@ export type Pulse = {
   pitches: number[];
   /** From the start of the bar. */
   beat: number;
-  /** The chord starts here, so it is struck even where the pattern has a gap. */
+  /** The chord starts here, so it is struck even where a built-in pattern has a gap. */
   isArrival: boolean;
   strumMs: number;
   guitarPart: GuitarPart;
@@ -76,6 +85,7 @@ function strokeOf({ song, beat, isArrival, guitarPart }: Pulse): string {
   if (guitarPart === 'bass')
     return isArrival || accentAt(beat, beatsPerBar) !== 'other' ? 'B' : '.';
   const written = strokesOf(song)[beat / PULSE];
+  if (pattern === 'own') return written;
   return isArrival && written !== 'U' ? (pattern === 'picking' ? 'B' : 'D') : written;
 }
 

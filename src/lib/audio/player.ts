@@ -64,14 +64,21 @@ export async function play(performance: Performance): Promise<void> {
   if (current === playback) stopPlayback();
 }
 
-export function playPhrase(phrase: Phrase, isUnasked?: boolean): Promise<void> {
-  return play({ first: () => ({ phrase, next: () => null }), isUnasked });
+const inTurn = ([phrase, ...later]: Phrase[]): Cue | null =>
+  phrase ? { phrase, next: () => inTurn(later) } : null;
+
+export function playPhrase(phrase: Phrase): Promise<void> {
+  return play({ first: () => inTurn([phrase]) });
 }
 
-/** Sounds a shape as it is chosen, unless that would stop a song. */
-export function audition(phrase: Phrase): void {
+/** Sounds shapes in turn as they are chosen, unless that would stop a song. */
+export function audition(...phrases: Phrase[]): void {
   // The shape is drawn first, as the first sound has to start the audio.
-  void afterPaint().then(() => (current?.performance.onCue ? undefined : playPhrase(phrase, true)));
+  void afterPaint().then(() =>
+    current?.performance.onCue
+      ? undefined
+      : play({ first: () => inTurn(phrases), isUnasked: true }),
+  );
 }
 
 onHeadphonesLost(stopPlayback);

@@ -80,6 +80,28 @@ test.each([
   expect(written(practise(text, { pattern }).hear(99))).toBe(strokes);
 });
 
+test.each([
+  ['| G | C D |', 'D.DU.UDUD.DU.UDU'],
+  ['Tempo: 240\n| G |', 'D.DU.UDU'],
+  ['Time: 3/4\n| G |', 'D.DU.U'],
+  ['Time: 6/8\nTempo: 140\n| G |', 'D.DU.UDUD.DU'],
+])('in %j, a strum of your own is shown and played as %s', (text, strokes) => {
+  for (const swing of [false, true]) {
+    const run = practise(text, { pattern: 'own', swing });
+    run.song = { ...run.song, strum: 'D.DU.UDU' };
+    const cues = run.hear(99);
+    const shown = cues.map(({ showing }) => showing.strokes[2 * showing.beat]).join('');
+    expect([written(cues), shown]).toEqual([strokes, strokes]);
+  }
+});
+
+test('a strum that is edited while it plays is heard from the next half beat', () => {
+  const run = practise('| G |', { pattern: 'own' });
+  expect(written(run.hear(2))).toBe('D.DU');
+  run.song = { ...run.song, strum: '....UD.D' };
+  expect(written(run.hear(2))).toBe('UD.D');
+});
+
 test('every pattern fills a bar of any length', () => {
   for (const pattern of PATTERNS)
     for (let beats = 2; beats <= 12; beats++)

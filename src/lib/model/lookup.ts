@@ -2,6 +2,7 @@ import {
   familyFor,
   fitsFilters,
   formatShape,
+  hasNote,
   identifyShape,
   isSameTuning,
   parseChord,
@@ -50,7 +51,10 @@ export type Fault = {
 };
 
 /** What narrows the list. `strings` counts from the highest string, so a seventh shifts nothing. */
-export type Narrowing = Pick<Filters, 'minFret' | 'maxFret' | 'rootInBass' | 'family' | 'bass'> & {
+export type Narrowing = Pick<
+  Filters,
+  'minFret' | 'maxFret' | 'rootInBass' | 'family' | 'bass' | 'top'
+> & {
   strings: readonly [number, number] | null;
 };
 
@@ -96,14 +100,14 @@ export function checkRequest(
   return { ...request, ...(read?.choice && read), fault: null };
 }
 
-/** The filters in force: cut to the guitar, and without a family or bass that the chord cannot have. */
+/** The filters in force: cut to the guitar, and without a family, bass or top note that the chord cannot have. */
 export function filtersOf(
   narrowing: Narrowing,
   chord: ChordSpec | null,
   { pitches, capo }: Guitar,
   hand: Hand,
 ): Filters {
-  const { strings, bass } = narrowing;
+  const { strings, bass, top } = narrowing;
   const maxFret = Math.min(narrowing.maxFret, aboveCapo(hand, capo).maxFret);
   const count = pitches.length;
   const hasSlash = !!chord && chord.bass !== null;
@@ -114,6 +118,7 @@ export function filtersOf(
     thumb: hand.thumb,
     rootInBass: narrowing.rootInBass && !hasSlash,
     bass: !hasSlash && chord?.tones.some((tone) => tone.pitchClass === bass) ? bass : null,
+    top: chord && top !== null && hasNote(chord, top) ? top : null,
     family: familyFor(chord, narrowing.family),
     strings: strings && strings[1] <= count ? [count - strings[1], count - strings[0]] : null,
     mine: myShapes(hand.stars, pitches, capo),

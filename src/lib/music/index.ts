@@ -45,13 +45,17 @@ export {
 export { OVERRULES, type LineKind, type LineMemory, type Overrule } from './charts/read/sheetLine';
 export { splitSongs } from './charts/read/text';
 export { BUILT_IN_TUNINGS, isSameTuning, soundsSameIn } from './tunings';
+export { countAt, fitStrum, writeStrum } from './charts/strum';
 export { writeChart } from './charts/writeChart';
 export { writeChordPro } from './charts/writeChordPro';
 export { CAPO_RANGE, suggestCapos } from './key/capo';
 export { HARDNESS, hardnessOf, ringingName, standIns } from './key/simplify';
-export { chordsOfKey, findKey, keyName, moveKey, type Key } from './key/findKey';
+export { FIRST_KEY, numeralOf, offerChords } from './key/offerChords';
+export { borrowedChords, chordsOfKey, findKey, keyName, moveKey, type Key } from './key/findKey';
+export { chordsInstead, type Reason } from './key/instead';
 export { transposeNames } from './key/transpose';
 export { fitsFilters, starredVoicing } from './voicings/mine';
+export { chordWithNote, hasNote, pitchNameIn, topOf } from './voicings/topNotes';
 export { describeVoicing } from './voicings/describe';
 export { familyFor, isInFamily } from './voicings/families';
 export { fitsStyle, leadsVoices, startsFromFirst } from './optimize/styles';

@@ -54,6 +54,8 @@ export type Filters = {
   strings: readonly [number, number] | null;
   /** Pitch class of the lowest note. */
   bass: number | null;
+  /** The highest note, as a MIDI pitch. */
+  top: number | null;
   /** The thumb may fret the lowest string. */
   thumb: boolean;
   /** The player's starred shapes for this tuning, latest first. */

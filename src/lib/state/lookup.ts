@@ -34,6 +34,7 @@ export const NO_NARROWING: Narrowing = {
   family: null,
   strings: null,
   bass: null,
+  top: null,
 };
 
 export const useLookup = create<Lookup>(() => ({

@@ -65,6 +65,19 @@ const STARTING: Showing = {
 const currentSong = (): Progression | undefined =>
   useData.getState().opened[useSession.getState().songId];
 
+let trial: { song: Progression; tried: Progression } | undefined;
+
+/** Playback takes `tried` for the song, without missing a beat, until the returned function is called. */
+export function beginTrial(song: Progression, tried: Progression): () => void {
+  trial = { song, tried };
+  return () => (trial = undefined);
+}
+
+function heardSong(): Progression | undefined {
+  const song = currentSong();
+  return trial && trial.song === song ? trial.tried : song;
+}
+
 export function enterSong(songId: string): void {
   if (songId === useSession.getState().songId) return;
   stopPlayback();
@@ -127,7 +140,7 @@ function begin(detour: Loop | null, isFromTop = false): void {
   let known: { song: Progression; loop: Loop; route: Route } | undefined;
   function read(): Practice {
     const session = useSession.getState();
-    const [song, loop] = [currentSong() ?? { ...first!, ...EMPTY_BODY }, loopOf(session)];
+    const [song, loop] = [heardSong() ?? { ...first!, ...EMPTY_BODY }, loopOf(session)];
     // The player asks many times a second.
     if (known?.song !== song || known.loop !== loop)
       known = { song, loop, route: routeOf(song, loop) };

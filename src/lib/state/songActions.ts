@@ -6,7 +6,7 @@ import * as edits from '../model/song/edits';
 import { isSameVoicing } from '../model/song/shapes';
 import { substituteIn, type ShownChord } from '../model/song/shownChord';
 import { pinsAgainstStyle } from '../model/song/solver';
-import { stepsOf, type Step } from '../music';
+import { stepsOf } from '../music';
 import { counted } from '../wording';
 import { currentTuning, openProgression, useData } from './data';
 import { createProgression } from './progressionActions';
@@ -23,6 +23,7 @@ const RUNS: Partial<Record<keyof Edits, 'song' | 'part'>> = {
   rename: 'song',
   setTempo: 'song',
   setPattern: 'song',
+  setStrum: 'song',
   setScrollSpeed: 'song',
   setBeats: 'part',
   chooseShape: 'part',
@@ -62,10 +63,6 @@ export function optimizeSong(id: string): void {
   else if (pinsAgainstStyle(after, handOf(data)) > 0)
     showToast('Nothing changed: unpin a chord to get smoother shapes');
   else showToast('Nothing changed: these are already the smoothest');
-}
-
-export function togglePin(id: string, step: Step): void {
-  songActions[step.pinned ? 'unpin' : 'pin'](id, step.id);
 }
 
 /** Says that a song's tuning is as the player wants it, until they next change their own. */

@@ -5,11 +5,19 @@ import { ChipChoice } from '../../components/controls/Chip';
 import { FretRange } from '../../components/controls/FretRange';
 import { StepperRow, SwitchRow } from '../../components/controls/Row';
 import { SectionHeading } from '../../components/text/Text';
+import { TopNotes } from '../../components/voicings/TopNotes';
 import type { Narrowing } from '../../lib/model/lookup';
 import { RANGES, type Range } from '../../lib/model/ranges';
-import { toneAt } from '../../lib/music';
-import { currentTuning, useData } from '../../lib/state/data';
-import { labelGhosts, narrow, NO_NARROWING, useLookup } from '../../lib/state/lookup';
+import { toneAt, topOf } from '../../lib/music';
+import { useData } from '../../lib/state/data';
+import {
+  labelGhosts,
+  lookUp,
+  narrow,
+  NO_NARROWING,
+  useGuitar,
+  useLookup,
+} from '../../lib/state/lookup';
 import { changeSettings } from '../../lib/state/settingsActions';
 import type { OnBoard } from './useShownChord';
 
@@ -20,38 +28,67 @@ function stringSets(count: number): Narrowing['strings'][] {
   return [null, ...runs(3), ...runs(4)];
 }
 
+/** The root stays in the bass from chord to chord. Another note is one chord's. */
+type Bass = number | 'root' | null;
+
+function setTop(top: number | null, name?: string): void {
+  if (name) lookUp(name);
+  narrow({ top });
+}
+
 export function FilterForm({ board }: { board: OnBoard }): ReactElement {
   const settings = useData((data) => data.settings);
-  const { chord, filters, neckLength } = board;
+  const { chord, filters, neckLength, voicing } = board;
+  const { openStrings: pitches } = useGuitar();
   const { narrowing, labelGhosts: hasLabels } = useLookup();
   const { minFret, maxFret, maxStretch, rootInBass, strings, bass } = filters;
-  const sets = stringSets(useData(currentTuning).pitches.length);
+  const sets = stringSets(pitches.length);
   // A range that reaches the end of the neck grows with it.
   const setFrets = ({ min, max }: Range): void =>
     narrow({ minFret: min, maxFret: max < neckLength ? max : NO_NARROWING.maxFret });
+  const bassName = (note: Bass): string =>
+    note === null ? 'Any' : note === 'root' ? 'Root' : toneAt(chord!, note).note;
 
   return (
     <>
       <ScrollView>
-        <SectionHeading>Drag across the frets you want</SectionHeading>
+        <SectionHeading>{`Frets ${minFret} to ${maxFret}${minFret > 0 ? ', no open strings' : ': drag or tap'}`}</SectionHeading>
         <FretRange
           lastFret={neckLength}
           value={{ min: minFret, max: maxFret }}
           onChange={setFrets}
         />
-        <StepperRow
-          label="Lowest fret"
-          detail="Above 0, no open strings"
-          value={minFret}
-          range={{ min: 0, max: maxFret }}
-          onChange={(min) => setFrets({ min, max: maxFret })}
-        />
-        <StepperRow
-          label="Highest fret"
-          value={maxFret}
-          range={{ min: minFret, max: neckLength }}
-          onChange={(max) => setFrets({ min: minFret, max })}
-        />
+        {chord && (
+          <>
+            <SectionHeading>Top note</SectionHeading>
+            <TopNotes
+              {...{ chord, pitches }}
+              limits={{ maxFret: neckLength, maxStretch }}
+              value={filters.top}
+              near={narrowing.top ?? (voicing && topOf(voicing, pitches))}
+              onChange={setTop}
+            />
+          </>
+        )}
+        {!chord?.bassTone && (
+          <>
+            <SectionHeading>Bass note</SectionHeading>
+            <ChipChoice<Bass>
+              label="Bass note"
+              options={[
+                null,
+                'root',
+                ...(chord?.tones.slice(1).map(({ pitchClass }) => pitchClass) ?? []),
+              ]}
+              value={rootInBass ? 'root' : bass}
+              describe={bassName}
+              speak={(note) => `${note === null ? 'Any note' : bassName(note)} in the bass`}
+              onChange={(note) =>
+                narrow({ bass: note === 'root' ? null : note, rootInBass: note === 'root' })
+              }
+            />
+          </>
+        )}
         <SectionHeading>Strings</SectionHeading>
         <ChipChoice
           label="Strings"
@@ -61,43 +98,20 @@ export function FilterForm({ board }: { board: OnBoard }): ReactElement {
           speak={(set) => (set ? `Strings ${set.join(' to ')}` : 'All strings')}
           onChange={(set) => narrow({ strings: set })}
         />
-        {chord?.bass === null && (
-          <>
-            <SectionHeading>Bass note</SectionHeading>
-            <ChipChoice
-              label="Bass note"
-              options={[null, ...chord.tones.map(({ pitchClass }) => pitchClass)]}
-              value={bass}
-              describe={(note) => (note === null ? 'Any' : toneAt(chord, note).note)}
-              speak={(note) =>
-                `${note === null ? 'Any note' : toneAt(chord, note).note} in the bass`
-              }
-              onChange={(note) => narrow({ bass: note, rootInBass: false })}
-            />
-          </>
-        )}
-        {!chord?.bassTone && (
-          <SwitchRow
-            label="Root in bass only"
-            value={rootInBass}
-            onChange={(isOn) => narrow({ rootInBass: isOn, bass: null })}
-          />
-        )}
+        <SwitchRow label="Label the ghosts" value={hasLabels} onChange={labelGhosts} />
+        <SectionHeading>Saved, and used by progressions</SectionHeading>
         <StepperRow
           label="Maximum stretch"
-          detail="Saved, and used by progressions"
           value={maxStretch}
           range={RANGES.maxStretch}
           onChange={(frets) => changeSettings({ maxStretch: frets })}
         />
         <StepperRow
           label="Neck length"
-          detail="Saved, and used by progressions"
           value={settings.maxFret}
           range={RANGES.maxFret}
           onChange={(frets) => changeSettings({ maxFret: frets })}
         />
-        <SwitchRow label="Label the ghosts" value={hasLabels} onChange={labelGhosts} />
       </ScrollView>
       <Button
         label="Reset"

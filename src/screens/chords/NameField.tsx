@@ -6,7 +6,7 @@ import { Field } from '../../components/controls/Field';
 import { BOX } from '../../components/fretboard/boxDrawing';
 import { ChordBox } from '../../components/fretboard/ChordBox';
 import { FAMILY_NAMES } from '../../components/voicings/FamilyGrid';
-import { toneAt, type ChordSpec, type Voicing } from '../../lib/music';
+import { pitchNameIn, toneAt, type ChordSpec, type Voicing } from '../../lib/music';
 import { lookUp, useLookup } from '../../lib/state/lookup';
 import { layout, space } from '../../lib/theme';
 import { dotted } from '../../lib/wording';
@@ -28,6 +28,9 @@ function useNarrowings({ chord, filters, neckLength }: OnBoard): string[] {
     strings && `strings ${narrowing.strings!.join('–')}`,
     chord && bass !== null && `over ${toneAt(chord, bass).note}`,
     rootInBass && 'root in bass',
+    chord &&
+      narrowing.top !== null &&
+      `${pitchNameIn(chord, narrowing.top)} on top${filters.top === null ? ': not in this chord' : ''}`,
   ].filter((part) => typeof part === 'string');
 }
 

@@ -5,6 +5,7 @@ import { FAMILY_NAMES } from '../../components/voicings/FamilyGrid';
 import { aboveCapo } from '../../lib/model/capo';
 import { RANGES } from '../../lib/model/ranges';
 import {
+  pitchNameIn,
   relaxLimits,
   toneAt,
   type ChordSpec,
@@ -30,7 +31,7 @@ export function NoVoicing({
   filters: Filters;
 }): ReactElement {
   const neckLength = useData((data) => data.settings.maxFret);
-  const { minFret, maxFret, maxStretch, rootInBass, family, strings, bass } = filters;
+  const { minFret, maxFret, maxStretch, rootInBass, family, strings, bass, top } = filters;
   const { capo, openStrings: pitches } = useGuitar();
   const relaxed = useMemo(() => {
     const from = aboveCapo({ maxFret: neckLength, maxStretch }, capo);
@@ -49,6 +50,7 @@ export function NoVoicing({
     strings && ' on those strings',
     bass !== null && ` over ${toneAt(chord, bass).note}`,
     rootInBass && ' with the root in the bass',
+    top !== null && ` with ${pitchNameIn(chord, top)} on top`,
   ];
   const saved = [
     relaxed.maxFret !== neckLength && `neck length to ${relaxed.maxFret}`,

@@ -17,9 +17,12 @@ import { SimplifyForm } from './song/SimplifyForm';
 import { SongMenu } from './song/SongMenu';
 import { SongShare } from './song/SongShare';
 import { StyleForm } from './song/StyleForm';
+import { InsteadForm } from './step/InsteadForm';
 import { StepForm } from './step/StepForm';
 import { StepGrid } from './step/StepPager';
+import { TopNoteForm } from './step/TopNoteForm';
 import type { ShapeChoice } from './step/useShapeChoice';
+import { MoveChordForm } from './words/MoveChordForm';
 
 type Props = {
   song: Progression;
@@ -68,7 +71,12 @@ export function EditorDialogs({
             <StepForm {...{ song, step, onDialog, onType, onDone }} beat={cursor.selectedBeat} />
           ),
         ],
-        simplifyStep: [`Simplify ${name}`, <SimplifyForm {...{ song, step, onDone }} />],
+        instead: [
+          `Instead of ${name}`,
+          step && <InsteadForm {...{ song, step, onType, onDone }} />,
+        ],
+        top: [`Top note of ${name}`, step && <TopNoteForm {...{ song, step, onDone }} />],
+        move: [`Move ${name}`, step && <MoveChordForm {...{ song, step, onDone }} />],
         grid: [
           name,
           <>

@@ -26,7 +26,7 @@ type Props = {
   cursor: Cursor;
   choice: ShapeChoice;
   onType: (purpose: Purpose) => void;
-  onMore: (dialog: 'step') => void;
+  onMore: (dialog: 'step' | 'instead') => void;
   onDialog: (dialog: 'style') => void;
 };
 
@@ -70,10 +70,10 @@ function toolsFor(props: Props): ReactNode {
       <>
         {!cursor.isPlaying && !repeats && optimize}
         <Button
-          label="Replace"
-          aria-label={`Replace ${name}`}
+          label="Instead"
+          aria-label={`Instead of ${name}`}
           isTight
-          onPress={() => onType({ kind: 'replace', step })}
+          onPress={() => onMore('instead')}
         />
         <Button
           label="From here"

@@ -12,6 +12,8 @@ export type EditorDialog =
   | 'practice'
   | 'changes'
   | 'step'
-  | 'simplifyStep'
+  | 'instead'
+  | 'top'
+  | 'move'
   | 'grid'
   | 'fingers';

@@ -37,8 +37,8 @@ export function SetRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const tuning = useData((data) => tuningLabel(listing, data.tunings));
-  const { name, chords, capo } = listing;
-  const key = useMemo(() => songKeys(chords.split(' '), capo)?.sounding, [chords, capo]);
+  const { name, capo } = listing;
+  const key = useMemo(() => songKeys(listing)?.sounding, [listing]);
   const text = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_TEXT_SCALE };
   return (
     <View style={[styles.row, isDragged && styles.dragged]}>

@@ -4,6 +4,7 @@ import type { Progression } from '../schema';
 import type { Edit } from './edit';
 import { withEveryShape } from './shapes';
 import { withNewChordsStyled } from './solver';
+import { withTopsHeld } from './tops';
 
 /** Drops an unnamed section with no lines and any that is not played, and sorts the rest as they come. */
 function withSectionsInOrder(song: Progression): Progression {
@@ -25,5 +26,5 @@ export function applyEdit(edit: Edit, before: Progression, hand: Hand): Progress
   const edited = edit(before, hand);
   if (edited === before) return before;
   const { song, added } = withEveryShape(withSectionsInOrder(edited), hand);
-  return withNewChordsStyled(before, song, added, hand);
+  return withTopsHeld(before, withNewChordsStyled(before, song, added, hand), hand);
 }

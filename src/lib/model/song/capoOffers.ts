@@ -2,6 +2,7 @@ import { hasWideBarre, suggestCapos, transposeNames } from '../../music';
 import { filtersFor, myShapes, type Hand } from '../hand';
 import type { Progression } from '../schema';
 import { chordOf, namesOf } from './chordNames';
+import { keyOf } from './keys';
 import { firstVoicing } from './shapes';
 
 const OFFERS = 3;
@@ -17,7 +18,7 @@ export function capoOffers(song: Progression, hand: Hand): CapoOffer[] {
   return suggestCapos(sounding, song.pitches, myShapes(hand.stars, song.pitches))
     .slice(0, OFFERS)
     .map((capo) => {
-      const shapes = [...new Set(transposeNames(names, song.capo - capo))];
+      const shapes = [...new Set(transposeNames(names, song.capo - capo, keyOf(song)))];
       const voicings = shapes.flatMap(
         (name) => firstVoicing(name, song.pitches, filtersFor({ ...song, capo }, hand)) ?? [],
       );

@@ -14,6 +14,11 @@ export const setPattern = setting('pattern');
 export const setSwing = setting('swing');
 export const setScrollSpeed = setting('scrollSpeed');
 
+export const setStrum =
+  (strum: string): Edit =>
+  (song) =>
+    withFields(song, { pattern: 'own', strum });
+
 export const setTempo =
   (tempo: number): Edit =>
   (song) =>

@@ -97,15 +97,12 @@ test('a capo keeps the sound or the shapes', () => {
     barres: 1,
   });
   const sameSound = edited(song, moveCapo(3, 'sound'));
-  expect([bars(sameSound), songKeys(namesOf(sameSound), 3)]).toEqual([
+  expect([bars(sameSound), songKeys(sameSound)]).toEqual([
     '| C | G | Am | F |',
     { written: 'C', sounding: 'Eb' },
   ]);
   const sameShapes = edited(song, moveCapo(-1, 'shapes'));
-  expect([stepsOf(sameShapes), songKeys(namesOf(sameShapes), -1).sounding]).toEqual([
-    stepsOf(song),
-    'D',
-  ]);
+  expect([stepsOf(sameShapes), songKeys(sameShapes).sounding]).toEqual([stepsOf(song), 'D']);
 });
 
 test('a chord from the Chords tab sounds the same in a song, on the same frets if it can', () => {
@@ -388,12 +385,12 @@ test('a repeat that is typed in two goes starts at its own mark', () => {
   expect(namesOf(song).join(' ')).toBe('C D F G Em Am F G Em Am');
 });
 
-test('a top note stays on the neck, however far the song is moved', () => {
+test('a top note stays where a shape can have it, however far the song is moved', () => {
   const song = songOf('{x_top: E5}\n| C |');
   const tops = [11, -11].map(
     (shift) => stepsOf(edited(song, ...Array(12).fill(transpose(shift))))[0].top,
   );
-  expect(tops).toEqual([88, 40]);
+  expect(tops).toEqual([76, 52]);
 });
 
 describe('a copy of a section', () => {

@@ -2,7 +2,7 @@
 // each changes only what it is aimed at.
 
 export { duplicateChord, moveChord, removeChord, setBeats } from './chordEdits';
-export { rename, setPattern, setScrollSpeed, setSwing, setTempo } from './detailEdits';
+export { rename, setPattern, setScrollSpeed, setStrum, setSwing, setTempo } from './detailEdits';
 export { enterText } from './entry';
 export { chooseShape, pin, setFingers, setScope, unpin } from './pins';
 export {
@@ -17,3 +17,5 @@ export { applySetup } from './setup';
 export { appendShown } from './shownChord';
 export { simplify } from './simplify';
 export { optimize, restyle } from './solver';
+export { setTop } from './tops';
+export { moveToSyllable, placeChord, renameChord } from './wordEdits';

@@ -32,6 +32,7 @@ import { loopAt, momentOf, routeOf } from './route';
 import { fingerprint } from './sameSong';
 import { setupOf } from './setup';
 import { simplifications } from './simplify';
+import { sectionAt, syllablesOf } from './syllables';
 import { stepOf, traceStep } from './timeline';
 import { toChart, toShapedChart } from './toChart';
 
@@ -101,6 +102,15 @@ const inBar = (song, ...steps) => ({
   timing: inBarOf(song, ...steps),
   beat: shiftedBy(song, ...steps),
 });
+
+/** A syllable of a pass, if that has words. */
+function anyPlace(song, place, n) {
+  const { id: passId, section } = passesOf(song)[place];
+  const places = section.lines.flatMap((sung, line) =>
+    sung.kind === 'sung' ? syllablesOf(sung).map(({ at }) => ({ passId, line, at })) : [],
+  );
+  return pick(places, n);
+}
 
 /** An edit of the order. The words are then those of the passes that are left. */
 const reordering = (song, order) => ({ texts: textsOf({ ...song, order }), moves: true });
@@ -284,7 +294,42 @@ const USES = {
     edits.setBeats(step.id, pick([0.5, 1, 2, 3, 6, 64], n)),
     { timing: inBarOf(song, step), beat: inSectionOf(step), mates: inSectionOf(step) },
   ],
+  placeChord({ song, n, place }) {
+    const goal = anyPlace(song, place, n);
+    const inSection = goal && inSectionOf({ sectionId: sectionAt(song, goal).id });
+    const sharesBar = (one) => inSection(one) && spotOf(song, one).bar.length > 1;
+    return (
+      goal && [
+        edits.placeChord(goal, 'Bm'),
+        { timing: sharesBar, beat: shiftedBy(song, ...stepsOf(song).filter(inSection)) },
+      ]
+    );
+  },
+  moveToSyllable({ song, step, spot, n, place }) {
+    const goal = spot.line.kind === 'sung' && anyPlace(song, place, n);
+    if (!goal) return false;
+    const target = { sectionId: sectionAt(song, goal).id };
+    const leaves = target.sectionId !== step.sectionId;
+    return [
+      edits.moveToSyllable(step.id, goal),
+      {
+        moves: true,
+        travels: leaves && isChord(step),
+        syllable: isChord(step),
+        beat: inSectionOf(step, target),
+        gone: (one) => leaves && isChord(step)(one) && (one.isRepeat || hasIdIn(song, target, one)),
+      },
+    ];
+  },
+  renameChord: ({ step }) => [
+    edits.renameChord(step.id, 'B7'),
+    { name: isChord(step), pin: isChord(step) },
+  ],
   rename: () => [edits.rename('Mine'), { details: ['name'] }],
+  setStrum: ({ n }) => [
+    edits.setStrum(pick(['D.DU.UDU', '.U'], n)),
+    { details: ['pattern', 'strum'] },
+  ],
   setPattern: ({ n }) => [edits.setPattern(pick(PATTERNS, n)), { details: ['pattern'] }],
   setScrollSpeed: ({ n }) => [edits.setScrollSpeed(1 + (n % 20)), { details: ['scrollSpeed'] }],
   setSwing: ({ song }) => [edits.setSwing(!song.swing), { details: ['swing'] }],
@@ -320,6 +365,10 @@ const USES = {
   setScope: ({ step, n }) => [
     edits.setScope(step.id, n % 2 ? 'here' : 'everywhere'),
     { pin: (one) => isChord(step)(one) || (n % 2 === 0 && isLike(step)(one) && !one.onlyHere) },
+  ],
+  setTop: ({ step, n }) => [
+    edits.setTop(step.id, n % 4 ? 60 + (n % 20) : undefined),
+    { name: isChord(step), shape: isChord(step) },
   ],
   unpin: ({ step }) => [
     edits.unpin(step.id),

@@ -1,17 +1,54 @@
-import { findKey, keyName, moveKey, type Key } from '../../music';
-import { chordOf } from './chordNames';
+import {
+  borrowedChords,
+  chordsOfKey,
+  findKey,
+  FIRST_KEY,
+  keyName,
+  moveKey,
+  numeralOf,
+  offerChords,
+  type Key,
+} from '../../music';
+import type { Listing, Progression } from '../schema';
+import { chordOf, identityOf, namesOf } from './chordNames';
 
-/** Null without a chord. */
-export function keyOf(names: (string | null)[]): Key | null {
+const LIKELY = 6;
+const MAX_OFFERS = 24;
+
+/** The key of a song's shapes: the chosen one, or else the one found. Null with no key and no chord. */
+export function keyOf(song: Progression | Listing): Key | null {
+  const chosen = chordOf(song.key || null);
+  if (chosen) return { tonic: chosen.root, isMinor: song.key.endsWith('m') };
+  const names = 'sections' in song ? namesOf(song) : song.chords.split(' ');
   const chords = names.flatMap((name) => chordOf(name) ?? []);
   return chords.length > 0 ? findKey(chords) : null;
 }
 
-/** The key that the shapes are named in, and the one that they sound in. Null without a chord. */
+/** The key that the shapes are named in, and the one that they sound in. */
 export function songKeys(
-  names: (string | null)[],
-  capo: number,
+  song: Progression | Listing,
 ): { written: string; sounding: string } | null {
-  const key = keyOf(names);
-  return key && { written: keyName(key), sounding: keyName(moveKey(key, capo)) };
+  const key = keyOf(song);
+  return key && { written: keyName(key), sounding: keyName(moveKey(key, song.capo)) };
+}
+
+export type Offer = { name: string; numeral: string };
+
+/** The six likeliest chords, the last one again, the rest of the key, what it borrows, and the song's others. */
+export function offersAfter(song: Progression, namesBefore: readonly string[]): Offer[] {
+  const key = keyOf(song) ?? FIRST_KEY;
+  const ranked = offerChords(namesBefore, key);
+  const names = [
+    ...ranked.slice(0, LIKELY),
+    ...namesBefore.slice(-1),
+    ...chordsOfKey(key),
+    ...borrowedChords(key),
+    ...new Set(namesOf(song)),
+    ...ranked,
+  ];
+  const identities = names.map(identityOf);
+  return names
+    .filter((name, at) => chordOf(name) && identities.indexOf(identities[at]) === at)
+    .slice(0, MAX_OFFERS)
+    .map((name) => ({ name, numeral: numeralOf(name, key) }));
 }

@@ -1,6 +1,9 @@
 import {
   changeChords,
+  FIRST_KEY,
   isSameTuning,
+  keyName,
+  moveKey,
   pitchClass,
   slid,
   soundsSameIn,
@@ -8,6 +11,7 @@ import {
   transposeNames,
   withFields,
   type Body,
+  type Key,
   type Shape,
   type Voicing,
 } from '../../music';
@@ -16,9 +20,11 @@ import { RANGES } from '../ranges';
 import type { Progression, Tuning } from '../schema';
 import { playedName } from './chordNames';
 import type { Edit } from './edit';
+import { keyOf } from './keys';
 import { setBeatsPerBar } from './metre';
 import { firstVoicing, isSameVoicing, withEveryShape } from './shapes';
 import { optimize, takesFirstVoicings } from './solver';
+import { withTopsMoved } from './tops';
 
 type Reshape = (name: string, shape: Shape) => { name: string; shape: Shape | undefined };
 
@@ -59,14 +65,11 @@ export const revoice =
         shape: played === name ? undefined : { voicing: firstVoicing(played, pitches, filters) },
       };
     });
-    return optimize()(withEveryShape({ ...moved, tuningId, pitches }, hand).song, hand);
+    return optimize()(
+      withEveryShape(withTopsMoved({ ...moved, tuningId, pitches }, 0, hand), hand).song,
+      hand,
+    );
   };
-
-/** The same note in the nearest octave that the guitar has. */
-function onNeck(pitch: number, song: Progression): number {
-  if (pitch < Math.min(...song.pitches)) return onNeck(pitch + 12, song);
-  return pitch > Math.max(...song.pitches) + RANGES.maxFret.max ? onNeck(pitch - 12, song) : pitch;
-}
 
 /** Renames every chord. A pinned shape with no open string slides along, an octave away if it must. */
 export const transpose =
@@ -76,13 +79,14 @@ export const transpose =
     if (up === 0) return song;
     const filters = filtersFor(song, hand);
     const played = stepsOf(song).flatMap((step) => playedName(step, song.pitches) ?? []);
-    const names = new Map(transposeNames(played, up).map((name, at) => [played[at], name]));
+    const chosen = song.key ? keyOf(song) : null;
+    const names = new Map(transposeNames(played, up, chosen).map((name, at) => [played[at], name]));
     const ways = semitones > 0 ? [up, up - 12] : [up - 12, up];
     const slide = (voicing: Voicing | null, maxFret: number): Voicing | null =>
       voicing && (slid(voicing, ways[0], maxFret) ?? slid(voicing, ways[1], maxFret));
     const moved = reshaped(song, (old, shape) => {
       const from = playedName({ chordName: old, voicing: shape.voicing }, song.pitches)!;
-      const name = names.get(from) ?? transposeNames([from], up)[0];
+      const name = names.get(from) ?? transposeNames([from], up, chosen)[0];
       const kept = shape.pinned && slide(shape.voicing, filters.maxFret);
       if (kept) return { name, shape: { ...shape, voicing: kept } };
       if (shape !== song.shapes[old]) return { name, shape: undefined };
@@ -92,11 +96,8 @@ export const transpose =
     });
     const { song: whole } = withEveryShape(
       {
-        ...changeChords(
-          moved,
-          ({ top }) => top !== undefined && { top: onNeck(top + ways[0], song) },
-        ),
-        key: song.key && transposeNames([song.key], up)[0],
+        ...withTopsMoved(moved, ways[0], hand),
+        key: chosen ? keyName(moveKey(chosen, up)) : '',
       },
       hand,
     );
@@ -108,13 +109,16 @@ export type Setup = {
   tuning: Pick<Tuning, 'id' | 'pitches'>;
   capo: number;
   shift: number;
+  /** The chosen key of its shapes, before the shift. */
+  key: string;
   beatsPerBar: number;
 };
 
-export const setupOf = ({ tuningId: id, pitches, capo, beatsPerBar }: Progression): Setup => ({
+export const setupOf = ({ tuningId: id, pitches, capo, key, beatsPerBar }: Progression): Setup => ({
   tuning: { id, pitches },
   capo,
   shift: 0,
+  key,
   beatsPerBar,
 });
 
@@ -126,13 +130,23 @@ export const withCapoAt = (setup: Setup, capo: number, keeps: CapoKeeps): Setup 
   shift: setup.shift + (keeps === 'sound' ? setup.capo - capo : 0),
 });
 
+/** The key that a song sounds in, or would be offered chords in. */
+export const soundingKey = (song: Progression): Key => moveKey(keyOf(song) ?? FIRST_KEY, song.capo);
+
+/** Says that the song sounds in `key`, once its chords are moved by `semitones`. */
+export function withKey(setup: Setup, key: Key, semitones: number): Setup {
+  // The nearer way round, so that pinned shapes and top notes move least.
+  const shift = pitchClass(setup.shift + semitones + 5) - 5;
+  return { ...setup, shift, key: keyName(moveKey(key, -setup.capo - shift)) };
+}
+
 /** All in one step from the song as it was, so that going there and back loses nothing. */
 export const applySetup =
-  ({ tuning, capo, shift, beatsPerBar }: Setup): Edit =>
+  ({ tuning, capo, shift, key, beatsPerBar }: Setup): Edit =>
   (song, hand) =>
     [transpose(shift), revoice(tuning), setBeatsPerBar(beatsPerBar)].reduce(
       (edited, edit) => edit(edited, hand),
-      withFields(song, { capo }),
+      withFields(song, { capo, key }),
     );
 
 /** Whether the player has changed their tuning, to one that is not this song's, since they last accepted it. */

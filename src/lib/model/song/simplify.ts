@@ -13,7 +13,7 @@ import {
 import type { Hand } from '../hand';
 import type { Progression } from '../schema';
 import { applyEdit } from './applyEdit';
-import { chordOf, identityOf, namesOf } from './chordNames';
+import { chordOf, identityOf } from './chordNames';
 import { changeChord, type Edit } from './edit';
 import { keyOf } from './keys';
 import { spellingsOf, withSongShape } from './shapes';
@@ -48,7 +48,7 @@ export function renameChords(song: Progression, renamings: Renaming[]): Progress
 
 /** For each different chord of a song, or only for one step's, what is easier in the song's style, easiest first. */
 export function simplifications(song: Progression, hand: Hand, only?: Step): Simplification[] {
-  const key = keyOf(namesOf(song));
+  const key = keyOf(song);
   if (!key) return [];
   const voicings = new Map<string, Voicing | null>();
   /** Tries the change. Two chords that become one get one shape. */

@@ -30,14 +30,16 @@ function withVoicings(song: Progression, found: Map<string, Voicing>): Progressi
     for (const chord of lines.flatMap(chordsIn))
       if (!chord.shape && !found.has(chordKeyOf(id, chord.id))) decided.add(chord.name);
 
-  const voiced = changeChords(song, ({ id, name, shape }, section) => {
+  const voiced = changeChords(song, ({ id, name, shape, top }, section) => {
     const voicing = found.get(chordKeyOf(section.id, id));
     if (!voicing || name === null) return false;
     if (shape?.pinned)
       return !isSameVoicing(shape.voicing, voicing) && { shape: { ...shape, voicing } };
-    if (!decided.has(name) && !isSameVoicing(shapes[name].voicing, voicing))
+    // A shape that was made for one chord's top note does not become the song's.
+    const decides = top === undefined && !decided.has(name);
+    if (decides && !isSameVoicing(shapes[name].voicing, voicing))
       shapes[name] = { ...shapes[name], voicing };
-    decided.add(name);
+    if (decides) decided.add(name);
     if (shapes[name].pinned || isSameVoicing(shapes[name].voicing, voicing))
       return { shape: undefined };
     return !isSameVoicing(shape?.voicing, voicing) && { shape: { voicing } };
@@ -60,10 +62,11 @@ function solve(
   // A chord has one shape however often it is played, so Closest leads the voices only the first time.
   const steps = stepsOf(song).filter(({ isRepeat }) => !isRepeat || !leadsVoices(style));
   const solvable = steps.flatMap((step) => {
-    const { chordName, voicing, onlyHere, ownFingers, top } = step;
+    const { chordName, voicing, ownFingers, top } = step;
     const chord = chordOf(chordName);
     if (!chord || isMisnamed(step, pitches)) return [];
     const pinned = (isFixed(step) && voicing) || undefined;
+    const onlyHere = step.onlyHere || (top !== undefined && !step.pinned);
     return { step, chord, pinned, onlyHere, ownFingers, top };
   });
   const voicings = optimizeVoicings(solvable, pitches, filtersFor(song, hand), style);
@@ -119,8 +122,9 @@ export function styled(
   isFree: (step: Step) => boolean,
 ): Progression {
   const steps = stepsOf(song);
-  const { length } = steps.filter(isFree);
-  if (length === 0 || (length < steps.length && takesFirstVoicings(song))) return song;
+  const free = steps.filter(isFree);
+  const isPlain = free.length < steps.length && free.every(({ top }) => top === undefined);
+  if (free.length === 0 || (isPlain && takesFirstVoicings(song))) return song;
   return solve(song, hand, (step) => !isFree(step), isFree);
 }
 

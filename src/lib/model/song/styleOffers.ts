@@ -3,7 +3,7 @@ import type { Hand } from '../hand';
 import type { Progression } from '../schema';
 import { applyEdit } from './applyEdit';
 import { capoOffers } from './capoOffers';
-import { chordOf, identityOf, namesOf } from './chordNames';
+import { chordOf, identityOf } from './chordNames';
 import { keyOf } from './keys';
 import { pinsLost } from './pins';
 import { applySetup, setupOf, withCapoAt } from './setup';
@@ -44,7 +44,7 @@ function topsHeld(song: Progression): number {
 }
 
 function ringingOffer(song: Progression, hand: Hand): StyleOffer | null {
-  const key = keyOf(namesOf(song));
+  const key = keyOf(song);
   const renamings = unpinned(
     song,
     differentChords(stepsOf(song)).flatMap((from) => {

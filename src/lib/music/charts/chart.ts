@@ -1,7 +1,7 @@
 import type { Body } from '../song/body';
 import type { Style, Voicing } from '../types';
 
-export const PATTERNS = ['chord', 'beat', 'downUp', 'picking'] as const;
+export const PATTERNS = ['chord', 'beat', 'downUp', 'picking', 'own'] as const;
 export type Pattern = (typeof PATTERNS)[number];
 
 /** How a song is played. Only our own text says so. */

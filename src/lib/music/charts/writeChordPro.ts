@@ -5,6 +5,7 @@ import type { Section } from '../song/body';
 import { hasChord } from '../song/lines';
 import { withStandIns } from './brackets';
 import { CHORDPRO_VERSION, type WrittenSong } from './chart';
+import { writeStrum } from './strum';
 import { writeDirective } from './writeLines';
 import { writeAgain, writeText, type Dialect } from './writeText';
 
@@ -41,10 +42,14 @@ export function writeChordPro(song: WrittenSong): string {
   const tuning = song.pitches
     ? [writeDirective('comment', `Tuning: ${spellTogether(song.pitches).join(' ')}`)]
     : [];
+  const strum =
+    song.pattern === 'own' && song.strum
+      ? [writeDirective('comment', writeStrum(song.strum, song.beatsPerBar))]
+      : [];
   const dialect: Dialect = {
     isChordPro: true,
     spell: (name) => names.get(name) ?? names.set(name, portable(name)).get(name)!,
-    preface: [writeDirective('x_guitar_chord_finder', CHORDPRO_VERSION), ...tuning],
+    preface: [writeDirective('x_guitar_chord_finder', CHORDPRO_VERSION), ...tuning, ...strum],
     writeSection,
     writeRepeat: (section, all) => [
       writeAgain(section, all),

@@ -9,6 +9,7 @@ import { isBoxRow } from './read/tablature';
 import type { Tokenizer } from './read/tokens';
 import { isOnlyTuning } from './read/tuningLine';
 import { OPEN_REPEAT } from './read/writeOut';
+import { readStrum } from './strum';
 
 /** Escaped, since other readers end a directive at its first `}`. */
 export function writeDirective(name: string, value: string | number): string {
@@ -74,10 +75,11 @@ function writeSung(line: SungLine, isExposed: boolean, style: LineStyle): string
 }
 
 /** A comment, unless that would be read as a heading or a detail. Then it is the directive given. */
-export function writeComment(text: string, otherwise: string, { read }: LineStyle): string {
+export function writeComment(text: string, otherwise: string, style: LineStyle): string {
   const comment = writeDirective('comment', text);
-  const { kind, note } = read(comment);
-  return kind === 'note' && note === text ? comment : writeDirective(otherwise, text);
+  const { kind, note } = style.read(comment);
+  const setsStrum = !style.isChordPro && readStrum(text, style.beatsPerBar);
+  return kind === 'note' && note === text && !setsStrum ? comment : writeDirective(otherwise, text);
 }
 
 function writeTops(line: Line): string[] {

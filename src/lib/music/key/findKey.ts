@@ -3,7 +3,8 @@ import type { ChordSpec } from '../types';
 
 export type Key = { tonic: number; isMinor: boolean };
 
-type Triad = 'major' | 'minor' | 'dim';
+export const TRIADS = ['major', 'minor', 'dim'] as const;
+type Triad = (typeof TRIADS)[number];
 
 /** How well each triad fits a key, by its root's semitones above the tonic. Borrowed chords count a little. */
 const AT_HOME: Record<'major' | 'minor', Record<Triad, Record<number, number>>> = {
@@ -23,7 +24,7 @@ const TONIC_POINTS = { share: 0.4, first: 0.15, last: 0.15 };
 /** The flattest spelling of a root, in fifths from the key signature. So the key of C has Gb, but F#m. */
 const FLATTEST_ROOT: Record<Triad, number> = { major: -6, minor: -3, dim: -2 };
 
-function triadOf({ intervals }: ChordSpec): Triad {
+export function triadOf({ intervals }: ChordSpec): Triad {
   if (!intervals.includes(3) || intervals.includes(4)) return 'major';
   return intervals.includes(6) && !intervals.includes(7) ? 'dim' : 'minor';
 }
@@ -75,40 +76,35 @@ export function moveKey(key: Key, semitones: number): Key {
   return { ...key, tonic: pitchClass(key.tonic + semitones) };
 }
 
-/** How a key spells `root` as the root of a chord of this kind. */
-export function rootInKey(root: number, chord: ChordSpec, key: Key): string {
-  return everydayNote(
-    noteAtFifths(fifthsOf(root, signatureOf(key) + FLATTEST_ROOT[triadOf(chord)])),
-  );
+function spellRoot(root: number, triad: Triad, key: Key): string {
+  return everydayNote(noteAtFifths(fifthsOf(root, signatureOf(key) + FLATTEST_ROOT[triad])));
 }
 
-/** The triads that a key's songs are made of, as semitones above the tonic and a quality. */
-const KEY_CHORDS: Record<'major' | 'minor', [number, string][]> = {
-  major: [
-    [0, ''],
-    [5, ''],
-    [7, ''],
-    [9, 'm'],
-    [2, 'm'],
-    [4, 'm'],
-  ],
-  minor: [
-    [0, 'm'],
-    [5, 'm'],
-    [7, ''],
-    [3, ''],
-    [8, ''],
-    [10, ''],
-  ],
-};
+/** How a key spells `root` as the root of a chord of this kind. */
+export const rootInKey = (root: number, chord: ChordSpec, key: Key): string =>
+  spellRoot(root, triadOf(chord), key);
+
+const QUALITIES: Record<Triad, string> = { major: '', minor: 'm', dim: 'dim' };
+
+/** The name that a key gives a triad. */
+export const triadInKey = (root: number, triad: Triad, key: Key): string =>
+  spellRoot(root, triad, key) + QUALITIES[triad];
+
+/** Triads as semitones above the tonic, with an m for a minor one. */
+const triadsAt = (places: string, key: Key): string[] =>
+  places
+    .split(' ')
+    .map((place) =>
+      triadInKey(key.tonic + parseInt(place), place.endsWith('m') ? 'minor' : 'major', key),
+    );
 
 /** G major has G C D Em Am Bm. */
-export function chordsOfKey(key: Key): string[] {
-  return KEY_CHORDS[key.isMinor ? 'minor' : 'major'].map(
-    ([above, quality]) =>
-      everydayNote(noteAtFifths(fifthsOf(key.tonic + above, signatureOf(key) - 1))) + quality,
-  );
-}
+export const chordsOfKey = (key: Key): string[] =>
+  triadsAt(key.isMinor ? '0m 5m 7 3 8 10' : '0 5 7 9m 2m 4m', key);
+
+/** What songs most often take from the other mode. G major takes Cm F Eb Bb. */
+export const borrowedChords = (key: Key): string[] =>
+  triadsAt(key.isMinor ? '5 2m 0 1' : '5m 10 8 3', key);
 
 /** The key's notes as a set of pitch classes. */
 export const scaleOf = ({ tonic, isMinor }: Key): number =>

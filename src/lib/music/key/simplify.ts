@@ -18,7 +18,7 @@ export function hardnessOf(voicing: Voicing | null): number {
   );
 }
 
-const notesOf = ({ intervals, root }: ChordSpec): number => pitchMask(intervals, root);
+export const notesOf = ({ intervals, root }: ChordSpec): number => pitchMask(intervals, root);
 
 /** The chord's root with each of these qualities, and no slash bass. */
 const onRootOf = (chord: ChordSpec, qualities: string[]): ChordSpec[] =>
@@ -28,7 +28,7 @@ const onRootOf = (chord: ChordSpec, qualities: string[]): ChordSpec[] =>
   });
 
 /** The triad under a chord. A sus chord takes the key's third, so in C, Dsus4 becomes Dm. */
-function triadUnder({ root, tones }: ChordSpec, key: Key): string {
+export function triadUnder({ root, tones }: ChordSpec, key: Key): string {
   const has = (degree: string): boolean => tones.some((tone) => tone.degree === degree);
   if (has('b3')) return has('b5') ? 'dim' : 'm';
   return has('3') || scaleOf(key) & pitchMask([4], root) ? '' : 'm';

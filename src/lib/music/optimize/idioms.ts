@@ -126,7 +126,7 @@ export const RINGING_TOP: Idiom = {
       .sort((one, other) => fitting(other) - fitting(one))
       .slice(0, TOPS_TRIED)
       .map((top) => ({
-        query: { top, rootInBass: true, maxStretch: 2 },
+        query: { heldFrets: top, rootInBass: true, maxStretch: 2 },
         allows: ringsEasily,
       }));
   },

@@ -6,7 +6,7 @@ import { createOptions } from './options';
 import { changeCoster, pinFor, profileOf, type Profile } from './profiles';
 import { refinger } from './refinger';
 import { solveLoop, solvePath, type Problem } from './solve';
-import { costAfterPin, STYLE_RULES, type StyleRules } from './styles';
+import { costAfterPin, fitsStyle, STYLE_RULES, type StyleRules } from './styles';
 
 export type SolverStep = {
   chord: ChordSpec;
@@ -15,6 +15,8 @@ export type SolverStep = {
   onlyHere?: boolean;
   /** The pin's fingers are kept too. */
   ownFingers?: boolean;
+  /** The highest note that is wanted, as a MIDI pitch. The step's own pin outranks it. */
+  top?: number;
 };
 
 const MAX_PINS_WEIGHED = 8;
@@ -67,7 +69,7 @@ export function poseSong(
   [...steps.keys()].reverse().forEach(notePin);
 
   const hasFreeChord = steps.some(
-    ({ chord, pinned }) => !pinned && !pinOfChord.has(keys.get(chord)!),
+    ({ chord, pinned, top }) => !pinned && (top !== undefined || !pinOfChord.has(keys.get(chord)!)),
   );
   const pins = [...leaders.values()]
     .slice(0, hasFreeChord ? MAX_PINS_WEIGHED : 0)
@@ -76,10 +78,25 @@ export function poseSong(
   const optionsOf = hasFreeChord
     ? createOptions({ chords, pitches, pins, filters: queryOf(filters), rules })
     : () => [];
-  const places = steps.map(({ chord }, at) => {
+  function placeWithTop(chord: ChordSpec, top: number): number | undefined {
+    const fits = ({ voicing }: Profile): boolean => fitsStyle(style, voicing, chord, pitches);
+    // Where the style has no shape for the chord anyway, there is nothing to give way to.
+    const place = placeFor(`${keys.get(chord)} top ${top}`, () =>
+      rules.outranksTop && optionsOf(chord).some(fits)
+        ? optionsOf(chord, top).filter(fits)
+        : optionsOf(chord, top),
+    );
+    return place < 0 ? undefined : place;
+  }
+  const places = steps.map(({ chord, top }, at) => {
     notePin(at);
     const key = keys.get(chord)!;
-    return pinPlaces[at] ?? pinOfChord.get(key) ?? placeFor(key, () => optionsOf(chord));
+    return (
+      pinPlaces[at] ??
+      (top === undefined ? undefined : placeWithTop(chord, top)) ??
+      pinOfChord.get(key) ??
+      placeFor(key, () => optionsOf(chord))
+    );
   });
 
   const change = costerFor(rules.change);

@@ -117,13 +117,15 @@ function bestVariant(idiom: Idiom, setting: Setting): Variant | undefined {
 }
 
 /** Makes the list of shapes that the solver weighs for a chord. It is empty only if the chord has no voicing at all. */
-export function createOptions(setting: Setting): (chord: ChordSpec) => Profile[] {
-  const { pitches, filters, rules } = setting;
+export function createOptions(song: Setting): (chord: ChordSpec, top?: number) => Profile[] {
+  const { pitches, rules } = song;
   const idioms = (rules.idioms ?? []).map((idiom) => ({
     idiom,
-    variant: bestVariant(idiom, setting),
+    variant: bestVariant(idiom, song),
   }));
-  return (chord) => {
+  return (chord, top) => {
+    const setting = top === undefined ? song : { ...song, filters: { ...song.filters, top } };
+    const { filters } = setting;
     const variant = idioms.find(
       (chosen) => chosen.variant && chosen.idiom.binds(chord, pitches),
     )?.variant;

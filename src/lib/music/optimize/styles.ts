@@ -45,6 +45,8 @@ export type StyleRules = {
   usesMine?: boolean;
   /** Each shape has the fingers that it is first taught with, whatever comes next. */
   keepsUsualFingers?: boolean;
+  /** Its limits are those of a beginner's hand, so a top note that would break them gives way. */
+  outranksTop?: boolean;
   /** Unpinned chords prefer shapes that resemble the pinned ones. */
   followsPins?: boolean;
   /** All chords have the same number of voices, on adjacent strings. A repeated chord may take a new shape. */
@@ -183,6 +185,7 @@ export const STYLE_RULES: Record<Style, StyleRules> = {
       Math.min(profile.tones, 3) +
       beginnerCost(profile),
     pull: 0,
+    outranksTop: true,
     keepsUsualFingers: true,
   },
   easy: {
@@ -190,6 +193,7 @@ export const STYLE_RULES: Record<Style, StyleRules> = {
     query: { family: 'easy' },
     allows: isClearEasyShape,
     nextBest: SMALL_GRIP,
+    outranksTop: true,
     options: 8,
     idioms: [ONE_POWER_GRIP, OPEN_STRINGS],
     shapeCost: (profile) => scoreCost(profile) + beginnerCost(profile),

@@ -28,9 +28,8 @@ export function explore(
   const required = requiredMask(chord);
   const wanted = required | ON_BASE;
   const anyOf = pitchMask(chord.anyOf, chord.root) || ~0;
-  const allowed = fretsAllowed(chord, pitches, query);
   const last = pitches.length - 1;
-  const firstHeld = pitches.length - (query.top?.length ?? 0);
+  let unmuted = 0;
   let ceiling = NEVER;
   let [baseFret, belowBase, handAt, baseCode] = [0, 0, 0, OPEN];
   let position: Position;
@@ -122,7 +121,7 @@ export function explore(
       }
     }
 
-    if (neededNow || isTight || string >= firstHeld) return;
+    if (neededNow || isTight || (unmuted >> string) & 1) return;
     const bound = spent + handCost + muteTree[soundNode + 1] + bassCost;
     if (bound >= ceiling) return;
     if (isLast) arrive(form << 4, mask, hand, bassPlace, bound);
@@ -142,12 +141,15 @@ export function explore(
 
   if (MASK_SIZE[required] > pitches.length) return;
   const hand = emptyHand(query.thumb);
-  for (baseFret = query.minFret; baseFret <= query.maxFret; baseFret++) {
-    handAt = handIndex(baseFret, 0, false);
-    belowBase = baseFret - AT_BASE;
-    baseCode = baseFret === 0 ? OPEN : AT_BASE;
-    if (handCosts[handAt] + muteTree[1] >= ceiling) return;
-    position = positionAt(baseFret, query.maxStretch, allowed, pitches);
-    if (!(wanted & ~position.reach[0])) visit(0, 1, 0, 0, hand, NEVER, 0, 0, handCosts[handAt]);
+  for (const allowed of fretsAllowed(chord, pitches, query)) {
+    unmuted = allowed.unmuted;
+    for (baseFret = query.minFret; baseFret <= query.maxFret; baseFret++) {
+      handAt = handIndex(baseFret, 0, false);
+      belowBase = baseFret - AT_BASE;
+      baseCode = baseFret === 0 ? OPEN : AT_BASE;
+      if (handCosts[handAt] + muteTree[1] >= ceiling) break;
+      position = positionAt(baseFret, query.maxStretch, allowed.frets, pitches);
+      if (!(wanted & ~position.reach[0])) visit(0, 1, 0, 0, hand, NEVER, 0, 0, handCosts[handAt]);
+    }
   }
 }

@@ -38,7 +38,7 @@ export function fitsFilters(
   pitches: readonly number[],
   filters: Filters,
 ): boolean {
-  const { minFret, maxFret, maxStretch, rootInBass, family, strings, bass } = filters;
+  const { minFret, maxFret, maxStretch, rootInBass, family, strings, bass, top } = filters;
   const { frets } = voicing;
   const [low, high] = strings ?? [0, pitches.length];
   const notes = soundingPitches(frets, pitches);
@@ -51,6 +51,7 @@ export function fitsFilters(
         fret === null || (fret >= minFret && fret <= maxFret && string >= low && string <= high),
     ) &&
     spanOf(frets) <= maxStretch &&
+    (top === null || Math.max(...notes) === top) &&
     lowest === (bass ?? lowest) &&
     (!rootInBass || lowest === bassOf(chord)) &&
     (!family || isInFamily(family, voicing, chord, pitches))

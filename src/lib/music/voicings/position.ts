@@ -23,19 +23,35 @@ export function requiredMask({ required, root, bass }: ChordSpec): number {
   return pitchMask(required, root) | (bass === null ? 0 : 1 << bass);
 }
 
-/** For each string, a bit for each fret that a search may use. */
+/** For each string, a bit for each fret that a search may use. `unmuted` has a bit for each string that must sound. */
+export type Allowed = { frets: number[]; unmuted: number };
+
+/** One search, or with a top note, one for each string that can be the last to sound it. */
 export function fretsAllowed(
   chord: ChordSpec,
   pitches: readonly number[],
-  { minFret, maxFret, top }: Query,
-): number[] {
+  { minFret, maxFret, heldFrets = [], top }: Query,
+): Allowed[] {
   const tones = pitchMask(chord.intervals, chord.root) | requiredMask(chord);
-  return pitches.map((open, string) => {
-    const only = top?.[string - pitches.length + top.length];
+  const firstHeld = pitches.length - heldFrets.length;
+  const unmuted = ~0 << firstHeld;
+  const all = pitches.map((open, string) => {
+    const only = string < firstHeld ? undefined : heldFrets[string - firstHeld];
+    const last = top === null ? maxFret : Math.min(maxFret, top - open);
     let frets = 0;
-    for (let fret = minFret; fret <= maxFret; fret++)
+    for (let fret = minFret; fret <= last; fret++)
       if ((1 << ((open + fret) % 12)) & tones && fret === (only ?? fret)) frets |= 1 << fret;
     return frets;
+  });
+  if (top === null) return [{ frets: all, unmuted }];
+  const tops = pitches.map((open, string) =>
+    top >= open && top - open <= maxFret ? all[string] & (1 << (top - open)) : 0,
+  );
+  return tops.flatMap((fret, carrier) => {
+    const frets = all.map((usual, string) =>
+      string === carrier ? fret : string > carrier ? usual & ~tops[string] : usual,
+    );
+    return fret ? { frets, unmuted: unmuted | (1 << carrier) } : [];
   });
 }
 

@@ -5,7 +5,7 @@ export type Query = Filters & {
   /** How many strings sound. */
   voices?: number;
   /** The frets of the highest strings. */
-  top?: readonly number[];
+  heldFrets?: readonly number[];
 };
 
 export const DEFAULT_FILTERS: Filters = {
@@ -16,6 +16,7 @@ export const DEFAULT_FILTERS: Filters = {
   family: null,
   strings: null,
   bass: null,
+  top: null,
   thumb: false,
   mine: [],
 };

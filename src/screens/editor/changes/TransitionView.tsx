@@ -7,11 +7,14 @@ import type { Cursor } from '../../../components/song/useSong';
 import { Text } from '../../../components/text/Text';
 import type { Progression } from '../../../lib/model/schema';
 import { changeAt, changesOf } from '../../../lib/model/song/timeline';
+import { soundingName } from '../../../lib/model/song/tops';
 import {
   countLine,
   describeTransition,
   fingerLine,
   stepsOf,
+  topOf,
+  type Step,
   type Transition,
   type Voicing,
 } from '../../../lib/music';
@@ -26,9 +29,18 @@ type ShownChange = {
   from: Voicing;
   to: Voicing;
   title: string;
+  topLine: string;
   transition: Transition;
   paging: Paging;
 };
+
+/** "Top line: B4 down to A4" */
+function topLineOf({ pitches, capo }: Progression, ...steps: Step[]): string {
+  const tops = steps.map(({ voicing }) => topOf(voicing!, pitches));
+  const [from, to] = steps.map((step, at) => soundingName(step.chordName!, tops[at], capo));
+  const move = tops[0] === tops[1] ? 'stays' : `${tops[1] > tops[0] ? 'up' : 'down'} to ${to}`;
+  return `Top line: ${from} ${move}`;
+}
 
 /** The change that comes next from the step on the board, or the one that is being played. */
 function shownChange({ song, cursor: { position, coming } }: Props): ShownChange | null {
@@ -45,6 +57,7 @@ function shownChange({ song, cursor: { position, coming } }: Props): ShownChange
     from: from.voicing!,
     to: to.voicing!,
     title: `${from.chordName} to ${to.chordName}`,
+    topLine: topLineOf(song, from, to),
     transition: describeTransition(from.voicing!, to.voicing!),
     paging: {
       index,
@@ -86,6 +99,14 @@ export function ChangePager({
           caption={dotted(shown.title, countLine(shown.transition))}
           onOpen={onOpen}
         />
+        <Text
+          variant="caption"
+          tone="accent"
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          style={styles.top}
+        >
+          {shown.topLine}
+        </Text>
         <Text variant="action" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.fingers}>
           {fingerLine(shown.transition)}
         </Text>
@@ -96,5 +117,6 @@ export function ChangePager({
 
 // Two lines' room, so that the board keeps its size from one change to the next.
 const styles = StyleSheet.create({
+  top: { textAlign: 'center' },
   fingers: { minHeight: 36, lineHeight: 18, textAlign: 'center' },
 });

@@ -1,24 +1,33 @@
+import { useRoute } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
+import { Banner } from '../../../components/feedback/Banner';
 import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
 import { useFollow } from '../../../components/hooks/useFollow';
 import { useLatest } from '../../../components/hooks/useLatest';
 import { useSize } from '../../../components/hooks/useSize';
 import { SongLines } from '../../../components/song/SongLines';
-import { hasBarsView, songRows, stretchOf, type SongRow } from '../../../components/song/songRows';
+import {
+  hasBarsView,
+  placeIn,
+  songRows,
+  stretchOf,
+  type SongRow,
+} from '../../../components/song/songRows';
 import type { StepLook } from '../../../components/song/stepLooks';
 import type { Cursor } from '../../../components/song/useSong';
 import { useTextScale } from '../../../components/text/textWidth';
 import type { Progression } from '../../../lib/model/schema';
 import { isMisnamed } from '../../../lib/model/song/chordNames';
 import { stepOf } from '../../../lib/model/song/timeline';
-import { stepsOf } from '../../../lib/music';
+import { hasWords, stepsOf } from '../../../lib/music';
 import { useSetting } from '../../../lib/state/data';
 import { selectStep, showStep } from '../../../lib/state/session';
 import { changeSettings } from '../../../lib/state/settingsActions';
 import { layout, space } from '../../../lib/theme';
 import { SetupChip } from '../song/SetupChip';
+import { openWords, WordsDialog } from '../words/WordsDialog';
 import { ShapeBoxes } from './ShapeBoxes';
 
 type Props = {
@@ -66,6 +75,14 @@ export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): R
       ? showStep(id)
       : selectStep(id, beat),
   );
+  const screen = useRoute().key;
+  const onWord = useLatest((rowKey: string, at: number, stepId?: string) => {
+    // Editing gives way while the song plays.
+    if (isPlaying) return stepId ? selectStep(stepId) : undefined;
+    // Or the first chord would turn the words into bars.
+    if (!showsWords) changeSettings({ showsWords: true });
+    openWords(screen, song, placeIn(rows, rowKey, at));
+  });
   const last = rows.at(-1);
   // After an edit the lines are drawn first.
   const boxes = {
@@ -93,6 +110,11 @@ export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): R
           <Button label="Stand" icon="stand" variant="plain" onPress={onStand} />
         </View>
       )}
+      {steps.length === 0 && hasWords(song) && (
+        <View style={styles.hint}>
+          <Banner message="Tap a word to put a chord on it." />
+        </View>
+      )}
       <View onLayout={onPane} style={layout.fill}>
         {step && (
           <ShapeBoxes
@@ -103,15 +125,17 @@ export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): R
         )}
         <View onLayout={onLayout} style={layout.fill}>
           <SongLines
-            {...{ rows, scale, list, lookOf, onSelect, onScroll }}
+            {...{ rows, scale, list, lookOf, onSelect, onWord, onScroll }}
             room={measured?.height ?? window.height / 2}
           />
         </View>
       </View>
+      <WordsDialog {...{ song, screen }} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  hint: { marginHorizontal: space.l, marginBottom: space.s },
   bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l, paddingRight: space.s },
 });

@@ -8,26 +8,32 @@ import {
 } from 'react-native';
 import { Button, IconButton } from '../../../components/controls/Button';
 import { Field } from '../../../components/controls/Field';
+import type { Offer } from '../../../lib/model/song/keys';
 import { layout, space } from '../../../lib/theme';
 import { KeyRow } from './KeyRow';
+import { Offers } from './Offers';
 import { actionFor } from './prompts';
 import { fillsScreen, type Entry } from './useEntry';
 
 const LOW_WINDOW = 450;
+const TALL_WINDOW = 700;
 
-type Props = { entry: Entry; prompt: string; chords: string[]; onClose: () => void };
+type Props = { entry: Entry; prompt: string; offers: Offer[]; onClose: () => void };
 
 /** One field for a chord, a line or a sheet. It grows into a page when it holds several lines. */
 export function EntryField({
-  entry: { draft, type, submit },
+  entry: { draft, type, submit, add },
   prompt,
-  chords,
+  offers,
   onClose,
 }: Props): ReactElement {
   const { purpose, text, error } = draft!;
   const isPage = fillsScreen(draft!);
   // On its side, a phone's keyboard leaves room for little more than the field and the keys.
-  const hasRoom = useWindowDimensions().height > LOW_WINDOW;
+  const { height } = useWindowDimensions();
+  const hasRoom = height > LOW_WINDOW;
+  // Chords can be added by taps alone, so the keyboard waits until the field is tapped.
+  const [isTyping, setIsTyping] = useState(purpose.kind !== 'append' || text !== '');
   const caret = useRef({ start: text.length, end: text.length });
   // Set only to place the caret after a key of ours: a selection that is always set fights typing.
   const [selection, setSelection] = useState<{ start: number; end: number }>();
@@ -79,7 +85,8 @@ export function EntryField({
         style={!isPage && styles.line}
         // Small and capital roots may not be mixed, and the chips type capitals. Words need neither.
         autoCapitalize={isPage ? 'sentences' : 'words'}
-        autoFocus
+        autoFocus={isTyping}
+        onFocus={() => setIsTyping(true)}
         error={error}
         hint={hasRoom ? prompt : undefined}
       >
@@ -87,11 +94,14 @@ export function EntryField({
         {!isPage && <IconButton label="Stop typing" icon="close" tone="muted" onPress={onClose} />}
       </Field>
       <View style={styles.keys}>
-        <KeyRow
-          chords={chords}
-          onKey={(key) => insert(key, false)}
-          onWord={(word) => insert(word, true)}
+        <Offers
+          offers={offers}
+          rows={isTyping || !hasRoom ? 1 : height > TALL_WINDOW ? 3 : 2}
+          adds={!isPage && !text.trim()}
+          onAdd={add}
+          onType={(name) => insert(name, true)}
         />
+        {isTyping && <KeyRow onKey={(key) => insert(key, key === '|')} />}
         {isPage && (
           <View style={[layout.row, styles.buttons]}>
             <Button label="Cancel" onPress={onClose} style={layout.fill} />

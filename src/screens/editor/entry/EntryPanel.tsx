@@ -5,9 +5,10 @@ import { useLeaveGuard } from '../../../components/hooks/useLeaveGuard';
 import { ConfirmDialog } from '../../../components/layout/ConfirmDialog';
 import { Footer } from '../../../components/layout/Screen';
 import type { Progression } from '../../../lib/model/schema';
-import { chordOf, namesOf } from '../../../lib/model/song/chordNames';
+import type { Purpose } from '../../../lib/model/song/entry';
+import { offersAfter } from '../../../lib/model/song/keys';
 import { stepOf } from '../../../lib/model/song/timeline';
-import { chordsOfKey, findKey } from '../../../lib/music';
+import { stepsOf } from '../../../lib/music';
 import { layout } from '../../../lib/theme';
 import { RepeatNote } from '../sections/RepeatNote';
 import { EntryField } from './EntryField';
@@ -15,21 +16,19 @@ import { Preview } from './preview/Preview';
 import { actionFor, promptFor } from './prompts';
 import { isChanged, type Entry } from './useEntry';
 
-const MAX_CHIPS = 24;
-
-/** The song's own chords, then the rest of its key's. An empty song is offered the key of G. */
-function chordsToOffer(song: Progression): string[] {
-  const names = namesOf(song);
-  const chords = names.flatMap((name) => chordOf(name) ?? []);
-  const key = chords.length > 0 ? findKey(chords) : { tonic: 7, isMinor: false };
-  return [...new Set([...[...new Set(names)].slice(0, MAX_CHIPS), ...chordsOfKey(key)])];
+/** The names that come before the place where the text will go. */
+function namesBefore(song: Progression, purpose: Purpose): string[] {
+  const position = 'step' in purpose ? stepOf(song, purpose.step.id)?.position : undefined;
+  return stepsOf(song)
+    .slice(0, position === undefined ? undefined : position + Number(purpose.kind === 'after'))
+    .flatMap(({ chordName }) => chordName ?? []);
 }
 
 /** The field, or the preview of what it holds. It asks before typed text is thrown away. */
 export function EntryPanel({ song, entry }: { song: Progression; entry: Entry }): ReactElement {
   const { purpose, redo, review } = entry.draft!;
   const [isAsking, setIsAsking] = useState(false);
-  const chords = useMemo(() => chordsToOffer(song), [song]);
+  const offers = useMemo(() => offersAfter(song, namesBefore(song, purpose)), [song, purpose]);
   const hasText = isChanged(entry.draft!);
   useLeaveGuard(hasText, () => setIsAsking(true));
   useEffect(() => {
@@ -56,7 +55,7 @@ export function EntryPanel({ song, entry }: { song: Progression; entry: Entry })
         <EntryField
           entry={entry}
           prompt={promptFor(purpose, song)}
-          chords={chords}
+          offers={offers}
           onClose={() => (hasText ? setIsAsking(true) : entry.close())}
         />
       )}

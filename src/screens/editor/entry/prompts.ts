@@ -8,7 +8,7 @@ export function promptFor(purpose: Purpose, song: Progression): string {
     return 'Editing a repeated section changes every time through. Sections has Only this time';
   if (!('step' in purpose))
     return purpose.kind === 'append'
-      ? 'Type a chord or a line, or paste a whole sheet'
+      ? 'Tap a chord, type a line, or paste a sheet'
       : 'Unchanged chords keep their shapes and pins';
   const verb = purpose.kind === 'replace' ? 'Replace' : `Insert ${purpose.kind}`;
   return `${verb} ${labelOf(purpose.step)}`;

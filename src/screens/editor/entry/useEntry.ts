@@ -17,6 +17,7 @@ import { hasDoubt, stepsOf, type Notation, type Overrule } from '../../../lib/mu
 import { currentTuning, useData, useHand } from '../../../lib/state/data';
 import { showStep } from '../../../lib/state/session';
 import { acceptSong } from '../../../lib/state/songEdits';
+import { soundShape } from '../../../lib/state/soundShape';
 import { reviewOf, type Review } from './review';
 
 export type Draft = Typed & {
@@ -41,6 +42,8 @@ export type Entry = {
   /** With no kind, the lines are left to the reader again. */
   overrule: (lines: number[], kind?: Overrule) => void;
   submit: () => void;
+  /** Puts one chord in the song at once, and sounds it. */
+  add: (name: string) => void;
 };
 
 /** Whether the text, or its preview, needs the room that the song would take. */
@@ -153,18 +156,28 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
     setDraft(isPaste ? read(typed) : typed);
   }
 
-  function submit(): void {
-    if (!draft || !(draft.redo || isChanged(draft))) return setDraft(null);
-    const checked = draft.review ? draft : check(draft);
+  function enter(typed: Draft | null, onEntered?: (after: Progression) => void): void {
+    if (!typed || !(typed.redo || isChanged(typed))) return setDraft(null);
+    const checked = typed.review ? typed : check(typed);
     const { purpose, text, title, review } = checked;
-    if (!review || (!draft.review && needsPreview(checked, review))) return setDraft(checked);
+    if (!review || (!typed.review && needsPreview(checked, review))) return setDraft(checked);
 
     const { song: after = song, refusal } = acceptSong(resultOf(checked, review));
-    if (refusal) return setDraft({ ...draft, review: null, error: refusal });
+    if (refusal) return setDraft({ ...typed, review: null, error: refusal });
+    onEntered?.(after);
     const staysOpen = purpose.kind === 'append' && !isSheetText(text) && title === undefined;
     const last = stepsOf(after).at(-1);
     if (staysOpen && last) showStep(last.id);
     setDraft(staysOpen ? draftFor(purpose, after) : null);
+  }
+
+  function soundNewChord(after: Progression): void {
+    const old = stepsOf(song);
+    const { voicing } =
+      stepsOf(after).find(
+        ({ id, chordName }, at) => id !== old[at]?.id || chordName !== old[at].chordName,
+      ) ?? {};
+    if (voicing) soundShape(after, voicing);
   }
 
   return {
@@ -175,6 +188,7 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
     revise: () => setDraft(draft && { ...draft, review: null, error: null }),
     readAs: (notation) => setDraft(draft && readOr({ ...draft, notation }, draft)),
     overrule,
-    submit,
+    submit: () => enter(draft),
+    add: (text) => enter(draft && { ...draft, text }, soundNewChord),
   };
 }

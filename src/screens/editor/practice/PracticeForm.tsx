@@ -6,9 +6,8 @@ import { ChipChoice } from '../../../components/controls/Chip';
 import { Row, SwitchRow } from '../../../components/controls/Row';
 import { Stepper } from '../../../components/controls/Stepper';
 import { PART_NAMES } from '../../../components/song/guitarPart';
-import { strokeMarks } from '../../../components/song/PlayingLine';
 import { SectionHeading, Text } from '../../../components/text/Text';
-import { strokesOf } from '../../../lib/audio/patterns';
+import { strokeMarks, strokesOf } from '../../../lib/audio/patterns';
 import { clamp, GUITAR_PARTS } from '../../../lib/model/ranges';
 import type { Progression } from '../../../lib/model/schema';
 import { LOOP_KINDS, loopAt, routeOf, sectionNameOf } from '../../../lib/model/song/route';
@@ -25,12 +24,19 @@ import { loopOf, playFromTop, setLoop, useSession } from '../../../lib/state/ses
 import { changeSettings } from '../../../lib/state/settingsActions';
 import { songActions } from '../../../lib/state/songActions';
 import { capitalised } from '../../../lib/wording';
+import { StrumBar } from './StrumBar';
 
 const PATTERN_NAMES: Record<Pattern, string> = {
   chord: 'Once',
   beat: 'Each beat',
   downUp: 'Down-up',
   picking: 'Picking',
+  own: 'Your own',
+};
+
+const PATTERN_HINTS: Partial<Record<Pattern, string>> = {
+  chord: 'One strum for each chord, held until the next.',
+  own: 'Tap a count for a down, an up or a rest.',
 };
 
 function TempoControls({ song }: { song: Progression }): ReactElement {
@@ -105,6 +111,11 @@ type Props = {
 export function PracticeForm({ song, position, onDone }: Props): ReactElement {
   const { id, pattern, swing, beatsPerBar } = song;
   const { countIn, click, guitarPart } = useData((data) => data.settings);
+  function choose(option: Pattern): void {
+    if (option === 'own' && !song.strum)
+      songActions.setStrum(id, strokesOf({ ...song, pattern: option }));
+    else songActions.setPattern(id, option);
+  }
   function restart(): void {
     playFromTop();
     onDone();
@@ -120,12 +131,12 @@ export function PracticeForm({ song, position, onDone }: Props): ReactElement {
           options={PATTERNS}
           value={pattern}
           describe={(option) => PATTERN_NAMES[option]}
-          onChange={(option) => songActions.setPattern(id, option)}
+          repeats={false}
+          onChange={choose}
         />
+        {pattern === 'own' && <StrumBar song={song} />}
         <Text variant="caption" tone="muted">
-          {pattern === 'chord'
-            ? 'One strum for each chord, held until the next.'
-            : `Each bar: ${strokeMarks(strokesOf(song)).join(' ')}`}
+          {PATTERN_HINTS[pattern] ?? `Each bar: ${strokeMarks(strokesOf(song)).join(' ')}`}
         </Text>
         <SectionHeading>Hear</SectionHeading>
         <ChipChoice

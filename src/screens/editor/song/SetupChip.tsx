@@ -2,7 +2,6 @@ import { useMemo, type ReactElement } from 'react';
 import { Chip } from '../../../components/controls/Chip';
 import { briefCapo, capoLabel } from '../../../lib/model/capo';
 import type { Progression } from '../../../lib/model/schema';
-import { namesOf } from '../../../lib/model/song/chordNames';
 import { songKeys } from '../../../lib/model/song/keys';
 import { tuningLabel } from '../../../lib/model/tunings';
 import { isSameTuning } from '../../../lib/music';
@@ -14,7 +13,7 @@ type Props = { song: Progression; onDialog: (dialog: 'setup') => void };
 /** Says what key the song sounds in, with its capo, and its tuning unless that is the player's own. */
 export function SetupChip({ song, onDialog }: Props): ReactElement {
   const { capo, pitches } = song;
-  const keys = useMemo(() => songKeys(namesOf(song), capo), [capo, song]);
+  const keys = useMemo(() => songKeys(song), [song]);
   const tuning = useData(
     (data) =>
       !isSameTuning(pitches, currentTuning(data).pitches) && tuningLabel(song, data.tunings),
@@ -24,8 +23,8 @@ export function SetupChip({ song, onDialog }: Props): ReactElement {
     <Chip
       label={capitalised(
         dotted(
-          keys && (capo === 0 && !tuning ? key : keys.sounding),
-          (capo !== 0 || !keys) && briefCapo(capo),
+          keys ? (capo === 0 && !tuning ? key : keys.sounding) : 'Choose a key',
+          capo !== 0 && briefCapo(capo),
           tuning,
         ),
       )}

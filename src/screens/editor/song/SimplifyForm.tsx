@@ -11,26 +11,24 @@ import type { Progression } from '../../../lib/model/schema';
 import { identityOf, labelOf } from '../../../lib/model/song/chordNames';
 import { simplifications, type Simplification } from '../../../lib/model/song/simplify';
 import { countPins } from '../../../lib/model/song/solver';
-import { formatShape, stepsOf, type Step } from '../../../lib/music';
+import { formatShape, stepsOf } from '../../../lib/music';
 import { useHand } from '../../../lib/state/data';
 import { songActions } from '../../../lib/state/songActions';
 import { space } from '../../../lib/theme';
 import { counted } from '../../../lib/wording';
 
-type Props = { song: Progression; /** Only this step's chord. */ step?: Step; onDone: () => void };
+type Props = { song: Progression; onDone: () => void };
 
 /** Each simpler chord beside the one that it would replace. Nothing changes until the player accepts. */
-export function SimplifyForm({ song, step, onDone }: Props): ReactElement {
+export function SimplifyForm({ song, onDone }: Props): ReactElement {
   const hand = useHand();
-  const [offers] = useState(() => simplifications(song, hand, step));
-  // One chord's offers are alternatives. A song's are all on, but for chords that the player has pinned.
+  const [offers] = useState(() => simplifications(song, hand));
+  // All are on, but for chords that the player has pinned.
   const [chosen, setChosen] = useState(() =>
-    step
-      ? offers.slice(0, 1)
-      : offers.filter(
-          ({ from }) =>
-            !stepsOf(song).some((other) => other.pinned && other.chordName === from.chordName),
-        ),
+    offers.filter(
+      ({ from }) =>
+        !stepsOf(song).some((other) => other.pinned && other.chordName === from.chordName),
+    ),
   );
   if (offers.length === 0)
     return (
@@ -39,11 +37,7 @@ export function SimplifyForm({ song, step, onDone }: Props): ReactElement {
 
   const toggle = (offer: Simplification): void =>
     setChosen(
-      step
-        ? [offer]
-        : chosen.includes(offer)
-          ? chosen.filter((other) => other !== offer)
-          : [...chosen, offer],
+      chosen.includes(offer) ? chosen.filter((other) => other !== offer) : [...chosen, offer],
     );
   const names = new Set(chosen.map(({ from }) => identityOf(from.chordName)));
   const pins = countPins(stepsOf(song).filter(({ chordName }) => names.has(identityOf(chordName))));

@@ -13,6 +13,7 @@ import { labelOf } from '../../../lib/model/song/chordNames';
 import { differentShapes, shapeKey } from '../../../lib/model/song/shapes';
 import { countPins, pinsAgainstStyle, restyle } from '../../../lib/model/song/solver';
 import { beyondStyle, styleOffer, type StyleOffer } from '../../../lib/model/song/styleOffers';
+import { missesTop } from '../../../lib/model/song/tops';
 import { formatShape, stepsOf, STYLES, type Style } from '../../../lib/music';
 import { useHand } from '../../../lib/state/data';
 import { acceptSong } from '../../../lib/state/songEdits';
@@ -81,6 +82,15 @@ export function StyleForm({
   const pins = countPins(stepsOf(song));
   const isReady = !!preview && solved === style;
   const beyond = isReady ? beyondStyle(preview, hand).map(labelOf) : [];
+  const topless = isReady
+    ? [
+        ...new Set(
+          stepsOf(preview)
+            .filter((step) => missesTop(step, preview))
+            .map(labelOf),
+        ),
+      ]
+    : [];
   const [name, promise] = STYLE_WORDS[style];
 
   function choose(option: Style): void {
@@ -107,7 +117,12 @@ export function StyleForm({
             {promise}
           </Text>
           <LiveText variant="caption">
-            {beyond.length > 0 ? `There is no such shape for ${listed(beyond)}.` : ''}
+            {[
+              beyond.length > 0 && `There is no such shape for ${listed(beyond)}.`,
+              topless.length > 0 && `The top note of ${listed(topless)} does not hold here.`,
+            ]
+              .filter(Boolean)
+              .join(' ')}
           </LiveText>
         </View>
         <View style={styles.boxes}>

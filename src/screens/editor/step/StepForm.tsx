@@ -5,16 +5,18 @@ import { Field } from '../../../components/controls/Field';
 import { StepperRow } from '../../../components/controls/Row';
 import { Segmented } from '../../../components/controls/Segmented';
 import { StarButton } from '../../../components/controls/StarButton';
+import { Touchable } from '../../../components/controls/Touchable';
+import { SectionHeading, Text } from '../../../components/text/Text';
 import { tidyName } from '../../../lib/model/names';
 import type { Progression } from '../../../lib/model/schema';
+import { spotOf } from '../../../lib/model/song/barEdits';
 import { chordOf, isMisnamed } from '../../../lib/model/song/chordNames';
 import type { Purpose } from '../../../lib/model/song/entry';
-import type { Scope } from '../../../lib/model/song/pins';
 import { sectionStartingAt } from '../../../lib/model/song/sectionEdits';
 import { titleFault } from '../../../lib/model/song/titles';
 import { BEATS_RANGE, type Step } from '../../../lib/music';
 import { playFrom } from '../../../lib/state/session';
-import { songActions, togglePin } from '../../../lib/state/songActions';
+import { songActions } from '../../../lib/state/songActions';
 import { layout } from '../../../lib/theme';
 import type { EditorDialog } from '../parts';
 import { RepeatNote } from '../sections/RepeatNote';
@@ -29,12 +31,14 @@ type Props = {
   onDone: () => void;
 };
 
-const SCOPES: Scope[] = ['everywhere', 'here'];
+const PINS = ['none', 'here', 'everywhere'] as const;
+const PIN_WORDS = { none: 'No pin', here: 'Pin here', everywhere: 'Pin throughout' };
 
 /** All that can be done to one step. */
 export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props): ReactElement {
   const { id, pitches } = song;
   const { chordName, voicing, pinned } = step;
+  const isOverWords = spotOf(song, step).line.kind === 'sung';
   const [section, setSection] = useState(() => sectionStartingAt(song, step) ?? '');
 
   function nameSection(text: string): void {
@@ -51,20 +55,50 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>
       <RepeatNote {...{ song, step }} />
       <View style={layout.row}>
-        <Button label="Replace" isTight onPress={() => onType({ kind: 'replace', step })} />
+        <Button label="Instead" variant="filled" isTight onPress={() => onDialog('instead')} />
         <Button
-          label="Simplify"
+          label="Play from here"
+          icon="play"
           isTight
-          disabled={!chordOf(chordName)}
-          onPress={() => onDialog('simplifyStep')}
-        />
-        <Button
-          label="Remove"
-          variant="danger"
-          isTight
-          onPress={closing(() => songActions.removeChord(id, step.id))}
+          onPress={closing(() => playFrom(step.id, beat))}
         />
       </View>
+      {chordName && voicing && (
+        <>
+          <SectionHeading>Shape</SectionHeading>
+          <View style={layout.row}>
+            <Button
+              label="Top note"
+              isTight
+              disabled={!chordOf(chordName)}
+              onPress={() => onDialog('top')}
+            />
+            <Button
+              label="Fingers"
+              isTight
+              disabled={!voicing.frets.some(Boolean)}
+              onPress={() => onDialog('fingers')}
+            />
+            <StarButton
+              hasLabel
+              capo={song.capo}
+              shape={isMisnamed(step, pitches) ? null : { chordName, voicing, pitches }}
+            />
+          </View>
+          <Segmented<keyof typeof PIN_WORDS>
+            label="Pin"
+            options={PINS}
+            value={!pinned ? 'none' : step.onlyHere ? 'here' : 'everywhere'}
+            describe={(pin) => PIN_WORDS[pin]}
+            onChange={(pin) =>
+              pin === 'none'
+                ? songActions.unpin(id, step.id)
+                : songActions.setScope(id, step.id, pin)
+            }
+          />
+        </>
+      )}
+      <SectionHeading>In the song</SectionHeading>
       <View style={layout.row}>
         <Button label="Insert before" isTight onPress={() => onType({ kind: 'before', step })} />
         <Button label="Insert after" isTight onPress={() => onType({ kind: 'after', step })} />
@@ -76,35 +110,8 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
           isTight
           onPress={closing(() => songActions.duplicateChord(id, step.id))}
         />
-        <Button
-          label="Play from here"
-          icon="play"
-          isTight
-          onPress={closing(() => playFrom(step.id, beat))}
-        />
+        {isOverWords && <Button label="Move" isTight onPress={() => onDialog('move')} />}
       </View>
-      {chordName && voicing && (
-        <View style={layout.row}>
-          <Button
-            label={pinned ? 'Unpin' : 'Pin'}
-            icon="pin"
-            variant={pinned ? 'active' : 'outlined'}
-            isTight
-            onPress={() => togglePin(id, step)}
-          />
-          <Button
-            label="Fingers"
-            isTight
-            disabled={!voicing.frets.some(Boolean)}
-            onPress={() => onDialog('fingers')}
-          />
-          <StarButton
-            hasLabel
-            capo={song.capo}
-            shape={isMisnamed(step, pitches) ? null : { chordName, voicing, pitches }}
-          />
-        </View>
-      )}
       <StepperRow
         label="Beats"
         value={step.beats}
@@ -120,15 +127,11 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
         error={titleFault(section)}
         hint="Names a section that starts at this chord's bar or line"
       />
-      {chordName && voicing && (
-        <Segmented
-          label="Its pin holds"
-          options={SCOPES}
-          value={pinned ? SCOPES[Number(!!step.onlyHere)] : undefined}
-          describe={(scope) => (scope === 'here' ? 'Pin only here' : 'Pin throughout')}
-          onChange={(scope) => songActions.setScope(id, step.id, scope!)}
-        />
-      )}
+      <Touchable onPress={closing(() => songActions.removeChord(id, step.id))}>
+        <Text variant="action" tone="muted">
+          Remove
+        </Text>
+      </Touchable>
     </ScrollView>
   );
 }

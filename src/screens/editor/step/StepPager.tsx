@@ -4,8 +4,11 @@ import { FAMILY_NAMES, FamilyGrid } from '../../../components/voicings/FamilyGri
 import { VoicingPager } from '../../../components/voicings/VoicingPager';
 import type { Progression } from '../../../lib/model/schema';
 import { chordOf, isMisnamed } from '../../../lib/model/song/chordNames';
+import { soundingName } from '../../../lib/model/song/tops';
 import { transposeNames, type Step } from '../../../lib/music';
+import { useHand } from '../../../lib/state/data';
 import { dotted } from '../../../lib/wording';
+import { topTrouble } from './topWords';
 import type { ShapeChoice } from './useShapeChoice';
 
 type Props = { song: Progression; choice: ShapeChoice };
@@ -27,15 +30,17 @@ function troubleWith(step: Step, pitches: readonly number[], canBeVoiced: boolea
 }
 
 export function StepPager({
-  song: { pitches, capo },
+  song,
   step,
   choice,
   onOpen,
 }: Props & { step: Step; onOpen: () => void }): ReactElement {
+  const { pitches, capo } = song;
+  const hand = useHand();
   const { chord, list, paging, filters } = choice;
   const { voicing, pinned, onlyHere } = step;
   const named = isMisnamed(step, pitches) ? null : chordOf(step.chordName);
-  const trouble = troubleWith(step, pitches, !!list.first);
+  const trouble = troubleWith(step, pitches, !!list.first) ?? topTrouble(song, step, hand);
   const sound =
     named && capo !== 0 ? `sounds as ${transposeNames([named.display], capo)[0]}` : undefined;
   return (
@@ -47,6 +52,9 @@ export function StepPager({
           remark={dotted(
             filters.family && `among ${FAMILY_NAMES[filters.family]}`,
             pinned && onlyHere && 'only here',
+            step.top !== undefined &&
+              !trouble &&
+              `${soundingName(step.chordName!, step.top, capo)} on top`,
           )}
         />
       )}

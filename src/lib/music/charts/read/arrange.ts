@@ -1,6 +1,6 @@
 import { passesOf, type Body, type Line, type Section } from '../../song/body';
 import { MAX_PASSES } from '../../song/limits';
-import { hasChord, hasMusic, isSung, withFields, withoutLooseGaps } from '../../song/lines';
+import { hasChord, hasMusic, isSung, withoutLooseGaps } from '../../song/lines';
 import type { ChordMaker } from './chordMaker';
 import { detailOf } from './details';
 import { followFlow, type Played } from './flow';
@@ -134,10 +134,12 @@ export function arrange(
   const last = passesOf(before).at(-1);
   // New lines would otherwise change the earlier times that the last section is played.
   const goesOn = last && !last.isRepeat;
-  if (goesOn)
-    sections[sections.indexOf(last.section)] = withFields(last.section, {
-      lines: withoutLooseGaps(opening.lines),
-    });
+  if (goesOn) {
+    const [had, lines] = [last.section.lines, withoutLooseGaps(opening.lines)];
+    // A text that is only details must leave the very same section, which is how it is known.
+    if (lines.length !== had.length || lines.some((line, at) => line !== had[at]))
+      sections[sections.indexOf(last.section)] = { ...last.section, lines };
+  }
   sections.forEach((section) => remember(section));
   const fresh = new Set(items.flatMap(({ from, line }) => (from && line) || []));
   if (!goesOn)

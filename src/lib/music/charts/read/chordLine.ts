@@ -9,7 +9,7 @@ const CHORDLIKE = /^[A-H][#b♭♯]?(?:m|maj|min|dim|aug|sus|add|M)?(?:[#+/(].*|
 const DIAGRAM = /(?:^|[^\w#/])(?:[\dx]{6,7}|(?:[\dx]{1,2}[-. ]){5,6}[\dx]{1,2})(?!\w)/gi;
 /** "A = G", which says what a shape sounds as. */
 const CAPO_TABLE = /^[^\s=]+ ?= ?[^\s=]+$/;
-const STRUMMING = /^(?=.*u)(?=.*d)[dux↓↑\s|.,-]{4,}$/i;
+const STRUMMING = /^(?=.*[u↑])(?=.*[d↓])[dux↓↑\s|.,-]{4,}$/i;
 
 export const isMeantAsChord = ({ kind, text }: ChartToken): boolean =>
   kind === 'chord' ||

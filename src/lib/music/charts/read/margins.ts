@@ -60,6 +60,14 @@ function withOneTitle(lines: SheetLine[]): SheetLine[] {
   });
 }
 
+/** With no chords anywhere, four lines together are a verse, and so are two that lead to a chorus. */
+function verseAbove(lines: SheetLine[], first: number): number {
+  if (!lines[first].heading || lines.some((line) => hasChords(line) || line.kind === 'tab'))
+    return -1;
+  const run = /chorus|refrain/i.test(lines[first].text) ? [0, 1] : [0, 1, 2, 3];
+  return lines.findIndex((_, at) => at < first && run.every((next) => isLoose(lines, at + next)));
+}
+
 /** Text above the song is its title and notes, but for the start of a first verse. */
 function markOpening(lines: SheetLine[], takesTitle: boolean): SheetLine[] {
   const first = lines.findIndex(isOfSong);
@@ -71,7 +79,8 @@ function markOpening(lines: SheetLine[], takesTitle: boolean): SheetLine[] {
   );
   const isSungNext = lines[first].kind === 'words' && start < first;
   const isVerse = isSungNext && start > top && lines[start - 1].kind === 'blank';
-  const end = isVerse ? start : first;
+  const verse = verseAbove(lines, first);
+  const end = verse >= 0 ? verse : isVerse ? start : first;
 
   const topText = plain(lines[top]);
   const title = readTitle(topText.slice(0, 2 * MAX_TITLE_LENGTH + 1));

@@ -17,6 +17,7 @@ import { asSheet, withImplied } from './openSong';
 import { resolveChords } from './resolveChords';
 import { hasChords, type LineMemory, type Overrule, type SheetLine } from './sheetLine';
 import { sortLines } from './sortLines';
+import { takeStrum } from './strumLine';
 import { strayBracket } from './sungLine';
 import { splitLines, splitSongs } from './text';
 import { createTokenizer } from './tokens';
@@ -141,7 +142,10 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
     isOtherTuning ? 'It is for another tuning' : null,
     refuse,
   );
-  const resolved = resolveChords(lines, notation, definitions, before.shapes, refuse);
+  const strummed = options.isInserted
+    ? { lines }
+    : takeStrum(lines, details, beatsPerBar, before.order.length > 0);
+  const resolved = resolveChords(strummed.lines, notation, definitions, before.shapes, refuse);
   const { lines: placed, notes } = withoutNotes(
     resolved.lines,
     before.order.length > 0,
@@ -150,7 +154,12 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
   const maker = createChordMaker(options.newId);
   const items = writeOut(placed, passesOf(before).at(-1)?.section.lines ?? [], beatsPerBar, maker);
   if (typeof items === 'string') return refusal(items);
-  const given = Object.entries({ ...details, pitches, notes: notes || undefined });
+  const given = Object.entries({
+    ...details,
+    ...strummed.playing,
+    pitches,
+    notes: notes || undefined,
+  });
   const chart = {
     ...Object.fromEntries(given.filter(([, value]) => value !== undefined)),
     beatsPerBar,

@@ -1,4 +1,5 @@
 import { parseChord } from '../../names/parseChord';
+import { STRUM_LABEL } from '../strum';
 import { readBlocks } from './blocks';
 import { hasSmallRoot, isMeantAsChord, isSureChord, isWord } from './chordLine';
 import { splitAtDirectives } from './directives';
@@ -35,7 +36,7 @@ function arePlainWords(tokens: ChartToken[]): boolean {
 function readAlone(line: SheetLine, tokenize: Tokenizer): SheetLine {
   const text = plain(line);
   const isSaid = line.heading || line.details || line.kind === 'tab' || /^[{#]|\]/.test(text);
-  if (isSaid || line.kind === 'blank') return line;
+  if (isSaid || STRUM_LABEL.test(text) || line.kind === 'blank') return line;
   const tokens = line.isBare ? line.tokens! : tokenize(text);
   const whole =
     tokens.some((token) => token.kind === 'unread' || hasSmallRoot(token)) && parseChord(text);

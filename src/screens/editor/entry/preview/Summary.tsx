@@ -7,7 +7,7 @@ import { capoLabel } from '../../../../lib/model/capo';
 import type { Progression, Tuning } from '../../../../lib/model/schema';
 import { fitTitle } from '../../../../lib/model/song/titles';
 import { tuningLabel } from '../../../../lib/model/tunings';
-import { NOTATIONS, timeLabel, type Notation } from '../../../../lib/music';
+import { NOTATIONS, timeLabel, writeStrum, type Notation } from '../../../../lib/music';
 import { useData } from '../../../../lib/state/data';
 import { space, themedStyles } from '../../../../lib/theme';
 import { counted, dotted } from '../../../../lib/wording';
@@ -41,6 +41,10 @@ function factsOf({ song, review }: Props, tunings: Tuning[]): string {
     capoLabel(capo),
     takesDetails && !!tempo && `${Math.round(tempo)} BPM`,
     takesDetails && timeLabel(beatsPerBar),
+    takesDetails &&
+      chart.pattern === 'own' &&
+      !!chart.strum &&
+      writeStrum(chart.strum, beatsPerBar),
   );
 }
 

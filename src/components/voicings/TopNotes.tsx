@@ -1,0 +1,100 @@
+import { useMemo, type ReactElement } from 'react';
+import { soundingName } from '../../lib/model/song/tops';
+import {
+  bestVoicings,
+  chordWithNote,
+  hasNote,
+  type ChordSpec,
+  type HandLimits,
+} from '../../lib/music';
+import { Chip, ChipChoice, ChipWrap } from '../controls/Chip';
+import { SectionHeading } from '../text/Text';
+
+/** A tune seldom lies further below the highest open string than this: G3 in Standard. */
+const BELOW_TOP_STRING = 9;
+
+type Props = {
+  chord: ChordSpec;
+  pitches: readonly number[];
+  limits: HandLimits;
+  /** How far above `pitches` the notes sound. */
+  capo?: number;
+  value: number | null;
+  /** A note outside the chord is offered in the octave nearest to this. */
+  near?: number;
+  onChange: (top: number | null, name?: string) => void;
+};
+
+/** The chord's notes that a shape can have on top, from low to high, then other notes with the names that have them. */
+export function TopNotes({
+  chord,
+  pitches,
+  limits,
+  capo = 0,
+  value,
+  near,
+  onChange,
+}: Props): ReactElement {
+  const highestOpen = Math.max(...pitches);
+  const { maxFret, maxStretch } = limits;
+  const { own, others } = useMemo(() => {
+    const range = Array.from(
+      { length: BELOW_TOP_STRING + maxFret + 1 },
+      (_, at) => highestOpen - BELOW_TOP_STRING + at,
+    );
+    const topsOf = (named: ChordSpec, among: number[]): number[] =>
+      among.filter(
+        (top) =>
+          hasNote(named, top) &&
+          bestVoicings(1, named, pitches, { maxFret, maxStretch, top }).length > 0,
+      );
+    return {
+      own: topsOf(chord, range),
+      others: Array.from({ length: 12 }, (_, above) => chord.root + above)
+        .flatMap((note) => {
+          const named = !hasNote(chord, note) && chordWithNote(chord, note);
+          const tops = named
+            ? topsOf(
+                named,
+                range.filter((top) => (top - note) % 12 === 0),
+              )
+            : [];
+          return named && tops.length > 0 ? { name: named.display, tops } : [];
+        })
+        // The shortest names are the commonest: D9 and D13 before D7#11.
+        .sort((one, other) => one.name.length - other.name.length),
+    };
+  }, [chord, pitches, highestOpen, maxFret, maxStretch]);
+  const distance = (top: number): number => Math.abs(top - (value ?? near ?? highestOpen));
+  const nameOf = (top: number): string => soundingName(chord.display, top, capo);
+  const options = [...new Set([...own, ...(value === null ? [] : [value])])].sort(
+    (one, other) => one - other,
+  );
+  return (
+    <>
+      <ChipChoice
+        label="Top note"
+        options={[null, ...options]}
+        value={value}
+        describe={(top) => (top === null ? 'Any' : nameOf(top))}
+        speak={(top) => `${top === null ? 'Any note' : nameOf(top)} on top`}
+        onChange={(top) => onChange(top)}
+      />
+      {others.length > 0 && <SectionHeading>Another note on top makes it</SectionHeading>}
+      <ChipWrap>
+        {others.map(({ name, tops }) => {
+          const top = tops.reduce((best, next) => (distance(next) < distance(best) ? next : best));
+          const note = soundingName(name, top, capo);
+          return (
+            <Chip
+              key={name}
+              label={`${note} · ${name}`}
+              aria-label={`${note} on top, as ${name}`}
+              onPress={() => onChange(top, name)}
+            />
+          );
+        })}
+      </ChipWrap>
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import { edited, pin, songOf } from '../../../../jest/songs';
+import { stepsOf } from '../../music';
+import { repeatPass } from './sectionEdits';
+import { syllablesOf } from './syllables';
+import { moveToSyllable, namesBefore, placeChord } from './wordEdits';
+
+const cut = (words) =>
+  syllablesOf({ kind: 'sung', words, chords: [] })
+    .slice(0, -1)
+    .map(({ text }) => text);
+const placeIn = (song, line, at, pass = 0) => ({ passId: song.order[pass].id, line, at });
+const timing = (song) => stepsOf(song).map(({ chordName, beats }) => `${chordName}:${beats}`);
+
+test.each([
+  'A|ma|zing |grace, |you |saved |no|thing',
+  "you're |be|yond |the |well-|known |ta|ble",
+  'co|ra|zo\u0301n |de |no|che',
+  'a|mo|re |mio',
+  'до|ро|га',
+  '我|爱|你，|さ|く|ら|𠮷',
+  '👨‍👩‍👧 |so🇫🇷|lo👍🏽',
+  'שָׁלוֹם |עולם',
+])('syllables: %s', (marked) => expect(cut(marked.replaceAll('|', '')).join('|')).toBe(marked));
+
+test('syllables join up to the words, and none starts inside a character', () => {
+  const parts = [...'aeyltbr- ,é我か', 'e\u0301', 'か\u3099', '👨‍👩‍👧', '🇫🇷', '1️⃣', 'İ', 'שָׁ', '𠮷'];
+  const check = (drawn) => {
+    const words = drawn.join('');
+    const starts = [...new Intl.Segmenter().segment(words)].map(({ index }) => index);
+    const syllables = syllablesOf({ kind: 'sung', words, chords: [] }).slice(0, -1);
+    expect(cut(words).join('')).toBe(words);
+    expect(starts).toEqual(expect.arrayContaining(syllables.map(({ at }) => at)));
+  };
+  fc.assert(fc.property(fc.array(fc.constantFrom(...parts)), check), { numRuns: 1000, seed: 1 });
+});
+
+test.each([
+  'Down by the water\nUnder the moon\nOver the hill\nHome again soon',
+  'Down by the water\nUnder the moon\n\n[Chorus]\nOver the hill\nHome again soon',
+  'Down by the water\nUnder the moon\nOver the hill\nHome again soon\n\n[Bridge]\nAnd then',
+])('words alone are all sung: %j', (text) => {
+  const { name, notes, sections } = songOf(text);
+  expect([name, notes]).toEqual(['Untitled', '']);
+  expect(sections.flatMap(({ lines }) => lines.map(({ words }) => words))).toEqual(
+    text.match(/^\w.*/gm),
+  );
+});
+
+test('a title above words alone is still a title', () => {
+  expect(songOf('Water\n\nDown by the water\nUnder the moon\n[Chorus]\nHome').name).toBe('Water');
+  expect(songOf('Water\nby Ann Lee\n\n[Verse]\nDown by the water').name).toBe('Water');
+});
+
+test('a new chord lasts a bar, or takes its beats from a shared one', () => {
+  const song = songOf('[C:2]Down by the [G:2]water\n[F]Under the moon');
+  const placed = (line, at) => timing(edited(song, placeChord(placeIn(song, line, at), 'Am')));
+  expect(placed(0, 5)).toEqual(['C:1', 'Am:1', 'G:2', 'F:4']);
+  expect(placed(0, 14)).toEqual(['C:2', 'G:2', 'Am:4', 'F:4']);
+});
+
+test('offers follow what is played before a syllable, in earlier passes too', () => {
+  const once = songOf('[Verse]\n[C]Down by the [G]water');
+  const song = edited(once, repeatPass(once.order[0].id));
+  expect(namesBefore(song, placeIn(song, 0, 12, 1))).toEqual(['C', 'G', 'C']);
+});
+
+test('a chord moves to another line with its id, pin, top note and beats', () => {
+  const song = songOf('{x_top: G4 -}\n[C:3]Down by the [G]water\n[F]Under moon', pin(0, 'x35553'));
+  const [first] = song.sections[0].lines[0].chords;
+  const [step] = stepsOf(song);
+  const moved = edited(song, moveToSyllable(step.id, placeIn(song, 1, 2)));
+  expect(timing(moved)).toEqual(['G:4', 'F:4', 'C:3']);
+  expect(moved.sections[0].lines[1].chords[1]).toEqual({ ...first, at: 2 });
+  expect(stepsOf(moved)[2]).toMatchObject({ id: step.id, pinned: true, voicing: step.voicing });
+});
+
+test('a chord that moves onto another keeps both, in their order', () => {
+  const song = songOf('[C]Down by the [G]water');
+  const [first, second] = stepsOf(song);
+  for (const move of [
+    moveToSyllable(first.id, placeIn(song, 0, 12)),
+    moveToSyllable(second.id, placeIn(song, 0, 0)),
+  ])
+    expect(timing(edited(song, move))).toEqual(['C:4', 'G:4']);
+});

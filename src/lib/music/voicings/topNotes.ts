@@ -1,0 +1,55 @@
+import { toneAt, withPlainNotes } from '../names/chord';
+import { parseChord } from '../names/parseChord';
+import { printName } from '../names/print';
+import { octaveOf, pitchClass, pitchOfName } from '../notes';
+import { soundingPitches } from '../shapes';
+import type { ChordSpec, Voicing } from '../types';
+
+export const topOf = ({ frets }: Voicing, pitches: readonly number[]): number =>
+  Math.max(...soundingPitches(frets, pitches));
+
+export const hasNote = ({ intervals, root, bass }: ChordSpec, pitch: number): boolean =>
+  intervals.includes(pitchClass(pitch - root)) || pitchClass(pitch) === bass;
+
+/** A pitch as the chord spells it: 68 is G#4 in E, and Ab4 in Fm. */
+export function pitchNameIn(chord: ChordSpec, pitch: number): string {
+  const { note } = toneAt(withPlainNotes(chord), pitch);
+  // The octave goes with the letter, so Cb5 is the same pitch as B4.
+  return note + (4 + octaveOf(pitch) - octaveOf(pitchOfName(`${note}4`)));
+}
+
+/** The chord with one more note, where that has a name: B over D7 is D13. */
+export function chordWithNote(chord: ChordSpec, pitch: number): ChordSpec | null {
+  const { quality, intervals, tones, bassTone } = chord;
+  const added = pitchClass(pitch - chord.root);
+  const has = (degree: string): boolean => tones.some((tone) => tone.degree === degree);
+  const isAltered = has('b9') || has('#9');
+  // Charts alter the 9th and 13th only of a dominant chord, and raise the 11th only over a major 3rd.
+  const extras = [
+    ...(isAltered ? [] : ['add9', 'add11']),
+    ...(has('3') ? ['add#11'] : []),
+    ...(has('b7') && !has('b3') ? ['b9', '#9', 'b13'] : []),
+  ];
+  const qualities = [
+    ...['', 'm', 'sus2', 'sus4', 'm(maj7)', 'm7b5', '6/9', 'm6/9', '9', 'maj9'],
+    ...['9', '11', '13'].map((highest) => quality.replace(/7|9|11/, highest)),
+    ...['7', '6', 'maj7'].map((next) => quality.replace(/^\D*?(?=sus|add|$)/, `$&${next}`)),
+    ...extras.map((tone) => quality + (has('7') || has('b7') ? tone.replace('add#', '#') : tone)),
+  ];
+  for (const richer of qualities) {
+    const parsed = parseChord(
+      printName({ root: tones[0].note, quality: richer, bass: bassTone?.note }),
+    );
+    if (
+      parsed.ok &&
+      parsed.chord.root === chord.root &&
+      parsed.chord.required.includes(added) &&
+      parsed.chord.required.every((tone) => tone === added || intervals.includes(tone)) &&
+      intervals.every(
+        (tone) => parsed.chord.intervals.includes(tone) || chord.implied.includes(tone),
+      )
+    )
+      return parsed.chord;
+  }
+  return null;
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ChipRow } from '../../../components/controls/Chip';
+import { Touchable } from '../../../components/controls/Touchable';
+import { Text } from '../../../components/text/Text';
+import { clamp } from '../../../lib/model/ranges';
+import type { Offer } from '../../../lib/model/song/keys';
+import { size, space, themedStyles } from '../../../lib/theme';
+import { KEEPS_FOCUS } from './KeyRow';
+
+const A_ROW = 6;
+const GAP = 4;
+const KEY_WIDTH = { min: size.touch, max: 64 };
+
+type Props = {
+  offers: Offer[];
+  /** Each holds six, and the last scrolls through the rest. */
+  rows: number;
+  /** A tap adds the chord at once, and does not type its name. */
+  adds: boolean;
+  onAdd: (name: string) => void;
+  onType: (name: string) => void;
+};
+
+/** The chords that may come next, each over its numeral. The likeliest six stand out. */
+export function Offers({ offers, rows, adds, onAdd, onType }: Props): ReactElement {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const minWidth = clamp((width - 2 * space.l + 2) / A_ROW - GAP, KEY_WIDTH);
+  const keys = offers.map(({ name, numeral }, at) => (
+    <Touchable
+      key={at}
+      aria-label={adds ? `Add ${name}, ${numeral}` : `Type ${name}`}
+      // Adding puts another chord under the finger, so a double tap counts once.
+      repeats={!adds}
+      onPress={() => (adds ? onAdd : onType)(name)}
+      style={[styles.key, { minWidth }, at < A_ROW && styles.likely]}
+    >
+      <Text
+        variant="action"
+        tone={at < A_ROW ? 'accent' : 'text'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+      >
+        {name}
+      </Text>
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1}>
+        {` ${numeral} `}
+      </Text>
+    </Touchable>
+  ));
+  return (
+    <View testID="keys" {...KEEPS_FOCUS} style={styles.offers}>
+      {Array.from({ length: rows }, (_, row) => (
+        // A lone row scrolls back to the likeliest chords when they change.
+        <ChipRow key={rows === 1 ? offers[0].name : row}>
+          {keys.slice(row * A_ROW, row < rows - 1 ? (row + 1) * A_ROW : undefined)}
+        </ChipRow>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((color) => ({
+  offers: { flexGrow: 1, flexShrink: 1, flexBasis: 200, minWidth: 0, gap: GAP, paddingTop: 2 },
+  key: {
+    // Closer than other chips, so that six fit the narrowest phone.
+    marginRight: -2,
+    flexDirection: 'column',
+    paddingHorizontal: space.xs,
+    borderWidth: 1,
+    borderRadius: 17,
+    borderColor: color.divider,
+    backgroundColor: color.surface,
+  },
+  likely: { borderColor: color.accent, backgroundColor: color.accentWash },
+}));

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipChoice } from '../../../components/controls/Chip';
+import { RowLabel, SwitchRow } from '../../../components/controls/Row';
+import type { Progression } from '../../../lib/model/schema';
+import { namesOf } from '../../../lib/model/song/chordNames';
+import { songKeys } from '../../../lib/model/song/keys';
+import { soundingKey } from '../../../lib/model/song/setup';
+import { keyName, moveKey, type Key } from '../../../lib/music';
+import { layout } from '../../../lib/theme';
+
+const TONICS = [...Array(12).keys()];
+
+type Props = { song: Progression; onChoose: (key: Key, semitones: number) => void };
+
+/** The key that a song sounds in. Choosing another moves the chords, unless it only corrects a guess. */
+export function SetupKey({ song, onChoose }: Props): ReactElement {
+  const [transposes, setTransposes] = useState(true);
+  const hasChords = namesOf(song).length > 0;
+  const moves = hasChords && transposes;
+  const keys = songKeys(song);
+  const key = soundingKey(song);
+
+  function setMode(isMinor: boolean): void {
+    if (isMinor === key.isMinor) return;
+    // The chords stay, so C major becomes A minor, which has the same ones.
+    onChoose(moveKey({ ...key, isMinor }, !moves ? 0 : isMinor ? -3 : 3), 0);
+  }
+
+  return (
+    <View>
+      <View style={layout.row}>
+        <RowLabel
+          label="Key"
+          detail={keys && song.capo !== 0 ? `Shapes in ${keys.written}` : undefined}
+        />
+        <ChipChoice
+          label="Major or minor"
+          options={[false, true]}
+          describe={(isMinor) => (isMinor ? 'Minor' : 'Major')}
+          value={key.isMinor}
+          onChange={setMode}
+        />
+      </View>
+      <View role="radiogroup" aria-label="Key" style={styles.keys}>
+        {TONICS.map((tonic) => {
+          const name = keyName({ ...key, tonic });
+          const isOn = name === keys?.sounding;
+          return (
+            <Chip
+              key={tonic}
+              role="radio"
+              label={name}
+              aria-label={`Key of ${name}`}
+              aria-checked={isOn}
+              isOn={isOn}
+              isTight
+              repeats
+              onPress={() => onChoose({ ...key, tonic }, moves ? tonic - key.tonic : 0)}
+              style={styles.key}
+            />
+          );
+        })}
+      </View>
+      {hasChords && (
+        <SwitchRow
+          label="Transpose"
+          detail={transposes ? 'The chords move to the key' : 'The chords stay as they are'}
+          value={transposes}
+          onChange={setTransposes}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  keys: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  key: { width: '15.5%' },
+});
