@@ -51,7 +51,15 @@ export { writeChordPro } from './charts/writeChordPro';
 export { CAPO_RANGE, suggestCapos } from './key/capo';
 export { HARDNESS, hardnessOf, ringingName, standIns } from './key/simplify';
 export { FIRST_KEY, numeralOf, offerChords } from './key/offerChords';
-export { borrowedChords, chordsOfKey, findKey, keyName, moveKey, type Key } from './key/findKey';
+export {
+  borrowedChords,
+  chordsOfKey,
+  findKey,
+  keyName,
+  moveKey,
+  scaleOf,
+  type Key,
+} from './key/findKey';
 export { chordsInstead, type Reason } from './key/instead';
 export { transposeNames } from './key/transpose';
 export { fitsFilters, starredVoicing } from './voicings/mine';

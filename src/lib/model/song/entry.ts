@@ -1,4 +1,5 @@
 import {
+  allChords,
   readSheet,
   writeChart,
   type LineMemory,
@@ -12,6 +13,7 @@ import { newPartId } from '../ids';
 import type { Progression } from '../schema';
 import { isTuning } from '../tuningRules';
 import type { Edit } from './edit';
+import { withKeyOfSheet } from './keys';
 import { pairEqual } from './pairing';
 import { appendText, insertText, rewriteText } from './textEdits';
 import { toChart } from './toChart';
@@ -89,8 +91,9 @@ export function readTyped(
     return { ok: false, error: 'No chords or words were found' };
   if ('step' in purpose && (sections.length > 1 || sections[0].name))
     return { ok: false, error: 'A section cannot go inside another. Use Add, or Edit as text' };
-  // A new sheet or file that names no capo has none, whatever the song began with.
-  const isNewSheet = isEmpty && sections.length > 0 && (title !== undefined || isSheetText(text));
+  // A new sheet or file that names no capo has none, whatever the song began with. Words alone leave it.
+  const isNewSheet =
+    isEmpty && (title !== undefined || (isSheetText(text) && allChords(read.chart).length > 0));
   return { ...read, chart: { title, ...(isNewSheet && { capo: 0 }), ...read.chart } };
 }
 
@@ -98,7 +101,14 @@ export function readTyped(
 export function enterText(typed: Typed, { chart, untimed }: ReadSheet): Edit {
   const { purpose, text } = typed;
   if ('step' in purpose) return insertText(purpose.step.id, purpose.kind, chart, /:\d/.test(text));
-  return purpose.kind === 'append'
-    ? appendText(chart, !isSheetText(text))
-    : rewriteText(chart, untimed, isPastedOver(typed));
+  const isPasted = isPastedOver(typed);
+  const edit =
+    purpose.kind === 'append'
+      ? appendText(chart, !isSheetText(text))
+      : rewriteText(chart, untimed, isPasted);
+  return (song, hand) => {
+    const bringsKey =
+      !chart.key && (isPasted || (isSheetText(text) && allChords(song).length === 0));
+    return bringsKey ? withKeyOfSheet(song, edit(song, hand)) : edit(song, hand);
+  };
 }

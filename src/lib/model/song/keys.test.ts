@@ -1,4 +1,4 @@
-import { edited, songOf } from '../../../../jest/songs';
+import { blank, edited, rewriting, songOf, typing } from '../../../../jest/songs';
 import { listingOf } from '../listings';
 import { keyOf, offersAfter, songKeys } from './keys';
 import { namesOf } from './chordNames';
@@ -23,4 +23,34 @@ test("the last chord and the key's borrowed ones are always among the first 18 o
   const song = songOf('| Eb | Cm7 | Ab | Bb |');
   const names = offersAfter(song, namesOf(song)).map(({ name }) => name);
   expect(names.slice(0, 18)).toEqual(expect.arrayContaining(['Bb', 'Abm', 'Db', 'Gb']));
+});
+
+test('a sheet in another key brings its own, to a song with no chords or over the old ones', () => {
+  const inEb = { ...blank(), key: 'Eb' };
+  const sheet = 'G C\nD G';
+  for (const edits of [
+    [typing(sheet)],
+    [typing('Down by the water'), typing(sheet)],
+    [typing('Eb Ab Bb'), rewriting(() => sheet)],
+  ])
+    expect(songKeys(edited(inEb, ...edits)).written).toBe('G');
+});
+
+test.each([
+  ['a typed line', [typing('Gb Db')]],
+  ['a sheet of its own chords', [typing('Ab Bb\nCm Ab')]],
+  ['a sheet that borrows a chord', [typing('Eb Ab\nAbm Eb')]],
+  ['words alone', [typing('Down by the water\nUnder the moon')]],
+  ['a second sheet', [typing('Eb'), typing('G C\nD G')]],
+  ['words pasted over the same chords', [typing('G C'), rewriting(() => '[G]Down by [C]me')]],
+])('the chosen key outlasts %s', (_, edits) => {
+  expect(edited({ ...blank(), key: 'Eb' }, ...edits).key).toBe('Eb');
+});
+
+test('words alone leave the capo that was chosen for them', () => {
+  const song = edited(
+    { ...blank(), capo: 2, key: 'G' },
+    typing('Down by the water\nUnder the moon'),
+  );
+  expect(songKeys(song).sounding).toBe('A');
 });

@@ -7,6 +7,7 @@ import {
   moveKey,
   numeralOf,
   offerChords,
+  scaleOf,
   type Key,
 } from '../../music';
 import type { Listing, Progression } from '../schema';
@@ -30,6 +31,19 @@ export function songKeys(
 ): { written: string; sounding: string } | null {
   const key = keyOf(song);
   return key && { written: keyName(key), sounding: keyName(moveKey(key, song.capo)) };
+}
+
+/** `song` has a sheet's chords in place of those of `before`. A chosen key that they do not fit is dropped. */
+export function withKeyOfSheet(before: Progression, song: Progression): Progression {
+  if (!song.key) return song;
+  const [chosen, unkeyed] = [keyOf(song)!, { ...song, key: '' }];
+  const known = new Set(
+    [...chordsOfKey(chosen), ...namesOf(before)].map((name) => numeralOf(name, chosen)),
+  );
+  const fits =
+    namesOf(song).every((name) => !chordOf(name) || known.has(numeralOf(name, chosen))) ||
+    scaleOf(keyOf(unkeyed)!) === scaleOf(chosen);
+  return fits ? song : unkeyed;
 }
 
 export type Offer = { name: string; numeral: string };

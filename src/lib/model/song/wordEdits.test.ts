@@ -1,15 +1,16 @@
 import fc from 'fast-check';
-import { edited, pin, songOf } from '../../../../jest/songs';
+import { at, edited, pin, songOf } from '../../../../jest/songs';
 import { stepsOf } from '../../music';
 import { repeatPass } from './sectionEdits';
 import { syllablesOf } from './syllables';
+import { setTop } from './tops';
 import { moveToSyllable, namesBefore, placeChord } from './wordEdits';
 
 const cut = (words) =>
   syllablesOf({ kind: 'sung', words, chords: [] })
     .slice(0, -1)
     .map(({ text }) => text);
-const placeIn = (song, line, at, pass = 0) => ({ passId: song.order[pass].id, line, at });
+const placeIn = (song, line, index, pass = 0) => ({ passId: song.order[pass].id, line, at: index });
 const timing = (song) => stepsOf(song).map(({ chordName, beats }) => `${chordName}:${beats}`);
 
 test.each([
@@ -30,7 +31,7 @@ test('syllables join up to the words, and none starts inside a character', () =>
     const starts = [...new Intl.Segmenter().segment(words)].map(({ index }) => index);
     const syllables = syllablesOf({ kind: 'sung', words, chords: [] }).slice(0, -1);
     expect(cut(words).join('')).toBe(words);
-    expect(starts).toEqual(expect.arrayContaining(syllables.map(({ at }) => at)));
+    expect(starts).toEqual(expect.arrayContaining(syllables.map((syllable) => syllable.at)));
   };
   fc.assert(fc.property(fc.array(fc.constantFrom(...parts)), check), { numRuns: 1000, seed: 1 });
 });
@@ -47,6 +48,14 @@ test.each([
   );
 });
 
+test.each(['Go away', 'go home', 'Go on!', 'A day', 'Am I a fool'])('%j alone is sung', (words) => {
+  expect(songOf(words).sections[0].lines).toMatchObject([{ kind: 'sung', words, chords: [] }]);
+});
+
+test.each(['Am Xyz', 'c g amm f', 'am dsuss', 'A minor', 'Go'])('%j alone is chords', (text) => {
+  expect(timing(songOf(text))).not.toEqual([]);
+});
+
 test('a title above words alone is still a title', () => {
   expect(songOf('Water\n\nDown by the water\nUnder the moon\n[Chorus]\nHome').name).toBe('Water');
   expect(songOf('Water\nby Ann Lee\n\n[Verse]\nDown by the water').name).toBe('Water');
@@ -54,7 +63,8 @@ test('a title above words alone is still a title', () => {
 
 test('a new chord lasts a bar, or takes its beats from a shared one', () => {
   const song = songOf('[C:2]Down by the [G:2]water\n[F]Under the moon');
-  const placed = (line, at) => timing(edited(song, placeChord(placeIn(song, line, at), 'Am')));
+  const placed = (line, index) =>
+    timing(edited(song, placeChord(placeIn(song, line, index), 'Am')));
   expect(placed(0, 5)).toEqual(['C:1', 'Am:1', 'G:2', 'F:4']);
   expect(placed(0, 14)).toEqual(['C:2', 'G:2', 'Am:4', 'F:4']);
 });
@@ -66,13 +76,22 @@ test('offers follow what is played before a syllable, in earlier passes too', ()
 });
 
 test('a chord moves to another line with its id, pin, top note and beats', () => {
-  const song = songOf('{x_top: G4 -}\n[C:3]Down by the [G]water\n[F]Under moon', pin(0, 'x35553'));
+  const song = songOf(
+    '[C:3]Down by the [G]water\n[F]Under moon',
+    pin(0, 'x35553'),
+    at(0, (id) => setTop(id, 67)),
+  );
   const [first] = song.sections[0].lines[0].chords;
   const [step] = stepsOf(song);
   const moved = edited(song, moveToSyllable(step.id, placeIn(song, 1, 2)));
   expect(timing(moved)).toEqual(['G:4', 'F:4', 'C:3']);
   expect(moved.sections[0].lines[1].chords[1]).toEqual({ ...first, at: 2 });
-  expect(stepsOf(moved)[2]).toMatchObject({ id: step.id, pinned: true, voicing: step.voicing });
+  expect(stepsOf(moved)[2]).toMatchObject({
+    id: step.id,
+    top: 67,
+    pinned: true,
+    voicing: step.voicing,
+  });
 });
 
 test('a chord that moves onto another keeps both, in their order', () => {

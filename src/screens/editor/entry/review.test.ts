@@ -53,3 +53,12 @@ test.each(['{comment: slower}', '{comment: slower}\nD'])('%j at a chord is a cue
   const { after } = reviewed(song, { purpose: { kind: 'before', step: stepsOf(song)[1] }, text });
   expect([after.sections[0].lines[1], after.notes]).toEqual([{ kind: 'cue', text: 'slower' }, '']);
 });
+
+test('a sheet in another key says that the chosen one goes', () => {
+  const warnings = (text) =>
+    reviewed({ ...blank(), key: 'Eb' }, { purpose: { kind: 'append' }, text }).warnings;
+  expect(warnings('G C\nD G')).toEqual([
+    'This is in another key, which replaces the one that you chose.',
+  ]);
+  expect(warnings('Eb Ab\nBb Eb')).toEqual([]);
+});

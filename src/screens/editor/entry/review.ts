@@ -112,6 +112,7 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
   const pins = mayLosePins ? pinsLost(song, resultFor(song)) : 0;
   const isPasted = isPastedOver(typed);
   const lost = isPasted ? [...chordsLost(song, chart), ...textLost(song, chart)] : [];
+  const dropsKey = !!song.key && (isPasted || allChords(song).length === 0) && !resultFor(song).key;
   const base = kind === 'append' ? song : { ...EMPTY_BODY, beatsPerBar: song.beatsPerBar };
   const pinned = pinnedShapes(base);
   return {
@@ -123,6 +124,7 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
     warnings: [
       ...(pins > 0 ? [`This takes the pins from ${counted(pins, 'chord')}.`] : []),
       ...(lost.length > 0 ? [`This removes ${lost.join(', ')}.`] : []),
+      ...(dropsKey ? ['This is in another key, which replaces the one that you chose.'] : []),
       ...(kind === 'rewrite' ? repeatsLost(song, chart) : []),
       ...(isPasted && song.order.length > 0 ? guitarChanges(song, chart) : []),
     ],

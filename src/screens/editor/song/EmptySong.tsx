@@ -6,7 +6,7 @@ export function EmptySong(props: ComponentProps<typeof SetupChip>): ReactElement
   return (
     <Notice
       title="No chords yet"
-      detail={'Tap chords, paste a sheet, or type a line:\n| Am7 D7 | Gmaj7 | % |'}
+      detail={'Tap chords, paste a sheet, or type words or bars:\n| Am7 D7 | Gmaj7 | % |'}
     >
       <SetupChip {...props} />
     </Notice>

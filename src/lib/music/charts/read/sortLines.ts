@@ -19,17 +19,24 @@ import { placeOver } from './sungLine';
 import { squeezed } from './text';
 import type { ChartToken, Tokenizer } from './tokens';
 
-/** A word that is too long and too plain to be a mistyped chord. */
-const LONG_WORD = /^(?![a-h]b?(?:m(?:aj|in|j)|m?(?:dim|aug|sus|add)))[\p{L}'’]{5,}[.!?]*$/iu;
+/** A word that is too plain to be a mistyped chord. */
+const PLAIN_WORD = /^(?![a-h]b?(?:m(?:aj|in|j)|m?(?:dim|aug|sus|add)))[\p{L}'’]+[.!?]*$/iu;
+/** The chords that are everyday words, as in "Go away". */
+const EVERYDAY = /^(?:a|am|do|go)$/i;
 
 function arePlainWords(tokens: ChartToken[]): boolean {
   const words = tokens.filter(isWord);
-  return (
-    !tokens.some((token) => isSureChord(token) || token.kind === 'bar') &&
-    (words.length > 1
-      ? 2 * words.length > tokens.length
-      : LONG_WORD.test(words[0]?.text ?? '') && tokens.length < 3)
-  );
+  if (words.length === 0 || tokens.some((token) => isSureChord(token) || token.kind === 'bar'))
+    return false;
+  const chords = tokens.filter(isMeantAsChord);
+  const isPhrase =
+    chords.length > 0 &&
+    chords.length <= words.length &&
+    chords.every(({ text }) => EVERYDAY.test(text)) &&
+    words.every(({ text }) => PLAIN_WORD.test(text) && /^(?:\p{Ll}|I\b)/u.test(text));
+  if (isPhrase) return true;
+  if (words.length > 1) return 2 * words.length > tokens.length;
+  return PLAIN_WORD.test(words[0].text) && /^[^.!?]{5}/.test(words[0].text) && tokens.length < 3;
 }
 
 /** With no sheet around it a line is plain words, or chords, or one name with spaces, like "B flat". */
