@@ -69,6 +69,14 @@ test('a song that is playing goes on, and plays the trial', async ({ app, page }
   await expect(app.button('Stop')).toBeVisible();
 });
 
+test('a trial that the music has passed says so', async ({ app, page }) => {
+  await app.pasteSong('Tempo: 120\n| C | G | Am | F | Dm | G | Em | Am | F | G | C | C |');
+  await app.tap('Play');
+  await openInstead(app, 0);
+  await app.option('Am, relative').tap();
+  await expect(page.getByText(/^The song will not come to this chord/)).toBeVisible();
+});
+
 test('More leads to Top note, and to Move for a chord over words', async ({ app, page }) => {
   await app.pasteSong('[Verse]\nC        G\nDown the road we go\n[Outro]\n| F |');
   await app.part('chart-chord').nth(1).tap();

@@ -11,7 +11,7 @@ test('Filter puts a note on top, and names the chord that has one from outside',
   await app.type('D7');
   await app.tap('Filter');
   await app.option('C5 on top').tap();
-  await app.doubleTap(app.button('B4 on top, as D13'));
+  await app.doubleTap(app.button('B4 · D13, on top'));
   await app.closeSheet();
   await expect(app.field('Chord name')).toHaveValue('D13');
   expect(await topOnBoard(app)).toBe(71);
@@ -35,7 +35,7 @@ test('a chord in a song takes a top note, which Transition shows and a style can
   await app.starting('More for').tap();
   await app.tap('Top note');
   await app.option('C5 on top').tap();
-  await app.doubleTap(app.button('B4 on top, as D13'));
+  await app.doubleTap(app.button('B4 · D13, on top'));
   await expect(app.part('top-note').nth(1)).toHaveText('B4');
   await app.tap('Done');
   await expect(app.page.getByRole('dialog')).toHaveCount(0);

@@ -89,7 +89,7 @@ export function TopNotes({
             <Chip
               key={name}
               label={`${note} · ${name}`}
-              aria-label={`${note} on top, as ${name}`}
+              aria-label={`${note} · ${name}, on top`}
               onPress={() => onChange(top, name)}
             />
           );

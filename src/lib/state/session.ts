@@ -8,6 +8,7 @@ import {
   loopAt,
   momentOf,
   NO_LOOP,
+  reaches,
   routeOf,
   startOf,
   type Bookmark,
@@ -16,7 +17,7 @@ import {
   type Route,
 } from '../model/song/route';
 import { stepOf } from '../model/song/timeline';
-import { EMPTY_BODY, stepsOf } from '../music';
+import { EMPTY_BODY, stepsOf, type Step } from '../music';
 import { useData } from './data';
 
 /** After a chord is touched, the screen waits this long before it follows the music again. */
@@ -90,6 +91,13 @@ export const loopOf = ({ detour, loop }: Session): Loop => detour ?? loop;
 /** The step that the music is at, or is counting in to. */
 export const playingIdOf = ({ showing }: Pick<Session, 'showing'>): string | null =>
   showing && (showing.soundingId ?? showing.comingId);
+
+/** Whether the music will play any of these steps before it ends. */
+export function willPlay(song: Progression, session: Session, steps: Step[]): boolean {
+  const from = stepOf(song, playingIdOf(session))?.position ?? 0;
+  const route = routeOf(song, loopOf(session));
+  return steps.some(({ position }) => reaches(route, from, position));
+}
 
 /** The position of the step on the board: the music's, unless the player is at work on another. */
 export function focusOf(

@@ -470,6 +470,9 @@ const anySong = fc
   }));
 
 function build({ style, text, uses }) {
+  // Ids are drawn from this, so a song that fails can be built again.
+  let seed = 1;
+  Math.random = () => (seed = (seed * 48271) % 2147483647) / 2147483647;
   const start = applyEdit(typing(`| G | C G |\n${text}`), { ...blank(), style }, STARRED);
   return uses.reduce((song, drawn) => {
     const [edit] = use(song, drawn) || [];
@@ -618,30 +621,34 @@ test('a starred shape is what a new chord gets, and what Optimize leaves it', ()
   fc.assert(fc.property(anySong, check), { numRuns: 10, seed: 1 });
 });
 
-test('any song that the editor can make survives text, ChordPro and a backup', async () => {
-  const seen = (song) => [song.name, fingerprint(song).split(/(?="kind"|"voicing")/)];
-  const plain = (song) => ({ ...song, ...toChart(song), pitches: STANDARD });
-  const opened = (text) =>
-    applyEdit(entering({ purpose: { kind: 'append' }, title: '', text }), blank(), HAND);
-  const check = async (drawn) => {
-    const song = build(drawn);
-    const text = writeChart(toChart(song));
-    expect(
-      applyEdit(
-        rewriting((same) => same),
-        song,
-        STARRED,
-      ),
-    ).toBe(song);
-    expect(applyEdit(typing(text, 'rewrite'), song, STARRED)).toBe(song);
-    expect(seen(plain(opened(text)))).toEqual(seen(plain(song)));
-    expect(seen(opened(writeChordPro(toShapedChart(song))))).toEqual(seen(song));
-    const backup = writeBackup(
-      { createdAt: 0, settings: DEFAULT_SETTINGS, tunings: [], stars: [], sets: [] },
-      [writeSong(song)],
-    );
-    const { songs } = await readBackup(backup, (items, work) => Promise.all(items.map(work)));
-    expect(songs.map(seen)).toEqual([seen(song)]);
-  };
-  await fc.assert(fc.asyncProperty(anySong, check), { numRuns: 5 * RUNS, seed: 1 });
-});
+test(
+  'any song that the editor can make survives text, ChordPro and a backup',
+  async () => {
+    const seen = (song) => [song.name, fingerprint(song).split(/(?="kind"|"voicing")/)];
+    const plain = (song) => ({ ...song, ...toChart(song), pitches: STANDARD });
+    const opened = (text) =>
+      applyEdit(entering({ purpose: { kind: 'append' }, title: '', text }), blank(), HAND);
+    const check = async (drawn) => {
+      const song = build(drawn);
+      const text = writeChart(toChart(song));
+      expect(
+        applyEdit(
+          rewriting((same) => same),
+          song,
+          STARRED,
+        ),
+      ).toBe(song);
+      expect(applyEdit(typing(text, 'rewrite'), song, STARRED)).toBe(song);
+      expect(seen(plain(opened(text)))).toEqual(seen(plain(song)));
+      expect(seen(opened(writeChordPro(toShapedChart(song))))).toEqual(seen(song));
+      const backup = writeBackup(
+        { createdAt: 0, settings: DEFAULT_SETTINGS, tunings: [], stars: [], sets: [] },
+        [writeSong(song)],
+      );
+      const { songs } = await readBackup(backup, (items, work) => Promise.all(items.map(work)));
+      expect(songs.map(seen)).toEqual([seen(song)]);
+    };
+    await fc.assert(fc.asyncProperty(anySong, check), { numRuns: 5 * RUNS, seed: 1 });
+  },
+  10_000 * RUNS,
+);

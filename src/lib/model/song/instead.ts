@@ -1,11 +1,10 @@
-import { chordsInstead, stepsOf, type Reason, type Step } from '../../music';
+import { changeChords, chordsInstead, hasNote, stepsOf, type Reason, type Step } from '../../music';
 import type { Hand } from '../hand';
 import type { Progression } from '../schema';
 import { applyEdit } from './applyEdit';
-import { chordOf } from './chordNames';
-import { changeChord } from './edit';
+import { chordOf, identityOf } from './chordNames';
+import { isChordOf } from './edit';
 import { keyOf } from './keys';
-import { renameChords } from './simplify';
 
 /** The steps before, at and after a position. The last leads back to the first, as it does in a loop. */
 export function stepsAround(song: Progression, position: number): (Step | undefined)[] {
@@ -20,19 +19,31 @@ export function offersInstead(song: Progression, step: Step): { name: string; re
   return chord && key ? chordsInstead(chord, next, key) : [];
 }
 
+/** Whether a trial at `step` changes `other` too: it is the same chord played again, or one of all that are alike. */
+export const isTriedWith = (step: Step, other: Step, isThroughout: boolean): boolean =>
+  isThroughout
+    ? identityOf(other.chordName) === identityOf(step.chordName)
+    : other.sectionId === step.sectionId && other.chordId === step.chordId;
+
 /** The song with another chord in a step's place. It is what a trial plays, and what accepting stores. */
-export const songWith = (
+export function songWith(
   song: Progression,
   hand: Hand,
   step: Step,
   name: string,
   isThroughout: boolean,
-): Progression =>
-  applyEdit(
-    () =>
-      isThroughout
-        ? renameChords(song, [{ from: step, to: { name } }])
-        : changeChord(song, step, { name, shape: undefined, top: undefined }),
-    song,
-    hand,
-  );
+): Progression {
+  const places = stepsOf(song).filter((other) => isTriedWith(step, other, isThroughout));
+  const changed = changeChords(song, (chord, section) => {
+    // The tune stays on top of a new chord that has its note.
+    const keepsTop = chord.top !== undefined && hasNote(chordOf(name)!, chord.top);
+    return (
+      places.some((place) => isChordOf(place, chord, section)) && {
+        name,
+        shape: undefined,
+        top: keepsTop ? chord.top : undefined,
+      }
+    );
+  });
+  return applyEdit(() => changed, song, hand);
+}

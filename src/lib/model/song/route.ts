@@ -78,6 +78,10 @@ export function routeOf(song: Progression, loop: Loop): Route {
   };
 }
 
+/** Whether music that is at one position is at another too, or will come to it. */
+export const reaches = (route: Route, from: number, to: number): boolean =>
+  route.kind === 'off' ? to >= from : route.has(to);
+
 /** A moment of a song. `beat` counts from the start of the step. */
 export type Moment = { position: number; beat: number };
 

@@ -25,10 +25,12 @@ function built(root: string, qualities: string[], bass?: string): ChordSpec[] {
 const keepingKey = (others: ChordSpec[], { chord, key }: Place): ChordSpec[] =>
   others.filter((other) => isInKey(notesOf(other) & ~notesOf(chord), key));
 
+const SUSPENDED = ['7sus4', '9sus4', '13sus4'];
+
 /** By the triad under the chord, commonest first. */
 const RICHER: Record<string, string[]> = {
-  '': ['', 'maj7', '7', 'add9', '6', 'maj9', '9', '13', '7b9', '7sus4', '9sus4'],
-  m: ['m', 'm7', 'madd9', 'm9', 'm11', '7sus4', '9sus4'],
+  '': ['', 'maj7', '7', 'add9', '6', 'maj9', '9', '13', '7b9', '6/9', ...SUSPENDED],
+  m: ['m', 'm7', 'madd9', 'm9', 'm11', 'm6/9', ...SUSPENDED],
   dim: ['m7b5', 'dim7'],
 };
 
@@ -58,7 +60,9 @@ const RULES = {
       RICHER[triadUnder(chord, key)],
       chord.bassTone?.note,
     ).filter((other) => notesOf(other) !== notes && !(notes & ~notesOf(other)));
-    return keepingKey(fuller, place).slice(0, 3);
+    // G13 has the 4th among its notes, but is played with the 3rd.
+    const alike = fuller.filter((other) => has(other, '4') || !has(chord, '4'));
+    return keepingKey(alike, place).slice(0, 3);
   },
 
   relative({ chord, key }) {

@@ -65,6 +65,16 @@ test.each([
   expect(chordWithNote(chordOf(name), pitch)?.display).toBe(richer);
 });
 
+test.each([
+  ['Caug', 65],
+  ['Caug', 66],
+  ['Cdim', 62],
+  ['Cdim', 65],
+  ['C6', 66],
+])('%s with pitch %i has no name that charts use', (name, pitch) => {
+  expect(chordWithNote(chordOf(name), pitch)).toBeNull();
+});
+
 test('a pitch is spelled for its chord', () => {
   const names = [
     ['E', 68],

@@ -24,10 +24,11 @@ export function chordWithNote(chord: ChordSpec, pitch: number): ChordSpec | null
   const added = pitchClass(pitch - chord.root);
   const has = (degree: string): boolean => tones.some((tone) => tone.degree === degree);
   const isAltered = has('b9') || has('#9');
+  const isOddTriad = tones.length === 3 && (has('b5') || has('#5'));
   // Charts alter the 9th and 13th only of a dominant chord, and raise the 11th only over a major 3rd.
   const extras = [
-    ...(isAltered ? [] : ['add9', 'add11']),
-    ...(has('3') ? ['add#11'] : []),
+    ...(isAltered || isOddTriad ? [] : ['add9', 'add11']),
+    ...(has('3') && !has('6') && !isOddTriad ? ['add#11'] : []),
     ...(has('b7') && !has('b3') ? ['b9', '#9', 'b13'] : []),
   ];
   const qualities = [

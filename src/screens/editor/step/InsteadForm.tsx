@@ -8,14 +8,14 @@ import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
 import { usePosture } from '../../../components/layout/Layout';
 import { Text } from '../../../components/text/Text';
 import type { Progression } from '../../../lib/model/schema';
-import { identityOf, labelOf } from '../../../lib/model/song/chordNames';
+import { labelOf } from '../../../lib/model/song/chordNames';
 import type { Purpose } from '../../../lib/model/song/entry';
-import { offersInstead, stepsAround } from '../../../lib/model/song/instead';
+import { isTriedWith, offersInstead, stepsAround } from '../../../lib/model/song/instead';
 import { pinsLost } from '../../../lib/model/song/pins';
 import { simplifications } from '../../../lib/model/song/simplify';
 import { formatShape, stepsOf, type Step } from '../../../lib/music';
 import { useHand } from '../../../lib/state/data';
-import { useSession } from '../../../lib/state/session';
+import { useSession, willPlay } from '../../../lib/state/session';
 import { acceptSong } from '../../../lib/state/songEdits';
 import { showToast } from '../../../lib/state/toast';
 import { layout, size, space, themedStyles, TIGHT_TEXT_SCALE } from '../../../lib/theme';
@@ -53,18 +53,21 @@ export function InsteadForm({ song, step, onType, onDone }: Props): ReactElement
   const { name, isThroughout, tried, choose } = useTrial(song, step);
   const around = stepsAround(tried, step.position);
   const own = labelOf(step);
-  const alike = stepsOf(song).filter(
-    ({ chordName, isRepeat }) => !isRepeat && identityOf(chordName) === identityOf(step.chordName),
-  );
+  const alike = stepsOf(song).filter((other) => !other.isRepeat && isTriedWith(step, other, true));
+  const places = stepsOf(song).filter((other) => isTriedWith(step, other, isThroughout));
+  const isAhead = useSession((session) => willPlay(song, session, places));
 
   const pins = name ? pinsLost(song, tried) : 0;
+  const tops = alike.filter(({ top, position }) => top !== stepsOf(tried)[position].top).length;
   const losses = [
     pins > 0 && `This unpins ${counted(pins, 'chord')}.`,
-    step.top !== around[1]?.top && 'Its top note goes.',
+    tops > 0 && `${counted(tops, 'top note')} would go.`,
   ].filter(Boolean);
   const hint = isPlaying
     ? 'The song plays your choice in its place.'
     : 'Tap a chord to hear it here.';
+  const unheard = isPlaying && !isAhead ? ['The song will not come to this chord.'] : [];
+  const message = [...losses, ...unheard].join(' ') || hint;
 
   function accept(): void {
     const { refusal } = acceptSong(tried);
@@ -130,7 +133,7 @@ export function InsteadForm({ song, step, onType, onDone }: Props): ReactElement
             maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             style={styles.centred}
           >
-            {losses.join(' ') || hint}
+            {message}
           </Text>
         </View>
         <ScrollView style={isSideways && layout.fill} contentContainerStyle={layout.stack}>
