@@ -28,7 +28,7 @@ export function SetupChip({ song, onDialog }: Props): ReactElement {
           tuning,
         ),
       )}
-      aria-label={`Key, capo and tuning: ${dotted(key, capoLabel(capo), tuning)}`}
+      aria-label={`Key, capo and tuning: ${dotted(key ?? 'Choose a key', capoLabel(capo), tuning)}`}
       isOn={capo !== 0 || !!tuning}
       opensDialog
       onPress={() => onDialog('setup')}
