@@ -43,7 +43,7 @@ test('a double tap adds one chord, and an offer joins text that is being typed',
   await app.doubleTap(offer(app, 'G'));
   expect(await app.chart()).toEqual(['G']);
   await app.field('Chords to add').fill('Em');
-  await app.tap('Type C');
+  await app.starting('Type C,').tap();
   await expect(app.field('Chords to add')).toHaveValue('Em C ');
   expect(await app.chart()).toEqual(['G']);
 });

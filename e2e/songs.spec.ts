@@ -80,7 +80,8 @@ test('the key row and the chips type at the caret', async ({ app, page }) => {
   await page.keyboard.press('ArrowLeft');
   await app.tap('Type minor');
   await page.keyboard.press('End');
-  for (const key of ['Am', 'bar line']) await app.tap(`Type ${key}`);
+  await app.starting('Type Am,').tap();
+  await app.tap('Type bar line');
   await page.keyboard.type('G');
   await expect(app.field('Chords to add')).toHaveValue('F#m7 Am | G');
   await page.keyboard.press('Enter');

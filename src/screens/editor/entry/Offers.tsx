@@ -30,7 +30,7 @@ export function Offers({ offers, rows, adds, onAdd, onType }: Props): ReactEleme
   const keys = offers.map(({ name, numeral }, at) => (
     <Touchable
       key={at}
-      aria-label={adds ? `Add ${name}, ${numeral}` : `Type ${name}`}
+      aria-label={`${adds ? 'Add' : 'Type'} ${name}, ${numeral}`}
       // Adding puts another chord under the finger, so a double tap counts once.
       repeats={!adds}
       onPress={() => (adds ? onAdd : onType)(name)}
