@@ -13,6 +13,7 @@ const ADAPTERS = {
   'expo-print': 'src/lib/device/files/index*.ts',
   'expo-sharing': 'src/lib/device/files/index*.ts',
   'expo-keep-awake': 'src/lib/device/keepAwake.ts',
+  'expo-key-event': 'src/lib/device/pedalKeys.ts',
   'expo-navigation-bar': 'src/lib/device/appearance.ts',
   'expo-splash-screen': 'src/lib/device/appearance.ts',
   'expo-sqlite': 'src/lib/storage/database.ts',

@@ -1,5 +1,4 @@
 import { expect, test } from './support/app';
-import { sheetOf } from './support/sheets';
 
 const HOLD_MS = 500;
 const SONGS = ['One', 'Two', 'Three', 'Four'].map(
@@ -7,7 +6,14 @@ const SONGS = ['One', 'Two', 'Three', 'Four'].map(
 );
 
 const columns = (app) => app.part('stand').getByTestId('chart');
-const offsets = (app) => columns(app).evaluateAll((all) => all.map(({ scrollTop }) => scrollTop));
+const lines = (count) =>
+  Array.from({ length: count }, (_, line) => `[G]line${line} and [C]on it goes to the end`).join(
+    '\n',
+  );
+/** The numbers of the lines on the page. */
+const shown = async (app) =>
+  [...(await app.part('stand').innerText()).matchAll(/line(\d+)/g)].map(([, line]) => Number(line));
+const topLine = (app) => expect.poll(async () => (await shown(app))[0], { timeout: 8000 });
 
 async function openStand(app, sheet) {
   await app.pasteSong(sheet);
@@ -74,15 +80,16 @@ test('a tap shows a box or turns the page, and no touch changes the song', async
   app,
   page,
 }) => {
-  await openStand(app, sheetOf(150));
+  await openStand(app, lines(75));
+  const first = await shown(app);
   await app.part('stand').getByTestId('chart-chord').first().tap();
   await expect(app.part('stand-box')).toHaveAccessibleName(/^G, 320003/);
   await app.part('stand-box').tap();
   await page.touchscreen.tap(370, 600);
-  await expect.poll(async () => (await offsets(app))[0]).toBeGreaterThan(550);
+  await topLine(app).toBe(first.length);
   await page.waitForTimeout(600);
   await page.touchscreen.tap(370, 100);
-  await expect.poll(() => offsets(app)).toEqual([0]);
+  await topLine(app).toBe(0);
   for (let touch = 0; touch < 30; touch++)
     await page.touchscreen.tap(20 + ((touch * 97) % 350), 70 + ((touch * 211) % 680));
   await app.drag(app.part('stand'), -200, HOLD_MS);
@@ -92,16 +99,19 @@ test('a tap shows a box or turns the page, and no touch changes the song', async
 });
 
 test('it scrolls by itself, at a speed that is saved with the song', async ({ app, page }) => {
-  await openStand(app, `Title: Long\n${sheetOf(150)}`);
+  await openStand(app, `Title: Long\n${lines(75)}`);
   await app.tap('View and speed');
   await app.tap('Increase Scroll speed', 5);
   await app.closeSheet();
   await app.tap('Scroll');
-  await expect.poll(async () => (await offsets(app))[0]).toBeGreaterThan(40);
+  await topLine(app).toBeGreaterThan(0);
+  const before = await shown(app);
+  await page.touchscreen.tap(380, 600);
+  await topLine(app).toBeGreaterThan(before[3]);
   await app.tap('Pause');
-  const paused = await offsets(app);
+  const paused = await shown(app);
   await page.waitForTimeout(500);
-  expect(await offsets(app)).toEqual(paused);
+  expect(await shown(app)).toEqual(paused);
   await app.relaunch();
   await app.openProgression('Long', null);
   await app.tap('Stand');
@@ -127,12 +137,77 @@ test('a tablet on its side has two columns, and the second goes on from the firs
   page,
 }) => {
   await page.setViewportSize({ width: 1180, height: 820 });
-  await openStand(app, sheetOf(300));
-  const { height } = await app.part('stand').boundingBox();
-  expect(await offsets(app)).toEqual([0, height]);
+  await openStand(app, lines(150));
+  await expect(columns(app)).toHaveCount(2);
+  const first = await shown(app);
+  expect(first).toEqual([...first.keys()]);
+  await expect(columns(app).first().getByTestId('chart-row').last()).toBeInViewport({ ratio: 1 });
   await page.touchscreen.tap(570, 600);
-  await expect.poll(async () => (await offsets(app))[0]).toBeGreaterThan(1.8 * height);
-  await expect
-    .poll(async () => (await offsets(app)).reduce((first, second) => second - first))
-    .toBe(height);
+  await topLine(app).toBe(first.length);
+});
+
+test('keys turn the page, but press no button and rest under a dialog', async ({ app, page }) => {
+  await openStand(app, lines(150));
+  for (const key of ['Enter', 'Space', 'ArrowDown', 'ArrowRight', 'PageDown']) {
+    const last = (await shown(app)).at(-1);
+    await page.keyboard.press(key);
+    await topLine(app).toBe(last + 1);
+    await app.button('Play').focus();
+  }
+  const [top] = await shown(app);
+  await app.tap('View and speed');
+  await page.keyboard.press('PageDown');
+  await app.tap('Increase Text size', 3);
+  await app.closeSheet();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await topLine(app).toBe(top);
+  await page.keyboard.press('PageUp');
+  await topLine(app).toBeLessThan(top);
+});
+
+test('in bars, a tap beside a name turns the page', async ({ app, page }) => {
+  await openStand(app, `| D | A | E | B |\n${'| G | C | G | C |\n'.repeat(40)}`);
+  await page.touchscreen.tap(180, 500);
+  await expect(app.part('stand').getByTestId('chart-chord').first()).toHaveText('G');
+  await expect(app.part('stand-box')).toHaveCount(0);
+});
+
+test('Play passes through lines with no chords, and ends on the last', async ({ app }) => {
+  const plain = (from) =>
+    Array.from({ length: 30 }, (_, line) => `line${from + line} of words`).join('\n');
+  await openStand(app, `{tempo: 120}\n[G:8]line0\n${plain(1)}\n[C:8]line31\n${plain(32)}`);
+  await app.tap('Play');
+  const seen = new Set();
+  while (!seen.has(61)) for (const line of await shown(app)) seen.add(line);
+  expect(seen.size).toBe(62);
+  await expect(app.button('Play')).toBeVisible();
+  expect((await shown(app)).at(-1)).toBe(61);
+});
+
+test('a key pressed as the stand opens turns one page, and skips no line', async ({
+  app,
+  page,
+}) => {
+  await app.tab('Progressions');
+  await app.upload(
+    'Open files',
+    Buffer.from(`{title: Long}\n{x_set: Gig}\n{x_entry: 1 0 0}\n${lines(75)}`),
+  );
+  await expect(app.text('Added 1 song')).toBeVisible();
+  await app.relaunch();
+  await app.tab('Progressions');
+  await app.option('Sets').tap();
+  await app.starting('Gig').tap();
+  await page.evaluate(() =>
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[data-testid=stand]')) return;
+      observer.disconnect();
+      window.dispatchEvent(new KeyboardEvent('keydown', { key: 'PageDown' }));
+    }).observe(document.body, { childList: true, subtree: true }),
+  );
+  await app.tap('Stand');
+  await topLine(app).toBeGreaterThan(0);
+  const [top] = await shown(app);
+  await page.keyboard.press('PageUp');
+  await expect.poll(() => shown(app)).toEqual([...Array(top).keys()]);
 });

@@ -25,6 +25,9 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   Object.assign(globalThis, { Buffer, HermesInternal: undefined });
   return library;
 });
+jest.mock('expo-key-event', () => ({
+  useKeyEventListener: jest.fn(() => ({ startListening: jest.fn(), stopListening: jest.fn() })),
+}));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setStyle: jest.fn() } }));
 // The stack navigator and the modal still use InteractionManager: see docs/architecture.md.

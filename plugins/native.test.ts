@@ -39,3 +39,9 @@ test('both phones turn, and Android keeps its activity when they do', () => {
     'UIInterfaceOrientationLandscapeLeft',
   );
 });
+
+test('Android keeps its activity when a pedal connects or sleeps', () => {
+  expect(source('android/app/src/main/AndroidManifest.xml')).toMatch(
+    /configChanges="keyboard\|keyboardHidden[^"]*\|navigation/,
+  );
+});

@@ -24,7 +24,7 @@ export function fixedControls(page) {
       .filter(
         (part) =>
           !part.closest(
-            '[data-testid=card], [data-testid^=chart], [data-testid=keys], [data-testid=sheet-line]',
+            '[data-testid=card], [data-testid^=chart], [data-testid=keys], [data-testid=sheet-line], [data-testid=stand-turn]',
           ),
       )
       .map((part) => part.ariaLabel ?? part.textContent)
@@ -60,8 +60,8 @@ export function layoutFaults(page) {
     const parts = [...root.querySelectorAll(`${CONTROLS}, [dir=auto], [data-testid=board]`)]
       .filter((part) => part.checkVisibility() && !part.closest('[aria-hidden=true], [inert]'))
       .filter((part) => !/^String \d, /.test(part.ariaLabel))
-      // This one is meant to lie over the song.
-      .filter((part) => !part.closest('[data-testid=stand-box]'))
+      // The box is meant to lie over the song, and a screen reader's page turners under it.
+      .filter((part) => !part.closest('[data-testid=stand-box], [data-testid=stand-turn]'))
       .map(seen);
     parts.forEach((one, at) => {
       for (const other of parts.slice(at + 1)) {

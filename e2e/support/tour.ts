@@ -186,6 +186,7 @@ export async function tour(app, isDemanding, visit) {
   await visit('set songs', 'Close');
   await app.closeSheet();
   await visit('set', 'Stand', 'Add songs');
+  await inSheet(/^Key .* for 1\./, 'key and capo');
   await inSheet('Delete the set', 'delete set', 'Delete set');
   await app.tap('Stand');
   await visit('stand in a set', /^Next: /, 'Next song');

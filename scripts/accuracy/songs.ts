@@ -1,7 +1,14 @@
 import { join } from 'node:path';
-import { chordKey, NOTATIONS, parseChord, readChart, suggestCapos } from '../../src/lib/music';
+import {
+  chordKey,
+  fitToKnown,
+  NOTATIONS,
+  parseChord,
+  readChart,
+  suggestCapos,
+} from '../../src/lib/music';
 import { readTable, STANDARD } from './cases';
-import { share, type Figure } from './figure';
+import { beside, share, type Figure } from './figure';
 import { halves, readCapoChoices, readSheets, type SheetSample } from './songData';
 
 function keyOf(name: string | null): string {
@@ -74,6 +81,29 @@ function isReadBeatForBeat(text: string): boolean {
   return String(read) === String(expected);
 }
 
+const FIRST_CHORDS = ['G', 'C', 'D', 'Em', 'Am'];
+
+function knownChordsFigure(folder: string): Figure {
+  const songs = readTable(join(folder, 'capos.tsv')).map(([capo, shapes]) => ({
+    capo: Number(capo),
+    names: shapes.split(' ').flatMap((use) => {
+      const [name, count] = use.split(':');
+      return Array<string>(Number(count)).fill(name);
+    }),
+  }));
+  const known = FIRST_CHORDS.map(keyOf);
+  return beside(
+    share(
+      'Songs that fit G C D Em Am',
+      0.24,
+      songs,
+      ({ names, capo }) => fitToKnown(names, capo, FIRST_CHORDS).lacks.length === 0,
+    ),
+    share('', 0, songs, ({ names }) => names.every((name) => known.includes(keyOf(name)))),
+    'playing as written',
+  );
+}
+
 export function songFigures(folder: string): Figure[] {
   const sheets = halves(readSheets(folder));
   const asSaved = (sheet: SheetSample): SheetSample => ({
@@ -96,6 +126,7 @@ export function songFigures(folder: string): Figure[] {
     ),
     ...songbookFigures(folder),
     share('Songs read beat for beat', 0.97, songs, isReadBeatForBeat),
+    knownChordsFigure(folder),
     share("The author's capo is first, held out", 0.72, ranks, ({ rank }) => rank === 0),
     share(
       'The same, of sheets with a capo',

@@ -12,26 +12,30 @@ import { Button } from '../controls/Button';
 import { SwitchRow } from '../controls/Row';
 import { Segmented } from '../controls/Segmented';
 import { useTask } from '../hooks/useTask';
-import { pageOf, type PaperSettings } from './page';
+import { pageOf, READERS, type PaperSettings, type Reader } from './page';
 
 type Props = {
   name: string;
   /** Each starts a page. */
   articles: (settings: PaperSettings, tunings: Tuning[]) => string[] | Promise<string[]>;
   hasWords?: boolean;
+  /** It is chord boxes alone, so there is no reader to choose. */
+  onlyBoxes?: boolean;
   children?: ReactNode;
 };
 
 /** It stays open while the phone's own sheet is up: iOS cannot show one from a dialog that is closing. */
-export function ShareForm({ name, articles, hasWords, children }: Props): ReactElement {
+export function ShareForm({ name, articles, hasWords, onlyBoxes, children }: Props): ReactElement {
   const { settings, tunings } = useData();
   // Paper has the words unless they are turned off here, however the chart is shown.
   const [showsWords, setShowsWords] = useState(true);
-  const chosen = { ...settings, showsWords };
+  const [reader, setReader] = useState<Reader>('guitar');
+  const chosen = { ...settings, showsWords, reader };
+  const title = reader === 'guitar' ? name : `${name} (${capitalised(reader)})`;
   const page = async (): Promise<Printable> =>
-    pageOf(name, await articles(chosen, tunings), chosen);
+    pageOf(title, await articles(chosen, tunings), chosen);
   const pdf = useTask(
-    async () => sharePdf?.(fileName(name, 'pdf'), await page()),
+    async () => sharePdf?.(fileName(title, 'pdf'), await page()),
     "Couldn't share the PDF",
   );
   const paper = useTask(async () => print(await page()), "Couldn't print");
@@ -39,6 +43,25 @@ export function ShareForm({ name, articles, hasWords, children }: Props): ReactE
   return (
     <>
       <ScrollView>
+        {/* The dialog grows upwards, so what comes and goes is above the choice that causes it. */}
+        {reader === 'guitar' && (
+          <SwitchRow
+            label="Large chord boxes"
+            value={settings.largeBoxes}
+            onChange={(largeBoxes) => changeSettings({ largeBoxes })}
+          />
+        )}
+        {hasWords && reader !== 'singer' && (
+          <SwitchRow label="With the words" value={showsWords} onChange={setShowsWords} />
+        )}
+        {!onlyBoxes && (
+          <Segmented
+            label="Paper for"
+            options={READERS.filter((option) => hasWords || option !== 'singer')}
+            value={reader}
+            onChange={setReader}
+          />
+        )}
         <Segmented
           label={paperChoice}
           options={PAPERS}
@@ -46,14 +69,6 @@ export function ShareForm({ name, articles, hasWords, children }: Props): ReactE
           value={settings.paper}
           onChange={(option) => changeSettings({ paper: option })}
         />
-        <SwitchRow
-          label="Large chord boxes"
-          value={settings.largeBoxes}
-          onChange={(largeBoxes) => changeSettings({ largeBoxes })}
-        />
-        {hasWords && (
-          <SwitchRow label="With the words" value={showsWords} onChange={setShowsWords} />
-        )}
       </ScrollView>
       {sharePdf && <Button label="Share as PDF" icon="share" variant="filled" {...pdf} />}
       <Button

@@ -3,14 +3,14 @@ import { capoLabel } from '../../lib/model/capo';
 import type { Progression, Tuning } from '../../lib/model/schema';
 import { labelOf } from '../../lib/model/song/chordNames';
 import { songKeys } from '../../lib/model/song/keys';
+import { withoutKeyNote } from '../../lib/model/song/movedNotes';
 import { differentShapes, shapeKey } from '../../lib/model/song/shapes';
 import { tempoLabel } from '../../lib/model/song/tempo';
 import { spellTuning, tuningLabel } from '../../lib/model/tunings';
 import {
-  chordsIn,
   countAt,
   numberShapes,
-  passesOf,
+  shapeOf,
   stepsOf,
   timeLabel,
   type Chord,
@@ -18,13 +18,23 @@ import {
 } from '../../lib/music';
 import { dotted } from '../../lib/wording';
 import { BARS_A_ROW, widthOf, type ChartCell } from '../song/barRows';
-import type { Content } from '../song/lineLayout';
+import { TEXT_SIZES, textRows, type Content } from '../song/lineLayout';
 import { passRows, shownNotes, type PlacedRow } from '../song/songRows';
 import { nameOf } from '../song/stepLooks';
-import { boxHtml, escaped, markedHtml, type PaperSettings } from './page';
+import { WORD_SIZE } from '../song/wrapWords';
+import { ems } from '../text/textWidth';
+import { cutPages, joined, type Block } from './cutPages';
+import { forReader } from './forReader';
+import { boxHtml, boxRoom, escaped, markedHtml, WIDTH, type PaperSettings } from './page';
 
-/** The song is laid out for this many CSS pixels, which both papers have inside their margins. */
-const WIDTH = 660;
+/** After a column, where it also takes up a printer's wider font. */
+const GUTTER = 20;
+/** A singer reads from further away. */
+const SINGER_SCALE = 1.25;
+/** Still 11 points for the words. */
+const SMALLER = 0.85;
+/** A verse up to this height is kept in one column. */
+const TALLEST_KEPT = 260;
 
 type MarkOf = (chord: Chord) => string;
 
@@ -32,7 +42,7 @@ function barsHtml(bars: ChartCell[][], isLast: boolean, markOf: MarkOf): string 
   const drawn = bars.map((cells) => {
     const cellsHtml = cells.map(
       ({ chord, text, beats, offset, minWidth, fontSize }) =>
-        `<b style="flex-grow: ${beats}; min-width: ${minWidth}px; font-size: ${fontSize}px">${markedHtml(text, offset === 0 ? markOf(chord) : '')}</b>`,
+        `<div style="flex-grow: ${beats}; min-width: ${minWidth}px"><b style="font-size: ${fontSize}px">${offset === 0 ? markedHtml(text, markOf(chord)) : ''}</b><span class="beats">${'<i>/</i>'.repeat(beats)}</span></div>`,
     );
     return `<div class="bar" style="min-width: ${widthOf(cells)}px">${cellsHtml.join('')}</div>`;
   });
@@ -42,75 +52,151 @@ function barsHtml(bars: ChartCell[][], isLast: boolean, markOf: MarkOf): string 
 const pieceHtml = ({ chord, text }: Piece, markOf: MarkOf): string =>
   `<span>${chord ? `<b>${markedHtml(nameOf(chord), markOf(chord))}</b>` : ''}${escaped(text || ' ')}</span>`;
 
-function contentHtml(content: Content, markOf: MarkOf): string {
+function contentBlock(content: Content, markOf: MarkOf, scale: number): Block {
   switch (content.kind) {
     case 'bars':
-      return barsHtml(content.bars, content.isLast, markOf);
-    case 'sung':
-      return `<div class="sung" dir="${content.isRightToLeft ? 'rtl' : 'ltr'}">${content.pieces.map((piece) => pieceHtml(piece, markOf)).join('')}</div>`;
+      return { html: barsHtml(content.bars, content.isLast, markOf), height: 44 };
+    case 'sung': {
+      const height = Math.ceil((content.hasChords ? 40 : 21) * scale);
+      const pieces = content.pieces.map((piece) => pieceHtml(piece, markOf));
+      return {
+        html: `<div class="sung${content.isIndented ? ' indented' : ''}" dir="${content.isRightToLeft ? 'rtl' : 'ltr'}" style="height: ${height}px; font-size: ${WORD_SIZE * scale}px">${pieces.join('')}${content.isSplit ? '-' : ''}</div>`,
+        height,
+      };
+    }
     case 'tab':
-      // HTML drops a line end that opens a <pre>, so a blank first row needs this one before it.
-      return `<pre dir="ltr">\n${escaped(content.staff.join('\n'))}</pre>`;
+      return {
+        // HTML drops a line end that opens a <pre>, so a blank first row needs this one before it.
+        html: `<pre dir="ltr" style="font-size: ${TEXT_SIZES.tab * scale}px">\n${escaped(content.staff.join('\n'))}</pre>`,
+        height: 15 * content.staff.length + 16,
+      };
     case 'empty':
-      return '';
+      return joined([]);
+    case 'note':
+      return { html: `<aside dir="auto">${escaped(content.text)}</aside>`, height: 18 };
     default:
-      return `<div class="cue" dir="auto">${escaped(content.text)}</div>`;
+      return {
+        html: `<div class="cue" dir="auto" style="font-size: ${TEXT_SIZES.cue * scale}px">${escaped(content.text)}</div>`,
+        height: 22,
+      };
   }
 }
 
-/** A row or a sung line is never split between pages, nor parted from its heading. */
-function rowsHtml(rows: PlacedRow[], markOf: MarkOf): string {
-  const parts: string[] = [];
+/** Type size, line height and the room around, for the text that the printer wraps. */
+const TEXTS = { h1: [26, 32, 0], address: [16, 20, 0], p: [14, 18, 16], h2: [14, 18, 8] };
+
+function textBlock(tag: keyof typeof TEXTS, text: string, width = WIDTH): Block {
+  const [size, line, around] = TEXTS[tag];
+  // A tenth of each line is allowed for the word that does not fit on it.
+  const lines = Math.ceil((ems(text) * size) / (0.9 * width));
+  return { html: `<${tag} dir="auto">${escaped(text)}</${tag}>`, height: lines * line + around };
+}
+
+/** A block for each verse, or for each line of a tall one. A heading stays with its first line. */
+function rowBlocks(rows: PlacedRow[], markOf: MarkOf, width: number, scale: number): Block[] {
+  const verses: Block[][] = [];
   for (const { content, heading, followsGap } of rows) {
-    const html = contentHtml(content, markOf);
-    if (content.kind === 'sung' && content.isIndented) parts[parts.length - 1] += html;
-    else if (heading) parts.push(`<section><h2>${escaped(heading)}</h2>${html}`);
-    else parts.push(`<section${followsGap ? ' class="gap"' : ''}>${html}`);
+    if (heading || followsGap || verses.length === 0) verses.push([]);
+    const lines = verses.at(-1)!;
+    const before: Block[] = [];
+    if (heading) before.push(textBlock('h2', heading, width));
+    else if (followsGap) before.push({ html: '<div class="gap"></div>', height: 12 });
+    else if (content.kind === 'sung' && content.isIndented) before.push(lines.pop()!);
+    lines.push(joined([...before, contentBlock(content, markOf, scale)]));
   }
-  return parts.map((part) => `${part}</section>`).join('\n');
+  return verses
+    .flatMap((lines) => (joined(lines).height > TALLEST_KEPT ? lines : joined(lines)))
+    .map(({ html, height }) => ({ html: `<section>${html}</section>`, height }));
 }
 
-function factsOf(song: Progression, tunings: Tuning[], leftHanded: boolean): string {
+function factsOf(song: Progression, tunings: Tuning[], settings: PaperSettings): string {
+  if (settings.reader === 'singer') return '';
   const { capo, pitches, beatsPerBar } = song;
-  const [name, notes] = [tuningLabel(song, tunings), spellTuning(pitches)];
   const keys = songKeys(song);
+  const time = dotted(tempoLabel(song), timeLabel(beatsPerBar), song.swing && 'swing');
+  if (settings.reader === 'band')
+    return dotted('Concert pitch', keys && `key ${keys.sounding}`, time);
+  const [name, notes] = [tuningLabel(song, tunings), spellTuning(pitches)];
   return dotted(
     `Tuning: ${name === notes ? notes : `${name} (${notes})`}`,
     capoLabel(capo),
     keys && `${capo === 0 ? 'key' : 'sounds in'} ${keys.sounding}`,
-    tempoLabel(song),
-    timeLabel(beatsPerBar),
-    song.swing && 'swing',
-    leftHanded && 'left-handed',
+    time,
+    settings.leftHanded && 'left-handed',
   );
 }
 
 /** The player's own strum, under its counts. */
-function strumHtml(song: Progression): string {
-  if (song.pattern !== 'own') return '';
+function strumBlocks(song: Progression): Block[] {
+  if (song.pattern !== 'own') return [];
   const strokes = strokeMarks(strokesOf(song)).map(
     (mark, pulse) => `<span>${escaped(countAt(pulse))}<b>${mark}</b></span>`,
   );
-  return `<div class="strum"><h2>Strum</h2>${strokes.join('')}</div>`;
+  return [{ html: `<div class="strum"><h2>Strum</h2>${strokes.join('')}</div>`, height: 48 }];
 }
 
-/** The song as a sheet for paper. A chord's second shape is marked [2]. */
-export function songArticle(song: Progression, settings: PaperSettings, tunings: Tuning[]): string {
-  const { name, artist } = song;
-  const notes = shownNotes(song);
+/** Rows of boxes, and each chord's mark. Its most used shape has none, and the next is [2]. */
+function shapesOf(song: Progression, settings: PaperSettings): { boxes: Block[]; markOf: MarkOf } {
   const steps = stepsOf(song);
-  const numbers = numberShapes(steps, (step) => [step.chordName, shapeKey(step)]);
+  const uses = new Map<string, number>();
+  for (const key of steps.map(shapeKey)) uses.set(key, (uses.get(key) ?? 0) + 1);
+  const shapes = differentShapes(steps);
+  const byUse = [...shapes].sort((a, b) => uses.get(shapeKey(b))! - uses.get(shapeKey(a))!);
+  const numbers = numberShapes(byUse, (step) => [step.chordName, shapeKey(step)]);
   // In brackets, or it would read as part of the chord's name.
-  const marks = numbers.map((number) => (number > 1 ? `[${number}]` : ''));
-  const played = passesOf(song).flatMap(({ section }) => section.lines.flatMap(chordsIn));
-  const positions = new Map(played.map((chord, position) => [chord, position]));
-  const markOf: MarkOf = (chord) => marks[positions.get(chord)!];
-  const boxes = differentShapes(steps).map((step) =>
-    boxHtml(labelOf(step), marks[step.position], step.voicing, settings),
+  const marks = new Map(
+    byUse.map((step, at) => [shapeKey(step), numbers[at] > 1 ? `[${numbers[at]}]` : '']),
   );
-  const rows = passRows(song, { width: WIDTH, scale: 1, showsWords: settings.showsWords, markOf });
-  return `<h1 dir="auto">${escaped(name)}</h1>${artist && `<address dir="auto">${escaped(artist)}</address>`}
-<p>${escaped(factsOf(song, tunings, settings.leftHanded))}</p>
-${strumHtml(song)}${notes && `<aside>${escaped(notes)}</aside>`}<div>${boxes.join('')}</div>
-${rowsHtml(rows, markOf)}`;
+  const drawn = shapes.map((step) =>
+    boxHtml(labelOf(step), marks.get(shapeKey(step))!, step.voicing, settings),
+  );
+  const { width, height } = boxRoom(settings);
+  const across = Math.floor(WIDTH / width);
+  return {
+    boxes: drawn.flatMap((_, at) =>
+      at % across ? [] : { html: `<div>${drawn.slice(at, at + across).join('')}</div>`, height },
+    ),
+    markOf: (chord) =>
+      marks.get(
+        shapeKey({ chordName: chord.name, voicing: shapeOf(chord, song)?.voicing ?? null }),
+      ) ?? '',
+  };
+}
+
+/** The song's pages for one reader. They have two columns, or smaller type, where that saves a page. */
+export function songArticle(song: Progression, settings: PaperSettings, tunings: Tuning[]): string {
+  const { name, artist, beatsPerBar } = song;
+  const { reader, paper, showsWords } = settings;
+  const scale = reader === 'singer' ? SINGER_SCALE : 1;
+  const { boxes, markOf } =
+    reader === 'guitar' ? shapesOf(song, settings) : { boxes: [], markOf: () => '' };
+  const shown = shownNotes(song);
+  const notes =
+    { guitar: shown, band: withoutKeyNote(shown), singer: '' }[reader].match(/.+/g) ?? [];
+  const top = [
+    textBlock('h1', name),
+    ...(artist ? [textBlock('address', artist)] : []),
+    textBlock('p', factsOf(song, tunings, settings)),
+    ...(reader === 'guitar' ? strumBlocks(song) : []),
+    ...notes
+      .flatMap((line) => textRows('note', line, { width: WIDTH - GUTTER, scale, beatsPerBar }))
+      .map((content) => contentBlock(content, markOf, scale)),
+    ...boxes,
+  ];
+  const printed = forReader(song, reader);
+  function pagesIn(columns: number, size: number): string[] {
+    const width = WIDTH / columns - GUTTER;
+    const rows = passRows(printed, { width, scale: size, showsWords, markOf });
+    return cutPages(name, top, rowBlocks(rows, markOf, width, size), columns, paper);
+  }
+  let fewest = pagesIn(1, scale);
+  for (const [columns, size] of [
+    [1, SMALLER],
+    [2, 1],
+    [2, SMALLER],
+  ]) {
+    const pages = fewest.length > 1 ? pagesIn(columns, size * scale) : fewest;
+    if (pages.length < fewest.length) fewest = pages;
+  }
+  return fewest.join('\n');
 }

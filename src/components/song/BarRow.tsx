@@ -14,20 +14,24 @@ type CellProps = Omit<ChartCell, 'chord'> & {
   spoken: string;
   look: StepLook;
   height: number;
+  chordsOnly?: boolean;
   onSelect: (id: string, beat: number) => void;
 };
 
 /** Bare text, since one edit can shift every cell in view and a `Touchable` is several views. */
 const ChordCell = memo(function ChordCell(props: CellProps): ReactElement {
-  const { id, text, share, minWidth, fontSize, offset, look, height, onSelect } = props;
+  const { id, text, share, minWidth, fontSize, offset, look, height, chordsOnly, onSelect } = props;
   const isStart = offset === 0;
   const [styles, looks] = [useStyles(), useLooks()];
+  const button = {
+    testID: isStart ? 'chart-chord' : undefined,
+    role: 'button',
+    'aria-label': props.spoken,
+    onPress: () => onSelect(id, offset),
+  } as const;
   return (
     <NativeText
-      testID={isStart ? 'chart-chord' : undefined}
-      role="button"
-      aria-label={props.spoken}
-      onPress={() => onSelect(id, offset)}
+      {...(!chordsOnly && button)}
       numberOfLines={1}
       // Its size is already scaled. A phone would scale the line's height too, past the row's.
       allowFontScaling={false}
@@ -38,7 +42,7 @@ const ChordCell = memo(function ChordCell(props: CellProps): ReactElement {
         { flexGrow: share, minWidth, fontSize, height, lineHeight: height - 2 },
       ]}
     >
-      {text}
+      {chordsOnly && isStart ? <NativeText {...button}>{text}</NativeText> : text}
     </NativeText>
   );
 });
@@ -55,7 +59,15 @@ type Props = RowMarks & {
   height: number;
 };
 
-export function BarRow({ passId, bars, isLast, height, lookOf, onSelect }: Props): ReactElement {
+export function BarRow({
+  passId,
+  bars,
+  isLast,
+  height,
+  lookOf,
+  chordsOnly,
+  onSelect,
+}: Props): ReactElement {
   const styles = useStyles();
   const blanks = isLast ? BARS_A_ROW - bars.length : 0;
   return (
@@ -68,7 +80,7 @@ export function BarRow({ passId, bars, isLast, height, lookOf, onSelect }: Props
             <ChordCell
               key={slot}
               {...cell}
-              {...{ id, look, height, onSelect }}
+              {...{ id, look, height, chordsOnly, onSelect }}
               share={cells.length === 1 ? 1 : cell.beats}
               spoken={spokenChord(chord, look, cell.offset === 0)}
             />

@@ -5,23 +5,27 @@ import { differentChords } from '../../lib/model/listings';
 import type { Listing, Tuning } from '../../lib/model/schema';
 import { songKeys } from '../../lib/model/song/keys';
 import { tuningLabel } from '../../lib/model/tunings';
+import { BUILT_IN_TUNINGS, isSameTuning } from '../../lib/music';
 import { space } from '../../lib/theme';
-import { counted, dotted, TIME_FORMAT } from '../../lib/wording';
+import { dotted } from '../../lib/wording';
 import { Text } from '../text/Text';
 
 const OPENING_CHORDS = 8;
 
 type Props = { listing: Listing; tunings: Tuning[]; remark?: string };
 
-/** A song's name, its first chords, and how it is set up. A remark takes the place of the time. */
+/** A song's name, its first chords, its artist and key, and a guitar that is not the usual one. */
 export function ProgressionLabel({ listing, tunings, remark }: Props): ReactElement {
-  const { name, chords, stepCount, capo, updatedAt } = listing;
-  const guitar = [tuningLabel(listing, tunings), capo !== 0 && capoLabel(capo)]
-    .filter(Boolean)
-    .join(', ');
+  const { name, artist, chords, pitches, capo } = listing;
   const key = useMemo(() => songKeys(listing)?.sounding, [listing]);
+  const detail = dotted(
+    artist,
+    key ? `Key ${key}` : 'No chords yet',
+    !isSameTuning(pitches, BUILT_IN_TUNINGS[0].pitches) && tuningLabel(listing, tunings),
+    capo !== 0 && capoLabel(capo),
+  );
   return (
-    <View style={styles.label}>
+    <View testID="song-label" style={styles.label}>
       <Text>{name}</Text>
       {chords !== '' && (
         <Text variant="action" tone="accent" numberOfLines={1}>
@@ -29,13 +33,9 @@ export function ProgressionLabel({ listing, tunings, remark }: Props): ReactElem
         </Text>
       )}
       <Text variant="caption" tone="muted">
-        {dotted(
-          counted(stepCount, 'chord'),
-          key && `Key ${key}`,
-          guitar,
-          remark ?? TIME_FORMAT.format(updatedAt),
-        )}
+        {detail}
       </Text>
+      {!!remark && <Text variant="caption">{remark}</Text>}
     </View>
   );
 }

@@ -1,12 +1,5 @@
 import { memo, type ReactElement, type RefObject } from 'react';
-import {
-  FlatList,
-  Pressable,
-  StyleSheet,
-  View,
-  type FlatListProps,
-  type GestureResponderEvent,
-} from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { stepIdOf } from '../../lib/music';
 import { space, type } from '../../lib/theme';
 import { Text } from '../text/Text';
@@ -55,6 +48,18 @@ const Line = memo(
   (before, after) => before.drawnAs === after.drawnAs && before.onSelect === after.onSelect,
 );
 
+/** One row, which is drawn again only if it would look different. */
+export function SongLine(props: Omit<RowProps, 'drawnAs'>): ReactElement {
+  const { content, passId, heading, height } = props.row;
+  const looks = chordsOf(content).map((chord) => props.lookOf(stepIdOf(passId, chord)));
+  // A chord's own shape is not drawn here.
+  const drawnAs = JSON.stringify(
+    [props.scale, content, passId, heading, height, looks],
+    (key, value) => (key === 'shape' ? undefined : value),
+  );
+  return <Line {...props} drawnAs={drawnAs} />;
+}
+
 type Props = RowMarks &
   Pick<FlatListProps<SongRow>, 'onScroll' | 'scrollEnabled' | 'ListFooterComponent'> & {
     rows: SongRow[];
@@ -62,8 +67,6 @@ type Props = RowMarks &
     list: RefObject<FlatList<SongRow> | null>;
     /** The height that is in view, or is likely to be. */
     room: number;
-    /** A tap on a row that misses its chords. */
-    onPressBeside?: (event: GestureResponderEvent) => void;
     /** It must not change, since rows are not redrawn for it. */
     onWord?: OnWord;
   };
@@ -76,40 +79,16 @@ export function SongLines({
   room,
   lookOf,
   onSelect,
-  onPressBeside,
   onWord,
   ...scrolling
 }: Props): ReactElement {
   const last = rows.at(-1);
-  function drawnAs({ content, passId, heading, height }: SongRow): string {
-    const looks = chordsOf(content).map((chord) => lookOf(stepIdOf(passId, chord)));
-    // A chord's own shape is not drawn here.
-    return JSON.stringify([scale, content, passId, heading, height, looks], (key, value) =>
-      key === 'shape' ? undefined : value,
-    );
-  }
   return (
     <FlatList
       ref={list}
       testID="chart"
       data={rows}
-      renderItem={({ item }) => {
-        const line = (
-          <Line
-            row={item}
-            drawnAs={drawnAs(item)}
-            {...{ scale, lookOf, onSelect, onWord }}
-            chordsOnly={!!onPressBeside}
-          />
-        );
-        return onPressBeside ? (
-          <Pressable accessible={false} tabIndex={-1} onPress={onPressBeside}>
-            {line}
-          </Pressable>
-        ) : (
-          line
-        );
-      }}
+      renderItem={({ item }) => <SongLine row={item} {...{ scale, lookOf, onSelect, onWord }} />}
       getItemLayout={(_, index) => ({ index, length: rows[index].height, offset: rows[index].top })}
       scrollEventThrottle={16}
       initialNumToRender={Math.max(1, rows.findLastIndex(({ top }) => top < room) + 1)}

@@ -32,7 +32,7 @@ export function SungRow({
   onWord,
 }: Props): ReactElement {
   const [styles, looks] = [useStyles(), useLooks()];
-  const { pieces, hasChords, isIndented, isRightToLeft } = content;
+  const { pieces, hasChords, isIndented, isSplit, isRightToLeft } = content;
   const fontSize = WORD_SIZE * scale;
   const type = {
     fontSize,
@@ -93,7 +93,9 @@ export function SungRow({
             ) : (
               name
             )}
-            {(hasChords ? `${chord && chordsOnly ? '' : GAP}\n` : '') + hard(text || ' ')}
+            {(hasChords ? `${chord && chordsOnly ? '' : GAP}\n` : '') +
+              hard(text || ' ') +
+              (isSplit && slot === pieces.length - 1 ? '-' : '')}
           </NativeText>
         );
       })}

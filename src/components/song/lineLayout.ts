@@ -3,7 +3,7 @@ import { ems, MONO_EMS } from '../text/textWidth';
 import { barRows, type ChartCell } from './barRows';
 import { breakStaff } from './breakStaff';
 import { nameOf } from './stepLooks';
-import { isRightToLeft, WORD_SIZE, wrapWords } from './wrapWords';
+import { isRightToLeft, splitsWord, WORD_SIZE, wrapWords } from './wrapWords';
 
 /** Type sizes at a scale of 1. */
 export const TEXT_SIZES = { note: 13, cue: 15, tab: 13 };
@@ -17,6 +17,8 @@ export type SungContent = {
   pieces: Piece[];
   hasChords: boolean;
   isIndented: boolean;
+  /** Its last word goes on in the next row, and so takes a hyphen. */
+  isSplit: boolean;
   isRightToLeft: boolean;
 };
 
@@ -32,6 +34,8 @@ export type Measures = {
   width: number;
   scale: number;
   beatsPerBar: number;
+  /** How wide the typeface runs against the estimate, where that has been measured. */
+  breadth?: number;
   /** What follows a chord's name on paper. */
   markOf?: (chord: Chord) => string;
 };
@@ -54,7 +58,7 @@ export function blocksOf(lines: Line[]): { at: number; block: Line[] }[] {
 }
 
 function layOut(block: Line[], measures: Measures): Content[] {
-  const { width, scale, markOf = () => '' } = measures;
+  const { width, scale, breadth = 1, markOf = () => '' } = measures;
   const [line] = block;
   switch (line.kind) {
     case 'gap':
@@ -76,12 +80,14 @@ function layOut(block: Line[], measures: Measures): Content[] {
       return wrapWords(
         piecesOf(line),
         (chord) => nameOf(chord) + markOf(chord),
-        width / (WORD_SIZE * scale) - INDENT,
-      ).map((pieces, at) => ({
+        width / (WORD_SIZE * scale * breadth) - INDENT,
+        INDENT,
+      ).map((pieces, at, all) => ({
         kind: 'sung',
         pieces,
         hasChords: pieces.some(({ chord }) => chord),
         isIndented: at > 0,
+        isSplit: splitsWord(pieces, all[at + 1] ?? []),
         isRightToLeft: isRightToLeft(line.words),
       }));
   }
@@ -94,7 +100,7 @@ const laidOut = new WeakMap<Line, { block: Line[]; key: string; contents: Conten
 export function contentsOf(block: Line[], measures: Measures): Content[] {
   // A mark depends on the song's other lines, so it cannot be remembered with this one.
   if (measures.markOf) return layOut(block, measures);
-  const key = `${measures.width} ${measures.scale} ${measures.beatsPerBar} ${block.length}`;
+  const key = `${measures.width} ${measures.scale} ${measures.breadth} ${measures.beatsPerBar} ${block.length}`;
   const known = laidOut.get(block[0]);
   if (known?.key === key && known.block.every((line, at) => line === block[at]))
     return known.contents;

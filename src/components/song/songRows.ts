@@ -93,10 +93,16 @@ export const shownNotes = ({ notes }: Progression): string => notes.replace(/^#.
 /** A song and its notes as rows of known height, so that only those on screen need be drawn. */
 export function songRows(song: Progression, options: RowOptions): SongRow[] {
   const measures = { ...options, beatsPerBar: song.beatsPerBar };
+  let lines = 0;
   const [artist, notes] = [song.artist, shownNotes(song)].map((text) =>
-    (text.match(/.+/g) ?? [])
-      .flatMap((line) => textRows('note', line, measures))
-      .map((content): PlacedRow => ({ content, passId: '', line: 0 })),
+    (text.match(/.+/g) ?? []).flatMap((words) => {
+      const line = lines++;
+      return textRows('note', words, measures).map((content): PlacedRow => ({
+        content,
+        passId: '',
+        line,
+      }));
+    }),
   );
   const passes = passRows(song, options);
   const placed =
@@ -121,13 +127,8 @@ export function songRows(song: Progression, options: RowOptions): SongRow[] {
   });
 }
 
-/** The row in which a step is, `beat` beats into it, and on to the next row that has chords or words. */
-export function stretchOf(
-  rows: SongRow[],
-  step: Step | undefined,
-  withNext: boolean,
-  beat = 0,
-): { start: number; length: number } {
+/** The index of the row in which a step is, `beat` beats into it, or -1. */
+export function rowOfStep(rows: SongRow[], step: Step | undefined, beat = 0): number {
   const has = ({ content }: SongRow): boolean =>
     content.kind === 'bars'
       ? content.bars.some((cells) =>
@@ -136,7 +137,16 @@ export function stretchOf(
           ),
         )
       : chordsOf(content).some(({ id }) => id === step?.chordId);
-  const at = rows.findIndex((row) => row.passId === step?.passId && has(row));
+  return rows.findIndex((row) => row.passId === step?.passId && has(row));
+}
+
+/** The row in which a step is, and on to the next row that has chords or words. */
+export function stretchOf(
+  rows: SongRow[],
+  step: Step | undefined,
+  withNext: boolean,
+): { start: number; length: number } {
+  const at = rowOfStep(rows, step);
   if (at < 0) return { start: -1, length: 0 };
   const isNext = ({ content: { kind } }: SongRow, place: number): boolean =>
     place > at && (kind === 'sung' || kind === 'bars');

@@ -29,7 +29,7 @@ function widthOfRow(units: Unit<unknown>[]): number {
     if (chord) [words, chords] = [Math.max(words, chords), Math.max(words, chords) + chordEms];
     words += ems;
   }
-  return Math.max(words, chords);
+  return Math.max(words - (units.at(-1)?.text.endsWith(' ') ? wordEms(' ') : 0), chords);
 }
 
 function joinUnits<Chord>(units: Unit<Chord>[]): Piece<Chord>[] {
@@ -41,11 +41,15 @@ function joinUnits<Chord>(units: Unit<Chord>[]): Piece<Chord>[] {
   return pieces;
 }
 
-/** Breaks a sung line between words into rows of at most `most` ems. Each chord stays on its syllable. */
+/**
+ * Breaks a sung line between words into rows of at most `most` ems, and `indent` more for the first.
+ * Each chord stays on its syllable.
+ */
 export function wrapWords<Chord>(
   pieces: Piece<Chord>[],
   nameOf: (chord: Chord) => string,
   most: number,
+  indent = 0,
 ): Piece<Chord>[][] {
   const rows: Unit<Chord>[][] = [[]];
   let isAfterSpace = true;
@@ -66,13 +70,23 @@ export function wrapWords<Chord>(
         canStartRow: isAfterSpace,
       });
       if (part) isAfterSpace = part.endsWith(' ');
-      for (let last = row; last.length > 1 && widthOfRow(last) > most; rows.push(last)) {
+      for (
+        let last = row;
+        last.length > 1 && widthOfRow(last) > most + (rows.length > 1 ? 0 : indent);
+        rows.push(last)
+      ) {
         const cut = last.findLastIndex(({ canStartRow }, place) => canStartRow && place > 0);
         last = last.splice(cut > 0 ? cut : last.length - 1);
       }
     });
   }
   return rows.map(joinUnits);
+}
+
+/** Whether a word runs from one row into the next, in an alphabet that uses hyphens. */
+export function splitsWord(row: Piece<unknown>[], next: Piece<unknown>[]): boolean {
+  const [before, after] = [row, next].map((pieces) => pieces.map(({ text }) => text).join(''));
+  return /^[a-z\u00c0-\u052f]{2}$/i.test(before.slice(-1) + after.slice(0, 1));
 }
 
 /** The index of the character that lies a share of the way across some words under a chord's name. */

@@ -1,5 +1,4 @@
 import { stepsOf } from '../music';
-import { nameKey } from './names';
 import type { Listing, Progression } from './schema';
 import { namesOf } from './song/chordNames';
 
@@ -17,27 +16,8 @@ export const wordsOf = ({ sections }: Progression): string =>
 
 export const differentChords = ({ chords }: Listing): string[] => [...new Set(chords.split(' '))];
 
-const searchKey = (text: string): string =>
-  nameKey(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/’/g, "'");
-
-// Each keystroke searches every song.
-const searchTexts = new WeakMap<Listing, string>();
-
-/** Those not being deleted, last edited first. Each word of `search` is in the name, artist or chords. */
-export function listed(listings: Listing[], search = ''): Listing[] {
-  const words = searchKey(search).split(' ').filter(Boolean);
-  const matches = (listing: Listing): boolean => {
-    if (!searchTexts.has(listing))
-      searchTexts.set(
-        listing,
-        searchKey([listing.name, listing.artist, ...differentChords(listing)].join(' ')),
-      );
-    return words.every((word) => searchTexts.get(listing)!.includes(word));
-  };
-  return listings
-    .filter((listing) => listing.deletedAt === null && (words.length === 0 || matches(listing)))
+/** Those not being deleted, last edited first. */
+export const listed = (listings: Listing[]): Listing[] =>
+  listings
+    .filter(({ deletedAt }) => deletedAt === null)
     .sort((one, other) => other.updatedAt - one.updatedAt);
-}

@@ -9,7 +9,7 @@ export const plainEntry = (songId: string): SetEntry => ({ songId, shift: 0, cap
 export type SetPlace = { id: string; slot: number; entry: SetEntry; listing: Listing };
 
 /** A song whose deletion can still be undone keeps its places, unseen. */
-export function entriesOf({ entries }: SongSet, listings: Listing[]): SetPlace[] {
+export function entriesOf({ entries }: Pick<SongSet, 'entries'>, listings: Listing[]): SetPlace[] {
   const live = new Map(
     listings.flatMap((listing) => (listing.deletedAt === null ? [[listing.id, listing]] : [])),
   );

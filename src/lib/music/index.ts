@@ -43,7 +43,8 @@ export {
   type SheetResult,
 } from './charts/read/readSheet';
 export { OVERRULES, type LineKind, type LineMemory, type Overrule } from './charts/read/sheetLine';
-export { splitSongs } from './charts/read/text';
+export { splitSongs, unescaped } from './charts/read/text';
+export { writeDirective } from './charts/writeLines';
 export { BUILT_IN_TUNINGS, isSameTuning, soundsSameIn } from './tunings';
 export { countAt, fitStrum, writeStrum } from './charts/strum';
 export { writeChart } from './charts/writeChart';
@@ -61,6 +62,7 @@ export {
   type Key,
 } from './key/findKey';
 export { chordsInstead, type Reason } from './key/instead';
+export { fitterFor, fitToKnown, reduceChords, type Fit, type Reduced } from './key/fitToKnown';
 export { transposeNames } from './key/transpose';
 export { fitsFilters, starredVoicing } from './voicings/mine';
 export { chordWithNote, hasNote, pitchNameIn, topOf } from './voicings/topNotes';

@@ -8,6 +8,7 @@ import {
   type AppData,
 } from '../model/appData';
 import { handOf, type Hand } from '../model/hand';
+import { wordsOf } from '../model/listings';
 import type { Listing, Progression, Settings, Tuning } from '../model/schema';
 import { fingerprint, namesakes } from '../model/song/sameSong';
 import { tuningById } from '../model/tunings';
@@ -108,6 +109,16 @@ export async function mapSongs<Result>(
     return batch.map((listing, at) => work(opened[listing.id] ?? stored?.[at] ?? null, listing));
   });
   return batches.flat();
+}
+
+/** The words and notes of one of `inBatches`. A song that is open may be newer than its row. */
+export async function readTexts(batch: Listing[]): Promise<string[]> {
+  const stored = await storage?.readTexts(batch);
+  const { opened } = useData.getState();
+  return batch.map(({ id }, at) => {
+    const song = opened[id];
+    return song ? `${wordsOf(song)}\n${song.notes}` : (stored?.[at] ?? '');
+  });
 }
 
 /** The fingerprint of each song here that one of these may repeat, by its id. */

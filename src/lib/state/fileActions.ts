@@ -1,14 +1,15 @@
 import { pickTexts } from '../device/files';
 import { ALPHABETS, type Alphabet, type PickedText } from '../device/files/shared';
 import { NO_ADDITIONS } from '../model/appData';
+import { newSets } from '../model/backup/plan';
 import { createNamer } from '../model/copyNames';
 import { handOf } from '../model/hand';
 import { listed } from '../model/listings';
-import type { Progression } from '../model/schema';
+import type { Progression, SongSet } from '../model/schema';
+import { readSetFile } from '../model/setFile';
 import { newProgression } from '../model/song/newSong';
 import { MAX_FILE_BYTES, songFileFault, songFromFile, type SongFile } from '../model/songFile';
-import { splitSongs } from '../music';
-import { dotted } from '../wording';
+import { counted, dotted } from '../wording';
 import { addAll, addingFault, currentTuning, useData } from './data';
 import { knownSongs } from './knownSongs';
 import { walk } from './progress';
@@ -31,6 +32,8 @@ export type Summary = {
   /** Lines of the added songs. */
   leftOut: number;
   isAllRead: boolean;
+  /** What came of each set. */
+  sets: string[];
   doubts: Doubt[];
 };
 
@@ -39,6 +42,9 @@ export type Opened = { file: SongFile; name?: string } | { summary: Summary };
 
 /** Files that are not Unicode, and how some of their lines look in each alphabet. */
 export type AlphabetQuestion = { files: { name: string }[]; samples: [Alphabet, string][] };
+
+/** The entries of these sets name their songs by their index in `files`. */
+type Contents = { files: SongFile[]; sets: SongSet[] };
 
 type Player = {
   /** Null cancels the opening. */
@@ -65,7 +71,7 @@ async function readFiles(
   picked: PickedText[],
   doubts: Doubt[],
   { askAlphabet }: Player,
-): Promise<SongFile[] | null> {
+): Promise<Contents | null> {
   const texts = new Map<PickedText, string>();
   const older: PickedText[] = [];
   await walk(picked, async (file) => {
@@ -81,13 +87,14 @@ async function readFiles(
     if (!alphabet) return null;
     await walk(older, async (file) => texts.set(file, (await file.read(alphabet))!));
   }
-  return [...texts].flatMap(([{ name }, whole]) => {
+  const { files, sets }: Contents = { files: [], sets: [] };
+  for (const [{ name }, whole] of texts) {
     const title = name.replace(EXTENSION, '');
-    return splitSongs(whole).map((text, at) => ({
-      title: at ? `${title} ${at + 1}` : title,
-      text,
-    }));
-  });
+    const { texts: songs, set } = readSetFile(whole, files.length);
+    songs.forEach((text, at) => files.push({ title: at ? `${title} ${at + 1}` : title, text }));
+    if (set) sets.push(set);
+  }
+  return { files, sets };
 }
 
 function readSong(file: SongFile): ReturnType<typeof songFromFile> {
@@ -98,7 +105,7 @@ function readSong(file: SongFile): ReturnType<typeof songFromFile> {
 async function openOne(file: SongFile): Promise<Opened | string> {
   const { song } = readSong(file);
   if (!song) return { file };
-  if (await knownSongs().has(song)) return `${song.name} is here already`;
+  if (await knownSongs().find(song)) return `${song.name} is here already`;
   const names = createNamer(listed(useData.getState().listings));
   return {
     file,
@@ -106,12 +113,42 @@ async function openOne(file: SongFile): Promise<Opened | string> {
   };
 }
 
+/** Says what came of it. `songHere` has the id that each of its songs has here. */
+async function addSet(
+  set: SongSet,
+  songHere: Map<string, string>,
+  sameAs: (id: string) => string,
+): Promise<string> {
+  const found = { sets: [set], createdAt: Date.now() };
+  const sets = newSets(found, useData.getState().sets, songHere, sameAs);
+  if (sets.length === 0) return `The set ${set.name} is here already`;
+  const [{ name, entries }] = sets;
+  return addAll({ ...NO_ADDITIONS, sets }).then(
+    () =>
+      dotted(
+        `Added the set ${name}`,
+        counted(entries.length, 'song'),
+        name !== set.name && `It differs from ${set.name}, so both are kept`,
+      ),
+    () => `Couldn't save the set ${name}. Open its file again`,
+  );
+}
+
 async function addMany(
-  files: SongFile[],
+  { files, sets }: Contents,
   doubts: Doubt[],
   { onProgress }: Player,
 ): Promise<Opened> {
-  const summary = { added: 0, known: 0, unsaved: 0, leftOut: 0, isAllRead: true, doubts };
+  const summary: Summary = {
+    added: 0,
+    known: 0,
+    unsaved: 0,
+    leftOut: 0,
+    isAllRead: true,
+    sets: [],
+    doubts,
+  };
+  const songHere = new Map<string, string>();
   const known = knownSongs();
   const names = createNamer(listed(useData.getState().listings));
   const emptyBatch = (): {
@@ -143,7 +180,9 @@ async function addMany(
     if (!read.song) return void doubts.push({ name: file.title, doubts: read.doubts });
     const { song, leftOut } = read;
     if (read.doubts || leftOut > 0) summary.isAllRead = false;
-    if (await known.has(song)) return void summary.known++;
+    const twin = await known.find(song);
+    songHere.set(`${at}`, twin ?? song.id);
+    if (twin) return void summary.known++;
 
     const isCopy = names.isTaken(song.name);
     const name = isCopy ? names.copy(song.name, song.updatedAt) : song.name;
@@ -158,16 +197,21 @@ async function addMany(
     if (batch.songs.length >= BATCH.songs || batch.length >= BATCH.length) await store();
   });
   await store();
+  // A set waits until all its songs are stored.
+  if (summary.unsaved === 0)
+    for (const set of sets) summary.sets.push(await addSet(set, songHere, known.sameAs));
   summary.isAllRead &&= doubts.length + summary.unsaved === 0;
   return { summary };
 }
 
 async function open(picked: PickedText[], player: Player): Promise<Opened | string | null> {
   const doubts: Doubt[] = [];
-  const files = await readFiles(picked, doubts, player);
-  if (!files) return null;
-  if (picked.length === 1 && files.length <= 1) return doubts[0]?.doubts ?? openOne(files[0]);
-  return addingFault() ?? addMany(files, doubts, player);
+  const contents = await readFiles(picked, doubts, player);
+  if (!contents) return null;
+  const { files, sets } = contents;
+  if (picked.length === 1 && files.length <= 1 && sets.length === 0)
+    return doubts[0]?.doubts ?? openOne(files[0]);
+  return addingFault() ?? addMany(contents, doubts, player);
 }
 
 /** Null if the player cancels, or has been told why the file will not do. */

@@ -16,14 +16,18 @@ function digestOf(print: string): string {
 }
 
 type KnownSongs = {
-  has: (song: Progression) => Promise<boolean>;
+  /** The id of the song here that is the same, if one is. */
+  find: (song: Progression) => Promise<string | undefined>;
+  /** One id for songs here that are the same, once they have been read. */
+  sameAs: (id: string) => string;
   /** Gives the song's size in characters. */
   add: (song: Progression) => number;
 };
 
 /** The songs that are here, to tell a repeat by. One is read only when a namesake comes, and is not held. */
 export function knownSongs(): KnownSongs {
-  const digests = new Set<string>();
+  const ids = new Map<string, string>();
+  const twins = new Map<string, string>();
   const unread = new Map<string, Listing[]>();
   for (const listing of listed(useData.getState().listings)) {
     const family = familyOf(listing.name);
@@ -32,14 +36,18 @@ export function knownSongs(): KnownSongs {
   }
   function add(song: Progression): number {
     const print = fingerprint(song);
-    digests.add(digestOf(print));
+    const digest = digestOf(print);
+    if (ids.has(digest)) twins.set(song.id, ids.get(digest)!);
+    else ids.set(digest, song.id);
     return print.length;
   }
-  async function has(song: Progression): Promise<boolean> {
+  async function find(song: Progression): Promise<string | undefined> {
     const family = familyOf(song.name);
     await mapSongs(unread.get(family) ?? [], (here) => here && add(here));
     unread.delete(family);
-    return fingerprints(song).some((print) => digests.has(digestOf(print)));
+    return fingerprints(song)
+      .map((print) => ids.get(digestOf(print)))
+      .find(Boolean);
   }
-  return { has, add };
+  return { find, add, sameAs: (id) => twins.get(id) ?? id };
 }

@@ -2,7 +2,9 @@ import { withoutSongs } from '../model/appData';
 import { EXAMPLE_SHEET, EXAMPLE_TITLE } from '../model/example';
 import { handOf } from '../model/hand';
 import { newId } from '../model/ids';
-import { listed } from '../model/listings';
+import { differentChords, listed } from '../model/listings';
+import type { SongFit } from '../model/search';
+import { fitted } from '../model/song/fitted';
 import { newProgression } from '../model/song/newSong';
 import { fitTitle, UNTITLED } from '../model/song/titles';
 import { songFromFile } from '../model/songFile';
@@ -50,6 +52,26 @@ export async function duplicateProgression(id: string): Promise<boolean> {
   if (song)
     storeSong({ ...song, id: newId(), name: fitTitle(song.name, ' copy'), createdAt: Date.now() });
   return !!song;
+}
+
+/** The id of a copy that is set up as `fit` says, made once. Null if the song cannot be opened. */
+export async function fittedCopyId(id: string, fit: SongFit): Promise<string | null> {
+  if (!(await openProgression(id))) return null;
+  const data = useData.getState();
+  const song = data.opened[id]!;
+  const name = fitTitle(song.name, ' (my chords)');
+  // A copy keeps its song's `createdAt`, which tells it from the copy of a namesake.
+  const made = listed(data.listings).find(
+    (other) =>
+      other.name === name &&
+      other.createdAt === song.createdAt &&
+      other.capo === fit.capo &&
+      fit.played.every((chord) => differentChords(other).includes(chord)),
+  );
+  if (made) return made.id;
+  const copy = { ...fitted(song, fit, handOf(data)), id: newId(), name };
+  storeSong(copy);
+  return copy.id;
 }
 
 export function deleteProgression(id: string): Promise<boolean> {

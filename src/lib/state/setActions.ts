@@ -26,6 +26,11 @@ export function addToSet(id: string, entry: SetEntry, slot = Infinity): void {
   else changeSet(id, ({ entries }) => ({ entries: entries.toSpliced(slot, 0, entry) }));
 }
 
+export const changeEntry = (id: string, slot: number, fields: Partial<SetEntry>): void =>
+  changeSet(id, ({ entries }) => ({
+    entries: entries.toSpliced(slot, 1, { ...entries[slot], ...fields }),
+  }));
+
 export const removeFromSet = (id: string, slot: number): void =>
   changeSet(id, ({ entries }) => ({ entries: entries.toSpliced(slot, 1) }));
 

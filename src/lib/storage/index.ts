@@ -2,7 +2,7 @@ import { claimData, isDataClaimed } from '../device/browser';
 import { withAdditions, type Additions, type AppData } from '../model/appData';
 import type { Listing, Progression } from '../model/schema';
 import { openDatabase } from './database';
-import { readData, readSongs } from './read';
+import { readData, readSongs, readTexts } from './read';
 import { writeChanges } from './write';
 
 export { inBatches } from './batches';
@@ -19,6 +19,8 @@ export type Storage = {
   add: (additions: Additions, onStored: () => void) => Promise<void>;
   /** Takes one of `inBatches` at most. Null is a song that cannot be read. */
   read: (listings: Listing[]) => Promise<(Progression | null)[]>;
+  /** The same, for words and notes alone. */
+  readTexts: (listings: Listing[]) => Promise<string[]>;
 };
 
 export type StorageFault = 'newer' | 'inUse' | 'unreadable';
@@ -62,6 +64,7 @@ export async function openStorage(
           onStored();
         }),
       read: (listings) => enqueue(() => readSongs(database, listings)),
+      readTexts: (listings) => enqueue(() => readTexts(database, listings)),
     };
   } catch {
     return (await isDataClaimed()) ? 'inUse' : 'unreadable';

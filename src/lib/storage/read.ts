@@ -53,3 +53,13 @@ export async function readSongs(
     ),
   );
 }
+
+/** Each song's words and notes, as one text. */
+export async function readTexts(database: Database, listings: Listing[]): Promise<string[]> {
+  const rows = await database.getAllAsync<TableRow>(
+    `SELECT id, words, notes FROM progressions WHERE id IN ${slots(listings.length)}`,
+    listings.map(({ id }) => id),
+  );
+  const texts = new Map(rows.map(({ id, words, notes }) => [id, `${words}\n${notes}`]));
+  return listings.map(({ id }) => texts.get(id) ?? '');
+}

@@ -31,10 +31,11 @@ function DoubtRow({ id, file, name, doubts, onOpen }: Doubt & Opens): ReactEleme
 
 /** What came of several songs. One that needs a look opens its preview. */
 export function FilesSummary({ summary, onOpen }: { summary: Summary } & Opens): ReactElement {
-  const { added, known, unsaved, leftOut, isAllRead, doubts } = summary;
+  const { added, known, unsaved, leftOut, isAllRead, sets, doubts } = summary;
   return (
     <>
       <Text>{dotted(`Added ${counted(added, 'song')}`, known > 0 && `${known} already here`)}</Text>
+      {sets.length > 0 && <Text>{sets.join('\n')}</Text>}
       {unsaved > 0 && (
         <Text role="alert" tone="danger">
           {`Couldn't save the other ${counted(unsaved, 'song')}. Open the files again to add only those.`}

@@ -14,6 +14,7 @@ const ACTIONS = [{ name: 'delete', label: 'Delete' }];
 type Props = {
   listing: Listing;
   tunings: Tuning[];
+  remark?: string;
   canSwipe: boolean;
   onOpen: (id: string) => void;
   onDuplicate: (listing: Listing) => void;
@@ -23,6 +24,7 @@ type Props = {
 export const ProgressionRow = memo(function ProgressionRow({
   listing,
   tunings,
+  remark,
   canSwipe,
   onOpen,
   onDuplicate,
@@ -31,7 +33,7 @@ export const ProgressionRow = memo(function ProgressionRow({
   const color = useColors();
   const styles = useStyles();
   const remove = (): void => onDelete(listing.id);
-  const label = <ProgressionLabel listing={listing} tunings={tunings} />;
+  const label = <ProgressionLabel {...{ listing, tunings, remark }} />;
   const content = (
     <View testID="progression" style={styles.content}>
       <Row>

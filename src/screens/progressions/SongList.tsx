@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
@@ -9,7 +9,12 @@ import { Footer, Page } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
 import { Toast } from '../../components/feedback/Toast';
 import { UndoBar } from '../../components/feedback/UndoBar';
-import { listed } from '../../lib/model/listings';
+import { Chip } from '../../components/controls/Chip';
+import { useFound } from '../../components/song/useFound';
+import { capoLabel } from '../../lib/model/capo';
+import type { SongFit } from '../../lib/model/search';
+import { raiseShield } from '../../lib/state/shield';
+import { counted } from '../../lib/wording';
 import type { Listing } from '../../lib/model/schema';
 import type { SongFile } from '../../lib/model/songFile';
 import { useData } from '../../lib/state/data';
@@ -18,6 +23,7 @@ import {
   deleteProgression,
   duplicateProgression,
   exampleSongId,
+  fittedCopyId,
   undoDelete,
 } from '../../lib/state/progressionActions';
 import { searchFor, useSearch } from '../../lib/state/search';
@@ -39,7 +45,14 @@ function useListings(): Listing[] {
 }
 
 async function duplicate({ id, name }: Listing): Promise<void> {
-  if (await duplicateProgression(id)) showToast(`Copied ${name} to the top of the list`);
+  if (await duplicateProgression(id)) showToast(`Copied ${name}`);
+}
+
+function fitRemark(fit?: SongFit): string {
+  if (!fit) return 'Found by its title or words';
+  if (fit.isAsWritten) return 'Fits as written';
+  const chords = [...new Set(fit.played)].join(' ');
+  return `Opens a copy: ${chords}, ${fit.capo === 0 ? 'no capo' : capoLabel(fit.capo)}`;
 }
 
 export function SongList({
@@ -50,7 +63,19 @@ export function SongList({
   const listings = useListings();
   const tunings = useData((data) => data.tunings);
   const search = useSearch(({ text }) => text);
-  const rows = useMemo(() => listed(listings, search), [listings, search]);
+  const isByName = useSearch((state) => state.isByName);
+  const [hadFocus, setHadFocus] = useState(false);
+  const { rows, fits, next, isReading } = useFound(listings, search, hadFocus);
+  const open = useCallback(
+    async (id: string) => {
+      const fit = fits?.get(id);
+      if (!fit || fit.isAsWritten) return onOpen(id);
+      raiseShield('screen');
+      const copyId = await fittedCopyId(id, fit);
+      if (copyId) onOpen(copyId);
+    },
+    [fits, onOpen],
+  );
   const undoable = listings.filter(({ deletedAt }) => deletedAt !== null);
   // Setting up each row's gestures takes longer than drawing it, so the list is drawn first.
   const canSwipe = useDeferredValue(true, false);
@@ -64,14 +89,24 @@ export function SongList({
         <View style={styles.search}>
           <Field
             label="Search"
-            placeholder="Search names and chords"
+            placeholder="Title, words, or chords you know"
             variant="body"
             returnKeyType="search"
             value={search}
             onChangeText={searchFor}
+            onFocus={() => setHadFocus(true)}
             error={null}
           >
-            {search !== '' && (
+            {search === '' ? (
+              <Chip
+                label="A–Z"
+                aria-label="Sort A–Z"
+                role="switch"
+                aria-checked={isByName}
+                isOn={isByName}
+                onPress={() => useSearch.setState({ isByName: !isByName })}
+              />
+            ) : (
               <IconButton
                 label="Clear search"
                 icon="close"
@@ -80,12 +115,27 @@ export function SongList({
               />
             )}
           </Field>
+          {fits && (
+            <View style={styles.known}>
+              <Text variant="caption" tone="muted">
+                {`Enough for ${counted(fits.size, 'song')}`}
+              </Text>
+              {next && (
+                <Chip
+                  label={`Add ${next.name} for ${next.count} more`}
+                  onPress={() => searchFor(`${search.trim()} ${next.name}`)}
+                />
+              )}
+            </View>
+          )}
         </View>
       )}
       {rows.length === 0 ? (
         <Page>
-          {search ? (
-            <Notice title="No match" detail="Try fewer words." />
+          {search && isReading ? (
+            <Notice title="Searching" detail="Reading the words of your songs." />
+          ) : search ? (
+            <Notice title="No match" detail={fits ? 'Try more chords.' : 'Try fewer words.'} />
           ) : (
             <Notice
               title="No progressions yet"
@@ -102,7 +152,9 @@ export function SongList({
           renderItem={({ item }) => (
             <ProgressionRow
               listing={item}
-              {...{ tunings, canSwipe, onOpen }}
+              {...{ tunings, canSwipe }}
+              remark={fits && fitRemark(fits.get(item.id))}
+              onOpen={open}
               onDuplicate={duplicate}
               onDelete={deleteProgression}
             />
@@ -145,5 +197,12 @@ export function SongList({
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.l },
+  known: {
+    minHeight: 44,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   tip: { padding: space.l },
 });

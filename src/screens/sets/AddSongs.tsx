@@ -1,9 +1,9 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import { Field } from '../../components/controls/Field';
 import { Notice } from '../../components/feedback/Notice';
 import { ActionRow } from '../../components/controls/Row';
-import { listed } from '../../lib/model/listings';
+import { useFound } from '../../components/song/useFound';
 import type { SongSet } from '../../lib/model/schema';
 import { plainEntry } from '../../lib/model/sets';
 import { useData } from '../../lib/state/data';
@@ -13,13 +13,13 @@ import { addToSet } from '../../lib/state/setActions';
 export function AddSongs({ set }: { set: SongSet }): ReactElement {
   const listings = useData((data) => data.listings);
   const [search, setSearch] = useState('');
-  const rows = useMemo(() => listed(listings, search), [listings, search]);
+  const { rows } = useFound(listings, search);
   const { height } = useWindowDimensions();
   return (
     <>
       <Field
         label="Search"
-        placeholder="Search names and chords"
+        placeholder="Title, artist, words or chords"
         variant="body"
         value={search}
         onChangeText={setSearch}

@@ -1,15 +1,17 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/controls/Button';
+import { Chip } from '../../components/controls/Chip';
 import { Touchable } from '../../components/controls/Touchable';
 import { Text } from '../../components/text/Text';
 import { capoLabel } from '../../lib/model/capo';
-import type { Listing } from '../../lib/model/schema';
+import { entryListing, isAsWritten } from '../../lib/model/entryKey';
+import type { SetPlace } from '../../lib/model/sets';
 import { songKeys } from '../../lib/model/song/keys';
 import { tuningLabel } from '../../lib/model/tunings';
 import { useData } from '../../lib/state/data';
 import { layout, MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../../lib/theme';
-import { dotted } from '../../lib/wording';
+import { capitalised, dotted } from '../../lib/wording';
 
 export const SET_ROW_HEIGHT = 60;
 
@@ -19,26 +21,33 @@ const ACTIONS = [
 ];
 
 type Props = {
-  listing: Listing;
+  place: SetPlace;
   index: number;
   isDragged: boolean;
   onOpen: () => void;
+  onKey: () => void;
   onMove: (to: number) => void;
   onRemove: () => void;
 };
 
 export function SetRow({
-  listing,
+  place: { listing, entry },
   index,
   isDragged,
   onOpen,
+  onKey,
   onMove,
   onRemove,
 }: Props): ReactElement {
   const styles = useStyles();
   const tuning = useData((data) => tuningLabel(listing, data.tunings));
-  const { name, capo } = listing;
-  const key = useMemo(() => songKeys(listing)?.sounding, [listing]);
+  const { name } = listing;
+  const capo = entry.capo ?? listing.capo;
+  const [own, key] = useMemo(
+    () => [listing, entryListing(listing, entry)].map((one) => songKeys(one)?.sounding),
+    [listing, entry],
+  );
+  const keyLabel = key ? `Key ${key}` : 'Capo';
   const text = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_TEXT_SCALE };
   return (
     <View style={[styles.row, isDragged && styles.dragged]}>
@@ -54,10 +63,20 @@ export function SetRow({
         <View style={layout.fill}>
           <Text {...text}>{`${index + 1}. ${name}`}</Text>
           <Text {...text} variant="caption" tone="muted">
-            {dotted(key && `Key ${key}`, tuning, capo !== 0 && capoLabel(capo))}
+            {dotted(
+              capo !== 0 && capitalised(capoLabel(capo)),
+              tuning,
+              key !== own && `from ${own}`,
+            )}
           </Text>
         </View>
       </Touchable>
+      <Chip
+        label={keyLabel}
+        aria-label={`${keyLabel} for ${index + 1}. ${name}`}
+        isOn={!isAsWritten(listing, entry)}
+        onPress={onKey}
+      />
       <IconButton
         label={`Take ${name} out of the set`}
         icon="close"
@@ -73,6 +92,7 @@ const useStyles = themedStyles((color) => ({
     height: SET_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: space.xs,
     paddingLeft: space.l,
     paddingRight: space.xs,
     borderBottomWidth: 1,

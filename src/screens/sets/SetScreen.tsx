@@ -5,17 +5,13 @@ import { ConfirmDialog } from '../../components/layout/ConfirmDialog';
 import { DragList } from '../../components/controls/DragList';
 import { Header } from '../../components/layout/Header';
 import { Notice } from '../../components/feedback/Notice';
-import { escaped, type PaperSettings } from '../../components/paper/page';
-import { ShareForm } from '../../components/paper/ShareForm';
-import { songArticle } from '../../components/paper/songPage';
 import { Footer } from '../../components/layout/Screen';
 import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
 import { TitleField } from '../../components/controls/TitleField';
 import { Toast } from '../../components/feedback/Toast';
 import { UndoBar } from '../../components/feedback/UndoBar';
-import type { Tuning } from '../../lib/model/schema';
 import { entriesOf, type SetPlace } from '../../lib/model/sets';
-import { mapSongs, useData } from '../../lib/state/data';
+import { useData } from '../../lib/state/data';
 import {
   addToSet,
   deleteSet,
@@ -26,13 +22,16 @@ import {
 import { layout } from '../../lib/theme';
 import type { ProgressionScreen } from '../../navigation/routes';
 import { AddSongs } from './AddSongs';
+import { EntryForm } from './EntryForm';
 import { SET_ROW_HEIGHT, SetRow } from './SetRow';
+import { SetShare } from './SetShare';
 
 export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): ReactElement | null {
   const { id } = route.params;
   const set = useData(({ sets }) => sets.find((other) => other.id === id));
   const listings = useData((data) => data.listings);
-  const dialog = useDialogs<'add' | 'share'>();
+  const dialog = useDialogs<'add' | 'share' | 'key'>();
+  const [keyed, setKeyed] = useState(0);
   const [isAsking, setIsAsking] = useState(false);
   const [removed, setRemoved] = useState<SetPlace | null>(null);
   const isGone = !set;
@@ -56,14 +55,10 @@ export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): Reac
     addToSet(id, entry, slot);
     setRemoved(null);
   }
-  const articles = (settings: PaperSettings, tunings: Tuning[]): Promise<string[]> =>
-    mapSongs(
-      entries.map(({ listing }) => listing),
-      (song, { name }) =>
-        song
-          ? songArticle(song, settings, tunings)
-          : `<h1>${escaped(name)}</h1>This song could not be read.`,
-    );
+  function chooseKey(index: number): void {
+    setKeyed(index);
+    dialog.open('key');
+  }
 
   return (
     <View style={layout.column}>
@@ -99,9 +94,10 @@ export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): Reac
           onMove={move}
           renderItem={(entry, index, isDragged) => (
             <SetRow
-              listing={entry.listing}
+              place={entry}
               {...{ index, isDragged }}
               onOpen={() => play(index)}
+              onKey={() => chooseKey(index)}
               onMove={(to) => move(index, to)}
               onRemove={() => remove(entry)}
             />
@@ -136,7 +132,8 @@ export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): Reac
         state={dialog}
         dialogs={{
           add: ['Add songs', <AddSongs set={set} />],
-          share: ['Print or share', <ShareForm name={set.name} articles={articles} hasWords />],
+          share: ['Print or share', <SetShare name={set.name} places={entries} />],
+          key: ['Key and capo', entries[keyed] && <EntryForm setId={id} place={entries[keyed]} />],
         }}
       />
       <ConfirmDialog

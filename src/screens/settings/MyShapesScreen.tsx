@@ -111,7 +111,9 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
       </Footer>
       <Dialogs
         state={dialog}
-        dialogs={{ share: ['Print or share', <ShareForm name="My shapes" articles={articles} />] }}
+        dialogs={{
+          share: ['Print or share', <ShareForm name="My shapes" articles={articles} onlyBoxes />],
+        }}
       />
     </SafeAreaView>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, IconButton } from '../../components/controls/Button';
@@ -9,12 +10,17 @@ import { usePartSign } from '../../components/song/guitarPart';
 import { PlayingLine } from '../../components/song/PlayingLine';
 import { hasBarsView } from '../../components/song/songRows';
 import { Text } from '../../components/text/Text';
+import { TypefaceGauge } from '../../components/text/useTypeface';
 import { stopPlayback } from '../../lib/audio/player';
+import { usePedal } from '../../lib/device/pedal';
 import { capoLabel } from '../../lib/model/capo';
 import { RANGES } from '../../lib/model/ranges';
 import type { Listing, Progression } from '../../lib/model/schema';
+import { keyOf } from '../../lib/model/song/keys';
+import { soundingKey } from '../../lib/model/song/setup';
+import { tempoLabel } from '../../lib/model/song/tempo';
 import { tuningLabel } from '../../lib/model/tunings';
-import { isSameTuning } from '../../lib/music';
+import { isSameTuning, keyName } from '../../lib/music';
 import { useData } from '../../lib/state/data';
 import { playThrough, useSession } from '../../lib/state/session';
 import { changeSettings } from '../../lib/state/settingsActions';
@@ -55,6 +61,16 @@ export function Stand({
   const isScrolling = scrolling === key && !isPlaying;
   const stopScrolling = useCallback(() => setScrolling(null), []);
 
+  // A press waits here until the song has been read and laid out.
+  const [presses, setPresses] = useState<number[]>([]);
+  usePedal(useIsFocused() && !dialog.isOpen, (direction) =>
+    setPresses((waiting) => [...waiting, direction]),
+  );
+  function leaveBy(go: () => void): void {
+    setPresses([]);
+    go();
+  }
+
   function play(): void {
     stopScrolling();
     playThrough();
@@ -63,22 +79,18 @@ export function Stand({
     next.capo !== 0 || listing.capo !== 0 ? capoLabel(next.capo) : '',
     isSameTuning(next.pitches, listing.pitches) ? '' : tuningLabel(next, tunings),
   ];
-  const ending = (
-    <View style={styles.ending}>
-      {next && (
-        <Button
-          label={[`Next: ${next.name}`, ...change!].filter(Boolean).join(', ')}
-          variant="active"
-          onPress={onNext}
-        />
-      )}
-      {!next && place && (
-        <Text tone="muted" style={layout.centred}>
-          End of the set
-        </Text>
-      )}
-    </View>
-  );
+  const ending = next ? (
+    <Button
+      label={[`Next: ${next.name}`, ...change!].filter(Boolean).join(', ')}
+      variant="active"
+      onPress={() => leaveBy(onNext)}
+    />
+  ) : place ? (
+    <Text tone="muted" style={layout.centred}>
+      End of the set
+    </Text>
+  ) : null;
+  const musicKey = song && keyOf(song) && `In ${keyName(soundingKey(song))}`;
   const text = { numberOfLines: 1, maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
 
   return (
@@ -94,20 +106,34 @@ export function Stand({
           />
         }
       >
-        <Text role="heading" variant="action" {...text}>
-          {listing.name}
-        </Text>
+        <View style={styles.title}>
+          <Text role="heading" variant="action" style={styles.name} {...text}>
+            {listing.name}
+          </Text>
+          {song && (
+            <Text variant="caption" tone="muted" style={styles.pace} {...text}>
+              {dotted(musicKey || false, tempoLabel(song))}
+            </Text>
+          )}
+        </View>
         <Text variant="action" tone="capo" {...text}>
           {dotted(capitalised(capoLabel(listing.capo)), tuningLabel(listing, tunings), place)}
         </Text>
       </Header>
       <View testID="stand" style={layout.fill}>
         {song ? (
-          <StandPages key={key} {...{ song, isScrolling, ending }} onScrolledOut={stopScrolling} />
+          <StandPages
+            key={key}
+            {...{ song, isScrolling, ending, presses }}
+            onPressTaken={() => setPresses((waiting) => waiting.slice(1))}
+            onScrolledOut={stopScrolling}
+            onPast={(direction) => (direction > 0 ? next && onNext() : onPrevious?.())}
+          />
         ) : (
           ending
         )}
       </View>
+      <TypefaceGauge />
       <Toast />
       {partSign && (
         <Text variant="action" tone="muted" style={styles.sign} {...text}>
@@ -116,7 +142,7 @@ export function Stand({
       )}
       <View style={styles.controls}>
         {onPrevious && !isPlaying && (
-          <IconButton label="Previous song" icon="left" onPress={onPrevious} />
+          <IconButton label="Previous song" icon="left" onPress={() => leaveBy(onPrevious)} />
         )}
         {song && isPlaying ? (
           <PlayingLine song={song} />
@@ -137,7 +163,9 @@ export function Stand({
           style={styles.play}
           onPress={isPlaying ? stopPlayback : play}
         />
-        {next && !isPlaying && <IconButton label="Next song" icon="right" onPress={onNext} />}
+        {next && !isPlaying && (
+          <IconButton label="Next song" icon="right" onPress={() => leaveBy(onNext)} />
+        )}
       </View>
       <Dialogs
         state={dialog}
@@ -172,14 +200,17 @@ function ViewForm({ song }: { song: Progression }): ReactElement {
         />
       )}
       <Text variant="caption" tone="muted" style={{ paddingTop: space.s }}>
-        Tap a chord for its box. Tap anywhere else to turn the page, or near the top to turn back.
+        Tap a chord for its box. Tap anywhere else to turn the page, or near the top to turn back. A
+        pedal turns it too.
       </Text>
     </ScrollView>
   );
 }
 
 const useStyles = themedStyles((color) => ({
-  ending: { padding: space.l },
+  title: { flexDirection: 'row', alignItems: 'baseline', gap: space.s },
+  name: { flexShrink: 1 },
+  pace: { flexShrink: 0 },
   sign: { textAlign: 'right', paddingHorizontal: space.l, paddingVertical: space.xs },
   play: { minWidth: 96 },
   controls: {

@@ -1,11 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useSong } from '../../components/song/useSong';
+import { stopPlayback } from '../../lib/audio/player';
 import { keepAwake } from '../../lib/device/keepAwake';
-import type { Listing } from '../../lib/model/schema';
-import { entriesOf } from '../../lib/model/sets';
-import { openProgression, useData } from '../../lib/state/data';
+import { entryListing, entrySong } from '../../lib/model/entryKey';
+import { entriesOf, plainEntry, type SetPlace } from '../../lib/model/sets';
+import { songKeys } from '../../lib/model/song/keys';
+import { openProgression, useData, useHand } from '../../lib/state/data';
+import { beginTrial } from '../../lib/state/session';
 import type { ProgressionScreen } from '../../navigation/routes';
 import { Stand } from './Stand';
 
@@ -19,16 +22,27 @@ export function StandScreen({
   // It is kept in the route, so that a reload returns to this song.
   const index = 'index' in params ? params.index : 0;
   const setIndex = (to: number): void => navigation.setParams({ index: to });
-  const songs = set
-    ? entriesOf(set, listings).map(({ listing }) => listing)
-    : listings.filter(({ id }) => 'songId' in params && id === params.songId);
-  const [listing, next] = [
-    songs[index] as Listing | undefined,
-    songs[index + 1] as Listing | undefined,
-  ];
+  const songId = 'songId' in params ? params.songId : '';
+  const places = useMemo(
+    () => entriesOf(set ?? { entries: [plainEntry(songId)] }, listings),
+    [set, songId, listings],
+  );
+  const [place, coming]: (SetPlace | undefined)[] = places.slice(index);
+  const [listing, next] = useMemo(
+    () => [place, coming].map((one) => one && entryListing(one.listing, one.entry)),
+    [place, coming],
+  );
   const [id, nextId] = [listing?.id ?? '', next?.id];
-  const song = useSong(id);
+  const [stored, entry, hand] = [useSong(id), place?.entry, useHand()];
+  const song = useMemo(
+    () => stored && entry && entrySong(stored, entry, hand),
+    [stored, entry, hand],
+  );
 
+  // Play sounds the song as the entry has it.
+  useLayoutEffect(() => stored && song && beginTrial(stored, song), [stored, song]);
+  // The next entry may be the same song, which would otherwise play on.
+  useLayoutEffect(() => stopPlayback, [index]);
   useFocusEffect(useCallback(() => keepAwake(), []));
   useEffect(() => {
     if (!id) return navigation.popToTop();
@@ -37,10 +51,12 @@ export function StandScreen({
   }, [id, nextId, navigation]);
 
   if (!listing) return null;
+  const nextKey = next && coming?.entry.shift ? songKeys(next)?.sounding : undefined;
   return (
     <Stand
-      {...{ listing, song, next }}
-      place={set && `${index + 1} of ${songs.length}`}
+      {...{ listing, song }}
+      next={next && nextKey ? { ...next, name: `${next.name} in ${nextKey}` } : next}
+      place={set && `${index + 1} of ${places.length}`}
       onNext={() => setIndex(index + 1)}
       onPrevious={index > 0 ? () => setIndex(index - 1) : undefined}
       onBack={navigation.goBack}

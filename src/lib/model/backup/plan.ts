@@ -48,8 +48,8 @@ function untouchedSettings(wanted: Partial<Settings>, { settings }: AppData): Pa
 }
 
 /** A set that is here and differs comes as a copy. `sameAs` gives one id for songs that are the same. */
-function newSets(
-  { sets, createdAt }: Backup,
+export function newSets(
+  { sets, createdAt }: Pick<Backup, 'sets' | 'createdAt'>,
   here: SongSet[],
   songHere: Map<string, string>,
   sameAs: (songId: string) => string,

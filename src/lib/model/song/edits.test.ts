@@ -10,7 +10,8 @@ import {
   withFingers,
   writeChart,
 } from '../../music';
-import { listed, listingOf } from '../listings';
+import { listingOf } from '../listings';
+import { findSongs } from '../search';
 import { capoOffers } from './capoOffers';
 import { namesOf } from './chordNames';
 import { detachPass, duplicateChord, moveChord, removeChord, repeatPass, setBeats } from './edits';
@@ -136,7 +137,7 @@ test('search finds every word, in the name or the chords, however it is typed', 
     ['Café Blues', 'A7 D7'],
     ['Don’t', 'C G'],
   ].map(([name, chords]) => listingOf({ ...songOf(chords), name }));
-  const found = (search) => listed(listings, search).map(({ name }) => name);
+  const found = (search) => findSongs(listings, search).rows.map(({ name }) => name);
   expect([' CAFE\u00a0a7', "don't", 'cafe g', ''].map(found)).toEqual([
     ['Café Blues'],
     ['Don’t'],
@@ -279,7 +280,7 @@ describe('what the player chose stays chosen', () => {
   });
 
   test('search finds the ninth different chord', () => {
-    expect(listed([listingOf(songOf('C D E F G A B Am F#m7'))], 'f#m7')).toHaveLength(1);
+    expect(findSongs([listingOf(songOf('C D E F G A B Am F#m7'))], 'f#m7').rows).toHaveLength(1);
   });
 });
 

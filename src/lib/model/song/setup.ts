@@ -133,10 +133,13 @@ export const withCapoAt = (setup: Setup, capo: number, keeps: CapoKeeps): Setup 
 /** The key that a song sounds in, or would be offered chords in. */
 export const soundingKey = (song: Progression): Key => moveKey(keyOf(song) ?? FIRST_KEY, song.capo);
 
+/** So 10 semitones up is 2 down. */
+export const nearestShift = (semitones: number): number => pitchClass(semitones + 5) - 5;
+
 /** Says that the song sounds in `key`, once its chords are moved by `semitones`. */
 export function withKey(setup: Setup, key: Key, semitones: number): Setup {
   // The nearer way round, so that pinned shapes and top notes move least.
-  const shift = pitchClass(setup.shift + semitones + 5) - 5;
+  const shift = nearestShift(setup.shift + semitones);
   return { ...setup, shift, key: keyName(moveKey(key, -setup.capo - shift)) };
 }
 

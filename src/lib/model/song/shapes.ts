@@ -25,7 +25,7 @@ export const isSameVoicing = (one?: Voicing | null, other?: Voicing | null): boo
   one === other ||
   (isSameShape(one?.frets, other?.frets) && isSameShape(one?.fingers, other?.fingers));
 
-export const shapeKey = ({ chordName, voicing }: Step): string =>
+export const shapeKey = ({ chordName, voicing }: Pick<Step, 'chordName' | 'voicing'>): string =>
   `${chordName} ${voicing?.frets.join()} ${voicing?.fingers.join()}`;
 
 /** The first step with each different shape. */

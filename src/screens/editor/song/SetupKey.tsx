@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chip, ChipChoice } from '../../../components/controls/Chip';
+import { View } from 'react-native';
+import { ChipChoice } from '../../../components/controls/Chip';
 import { RowLabel, SwitchRow } from '../../../components/controls/Row';
+import { KeyChips } from '../../../components/guitar/KeyChips';
 import type { Progression } from '../../../lib/model/schema';
 import { namesOf } from '../../../lib/model/song/chordNames';
 import { songKeys } from '../../../lib/model/song/keys';
 import { soundingKey } from '../../../lib/model/song/setup';
-import { keyName, moveKey, type Key } from '../../../lib/music';
+import { moveKey, type Key } from '../../../lib/music';
 import { layout } from '../../../lib/theme';
-
-const TONICS = [...Array(12).keys()];
 
 type Props = { song: Progression; onChoose: (key: Key, semitones: number) => void };
 
@@ -42,26 +41,11 @@ export function SetupKey({ song, onChoose }: Props): ReactElement {
           onChange={setMode}
         />
       </View>
-      <View role="radiogroup" aria-label="Key" style={styles.keys}>
-        {TONICS.map((tonic) => {
-          const name = keyName({ ...key, tonic });
-          const isOn = name === keys?.sounding;
-          return (
-            <Chip
-              key={tonic}
-              role="radio"
-              label={name}
-              aria-label={`Key of ${name}`}
-              aria-checked={isOn}
-              isOn={isOn}
-              isTight
-              repeats
-              onPress={() => onChoose({ ...key, tonic }, moves ? tonic - key.tonic : 0)}
-              style={styles.key}
-            />
-          );
-        })}
-      </View>
+      <KeyChips
+        isMinor={key.isMinor}
+        chosen={keys?.sounding}
+        onChoose={(to) => onChoose(to, moves ? to.tonic - key.tonic : 0)}
+      />
       {hasChords && (
         <SwitchRow
           label="Transpose"
@@ -73,8 +57,3 @@ export function SetupKey({ song, onChoose }: Props): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  keys: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  key: { width: '15.5%' },
-});
