@@ -45,7 +45,8 @@ export class App {
   guitar = () => this.page.getByRole('button', { name: /^Tuning and capo/ });
   part = (id) => this.page.getByTestId(id).filter({ visible: true });
   board = () => this.page.getByRole('img').and(this.page.getByTestId('board'));
-  row = (name) => this.page.getByRole('button', { name }).filter({ has: this.page.getByTestId('song-label') });
+  row = (name) =>
+    this.page.getByRole('button', { name }).filter({ has: this.page.getByTestId('song-label') });
 
   async tap(name, times = 1) {
     for (let tap = 0; tap < times; tap++) await this.button(name).tap();
