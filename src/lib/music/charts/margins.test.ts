@@ -126,3 +126,20 @@ test.each([
 ])('%j is refused', (text, error) => {
   expect(readSheet(text).error).toContain(error);
 });
+
+test.each(['No capo on my heart tonight', 'Time: it is a river', 'Key: to my heart'])(
+  '%j under its chords is sung',
+  (words) => {
+    const { chart } = read(`${SONG}\nD     G\n${words}\n${SONG}`);
+    expect([linesOf(chart)[1], chart.capo]).toEqual([words, undefined]);
+  },
+);
+
+test('a capo that is stated under a list of chords is still a capo', () => {
+  expect(read(`G C D\nCapo on the second fret, as on the record\n\n${SONG}`).chart.capo).toBe(2);
+});
+
+test('a lone last line that mentions chords is a note, and in doubt', () => {
+  const doubtOf = (last) => read(`${SONG}\n\n${last}`).lines.at(-1).doubt;
+  expect(['Three chords and the truth', 'Enjoy!'].map(doubtOf)).toEqual(['words', undefined]);
+});

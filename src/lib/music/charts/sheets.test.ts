@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { SAVED_FORMS } from '../../../../jest/savedForms';
 import { chord, readTable, STANDARD } from '../../../../scripts/accuracy/cases';
 import { chordKey, formatShape, passesOf, piecesOf, readChart, readSheet, stepsOf } from '..';
 
@@ -29,13 +30,7 @@ const sung = (text, options) =>
     )
     .join(' / ');
 
-describe.each([
-  ['as typed', (text) => text],
-  [
-    'with a BOM, CRLF and hard spaces',
-    (text) => `\ufeff${text.replace(/\n/g, '\r\n').replace(/ /g, '\u00a0')}`,
-  ],
-])('%s', (_, saved) => {
+describe.each(SAVED_FORMS)('%s', (_, saved) => {
   test.each(readTable('cases/sheet-forms.tsv'))('%s is %s', (text, chords, details) => {
     const result = readChart(saved(text.replace(/\\n/g, '\n')));
     if (chords === 'refused') return expect(result.ok).toBe(false);

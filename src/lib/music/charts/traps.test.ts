@@ -1,16 +1,11 @@
+import { SAVED_FORMS } from '../../../../jest/savedForms';
 import { chord, readTable } from '../../../../scripts/accuracy/cases';
 import { chordKey, readChart, writeChart } from '..';
 
 const keyOf = (name) => chordKey(chord(name));
 const changes = (names) => names.filter((name, at) => name !== names[at - 1]);
 
-describe.each([
-  ['as typed', (text) => text],
-  [
-    'with a BOM, CRLF and hard spaces',
-    (text) => `\ufeff${text.replace(/\n/g, '\r\n').replace(/ /g, '\u00a0')}`,
-  ],
-])('%s', (_, saved) => {
+describe.each(SAVED_FORMS)('%s', (_, saved) => {
   test.each(readTable('cases/sheet-traps.tsv'))('%s is %s', (text, chords, details) => {
     const pairs = details.split('; ').filter(Boolean);
     const { sung, unsung, kept, error, ...wanted } = Object.fromEntries(

@@ -120,7 +120,12 @@ export function readDetailLine(line: string): LineContent | null {
   if (details.length === 0) return null;
   // What else the line says is kept as a note.
   const saysMore = !onlyStates(line.replace(KEYWORD, ' '));
-  return { kind: 'detail', details, note: saysMore ? line : undefined };
+  // "No capo on my heart" sets nothing, so under chords it is sung.
+  const setsNothing = details.every(
+    ([name, value]) => /^(?:capo|key|time)$/.test(name) && !/\d/.test(value) && !capoFret(value),
+  );
+  const evidence = saysMore && setsNothing ? { detail: 4, words: 2 } : undefined;
+  return { kind: 'detail', details, note: saysMore ? line : undefined, evidence };
 }
 
 export const detailOf = ({ details }: LineContent, wanted: DetailName): string | undefined =>

@@ -20,12 +20,12 @@ const CREDITED = /^(.+)(?:(?: (?:[Cc]hords|CHORDS|[Tt]abs?)| ?[-,]) [Bb][Yy]| \(
 const NO_ARTIST = /^(?:\p{Ll}|(?:Me|You|Us|Night)$|(?:My|Your) )/u;
 const SHEET_WORD = / (?:(?:guitar|ukulele) )?(?:chords|tabs?)$/i;
 const CREDIT = /\bccli\b|©|^\(c\)|^copyright\b|https?:|\bwww\.|\w@\w+\./i;
-const SIGN_OFF =
-  /^(?:have fun|enjoy|good luck|cheers|thanks)\b\W*\w?$|\b(?:(?<!da |il |a )capo|chords|tabs?|tabbed|transcribed|tuning|strumming)\b/i;
+const FAREWELL = /^(?:have fun|enjoy|good luck|cheers|thanks)\b\W*\w?$/i;
+const GUITAR_TALK = /\b(?:(?<!da |il |a )capo|chords|tabs?|tabbed|transcribed|tuning|strumming)\b/i;
 
 /** Whether words would be taken for a note, if they stood below the song. */
 export const mayBeUnsung = (text: string): boolean =>
-  [CREDIT, SIGN_OFF].some((pattern) => pattern.test(text));
+  [CREDIT, FAREWELL, GUITAR_TALK].some((pattern) => pattern.test(text));
 
 /** Words with no chords, which neither the player nor a directive has said are sung. */
 const isLoose = (lines: SheetLine[], at: number): boolean =>
@@ -140,12 +140,14 @@ function markClosing(lines: SheetLine[]): SheetLine[] {
     if (last < 0 || at <= last || !isText(at)) return false;
     const isApart = lines[at - 1].kind === 'blank' || lines[at - 1].kind === 'leftOut';
     const isListed = line.kind === 'note' && /[:=]|[\dx]{6}/.test(line.text);
-    return CREDIT.test(plain(line)) || (isApart && (isListed || SIGN_OFF.test(plain(line))));
+    return CREDIT.test(plain(line)) || (isApart && (isListed || mayBeUnsung(plain(line))));
   });
   if (start < 0) return lines;
   // A verse may mention chords or a tab too.
   const mayBeSung =
-    isLoose(lines, start) && isLoose(lines, start + 1) && !CREDIT.test(plain(lines[start]));
+    isLoose(lines, start) &&
+    !CREDIT.test(plain(lines[start])) &&
+    (isLoose(lines, start + 1) || GUITAR_TALK.test(plain(lines[start])));
   return lines.map((line, at) => {
     if (at < start || !isText(at)) return line;
     const note = reread(line, asAside(plain(line)));
