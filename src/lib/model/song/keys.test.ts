@@ -54,3 +54,14 @@ test('words alone leave the capo that was chosen for them', () => {
   );
   expect(songKeys(song).sounding).toBe('A');
 });
+
+test.each([
+  [0, { shift: 2 }, 'Key: G', 'Key: A'],
+  [0, { shift: -2, capo: 2 }, 'Key: G', 'Key: G'],
+  [0, { capo: 3 }, 'Gently\nkey Em', 'Gently\nkey Gm'],
+  [2, { shift: 2, capo: 0 }, 'Key: G', 'Key: A'],
+  [2, { shift: 2, capo: 0 }, 'Key: A', 'Key: A'],
+])('at capo %s, after %j, the note %j is %j', (capo, change, notes, wanted) => {
+  const song = { ...songOf('| G | C | D | G |'), capo, notes };
+  expect(edited(song, applySetup({ ...setupOf(song), ...change })).notes).toBe(wanted);
+});

@@ -22,6 +22,7 @@ import { playedName } from './chordNames';
 import type { Edit } from './edit';
 import { keyOf } from './keys';
 import { setBeatsPerBar } from './metre';
+import { notesInKey } from './movedNotes';
 import { firstVoicing, isSameVoicing, withEveryShape } from './shapes';
 import { optimize, takesFirstVoicings } from './solver';
 import { withTopsMoved } from './tops';
@@ -149,7 +150,7 @@ export const applySetup =
   (song, hand) =>
     [transpose(shift), revoice(tuning), setBeatsPerBar(beatsPerBar)].reduce(
       (edited, edit) => edit(edited, hand),
-      withFields(song, { capo, key }),
+      withFields(song, { capo, key, notes: notesInKey(song, shift, capo) }),
     );
 
 /** Whether the player has changed their tuning, to one that is not this song's, since they last accepted it. */

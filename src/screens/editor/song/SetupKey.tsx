@@ -6,6 +6,7 @@ import { KeyChips } from '../../../components/guitar/KeyChips';
 import type { Progression } from '../../../lib/model/schema';
 import { namesOf } from '../../../lib/model/song/chordNames';
 import { songKeys } from '../../../lib/model/song/keys';
+import { hasTablature } from '../../../lib/model/song/movedNotes';
 import { soundingKey } from '../../../lib/model/song/setup';
 import { moveKey, type Key } from '../../../lib/music';
 import { layout } from '../../../lib/theme';
@@ -49,7 +50,11 @@ export function SetupKey({ song, onChoose }: Props): ReactElement {
       {hasChords && (
         <SwitchRow
           label="Transpose"
-          detail={transposes ? 'The chords move to the key' : 'The chords stay as they are'}
+          detail={
+            transposes
+              ? `The chords move to the key${hasTablature(song) ? ', but the tablature does not' : ''}`
+              : 'The chords stay as they are'
+          }
           value={transposes}
           onChange={setTransposes}
         />
