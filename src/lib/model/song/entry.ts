@@ -31,6 +31,8 @@ export type Typed = {
   text: string;
   /** What the field held when it opened. */
   start?: string;
+  /** Whether anything was pasted since, which may have replaced text unseen. */
+  hasPaste?: boolean;
   title?: string;
   notation?: Notation;
   overrules?: Overrules;
@@ -43,6 +45,16 @@ export const isSheetText = (text: string): boolean => /[\r\n]/.test(text.trim())
 export function textOf(song: Progression): { text: string; memory: LineMemory } {
   const memory: LineMemory = new Map();
   return { text: writeChart(toChart(song), memory), memory };
+}
+
+/** Whether one change of a field is more than typing: it brings several characters, and adds or replaces lines. */
+export function isPaste(before: string, after: string): boolean {
+  const shorter = Math.min(before.length, after.length);
+  let [head, tail] = [0, 0];
+  while (head < shorter && before[head] === after[head]) head++;
+  while (head + tail < shorter && before.at(-1 - tail) === after.at(-1 - tail)) tail++;
+  const [gone, come] = [before, after].map((text) => text.slice(head, text.length - tail));
+  return come.trim().length > 1 && /\n/.test(gone + come.trim());
 }
 
 /** Whether the song's text was replaced, and not edited: its tempo and time are gone, or most of its lines. */

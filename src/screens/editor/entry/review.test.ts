@@ -1,5 +1,5 @@
 import { blank, HAND, songOf } from '../../../../jest/songs';
-import { readTyped, textOf } from '../../../lib/model/song/entry';
+import { isPaste, readTyped, textOf } from '../../../lib/model/song/entry';
 import { stepsOf } from '../../../lib/music';
 import { reviewOf } from './review';
 
@@ -61,4 +61,25 @@ test('a sheet in another key says that the chosen one goes', () => {
     'This is in another key, which replaces the one that you chose.',
   ]);
   expect(warnings('Eb Ab\nBb Eb')).toEqual([]);
+});
+
+test('a paste says what it removes, even if it shares most of its lines with the song', () => {
+  const song = songOf('{c: Gently}\n[Verse]\n[C]Old [G]words\n[D]Same words');
+  const { text: start, memory } = textOf(song);
+  const text = start.replace('{comment: Gently}\n', '').replace(/.*Old.*\n/, '');
+  const typed = { purpose: { kind: 'rewrite' }, start, memory, text, hasPaste: true };
+  expect(reviewed(song, typed).warnings).toEqual([
+    'This removes 1 line of words, 1 line of notes.',
+  ]);
+});
+
+test.each([
+  ['One\nTwo', 'One\nTwo\n', false],
+  ['One\nTwo', 'One\nTwo and three', false],
+  ['One\nTwo\nThree', 'One', false],
+  ['', 'One\nTwo', true],
+  ['One\nTwo\nThree', 'One\nThree\nFour', true],
+  ['One\nTwo\nThree\nFour', 'One\nFive', true],
+])('%j becoming %j is a paste: %s', (before, after, wanted) => {
+  expect(isPaste(before, after)).toBe(wanted);
 });

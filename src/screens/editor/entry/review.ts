@@ -44,12 +44,18 @@ function textsIn({ sections }: Body, kind: Line['kind']): string[] {
 }
 
 /** The words, cues and tablature that `after` no longer has. */
-export function textLost(before: Body, after: Body): string[] {
+function textLost(before: Body, after: Body): string[] {
   return TEXT_KINDS.flatMap(([kind, noun, ending]) => {
     const kept = new Set(textsIn(after, kind));
     const { length } = textsIn(before, kind).filter((text) => !kept.has(text));
     return length > 0 ? counted(length, noun) + ending : [];
   });
+}
+
+function notesLost(before: Progression, after: Progression): string[] {
+  const kept = new Set(after.notes.split('\n'));
+  const { length } = before.notes.split('\n').filter((line) => line && !kept.has(line));
+  return length > 0 ? [`${counted(length, 'line')} of notes`] : [];
 }
 
 /** A pasted sheet may bring a capo or tuning that the player did not notice. */
@@ -111,7 +117,11 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
   const mayLosePins = hasDetails && stepsOf(song).some(({ pinned }) => pinned);
   const pins = mayLosePins ? pinsLost(song, resultFor(song)) : 0;
   const isPasted = isPastedOver(typed);
-  const lost = isPasted ? [...chordsLost(song, chart), ...textLost(song, chart)] : [];
+  // What the player deletes by hand, they see go.
+  const mayLoseText = isPasted || (kind === 'rewrite' && !!typed.hasPaste);
+  const lost = mayLoseText
+    ? [...chordsLost(song, chart), ...textLost(song, chart), ...notesLost(song, resultFor(song))]
+    : [];
   const dropsKey = !!song.key && (isPasted || allChords(song).length === 0) && !resultFor(song).key;
   const base = kind === 'append' ? song : { ...EMPTY_BODY, beatsPerBar: song.beatsPerBar };
   const pinned = pinnedShapes(base);
@@ -126,7 +136,7 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
       ...(lost.length > 0 ? [`This removes ${lost.join(', ')}.`] : []),
       ...(dropsKey ? ['This is in another key, which replaces the one that you chose.'] : []),
       ...(kind === 'rewrite' ? repeatsLost(song, chart) : []),
-      ...(isPasted && song.order.length > 0 ? guitarChanges(song, chart) : []),
+      ...(mayLoseText && song.order.length > 0 ? guitarChanges(song, chart) : []),
     ],
     resultFor,
   };

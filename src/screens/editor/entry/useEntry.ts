@@ -3,6 +3,7 @@ import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
 import { useLatest } from '../../../components/hooks/useLatest';
 import type { Progression } from '../../../lib/model/schema';
 import {
+  isPaste,
   isPastedOver,
   isSheetText,
   movedOverrules,
@@ -150,10 +151,11 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
 
   function type(text: string): void {
     if (!draft) return;
-    const typed = { ...draft, text, error: null, review: null };
-    const isPaste =
+    const hasPaste = draft.hasPaste || isPaste(draft.text, text);
+    const typed = { ...draft, text, hasPaste, error: null, review: null };
+    const isNewSheet =
       draft.purpose.kind !== 'rewrite' && !isSheetText(draft.text) && isSheetText(text);
-    setDraft(isPaste ? read(typed) : typed);
+    setDraft(isNewSheet ? read(typed) : typed);
   }
 
   function enter(typed: Draft | null, onEntered?: (after: Progression) => void): void {
