@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button, IconButton } from '../../../components/controls/Button';
 import { DragList } from '../../../components/controls/DragList';
-import { Field } from '../../../components/controls/Field';
 import { Notice } from '../../../components/feedback/Notice';
 import { tidyName } from '../../../lib/model/names';
 import type { Progression } from '../../../lib/model/schema';
@@ -15,6 +14,7 @@ import { showToast } from '../../../lib/state/toast';
 import { layout } from '../../../lib/theme';
 import { PASS_HEIGHT, PassRow, titleOf } from './PassRow';
 import { OnlyThisTime, repeatWarning } from './RepeatNote';
+import { SectionNameField } from './SectionNameField';
 
 type Props = { song: Progression; /** Its pass is chosen at first. */ step?: Step };
 
@@ -86,13 +86,9 @@ export function SectionsForm({ song, step }: Props): ReactElement {
           }}
         />
       </GestureHandlerRootView>
-      <Field
-        label="Section name"
-        placeholder="Verse, Chorus…"
-        variant="body"
+      <SectionNameField
         value={name}
         onChangeText={rename}
-        error={titleFault(name)}
         hint={times > 1 ? repeatWarning(times) : `Played once. Removing it takes ${contents}.`}
       >
         <IconButton
@@ -109,7 +105,7 @@ export function SectionsForm({ song, step }: Props): ReactElement {
           disabled={index === passes.length - 1}
           onPress={() => move(index, index + 1)}
         />
-      </Field>
+      </SectionNameField>
       <View style={layout.row}>
         <Button label="Repeat" isTight onPress={() => songActions.repeatPass(id, passId)} />
         <OnlyThisTime songId={id} passId={passId} disabled={times === 1} />

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { Field } from '../../../components/controls/Field';
 import { StepperRow } from '../../../components/controls/Row';
 import { Segmented } from '../../../components/controls/Segmented';
 import { StarButton } from '../../../components/controls/StarButton';
@@ -20,6 +19,7 @@ import { songActions } from '../../../lib/state/songActions';
 import { layout } from '../../../lib/theme';
 import type { EditorDialog } from '../parts';
 import { RepeatNote } from '../sections/RepeatNote';
+import { SectionNameField } from '../sections/SectionNameField';
 
 type Props = {
   song: Progression;
@@ -118,13 +118,9 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
         range={BEATS_RANGE}
         onChange={(beats) => songActions.setBeats(id, step.id, beats)}
       />
-      <Field
-        label="Section name"
-        placeholder="Verse, Chorus…"
-        variant="body"
+      <SectionNameField
         value={section}
         onChangeText={nameSection}
-        error={titleFault(section)}
         hint="Names a section that starts at this chord's bar or line"
       />
       <Touchable onPress={closing(() => songActions.removeChord(id, step.id))}>
