@@ -90,6 +90,11 @@ export default defineConfig(
           // ESLint cannot follow an iterator through a variable, so none is kept in one.
           `VariableDeclarator[id.type="Identifier"] > ${ITERATOR}.init`,
         ].map((selector) => ({ selector, message: NOT_IN_HERMES })),
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(Flat|Section)List$/]:not(:has(> JSXAttribute[name.name="keyExtractor"]))',
+          message: "Give the list its keys. By default it would take a song's musical key for one.",
+        },
       ],
     },
   },

@@ -188,3 +188,17 @@ test('the example stays in reach beside other songs, and is added only once', as
   await app.tap('Back');
   await expect(app.page.getByText('Lantern on the Water')).toHaveCount(1);
 });
+
+test('rows of songs in one key stay apart through a search, a sort and a delete', async ({
+  app,
+}) => {
+  await saveSongs(app, 'One', 'Two', 'Three', 'Four');
+  await app.field('Search').fill('Two');
+  await expect(app.row(/./)).toHaveText([/^Two/]);
+  await app.tap('Clear search');
+  await app.toggle('Sort A–Z').tap();
+  await expect(app.row(/./)).toHaveText([/^Four/, /^One/, /^Three/, /^Two/]);
+  await app.drag(app.row('One'), -180);
+  await expect(app.row(/./)).toHaveText([/^Four/, /^Three/, /^Two/]);
+  await expect(app.row('Three')).toBeInViewport({ ratio: 1 });
+});

@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { Animated, FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { layout } from '../../lib/theme';
-import { useDrag } from './useDrag';
 import { useFollow } from '../hooks/useFollow';
 import { useSize } from '../hooks/useSize';
+import { byId } from '../layout/listKeys';
+import { useDrag } from './useDrag';
 
 type Props<T> = {
   items: T[];
@@ -62,6 +63,7 @@ export function DragList<T extends { id: string }>(props: Props<T>): ReactElemen
           testID="cards"
           horizontal={!isVertical}
           data={items}
+          keyExtractor={byId}
           renderItem={({ item, index }) => (
             <View style={makeWay(index)}>{renderItem(item, index, false)}</View>
           )}

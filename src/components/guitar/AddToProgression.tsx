@@ -11,6 +11,7 @@ import { Button } from '../controls/Button';
 import { Field } from '../controls/Field';
 import { Row } from '../controls/Row';
 import { Touchable } from '../controls/Touchable';
+import { byId } from '../layout/listKeys';
 import { ProgressionLabel } from '../song/ProgressionLabel';
 
 /** Asks which progression, and says beforehand what one gets if that is not the shape on screen. */
@@ -54,6 +55,7 @@ export function AddToProgression({
     <>
       <FlatList
         data={rows}
+        keyExtractor={byId}
         renderItem={({ item }) => {
           const substitute = substituteIn(item, shown, hand);
           return (

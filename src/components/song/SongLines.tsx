@@ -88,6 +88,7 @@ export function SongLines({
       ref={list}
       testID="chart"
       data={rows}
+      keyExtractor={({ key }) => key}
       renderItem={({ item }) => <SongLine row={item} {...{ scale, lookOf, onSelect, onWord }} />}
       getItemLayout={(_, index) => ({ index, length: rows[index].height, offset: rows[index].top })}
       scrollEventThrottle={16}

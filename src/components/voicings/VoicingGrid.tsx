@@ -10,11 +10,12 @@ import {
   type Voicing,
 } from '../../lib/music';
 import { layout, size, space, themedStyles } from '../../lib/theme';
-import { CHORD_BOX, ChordBox } from '../fretboard/ChordBox';
 import { Touchable } from '../controls/Touchable';
 import { Notice } from '../feedback/Notice';
+import { CHORD_BOX, ChordBox } from '../fretboard/ChordBox';
 import { useFollow } from '../hooks/useFollow';
 import { useSize } from '../hooks/useSize';
+import { byPlace } from '../layout/listKeys';
 
 const ROW_HEIGHT = CHORD_BOX.height + space.m;
 
@@ -50,6 +51,7 @@ export function VoicingGrid({
           key={columns}
           ref={list}
           data={voicings}
+          keyExtractor={byPlace}
           numColumns={columns}
           renderItem={({ item, index }) => {
             const { kind, place, bass } = describeVoicing(item, chord, pitches);

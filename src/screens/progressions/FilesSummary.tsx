@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { ActionRow, Row, RowLabel } from '../../components/controls/Row';
+import { byPlace } from '../../components/layout/listKeys';
 import { SectionHeading, Text } from '../../components/text/Text';
 import type { SongFile } from '../../lib/model/songFile';
 import { useData } from '../../lib/state/data';
@@ -50,7 +51,7 @@ export function FilesSummary({ summary, onOpen }: { summary: Summary } & Opens):
       {doubts.length > 0 && <SectionHeading>{`To look at: ${doubts.length}`}</SectionHeading>}
       <FlatList
         data={doubts}
-        keyExtractor={(_, index) => String(index)}
+        keyExtractor={byPlace}
         renderItem={({ item }) => <DoubtRow {...item} onOpen={onOpen} />}
       />
     </>

@@ -2,20 +2,19 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/controls/Button';
+import { Chip } from '../../components/controls/Chip';
 import { Field } from '../../components/controls/Field';
 import { KeepWarning } from '../../components/feedback/KeepWarning';
 import { Notice } from '../../components/feedback/Notice';
-import { Footer, Page } from '../../components/layout/Screen';
-import { Text } from '../../components/text/Text';
 import { Toast } from '../../components/feedback/Toast';
 import { UndoBar } from '../../components/feedback/UndoBar';
-import { Chip } from '../../components/controls/Chip';
+import { byId } from '../../components/layout/listKeys';
+import { Footer, Page } from '../../components/layout/Screen';
 import { useFound } from '../../components/song/useFound';
+import { Text } from '../../components/text/Text';
 import { capoLabel } from '../../lib/model/capo';
-import type { SongFit } from '../../lib/model/search';
-import { raiseShield } from '../../lib/state/shield';
-import { counted } from '../../lib/wording';
 import type { Listing } from '../../lib/model/schema';
+import type { SongFit } from '../../lib/model/search';
 import type { SongFile } from '../../lib/model/songFile';
 import { useData } from '../../lib/state/data';
 import {
@@ -27,8 +26,10 @@ import {
   undoDelete,
 } from '../../lib/state/progressionActions';
 import { searchFor, useSearch } from '../../lib/state/search';
+import { raiseShield } from '../../lib/state/shield';
 import { showToast } from '../../lib/state/toast';
 import { layout, space } from '../../lib/theme';
+import { counted } from '../../lib/wording';
 import { OpenFiles } from './OpenFiles';
 import { ProgressionRow } from './ProgressionRow';
 
@@ -148,6 +149,7 @@ export function SongList({
       ) : (
         <FlatList
           data={rows}
+          keyExtractor={byId}
           extraData={canSwipe}
           renderItem={({ item }) => (
             <ProgressionRow

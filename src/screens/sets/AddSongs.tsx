@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import { Field } from '../../components/controls/Field';
-import { Notice } from '../../components/feedback/Notice';
 import { ActionRow } from '../../components/controls/Row';
+import { Notice } from '../../components/feedback/Notice';
+import { byId } from '../../components/layout/listKeys';
 import { useFound } from '../../components/song/useFound';
 import type { SongSet } from '../../lib/model/schema';
 import { plainEntry } from '../../lib/model/sets';
@@ -27,6 +28,7 @@ export function AddSongs({ set }: { set: SongSet }): ReactElement {
       />
       <FlatList
         data={rows}
+        keyExtractor={byId}
         extraData={set}
         renderItem={({ item: { id, name } }) => {
           const count = set.entries.filter(({ songId }) => songId === id).length;

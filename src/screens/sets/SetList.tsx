@@ -5,6 +5,7 @@ import { Button } from '../../components/controls/Button';
 import { ActionRow } from '../../components/controls/Row';
 import { Notice } from '../../components/feedback/Notice';
 import { Toast } from '../../components/feedback/Toast';
+import { byId } from '../../components/layout/listKeys';
 import { Footer, Page } from '../../components/layout/Screen';
 import { entriesOf } from '../../lib/model/sets';
 import { UNTITLED } from '../../lib/model/song/titles';
@@ -27,6 +28,7 @@ export function SetList({ onOpen }: { onOpen: (id: string) => void }): ReactElem
       ) : (
         <FlatList
           data={[...sets].reverse()}
+          keyExtractor={byId}
           renderItem={({ item }) => {
             const songs = entriesOf(item, listings).map(({ listing }) => listing);
             return (

@@ -2,17 +2,18 @@ import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, IconButton } from '../../components/controls/Button';
-import { CHORD_BOX, ChordBox } from '../../components/fretboard/ChordBox';
-import { Header } from '../../components/layout/Header';
+import { Touchable } from '../../components/controls/Touchable';
 import { Notice } from '../../components/feedback/Notice';
+import { Toast } from '../../components/feedback/Toast';
+import { CHORD_BOX, ChordBox } from '../../components/fretboard/ChordBox';
+import { useSize } from '../../components/hooks/useSize';
+import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
+import { Header } from '../../components/layout/Header';
+import { byId } from '../../components/layout/listKeys';
+import { Footer } from '../../components/layout/Screen';
 import { boxHtml, escaped, type PaperSettings } from '../../components/paper/page';
 import { ShareForm } from '../../components/paper/ShareForm';
-import { Footer } from '../../components/layout/Screen';
-import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
 import { Text } from '../../components/text/Text';
-import { Toast } from '../../components/feedback/Toast';
-import { Touchable } from '../../components/controls/Touchable';
-import { useSize } from '../../components/hooks/useSize';
 import { strum } from '../../lib/audio/phrases';
 import { playPhrase } from '../../lib/audio/player';
 import { allTunings, spellTuning } from '../../lib/model/tunings';
@@ -68,6 +69,7 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
         <FlatList
           key={columns}
           data={listed}
+          keyExtractor={byId}
           numColumns={columns}
           renderItem={({ item: star }) => (
             <View style={[styles.star, { width: `${100 / columns}%` }]}>

@@ -3,6 +3,7 @@ import { SectionList } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Row, RowLabel } from '../../../components/controls/Row';
 import { Touchable } from '../../../components/controls/Touchable';
+import { byPlace } from '../../../components/layout/listKeys';
 import { SectionHeading } from '../../../components/text/Text';
 import type { Progression } from '../../../lib/model/schema';
 import { changesOf } from '../../../lib/model/song/timeline';
@@ -34,6 +35,7 @@ export function ChangeList({ song, onDone }: Props): ReactElement {
   return (
     <SectionList
       sections={sections}
+      keyExtractor={byPlace}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section }) => <SectionHeading>{section.title}</SectionHeading>}
       renderItem={({ item: index }) => {

@@ -3,6 +3,7 @@ import { FlatList, View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
 import { useFollow } from '../../../components/hooks/useFollow';
+import { byPlace } from '../../../components/layout/listKeys';
 import { labelOf } from '../../../lib/model/song/chordNames';
 import { differentShapes, shapeKey } from '../../../lib/model/song/shapes';
 import { formatShape, type Step } from '../../../lib/music';
@@ -83,7 +84,7 @@ export const ShapeBoxes = memo(function ShapeBoxes({
         numColumns={columns}
         data={shapes}
         // By place, so that transposing redraws the boxes and does not rebuild them.
-        keyExtractor={(_, index) => String(index)}
+        keyExtractor={byPlace}
         renderItem={({ item, index }) => (
           <ShapeBox
             step={(index === current && step) || item}
