@@ -25,6 +25,8 @@ const CASES = [
   ['Ab Eb Eb', 'borrowed', 'Abm'],
   ['Em C G', 'borrowed', 'Eb'],
   ['Dm E Am', 'borrowed', 'D'],
+  ['Fmaj7 C C', 'borrowed', 'Fm7'],
+  ['Ab7 G7 Cm', 'passing bass', ''],
   ['G Bm G', 'secondary dominant', 'F#7'],
   ['C F C', 'secondary dominant', 'C7'],
   ['F C C', 'secondary dominant', ''],

@@ -34,18 +34,18 @@ const RICHER: Record<string, string[]> = {
   dim: ['m7b5', 'dim7'],
 };
 
-/** For a root so many semitones above the tonic, the parallel key's chord: its degree and quality. */
-const BORROWED: Record<'major' | 'minor', Record<number, [string, string]>> = {
+/** For a root so many semitones above the tonic, the parallel key's chord: its degree, triad and seventh. */
+const BORROWED: Record<'major' | 'minor', Record<number, [string, string, string]>> = {
   major: {
-    0: ['1', 'm'],
-    2: ['2', 'm7b5'],
-    4: ['b3', ''],
-    5: ['4', 'm'],
-    7: ['b7', ''],
-    9: ['b6', ''],
-    11: ['b7', ''],
+    0: ['1', 'm', 'm7'],
+    2: ['2', 'm7b5', 'm7b5'],
+    4: ['b3', '', 'maj7'],
+    5: ['4', 'm', 'm7'],
+    7: ['b7', '', '7'],
+    9: ['b6', '', 'maj7'],
+    11: ['b7', '', '7'],
   },
-  minor: { 0: ['1', ''], 2: ['2', 'm'], 5: ['4', ''], 7: ['5', ''] },
+  minor: { 0: ['1', '', 'maj7'], 2: ['2', 'm', 'm7'], 5: ['4', '', '7'], 7: ['5', '', '7'] },
 };
 
 const RULES = {
@@ -84,7 +84,9 @@ const RULES = {
   borrowed({ chord, key }) {
     const loan = BORROWED[key.isMinor ? 'minor' : 'major'][pitchClass(chord.root - key.tonic)];
     if (!loan || !isInKey(notesOf(chord), key)) return [];
-    return built(noteAbove(keyName(key).replace('m', ''), loan[0]), [loan[1]]);
+    const [degree, triad, seventh] = loan;
+    const quality = has(chord, '7') || has(chord, 'b7') ? seventh : triad;
+    return built(noteAbove(keyName(key).replace('m', ''), degree), [quality]);
   },
 
   // The tonic's dominant is the key's own, and a diminished chord is no place to arrive.
@@ -110,7 +112,11 @@ const RULES = {
     const quality = printName({ root: rootOf(chord), quality: chord.quality }).slice(
       rootOf(chord).length,
     );
-    const own = chord.tones.slice(1, 4).map(({ degree }) => degree);
+    // A 7th in the bass can only fall.
+    const own = chord.tones
+      .slice(1, 4)
+      .filter((tone) => !tone.degree.endsWith('7') || pitchClass(tone.pitchClass - goal) <= 2)
+      .map(({ degree }) => degree);
     return [...sevenths, ...own]
       .flatMap((degree) => built(rootOf(chord), [quality], noteAbove(rootOf(chord), degree)))
       .filter(

@@ -74,3 +74,11 @@ test('a capo is suggested only where it gives open shapes', () => {
   expect(suggestCapos(chords('G D Em C'), STANDARD)[0]).toBe(0);
   expect(suggestCapos(chords('Ab Eb Fm Db'), STANDARD)[0]).toBe(1);
 });
+
+test.each([
+  ['Ebmaj7 Gm7 Gbdim7 Fm7 Bb7 Ebmaj7', -3, 'Cmaj7 Em7 Ebdim7 Dm7 G7 Cmaj7'],
+  ['Ebmaj7 Fm7 F#dim7 Gm7 Bb7 Ebmaj7', -3, 'Cmaj7 Dm7 D#dim7 Em7 G7 Cmaj7'],
+  ['Cm Fm Ebm9 Ab13 Dbmaj9 G7 Cm', 3, 'Ebm Abm F#m9 B13 Emaj9 Bb7 Ebm'],
+])('a chord from outside the key is spelled for where it leads: %s', (names, by, wanted) => {
+  expect(transposeNames(names.split(' '), by).join(' ')).toBe(wanted);
+});

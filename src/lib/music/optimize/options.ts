@@ -21,6 +21,7 @@ const BEYOND_IDIOM = 9;
 export type Setting = SongFacts & { filters: Filters; rules: StyleRules };
 
 const isAdjacent = ({ low, top, voices }: Profile): boolean => top - low + 1 === voices;
+const hasWideGap = ({ low, top, voices }: Profile): boolean => top - low - voices > 0;
 
 /** The best shapes that meet the player's filters and each of `variants`. */
 function find(
@@ -142,13 +143,18 @@ export function createOptions(song: Setting): (chord: ChordSpec, top?: number) =
       ? styleProfiles(chord, setting, variant).filter(({ voicing }) => voicing.score < BEYOND_IDIOM)
       : [];
     const styled = idiomatic.length > 0 ? idiomatic : styleProfiles(chord, setting);
-    if (styled.length === 0 && rules.otherwise) {
+    const underTop =
+      top !== undefined && rules.underTop && styled.every(hasWideGap)
+        ? find(rules.options, chord, setting, rules.underTop)
+        : [];
+    if (underTop.length > 0) return underTop;
+    if (styled.length > 0) return styled;
+    if (rules.otherwise) {
       const next = STYLE_RULES[rules.otherwise];
       return createOptions({ ...setting, rules: next })(chord)
         .sort((one, other) => next.shapeCost(one) - next.shapeCost(other))
         .slice(0, 1);
     }
-    if (styled.length > 0) return styled;
     const nextBest = rules.nextBest ? find(rules.options, chord, setting, rules.nextBest) : [];
     if (nextBest.length > 0) return nextBest;
     const ordinary = find(rules.options, chord, setting);

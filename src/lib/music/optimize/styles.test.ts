@@ -55,3 +55,15 @@ test('Closest barres the small seventh shape', () => {
   const steps = [{ chord: chord('F7'), pinned: voicingOf(shape('xx1211')) }];
   expect(optimizeVoicings(steps, STANDARD, {}, 'closest')[0]!.fingers.join('')).toBe('1211');
 });
+
+test('under a top note, Jazz keeps to four strings where the root cannot be the bass', () => {
+  const dropA = [33, ...STANDARD];
+  const steps = [
+    { chord: chord('Fm9'), top: 72 },
+    { chord: chord('Db9'), top: 68 },
+  ];
+  const voices = optimizeVoicings(steps, dropA, {}, 'jazz').map(
+    ({ frets }) => frets.filter((fret) => fret !== null).length,
+  );
+  expect(voices).toEqual([4, 4]);
+});

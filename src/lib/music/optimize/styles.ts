@@ -33,6 +33,8 @@ export type StyleRules = {
   otherwise?: Style;
   /** The shapes that such a chord tries before it takes any. */
   nextBest?: Variant;
+  /** For a top note that the style's shapes lack, or reach only over two muted strings. */
+  underTop?: Variant;
   /** How many shapes of each chord it weighs. */
   options: number;
   shapeCost: (profile: Profile) => number;
@@ -235,6 +237,11 @@ export const STYLE_RULES: Record<Style, StyleRules> = {
     query: { family: 'movable', rootInBass: true, maxStretch: 3 },
     allows: (profile) =>
       profile.voices <= 4 && lowestStringNumber(profile) >= 4 && !isMuddy(profile),
+    underTop: {
+      query: { family: 'movable', voices: 4, maxStretch: 3 },
+      allows: (profile) =>
+        profile.top - profile.low <= 4 && !isMuddy(profile) && !hasStrayMinorNinth(profile),
+    },
     otherwise: 'barre',
     options: 8,
     // The usual grip has its root on string 5 or 6, and its top note on string 2.

@@ -1,7 +1,7 @@
 import { toneAt, withPlainNotes } from '../names/chord';
 import { parseChord } from '../names/parseChord';
 import { printName } from '../names/print';
-import { octaveOf, pitchClass, pitchOfName } from '../notes';
+import { everydayNote, octaveOf, pitchClass } from '../notes';
 import { soundingPitches } from '../shapes';
 import type { ChordSpec, Voicing } from '../types';
 
@@ -13,9 +13,7 @@ export const hasNote = ({ intervals, root, bass }: ChordSpec, pitch: number): bo
 
 /** A pitch as the chord spells it: 68 is G#4 in E, and Ab4 in Fm. */
 export function pitchNameIn(chord: ChordSpec, pitch: number): string {
-  const { note } = toneAt(withPlainNotes(chord), pitch);
-  // The octave goes with the letter, so Cb5 is the same pitch as B4.
-  return note + (4 + octaveOf(pitch) - octaveOf(pitchOfName(`${note}4`)));
+  return everydayNote(toneAt(withPlainNotes(chord), pitch).note) + octaveOf(pitch);
 }
 
 /** The chord with one more note, where that has a name: B over D7 is D13. */
@@ -27,7 +25,7 @@ export function chordWithNote(chord: ChordSpec, pitch: number): ChordSpec | null
   const isOddTriad = tones.length === 3 && (has('b5') || has('#5'));
   // Charts alter the 9th and 13th only of a dominant chord, and raise the 11th only over a major 3rd.
   const extras = [
-    ...(isAltered || isOddTriad ? [] : ['add9', 'add11']),
+    ...(isAltered || isOddTriad || quality.includes('add') ? [] : ['add9', 'add11']),
     ...(has('3') && !has('6') && !isOddTriad ? ['add#11'] : []),
     ...(has('b7') && !has('b3') ? ['b9', '#9', 'b13'] : []),
   ];
