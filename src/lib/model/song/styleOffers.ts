@@ -59,10 +59,32 @@ function ringingOffer(song: Progression, hand: Hand): StyleOffer | null {
   return topsHeld(ringing) > topsHeld(song) ? { kind: 'ringing', renamings, song: ringing } : null;
 }
 
+/** The song under each of its best capos that keeps its pins. */
+const underCapos = (song: Progression, hand: Hand): StyleOffer[] =>
+  capoOffers(song, hand)
+    .map(({ capo, names }): StyleOffer => {
+      const move = applySetup(withCapoAt(setupOf(song), capo, 'sound'));
+      return { kind: 'capo', names, song: applyEdit(move, song, hand) };
+    })
+    .filter((offer) => pinsLost(song, offer.song) === 0);
+
+const closedChords = (song: Progression): number =>
+  differentChords(stepsOf(song)).filter(({ voicing }) => voicing && !voicing.frets.includes(0))
+    .length;
+
+/** A beginner would sooner play G D Em C with a capo than small grips of Bb F Gm Eb. */
+function openOffer(song: Progression, hand: Hand): StyleOffer | null {
+  const closed = closedChords(song);
+  if ((song.style !== 'first' && song.style !== 'easy') || closed < 2) return null;
+  const helps = (offer: StyleOffer): boolean =>
+    2 * closedChords(offer.song) <= closed && beyondStyle(offer.song, hand).length === 0;
+  return underCapos(song, hand).find(helps) ?? null;
+}
+
 /** Plainer chords or a capo, whichever leaves fewer chords beyond the style. */
 function beginnerOffer(song: Progression, hand: Hand): StyleOffer | null {
   const beyond = beyondStyle(song, hand);
-  if (beyond.length === 0) return null;
+  if (beyond.length === 0) return openOffer(song, hand);
   const renamings = unpinned(
     song,
     beyond.flatMap((step) => simplifications(song, hand, step).slice(0, 1)),
@@ -74,13 +96,7 @@ function beginnerOffer(song: Progression, hand: Hand): StyleOffer | null {
   };
   const left = (offer: StyleOffer): number => beyondStyle(offer.song, hand).length;
   if (left(plainer) === 0) return plainer;
-  const capos = capoOffers(song, hand).map(({ capo, names }): StyleOffer => {
-    const move = applySetup(withCapoAt(setupOf(song), capo, 'sound'));
-    return { kind: 'capo', names, song: applyEdit(move, song, hand) };
-  });
-  const [best] = [plainer, ...capos.filter((offer) => pinsLost(song, offer.song) === 0)].sort(
-    (one, other) => left(one) - left(other),
-  );
+  const [best] = [plainer, ...underCapos(song, hand)].sort((one, other) => left(one) - left(other));
   return left(best) < beyond.length ? best : null;
 }
 

@@ -159,3 +159,7 @@ test('no text makes it throw, and what it reads prints as a name for the same ch
     numRuns: 20000,
   });
 });
+
+test('the word "chord" after a name is passed over', () => {
+  expect(chord('A minor Chord ').intervals).toEqual(chord('Am').intervals);
+});

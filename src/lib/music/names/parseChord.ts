@@ -89,7 +89,7 @@ function isTwoChords(before: string, after: string): boolean {
 export function parseChord(name: string): ParseResult {
   const tooLong = fail(`A name can have at most ${MAX_NAME_LENGTH} characters`);
   if (typedLength(name) > MAX_TYPED_LENGTH) return tooLong;
-  const words = tidyWords(name);
+  const words = tidyWords(name.replace(/(\S)\s+chord\s*$/i, '$1'));
   if (words.length === 0) return fail('Type a chord, e.g. Cmaj7');
   if (words.join('').length > MAX_NAME_LENGTH) return tooLong;
 

@@ -7,6 +7,8 @@ import { queryOf, type Query } from './query';
 import { searchAll, searchIdeas } from './search';
 import { MAX_VOICINGS } from './shortlist';
 
+const FIRST_FRETS = 3;
+
 /** The best few voicings, best first, without the search for the rest. Starred shapes come first. */
 export function bestVoicings(
   count: number,
@@ -61,7 +63,10 @@ export function findVoicings(
   filters: Partial<Filters> = {},
 ): Voicing[] {
   const voicings = bestVoicings(MAX_VOICINGS, chord, pitches, filters);
-  if (filters.family) return voicings.sort((one, other) => one.baseFret - other.baseFret);
+  // In Open and Easy the first frets are one place, or G would start with `xx000x`.
+  const lowest = filters.family === 'open' || filters.family === 'easy' ? FIRST_FRETS : 0;
+  const placeOf = ({ baseFret }: Voicing): number => Math.max(baseFret, lowest);
+  if (filters.family) return voicings.sort((one, other) => placeOf(one) - placeOf(other));
   return voicings.length > 0 ? withEveryInversion(voicings, chord, pitches, queryOf(filters)) : [];
 }
 

@@ -31,7 +31,7 @@ export const CapoOffers = memo(function CapoOffers({ song, onAccept }: Props): R
           key={capo}
           label={dotted(
             `${capitalised(capoLabel(capo))}: ${names.slice(0, NAMES_SHOWN).join(' ')}`,
-            barres > 0 ? counted(barres, 'barre') : 'no barre',
+            barres !== null && (barres > 0 ? counted(barres, 'barre') : 'no barre'),
           )}
           variant={capo === song.capo ? 'active' : 'outlined'}
           onPress={() => onAccept(capo)}
