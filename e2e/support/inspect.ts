@@ -16,7 +16,7 @@ export async function accessibilityFaults(page) {
     );
 }
 
-/** The controls that stay put: not the tabs, the board, a song's own chords, or keys to type with. */
+/** The controls that stay put: not the tabs, the board, a song's own chords, keys to type with, or a banner that can be dismissed. */
 export function fixedControls(page) {
   return page.evaluate(() =>
     [...document.querySelectorAll('[role=button], [role=radio], [role=switch], input, textarea')]
@@ -27,6 +27,7 @@ export function fixedControls(page) {
             '[data-testid=card], [data-testid^=chart], [data-testid=keys], [data-testid=sheet-line], [data-testid=stand-turn]',
           ),
       )
+      .filter((part) => !part.closest('div:has(> [aria-label=Dismiss])'))
       .map((part) => part.ariaLabel ?? part.textContent)
       .filter((name) => !/^String \d, /.test(name)),
   );

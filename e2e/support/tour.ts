@@ -42,6 +42,9 @@ export async function tour(app, isDemanding, visit) {
   await app.tap('New tuning');
   await app.field('Tuning name').fill(tuning ?? 'Mine');
   await visit('tuning', 'Save tuning');
+  await app.tap('Back');
+  await visit('discard tuning', 'Discard', 'Cancel');
+  await app.tap('Cancel');
   await app.tap('Save tuning');
   await inSheet(/^Delete /, 'delete tuning', 'Delete tuning', 'Cancel');
   if (!isDemanding) await app.option(/^Standard/).tap();
@@ -91,7 +94,16 @@ export async function tour(app, isDemanding, visit) {
   await app.tap('Show words');
   await app.starting('Place chords on').first().press('Enter');
   await visit('syllables', 'Close', 'Other chord');
+  await app.tap('Other chord');
+  await visit('other chord', 'Close');
   await app.closeSheet();
+  await app
+    .part('chart-chord')
+    .filter({ hasText: /^(Em7|Am9)/ })
+    .first()
+    .tap();
+  await app.starting('More for').tap();
+  await inSheet(/^Move$/, 'move');
   await inSheet(/^Key, capo/, 'key');
   await app.option('Voicing').tap();
   await visit('voicing', 'Play', 'Next voicing');
@@ -117,6 +129,9 @@ export async function tour(app, isDemanding, visit) {
   await inSheet('Instead', 'instead', 'Type another chord');
   await app.starting('More for').tap();
   await inSheet('Top note', 'top note', 'Done');
+  await app.starting('More for').tap();
+  await inSheet('Fingers', 'step fingers');
+  await inSheet(/^Show all/, 'step grid');
   await app.tap('Style: Familiar');
   await visit('style', 'Close', 'Use Familiar');
   await app.option('Easy').tap();
@@ -176,6 +191,11 @@ export async function tour(app, isDemanding, visit) {
   await visit('files opened again', 'Close');
   await app.closeSheet();
   await visit('list', 'Create');
+  await app.field('Search').fill('G D Em Am');
+  await visit('known chords', 'Clear search');
+  await app.field('Search').fill('zither');
+  await visit('no match', 'Clear search');
+  await app.tap('Clear search');
 
   await app.option('Sets').tap();
   await visit('sets empty', 'New set');
@@ -187,6 +207,7 @@ export async function tour(app, isDemanding, visit) {
   await app.closeSheet();
   await visit('set', 'Stand', 'Add songs');
   await inSheet(/^Key .* for 1\./, 'key and capo');
+  await inSheet('Print or share', 'share set', 'Print or save as PDF');
   await inSheet('Delete the set', 'delete set', 'Delete set');
   await app.tap('Stand');
   await visit('stand in a set', /^Next: /, 'Next song');
@@ -195,11 +216,20 @@ export async function tour(app, isDemanding, visit) {
   await app.tap('Back');
   await visit('sets', 'New set');
 
+  await app.inSettings(() => app.option(/^Drop/).first().tap());
+  await app.option('Songs').tap();
+  await app.row('One').tap();
+  await visit('other tuning', 'Play', 'Re-voice for current tuning');
+  await inSheet('Re-voice for current tuning', 're-voice', 'Re-voice');
+  await app.tap('Back');
+
   await app.tab('Chords');
+  await app.tap('Star this shape');
   await inSheet('Add to progression', 'add', 'New progression');
   await app.tap('Settings');
   await app.tap('My shapes');
   await visit('my shapes', 'Print or share');
+  await inSheet('Print or share', 'share shapes', 'Print or save as PDF');
   await app.tap('Back');
   await inSheet('Clear all data', 'clear', 'Back up first', 'Delete everything');
   await inSheet(/^Back up$/, 'back up', 'Save or send the file');

@@ -26,7 +26,8 @@ export function DragList<T extends { id: string }>(props: Props<T>): ReactElemen
   const count = items.length;
   const [isHeld, setIsHeld] = useState(false);
   const { list, offset, onScroll } = useFollow<T>(
-    { start: focusIndex * itemSize, length: itemSize },
+    // With the next item, since a change of chord is between two.
+    { start: focusIndex * itemSize, length: 2 * itemSize },
     room,
     { isPaused: isHeld, viewKey: room },
   );

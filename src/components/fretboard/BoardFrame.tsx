@@ -15,6 +15,8 @@ const ROOMY_FRET = 58;
 const SIDEWAYS = { frets: 12, fretWidth: 32 };
 /** A window this tall has a tablet's room. */
 const TALL = 560;
+/** In a lower window, the extras would push the names of a tapped shape out of view. */
+const ROOM_FOR_EXTRAS = 640;
 
 export type BoardSize = {
   width: number;
@@ -53,7 +55,7 @@ export function BoardFrame({
   const isTablet = Math.min(window.width, window.height) > TALL;
   const max = isTablet ? STRING_GAP.onTablet : isForTapping ? STRING_GAP.thumb : STRING_GAP.max;
   const minHeight = isForTapping
-    ? heightAt(STRING_GAP.thumb, extras.length)
+    ? heightAt(STRING_GAP.thumb, window.height > ROOM_FOR_EXTRAS ? extras.length : 0)
     : heightAt(STRING_GAP.min, 0);
   const maxHeight = heightAt(max, extras.length);
   // Drawn unseen at a likely size first, so that measuring only adjusts it.

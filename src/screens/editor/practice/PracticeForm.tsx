@@ -78,7 +78,7 @@ function LoopChoice({ song, position }: { song: Progression; position: number })
   );
   const step = stepsOf(song).at(position);
   const change = routeOf(song, loopAt(song, 'change', position));
-  const offers = `Here, the section is ${(step && sectionNameOf(song, step)) || 'unnamed'}${change.kind === 'off' ? '' : ` and the change is ${change.label}`}.`;
+  const offers = `Section repeats ${(step && sectionNameOf(song, step)) || 'this part'}.${change.kind === 'off' ? '' : ` Change repeats ${change.label}.`}`;
   return (
     <>
       <SectionHeading>{kind === 'off' ? 'Loop' : `Looping ${label}`}</SectionHeading>
@@ -111,6 +111,7 @@ type Props = {
 export function PracticeForm({ song, position, onDone }: Props): ReactElement {
   const { id, pattern, swing, beatsPerBar } = song;
   const { countIn, click, guitarPart } = useData((data) => data.settings);
+  const isPart = useSession(({ loop }) => !['off', 'song'].includes(routeOf(song, loop).kind));
   function choose(option: Pattern): void {
     if (option === 'own' && !song.strum)
       songActions.setStrum(id, strokesOf({ ...song, pattern: option }));
@@ -166,7 +167,12 @@ export function PracticeForm({ song, position, onDone }: Props): ReactElement {
           />
         )}
       </ScrollView>
-      <Button label="Play from the top" icon="play" variant="filled" onPress={restart} />
+      <Button
+        label={isPart ? 'Play the loop' : 'Play from the top'}
+        icon="play"
+        variant="filled"
+        onPress={restart}
+      />
     </>
   );
 }

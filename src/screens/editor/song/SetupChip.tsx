@@ -19,6 +19,8 @@ export function SetupChip({ song, onDialog }: Props): ReactElement {
       !isSameTuning(pitches, currentTuning(data).pitches) && tuningLabel(song, data.tunings),
   );
   const key = keys && `${capo === 0 ? 'Key' : 'Sounds in'} ${keys.sounding}`;
+  // In the order that is shown, so that voice control finds the chip by its words.
+  const guitar = capo === 0 ? [tuning, capoLabel(capo)] : [capoLabel(capo), tuning];
   return (
     <Chip
       label={capitalised(
@@ -28,7 +30,7 @@ export function SetupChip({ song, onDialog }: Props): ReactElement {
           tuning,
         ),
       )}
-      aria-label={`Key, capo and tuning: ${dotted(key ?? 'Choose a key', capoLabel(capo), tuning)}`}
+      aria-label={`Key, capo and tuning: ${dotted(key ?? 'Choose a key', ...guitar)}`}
       isOn={capo !== 0 || !!tuning}
       opensDialog
       onPress={() => onDialog('setup')}

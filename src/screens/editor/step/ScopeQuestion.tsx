@@ -22,23 +22,12 @@ export function ScopeQuestion({ song, step, choice: { question, ask } }: Props):
   }
   return question === 'scope' ? (
     <>
-      <Button
-        label="Everywhere in this song"
-        variant="active"
-        isTight
-        onPress={() => answer('everywhere')}
-      />
+      <Button label="Everywhere in this song" isTight onPress={() => answer('everywhere')} />
       <Button label="Only here" isTight onPress={() => answer('here')} />
     </>
   ) : (
     <>
-      <Button
-        label="In all my songs"
-        icon="star"
-        variant="active"
-        isTight
-        onPress={starEverywhere}
-      />
+      <Button label="In all my songs" icon="star" isTight onPress={starEverywhere} />
       <Button label="Just this one" isTight onPress={() => ask(null)} />
     </>
   );
