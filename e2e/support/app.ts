@@ -78,6 +78,7 @@ export class App {
   async inMenu(words) {
     await this.tap('Song menu');
     await this.starting(words).tap();
+    if (words === 'Edit as text') await expect(this.field('Chart as text')).toBeFocused();
   }
 
   async editAsText(change) {

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { keyName, type Key } from '../../lib/music';
 import { Chip } from '../controls/Chip';
+import { steady } from '../layout/steady';
 
 const TONICS = [...Array(12).keys()];
+const KeyChip = steady(Chip);
 
 type Props = { isMinor: boolean; chosen: string | undefined; onChoose: (key: Key) => void };
 
@@ -14,7 +16,7 @@ export function KeyChips({ isMinor, chosen, onChoose }: Props): ReactElement {
       {TONICS.map((tonic) => {
         const name = keyName({ tonic, isMinor });
         return (
-          <Chip
+          <KeyChip
             key={tonic}
             role="radio"
             label={name}

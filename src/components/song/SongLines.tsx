@@ -1,9 +1,10 @@
-import { memo, type ReactElement, type RefObject } from 'react';
+import { memo, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { stepIdOf } from '../../lib/music';
 import { space, type } from '../../lib/theme';
 import { Text } from '../text/Text';
 import { BarRow } from './BarRow';
+import type { Content } from './lineLayout';
 import { chordsOf, type SongRow } from './songRows';
 import type { OnWord, RowMarks } from './stepLooks';
 import { SungRow } from './SungRow';
@@ -48,15 +49,23 @@ const Line = memo(
   (before, after) => before.drawnAs === after.drawnAs && before.onSelect === after.onSelect,
 );
 
+const prints = new WeakMap<Content, string>();
+
+/** Equal for contents that look the same. A chord's own shape is not drawn here. */
+function printOf(content: Content): string {
+  if (!prints.has(content))
+    prints.set(
+      content,
+      JSON.stringify(content, (key, value) => (key === 'shape' ? undefined : value)),
+    );
+  return prints.get(content)!;
+}
+
 /** One row, which is drawn again only if it would look different. */
 export function SongLine(props: Omit<RowProps, 'drawnAs'>): ReactElement {
   const { content, passId, heading, height } = props.row;
   const looks = chordsOf(content).map((chord) => props.lookOf(stepIdOf(passId, chord)));
-  // A chord's own shape is not drawn here.
-  const drawnAs = JSON.stringify(
-    [props.scale, content, passId, heading, height, looks],
-    (key, value) => (key === 'shape' ? undefined : value),
-  );
+  const drawnAs = [props.scale, passId, heading, height, looks, printOf(content)].join('\n');
   return <Line {...props} drawnAs={drawnAs} />;
 }
 
@@ -70,6 +79,9 @@ type Props = RowMarks &
     /** It must not change, since rows are not redrawn for it. */
     onWord?: OnWord;
   };
+
+/** The list would put each row in a view of its own, to measure it. Their heights are known. */
+const BareCell = ({ children }: { children?: ReactNode }): ReactNode => children;
 
 /** A song with its words, or as bars. Only the rows near the screen are drawn. */
 export function SongLines({
@@ -89,6 +101,7 @@ export function SongLines({
       testID="chart"
       data={rows}
       renderItem={({ item }) => <SongLine row={item} {...{ scale, lookOf, onSelect, onWord }} />}
+      CellRendererComponent={BareCell}
       getItemLayout={(_, index) => ({ index, length: rows[index].height, offset: rows[index].top })}
       scrollEventThrottle={16}
       initialNumToRender={Math.max(1, rows.findLastIndex(({ top }) => top < room) + 1)}

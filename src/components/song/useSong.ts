@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { stopPlayback } from '../../lib/audio/player';
 import type { Progression } from '../../lib/model/schema';
@@ -42,7 +42,7 @@ const sessionFor = (song: Progression, session: Session): Session =>
 export function useCursor(song: Progression): Cursor {
   const position = useSession((session) => focusOf(song, sessionFor(song, session)));
   // Steps are looked up outside the selector. An edit makes them anew, which would draw the screen twice.
-  const { bookmark, isOnlyShown, ...playback } = useSession(
+  const marks = useSession(
     useShallow((session) => {
       const { selected, isOnlyShown, showing, holds } = sessionFor(song, session);
       return {
@@ -55,14 +55,17 @@ export function useCursor(song: Progression): Cursor {
       };
     }),
   );
-  const steps = stepsOf(song);
-  const moment = bookmark && momentOf(song, bookmark);
-  return {
-    ...playback,
-    position,
-    selected: moment && !isOnlyShown ? steps[moment.position] : undefined,
-    selectedBeat: moment?.beat ?? 0,
-    coming:
-      steps[position]?.id === playback.soundingId ? stepOf(song, playback.comingId) : undefined,
-  };
+  return useMemo(() => {
+    const { bookmark, isOnlyShown, ...playback } = marks;
+    const steps = stepsOf(song);
+    const moment = bookmark && momentOf(song, bookmark);
+    return {
+      ...playback,
+      position,
+      selected: moment && !isOnlyShown ? steps[moment.position] : undefined,
+      selectedBeat: moment?.beat ?? 0,
+      coming:
+        steps[position]?.id === playback.soundingId ? stepOf(song, playback.comingId) : undefined,
+    };
+  }, [song, position, marks]);
 }

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Segmented } from '../../components/controls/Segmented';
-import { useLatest } from '../../components/hooks/useLatest';
 import { useDialogs } from '../../components/layout/Dialogs';
 import { Layout, usePosture } from '../../components/layout/Layout';
+import { steady } from '../../components/layout/steady';
 import { useCursor } from '../../components/song/useSong';
 import type { Progression } from '../../lib/model/schema';
+import type { Purpose } from '../../lib/model/song/entry';
 import type { SongFile } from '../../lib/model/songFile';
 import { stepsOf } from '../../lib/music';
 import { holdFocus, selectStep } from '../../lib/state/session';
@@ -22,6 +22,7 @@ import { Transport } from './practice/Transport';
 import { RepeatNote } from './sections/RepeatNote';
 import { EmptySong } from './song/EmptySong';
 import { RevoiceBanner } from './song/RevoiceBanner';
+import { SteadySegmented } from './steadyControls';
 import { StepBoard } from './step/StepBoard';
 import { StepPager } from './step/StepPager';
 import { useShapeChoice } from './step/useShapeChoice';
@@ -31,11 +32,14 @@ export type Exits = Record<'onBack' | 'onSettings' | 'onStand', () => void>;
 
 type Props = { song: Progression; file?: SongFile; exits: Exits };
 
+const BOARD_VIEWS: readonly EditorView[] = VIEWS.slice(1);
+const SteadyTransport = steady(Transport);
+
 /** The view, the open dialog and typed text all live here, so that turning the phone keeps them. */
 export function Editor({ song, file, exits }: Props): ReactElement {
   const { posture } = usePosture();
   // A tablet always shows the chart, so it chooses only what is beside that.
-  const views = VIEWS.slice(Number(posture === 'wide'));
+  const views = posture === 'wide' ? BOARD_VIEWS : VIEWS;
   const [chosenView, setView] = useState<EditorView>('Chart');
   const view = views.includes(chosenView) ? chosenView : views[0];
   const cursor = useCursor(song);
@@ -49,14 +53,22 @@ export function Editor({ song, file, exits }: Props): ReactElement {
   const isAtWork =
     !!draft || choice.question === 'scope' || (dialog.isOpen && dialog.name !== 'practice');
   useEffect(() => (isAtWork ? holdFocus() : undefined), [isAtWork]);
-  const openForStep = useLatest((name: EditorDialog) => {
+  function openForStep(name: EditorDialog): void {
     if (step?.id !== cursor.selected?.id) selectStep(step!.id);
     dialog.open(name);
-  });
-  const openShape = useLatest((stepId: string) => {
+  }
+  function openShape(stepId: string): void {
     selectStep(stepId);
     setView('Voicing');
-  });
+  }
+  // A dialog holds the keyboard's focus until it has gone, but the song's text need not wait for that.
+  const [canFocus, setCanFocus] = useState(true);
+  function type(purpose: Purpose): void {
+    if (purpose.kind !== 'rewrite') return dialog.closeThen(() => entry.open(purpose));
+    entry.open(purpose);
+    setCanFocus(false);
+    dialog.closeThen(() => setCanFocus(true));
+  }
 
   const isCovered = !!draft && fillsScreen(draft);
   const showsControls = !draft || isCovered;
@@ -106,7 +118,7 @@ export function Editor({ song, file, exits }: Props): ReactElement {
           lead={
             step &&
             showsControls && (
-              <Segmented label="View" options={views} value={view} onChange={setView} />
+              <SteadySegmented label="View" options={views} value={view} onChange={setView} />
             )
           }
           {...(boards?.[view] ?? (song.order.length === 0 ? emptyPane : chartPane))}
@@ -123,16 +135,16 @@ export function Editor({ song, file, exits }: Props): ReactElement {
                   onMore={openForStep}
                   onDialog={dialog.open}
                 />
-                {step && <Transport song={song} onDialog={dialog.open} />}
+                {step && <SteadyTransport song={song} onDialog={dialog.open} />}
               </>
             )
           }
         />
       </View>
-      {draft && <EntryPanel song={song} entry={entry} />}
+      {draft && <EntryPanel {...{ song, entry, canFocus }} />}
       <EditorDialogs
         {...{ song, step, cursor, choice, dialog }}
-        onType={entry.open}
+        onType={type}
         onSettings={exits.onSettings}
       />
     </View>

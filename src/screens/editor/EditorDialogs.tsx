@@ -30,6 +30,7 @@ type Props = {
   cursor: Cursor;
   choice: ShapeChoice;
   dialog: DialogState<EditorDialog>;
+  /** Closes the dialog, too. */
   onType: (purpose: Purpose) => void;
   onSettings: () => void;
 };
@@ -40,23 +41,16 @@ export function EditorDialogs({
   cursor,
   choice,
   dialog,
-  ...exits
+  onType,
+  onSettings,
 }: Props): ReactElement {
   const { close: onDone, open: onDialog } = dialog;
   const name = step ? labelOf(step) : '';
-  const onType = (purpose: Purpose): void => dialog.closeThen(() => exits.onType(purpose));
   return (
     <Dialogs
       state={dialog}
       dialogs={{
-        menu: [
-          'Song',
-          <SongMenu
-            {...{ song, onDialog, onType }}
-            onSettings={exits.onSettings}
-            onDone={onDone}
-          />,
-        ],
+        menu: ['Song', <SongMenu {...{ song, onDialog, onType, onSettings, onDone }} />],
         sections: ['Sections', <SectionsForm {...{ song, step }} />],
         setup: ['Key, capo and tuning', <SetupForm {...{ song, onDone }} />],
         revoice: ['Re-voice', <RevoiceForm {...{ song, onDone }} />],

@@ -1,6 +1,5 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/controls/Button';
 import { useTask } from '../../components/hooks/useTask';
 import { PlayingLine } from '../../components/song/PlayingLine';
 import type { Cursor } from '../../components/song/useSong';
@@ -16,6 +15,7 @@ import { layout, space } from '../../lib/theme';
 import type { EditorView } from './parts';
 import { isRepeated, OnlyThisTime } from './sections/RepeatNote';
 import { STYLE_WORDS } from './song/StyleForm';
+import { SteadyButton, SteadyIconButton } from './steadyControls';
 import { ScopeQuestion } from './step/ScopeQuestion';
 import type { ShapeChoice } from './step/useShapeChoice';
 
@@ -30,15 +30,15 @@ type Props = {
   onDialog: (dialog: 'style') => void;
 };
 
-const OptimizeButton = memo(function OptimizeButton({ id }: { id: string }): ReactElement {
+function OptimizeButton({ id }: { id: string }): ReactElement {
   const press = useTask(() => optimizeSong(id), "Couldn't optimize");
-  return <Button label="Optimize" aria-label="Optimize voicings" isTight {...press} />;
-});
+  return <SteadyButton label="Optimize" aria-label="Optimize voicings" isTight {...press} />;
+}
 
 function toolsFor(props: Props): ReactNode {
   const { song, view, step, cursor, choice, onType, onMore, onDialog } = props;
   const add = (
-    <Button
+    <SteadyButton
       label={step ? 'Add' : 'Add chords'}
       aria-label="Add chords"
       icon={step ? undefined : 'plus'}
@@ -58,24 +58,24 @@ function toolsFor(props: Props): ReactNode {
   const repeats = isRepeated(song, step);
   const optimize = <OptimizeButton id={song.id} />;
   const more = (
-    <IconButton
+    <SteadyIconButton
       label={`More for ${name}`}
       icon="more"
       onPress={() => onMore('step')}
-      style={{ marginLeft: -space.xs, marginRight: -space.m }}
+      style={styles.more}
     />
   );
   if (view === 'Chart' && isEditing)
     return (
       <>
         {!cursor.isPlaying && !repeats && optimize}
-        <Button
+        <SteadyButton
           label="Instead"
           aria-label={`Instead of ${name}`}
           isTight
           onPress={() => onMore('instead')}
         />
-        <Button
+        <SteadyButton
           label="From here"
           aria-label="Play from here"
           isTight
@@ -98,7 +98,7 @@ function toolsFor(props: Props): ReactNode {
         <>
           {view !== 'Transition' && add}
           {optimize}
-          <Button
+          <SteadyButton
             label={styleName}
             aria-label={`Style: ${styleName}`}
             icon="down"
@@ -109,7 +109,7 @@ function toolsFor(props: Props): ReactNode {
       )}
       {view === 'Voicing' && more}
       {view === 'Transition' && (
-        <Button
+        <SteadyButton
           label="Coach"
           aria-label="Coach this change"
           icon="loop"
@@ -139,5 +139,6 @@ export function Tools(props: Props): ReactElement {
 // The board has no height to spare for a band, so the words share the row.
 const styles = StyleSheet.create({
   repeat: { flex: 1, lineHeight: 14 },
+  more: { marginLeft: -space.xs, marginRight: -space.m },
   snug: { flexGrow: 0, flexShrink: 0 },
 });

@@ -1,12 +1,11 @@
 import { useRoute } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from '../../../components/controls/Button';
 import { Banner } from '../../../components/feedback/Banner';
-import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
 import { useFollow } from '../../../components/hooks/useFollow';
 import { useLatest } from '../../../components/hooks/useLatest';
 import { useSize } from '../../../components/hooks/useSize';
+import { steady } from '../../../components/layout/steady';
 import { SongLines } from '../../../components/song/SongLines';
 import {
   hasBarsView,
@@ -27,6 +26,7 @@ import { selectStep, showStep } from '../../../lib/state/session';
 import { changeSettings } from '../../../lib/state/settingsActions';
 import { layout, space } from '../../../lib/theme';
 import { SetupChip } from '../song/SetupChip';
+import { SteadyButton } from '../steadyControls';
 import { openWords, WordsDialog } from '../words/WordsDialog';
 import { ShapeBoxes } from './ShapeBoxes';
 
@@ -39,7 +39,13 @@ type Props = {
 };
 
 /** The song's chord boxes over its words or bars, scrolled to the step at hand. */
-export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): ReactElement {
+export const ChartView = steady(function ChartView({
+  song,
+  cursor,
+  onOpen,
+  onDialog,
+  onStand,
+}: Props): ReactElement {
   const steps = stepsOf(song);
   const { position, selected, soundingId, comingId, isPlaying } = cursor;
   const window = useWindowDimensions();
@@ -84,14 +90,6 @@ export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): R
     openWords(screen, song, placeIn(rows, rowKey, at));
   });
   const last = rows.at(-1);
-  // After an edit the lines are drawn first.
-  const boxes = {
-    steps: useAfterPaint(steps) ?? steps,
-    step: useAfterPaint(step) ?? step,
-    comingId,
-    onOpen,
-    width,
-  };
 
   return (
     <View style={layout.fill}>
@@ -100,14 +98,14 @@ export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): R
           <SetupChip {...{ song, onDialog }} />
           <View style={layout.grow} />
           {hasBarsView(song) && (
-            <Button
+            <SteadyButton
               label={showsWords ? 'Bars' : 'Words'}
               aria-label={showsWords ? 'Show bars' : 'Show words'}
               variant="plain"
               onPress={() => changeSettings({ showsWords: !showsWords })}
             />
           )}
-          <Button label="Stand" icon="stand" variant="plain" onPress={onStand} />
+          <SteadyButton label="Stand" icon="stand" variant="plain" onPress={onStand} />
         </View>
       )}
       {steps.length === 0 && hasWords(song) && (
@@ -118,7 +116,7 @@ export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): R
       <View onLayout={onPane} style={layout.fill}>
         {step && (
           <ShapeBoxes
-            {...boxes}
+            {...{ steps, step, comingId, onOpen, width }}
             spare={(pane?.height ?? 0) - (last ? last.top + last.height : 0)}
             pane={pane?.height ?? window.height}
           />
@@ -133,7 +131,7 @@ export function ChartView({ song, cursor, onOpen, onDialog, onStand }: Props): R
       <WordsDialog {...{ song, screen }} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hint: { marginHorizontal: space.l, marginBottom: space.s },

@@ -2,6 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
+import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
 import { useFollow } from '../../../components/hooks/useFollow';
 import { labelOf } from '../../../lib/model/song/chordNames';
 import { differentShapes, shapeKey } from '../../../lib/model/song/shapes';
@@ -46,7 +47,7 @@ type Props = {
 };
 
 /** A box for each different shape of a song, on as many rows as there is room for. A tap opens it on the board. */
-export const ShapeBoxes = memo(function ShapeBoxes({
+const Boxes = memo(function Boxes({
   steps,
   step,
   comingId,
@@ -104,6 +105,13 @@ export const ShapeBoxes = memo(function ShapeBoxes({
     </View>
   );
 });
+
+/** After an edit, the boxes wait a frame for the lines to be drawn. */
+export function ShapeBoxes({ steps, step, ...rest }: Props): ReactElement {
+  return (
+    <Boxes {...rest} steps={useAfterPaint(steps) ?? steps} step={useAfterPaint(step) ?? step} />
+  );
+}
 
 const useStyles = themedStyles((color) => ({
   boxes: {

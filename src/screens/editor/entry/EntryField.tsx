@@ -6,10 +6,10 @@ import {
   View,
   type TextInputKeyPressEvent,
 } from 'react-native';
-import { Button, IconButton } from '../../../components/controls/Button';
 import { Field } from '../../../components/controls/Field';
 import type { Offer } from '../../../lib/model/song/keys';
 import { layout, space } from '../../../lib/theme';
+import { SteadyButton, SteadyIconButton } from '../steadyControls';
 import { KeyRow } from './KeyRow';
 import { Offers } from './Offers';
 import { actionFor } from './prompts';
@@ -18,13 +18,20 @@ import { fillsScreen, type Entry } from './useEntry';
 const LOW_WINDOW = 450;
 const TALL_WINDOW = 700;
 
-type Props = { entry: Entry; prompt: string; offers: Offer[]; onClose: () => void };
+type Props = {
+  entry: Entry;
+  prompt: string;
+  offers: Offer[];
+  canFocus: boolean;
+  onClose: () => void;
+};
 
 /** One field for a chord, a line or a sheet. It grows into a page when it holds several lines. */
 export function EntryField({
   entry: { draft, type, submit, add },
   prompt,
   offers,
+  canFocus,
   onClose,
 }: Props): ReactElement {
   const { purpose, text, error } = draft!;
@@ -54,7 +61,7 @@ export function EntryField({
   }
 
   const action = (
-    <Button
+    <SteadyButton
       label={actionFor(purpose)}
       variant={isPage ? 'filled' : 'plain'}
       disabled={!text.trim()}
@@ -65,6 +72,8 @@ export function EntryField({
   return (
     <View style={[styles.panel, isPage && layout.fill]}>
       <Field
+        // A field takes the focus only as it is mounted.
+        key={String(canFocus)}
         label={purpose.kind === 'rewrite' ? 'Chart as text' : 'Chords to add'}
         placeholder={purpose.kind === 'append' ? 'G D Em C' : 'Chord name'}
         variant={isPage ? 'body' : 'title'}
@@ -85,13 +94,15 @@ export function EntryField({
         style={!isPage && styles.line}
         // Small and capital roots may not be mixed, and the chips type capitals. Words need neither.
         autoCapitalize={isPage ? 'sentences' : 'words'}
-        autoFocus={isTyping}
+        autoFocus={isTyping && canFocus}
         onFocus={() => setIsTyping(true)}
         error={error}
         hint={hasRoom ? prompt : undefined}
       >
         {!isPage && action}
-        {!isPage && <IconButton label="Stop typing" icon="close" tone="muted" onPress={onClose} />}
+        {!isPage && (
+          <SteadyIconButton label="Stop typing" icon="close" tone="muted" onPress={onClose} />
+        )}
       </Field>
       <View style={styles.keys}>
         <Offers
@@ -104,7 +115,7 @@ export function EntryField({
         {isTyping && <KeyRow onKey={(key) => insert(key, key === '|')} />}
         {isPage && (
           <View style={[layout.row, styles.buttons]}>
-            <Button label="Cancel" onPress={onClose} style={layout.fill} />
+            <SteadyButton label="Cancel" onPress={onClose} style={layout.fill} />
             {action}
           </View>
         )}

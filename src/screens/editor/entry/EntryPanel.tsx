@@ -24,8 +24,10 @@ function namesBefore(song: Progression, purpose: Purpose): string[] {
     .flatMap(({ chordName }) => chordName ?? []);
 }
 
+type Props = { song: Progression; entry: Entry; canFocus: boolean };
+
 /** The field, or the preview of what it holds. It asks before typed text is thrown away. */
-export function EntryPanel({ song, entry }: { song: Progression; entry: Entry }): ReactElement {
+export function EntryPanel({ song, entry, canFocus }: Props): ReactElement {
   const { purpose, redo, review } = entry.draft!;
   const [isAsking, setIsAsking] = useState(false);
   const offers = useMemo(() => offersAfter(song, namesBefore(song, purpose)), [song, purpose]);
@@ -53,9 +55,8 @@ export function EntryPanel({ song, entry }: { song: Progression; entry: Entry })
         </>
       ) : (
         <EntryField
-          entry={entry}
+          {...{ entry, offers, canFocus }}
           prompt={promptFor(purpose, song)}
-          offers={offers}
           onClose={() => (hasText ? setIsAsking(true) : entry.close())}
         />
       )}

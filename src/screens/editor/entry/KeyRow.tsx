@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
+import { steady } from '../../../components/layout/steady';
 import { layout } from '../../../lib/theme';
 
 const KEYS = [
@@ -18,7 +19,11 @@ export const KEEPS_FOCUS: object | undefined = Platform.select({
 });
 
 /** The symbols that a phone's keyboard hides. */
-export function KeyRow({ onKey }: { onKey: (key: string) => void }): ReactElement {
+export const KeyRow = steady(function KeyRow({
+  onKey,
+}: {
+  onKey: (key: string) => void;
+}): ReactElement {
   return (
     <View testID="keys" {...KEEPS_FOCUS} style={styles.keys}>
       {KEYS.map(([key, name]) => (
@@ -33,7 +38,7 @@ export function KeyRow({ onKey }: { onKey: (key: string) => void }): ReactElemen
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   keys: { flexGrow: 1, flexBasis: 284, flexDirection: 'row', gap: 4 },

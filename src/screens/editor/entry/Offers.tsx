@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ChipRow } from '../../../components/controls/Chip';
 import { Touchable } from '../../../components/controls/Touchable';
+import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
+import { steady } from '../../../components/layout/steady';
 import { Text } from '../../../components/text/Text';
 import { clamp } from '../../../lib/model/ranges';
 import type { Offer } from '../../../lib/model/song/keys';
@@ -11,6 +13,34 @@ import { KEEPS_FOCUS } from './KeyRow';
 const A_ROW = 6;
 const GAP = 4;
 const KEY_WIDTH = { min: size.touch, max: 64 };
+
+type KeyProps = Offer & { adds: boolean; isLikely: boolean; minWidth: number; onPress: () => void };
+
+const OfferKey = steady(function OfferKey(props: KeyProps): ReactElement {
+  const { name, numeral, adds, isLikely, minWidth, onPress } = props;
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={`${adds ? 'Add' : 'Type'} ${name}, ${numeral}`}
+      // Adding puts another chord under the finger, so a double tap counts once.
+      repeats={!adds}
+      onPress={onPress}
+      style={[styles.key, { minWidth }, isLikely && styles.likely]}
+    >
+      <Text
+        variant="action"
+        tone={isLikely ? 'accent' : 'text'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+      >
+        {name}
+      </Text>
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1}>
+        {` ${numeral} `}
+      </Text>
+    </Touchable>
+  );
+});
 
 type Props = {
   offers: Offer[];
@@ -23,32 +53,29 @@ type Props = {
 };
 
 /** The chords that may come next, each over its numeral. The likeliest six stand out. */
-export function Offers({ offers, rows, adds, onAdd, onType }: Props): ReactElement {
+export const Offers = steady(function Offers({
+  offers,
+  rows,
+  adds,
+  onAdd,
+  onType,
+}: Props): ReactElement {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const minWidth = clamp((width - 2 * space.l + 2) / A_ROW - GAP, KEY_WIDTH);
-  const keys = offers.map(({ name, numeral }, at) => (
-    <Touchable
-      key={at}
-      aria-label={`${adds ? 'Add' : 'Type'} ${name}, ${numeral}`}
-      // Adding puts another chord under the finger, so a double tap counts once.
-      repeats={!adds}
-      onPress={() => (adds ? onAdd : onType)(name)}
-      style={[styles.key, { minWidth }, at < A_ROW && styles.likely]}
-    >
-      <Text
-        variant="action"
-        tone={at < A_ROW ? 'accent' : 'text'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
-      >
-        {name}
-      </Text>
-      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1}>
-        {` ${numeral} `}
-      </Text>
-    </Touchable>
-  ));
+  // Those that must be scrolled to are drawn a frame later.
+  const inView = (rows - 1) * A_ROW + Math.ceil(width / minWidth);
+  const keys = offers
+    .slice(0, useAfterPaint(true) ? undefined : inView)
+    .map((offer, at) => (
+      <OfferKey
+        key={at}
+        {...offer}
+        {...{ adds, minWidth }}
+        isLikely={at < A_ROW}
+        onPress={() => (adds ? onAdd : onType)(offer.name)}
+      />
+    ));
   return (
     <View testID="keys" {...KEEPS_FOCUS} style={styles.offers}>
       {Array.from({ length: rows }, (_, row) => (
@@ -59,7 +86,7 @@ export function Offers({ offers, rows, adds, onAdd, onType }: Props): ReactEleme
       ))}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((color) => ({
   offers: { flexGrow: 1, flexShrink: 1, flexBasis: 200, minWidth: 0, gap: GAP, paddingTop: 2 },

@@ -1,9 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { Button } from '../../../components/controls/Button';
-import { ChipChoice } from '../../../components/controls/Chip';
-import { Row, SwitchRow } from '../../../components/controls/Row';
+import { Row } from '../../../components/controls/Row';
 import { Stepper } from '../../../components/controls/Stepper';
 import { PART_NAMES } from '../../../components/song/guitarPart';
 import { SectionHeading, Text } from '../../../components/text/Text';
@@ -24,6 +22,7 @@ import { loopOf, playFromTop, setLoop, useSession } from '../../../lib/state/ses
 import { changeSettings } from '../../../lib/state/settingsActions';
 import { songActions } from '../../../lib/state/songActions';
 import { capitalised } from '../../../lib/wording';
+import { SteadyButton, SteadyChipChoice, SteadySwitchRow } from '../steadyControls';
 import { StrumBar } from './StrumBar';
 
 const PATTERN_NAMES: Record<Pattern, string> = {
@@ -38,6 +37,10 @@ const PATTERN_HINTS: Partial<Record<Pattern, string>> = {
   chord: 'One strum for each chord, held until the next.',
   own: 'Tap a count for a down, an up or a rest.',
 };
+
+const patternName = (pattern: Pattern): string => PATTERN_NAMES[pattern];
+const partName = (part: keyof typeof PART_NAMES): string => PART_NAMES[part];
+const spokenLoop = (kind: string): string => `Loop ${kind}`;
 
 function TempoControls({ song }: { song: Progression }): ReactElement {
   const taps = useRef<number[]>([]);
@@ -57,7 +60,7 @@ function TempoControls({ song }: { song: Progression }): ReactElement {
           range={range}
           onChange={(tempo) => songActions.setTempo(song.id, tempo)}
         />
-        <Button label="Tap tempo" isTight repeats onPress={tap} />
+        <SteadyButton label="Tap tempo" isTight repeats onPress={tap} />
       </Row>
       {beatsPerCount(song.beatsPerBar) > 1 && (
         <Text
@@ -82,12 +85,12 @@ function LoopChoice({ song, position }: { song: Progression; position: number })
   return (
     <>
       <SectionHeading>{kind === 'off' ? 'Loop' : `Looping ${label}`}</SectionHeading>
-      <ChipChoice
+      <SteadyChipChoice
         label="Loop"
         options={LOOP_KINDS}
         value={kind}
         describe={capitalised}
-        speak={(option) => `Loop ${option}`}
+        speak={spokenLoop}
         onChange={setLoop}
       />
       <Text
@@ -126,11 +129,11 @@ export function PracticeForm({ song, position, onDone }: Props): ReactElement {
         <TempoControls song={song} />
         <LoopChoice {...{ song, position }} />
         <SectionHeading>Pattern</SectionHeading>
-        <ChipChoice
+        <SteadyChipChoice
           label="Pattern"
           options={PATTERNS}
           value={pattern}
-          describe={(option) => PATTERN_NAMES[option]}
+          describe={patternName}
           repeats={false}
           onChange={choose}
         />
@@ -139,34 +142,34 @@ export function PracticeForm({ song, position, onDone }: Props): ReactElement {
           {PATTERN_HINTS[pattern] ?? `Each bar: ${strokeMarks(strokesOf(song)).join(' ')}`}
         </Text>
         <SectionHeading>Hear</SectionHeading>
-        <ChipChoice
+        <SteadyChipChoice
           label="Hear"
           options={GUITAR_PARTS}
           value={guitarPart}
-          describe={(part) => PART_NAMES[part]}
+          describe={partName}
           onChange={(part) => changeSettings({ guitarPart: part })}
         />
         {beatsPerCount(beatsPerBar) === 1 && (
-          <SwitchRow
+          <SteadySwitchRow
             label="Swing"
             value={swing}
             onChange={(isOn) => songActions.setSwing(id, isOn)}
           />
         )}
-        <SwitchRow
+        <SteadySwitchRow
           label="Count-in"
           value={countIn}
           onChange={(isOn) => changeSettings({ countIn: isOn })}
         />
         {guitarPart === 'all' && (
-          <SwitchRow
+          <SteadySwitchRow
             label="Click"
             value={click}
             onChange={(isOn) => changeSettings({ click: isOn })}
           />
         )}
       </ScrollView>
-      <Button label="Play from the top" icon="play" variant="filled" onPress={restart} />
+      <SteadyButton label="Play from the top" icon="play" variant="filled" onPress={restart} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
+import { steady } from '../../../components/layout/steady';
 import { Text } from '../../../components/text/Text';
 import { PULSE, strokeMarks, strokesOf } from '../../../lib/audio/patterns';
 import type { Progression } from '../../../lib/model/schema';
@@ -20,6 +21,41 @@ function beatsInRow(beatsPerBar: number, width: number): number {
   const rows = Math.ceil(groups / Math.max(1, Math.floor(width / (2 * size.touch * group))));
   return group * Math.ceil(groups / rows);
 }
+
+type StrokeProps = {
+  pulse: number;
+  stroke: string;
+  mark: string;
+  width: number;
+  isLit: boolean;
+  onPress: () => void;
+};
+
+const Stroke = steady(function Stroke(props: StrokeProps): ReactElement {
+  const { pulse, stroke, mark, width, isLit, onPress } = props;
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={`${pulse % 2 ? 'After beat' : 'Beat'} ${countAt(pulse - (pulse % 2))}: ${STROKE_NAMES[stroke]}`}
+      repeats
+      onPress={onPress}
+      style={[styles.cell, { width }]}
+    >
+      <Text variant="caption" tone={pulse % 2 ? 'muted' : 'text'} allowFontScaling={false}>
+        {countAt(pulse)}
+      </Text>
+      <View style={[styles.pad, stroke !== '.' && styles.struck, isLit && styles.lit]}>
+        <Text
+          tone={stroke === '.' ? 'muted' : 'accent'}
+          allowFontScaling={false}
+          style={styles.mark}
+        >
+          {mark}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
 
 /** The player's own strum under its counts. A tap changes a stroke, and the one that sounds is lit. */
 export function StrumBar({ song }: { song: Progression }): ReactElement {
@@ -44,28 +80,14 @@ export function StrumBar({ song }: { song: Progression }): ReactElement {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {strokes.map((stroke, pulse) => (
-        <Touchable
+        <Stroke
           key={pulse}
-          aria-label={`${pulse % 2 ? 'After beat' : 'Beat'} ${countAt(pulse - (pulse % 2))}: ${STROKE_NAMES[stroke]}`}
-          repeats
+          {...{ pulse, stroke }}
+          mark={marks[pulse]}
+          width={cellWidth}
+          isLit={pulse === sounding}
           onPress={() => tap(pulse)}
-          style={[styles.cell, { width: cellWidth }]}
-        >
-          <Text variant="caption" tone={pulse % 2 ? 'muted' : 'text'} allowFontScaling={false}>
-            {countAt(pulse)}
-          </Text>
-          <View
-            style={[styles.pad, stroke !== '.' && styles.struck, pulse === sounding && styles.lit]}
-          >
-            <Text
-              tone={stroke === '.' ? 'muted' : 'accent'}
-              allowFontScaling={false}
-              style={styles.mark}
-            >
-              {marks[pulse]}
-            </Text>
-          </View>
-        </Touchable>
+        />
       ))}
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
+import { steady } from '../../../components/layout/steady';
 import { Text } from '../../../components/text/Text';
 import { chordsIn, SILENCE, type Section } from '../../../lib/music';
 import { layout, space, themedStyles, TIGHT_TEXT_SCALE } from '../../../lib/theme';
@@ -35,7 +36,14 @@ type Props = {
   onMove: (to: number) => void;
 };
 
-export function PassRow({ section, index, time, times, isChosen, ...on }: Props): ReactElement {
+export const PassRow = steady(function PassRow({
+  section,
+  index,
+  time,
+  times,
+  isChosen,
+  ...on
+}: Props): ReactElement {
   const styles = useStyles();
   const [title, opening] = [titleOf(section), openingOf(section)];
   const count = times > 1 && `${time} of ${times}`;
@@ -70,7 +78,7 @@ export function PassRow({ section, index, time, times, isChosen, ...on }: Props)
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((color) => ({
   row: {

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Button, IconButton } from '../../../components/controls/Button';
 import { DragList } from '../../../components/controls/DragList';
 import { Field } from '../../../components/controls/Field';
 import { Notice } from '../../../components/feedback/Notice';
@@ -13,6 +12,7 @@ import { songActions } from '../../../lib/state/songActions';
 import { undoEdit } from '../../../lib/state/songEdits';
 import { showToast } from '../../../lib/state/toast';
 import { layout } from '../../../lib/theme';
+import { SteadyButton, SteadyIconButton } from '../steadyControls';
 import { PASS_HEIGHT, PassRow, titleOf } from './PassRow';
 import { OnlyThisTime, repeatWarning } from './RepeatNote';
 
@@ -95,14 +95,14 @@ export function SectionsForm({ song, step }: Props): ReactElement {
         error={titleFault(name)}
         hint={times > 1 ? repeatWarning(times) : `Played once. Removing it takes ${contents}.`}
       >
-        <IconButton
+        <SteadyIconButton
           label="Move earlier"
           icon="up"
           repeats
           disabled={index === 0}
           onPress={() => move(index, index - 1)}
         />
-        <IconButton
+        <SteadyIconButton
           label="Move later"
           icon="down"
           repeats
@@ -111,9 +111,9 @@ export function SectionsForm({ song, step }: Props): ReactElement {
         />
       </Field>
       <View style={layout.row}>
-        <Button label="Repeat" isTight onPress={() => songActions.repeatPass(id, passId)} />
+        <SteadyButton label="Repeat" isTight onPress={() => songActions.repeatPass(id, passId)} />
         <OnlyThisTime songId={id} passId={passId} disabled={times === 1} />
-        <Button label="Remove" variant="danger" isTight onPress={remove} />
+        <SteadyButton label="Remove" variant="danger" isTight onPress={remove} />
       </View>
     </>
   );

@@ -1,11 +1,12 @@
-import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { Button } from '../../../components/controls/Button';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { steady } from '../../../components/layout/steady';
 import { SectionHeading } from '../../../components/text/Text';
 import { capoLabel } from '../../../lib/model/capo';
 import type { Progression } from '../../../lib/model/schema';
 import { capoOffers } from '../../../lib/model/song/capoOffers';
 import { useHand } from '../../../lib/state/data';
 import { capitalised, counted, dotted } from '../../../lib/wording';
+import { SteadyButton } from '../steadyControls';
 
 const PAUSE_MS = 300;
 const NAMES_SHOWN = 5;
@@ -13,7 +14,7 @@ const NAMES_SHOWN = 5;
 type Props = { song: Progression; onAccept: (capo: number) => void };
 
 /** The capos with the easiest shapes for the song's sound. */
-export const CapoOffers = memo(function CapoOffers({ song, onAccept }: Props): ReactElement {
+export const CapoOffers = steady(function CapoOffers({ song, onAccept }: Props): ReactElement {
   // Ranking searches every chord under every capo, so it waits for a pause in the edits.
   const [ranked, setRanked] = useState(song);
   useEffect(() => {
@@ -27,7 +28,7 @@ export const CapoOffers = memo(function CapoOffers({ song, onAccept }: Props): R
     <>
       {offers.length > 0 && <SectionHeading>The same sound, in these shapes</SectionHeading>}
       {offers.map(({ capo, names, barres }) => (
-        <Button
+        <SteadyButton
           key={capo}
           label={dotted(
             `${capitalised(capoLabel(capo))}: ${names.slice(0, NAMES_SHOWN).join(' ')}`,

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { Chip } from '../../../components/controls/Chip';
 import { briefCapo, capoLabel } from '../../../lib/model/capo';
 import type { Progression } from '../../../lib/model/schema';
 import { songKeys } from '../../../lib/model/song/keys';
@@ -7,6 +6,7 @@ import { tuningLabel } from '../../../lib/model/tunings';
 import { isSameTuning } from '../../../lib/music';
 import { currentTuning, useData } from '../../../lib/state/data';
 import { capitalised, dotted } from '../../../lib/wording';
+import { SteadyChip } from '../steadyControls';
 
 type Props = { song: Progression; onDialog: (dialog: 'setup') => void };
 
@@ -20,7 +20,7 @@ export function SetupChip({ song, onDialog }: Props): ReactElement {
   );
   const key = keys && `${capo === 0 ? 'Key' : 'Sounds in'} ${keys.sounding}`;
   return (
-    <Chip
+    <SteadyChip
       label={capitalised(
         dotted(
           keys ? (capo === 0 && !tuning ? key : keys.sounding) : 'Choose a key',

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { ActionRow, StepperRow, SwitchRow } from '../../../components/controls/Row';
 import { LiveText } from '../../../components/feedback/LiveText';
 import { CapoStepper } from '../../../components/guitar/CapoStepper';
 import { TuningList } from '../../../components/guitar/TuningList';
-import { useLatest } from '../../../components/hooks/useLatest';
+import { steady } from '../../../components/layout/steady';
 import { Text } from '../../../components/text/Text';
 import type { Progression } from '../../../lib/model/schema';
 import { withCapoAt, withKey } from '../../../lib/model/song/setup';
@@ -14,11 +13,14 @@ import { BAR_RANGE, stepsOf } from '../../../lib/music';
 import { currentTuning, useData } from '../../../lib/state/data';
 import { layout, size } from '../../../lib/theme';
 import { counted } from '../../../lib/wording';
+import { SteadyActionRow, SteadyStepperRow, SteadySwitchRow } from '../steadyControls';
 import { CapoOffers } from './CapoOffers';
 import { SetupKey } from './SetupKey';
 import { useSetup } from './useSetup';
 
 type Props = { song: Progression; onDone: () => void };
+
+const SteadyCapoStepper = steady(CapoStepper);
 
 function PinWarning({ count }: { count: number }): ReactElement {
   return (
@@ -36,21 +38,21 @@ export function SetupForm({ song, onDone }: Props): ReactElement {
   const tunings = useData((data) => data.tunings);
   // Null while the list of tunings is folded away.
   const [stringCount, setStringCount] = useState<number | null>(null);
-  const acceptCapo = useLatest(
-    (fret: number) => change(withCapoAt(setup, fret, 'sound')) && onDone(),
-  );
 
   return (
     <>
       <ScrollView contentContainerStyle={layout.stack}>
         <SetupKey song={result} onChoose={(key, by) => change(withKey(setup, key, by))} />
-        <CapoOffers song={result} onAccept={acceptCapo} />
+        <CapoOffers
+          song={result}
+          onAccept={(fret) => change(withCapoAt(setup, fret, 'sound')) && onDone()}
+        />
         <View>
-          <CapoStepper
+          <SteadyCapoStepper
             capo={capo}
             onChange={(fret) => change(withCapoAt(setup, fret, keepsSound ? 'sound' : 'shapes'))}
           />
-          <SwitchRow
+          <SteadySwitchRow
             label="Keep the sound"
             detail={
               keepsSound ? 'Moving the capo changes the shapes' : 'Moving the capo changes the key'
@@ -58,7 +60,7 @@ export function SetupForm({ song, onDone }: Props): ReactElement {
             value={keepsSound}
             onChange={setKeepsSound}
           />
-          <ActionRow
+          <SteadyActionRow
             label={`Tuning: ${tuningLabel(result, tunings)}`}
             detail="Another one re-voices the song"
             icon="down"
@@ -73,7 +75,7 @@ export function SetupForm({ song, onDone }: Props): ReactElement {
               onChoose={(tuning) => change({ ...setup, tuning })}
             />
           )}
-          <StepperRow
+          <SteadyStepperRow
             label="Beats a bar"
             value={beatsPerBar}
             range={BAR_RANGE}

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ChipChoice } from '../../../components/controls/Chip';
-import { RowLabel, SwitchRow } from '../../../components/controls/Row';
+import { RowLabel } from '../../../components/controls/Row';
 import { KeyChips } from '../../../components/guitar/KeyChips';
 import type { Progression } from '../../../lib/model/schema';
 import { namesOf } from '../../../lib/model/song/chordNames';
@@ -9,6 +8,10 @@ import { songKeys } from '../../../lib/model/song/keys';
 import { soundingKey } from '../../../lib/model/song/setup';
 import { moveKey, type Key } from '../../../lib/music';
 import { layout } from '../../../lib/theme';
+import { SteadyChipChoice, SteadySwitchRow } from '../steadyControls';
+
+const MODES = [false, true];
+const modeName = (isMinor: boolean): string => (isMinor ? 'Minor' : 'Major');
 
 type Props = { song: Progression; onChoose: (key: Key, semitones: number) => void };
 
@@ -33,10 +36,10 @@ export function SetupKey({ song, onChoose }: Props): ReactElement {
           label="Key"
           detail={keys && song.capo !== 0 ? `Shapes in ${keys.written}` : undefined}
         />
-        <ChipChoice
+        <SteadyChipChoice
           label="Major or minor"
-          options={[false, true]}
-          describe={(isMinor) => (isMinor ? 'Minor' : 'Major')}
+          options={MODES}
+          describe={modeName}
           value={key.isMinor}
           onChange={setMode}
         />
@@ -47,7 +50,7 @@ export function SetupKey({ song, onChoose }: Props): ReactElement {
         onChoose={(to) => onChoose(to, moves ? to.tonic - key.tonic : 0)}
       />
       {hasChords && (
-        <SwitchRow
+        <SteadySwitchRow
           label="Transpose"
           detail={transposes ? 'The chords move to the key' : 'The chords stay as they are'}
           value={transposes}

@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/controls/Button';
 import { LiveText } from '../../../components/feedback/LiveText';
 import { ChordBox } from '../../../components/fretboard/ChordBox';
 import { SectionHeading, Text } from '../../../components/text/Text';
 import { TopNotes } from '../../../components/voicings/TopNotes';
-import { strum } from '../../../lib/audio/phrases';
-import { audition } from '../../../lib/audio/player';
-import { afterPaint } from '../../../lib/device/afterPaint';
-import { aboveCapo, capoLabel, withCapo } from '../../../lib/model/capo';
+import { aboveCapo, capoLabel } from '../../../lib/model/capo';
 import type { Progression } from '../../../lib/model/schema';
 import { chordOf, labelOf } from '../../../lib/model/song/chordNames';
 import { stepOf } from '../../../lib/model/song/timeline';
 import { missesTop, soundingName } from '../../../lib/model/song/tops';
-import { soundingPitches, stepsOf, topOf, type Step } from '../../../lib/music';
-import { useHand, useSetting } from '../../../lib/state/data';
+import { stepsOf, topOf, type Step } from '../../../lib/music';
+import { useHand } from '../../../lib/state/data';
 import { songActions } from '../../../lib/state/songActions';
 import type { Outcome } from '../../../lib/state/songEdits';
+import { soundShape } from '../../../lib/state/soundShape';
 import { layout, space } from '../../../lib/theme';
+import { SteadyButton } from '../steadyControls';
 import { topTrouble } from './topWords';
 
 type Props = { song: Progression; step: Step; onDone: () => void };
@@ -26,7 +24,6 @@ type Props = { song: Progression; step: Step; onDone: () => void };
 export function TopNoteForm({ song, step, onDone }: Props): ReactElement {
   const { id, pitches, capo } = song;
   const hand = useHand();
-  const strumMs = useSetting('strumMs');
   const chord = chordOf(step.chordName);
   const line = [-1, 0, 1].map((away): Step | undefined => stepsOf(song)[step.position + away]);
   const hint = [
@@ -38,10 +35,7 @@ export function TopNoteForm({ song, step, onDone }: Props): ReactElement {
 
   function sound({ song: changed }: Outcome): void {
     const voicing = stepOf(changed ?? song, step.id)?.voicing;
-    if (voicing)
-      void afterPaint().then(() =>
-        audition(strum(soundingPitches(voicing.frets, withCapo(pitches, capo)), strumMs)),
-      );
+    if (voicing) soundShape(song, voicing);
   }
 
   return (
@@ -71,7 +65,7 @@ export function TopNoteForm({ song, step, onDone }: Props): ReactElement {
               (hint || 'A top note stays through Optimize, and moves with the key.')}
           </LiveText>
           {step.pinned && missesTop(step, song) && (
-            <Button
+            <SteadyButton
               label="Unpin"
               variant="active"
               onPress={() => sound(songActions.unpin(id, step.id))}
@@ -93,7 +87,7 @@ export function TopNoteForm({ song, step, onDone }: Props): ReactElement {
           </>
         )}
       </ScrollView>
-      <Button label="Done" variant="filled" onPress={onDone} />
+      <SteadyButton label="Done" variant="filled" onPress={onDone} />
     </>
   );
 }

@@ -1,25 +1,21 @@
 import { useMemo, useState } from 'react';
 import type { Paging } from '../../../components/controls/Pager';
 import { useVoicingList, type VoicingList } from '../../../components/voicings/useVoicingList';
-import { strum } from '../../../lib/audio/phrases';
-import { audition } from '../../../lib/audio/player';
-import { afterPaint } from '../../../lib/device/afterPaint';
-import { withCapo } from '../../../lib/model/capo';
 import { filtersFor, type HandFilters } from '../../../lib/model/hand';
 import type { Progression } from '../../../lib/model/schema';
 import { chordOf, nameOfShape } from '../../../lib/model/song/chordNames';
 import { othersLike } from '../../../lib/model/song/pins';
 import {
   familyFor,
-  soundingPitches,
   type ChordSpec,
   type Family,
   type Step,
   type Voicing,
 } from '../../../lib/music';
-import { useHand, useSetting } from '../../../lib/state/data';
+import { useHand } from '../../../lib/state/data';
 import { selectStep } from '../../../lib/state/session';
 import { songActions } from '../../../lib/state/songActions';
+import { soundShape } from '../../../lib/state/soundShape';
 
 export type ShapeChoice = {
   /** The chord that the list and the ghosts are for. */
@@ -45,7 +41,6 @@ export function useShapeChoice(
 ): ShapeChoice {
   const { pitches, capo } = song;
   const hand = useHand();
-  const strumMs = useSetting('strumMs');
   const [latest, setLast] = useState<Last>();
   const last = latest?.id === step?.id && latest?.to === step?.chordName ? latest : undefined;
   const name = last?.from ?? step?.chordName ?? null;
@@ -62,10 +57,7 @@ export function useShapeChoice(
     if (!chord || !name || !step) return;
     const named = nameOfShape(voicing.frets, pitches, chord) ?? chord;
     const to = named === chord ? name : named.display;
-    // The first sound starts the audio, which is slow.
-    void afterPaint().then(() =>
-      audition(strum(soundingPitches(voicing.frets, withCapo(pitches, capo)), strumMs)),
-    );
+    soundShape(song, voicing);
     selectStep(step.id);
     setLast({ id: step.id, from: name, to, question: 'scope' });
     songActions.chooseShape(song.id, step.id, to, voicing);

@@ -1,19 +1,19 @@
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { IconButton } from '../../../components/controls/Button';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Banner } from '../../../components/feedback/Banner';
 import { LiveText } from '../../../components/feedback/LiveText';
-import { useLatest } from '../../../components/hooks/useLatest';
+import { steady } from '../../../components/layout/steady';
 import { nameOf } from '../../../components/song/stepLooks';
 import { isRightToLeft } from '../../../components/song/wrapWords';
 import { Text } from '../../../components/text/Text';
 import type { Progression } from '../../../lib/model/schema';
-import { syllablesOf, type Place, type Syllable } from '../../../lib/model/song/syllables';
+import { syllablesOf, type Place } from '../../../lib/model/song/syllables';
 import { passesOf, timesPlayed, type Section, type SungLine } from '../../../lib/music';
 import { layout, size, space, themedStyles } from '../../../lib/theme';
 import { dotted } from '../../../lib/wording';
 import { OnlyThisTime, repeatWarning } from '../sections/RepeatNote';
+import { SteadyIconButton } from '../steadyControls';
 
 const LINES_A_PAGE = 4;
 
@@ -29,8 +29,33 @@ function pagesOf(song: Progression): Page[] {
   });
 }
 
-const spokenSyllable = ({ text, chords }: Syllable): string =>
-  [...chords.map(nameOf), text.trim() || 'End of line'].join(', ');
+type KeyProps = {
+  text: string;
+  names: string;
+  /** Its word goes on in the next syllable. */
+  goesOn: boolean;
+  isChosen: boolean;
+  onPress: () => void;
+};
+
+const SyllableKey = steady(function SyllableKey(props: KeyProps): ReactElement {
+  const { text, names, goesOn, isChosen, onPress } = props;
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={[...names.split(' '), text.trim() || 'End of line'].filter(Boolean).join(', ')}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={[styles.syllable, isChosen && styles.chosen]}
+    >
+      <Text variant="action" tone="accent" style={styles.chord}>
+        {names || '\u00a0'}
+      </Text>
+      <Text tone={text ? 'text' : 'muted'}>{(text.trim() || '…') + (goesOn ? '-' : '')}</Text>
+    </Touchable>
+  );
+});
 
 type LineProps = {
   line: SungLine;
@@ -40,7 +65,7 @@ type LineProps = {
   onPick: (line: number, at: number) => void;
 };
 
-const SyllableLine = memo(function SyllableLine(props: LineProps): ReactElement {
+const SyllableLine = steady(function SyllableLine(props: LineProps): ReactElement {
   const { line, index, chosen, onPick } = props;
   const styles = useStyles();
   const syllables = syllablesOf(line);
@@ -51,25 +76,16 @@ const SyllableLine = memo(function SyllableLine(props: LineProps): ReactElement 
       aria-label={line.words}
       style={[styles.line, isRightToLeft(line.words) && styles.reversed]}
     >
-      {syllables.map((syllable, slot) => {
-        const { at, text, chords } = syllable;
-        const goesOn = /[a-z]$/i.test(text) && syllables[slot + 1].text;
-        return (
-          <Touchable
-            key={at}
-            role="radio"
-            aria-label={spokenSyllable(syllable)}
-            aria-checked={syllable === current}
-            onPress={() => onPick(index, at)}
-            style={[styles.syllable, syllable === current && styles.chosen]}
-          >
-            <Text variant="action" tone="accent" style={styles.chord}>
-              {chords.map(nameOf).join(' ') || '\u00a0'}
-            </Text>
-            <Text tone={text ? 'text' : 'muted'}>{(text.trim() || '…') + (goesOn ? '-' : '')}</Text>
-          </Touchable>
-        );
-      })}
+      {syllables.map(({ at, text, chords }, slot) => (
+        <SyllableKey
+          key={at}
+          text={text}
+          names={chords.map(nameOf).join(' ')}
+          goesOn={/[a-z]$/i.test(text) && !!syllables[slot + 1].text}
+          isChosen={at === current?.at}
+          onPress={() => onPick(index, at)}
+        />
+      ))}
     </View>
   );
 });
@@ -90,7 +106,6 @@ export function SyllablePicker({ song, place, onPick, onTurn }: Props): ReactEle
   );
   const { passId, section, lines } = pages[number];
   const times = timesPlayed(song, section.id);
-  const pick = useLatest((line: number, at: number) => onPick({ passId, line, at }));
   const scroller = useRef<ScrollView>(null);
   // Only the line that it opens on is scrolled to, so that nothing moves under a finger later.
   const opening = useRef(place.line);
@@ -100,7 +115,12 @@ export function SyllablePicker({ song, place, onPick, onTurn }: Props): ReactEle
     onTurn?.({ passId: pages[next].passId, line: pages[next].lines[0], at: 0 });
   }
   const turner = (label: string, icon: 'left' | 'right', next: number): ReactElement => (
-    <IconButton {...{ label, icon }} repeats disabled={!pages[next]} onPress={() => turnTo(next)} />
+    <SteadyIconButton
+      {...{ label, icon }}
+      repeats
+      disabled={!pages[next]}
+      onPress={() => turnTo(next)}
+    />
   );
 
   return (
@@ -124,7 +144,7 @@ export function SyllablePicker({ song, place, onPick, onTurn }: Props): ReactEle
               line={section.lines[index] as SungLine}
               index={index}
               chosen={passId === place.passId && index === place.line ? place.at : -1}
-              onPick={pick}
+              onPick={(line, at) => onPick({ passId, line, at })}
             />
           </View>
         ))}
