@@ -33,6 +33,8 @@ export type Exits = Record<'onBack' | 'onSettings' | 'onStand', () => void>;
 type Props = { song: Progression; file?: SongFile; exits: Exits };
 
 const BOARD_VIEWS: readonly EditorView[] = VIEWS.slice(1);
+/** These show their own edits, and hide most of the chart. */
+const COVER_CHART: (EditorDialog | null)[] = ['sections', 'practice', 'top'];
 const SteadyTransport = steady(Transport);
 
 /** The view, the open dialog and typed text all live here, so that turning the phone keeps them. */
@@ -73,7 +75,7 @@ export function Editor({ song, file, exits }: Props): ReactElement {
   const isCovered = !!draft && fillsScreen(draft);
   const showsControls = !draft || isCovered;
   const chart = (
-    <Behind isBehind={dialog.isOpen && dialog.name === 'sections'}>
+    <Behind isBehind={dialog.isOpen && COVER_CHART.includes(dialog.name)}>
       <ChartView
         {...{ song, cursor }}
         onOpen={openShape}

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { Button, IconButton } from '../../components/controls/Button';
 import { TitleField } from '../../components/controls/TitleField';
 import { Header } from '../../components/layout/Header';
 import type { Purpose } from '../../lib/model/song/entry';
 import { songActions } from '../../lib/state/songActions';
 import { undoEdit, useHistory } from '../../lib/state/songEdits';
+import { SteadyButton, SteadyIconButton } from './steadyControls';
 
 type Props = {
   id: string;
@@ -33,7 +33,7 @@ export const EditorHeader = memo(function EditorHeader({
       onBack={onBack}
       actions={
         <>
-          <IconButton
+          <SteadyIconButton
             label="Undo"
             icon="undo"
             repeats
@@ -41,7 +41,7 @@ export const EditorHeader = memo(function EditorHeader({
             onPress={() => undoEdit(id)}
           />
           {!purpose && (
-            <Button
+            <SteadyButton
               label="Song"
               aria-label="Song menu"
               icon="down"

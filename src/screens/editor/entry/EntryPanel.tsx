@@ -1,6 +1,5 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { Button } from '../../../components/controls/Button';
 import { useLeaveGuard } from '../../../components/hooks/useLeaveGuard';
 import { ConfirmDialog } from '../../../components/layout/ConfirmDialog';
 import { Footer } from '../../../components/layout/Screen';
@@ -11,6 +10,7 @@ import { stepOf } from '../../../lib/model/song/timeline';
 import { stepsOf } from '../../../lib/music';
 import { layout } from '../../../lib/theme';
 import { RepeatNote } from '../sections/RepeatNote';
+import { SteadyButton } from '../steadyControls';
 import { EntryField } from './EntryField';
 import { Preview } from './preview/Preview';
 import { actionFor, promptFor } from './prompts';
@@ -44,8 +44,8 @@ export function EntryPanel({ song, entry, canFocus }: Props): ReactElement {
         <>
           <Preview {...{ song, review, entry }} />
           <Footer>
-            <Button label="Edit text" onPress={entry.revise} style={layout.grow} />
-            <Button
+            <SteadyButton label="Edit text" onPress={entry.revise} style={layout.grow} />
+            <SteadyButton
               label={redo ? 'Use this reading' : actionFor(purpose, review.chords)}
               variant="filled"
               onPress={entry.submit}

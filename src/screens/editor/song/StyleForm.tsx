@@ -1,10 +1,9 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/controls/Button';
-import { ChipChoice } from '../../../components/controls/Chip';
 import { SwitchRow } from '../../../components/controls/Row';
 import { LiveText } from '../../../components/feedback/LiveText';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
+import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
 import { Text } from '../../../components/text/Text';
 import { capoLabel } from '../../../lib/model/capo';
 import type { Progression } from '../../../lib/model/schema';
@@ -19,6 +18,7 @@ import { useHand } from '../../../lib/state/data';
 import { acceptSong } from '../../../lib/state/songEdits';
 import { layout, space, useColors } from '../../../lib/theme';
 import { counted } from '../../../lib/wording';
+import { SteadyButton, SteadyChipChoice } from '../steadyControls';
 
 export const STYLE_WORDS: Record<Style, [name: string, promise: string]> = {
   familiar: ['Familiar', 'The shapes that players use, of the same kind as any that you pin.'],
@@ -35,6 +35,8 @@ export const STYLE_WORDS: Record<Style, [name: string, promise: string]> = {
   jazz: ['Jazz', 'Grips of three or four notes, with the bass on a low string.'],
   closest: ['Closest', 'Small moves between chords: any inversion, on adjacent strings.'],
 };
+
+const styleName = (style: Style): string => STYLE_WORDS[style][0];
 
 const NAMES_SHOWN = 4;
 const listed = (names: string[]): string =>
@@ -76,8 +78,13 @@ export function StyleForm({
     () => (solved && liftsPins ? applyEdit(restyle(solved, true), song, hand) : kept),
     [solved, liftsPins, song, hand, kept],
   );
-  const offer = useMemo(() => restyled && styleOffer(restyled, hand), [restyled, hand]);
   const [takesOffer, setTakesOffer] = useState(false);
+  // An offer takes several more runs of the solver, so the shapes are drawn first.
+  const seeksOffer = useAfterPaint(solved) === solved;
+  const offer = useMemo(
+    () => seeksOffer && restyled && styleOffer(restyled, hand),
+    [seeksOffer, restyled, hand],
+  );
   const preview = takesOffer && offer ? offer.song : restyled;
   const pins = countPins(stepsOf(song));
   const isReady = !!preview && solved === style;
@@ -105,11 +112,11 @@ export function StyleForm({
   return (
     <>
       <ScrollView contentContainerStyle={layout.stack}>
-        <ChipChoice
+        <SteadyChipChoice
           label="Style"
           options={STYLES}
           value={style}
-          describe={(option) => STYLE_WORDS[option][0]}
+          describe={styleName}
           onChange={choose}
         />
         <View style={styles.promise}>
@@ -170,7 +177,7 @@ export function StyleForm({
           />
         )}
       </ScrollView>
-      <Button label={`Use ${name}`} variant="filled" disabled={!isReady} onPress={accept} />
+      <SteadyButton label={`Use ${name}`} variant="filled" disabled={!isReady} onPress={accept} />
     </>
   );
 }

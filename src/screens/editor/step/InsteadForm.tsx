@@ -1,11 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../../components/controls/Button';
-import { Chip } from '../../../components/controls/Chip';
 import { Touchable } from '../../../components/controls/Touchable';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
 import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
 import { usePosture } from '../../../components/layout/Layout';
+import { steady } from '../../../components/layout/steady';
 import { Text } from '../../../components/text/Text';
 import type { Progression } from '../../../lib/model/schema';
 import { labelOf } from '../../../lib/model/song/chordNames';
@@ -21,6 +20,7 @@ import { showToast } from '../../../lib/state/toast';
 import { layout, size, space, themedStyles, TIGHT_TEXT_SCALE } from '../../../lib/theme';
 import { counted } from '../../../lib/wording';
 import { RepeatNote } from '../sections/RepeatNote';
+import { SteadyButton, SteadyChip } from '../steadyControls';
 import { useTrial } from './useTrial';
 
 type Props = {
@@ -41,6 +41,35 @@ function useOffers(song: Progression, step: Step, isDrawn: boolean): Map<string,
     return offers;
   }, [ruled, song, step, hand, isDrawn]);
 }
+
+type TileProps = { name: string; reason: string; isChosen: boolean; onPress: () => void };
+
+const Tile = steady(function Tile({ name, reason, isChosen, onPress }: TileProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.cell}>
+      <Touchable
+        role="radio"
+        aria-label={`${name}, ${reason}`}
+        aria-checked={isChosen}
+        repeats
+        onPress={onPress}
+        style={[styles.offer, isChosen && styles.chosen]}
+      >
+        <Text
+          tone={isChosen ? 'accent' : 'text'}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          style={[styles.centred, styles.name]}
+        >
+          {name}
+        </Text>
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1} style={styles.centred}>
+          {reason}
+        </Text>
+      </Touchable>
+    </View>
+  );
+});
 
 /** Other chords for one place, to hear between their neighbours. Nothing changes until one is used. */
 export function InsteadForm({ song, step, onType, onDone }: Props): ReactElement {
@@ -76,27 +105,13 @@ export function InsteadForm({ song, step, onType, onDone }: Props): ReactElement
   }
 
   const tile = (offer: string | undefined, reason: string): ReactElement => (
-    <View key={offer ?? ''} style={styles.cell}>
-      <Touchable
-        role="radio"
-        aria-label={`${offer ?? own}, ${reason}`}
-        aria-checked={offer === name}
-        repeats
-        onPress={() => choose({ name: offer })}
-        style={[styles.offer, offer === name && styles.chosen]}
-      >
-        <Text
-          tone={offer === name ? 'accent' : 'text'}
-          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-          style={[styles.centred, styles.name]}
-        >
-          {offer ?? own}
-        </Text>
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1} style={styles.centred}>
-          {reason}
-        </Text>
-      </Touchable>
-    </View>
+    <Tile
+      key={offer ?? ''}
+      name={offer ?? own}
+      reason={reason}
+      isChosen={offer === name}
+      onPress={() => choose({ name: offer })}
+    />
   );
 
   return (
@@ -145,14 +160,14 @@ export function InsteadForm({ song, step, onType, onDone }: Props): ReactElement
         </ScrollView>
       </View>
       <View style={layout.row}>
-        <Button
+        <SteadyButton
           label="Type"
           aria-label="Type another chord"
           icon="edit"
           onPress={() => onType({ kind: 'replace', step })}
         />
         {alike.length > 1 && offers.size > 0 && (
-          <Chip
+          <SteadyChip
             label={`All ${alike.length}`}
             role="switch"
             aria-label={`All ${alike.length} of ${own}`}
@@ -162,7 +177,7 @@ export function InsteadForm({ song, step, onType, onDone }: Props): ReactElement
             onPress={() => choose({ isThroughout: !isThroughout })}
           />
         )}
-        <Button
+        <SteadyButton
           label={name ? `Use ${name}` : 'Use'}
           variant="filled"
           isTight

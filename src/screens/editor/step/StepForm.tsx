@@ -1,9 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../../components/controls/Button';
 import { Field } from '../../../components/controls/Field';
-import { StepperRow } from '../../../components/controls/Row';
-import { Segmented } from '../../../components/controls/Segmented';
 import { StarButton } from '../../../components/controls/StarButton';
 import { Touchable } from '../../../components/controls/Touchable';
 import { SectionHeading, Text } from '../../../components/text/Text';
@@ -20,6 +17,7 @@ import { songActions } from '../../../lib/state/songActions';
 import { layout } from '../../../lib/theme';
 import type { EditorDialog } from '../parts';
 import { RepeatNote } from '../sections/RepeatNote';
+import { SteadyButton, SteadySegmented, SteadyStepperRow } from '../steadyControls';
 
 type Props = {
   song: Progression;
@@ -33,6 +31,7 @@ type Props = {
 
 const PINS = ['none', 'here', 'everywhere'] as const;
 const PIN_WORDS = { none: 'No pin', here: 'Pin here', everywhere: 'Pin throughout' };
+const pinWords = (pin: keyof typeof PIN_WORDS): string => PIN_WORDS[pin];
 
 /** All that can be done to one step. */
 export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props): ReactElement {
@@ -55,8 +54,13 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>
       <RepeatNote {...{ song, step }} />
       <View style={layout.row}>
-        <Button label="Instead" variant="filled" isTight onPress={() => onDialog('instead')} />
-        <Button
+        <SteadyButton
+          label="Instead"
+          variant="filled"
+          isTight
+          onPress={() => onDialog('instead')}
+        />
+        <SteadyButton
           label="Play from here"
           icon="play"
           isTight
@@ -67,13 +71,13 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
         <>
           <SectionHeading>Shape</SectionHeading>
           <View style={layout.row}>
-            <Button
+            <SteadyButton
               label="Top note"
               isTight
               disabled={!chordOf(chordName)}
               onPress={() => onDialog('top')}
             />
-            <Button
+            <SteadyButton
               label="Fingers"
               isTight
               disabled={!voicing.frets.some(Boolean)}
@@ -85,11 +89,11 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
               shape={isMisnamed(step, pitches) ? null : { chordName, voicing, pitches }}
             />
           </View>
-          <Segmented<keyof typeof PIN_WORDS>
+          <SteadySegmented<keyof typeof PIN_WORDS>
             label="Pin"
             options={PINS}
             value={!pinned ? 'none' : step.onlyHere ? 'here' : 'everywhere'}
-            describe={(pin) => PIN_WORDS[pin]}
+            describe={pinWords}
             onChange={(pin) =>
               pin === 'none'
                 ? songActions.unpin(id, step.id)
@@ -100,19 +104,27 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
       )}
       <SectionHeading>In the song</SectionHeading>
       <View style={layout.row}>
-        <Button label="Insert before" isTight onPress={() => onType({ kind: 'before', step })} />
-        <Button label="Insert after" isTight onPress={() => onType({ kind: 'after', step })} />
+        <SteadyButton
+          label="Insert before"
+          isTight
+          onPress={() => onType({ kind: 'before', step })}
+        />
+        <SteadyButton
+          label="Insert after"
+          isTight
+          onPress={() => onType({ kind: 'after', step })}
+        />
       </View>
       <View style={layout.row}>
-        <Button
+        <SteadyButton
           label="Duplicate"
           icon="copy"
           isTight
           onPress={closing(() => songActions.duplicateChord(id, step.id))}
         />
-        {isOverWords && <Button label="Move" isTight onPress={() => onDialog('move')} />}
+        {isOverWords && <SteadyButton label="Move" isTight onPress={() => onDialog('move')} />}
       </View>
-      <StepperRow
+      <SteadyStepperRow
         label="Beats"
         value={step.beats}
         range={BEATS_RANGE}

@@ -78,7 +78,7 @@ const SyllableLine = steady(function SyllableLine(props: LineProps): ReactElemen
     >
       {syllables.map(({ at, text, chords }, slot) => (
         <SyllableKey
-          key={at}
+          key={slot}
           text={text}
           names={chords.map(nameOf).join(' ')}
           goesOn={/[a-z]$/i.test(text) && !!syllables[slot + 1].text}
@@ -112,6 +112,7 @@ export function SyllablePicker({ song, place, onPick, onTurn }: Props): ReactEle
 
   function turnTo(next: number): void {
     setNumber(next);
+    scroller.current?.scrollTo({ y: 0, animated: false });
     onTurn?.({ passId: pages[next].passId, line: pages[next].lines[0], at: 0 });
   }
   const turner = (label: string, icon: 'left' | 'right', next: number): ReactElement => (
@@ -130,10 +131,11 @@ export function SyllablePicker({ song, place, onPick, onTurn }: Props): ReactEle
           <OnlyThisTime songId={song.id} passId={passId} variant="plain" />
         </Banner>
       )}
-      <ScrollView key={number} ref={scroller} keyboardShouldPersistTaps="handled">
-        {lines.map((index) => (
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        {/* By place, so that a turn of the page redraws the syllables and does not rebuild them. */}
+        {lines.map((index, slot) => (
           <View
-            key={index}
+            key={slot}
             onLayout={({ nativeEvent }) => {
               if (index !== opening.current) return;
               opening.current = -1;

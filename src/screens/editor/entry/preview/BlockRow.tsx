@@ -37,6 +37,7 @@ type Props = {
   block: Block;
   isOverruled: boolean;
   width: number;
+  /** These must not change, since rows are not redrawn for them. */
   onOpen: (block: Block) => void;
   onOverrule: (lines: number[], kind: Overrule) => void;
 };
@@ -95,6 +96,12 @@ function Content({ block, width }: Pick<Props, 'block' | 'width'>): ReactElement
   );
 }
 
+// An overrule reads the whole sheet anew, but changes few of its lines.
+const isSameRow = (one: Props, other: Props): boolean =>
+  one.isOverruled === other.isOverruled &&
+  one.width === other.width &&
+  (one.block === other.block || JSON.stringify(one.block) === JSON.stringify(other.block));
+
 /** A line as it was read. A doubtful one has a bar, a question mark, and a chip for what else it may be. */
 export const BlockRow = memo(function BlockRow({
   block,
@@ -146,7 +153,7 @@ export const BlockRow = memo(function BlockRow({
       )}
     </View>
   );
-});
+}, isSameRow);
 
 const BAR = 3;
 

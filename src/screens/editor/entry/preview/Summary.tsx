@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ChipChoice } from '../../../../components/controls/Chip';
 import { LiveText } from '../../../../components/feedback/LiveText';
+import { steady } from '../../../../components/layout/steady';
 import { Text } from '../../../../components/text/Text';
 import { capoLabel } from '../../../../lib/model/capo';
 import type { Progression, Tuning } from '../../../../lib/model/schema';
@@ -11,6 +11,7 @@ import { NOTATIONS, timeLabel, writeStrum, type Notation } from '../../../../lib
 import { useData } from '../../../../lib/state/data';
 import { space, themedStyles } from '../../../../lib/theme';
 import { counted, dotted } from '../../../../lib/wording';
+import { SteadyChipChoice } from '../../steadyControls';
 import type { Review } from '../review';
 
 /** The rest are at their lines. */
@@ -21,6 +22,8 @@ const NOTATION_NAMES: Record<Notation, string> = {
   german: 'German',
   solfege: 'Do Re Mi',
 };
+
+const notationName = (notation: Notation): string => NOTATION_NAMES[notation];
 
 type Props = {
   song: Progression;
@@ -49,7 +52,7 @@ function factsOf({ song, review }: Props, tunings: Tuning[]): string {
 }
 
 /** What the song will be, and anything that would be lost. */
-export function Summary(props: Props): ReactElement {
+export const Summary = steady(function Summary(props: Props): ReactElement {
   const styles = useStyles();
   const tunings = useData((data) => data.tunings);
   const { chart, lines, unread, notation, isUnsure, takesDetails, warnings } = props.review;
@@ -80,11 +83,11 @@ export function Summary(props: Props): ReactElement {
           {warning}
         </Text>
       ))}
-      <ChipChoice
+      <SteadyChipChoice
         label="Note names"
         options={NOTATIONS}
         value={notation}
-        describe={(option) => NOTATION_NAMES[option]}
+        describe={notationName}
         onChange={props.onNotation}
       />
       {unread.length > 0 && (
@@ -105,7 +108,7 @@ export function Summary(props: Props): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((color) => ({
   summary: {
