@@ -2,6 +2,7 @@ import { type ReactElement } from 'react';
 import { Pressable, Text as NativeText, View, type GestureResponderEvent } from 'react-native';
 import { stepIdOf } from '../../lib/music';
 import { layout, size, themedStyles } from '../../lib/theme';
+import { steady } from '../layout/steady';
 import { INDENT, type SungContent } from './lineLayout';
 import { HEIGHTS } from './songRows';
 import { nameOf, spokenChord, useLooks, type OnWord, type RowMarks } from './stepLooks';
@@ -19,6 +20,24 @@ const GAP = hard('  ');
 
 /** Of a piece's height. A screen reader taps the very middle, which must be the chord's. */
 const NAME_SHARE = 0.55;
+
+/** The room after a line's words. A screen reader has this in place of a stop at each word. */
+const LineEnd = steady(function LineEnd({
+  words,
+  onPress,
+}: {
+  words: string;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Place chords on ${words}`}
+      onPress={onPress}
+      style={layout.fill}
+    />
+  );
+});
 
 /** Each chord and its words are one text of two lines, so the chord cannot leave its syllable. */
 export function SungRow({
@@ -99,14 +118,8 @@ export function SungRow({
           </NativeText>
         );
       })}
-      {/* The room after a line's words. A screen reader has this in place of a stop at each word. */}
       {onWord && !isIndented && (
-        <Pressable
-          role="button"
-          aria-label={`Place chords on ${textUpTo().trim()}`}
-          onPress={() => onWord(rowKey, 0)}
-          style={layout.fill}
-        />
+        <LineEnd words={textUpTo().trim()} onPress={() => onWord(rowKey, 0)} />
       )}
     </View>
   );

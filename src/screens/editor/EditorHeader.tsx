@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { TitleField } from '../../components/controls/TitleField';
 import { Header } from '../../components/layout/Header';
 import type { Purpose } from '../../lib/model/song/entry';
 import { songActions } from '../../lib/state/songActions';
 import { undoEdit, useHistory } from '../../lib/state/songEdits';
-import { SteadyButton, SteadyIconButton } from './steadyControls';
+import { SteadyButton, SteadyIconButton, SteadyTitleField } from './steadyControls';
 
 type Props = {
   id: string;
@@ -52,7 +51,7 @@ export const EditorHeader = memo(function EditorHeader({
         </>
       }
     >
-      <TitleField
+      <SteadyTitleField
         label="Progression name"
         name={name}
         onRename={(typed) => songActions.rename(id, typed)}

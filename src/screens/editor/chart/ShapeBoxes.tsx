@@ -4,6 +4,7 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
 import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
 import { useFollow } from '../../../components/hooks/useFollow';
+import { steady } from '../../../components/layout/steady';
 import { labelOf } from '../../../lib/model/song/chordNames';
 import { differentShapes, shapeKey } from '../../../lib/model/song/shapes';
 import { formatShape, type Step } from '../../../lib/music';
@@ -12,25 +13,28 @@ import { size, space, themedStyles } from '../../../lib/theme';
 /** The most of the chart's height that boxes take from a long song. */
 const SHARE = 0.3;
 
-const ShapeBox = memo(function ShapeBox({
-  step,
-  look,
-  onOpen,
-}: {
-  step: Step;
+type BoxProps = {
+  name: string;
+  voicing: Step['voicing'];
   look?: 'current' | 'coming';
-  onOpen: (id: string) => void;
-}): ReactElement {
+  onPress: () => void;
+};
+
+const ShapeBox = steady(function ShapeBox({
+  name,
+  voicing,
+  look,
+  onPress,
+}: BoxProps): ReactElement {
   const styles = useStyles();
-  const { id, voicing } = step;
   return (
     <Touchable
       testID="chart-box"
-      aria-label={`${labelOf(step)}, ${voicing ? formatShape(voicing.frets) : 'no voicing'}`}
-      onPress={() => onOpen(id)}
+      aria-label={`${name}, ${voicing ? formatShape(voicing.frets) : 'no voicing'}`}
+      onPress={onPress}
       style={look && styles[look]}
     >
-      <ChordBox name={labelOf(step)} voicing={voicing} blank="No voicing" />
+      <ChordBox name={name} voicing={voicing} blank="No voicing" />
     </Touchable>
   );
 });
@@ -53,19 +57,15 @@ const Boxes = memo(function Boxes({
   comingId,
   onOpen,
   width,
-  pane,
-  spare,
-}: Props): ReactElement {
+  mostRows,
+}: Omit<Props, 'pane' | 'spare'> & { mostRows: number }): ReactElement {
   const styles = useStyles();
   const shapes = useMemo(() => differentShapes(steps), [steps]);
   const [current, coming] = [step, steps.find(({ id }) => id === comingId)].map((wanted) =>
     shapes.findIndex((shape) => wanted && shapeKey(shape) === shapeKey(wanted)),
   );
   const across = Math.floor(width / CHORD_BOX.width);
-  const rows = Math.min(
-    Math.ceil(shapes.length / across),
-    Math.floor(Math.max(spare - space.m, SHARE * pane) / CHORD_BOX.height),
-  );
+  const rows = Math.min(Math.ceil(shapes.length / across), mostRows);
   // A single row scrolls sideways, which shows that there are more.
   const isGrid = rows > 1;
   const [columns, length] = isGrid ? [across, CHORD_BOX.height] : [1, CHORD_BOX.width];
@@ -87,9 +87,10 @@ const Boxes = memo(function Boxes({
         keyExtractor={(_, index) => String(index)}
         renderItem={({ item, index }) => (
           <ShapeBox
-            step={(index === current && step) || item}
+            name={labelOf(item)}
+            voicing={item.voicing}
             look={index === current ? 'current' : index === coming ? 'coming' : undefined}
-            onOpen={onOpen}
+            onPress={() => onOpen(((index === current && step) || item).id)}
           />
         )}
         getItemLayout={(_, index) => ({ index, length, offset: index * length })}
@@ -107,9 +108,14 @@ const Boxes = memo(function Boxes({
 });
 
 /** After an edit, the boxes wait a frame for the lines to be drawn. */
-export function ShapeBoxes({ steps, step, ...rest }: Props): ReactElement {
+export function ShapeBoxes({ steps, step, pane, spare, ...rest }: Props): ReactElement {
   return (
-    <Boxes {...rest} steps={useAfterPaint(steps) ?? steps} step={useAfterPaint(step) ?? step} />
+    <Boxes
+      {...rest}
+      mostRows={Math.floor(Math.max(spare - space.m, SHARE * pane) / CHORD_BOX.height)}
+      steps={useAfterPaint(steps) ?? steps}
+      step={useAfterPaint(step) ?? step}
+    />
   );
 }
 

@@ -42,6 +42,17 @@ const OfferKey = steady(function OfferKey(props: KeyProps): ReactElement {
   );
 });
 
+/** The keys that must be scrolled to are drawn a frame later. */
+function OfferRow({
+  inView,
+  children,
+}: {
+  inView: number;
+  children: ReactElement[];
+}): ReactElement {
+  return <ChipRow>{useAfterPaint(true) ? children : children.slice(0, inView)}</ChipRow>;
+}
+
 type Props = {
   offers: Offer[];
   /** Each holds six, and the last scrolls through the rest. */
@@ -63,26 +74,22 @@ export const Offers = steady(function Offers({
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const minWidth = clamp((width - 2 * space.l + 2) / A_ROW - GAP, KEY_WIDTH);
-  // Those that must be scrolled to are drawn a frame later.
-  const inView = (rows - 1) * A_ROW + Math.ceil(width / minWidth);
-  const keys = offers
-    .slice(0, useAfterPaint(true) ? undefined : inView)
-    .map((offer, at) => (
-      <OfferKey
-        key={at}
-        {...offer}
-        {...{ adds, minWidth }}
-        isLikely={at < A_ROW}
-        onPress={() => (adds ? onAdd : onType)(offer.name)}
-      />
-    ));
+  const keys = offers.map((offer, at) => (
+    <OfferKey
+      key={at}
+      {...offer}
+      {...{ adds, minWidth }}
+      isLikely={at < A_ROW}
+      onPress={() => (adds ? onAdd : onType)(offer.name)}
+    />
+  ));
   return (
     <View testID="keys" {...KEEPS_FOCUS} style={styles.offers}>
       {Array.from({ length: rows }, (_, row) => (
         // A lone row scrolls back to the likeliest chords when they change.
-        <ChipRow key={rows === 1 ? offers[0].name : row}>
+        <OfferRow key={rows === 1 ? offers[0].name : row} inView={Math.ceil(width / minWidth)}>
           {keys.slice(row * A_ROW, row < rows - 1 ? (row + 1) * A_ROW : undefined)}
-        </ChipRow>
+        </OfferRow>
       ))}
     </View>
   );

@@ -26,10 +26,11 @@ const ACTIONS = [
   { name: 'delete', label: 'Remove' },
 ];
 
-type CardProps = {
+// An edit makes every step anew, so a card takes only the fields that it draws.
+type CardProps = Pick<Step, 'chordName' | 'voicing' | 'pinned'> & {
   id: string;
   pitches: readonly number[];
-  step: Step;
+  stepId: string;
   position: number;
   look?: 'selected' | 'dragged';
   isSounding: boolean;
@@ -40,7 +41,10 @@ type CardProps = {
 const StepCard = memo(function StepCard({
   id,
   pitches,
-  step,
+  stepId,
+  chordName,
+  voicing,
+  pinned,
   position,
   look,
   isSounding,
@@ -48,9 +52,8 @@ const StepCard = memo(function StepCard({
   isBrief,
 }: CardProps): ReactElement {
   const styles = useStyles();
-  const { chordName, voicing, pinned } = step;
-  const name = labelOf(step);
-  const hasBadName = isMisnamed(step, pitches);
+  const name = labelOf({ chordName });
+  const hasBadName = isMisnamed({ chordName, voicing }, pitches);
   const blank = chordName === null ? 'Rest' : 'No voicing';
   const title = hasBadName ? ({ name: `${name} ?`, tone: 'danger' } as const) : { name };
   const facts = [
@@ -64,7 +67,7 @@ const StepCard = memo(function StepCard({
 
   function act({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     const to = position + (actionName === 'later' ? 1 : -1);
-    if (actionName === 'delete') songActions.removeChord(id, step.id);
+    if (actionName === 'delete') songActions.removeChord(id, stepId);
     else songActions.moveChord(id, position, to);
   }
 
@@ -74,7 +77,7 @@ const StepCard = memo(function StepCard({
       aria-label={facts.filter(Boolean).join(', ')}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={act}
-      onPress={() => selectStep(step.id)}
+      onPress={() => selectStep(stepId)}
       style={[
         styles.card,
         isSounding && styles.sounding,
@@ -116,12 +119,12 @@ export function StepCards({ song, cursor }: { song: Progression; cursor: Cursor 
         itemSize={CARD_WIDTH + CARD_GAP}
         focusIndex={position}
         onMove={move}
-        renderItem={(step, index, isDragged) => (
+        renderItem={({ id: stepId, chordName, voicing, pinned }, index, isDragged) => (
           <StepCard
-            {...{ id, pitches, step, isBrief }}
+            {...{ id, pitches, stepId, chordName, voicing, pinned, isBrief }}
             position={index}
-            isSounding={step.id === soundingId}
-            isComing={step.id === comingId}
+            isSounding={stepId === soundingId}
+            isComing={stepId === comingId}
             look={isDragged ? 'dragged' : index === position ? 'selected' : undefined}
           />
         )}
