@@ -2,8 +2,10 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
+import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
 import { useFollow } from '../../../components/hooks/useFollow';
 import { byPlace } from '../../../components/layout/listKeys';
+import { steady } from '../../../components/layout/steady';
 import { labelOf } from '../../../lib/model/song/chordNames';
 import { differentShapes, shapeKey } from '../../../lib/model/song/shapes';
 import { formatShape, type Step } from '../../../lib/music';
@@ -12,25 +14,28 @@ import { size, space, themedStyles } from '../../../lib/theme';
 /** The most of the chart's height that boxes take from a long song. */
 const SHARE = 0.3;
 
-const ShapeBox = memo(function ShapeBox({
-  step,
-  look,
-  onOpen,
-}: {
-  step: Step;
+type BoxProps = {
+  name: string;
+  voicing: Step['voicing'];
   look?: 'current' | 'coming';
-  onOpen: (id: string) => void;
-}): ReactElement {
+  onPress: () => void;
+};
+
+const ShapeBox = steady(function ShapeBox({
+  name,
+  voicing,
+  look,
+  onPress,
+}: BoxProps): ReactElement {
   const styles = useStyles();
-  const { id, voicing } = step;
   return (
     <Touchable
       testID="chart-box"
-      aria-label={`${labelOf(step)}, ${voicing ? formatShape(voicing.frets) : 'no voicing'}`}
-      onPress={() => onOpen(id)}
+      aria-label={`${name}, ${voicing ? formatShape(voicing.frets) : 'no voicing'}`}
+      onPress={onPress}
       style={look && styles[look]}
     >
-      <ChordBox name={labelOf(step)} voicing={voicing} blank="No voicing" />
+      <ChordBox name={name} voicing={voicing} blank="No voicing" />
     </Touchable>
   );
 });
@@ -47,25 +52,21 @@ type Props = {
 };
 
 /** A box for each different shape of a song, on as many rows as there is room for. A tap opens it on the board. */
-export const ShapeBoxes = memo(function ShapeBoxes({
+const Boxes = memo(function Boxes({
   steps,
   step,
   comingId,
   onOpen,
   width,
-  pane,
-  spare,
-}: Props): ReactElement {
+  mostRows,
+}: Omit<Props, 'pane' | 'spare'> & { mostRows: number }): ReactElement {
   const styles = useStyles();
   const shapes = useMemo(() => differentShapes(steps), [steps]);
   const [current, coming] = [step, steps.find(({ id }) => id === comingId)].map((wanted) =>
     shapes.findIndex((shape) => wanted && shapeKey(shape) === shapeKey(wanted)),
   );
   const across = Math.floor(width / CHORD_BOX.width);
-  const rows = Math.min(
-    Math.ceil(shapes.length / across),
-    Math.floor(Math.max(spare - space.m, SHARE * pane) / CHORD_BOX.height),
-  );
+  const rows = Math.min(Math.ceil(shapes.length / across), mostRows);
   // A single row scrolls sideways, which shows that there are more.
   const isGrid = rows > 1;
   const [columns, length] = isGrid ? [across, CHORD_BOX.height] : [1, CHORD_BOX.width];
@@ -87,9 +88,10 @@ export const ShapeBoxes = memo(function ShapeBoxes({
         keyExtractor={byPlace}
         renderItem={({ item, index }) => (
           <ShapeBox
-            step={(index === current && step) || item}
+            name={labelOf(item)}
+            voicing={item.voicing}
             look={index === current ? 'current' : index === coming ? 'coming' : undefined}
-            onOpen={onOpen}
+            onPress={() => onOpen(((index === current && step) || item).id)}
           />
         )}
         getItemLayout={(_, index) => ({ index, length, offset: index * length })}
@@ -105,6 +107,18 @@ export const ShapeBoxes = memo(function ShapeBoxes({
     </View>
   );
 });
+
+/** After an edit, the boxes wait a frame for the lines to be drawn. */
+export function ShapeBoxes({ steps, step, pane, spare, ...rest }: Props): ReactElement {
+  return (
+    <Boxes
+      {...rest}
+      mostRows={Math.floor(Math.max(spare - space.m, SHARE * pane) / CHORD_BOX.height)}
+      steps={useAfterPaint(steps) ?? steps}
+      step={useAfterPaint(step) ?? step}
+    />
+  );
+}
 
 const useStyles = themedStyles((color) => ({
   boxes: {
