@@ -9,7 +9,18 @@ const VOWEL = /[aeiouyæøœıаеиоуыэюяіαεηιουω]/;
 /** The consonants that start a syllable: all after a hyphen, a pair as in "no-thing", or else one. */
 const ONSET = /(?:-[^-]*|[cpstw]h|[bcdfgpt]r|[bcfgp]l|.)$/;
 /** Other languages sing a last e, as in "amore", so it is silent only in a line with these signs. */
-const ENGLISH = /\b(?:and|you|my|of|is|it|to|we|be|on|i|how|now)\b|th|wh|ing\b|[^aeiou ]y\b/i;
+const ENGLISH =
+  /\b(?:and|you|my|of|is|it|to|we|be|on|i|how|now)\b|th|wh|some|(?:ing|ful|ess|[^aeiou ]y)\b/i;
+/** Some of those signs are Czech or Polish words too, but English has hardly any accents. */
+const ACCENTED = /[à-èê-ž]/i;
+/** What follows a silent e inside a word: an ending, or a sound that starts a word of its own. */
+const AFTER_E =
+  '(?:ly|ful|less|ness|some|(?<!\\bele)ments?)\\b|thing|time|day|w[aho]|well|h[aeiou]|f(?:l|or)|b[ao]';
+/** Where an English word parts into pieces that are cut like words: "lone-ly", "some-one", "go-ing". */
+const JOINT = new RegExp(
+  `(?<=[aeiouy][b-df-hj-np-tv-z]e)(?=${AFTER_E})|(?<=\\beve)(?=ning|ry)|(?<=some|y)(?=one)|(?<=[aeoy])(?=ing\\b)`,
+  'i',
+);
 /** A last e that is not sung, as in "grace", "saved" and "times", but not "table" or "wanted". */
 const SILENT_E = /(?:[aeiouy][^aeiou]|[cgsv])e$|[^dt]ed$|[aeiouy][^aeioucgsxz]es$/;
 
@@ -44,8 +55,9 @@ export type Syllable = { at: number; text: string; chords: SungChord[] };
 /** A line's syllables, and then an empty one for a chord that comes after the words. */
 export function syllablesOf({ words, chords }: SungLine): Syllable[] {
   let end = 0;
-  const isEnglish = ENGLISH.test(words);
-  return [...wordsOf(words).flatMap((word) => cutWord(word, isEnglish)), ''].map((text) => {
+  const isEnglish = ENGLISH.test(words) && !ACCENTED.test(words);
+  const parts = wordsOf(words).flatMap((word) => (isEnglish ? word.split(JOINT) : word));
+  return [...parts.flatMap((word) => cutWord(word, isEnglish)), ''].map((text) => {
     const at = end;
     end += text.length;
     return { at, text, chords: chords.filter((one) => one.at >= at && (one.at < end || !text)) };
