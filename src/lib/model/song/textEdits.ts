@@ -12,7 +12,9 @@ import {
   type Section,
   type WrittenSong,
 } from '../../music';
+import { stemOf, stemsOf } from '../copyNames';
 import type { Hand } from '../hand';
+import { tidyName } from '../names';
 import type { Progression } from '../schema';
 import { withLastLineJoined } from './append';
 import { changeLines, spotOf, type Side } from './barEdits';
@@ -25,7 +27,7 @@ import { detachPass } from './sectionEdits';
 import { revoice } from './setup';
 import { restyle } from './solver';
 import { tempoOf, withTempo } from './tempo';
-import { fitTitle, UNTITLED } from './titles';
+import { fitTitle, titleFault, UNTITLED } from './titles';
 import { toChart } from './toChart';
 
 // What typed or pasted text does to a song, once it has been read.
@@ -43,6 +45,24 @@ function withDetails(song: Progression, chart: WrittenSong, hand: Hand): Progres
 const withNotes = (song: Progression, more: string | undefined): Progression =>
   more ? { ...song, notes: `${song.notes}\n${more}`.trim() } : song;
 
+/** Whether a song's name gives this title in full, as that of a dated copy does too. */
+export const showsTitle = (name: string, title: string): boolean =>
+  !titleFault(title) && stemsOf(tidyName(title)).includes(stemOf(name));
+
+/** A title or artist that the song did not take, and a name that was cut short, go to its notes. */
+function withNamesKept(
+  song: Progression,
+  { title = '', artist, sections }: WrittenSong,
+): Progression {
+  const has = new Set([UNTITLED, song.artist, ...song.notes.split('\n')]);
+  const names = [
+    !showsTitle(song.name, title) && tidyName(title),
+    artist,
+    ...sections.map(({ name }) => name).filter(titleFault),
+  ].filter((name) => name && !has.has(name));
+  return withNotes(song, names.join('\n'));
+}
+
 const withFittedNames = (sections: Section[]): Section[] =>
   mapSame(sections, (section) => withFields(section, { name: fitTitle(section.name) }));
 
@@ -54,17 +74,22 @@ const isUnchanged = (song: Body, chart: Body): boolean =>
 export const takesDetails = (song: Body, chart: Body): boolean =>
   song.order.length === 0 || isUnchanged(song, chart);
 
+/** A song that has a name keeps it, unless the text is only details. */
+export const takesTitle = (song: Progression, chart: Body): boolean =>
+  isUnchanged(song, chart) || (song.order.length === 0 && song.name === UNTITLED);
+
 /** `chart` was read as going on from the song, and so includes it. */
 export const appendText =
   (chart: WrittenSong, isOneLine: boolean): Edit =>
   (song, hand) => {
-    if (isUnchanged(song, chart)) return withNotes(withDetails(song, chart, hand), chart.notes);
-    const title = song.name === UNTITLED ? chart.title : undefined;
-    const set = takesDetails(song, chart) ? withDetails(song, { ...chart, title }, hand) : song;
+    const title = takesTitle(song, chart) ? chart.title : undefined;
+    const named = takesDetails(song, chart) ? withDetails(song, { ...chart, title }, hand) : song;
+    const set = withNotes(withNamesKept(named, chart), chart.notes);
+    if (isUnchanged(song, chart)) return set;
     const longer = { ...set, ...bodyOf(chart), sections: withFittedNames(chart.sections) };
     const lineCount = ({ sections }: Body): number => sections.flatMap(({ lines }) => lines).length;
     const joins = isOneLine && lineCount(chart) === lineCount(song) + 1;
-    return withNotes(joins ? withLastLineJoined(longer) : longer, chart.notes);
+    return joins ? withLastLineJoined(longer) : longer;
   };
 
 /** Bars go in at the chord. Anything more, such as words, goes in as whole lines beside its bar or sung line. */
@@ -75,7 +100,7 @@ export const insertText = (
   givesLength: boolean,
 ): Edit =>
   atStep(id, (before, step, hand) => {
-    const song = withNotes(before, chart.notes);
+    const song = withNotes(withNamesKept(before, chart), chart.notes);
     // A defined shape goes to the new chords only.
     const { lines } = changeChords(chart, (chord) => ({ shape: shapeOf(chord, chart) }))
       .sections[0];
@@ -132,9 +157,10 @@ export const rewriteText =
     const fitted = { ...chart, sections: withFittedNames(chart.sections) };
     const body = mergeText(set, asWritten(song, chart.beatsPerBar), fitted, untimed);
     const hasShapes = Object.keys(chart.shapes).length > 0;
-    return withFields(set, {
+    const rewritten = withFields(set, {
       ...body,
       notes: notes === had.join('\n') ? set.notes : notes,
       shapes: hasShapes ? { ...set.shapes, ...chart.shapes } : set.shapes,
     });
+    return withNamesKept(rewritten, chart);
   };

@@ -19,7 +19,7 @@ type Props = { song: Progression; review: Review; entry: Entry };
 
 /** Every line of a sheet as what it was taken for. A tap on one says what it really is. */
 export function Preview({ song, review, entry }: Props): ReactElement {
-  const { overrules = {}, error, redo } = entry.draft!;
+  const { overrules = {}, error, redo, purpose } = entry.draft!;
   const width = Math.min(useWindowDimensions().width, size.column);
   const blocks = useMemo(() => blocksOf(review.lines, review.unread), [review]);
   const [isFiltered, setIsFiltered] = useState(false);
@@ -44,6 +44,7 @@ export function Preview({ song, review, entry }: Props): ReactElement {
         song={redo?.empty ?? song}
         name={song.name}
         review={review}
+        isRewrite={purpose.kind === 'rewrite'}
         onNotation={entry.readAs}
       />
       <View style={[layout.row, styles.hint]}>

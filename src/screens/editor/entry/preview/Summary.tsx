@@ -5,7 +5,8 @@ import { LiveText } from '../../../../components/feedback/LiveText';
 import { Text } from '../../../../components/text/Text';
 import { capoLabel } from '../../../../lib/model/capo';
 import type { Progression, Tuning } from '../../../../lib/model/schema';
-import { fitTitle } from '../../../../lib/model/song/titles';
+import { showsTitle, takesTitle } from '../../../../lib/model/song/textEdits';
+import { fitTitle, titleFault, UNTITLED } from '../../../../lib/model/song/titles';
 import { tuningLabel } from '../../../../lib/model/tunings';
 import { NOTATIONS, timeLabel, writeStrum, type Notation } from '../../../../lib/music';
 import { useData } from '../../../../lib/state/data';
@@ -26,6 +27,7 @@ type Props = {
   song: Progression;
   name: string;
   review: Review;
+  isRewrite: boolean;
   onNotation: (notation: Notation) => void;
 };
 
@@ -58,12 +60,17 @@ export function Summary(props: Props): ReactElement {
     .filter(({ line }, at) => at < MAX_LISTED || !numbers.has(line))
     .slice(0, 100);
   const question = isUnsure ? ['Is its B a B, as in Letters, or a Bb, as in German?'] : [];
+  const { title = '' } = chart;
+  const isRenamed = takesDetails && (props.isRewrite || takesTitle(props.song, chart));
+  const isTooLong = !!titleFault(title);
+  const isNoted =
+    isTooLong || (!isRenamed && !!title && title !== UNTITLED && !showsTitle(props.name, title));
   return (
     <View testID="unread" style={styles.summary}>
       {/* The header may show the title already. */}
-      {takesDetails && !!chart.title && fitTitle(chart.title) !== props.name && (
+      {isRenamed && !!title && fitTitle(title) !== props.name && (
         <Text role="heading" variant="title" numberOfLines={2}>
-          {fitTitle(chart.title)}
+          {fitTitle(title)}
         </Text>
       )}
       {takesDetails && !!chart.artist && <Text numberOfLines={1}>{chart.artist}</Text>}
@@ -73,6 +80,13 @@ export function Summary(props: Props): ReactElement {
       {!takesDetails && (
         <Text variant="caption" tone="muted">
           This song keeps its own name, tuning, capo, tempo and time.
+        </Text>
+      )}
+      {isNoted && (
+        <Text variant="caption" tone="muted">
+          {isRenamed
+            ? 'The title is shortened, and kept whole in the notes.'
+            : "The sheet's title goes in this song's notes."}
         </Text>
       )}
       {[...warnings, ...question].map((warning) => (
