@@ -30,6 +30,21 @@ test('an overrule lasts through Edit text, and can be taken back', async ({ app 
   await expect(app.button('Add 6 chords')).toBeVisible();
 });
 
+test('a named song keeps a title, and a line that is called a note, in its notes', async ({
+  app,
+}) => {
+  await app.tab('Progressions');
+  await app.tap('Create');
+  await app.field('Progression name').fill('Mine');
+  await app.field('Chords to add').fill('Harbour Lamps\n\n[Verse]\n[G]Lamps are [C]lit\n\nA E');
+  await expect(app.page.getByText("The sheet's title goes in this song's notes.")).toBeVisible();
+  await say(app, 'A E', 'Note');
+  await app.tap('Add 2 chords');
+  await expect.poll(app.chart).toEqual(['G', 'C']);
+  await expect(app.part('chart')).toContainText(/Harbour Lamps.*A E/s);
+  await expect(app.field('Progression name')).toHaveValue('Mine');
+});
+
 test('an overrule that leaves nothing is taken back, and the preview says so', async ({ app }) => {
   await app.tab('Progressions');
   await app.upload('Open files', Buffer.from('G C D'));

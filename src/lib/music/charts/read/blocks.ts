@@ -43,15 +43,31 @@ function isTuning(line: SheetLine, above?: SheetLine): boolean {
   );
 }
 
+/** Chords that are listed and not placed: each comes once, with no room for words between them. */
+function isListed(line: SheetLine, before?: SheetLine): boolean {
+  const names = line.text.trim().split(' ');
+  const isColumn = names.length === 1 && !!before?.isBare;
+  const isRow = names.length > 2 && !names.includes('') && new Set(names).size === names.length;
+  return !!line.isBare && (isColumn || isRow);
+}
+
 /** Reads the lines of tablature, grids and lists of shapes, and those that another line announces. */
 export function readBlocks(written: SheetLine[], tokenize: Tokenizer): SheetLine[] {
   let block: LineContent['block'];
   let above: SheetLine | undefined;
 
-  function contentOf(line: SheetLine, before?: SheetLine, after?: SheetLine): LineContent | null {
+  function contentOf(
+    line: SheetLine,
+    before?: SheetLine,
+    after?: SheetLine,
+  ): (Partial<SheetLine> & LineContent) | null {
     if (before?.sungBeats) return readVerbatim(plain(line), before.sungBeats, tokenize);
     const isGap = line.kind === 'blank' && before?.block !== 'legend';
-    const isSong = line.heading || line.kind === 'words' || after?.kind === 'words';
+    const isOverWords = after?.kind === 'words';
+    const isSong =
+      line.heading ||
+      line.kind === 'words' ||
+      (isOverWords && block === 'legend' && !isListed(line, before));
     if (block === 'legend' && (isSong || isGap)) block = 'end';
     if (line.kind === 'blank') return null;
     const isDirective = DIRECTIVE.test(line.text);
@@ -64,7 +80,8 @@ export function readBlocks(written: SheetLine[], tokenize: Tokenizer): SheetLine
     if (line.block || /^\s*[{#]/.test(line.text)) return null;
     if (isTuning(line, above)) return { kind: 'detail', details: [['tuning', plain(line)]] };
     if (block === 'grid') return readGridLine(plain(line), tokenize);
-    return block === 'legend' && hasChords(line) ? asNote(plain(line)) : null;
+    if (block !== 'legend' || !hasChords(line)) return null;
+    return { ...asNote(plain(line)), doubt: isOverWords ? 'chords' : undefined };
   }
 
   return withoutUnclosed(written).map((line, at, lines) => {

@@ -1,5 +1,5 @@
 import { hasSmallRoot, isSureChord } from './chordLine';
-import { SECTION_LETTER } from './headings';
+import { RIT, SECTION_LETTER } from './headings';
 import { caseOf } from './notation';
 import { readAs } from './readAs';
 import {
@@ -53,6 +53,8 @@ const isOverWords = ({ after }: Place): boolean => isOnlyWords(after);
 /** Chords in bars are not waiting for words. */
 const isUnderChords = ({ before }: Place): boolean =>
   isBareChords(before) && !before!.text.includes('|');
+const isUnderBars = ({ before }: Place): boolean =>
+  before?.kind === 'chords' && before.text.includes('|');
 const isLetter = ({ text }: Place): boolean => SECTION_LETTER.exec(text)?.[0] === text;
 
 const isSungSolfege = ({ line, sheet: { solfegeCase } }: Place): unknown =>
@@ -61,6 +63,10 @@ const isSungSolfege = ({ line, sheet: { solfegeCase } }: Place): unknown =>
     ({ kind, text }) =>
       kind === 'chord' && /^\p{L}{2,3}$/u.test(text) && caseOf(text) !== solfegeCase,
   );
+
+/** The last word of the line above again, as "am" is under "Here I am". */
+const isEcho = ({ before, text }: Place): boolean =>
+  isOnlyWords(before) && /^[a-z]+$/.test(text) && ` ${before!.text}`.endsWith(` ${text}`);
 
 /** Clues that only add to a kind for which the line has some evidence of its own. */
 const SUPPORT: Clue[] = [
@@ -82,6 +88,16 @@ const SUPPORT: Clue[] = [
     (place) => isLetter(place) && !place.sheet.isBracketed && isBareChords(place.next),
   ],
   ['heading', 4, (place) => isLetter(place) && place.sheet.headings.has(place.text)],
+  [
+    'heading',
+    4,
+    ({ text, sheet: { solfegeCase, headings } }) =>
+      RIT.test(text) &&
+      (solfegeCase || [...headings].some((one) => /^\W?(?:rit|strofa)/i.test(one))),
+  ],
+  ['words', 4, isEcho],
+  ['note', 6, ({ sheet }) => sheet.hasCapitals && !sheet.isBracketed && sheet.headings.size === 0],
+  ['cue', 4, (place) => isUnderBars(place) && /^\(.*\)$/.test(place.text)],
   ['cue', 2, ({ before, after }) => before?.kind === 'heading' && after?.kind !== 'words'],
 ];
 
@@ -126,7 +142,9 @@ export function weighLines(
   solfegeCase?: string,
 ): SheetLine[] {
   const sheet: Sheet = {
-    isBracketed: lines.some((line) => line.kind === 'words' && hasChords(line)),
+    isBracketed: lines.some(
+      (line) => line.kind === 'words' && hasChords(line) && line.evidence?.note === undefined,
+    ),
     hasCapitals: lines.some(({ tokens }) => tokens?.some(isSureChord)),
     solfegeCase,
     headings: new Set(),

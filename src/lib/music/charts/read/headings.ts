@@ -50,6 +50,9 @@ function readRecall(text: string): LineContent {
 /** "Solo", "Break" and "Back to the bridge" are also sung. */
 const MAY_BE_SUNG: Evidence = { heading: 4, words: 0 };
 
+/** "Rit." is an Italian chorus, and in small letters it more often says to slow down. */
+export const RIT = /^\(?rit\.\)?$/;
+
 const STATEMENT: Evidence = { chords: 3, cue: 4 };
 
 /** Any words before a colon may name a section, but seldom a sentence such as "And I said:". */
@@ -82,6 +85,7 @@ export function readHeading(
 
   const heading = headingOf(label);
   const after = plain.slice(whole.length).trim();
+  if (RIT.test(line)) return { kind: 'heading', heading, evidence: { heading: 3, cue: 4 } };
   if (!after) {
     const evidence = isKnown
       ? /^\p{L}+$/u.test(line)

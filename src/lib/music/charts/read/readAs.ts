@@ -21,6 +21,8 @@ export function readAs(kind: Overrule, line: SheetLine, tokenize: Tokenizer): Li
         : { kind, heading: headingOf(text.replace(/^[[(]([^[(]+)[\])]$/, '$1')) };
     case 'cue':
       return { kind, note: text };
+    case 'note':
+      return { kind, note: text, isAside: true };
     case 'tab':
       return { kind };
     case 'title':

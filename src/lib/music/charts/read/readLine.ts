@@ -1,4 +1,11 @@
-import { isAboutChords, isChordLine, isSureChord, readChordLine, wordsEvidence } from './chordLine';
+import {
+  hasSmallRoot,
+  isAboutChords,
+  isChordLine,
+  isSureChord,
+  readChordLine,
+  wordsEvidence,
+} from './chordLine';
 import { readDetailLine } from './details';
 import { readDirective } from './directives';
 import { readHeading, SECTION_LETTER } from './headings';
@@ -6,21 +13,26 @@ import { asAside, asNote, type Evidence, type LineContent } from './sheetLine';
 import { readBracketed, readWords, withoutBrackets } from './sungLine';
 import { isRule, isTablature } from './tablature';
 import { JUMP, type Tokenizer } from './tokens';
-import { CUE_WORDS } from './vocabulary';
+import { CUE_WORDS, DIRECTION_FILLERS, DIRECTION_WORDS } from './vocabulary';
 import { withEndingMark } from './timing';
 
 const LABELLED_NOTE =
-  /^(?:\w+ )?(?:key|artist|author|album|book|flow|notes?|strum\w*|pattern|picking|difficulty|ccli|copyright)\b[^:]{0,12}:/i;
+  /^(?:\w+ )?(?:key|artist|author|album|book|flow|notes?|strum\w*|pattern|picking|difficulty|ccli|copyright)\b[^:]{0,12}:|^strum(?:ming)?(?: pattern)?$/i;
 const LEGEND = /^(?:\[?|\((?=chords used))chords?\b(?: used| shapes)?\W{0,9}(?:$|[:(])/i;
 /** Sections by their initials, as in "I V1 C V2 B C". */
 const INITIALS = /^(?=.*V)(?=.*[BC])(?:(?:[IVCBOTE]|PC)\d?(?:,? |$)){4,}$/;
 const ON_SYLLABLE = /\[([^[\]]{1,16})\](?![x×]\d)\p{L}/u;
 
 const CUE = new RegExp(`^[(*[]?(?:${CUE_WORDS})(?!\\p{L})`, 'iu');
+const DIRECTION = new RegExp(
+  `^\\((?:(?:${DIRECTION_FILLERS}) ){0,3}(?:${DIRECTION_WORDS})(?:,? (?:${DIRECTION_FILLERS}|${DIRECTION_WORDS})){0,4}[.!]?\\)$`,
+  'i',
+);
 
 /** A direction such as "Repeat and fade" is the surer for being in brackets. */
 function cueEvidence(line: string): Evidence | undefined {
   if (CUE.test(line)) return { words: 4, cue: /^\p{L}/u.test(line) ? 3 : 9 };
+  if (DIRECTION.test(line)) return { words: 3, cue: 7 };
   return /^\([^()]+\)$/.test(line) ? { words: 3, cue: 0 } : undefined;
 }
 
@@ -41,8 +53,10 @@ function readBody(line: string, tokenize: Tokenizer): LineContent {
   if (content.kind !== 'words' || isOnSyllable) return content;
   // Words that name a chord beside one in brackets may be talking about them.
   const talk = outside.some(isSureChord) ? { words: 3, cue: 2 } : undefined;
+  // A small letter in brackets, as in "by Kim [a]", may be only a mark.
+  const isMark = content.tokens!.every((token) => token.kind === 'words' || hasSmallRoot(token));
   const evidence = bracketed
-    ? (wordsEvidence(outside) ?? talk)
+    ? (wordsEvidence(outside) ?? talk ?? (isMark ? { words: 3, note: 0 } : undefined))
     : (cueEvidence(line) ?? wordsEvidence(outside));
   return { ...content, evidence };
 }

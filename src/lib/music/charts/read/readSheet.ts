@@ -97,7 +97,11 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
   const { notation, isUnsure, sorted } = sortInNotation(texts, options);
   const isNewSong =
     before.order.length === 0 && !options.isInserted && !texts.some((line) => memory?.has(line));
-  const lines = markMargins(withImplied(sorted, source.implied), isNewSong);
+  const lines = markMargins(
+    withImplied(sorted, source.implied),
+    isNewSong,
+    before.order.length > 0,
+  );
   const foreign = foreignFault(texts, lines.filter(hasChords).length);
   if (foreign) return refusal(foreign);
 

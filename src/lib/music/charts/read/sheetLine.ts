@@ -21,7 +21,7 @@ export type LineKind =
   | 'unread';
 
 /** What the player can say that a line is. */
-export const OVERRULES = ['chords', 'words', 'heading', 'cue', 'tab', 'title'] as const;
+export const OVERRULES = ['chords', 'words', 'heading', 'cue', 'tab', 'title', 'note'] as const;
 export type Overrule = (typeof OVERRULES)[number];
 
 /** Points for each kind that a line may be. */

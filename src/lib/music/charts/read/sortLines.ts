@@ -24,6 +24,9 @@ const PLAIN_WORD = /^(?![a-h]b?(?:m(?:aj|in|j)|m?(?:dim|aug|sus|add)))[\p{L}'’
 /** The chords that are everyday words, as in "Go away". */
 const EVERYDAY = /^(?:a|am|do|go)$/i;
 
+/** The start of a chord's name, or a word with no vowel. */
+const MISTYPED = /^(?:[a-h][bm]*(?:ma|mi|mn|su|au|di)?|[b-df-hj-np-tv-xz]+|[xz].*)$/i;
+
 function arePlainWords(tokens: ChartToken[]): boolean {
   const words = tokens.filter(isWord);
   if (words.length === 0 || tokens.some((token) => isSureChord(token) || token.kind === 'bar'))
@@ -52,9 +55,11 @@ function readAlone(line: SheetLine, tokenize: Tokenizer): SheetLine {
       kind: 'chords',
       tokens: [{ kind: 'chord', text, name: whole.chord.display }],
     });
-  return line.kind === 'words' && arePlainWords(tokens)
-    ? line
-    : reread(line, { kind: 'chords', tokens, note: line.isBare ? line.note : undefined });
+  if (line.kind === 'words' && arePlainWords(tokens)) return line;
+  // One short word, such as "Bad", may still be a slip for a chord.
+  if (line.kind === 'words' && PLAIN_WORD.test(text) && !MISTYPED.test(text))
+    return { ...line, doubt: 'chords' };
+  return reread(line, { kind: 'chords', tokens, note: line.isBare ? line.note : undefined });
 }
 
 /** Takes out the blank lines that part chords from their words, if most of the sheet has them. */

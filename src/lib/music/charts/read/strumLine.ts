@@ -30,13 +30,14 @@ export function takeStrum(
   const echoes = lines.filter((line, at) => at > mark && line.note === echo).slice(0, 1);
 
   for (const [at, line] of lines.entries()) {
-    if (!isOpenNote(line) || !STRUM_LABEL.test(line.note!) || (isOurs && isDirective(line)))
-      continue;
-    // The strokes may stand on the line under their label.
+    if (!isOpenNote(line) || (isOurs && isDirective(line))) continue;
+    // The strokes may stand on the line under their label, which then needs no colon.
     const next = lines[at + 1];
-    const isSplit = plain(line).endsWith(':') && isOpenNote(next);
+    const isSplit = /^[a-z ]+:?$/i.test(plain(line)) && isOpenNote(next);
+    const text = isSplit ? `${line.note!.replace(/:$/, '')}: ${next.note}` : line.note!;
+    if (!STRUM_LABEL.test(text)) continue;
     const taken = isSplit ? [line, next] : [line];
-    const strum = readStrum(taken.map(({ note }) => note).join(' '), beatsPerBar);
+    const strum = readStrum(text, beatsPerBar);
     if (strum && (!joinsSong || addsOnly(taken)))
       return { lines: asDetails([...taken, ...echoes]), playing: { pattern: 'own', strum } };
     // Typed alone, it is about the whole song and not its last bar.

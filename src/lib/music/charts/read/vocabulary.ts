@@ -70,3 +70,19 @@ export const SECTION_WORDS = sectionsOf(all);
 export const SECTION_WORDS_WITH_H = sectionsOf(all.filter(({ writesH }) => writesH));
 export const REPEAT_WORDS = all.map(({ repeats }) => repeats).join('|');
 export const CUE_WORDS = [REPEAT_WORDS, ...all.flatMap(({ cues }) => cues ?? [])].join('|');
+
+/** Words that direct the band, where brackets hold nothing else: "(drums in)", "(slow down)". */
+export const DIRECTION_WORDS =
+  'stop|pause|hold|slow(?:er|ly)?|fast(?:er)?|speed|build|fade|quiet(?:er|ly)?|loud(?:er)?|soft(?:er)?|' +
+  'gently|(?:rall|ritard|accel|cresc|decresc)\\w*|tempo|(?:half|double)[- ]time|a cappella|' +
+  'drums?|bass|guitars?|piano|keys|band|finger ?\\w+|pick\\w*|strum\\w*|arpeggi\\w+|(?:palm[- ])?mut(?:ed?|ing)';
+/** What may stand beside them. */
+export const DIRECTION_FILLERS =
+  'a|and|the|all|full|no|only|just|in|out|up|down|here|enters?|single';
+
+/** What a web page says round a song. */
+export const PAGE_WORDS =
+  '\\d+ (?:views|votes|likes|plays|ratings?)|comments?|rate (?:this|it)|corrections?|last (?:edit|update)\\w*|' +
+  '(?:log|sign) ?(?:in|up)|subscribe|download|print|pdf|share (?:this|on)|report (?:an?|bad|this)|' +
+  'privacy|cookies?|terms of|(?:about|contact) us|rights reserved|advertis\\w+|back to top|' +
+  '(?:related|similar|more|other) (?:songs|tabs|versions)|auto-?scroll|transpose';
