@@ -217,6 +217,23 @@ test('Edit as text shows a line that it cannot read before it is lost', async ({
   await expect(app.field('Chart as text')).toHaveValue(/Fmja7/);
 });
 
+test('Edit as text brackets an offer among words, and asks about a line that may be sung', async ({
+  app,
+}) => {
+  await app.pasteSong('[Chorus]\n[C]comes in [D]grey\n[Verse]\n| G |\n[Chorus]');
+  await app.inMenu('Edit as text');
+  const field = app.field('Chart as text');
+  await field.fill(`${await field.inputValue()}A B C, easy as that\nStay on`);
+  await field.press('ArrowLeft');
+  await field.press('ArrowLeft');
+  await app.starting('Type Am,').tap();
+  await expect(field).toHaveValue(/Stay \[Am\]on$/);
+  await app.tap('Apply');
+  await app.starting('Read as words').tap();
+  await app.starting('Apply').tap();
+  expect(await app.chart()).toEqual(['C', 'D', 'G', 'C', 'D', 'Am']);
+});
+
 test('a capo that would drop pins says so first, and there and back leaves the song whole', async ({
   app,
 }) => {

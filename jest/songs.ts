@@ -41,8 +41,11 @@ export const typing =
 export const rewriting =
   (change: (text: string) => string): Edit =>
   (song, hand) => {
-    const { text, memory } = textOf(song);
-    return entering({ text: change(text), memory, purpose: { kind: 'rewrite' } })(song, hand);
+    const { text: start, memory } = textOf(song);
+    return entering({ text: change(start), start, memory, purpose: { kind: 'rewrite' } })(
+      song,
+      hand,
+    );
   };
 
 export const songOf = (text: string, ...edits: Edit[]): Progression =>

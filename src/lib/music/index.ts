@@ -36,6 +36,7 @@ export type { ListedLine } from './charts/read/listLines';
 export { NOTATIONS, type Notation } from './charts/read/notation';
 export {
   hasDoubt,
+  needsBrackets,
   readChart,
   readSheet,
   type ChartResult,

@@ -1,5 +1,6 @@
 import {
   allChords,
+  needsBrackets,
   readSheet,
   writeChart,
   type LineMemory,
@@ -15,6 +16,7 @@ import { isTuning } from '../tuningRules';
 import type { Edit } from './edit';
 import { withKeyOfSheet } from './keys';
 import { pairEqual } from './pairing';
+import { syllablesOf } from './syllables';
 import { appendText, insertText, rewriteText } from './textEdits';
 import { toChart } from './toChart';
 
@@ -80,16 +82,32 @@ export function movedOverrules(overrules: Overrules, before: string, after: stri
   );
 }
 
+/** A chord or a bar line, with the spaces that keep it apart from the text before it and after it. */
+export const apart = (piece: string, before: string): string =>
+  `${/\S$/.test(before) ? ' ' : ''}${piece} `;
+
+/** What a tap on an offered chord types, between the text before the caret and the text after it. */
+export function offerAt(name: string, before: string, after: string): string {
+  const lead = before.slice(before.lastIndexOf('\n') + 1);
+  if (/\[[^\]]*$/.test(lead)) return name;
+  return needsBrackets(lead + after.split('\n', 1)[0]) ? `[${name}]` : apart(name, lead);
+}
+
+const syllablesIn = (words: string): number[] =>
+  syllablesOf({ kind: 'sung', words, chords: [] })
+    .map(({ at }) => at)
+    .slice(0, -1);
+
 /** Reads text for its purpose. Only an empty song, or its whole text, can take another tuning. */
-export function readTyped(
-  song: Progression,
-  { purpose, text, title, notation, overrules, memory }: Typed,
-): SheetResult {
+export function readTyped(song: Progression, typed: Typed): SheetResult {
+  const { purpose, text, start, hasPaste, title, notation, overrules, memory } = typed;
+  const isOwn = memory && start && !(hasPaste && isPastedOver(typed));
   const isEmpty = song.order.length === 0;
   const { beatsPerBar, pitches } = song;
   const before = purpose.kind === 'append' ? song : undefined;
   const read = readSheet(text, {
     ...{ beatsPerBar, pitches, notation, overrules, memory, before },
+    own: isOwn ? { start, hasPaste, syllablesIn } : undefined,
     newId: newPartId,
     isInserted: 'step' in purpose,
     keepsTime: 'step' in purpose || (!isEmpty && !!before && isSheetText(text)),

@@ -10,7 +10,9 @@ import { writeAgain, writeText, type Dialect } from './writeText';
 function plainHeading(name: string, { read }: LineStyle): string | null {
   const text = `[${name}]`;
   const { kind, heading } = read(splitLines(text)[0]);
-  return kind === 'heading' && heading?.name === name && !heading.times ? text : null;
+  return kind === 'heading' && heading?.name === name && !heading.times && !/^Repeat /.test(name)
+    ? text
+    : null;
 }
 
 const PLAIN: Dialect = {
@@ -18,22 +20,27 @@ const PLAIN: Dialect = {
   spell: (name) => name,
   preface: [],
   writeSection(section, lines, earlier, style) {
-    const plain = !takesFromAny(section, earlier) && plainHeading(section.name, style);
+    // In Edit as text a heading borrows nothing, but a bare one could be taken for a repeat.
+    const models = !style.memory
+      ? earlier
+      : earlier.filter(({ name }) => name === section.name && !hasMusic(section.lines));
+    const plain = !takesFromAny(section, models) && plainHeading(section.name, style);
     return [plain || writeDirective('x_section', section.name), ...lines];
   },
-  writeRepeat(section, all, style) {
-    const name = section.name.toLowerCase();
-    const isPlain =
-      name &&
-      hasMusic(section.lines) &&
-      all.every((other) => other === section || other.name.toLowerCase() !== name);
-    return [(isPlain && plainHeading(section.name, style)) || writeAgain(section, all)];
+  writeRepeat(section, earlier, style) {
+    const { name, lines } = section;
+    const latest = earlier.findLast((other) => other.name.toLowerCase() === name.toLowerCase());
+    const isPlain = name && latest === section && (style.memory || hasMusic(lines));
+    const text = `[Repeat ${name}]`;
+    const { kind, note, error } = style.read(text);
+    const readsBack = kind === 'heading' && !note && !error && plainHeading(name, style);
+    return [isPlain && readsBack ? text : writeAgain(section, earlier)];
   },
 };
 
 /**
- * A song as text, a line for each of its lines, which `readChart` reads back the same. Give
- * `readSheet` the same `memory`, and it reads only the lines that have changed.
+ * A song as text, a line for each of its lines, which `readChart` reads back the same. With a
+ * `memory` it has fewer marks: give `readSheet` that and `own`, and it reads only the changed lines.
  */
-export const writeChart = (song: WrittenSong, memory: LineMemory = new Map()): string =>
+export const writeChart = (song: WrittenSong, memory?: LineMemory): string =>
   writeText(song, PLAIN, memory);

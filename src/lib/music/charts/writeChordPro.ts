@@ -51,10 +51,10 @@ export function writeChordPro(song: WrittenSong): string {
     spell: (name) => names.get(name) ?? names.set(name, portable(name)).get(name)!,
     preface: [writeDirective('x_guitar_chord_finder', CHORDPRO_VERSION), ...tuning, ...strum],
     writeSection,
-    writeRepeat: (section, all) => [
-      writeAgain(section, all),
+    writeRepeat: (section, earlier) => [
+      writeAgain(section, earlier),
       ...(section.name ? [writeDirective('comment', section.name)] : []),
     ],
   };
-  return withStandIns(writeText(song, dialect, new Map()));
+  return withStandIns(writeText(song, dialect));
 }

@@ -3,7 +3,7 @@ import { beatsIn, intoBars, shareBeats, type Cell } from '../song/bars';
 import type { BarsLine, Chord, Line, SungLine } from '../song/body';
 import { chordsIn, piecesOf } from '../song/lines';
 import { mayBeUnsung } from './read/margins';
-import type { LineContent } from './read/sheetLine';
+import type { LineContent, LineMemory } from './read/sheetLine';
 import { readVerbatim } from './read/sungLine';
 import { isBoxRow } from './read/tablature';
 import type { Tokenizer } from './read/tokens';
@@ -25,6 +25,8 @@ export type LineStyle = {
   tokenize: Tokenizer;
   /** Reads a line back, to see whether it needs a mark. */
   read: (text: string) => LineContent;
+  /** Set for Edit as text, whose reader is told what each line is and so needs few marks. */
+  memory?: LineMemory;
 };
 
 /** The shortest way to write a bar: `Am F G`, else `C / / G`, else `C:1.5 G:1`. */
@@ -52,7 +54,7 @@ function writeBars({ bars }: BarsLine, style: LineStyle): string {
 
 /** A line of words. One that would be read as something else is marked as sung, by a line above it. */
 function writeSung(line: SungLine, isExposed: boolean, style: LineStyle): string[] {
-  const { beatsPerBar, labelOf, isChordPro, tokenize, read } = style;
+  const { beatsPerBar, labelOf, isChordPro, tokenize, read, memory } = style;
   const lengths = line.chords.map(({ beats }) => beats);
   const bracketed = (chord: Chord): string =>
     `[${labelOf(chord)}${isChordPro || chord.beats === beatsPerBar ? '' : `:${chord.beats}`}]`;
@@ -63,15 +65,17 @@ function writeSung(line: SungLine, isExposed: boolean, style: LineStyle): string
   if (isChordPro && lengths.some((beats) => beats !== beatsPerBar))
     return [writeDirective('x_sung', lengths.join(' ')), text];
   const { kind, heading, tokens, evidence } = read(text);
-  const readsBack =
-    kind === 'words' &&
-    !heading &&
-    !evidence &&
-    !isBoxRow(text) &&
-    JSON.stringify(tokens) === JSON.stringify(readVerbatim(text, [], tokenize).tokens);
-  const isSafe =
-    readsBack && !isOnlyTuning(text) && !(lengths.length === 0 && (isExposed || mayBeUnsung(text)));
-  return isSafe ? [text] : ['{x_sung}', text];
+  const verbatim = readVerbatim(text, [], tokenize);
+  // Bar lines and "x2" in the words would be obeyed as soon as the line was edited.
+  const hasMarks =
+    kind === 'words' && !heading
+      ? JSON.stringify(tokens) !== JSON.stringify(verbatim.tokens)
+      : text.includes('|');
+  if (hasMarks || isBoxRow(text) || isOnlyTuning(text)) return ['{x_sung}', text];
+  memory?.set(text, { ...verbatim, isSettled: true });
+  const isPlain = kind === 'words' && !heading && !evidence;
+  const isSafe = isPlain && !(lengths.length === 0 && (isExposed || mayBeUnsung(text)));
+  return memory || isSafe ? [text] : ['{x_sung}', text];
 }
 
 /** A comment, unless that would be read as a heading or a detail. Then it is the directive given. */

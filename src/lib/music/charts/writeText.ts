@@ -22,12 +22,12 @@ export type Dialect = {
     earlier: Section[],
     style: LineStyle,
   ) => string[];
-  writeRepeat: (section: Section, all: Section[], style: LineStyle) => string[];
+  writeRepeat: (section: Section, earlier: Section[], style: LineStyle) => string[];
 };
 
 /** Says which of the sections with its name is played again: `{x_again: 2 Chorus}`. */
-export function writeAgain(section: Section, all: Section[]): string {
-  const number = 1 + all.filter(({ name }) => name === section.name).indexOf(section);
+export function writeAgain(section: Section, earlier: Section[]): string {
+  const number = 1 + earlier.filter(({ name }) => name === section.name).indexOf(section);
   return writeDirective('x_again', `${number} ${section.name}`.trim());
 }
 
@@ -45,23 +45,26 @@ function writeDetails(song: WrittenSong): string[] {
 }
 
 /** The text of a song in either dialect. `memory` is given every line that is read back. */
-export function writeText(song: WrittenSong, dialect: Dialect, memory: LineMemory): string {
+export function writeText(song: WrittenSong, dialect: Dialect, memory?: LineMemory): string {
   const { sections, beatsPerBar, notes } = song;
   const { isChordPro, spell, preface, writeSection, writeRepeat } = dialect;
   const { labelOf, definitions } = defineShapes(song, spell);
   const tokenize = createTokenizer();
+  const known: LineMemory = memory ?? new Map();
   function read(text: string): LineContent {
-    if (!memory.has(text)) memory.set(text, readLine(text, tokenize));
-    return memory.get(text)!;
+    if (!known.has(text)) known.set(text, readLine(text, tokenize));
+    return known.get(text)!;
   }
-  const style = { beatsPerBar, labelOf, isChordPro, tokenize, read };
+  const style = { beatsPerBar, labelOf, isChordPro, tokenize, read, memory };
 
+  let written = 0;
   const body = passesOf(song).map(({ section, isRepeat }, at) => {
-    if (isRepeat) return writeRepeat(section, sections, style);
+    const earlier = sections.slice(0, written);
+    if (isRepeat) return writeRepeat(section, earlier, style);
+    written++;
     // A cue at the very top would be taken for a note.
     const needsNoHeading = at === 0 && !section.name && section.lines[0]?.kind !== 'cue';
     const lines = writeLines(section.lines, needsNoHeading, style);
-    const earlier = sections.slice(0, sections.indexOf(section));
     return needsNoHeading ? lines : writeSection(section, lines, earlier, style);
   });
   const details = writeDetails(song);

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { Button, IconButton } from '../../../components/controls/Button';
 import { Field } from '../../../components/controls/Field';
+import { apart, offerAt } from '../../../lib/model/song/entry';
 import type { Offer } from '../../../lib/model/song/keys';
 import { layout, space } from '../../../lib/theme';
 import { KeyRow } from './KeyRow';
@@ -38,9 +39,9 @@ export function EntryField({
   // Set only to place the caret after a key of ours: a selection that is always set fights typing.
   const [selection, setSelection] = useState<{ start: number; end: number }>();
 
-  function insert(piece: string, isWord: boolean): void {
+  function insert(pieceBetween: (before: string, after: string) => string): void {
     const [before, after] = [text.slice(0, caret.current.start), text.slice(caret.current.end)];
-    const typed = before + (isWord ? `${/\S$/.test(before) ? ' ' : ''}${piece} ` : piece);
+    const typed = before + pieceBetween(before, after);
     caret.current = { start: typed.length, end: typed.length };
     setSelection(caret.current);
     type(typed + after);
@@ -99,9 +100,11 @@ export function EntryField({
           rows={isTyping || !hasRoom ? 1 : height > TALL_WINDOW ? 3 : 2}
           adds={!isPage && !text.trim()}
           onAdd={add}
-          onType={(name) => insert(name, true)}
+          onType={(name) => insert((before, after) => offerAt(name, before, after))}
         />
-        {isTyping && <KeyRow onKey={(key) => insert(key, key === '|')} />}
+        {isTyping && (
+          <KeyRow onKey={(key) => insert((before) => (key === '|' ? apart(key, before) : key))} />
+        )}
         {isPage && (
           <View style={[layout.row, styles.buttons]}>
             <Button label="Cancel" onPress={onClose} style={layout.fill} />

@@ -76,21 +76,6 @@ function chordsLost(before: Body, after: Body): string[] {
   return length > 0 && allChords(after).length === 0 ? [counted(length, 'chord')] : [];
 }
 
-/** A bare heading plays nothing once the section that it repeated is renamed or deleted. */
-function repeatsLost(before: Body, after: Body): string[] {
-  const repeated = passesOf(before).filter(
-    ({ isRepeat, section }) => isRepeat && section.lines.length > 0,
-  );
-  const names = new Set(repeated.map(({ section }) => section.name));
-  const isEmptied = (name: string): boolean => {
-    const namesakes = after.sections.filter((section) => section.name === name);
-    return namesakes.length > 0 && namesakes.every(({ lines }) => lines.length === 0);
-  };
-  return [...names]
-    .filter(isEmptied)
-    .map((name) => `This leaves ${name} empty, as no section above has that name.`);
-}
-
 function pinnedShapes(body: Body): Set<string> {
   return new Set(
     allChords(body).flatMap((chord) => {
@@ -135,7 +120,6 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
       ...(pins > 0 ? [`This takes the pins from ${counted(pins, 'chord')}.`] : []),
       ...(lost.length > 0 ? [`This removes ${lost.join(', ')}.`] : []),
       ...(dropsKey ? ['This is in another key, which replaces the one that you chose.'] : []),
-      ...(kind === 'rewrite' ? repeatsLost(song, chart) : []),
       ...(mayLoseText && song.order.length > 0 ? guitarChanges(song, chart) : []),
     ],
     resultFor,

@@ -104,9 +104,10 @@ export function arrange(
 
   function addPart(heading: Heading, lines: Line[]): void {
     const { name, again, isNew, isUnwritten, times } = heading;
-    const repeated = again && sections.filter((section) => section.name === name)[again - 1];
+    const repeated =
+      again && sections.filter((section) => section.name === name).at(again - Number(again > 0));
     if (repeated) {
-      play(repeated);
+      play(repeated, times);
       return add('', lines);
     }
     if (isUnwritten && !isSung(lines) && !hasChord(lines)) return add('', lines);

@@ -1,5 +1,11 @@
 import { isMeantAsChord } from './chordLine';
-import { hasChords, type Evidence, type Heading, type LineContent } from './sheetLine';
+import {
+  hasChords,
+  type Evidence,
+  type Heading,
+  type LineContent,
+  type SheetLine,
+} from './sheetLine';
 import type { Tokenizer } from './tokens';
 import { isOnlyTuning } from './tuningLine';
 import { REPEAT_WORDS, SECTION_WORDS } from './vocabulary';
@@ -39,12 +45,25 @@ function readRecall(text: string): LineContent {
   const [name, ...others] = text.split(REMARK);
   return {
     kind: 'heading',
-    heading: headingOf(name[0].toUpperCase() + name.slice(1)),
+    heading: { ...headingOf(name[0].toUpperCase() + name.slice(1)), isAgain: true },
     note: text.slice(name.length).replace(/^,? /, '') || undefined,
     error: others.some(isSectionName)
       ? 'Only the first of these sections is played again. Give each a line of its own'
       : undefined,
   };
+}
+
+/** `[Repeat My bit]` may name any section that has a heading above it. */
+export function withRepeatsOfAny(lines: SheetLine[]): SheetLine[] {
+  const names = new Set<string>();
+  return lines.map((line) => {
+    const { heading } = line;
+    if (!heading) return line;
+    const name = !heading.isNew && /^\[Repeat (.+)\]$/.exec(line.text)?.[1];
+    if (name && names.has(name)) return { ...line, heading: { name, isAgain: true } };
+    names.add(heading.name);
+    return line;
+  });
 }
 
 /** "Solo", "Break" and "Back to the bridge" are also sung. */

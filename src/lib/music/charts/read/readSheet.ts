@@ -10,16 +10,19 @@ import { arrange } from './arrange';
 import { createChordMaker, type ChordMaker } from './chordMaker';
 import { createDefinitions, definesSixStrings } from './definitions';
 import { gatherDetails } from './details';
+import { withRepeatsOfAny } from './headings';
 import { listLines, type ListedLine } from './listLines';
 import { markMargins, withoutNotes } from './margins';
 import { foreignFault, guessNotation, NOTATIONS, type Guess, type Notation } from './notation';
 import { asSheet, withImplied } from './openSong';
+import { markOwnText, type OwnText } from './ownText';
+import { readLine } from './readLine';
 import { resolveChords } from './resolveChords';
 import { hasChords, type LineMemory, type Overrule, type SheetLine } from './sheetLine';
 import { sortLines } from './sortLines';
 import { takeStrum } from './strumLine';
 import { strayBracket } from './sungLine';
-import { splitLines, splitSongs } from './text';
+import { splitLines, splitSongs, squeezed } from './text';
 import { createTokenizer } from './tokens';
 import { writeOut } from './writeOut';
 
@@ -37,6 +40,8 @@ export type SheetOptions = {
   isInserted?: boolean;
   /** From `writeChart`: these lines are not read again. */
   memory?: LineMemory;
+  /** The text is an edit of what `writeChart` wrote with that memory. */
+  own?: OwnText;
   newId?: () => string;
   /** The player's choice, in place of a guess. */
   notation?: Notation;
@@ -89,7 +94,7 @@ function sortInNotation(texts: string[], options: SheetOptions): Guess & { sorte
 export function readSheet(text: string, options: SheetOptions = {}): SheetResult {
   if (text.length > MAX_TEXT_LENGTH)
     return refusal(`The text is over the limit of ${MAX_TEXT_LENGTH / 1000} KB`);
-  const { before = EMPTY_BODY, memory, takesTuning = () => true } = options;
+  const { before = EMPTY_BODY, memory, own, takesTuning = () => true } = options;
   const source = asSheet(text);
   if ('error' in source) return refusal(source.error);
   const [song, ...otherSongs] = splitSongs(source.sheet);
@@ -97,7 +102,11 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
   const { notation, isUnsure, sorted } = sortInNotation(texts, options);
   const isNewSong =
     before.order.length === 0 && !options.isInserted && !texts.some((line) => memory?.has(line));
-  const lines = markMargins(withImplied(sorted, source.implied), isNewSong);
+  const headed = withRepeatsOfAny(withImplied(sorted, source.implied));
+  const lines =
+    own && memory
+      ? markOwnText(headed, own, memory, createTokenizer(notation))
+      : markMargins(headed, isNewSong);
   const foreign = foreignFault(texts, lines.filter(hasChords).length);
   if (foreign) return refusal(foreign);
 
@@ -187,6 +196,13 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
     implied: maker.implied,
     untimed: maker.untimed,
   };
+}
+
+/** Whether a chord that is typed into this line needs brackets to be one. */
+export function needsBrackets(line: string): boolean {
+  const { kind, heading, isBare, note } = readLine(squeezed(line).trim(), createTokenizer());
+  if (kind === 'words') return true;
+  return !heading && !line.startsWith('{') && (kind === 'chords' ? !isBare : !!note);
 }
 
 /** Whether the player should look at how it was read. */

@@ -41,8 +41,10 @@ export type Heading = {
   isNew?: boolean;
   /** `{chorus}`, which has no lines of its own, so a verse goes on after it. */
   isRecall?: boolean;
-  /** Which of the sections with this name is played again, from 1. */
+  /** Which of the sections with this name is played again, from 1. The latest is -1. */
   again?: number;
+  /** It asks for the section again in words, as `Repeat Chorus` does. */
+  isAgain?: boolean;
 };
 
 /** What a line holds. One line may hold several things, as `Intro: G D (softly)` does. */
@@ -76,7 +78,7 @@ export type LineContent = {
 };
 
 /** What lines were read as, by their text. */
-export type LineMemory = Map<string, LineContent>;
+export type LineMemory = Map<string, LineContent & Pick<SheetLine, 'isSettled'>>;
 
 /** Lines count from 1. */
 export type SheetLine = LineContent & {

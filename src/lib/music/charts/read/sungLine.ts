@@ -113,6 +113,21 @@ export function placeOver(chords: SheetLine, sung: string): ChartToken[] {
   return tokens;
 }
 
+/** Shares words out among chords: whole words if there are enough, and else the `syllables` that start there. */
+export function spreadOver(chords: ChartToken[], sung: string, syllables: number[]): ChartToken[] {
+  const takesWords = (token: ChartToken): boolean =>
+    isMeantAsChord(token) || token.kind === 'sameBars';
+  const { length } = chords.filter(takesWords);
+  const whole = syllables.filter((at) => at === 0 || sung[at - 1] === ' ');
+  const starts = whole.length >= length ? whole : syllables;
+  const startOf = (chord: number): number =>
+    starts[Math.max(chord, Math.floor((chord * starts.length) / length))] ?? sung.length;
+  let chord = 0;
+  return chords.flatMap((token) =>
+    takesWords(token) ? [token, ...words(sung.slice(startOf(chord), startOf(++chord)))] : token,
+  );
+}
+
 const UNCLOSED = /\[[A-H][^\s[\]]{0,15}|(?<![^ ])[A-H][^\s[\]]{0,15}\]/;
 const ANY_BRACKET = /\[[^\s[\]]{0,16}\]?|[^\s[\]]{0,16}\]/;
 

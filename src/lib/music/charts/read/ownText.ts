@@ -1,0 +1,156 @@
+import { STRUM_LABEL } from '../strum';
+import { detailOf } from './details';
+import { isSectionName, sectionKey } from './headings';
+import { markMargins } from './margins';
+import {
+  asNote,
+  hasChords,
+  isOnlyWords,
+  plain,
+  reread,
+  type LineMemory,
+  type SheetLine,
+} from './sheetLine';
+import { readVerbatim, spreadOver } from './sungLine';
+import { splitLines } from './text';
+import type { Tokenizer } from './tokens';
+
+// A stranger's sheet leaves things for the reader to fill in. A song's own text does not, so after an
+// edit it means what it says, and a line that may be misread gets a doubt.
+
+export type OwnText = {
+  /** The text before the edit. */
+  start: string;
+  /** Pasted chords stand in their columns, even with single spaces. */
+  hasPaste?: boolean;
+  /** Where each syllable of a line starts. */
+  syllablesIn: (words: string) => number[];
+};
+
+const asWords = (line: SheetLine, tokenize: Tokenizer): SheetLine =>
+  reread(line, readVerbatim(plain(line), [], tokenize));
+
+/** Where the details and notes end: at the blank line under them, or else at the song itself. */
+function songStart(lines: SheetLine[], memory: LineMemory): number {
+  const first = lines.findIndex(
+    (line) =>
+      line.heading ||
+      hasChords(line) ||
+      line.kind === 'tab' ||
+      memory.get(line.text)?.kind === 'words',
+  );
+  const above = first < 0 ? lines : lines.slice(0, first);
+  const detail = above.findLastIndex(({ text }) => /^\{(?:time|tempo):/.test(text));
+  const blank = above.findIndex(({ kind }, at) => at > detail && kind === 'blank');
+  return detail < 0 ? 0 : blank < 0 ? above.length : blank;
+}
+
+/** A line that was typed inside the song is words, or is plainly something else, or has a doubt. */
+function readTypedLine(line: SheetLine, tokenize: Tokenizer): SheetLine {
+  const { kind, heading, note, evidence } = line;
+  const text = plain(line);
+  const doubted: SheetLine = { ...line, doubt: line.doubt ?? 'words' };
+  if (kind === 'blank' || kind === 'words') return line;
+  if (/^[.…?_ ]+$/.test(text)) return asWords(line, tokenize);
+  if (kind === 'leftOut' || line.block || /^# /.test(text) || STRUM_LABEL.test(text))
+    return doubted;
+  const isBracketed = /^[[(*]/.test(text);
+  if (line.details || (kind === 'note' && !isBracketed))
+    return note && !isBracketed && !line.doubt ? asWords(line, tokenize) : doubted;
+  const isPlain = heading ? isSectionName(heading.name) : kind === 'chords';
+  return isBracketed || text.startsWith('|') || (isPlain && !note && !evidence) ? line : doubted;
+}
+
+/** No heading borrows from an earlier one. Only a repeat, or a new heading over nothing, plays one again. */
+function withOwnHeadings(lines: SheetLine[], old: string[]): SheetLine[] {
+  const names: string[] = [];
+  const texts = lines.map(({ text }) => text);
+  const count = (all: string[], text: string): number => all.filter((one) => one === text).length;
+  function nameAbove(name: string, isTyped: boolean): string | undefined {
+    const same = names.findLast((other) => other.toLowerCase() === name.toLowerCase());
+    // A typed "Chorus" will do for "Chorus 1".
+    if (same || !isTyped || /\d/.test(name)) return same;
+    return names.findLast((other) => sectionKey(other) === sectionKey(name));
+  }
+
+  return lines.map((line, at) => {
+    const { heading, text } = line;
+    if (!heading?.name || heading.isUnwritten) return line;
+    if (heading.again && count(names, heading.name) >= heading.again) return line;
+    const isAsked =
+      heading.again || heading.isAgain || heading.isRecall || text.startsWith('[Repeat ');
+    const next = lines.find(
+      (one, place) => place > at && (one.heading || one.kind === 'tab' || one.tokens?.length),
+    );
+    const isBare = !line.tokens?.length && (!next || !!next.heading);
+    const isAdded = count(texts, text) > count(old, text);
+    const name =
+      (isAsked || (isBare && isAdded && !heading.isNew)) && nameAbove(heading.name, isAdded);
+    if (name) return { ...line, heading: { ...heading, name, again: -1 } };
+    names.push(heading.name);
+    const error = isAsked ? 'No section above has this name, so it is not played again' : undefined;
+    return { ...line, heading: { ...heading, isNew: true }, error: line.error ?? error };
+  });
+}
+
+/** Words that were typed under bars share out their chords. Words that stood there before stay apart. */
+function withOwnWords(
+  lines: SheetLine[],
+  old: string[],
+  { hasPaste, syllablesIn }: OwnText,
+  memory: LineMemory,
+  tokenize: Tokenizer,
+): SheetLine[] {
+  const now = new Set(lines.map(({ text }) => text));
+  const became = (was: string, { text }: SheetLine): boolean => was === text || !now.has(was);
+  const stoodApart = (bars: SheetLine, words: SheetLine): boolean =>
+    (memory.has(bars.text) && memory.has(words.text)) ||
+    old.some(
+      (was, at) =>
+        was.startsWith('|') &&
+        memory.get(old[at + 1])?.kind === 'words' &&
+        became(was, bars) &&
+        became(old[at + 1], words),
+    );
+  const placed = [...lines];
+  lines.forEach((under, at) => {
+    // Words that went under the line above have no tokens of their own.
+    if (under.kind !== 'words' || under.tokens) return;
+    const over = lines[at - 1];
+    const hasBars = over.text.includes('|');
+    const chords = over.tokens!.filter(({ kind }) => kind !== 'words');
+    const words = asWords(under, tokenize);
+    const sung = words.tokens!.map(({ text }) => text).join('');
+    if (hasBars && (stoodApart(over, under) || !/\p{L}/u.test(sung)))
+      placed.splice(at - 1, 2, { ...over, tokens: chords }, { ...under, ...words });
+    else if (!/^ | {2}/.test(over.text) && (hasBars || !hasPaste))
+      placed[at - 1] = { ...over, tokens: spreadOver(chords, sung, syllablesIn(sung)) };
+  });
+  return placed;
+}
+
+/** Takes the place of `markMargins` for a song's own text. `memory` holds its lines before the edit. */
+export function markOwnText(
+  sorted: SheetLine[],
+  own: OwnText,
+  memory: LineMemory,
+  tokenize: Tokenizer,
+): SheetLine[] {
+  const old = splitLines(own.start);
+  const start = songStart(sorted, memory);
+  const titled = markMargins(sorted, false);
+  const lines = sorted.map((written, at): SheetLine => {
+    const line = detailOf(written, 'title') ? titled[at] : written;
+    // Only ChordPro says a repeat's name again, in a comment. Any other comment there is a cue.
+    const repeat = sorted[at - 1]?.heading;
+    const comment = repeat?.again && /^\{comment: (.*)\}$/.exec(line.text)?.[1];
+    if (comment && comment !== repeat.name) return reread(line, asNote(comment));
+    // A mark whose own line was deleted says nothing about the next.
+    const known = sorted[at - 1]?.sungBeats && memory.get(line.text);
+    if (known && !own.start.includes(`{x_sung}\n${line.text}\n`)) return reread(line, known);
+    if (line.isSettled || memory.has(line.text) || /^\s*\{.*\}$/.test(line.text)) return line;
+    if (at >= start) return readTypedLine(line, tokenize);
+    return isOnlyWords(line) ? { ...reread(line, asNote(plain(line))), doubt: 'words' } : line;
+  });
+  return withOwnHeadings(withOwnWords(lines, old, own, memory, tokenize), old);
+}
