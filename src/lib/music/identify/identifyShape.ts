@@ -42,8 +42,12 @@ type RootMatch = {
   score: number;
 };
 
+/** A rootless name is only worth showing for a full shape that keeps the chord's third. */
+const canBeRootless = (notes: number): boolean => MASK_SIZE[notes] >= 4 && !!(notes & THIRDS);
+
 function matchFromRoot(root: number, sounding: number, bass: number, matches: RootMatch[]): void {
   const notes = ((sounding >> root) | (sounding << (12 - root))) & 0xfff;
+  if (!(notes & ROOT) && !canBeRootless(notes)) return;
   const bassBit = 1 << pitchClass(bass - root);
   const base =
     (root === bass ? POINTS.rootInBass : POINTS.slash) + (notes & ROOT ? 0 : POINTS.omittedRoot);
@@ -58,8 +62,7 @@ function matchFromRoot(root: number, sounding: number, bass: number, matches: Ro
     let score = base + MASK_SIZE[missing] * POINTS.missing + MASK_SIZE[extra] * POINTS.extra;
     if (score <= CUT_OFF) continue;
     const hasForeignBass = !(allowed & bassBit);
-    // A rootless name is only worth showing for a full shape that keeps the chord's third.
-    if (omitted & ROOT && (MASK_SIZE[notes & allowed] < 4 || !(notes & allowed & THIRDS))) continue;
+    if (omitted & ROOT && !canBeRootless(notes & allowed)) continue;
     // A chord needs its root and fifth when the bass is not one of its notes.
     if (hasForeignBass && omitted & (ROOT | FIFTH)) continue;
     // C5 over E is just C/E.

@@ -1,5 +1,5 @@
 import { parseChord } from '../names/parseChord';
-import { pitchMask } from '../notes';
+import { notePitchClass, pitchMask, spellDegree } from '../notes';
 import type { ChordSpec } from '../types';
 
 // Commonest first, since that order breaks ties.
@@ -21,7 +21,6 @@ const MINOR_ROOTS = ['C', 'C#', 'D', 'Eb', 'E', 'F', 'F#', 'G', 'G#', 'A', 'Bb',
 
 /** A chord quality. `allowed` and `required` have a bit for each interval, and `chords` is a cache by root. */
 export type Template = {
-  quality: string;
   order: number;
   allowed: number;
   required: number;
@@ -38,19 +37,19 @@ function knownChord(name: string): ChordSpec {
 }
 
 function toTemplate(quality: string, order: number): Template {
-  const { intervals, required, implied, tones } = knownChord(`C${quality}`);
+  const onC = knownChord(`C${quality}`);
+  const { intervals, required, implied, tones } = onC;
   const degrees = tones.map((tone) => tone.degree);
   const colours = degrees.filter((degree) => /^(2|4|[b#](5|9|11|13))$/.test(degree)).length;
   const stated = intervals.length - implied.length;
   return {
-    quality,
     order,
     allowed: pitchMask(intervals),
     required: pitchMask(required),
     complexity: Math.max(0, stated - 3) + colours,
     isTriad: TRIADS.includes(quality),
     isMinor: degrees.includes('b3'),
-    chords: {},
+    chords: { C: onC },
   };
 }
 
@@ -66,6 +65,17 @@ export function usualRoot(root: number, template: Template): string {
   return (template.isMinor ? MINOR_ROOTS : MAJOR_ROOTS)[root];
 }
 
-export function chordOn(rootNote: string, template: Template): ChordSpec {
-  return (template.chords[rootNote] ??= knownChord(rootNote + template.quality));
+/** The same chord on another root, which is much quicker than reading its name. */
+function movedTo(rootNote: string, onC: ChordSpec): ChordSpec {
+  const root = notePitchClass(rootNote);
+  const tones = onC.tones.map(({ degree, pitchClass }) => ({
+    degree,
+    note: spellDegree(rootNote, degree),
+    pitchClass: (root + pitchClass) % 12,
+  }));
+  return { ...onC, root, tones, display: rootNote + onC.quality };
+}
+
+export function chordOn(rootNote: string, { chords }: Template): ChordSpec {
+  return (chords[rootNote] ??= movedTo(rootNote, chords.C));
 }
