@@ -35,6 +35,8 @@ export const EFFORT = {
  * only for a shape that has no better one.
  */
 export const UNTAUGHT = 10_000;
+/** The least effort of a barre by any finger but the index. */
+export const LEAST_BARRE = Math.min(EFFORT.middleBarre, EFFORT.ringBarre, EFFORT.littleBarre);
 /** The ring and little fingers may barre only within this many top strings. */
 const UPPER_STRINGS = 4;
 
@@ -88,7 +90,8 @@ function barreEffort(
 
   let lowestBeside = fret;
   for (let string = to + 1; string < frets.length; string++) {
-    lowestBeside = Math.min(lowestBeside, frets[string] ?? fret);
+    const beside = frets[string] ?? fret;
+    if (beside < lowestBeside) lowestBeside = beside;
   }
   if (lowestBeside < fret) {
     // Other fingers pin a barre flat, so it cannot bend clear of the next string.
@@ -208,7 +211,11 @@ export function easiestFingering(
           if (finger === RING && gap === 0 && fret > lowFret + 1 && strings[first - 1] < strings[0])
             total += EFFORT.farRingBarre;
         }
-        if (total >= leastEffort) continue;
+        // The notes that are left may force a barre or the little finger.
+        const spare = LITTLE - finger - (count - 1 - last);
+        const ahead =
+          spare < 0 ? LEAST_BARRE : spare === 0 && finger < LITTLE ? EFFORT.littleFinger : 0;
+        if (total + ahead >= leastEffort) continue;
         const left = last === end ? fretsLeft - 1 : fretsLeft;
         place(last + 1, finger, fret, chosen | (finger << (3 * first)), total, left);
       }

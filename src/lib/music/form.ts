@@ -31,6 +31,13 @@ export const soundingOf = (form: number): number =>
 export const hasOpenString = (form: number): boolean =>
   (form & EACH_STRING & ~((form >> 1) | (form >> 2) | (form >> 3))) !== 0;
 
+/** As in `x32010`, but not `x02210`. */
+export function hasOpenBetweenFingers(form: number): boolean {
+  const fretted = ((form >> 1) | (form >> 2) | (form >> 3)) & EACH_STRING;
+  const between = (1 << (31 - Math.clz32(fretted))) - (fretted & -fretted);
+  return (form & EACH_STRING & ~fretted & between) !== 0;
+}
+
 /** Whether the finger on the bass note mutes the next string, as in `3x343x`. */
 export function skipsAfterBass(form: number): boolean {
   const bassShift = (31 - Math.clz32(form)) & ~3;
@@ -39,18 +46,32 @@ export function skipsAfterBass(form: number): boolean {
 
 type Placed = { form: number; baseFret: number };
 
-/** Whether any of `shapes` becomes this one when some of its strings are muted, or none. */
-export function isPartOfAny({ form, baseFret }: Placed, shapes: Placed[]): boolean {
+type Sounded = Placed & { bass: number };
+
+/** Whether any of `shapes` becomes this one when some of its strings are muted, and if so, whether one keeps its bass. */
+export function partOf(
+  { form, baseFret, bass }: Sounded,
+  shapes: Sounded[],
+): 'none' | 'sameBass' | 'otherBass' {
   const fretted = ((form >> 1) | (form >> 2) | (form >> 3)) & EACH_STRING;
   const sounding = (fretted | (form & EACH_STRING)) * 15;
   // Muting a whole's lowest finger leaves a part that lies further up, so both are seen from the nut.
   const fromNut = form + baseFret * fretted;
+  let isPart = false;
   for (let at = shapes.length - 1; at >= 0; at--) {
     const whole = shapes[at];
     if ((whole.form & sounding) + whole.baseFret * fretted !== fromNut) continue;
-    if (!fretted || (whole.baseFret <= baseFret && baseFret - whole.baseFret <= 7)) return true;
+    if (fretted && (whole.baseFret > baseFret || baseFret - whole.baseFret > 7)) continue;
+    if (whole.bass === bass) return 'sameBass';
+    isPart = true;
   }
-  return false;
+  return isPart ? 'otherBass' : 'none';
+}
+
+/** One number for a string and its fret, or MUTED. The top string is 1 here. */
+export function noteOn({ form, baseFret }: Placed, stringNumber: number): number {
+  const code = (form >> (4 * stringNumber - 4)) & 15;
+  return code && 32 * stringNumber + (code === OPEN ? code : code + baseFret);
 }
 
 /** The shape with the lower fret on the lowest string that differs comes first, and a mute last. */

@@ -11,9 +11,19 @@ export function soundingPitches(frets: Frets, pitches: readonly number[]): numbe
   return sounding;
 }
 
+/** The MIDI pitch of a shape's bass. */
+export function lowestPitch(frets: Frets, pitches: readonly number[]): number {
+  let lowest = Infinity;
+  for (let string = 0; string < frets.length; string++) {
+    const fret = frets[string];
+    if (fret !== null && pitches[string] + fret < lowest) lowest = pitches[string] + fret;
+  }
+  return lowest;
+}
+
 /** The string with the lowest pitch, which is not always the lowest string, or -1. */
 export function bassString(frets: Frets, pitches: readonly number[]): number {
-  const lowest = Math.min(...soundingPitches(frets, pitches));
+  const lowest = lowestPitch(frets, pitches);
   return frets.findIndex((fret, string) => fret !== null && pitches[string] + fret === lowest);
 }
 

@@ -161,7 +161,10 @@ function searchExhaustively(spec, pitches, filters) {
     pitches.length,
     createFinisher(pitches.length, false),
   );
-  for (const frets of everyShape(spec, pitches, filters)) take(costShape(frets, pitches, scorer));
+  everyShape(spec, pitches, filters)
+    .map((frets) => costShape(frets, pitches, scorer))
+    .sort((one, other) => one.least - other.least)
+    .forEach(take);
   return result();
 }
 

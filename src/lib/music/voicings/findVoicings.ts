@@ -1,5 +1,5 @@
 import { degreeNumber } from '../notes';
-import { isSameShape, soundingPitches } from '../shapes';
+import { isSameShape, lowestPitch } from '../shapes';
 import type { ChordSpec, Family, Filters, Voicing } from '../types';
 import { FAMILIES } from './families';
 import { myVoicings } from './mine';
@@ -40,9 +40,11 @@ function withEveryInversion(
     query.rootInBass
   )
     return voicings;
-  const basses = voicings.map(({ frets }) => Math.min(...soundingPitches(frets, pitches)));
   const missing = chord.tones
-    .filter(({ pitchClass: tone }) => !basses.some((bass) => bass % 12 === tone))
+    .filter(
+      ({ pitchClass: tone }) =>
+        !voicings.some(({ frets }) => lowestPitch(frets, pitches) % 12 === tone),
+    )
     .flatMap(({ pitchClass: bass }) => searchIdeas(1, chord, pitches, { ...query, bass }))
     .sort((one, other) => one.score - other.score);
   const last = voicings.at(-1)!.score;

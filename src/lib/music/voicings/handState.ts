@@ -1,13 +1,13 @@
-import { EFFORT } from '../fingers';
+import { EFFORT, LEAST_BARRE } from '../fingers';
 import { AT_BASE, MUTED, OPEN } from '../form';
 import { MAX_SPAN } from '../shapes';
 import { NEVER } from './mutes';
-import { handIndex } from './score';
+import { reachOf } from './score';
 import { WEIGHT } from './weights';
 
 /** All that the search needs to know of a form's strings so far. Many forms share one. */
 export type HandState = {
-  /** The span and any open string, to be added to a position's `handIndex`. */
+  /** The span and any open string, as `reachOf` gives them. */
   reach: number;
   /** The lowest fingering cost, whatever the other strings play. NEVER if it needs too many fingers. */
   leastCost: number;
@@ -15,6 +15,9 @@ export type HandState = {
   next: (HandState | undefined)[];
   tally: Tally;
 };
+
+/** Whether the index has yet to play, could still lie flat, or has been stopped by an open string. */
+const [FREE, BARRING, DONE] = [0, 1, 2] as const;
 
 type Tally = {
   hasThumb: boolean;
@@ -26,7 +29,7 @@ type Tally = {
   fingers: number;
   /** A bit for each code whose finger could still lie flat across to the next string. */
   barrable: number;
-  index: 'free' | 'barring' | 'done';
+  index: typeof FREE | typeof BARRING | typeof DONE;
 };
 
 const costOf = (effort: number): number => Math.floor((effort * WEIGHT.effort) / 10);
@@ -36,36 +39,48 @@ const BARRE = Math.min(
   WEIGHT.barreBehindBass,
   WEIGHT.buriedBarre,
 );
-const OTHER_BARRE =
-  BARRE + costOf(Math.min(EFFORT.middleBarre, EFFORT.ringBarre, EFFORT.littleBarre));
-const LITTLE_FINGER = costOf(EFFORT.littleFinger);
+const OTHER_BARRE = BARRE + costOf(LEAST_BARRE);
 
-/** The cheapest of fingertips alone, an index barre, and a barre by another finger. */
-function leastCostOf({ hasThumb, hasOpen, notes, tips, fingers }: Tally): number {
+/** The cheapest of fingertips alone, an index barre, a barre by another finger, and both. */
+function leastCostOf(tally: Tally): number {
+  const { hasThumb, span, hasOpen, notes, tips, fingers, index } = tally;
+  // A note on the lowest fret is still to come.
+  if (index === FREE && notes > 0) return leastCostOf(tallyAfter(tally, AT_BASE));
   if (hasThumb) return fingers > 5 ? NEVER : 0;
-  const using = (count: number, extra = 0): number =>
-    count > 4 ? NEVER : count === 4 ? LITTLE_FINGER + extra : 0;
+  // Three fingers span two frets without a stretch, and four span three.
+  const withThree = costOf(Math.max(0, span - 2) * EFFORT.stretch);
+  const toLittle = Math.max(0, span - 3) * EFFORT.stretch + EFFORT.littleFinger;
+  // Four fingers that span three frets either part the middle and ring fingers, or stretch.
+  const parted = span === 3 ? Math.min(EFFORT.middleRingSpread, EFFORT.stretch) : 0;
+  function using(count: number, withLittle = 0): number {
+    if (count > 4) return NEVER;
+    if (count === 4) return costOf(toLittle + parted) + withLittle;
+    return Math.min(withThree, costOf(toLittle) + withLittle);
+  }
   return Math.min(
     using(notes, hasOpen ? WEIGHT.littleFingerWithOpen : 0),
     BARRE + using(tips),
-    OTHER_BARRE + using(fingers),
+    OTHER_BARRE + using(notes - (tips - fingers)),
+    BARRE + OTHER_BARRE + using(fingers),
   );
 }
 
-const states = new Map<string, HandState>();
+const NO_STATES: HandState['next'] = Array(AT_BASE + MAX_SPAN + 1).fill(undefined);
+const states = new Map<number, HandState>();
 
 function stateOf(tally: Tally): HandState {
-  const key = Object.values(tally).join();
-  if (!states.has(key)) {
-    const next = Array(AT_BASE + MAX_SPAN + 1).fill(undefined);
-    states.set(key, {
-      reach: handIndex(0, tally.span, tally.hasOpen),
-      leastCost: leastCostOf(tally),
-      next,
-      tally,
-    });
-  }
-  return states.get(key)!;
+  const { hasThumb, span, hasOpen, notes, tips, fingers, barrable, index } = tally;
+  const reach = reachOf(span, hasOpen);
+  // The whole tally as one number, as joining it into a string took most of a new state's time.
+  const counts = (notes << 6) | (tips << 3) | fingers;
+  const key = (barrable << 16) | (counts << 7) | (reach << 3) | (index << 1) | Number(hasThumb);
+  let state = states.get(key);
+  if (!state)
+    states.set(
+      key,
+      (state = { reach, leastCost: leastCostOf(tally), next: NO_STATES.slice(), tally }),
+    );
+  return state;
 }
 
 export const emptyHand = (hasThumb: boolean): HandState =>
@@ -77,7 +92,7 @@ export const emptyHand = (hasThumb: boolean): HandState =>
     tips: 0,
     fingers: 0,
     barrable: 0,
-    index: 'free',
+    index: FREE,
   });
 
 function tallyAfter(before: Tally, code: number): Tally {
@@ -85,7 +100,7 @@ function tallyAfter(before: Tally, code: number): Tally {
   if (code === OPEN) {
     tally.hasOpen = true;
     tally.barrable = 0;
-    if (tally.index === 'barring') tally.index = 'done';
+    if (tally.index === BARRING) tally.index = DONE;
   } else if (code === MUTED) {
     // Only the index bars over a muted string, and it is at the lowest fret unless the thumb is.
     if (!tally.hasThumb) tally.barrable &= 1 << AT_BASE;
@@ -93,10 +108,10 @@ function tallyAfter(before: Tally, code: number): Tally {
     const bit = 1 << code;
     tally.span = Math.max(tally.span, code - AT_BASE);
     tally.notes++;
-    if (code !== AT_BASE || tally.index !== 'barring') tally.tips++;
+    if (code !== AT_BASE || tally.index !== BARRING) tally.tips++;
     if (!(tally.barrable & bit)) tally.fingers++;
     tally.barrable = (tally.barrable & (bit - 1)) | bit;
-    if (code === AT_BASE && tally.index === 'free') tally.index = 'barring';
+    if (code === AT_BASE && tally.index === FREE) tally.index = BARRING;
   }
   return tally;
 }

@@ -53,24 +53,27 @@ function muteCost(
 /** Keeps the usual six-string shapes first on seven strings. Set by hand, as there is no seven-string data. */
 const SEVENTH_STRING = 35;
 
-const trees = new WeakMap<Weights, Record<string, number[]>>();
+/** A choice of muted strings so far. The next string leads to `sounded` or `muted`, and after the last both are null. */
+export type MuteTree = {
+  /** How many strings sound so far. */
+  voices: number;
+  /** The least that all the muted strings can cost, whatever is chosen next. */
+  least: number;
+  sounded: MuteTree | null;
+  muted: MuteTree | null;
+};
 
-/**
- * The least that muted strings can cost, given those chosen so far. Node 1 is the root, and from
- * node n the next string leads to 2n if it sounds and 2n + 1 if it is muted.
- */
-export function muteTreeFor(rules: StringRules, weight: Weights): number[] {
-  const { count, kind, strings, voices } = rules;
-  function build(): number[] {
-    const tree = new Array<number>(2 << count).fill(0);
-    const fill = (node: number, isMuted: boolean[]): number =>
-      (tree[node] =
-        isMuted.length === count
-          ? muteCost(isMuted, rules, weight)
-          : Math.min(fill(2 * node, [...isMuted, false]), fill(2 * node + 1, [...isMuted, true])));
-    fill(1, []);
-    return tree;
+const trees = new WeakMap<Weights, Record<string, MuteTree>>();
+
+export function muteTreeFor(rules: StringRules, weight: Weights): MuteTree {
+  const { count, kind, strings } = rules;
+  function build(isMuted: boolean[], voices: number): MuteTree {
+    if (isMuted.length === count)
+      return { voices, least: muteCost(isMuted, rules, weight), sounded: null, muted: null };
+    const sounded = build([...isMuted, false], voices + 1);
+    const muted = build([...isMuted, true], voices);
+    return { voices, least: Math.min(sounded.least, muted.least), sounded, muted };
   }
   if (!trees.has(weight)) trees.set(weight, {});
-  return (trees.get(weight)![`${count} ${kind} ${strings} ${voices}`] ??= build());
+  return (trees.get(weight)![`${count} ${kind} ${strings} ${rules.voices}`] ??= build([], 0));
 }

@@ -5,14 +5,33 @@ import type { ChordSpec } from '../types';
 import { NEVER } from './mutes';
 import type { Query } from './query';
 
-/** What the hand can reach with its lowest finger on one fret. At 0 it frets nothing. */
-export type Position = {
-  /** For each string, the codes of a form that sound a tone of the chord. */
-  choices: number[][];
-  /** For each string, the pitch classes that it and those above it can sound, with `ON_BASE` if on that fret. */
-  reach: number[];
-  /** For each string, the lowest pitch that it or one above it can sound. */
-  lowest: number[];
+/** A note that a string can play. `other` links to its next higher one, which is quicker than an array. */
+export type Choice = {
+  code: number;
+  fret: number;
+  pitch: number;
+  /** Its pitch class, as a number and as a bit. */
+  note: number;
+  tone: number;
+  /** `tone`, with `ON_BASE` if it lies on the position's own fret. */
+  gained: number;
+  /** What it and the higher choices can gain. */
+  offered: number;
+  other: Choice | null;
+};
+
+/** What one string can play with the hand's lowest finger on `baseFret`. At 0 the hand frets nothing. */
+export type Step = {
+  baseFret: number;
+  /** The position's costs, by a hand's `reach`. */
+  handCosts: number[];
+  stringsAbove: number;
+  choices: Choice | null;
+  canMute: boolean;
+  /** What the higher strings cannot gain, and the lowest pitch that they can sound. */
+  absentAbove: number;
+  lowestAbove: number;
+  next: Step | null;
 };
 
 /** A thirteenth pitch class, for a finger on the position's own fret. Every shape there needs one. */
@@ -55,36 +74,61 @@ export function fretsAllowed(
   });
 }
 
-/** The bits of each mask, as a list. */
-const codeLists: number[][] = [];
+/** Choices depend on the string and the position but not on the chord, so all searches share them. */
+const knownChoices = new Map<number, Choice>();
 
-export function positionAt(
+/** `codes` has a bit for each code of a form that the string may take. */
+function choicesOf(open: number, baseFret: number, codes: number): Choice | null {
+  if (codes === 0) return null;
+  const key = (open << 16) | (baseFret << 10) | codes;
+  let choice = knownChoices.get(key);
+  if (!choice) {
+    const code = 31 - Math.clz32(codes & -codes);
+    const fret = code === OPEN ? 0 : baseFret + code - AT_BASE;
+    const note = (open + fret) % 12;
+    const tone = 1 << note;
+    const gained = fret === baseFret ? tone | ON_BASE : tone;
+    const other = choicesOf(open, baseFret, codes ^ (1 << code));
+    const offered = gained | (other?.offered ?? 0);
+    knownChoices.set(
+      key,
+      (choice = { code, fret, pitch: open + fret, note, tone, gained, offered, other }),
+    );
+  }
+  return choice;
+}
+
+/** The lowest string's step at a position, or null if the position lacks one of the `wanted` tones. */
+export function firstStepAt(
   baseFret: number,
   stretch: number,
-  allowed: number[],
+  { frets, unmuted }: Allowed,
   pitches: readonly number[],
-): Position {
+  wanted: number,
+  handCosts: number[],
+): Step | null {
   const window = baseFret && (2 << Math.min(stretch, MAX_SPAN)) - 1;
-  const { length } = pitches;
-  const choices = new Array<number[]>(length);
-  const reach = new Array<number>(length + 1);
-  const lowest = new Array<number>(length + 1);
-  reach[length] = 0;
-  lowest[length] = NEVER;
-  for (let string = length - 1; string >= 0; string--) {
-    const open = pitches[string];
-    const isOpen = allowed[string] & 1;
-    const fretted = (allowed[string] >> baseFret) & window;
-    const mask = (isOpen << OPEN) | (fretted << AT_BASE);
-    const codes =
-      (choices[string] =
-      codeLists[mask] ??=
-        [...Array(AT_BASE + MAX_SPAN + 1).keys()].filter((code) => (mask >> code) & 1));
-    const notes = (fretted << ((open + baseFret) % 12)) | (isOpen << (open % 12));
-    const isOnBase = baseFret === 0 ? isOpen : fretted & 1;
-    reach[string] = reach[string + 1] | ((notes | (notes >> 12)) & 0xfff) | (isOnBase && ON_BASE);
-    const first = isOpen ? open : codes.length > 0 ? open + baseFret + codes[0] - AT_BASE : NEVER;
-    lowest[string] = first < lowest[string + 1] ? first : lowest[string + 1];
+  let step: Step | null = null;
+  let offeredAbove = 0;
+  let lowestAbove = NEVER;
+  for (let string = pitches.length - 1, stringsAbove = 0; string >= 0; string--, stringsAbove++) {
+    const allowed = frets[string];
+    const codes = ((allowed & 1) << OPEN) | (((allowed >> baseFret) & window) << AT_BASE);
+    const choices = choicesOf(pitches[string], baseFret, codes);
+    const canMute = !((unmuted >> string) & 1);
+    step = {
+      baseFret,
+      handCosts,
+      stringsAbove,
+      choices,
+      canMute,
+      absentAbove: ~offeredAbove,
+      lowestAbove,
+      next: step,
+    };
+    if (!choices) continue;
+    offeredAbove |= choices.offered;
+    if (choices.pitch < lowestAbove) lowestAbove = choices.pitch;
   }
-  return { choices, reach, lowest };
+  return wanted & ~offeredAbove ? null : step;
 }

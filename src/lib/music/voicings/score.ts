@@ -1,8 +1,8 @@
-import { AT_BASE, formOf, MUTED, OPEN } from '../form';
+import { AT_BASE, formOf, hasOpenBetweenFingers, MUTED, OPEN } from '../form';
 import { hasUsualIntervals, MASK_SIZE, pitchMask } from '../notes';
-import { baseFretOf, bassString, soundingPitches, spanOf } from '../shapes';
+import { baseFretOf, bassString, MAX_SPAN, soundingPitches, spanOf } from '../shapes';
 import type { ChordSpec, Frets } from '../types';
-import { muteTreeFor, type StringRules } from './mutes';
+import { muteTreeFor, type MuteTree, type StringRules } from './mutes';
 import { WEIGHT, type Weights } from './weights';
 
 /** The cost of each string that could ring open in an altered tuning, but does not. Set by hand, not fitted. */
@@ -22,38 +22,43 @@ export type Found = {
 
 /** The parts of a shape's cost, most as tables. None is negative, so the sum so far bounds a search. */
 export type Scorer = HandTables & {
-  muteTree: number[];
+  muteTree: MuteTree;
   crossingCost: number;
   /** By pitch class: as the lowest note, as a repeat, and as the note straight above the lowest. */
   bassCosts: number[];
   doublingCosts: number[];
   secondVoiceCosts: number[];
-  /** The costs that need the finished shape. `mask` holds its pitch classes, and `hand` is its `handIndex`. */
-  wholeCost: (form: number, mask: number, hand: number, bassFret: number) => number;
+  /** The costs that need the finished shape. `mask` holds its pitch classes. */
+  wholeCost: (
+    form: number,
+    mask: number,
+    baseFret: number,
+    reach: number,
+    bassFret: number,
+  ) => number;
 };
 
 type HandTables = {
-  /** Indexed by `handIndex`. */
-  handCosts: number[];
+  /** By the lowest fret, then by `reachOf`. */
+  handCosts: number[][];
   /** By the semitones from the note below, plus `WIDEST_GAP`: for the second voice, and for later ones. */
-  gapCosts: [number[], number[]];
+  secondGaps: number[];
+  laterGaps: number[];
 };
 
 export const WIDEST_GAP = 72;
 const LAST_FRET = 24;
 
-export const handIndex = (baseFret: number, span: number, hasOpen: boolean): number =>
-  16 * baseFret + 2 * span + Number(hasOpen);
+export const reachOf = (span: number, hasOpen: boolean): number => 2 * span + Number(hasOpen);
 
 const tables = new WeakMap<Weights, HandTables[]>();
 
-function buildTables(weight: Weights, hasDrones: boolean, isDrop: boolean): HandTables {
+function buildTables(weight: Weights, hasDrones: boolean, reachesForDrones: boolean): HandTables {
   function handCost(baseFret: number, span: number, hasOpen: boolean): number {
     const topFret = baseFret + span;
     let cost = baseFret * weight.position + span * weight.span;
     if (baseFret > 9) cost += (baseFret - 9) * weight.highPosition;
-    // Players gladly reach a third fret to keep an altered tuning's open strings.
-    if (span > 3 || (span === 3 && !(hasOpen && hasDrones && !isDrop)))
+    if (span > 3 || (span === 3 && !reachesForDrones))
       cost += weight.thirdFretOfSpan + (span - 3) * weight.widerSpan;
     if (hasOpen && topFret >= 4 && !hasDrones)
       cost += weight.openAtFourthFret + (topFret > 4 ? weight.openUpTheNeck : 0);
@@ -65,10 +70,13 @@ function buildTables(weight: Weights, hasDrones: boolean, isDrop: boolean): Hand
       return gap < 0 || (gap === 0 && !hasDrones) ? weight.crossing : gap > 7 ? leap : 0;
     });
   return {
-    handCosts: Array.from({ length: handIndex(LAST_FRET + 1, 0, false) }, (_, at) =>
-      handCost(at >> 4, (at >> 1) & 7, at % 2 === 1),
+    handCosts: Array.from({ length: LAST_FRET + 1 }, (_, baseFret) =>
+      Array.from({ length: reachOf(MAX_SPAN + 1, false) }, (_, reach) =>
+        handCost(baseFret, reach >> 1, reach % 2 === 1),
+      ),
     ),
-    gapCosts: [gaps(0), gaps(weight.leap)],
+    secondGaps: gaps(0),
+    laterGaps: gaps(weight.leap),
   };
 }
 
@@ -102,6 +110,8 @@ export function createScorer(
   const hasDrones = kind !== 'power' && !hasUsualIntervals(pitches);
   // A drop tuning alters only its lowest string, and players keep their usual shapes on the others.
   const isDrop = hasDrones && hasUsualIntervals([pitches[1] - 5, ...pitches.slice(1)]);
+  // Players gladly reach a third fret to keep an altered tuning's open strings.
+  const reachesForDrones = hasDrones && !isDrop;
   const drones = (hasDrones ? (isDrop ? [0] : [...pitches.keys()]) : []).filter(
     (string) => !((1 << (pitches[string] % 12)) & foreign),
   );
@@ -126,8 +136,13 @@ export function createScorer(
     return fingerRuns > 2 ? cost + (fingerRuns - 2) * weight.openGap : cost;
   }
 
-  function wholeCost(form: number, mask: number, hand: number, bassFret: number): number {
-    const baseFret = hand >> 4;
+  function wholeCost(
+    form: number,
+    mask: number,
+    baseFret: number,
+    reach: number,
+    bassFret: number,
+  ): number {
     let cost =
       MASK_SIZE[missed & ~mask] * missingCost + MASK_SIZE[mask & unasked] * weight.unaskedTone;
     if (bassFret - baseFret >= 2) cost += weight.farBass;
@@ -139,8 +154,10 @@ export function createScorer(
       if ((upToDrone & 15) === MUTED || ((upToDrone & 15) !== OPEN && upToDrone > 15))
         cost += LOST_DRONE;
     }
-    if (!(hand & 1) || baseFret === 0) return cost;
-    cost += openStringCost(form, (hand >> 1) & 7);
+    const span = reach >> 1;
+    if (!(reach & 1)) return reachesForDrones && span === 3 ? cost + weight.thirdFretOfSpan : cost;
+    if (baseFret === 0) return cost;
+    if (hasOpenBetweenFingers(form)) cost += openStringCost(form, span);
     return bassFret === baseFret ? cost + weight.openBesideBass : cost;
   }
 
@@ -165,10 +182,10 @@ export function createScorer(
 
   if (!tables.has(weight)) tables.set(weight, []);
   return {
-    ...(tables.get(weight)![Number(hasDrones) + Number(isDrop)] ??= buildTables(
+    ...(tables.get(weight)![Number(hasDrones) + Number(reachesForDrones)] ??= buildTables(
       weight,
       hasDrones,
-      isDrop,
+      reachesForDrones,
     )),
     muteTree: muteTreeFor({ count: pitches.length, kind, strings, voices }, weight),
     crossingCost: weight.crossing,
@@ -182,24 +199,27 @@ export function createScorer(
 /** Costs a shape that no search has built. */
 export function costShape(frets: Frets, pitches: readonly number[], scorer: Scorer): Found {
   const baseFret = baseFretOf(frets);
-  const hand = handIndex(baseFret, spanOf(frets), frets.includes(0));
+  const reach = reachOf(spanOf(frets), frets.includes(0));
   const form = formOf(frets, baseFret);
   const notes = soundingPitches(frets, pitches);
   const bass = Math.min(...notes);
-  const muteNode = frets.reduce<number>((node, fret) => 2 * node + Number(fret === null), 1);
+  const mutes = frets.reduce(
+    (tree, fret) => (fret === null ? tree.muted! : tree.sounded!),
+    scorer.muteTree,
+  );
   const voices = notes.slice(1).map((pitch, below) => {
     const isRepeat = pitchMask(notes.slice(0, below + 1)) & (1 << (pitch % 12));
     return (
-      scorer.gapCosts[Math.min(below, 1)][pitch - notes[below] + WIDEST_GAP] +
+      (below === 0 ? scorer.secondGaps : scorer.laterGaps)[pitch - notes[below] + WIDEST_GAP] +
       (isRepeat ? scorer.doublingCosts[pitch % 12] : 0) +
       (below === 0 ? scorer.secondVoiceCosts[pitch % 12] : 0)
     );
   });
   const cost =
     scorer.bassCosts[bass % 12] +
-    scorer.handCosts[hand] +
-    scorer.muteTree[muteNode] +
+    scorer.handCosts[baseFret][reach] +
+    mutes.least +
     voices.reduce((sum, voice) => sum + voice, 0) +
-    scorer.wholeCost(form, pitchMask(notes), hand, frets[bassString(frets, pitches)]!);
+    scorer.wholeCost(form, pitchMask(notes), baseFret, reach, frets[bassString(frets, pitches)]!);
   return { form, baseFret, bass, cost, least: cost };
 }

@@ -6,9 +6,6 @@ import { createFinisher } from './finish';
 import type { Query } from './query';
 import { listAll, listIdeas } from './shortlist';
 
-/** By the number of strings, how many of the cheapest shapes nearly always fill a list. */
-const USUAL_ROOM: Record<number, number> = { 6: 260, 7: 520 };
-
 /** The best different ideas, whatever their family. */
 export function searchIdeas(
   count: number,
@@ -17,13 +14,9 @@ export function searchIdeas(
   query: Query,
 ): Voicing[] {
   const finish = createFinisher(pitches.length, query.thumb);
-  function searchWithin(room: number): Voicing[] {
-    const { take, result, isCutShort } = listIdeas(count, chord, pitches.length, finish, room);
-    explore(chord, pitches, query, take);
-    const voicings = result();
-    return isCutShort() ? searchWithin(Infinity) : voicings;
-  }
-  return searchWithin(USUAL_ROOM[pitches.length] ?? Infinity);
+  const { take, result } = listIdeas(count, chord, pitches.length, finish);
+  explore(chord, pitches, query, take);
+  return result();
 }
 
 /** The best shapes that fit the query and pass the test, even those that only mute strings of another. */

@@ -1,4 +1,4 @@
-import { byFrets, hasOpenString, isPartOfAny, skipsAfterBass, soundingOf } from '../form';
+import { byFrets, hasOpenString, noteOn, partOf, skipsAfterBass, soundingOf } from '../form';
 import type { ChordSpec, Voicing } from '../types';
 import type { OnFound } from './explore';
 import { listed, type Candidate, type Finish } from './finish';
@@ -13,8 +13,13 @@ const FRAGMENT_COST = 20;
 /** How many shapes a list may repeat with the string after the bass muted. */
 const MAX_BASS_SKIPS = 2;
 
-/** Takes shapes in any order, and keeps some. */
+/** Takes shapes in order of their least cost, and keeps some. */
 export type Shortlist = { take: OnFound; result: () => Voicing[] };
+
+/** Counted from the top, as guitarists do. Nearly every shape sounds one of these two. */
+const [THIRD_STRING, FOURTH_STRING] = [3, 4];
+
+type Repeat = 'none' | 'fragment' | 'staple' | 'bassSkip' | 'hidden';
 
 /** The strings of a repeat that is a grip of its own: jazz's `x3535x`, and `35xxxx` wherever it lies low. */
 const MIDDLE_FOUR = 0x011110;
@@ -24,33 +29,36 @@ const LOW_PAIRS = [0x1100000, 0x110000, 0x11000, 0x1100];
  * The best different ideas. Beside C7 `x35353`, `x3535x` would be no new idea, as it only mutes a
  * string and keeps the bass, and `xx5353` is only moved down the list. Three kinds of such repeat
  * are grips of their own, and stay: `3x343x`, jazz's `x3535x` and the two-note power chord.
- * It holds only the cheapest `room` shapes, and is cut short if those did not fill it.
  */
 export function listIdeas(
   cap: number,
   chord: ChordSpec,
   strings: number,
   finish: Finish,
-  room = Infinity,
-): Shortlist & { isCutShort: () => boolean } {
+): Shortlist {
   // Costs are small whole numbers, so an array indexed by cost is a queue with no sorting.
-  const shapes: Found[][] = [];
+  const candidates: Candidate[][] = [];
   const margin = cap === 1 ? 1 : GOOD_MARGIN;
-  let [best, ceiling, held] = [NEVER, NEVER, 0];
+  let ceiling = NEVER;
+  let settled = 0;
 
   const kept: Candidate[] = [];
-  const byBass: Candidate[][] = [];
+  // A part shares its notes with its whole, so it is compared only with the shapes that share one.
+  const byNote: Candidate[][] = [];
   const skipping: Candidate[] = [];
   const everyString = soundingOf((1 << (4 * strings)) - 1);
   const { root, bass: slashBass, tones } = chord;
   const [isPower, isLarge] = [tones.length === 2, tones.length > 3];
   let bassSkipsLeft = isLarge || slashBass !== null ? MAX_BASS_SKIPS : 0;
 
-  function repeatOf(shape: Found | Candidate): 'none' | 'staple' | 'bassSkip' | 'hidden' {
+  function repeatOf(shape: Found | Candidate): Repeat {
     const { form, bass } = shape;
     const sounding = soundingOf(form);
-    if (sounding === everyString || !byBass[bass] || !isPartOfAny(shape, byBass[bass]))
-      return 'none';
+    if (sounding === everyString) return 'none';
+    const note = noteOn(shape, THIRD_STRING) || noteOn(shape, FOURTH_STRING);
+    const wholes = note ? byNote[note] : kept;
+    const part = wholes ? partOf(shape, wholes) : 'none';
+    if (part !== 'sameBass') return part === 'none' ? 'none' : 'fragment';
     const isStaple = isPower
       ? LOW_PAIRS.includes(sounding)
       : isLarge && sounding === MIDDLE_FOUR && !hasOpenString(form);
@@ -59,59 +67,45 @@ export function listIdeas(
       bassSkipsLeft > 0 &&
       skipsAfterBass(form) &&
       (slashBass !== null || !hasOpenString(form)) &&
-      !isPartOfAny(
-        shape,
-        skipping.filter((whole) => whole.bass === bass),
-      );
+      partOf(shape, skipping) !== 'sameBass';
     return isBassSkip ? 'bassSkip' : 'hidden';
   }
 
-  function result(): Voicing[] {
-    const candidates: Candidate[][] = [];
-    function queue(shape: Found): void {
-      const candidate = repeatOf(shape) !== 'hidden' && finish(shape, ceiling);
-      if (candidate) (candidates[candidate.cost] ??= []).push(candidate);
+  function consider(candidate: Candidate): void {
+    const repeat = kept.length < cap ? repeatOf(candidate) : 'hidden';
+    if (repeat === 'hidden') return;
+    if (repeat === 'bassSkip') bassSkipsLeft--;
+    if (repeat === 'fragment' && !candidate.isDemoted) {
+      candidate.isDemoted = true;
+      (candidates[(candidate.cost += FRAGMENT_COST)] ??= []).push(candidate);
+      return;
     }
-    function consider(candidate: Candidate): void {
-      const repeat = kept.length < cap ? repeatOf(candidate) : 'hidden';
-      if (repeat === 'hidden') return;
-      if (repeat === 'bassSkip') bassSkipsLeft--;
-      const isFragment =
-        repeat === 'none' &&
-        !candidate.isDemoted &&
-        soundingOf(candidate.form) !== everyString &&
-        isPartOfAny(candidate, kept);
-      if (isFragment) {
-        candidate.isDemoted = true;
-        (candidates[(candidate.cost += FRAGMENT_COST)] ??= []).push(candidate);
-        return;
-      }
-      (byBass[candidate.bass] ??= []).push(candidate);
-      if (bassSkipsLeft > 0 && skipsAfterBass(candidate.form)) skipping.push(candidate);
-      kept.push(candidate);
-    }
-    for (let cost = 0; best < NEVER && cost < ceiling && kept.length < cap; cost++) {
-      shapes[cost]?.forEach(queue);
-      const ready = candidates[cost];
+    (byNote[noteOn(candidate, THIRD_STRING)] ??= []).push(candidate);
+    (byNote[noteOn(candidate, FOURTH_STRING)] ??= []).push(candidate);
+    if (bassSkipsLeft > 0 && skipsAfterBass(candidate.form)) skipping.push(candidate);
+    if (kept.push(candidate) === cap) ceiling = 0;
+  }
+
+  /** Decides on the candidates that cost less than `limit`, as no shape to come can beat them. */
+  function settleBelow(limit: number): void {
+    for (; settled < limit && settled < ceiling; settled++) {
+      const ready = candidates[settled];
       if (ready) (ready.length > 1 ? ready.sort(byFrets) : ready).forEach(consider);
     }
-    return kept.map(listed);
   }
 
   return {
     take(shape) {
-      const { least } = shape;
-      (shapes[least] ??= []).push(shape);
-      held++;
-      if (least >= best && held <= room) return ceiling;
-      if (least < best) best = finish(shape, best)?.cost ?? best;
-      if (ceiling === NEVER && best < NEVER) ceiling = Math.max(shapes.length, best + margin);
-      while (ceiling < NEVER && (ceiling > best + margin || held > room))
-        held -= shapes[--ceiling]?.length ?? 0;
-      return ceiling;
+      if (shape.least > settled) settleBelow(shape.least);
+      const candidate = repeatOf(shape) !== 'hidden' && finish(shape, ceiling);
+      if (!candidate) return ceiling;
+      (candidates[candidate.cost] ??= []).push(candidate);
+      return (ceiling = Math.min(ceiling, candidate.cost + margin));
     },
-    result,
-    isCutShort: () => kept.length < cap && best < NEVER && ceiling < best + margin,
+    result() {
+      if (ceiling < NEVER) settleBelow(ceiling);
+      return kept.map(listed);
+    },
   };
 }
 
