@@ -102,19 +102,15 @@ export function grow(search: Search, cost: number, ceiling: number): void {
     if (neededNow || isTight || !step.canMute) continue;
     const bound = mutes.muted!.least + spent + handCosts[hand.reach] + hand.leastCost + bassCost;
     if (bound >= ceiling) continue;
-    if (next)
-      branches[bound] = {
-        step: next,
-        mutes: mutes.muted!,
-        form: form << 4,
-        mask,
-        hand: hand.next[MUTED] ?? advance(hand, MUTED),
-        bass,
-        previous,
-        spent,
-        behind: branches[bound],
-      };
-    else arrive(search, step.baseFret, form << 4, mask, hand, bass!, bound, ceiling);
+    if (next) {
+      // Little changes with a mute, so the branch itself goes on.
+      branch.step = next;
+      branch.mutes = mutes.muted!;
+      branch.form = form << 4;
+      branch.hand = hand.next[MUTED] ?? advance(hand, MUTED);
+      branch.behind = branches[bound];
+      branches[bound] = branch;
+    } else arrive(search, step.baseFret, form << 4, mask, hand, bass!, bound, ceiling);
   }
 }
 

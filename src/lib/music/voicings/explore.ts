@@ -27,6 +27,7 @@ export function explore(
   const bassCosts = scorer.bassCosts.map((cost, note) =>
     note === (onlyBass ?? note) ? cost : NEVER,
   );
+  if (query.isUndoubled) scorer.doublingCosts.fill(NEVER);
   const required = requiredMask(chord);
   if (MASK_SIZE[required] > pitches.length) return;
   const wanted = required | ON_BASE;

@@ -10,8 +10,15 @@ type CostedFingering = Fingering & { cost: number };
 /** A shape with the fingering of its form, which its cost includes. */
 export type Candidate = Omit<Found, 'least'> & { fingering: CostedFingering; isDemoted: boolean };
 
-/** Null if the shape has no fingering that a teacher would show, or costs `ceiling` or more with it. */
-export type Finish = (shape: Found, ceiling: number) => Candidate | null;
+/**
+ * Null if the shape has no fingering that a teacher would show, or costs `ceiling` or more with it.
+ * `isUnwanted` is asked only before a new form is fingered, which is the slow part.
+ */
+export type Finish = (
+  shape: Found,
+  ceiling: number,
+  isUnwanted?: (shape: Found) => boolean,
+) => Candidate | null;
 
 export function fingeringCost(
   frets: Frets,
@@ -42,12 +49,14 @@ const known: Map<number, CostedFingering | null>[] = [];
 /** A form is fingered and costed once, and then slid along the neck. */
 export function createFinisher(strings: number, thumb: boolean): Finish {
   const hand = (2 * strings + Number(thumb)) * (OPEN_POSITION + 1);
-  return ({ form, baseFret, bass, cost: soFar }, ceiling) => {
+  return (shape, ceiling, isUnwanted) => {
+    const { form, baseFret, bass, cost: soFar } = shape;
     // Only in the open position does a fingering depend on its frets.
     const place = baseFret <= OPEN_POSITION && hasOpenString(form) ? baseFret : 0;
     const forms = (known[hand + place] ??= new Map());
     let fingering = forms.get(form);
     if (fingering === undefined) {
+      if (isUnwanted?.(shape)) return null;
       if (forms.size === MAX_REMEMBERED) forms.clear();
       const frets = fretsOfForm(form, baseFret, strings);
       const found = usualFingering(frets, UNTAUGHT, thumb);

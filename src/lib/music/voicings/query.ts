@@ -4,6 +4,8 @@ import type { Filters } from '../types';
 export type Query = Filters & {
   /** How many strings sound. */
   voices?: number;
+  /** No tone may sound twice. */
+  isUndoubled?: boolean;
   /** The frets of the highest strings. */
   heldFrets?: readonly number[];
 };

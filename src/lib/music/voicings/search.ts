@@ -37,6 +37,7 @@ export function searchAll(
       !family || hasNotesOf(family, fretsOfForm(form, baseFret, pitches.length), chord, pitches),
     (voicing) => (rule?.hasFingers?.(voicing) ?? true) && passes(voicing),
   );
-  explore(chord, pitches, { voices: rule?.voices, ...query, ...rule?.narrow?.(query) }, take);
+  const voiced = { voices: rule?.voices, isUndoubled: !!rule?.voices };
+  explore(chord, pitches, { ...voiced, ...query, ...rule?.narrow?.(query) }, take);
   return result();
 }

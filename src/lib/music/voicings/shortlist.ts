@@ -71,6 +71,8 @@ export function listIdeas(
     return isBassSkip ? 'bassSkip' : 'hidden';
   }
 
+  const isHidden = (shape: Found): boolean => repeatOf(shape) === 'hidden';
+
   function consider(candidate: Candidate): void {
     const repeat = kept.length < cap ? repeatOf(candidate) : 'hidden';
     if (repeat === 'hidden') return;
@@ -97,7 +99,7 @@ export function listIdeas(
   return {
     take(shape) {
       if (shape.least > settled) settleBelow(shape.least);
-      const candidate = repeatOf(shape) !== 'hidden' && finish(shape, ceiling);
+      const candidate = finish(shape, ceiling, isHidden);
       if (!candidate) return ceiling;
       (candidates[candidate.cost] ??= []).push(candidate);
       return (ceiling = Math.min(ceiling, candidate.cost + margin));
