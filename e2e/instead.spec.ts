@@ -29,10 +29,10 @@ test('ten trials are heard, and leave the song and Undo as they were', async ({ 
 test('Use gives the shape that was shown, after saying that a pin goes', async ({ app, page }) => {
   await app.pasteSong('[Verse]\n| C | G | Am | G | C |');
   await app.part('chart-chord').nth(1).tap();
-  await app.setPin('Pin here');
+  await app.setPin('Only here');
   await app.tap('Instead of G');
   await app.option('E7, secondary dominant').tap();
-  await expect(page.getByText('This unpins 1 chord.')).toBeVisible();
+  await expect(page.getByText('This takes 1 pin.')).toBeVisible();
   await expect(shown(app)).toHaveAttribute('aria-label', 'C x32010, E7 020100, Am x02210');
   await app.doubleTap(app.button('Use E7'));
   expect(await app.chart()).toEqual(['C', 'E7', 'Am', 'G', 'C']);

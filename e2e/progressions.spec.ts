@@ -135,7 +135,7 @@ test('a progression outlives its tuning, and can be re-voiced for the current on
     await expect(app.field('Tuning name')).toHaveCount(0);
   });
   await app.createProgression('Song', ['D']);
-  await app.setPin('Pin throughout');
+  await app.setPin('Everywhere');
   await expect(app.button('Re-voice for current tuning')).toHaveCount(0);
   await app.inSettings(async () => {
     await app.tap('Delete Low');
@@ -148,7 +148,7 @@ test('a progression outlives its tuning, and can be re-voiced for the current on
   expect(await app.cards()).toEqual(['1. D, 000232, pinned']);
   expect((await app.dotLabels())[0]).toBe('D');
   await app.tap('Re-voice for current tuning');
-  await expect(app.page.getByText('This unpins 1 chord')).toBeVisible();
+  await expect(app.page.getByText('This takes 1 pin')).toBeVisible();
   await app.tap('Re-voice');
   await expect.poll(app.cards).toEqual(['1. D, xx0232']);
   await expect(app.button('Re-voice for current tuning')).toHaveCount(0);

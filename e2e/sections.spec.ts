@@ -146,7 +146,7 @@ test('Edit as text leaves a pin in its own chorus', async ({ app }) => {
   await app.pasteSong([verse, chorus, '[Bridge]\n| Dm |', chorus].join('\n\n'));
   await app.part('chart-chord').last().tap();
   await app.starting('More for').tap();
-  await app.option('Pin here').tap();
+  await app.option('Only here').tap();
   await app.closeSheet();
   await app.editAsText((text) => `${text.replace(verse, '').replace('Dm', 'D7')}\n${verse}`);
   expect(await played(app)).toBe('F G D7 F G Am Em');

@@ -97,7 +97,7 @@ test('steps are edited one by one or as text, and Undo and Redo retrace it all',
   await app.pasteSong('C G\nAm F');
   await app.tap('Am, 4 beats');
   await app.starting('More for').tap();
-  await app.option('Pin throughout').tap();
+  await app.option('Everywhere').tap();
   await app.field('Section name').fill('Bridge');
   await app.tap('Decrease Beats', 2);
   await app.tap('Duplicate');
@@ -224,7 +224,7 @@ test('a capo that would drop pins says so first, and there and back leaves the s
   const boxes = () => app.part('chart-box').evaluateAll((all) => all.map((box) => box.ariaLabel));
   await setup(app).tap();
   await app.tap('Increase Capo');
-  await expect(app.page.getByText('This unpins 1 chord')).toBeVisible();
+  await expect(app.page.getByText('This takes 1 pin')).toBeVisible();
   expect(await app.chart()).toEqual(['G', 'C']);
   await app.tap('Change it');
   await expect.poll(app.chart).toEqual(['F#', 'B']);

@@ -109,7 +109,7 @@ test('the style is in reach from a repeated section, and while the song plays', 
 test('Ringing says that a pin keeps its chord from the offer', async ({ app }) => {
   await app.createProgression('Song', ['G', 'C', 'Em', 'D', 'F']);
   await app.part('card').nth(1).tap();
-  await app.setPin('Pin throughout');
+  await app.setPin('Everywhere');
   await app.tap('Style: Familiar');
   await app.option('Ringing').tap();
   await expect(app.toggle(/^Lift the pin/)).toContainText('A pinned chord keeps its name');

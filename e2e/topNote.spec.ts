@@ -50,7 +50,7 @@ test('a chord in a song takes a top note, which Transition shows and a style can
   await app.tap('Done');
   await app.starting('Style').tap();
   await app.option('First').tap();
-  await expect(app.page.getByText(/The top note of Am7 does not hold/)).toBeVisible();
+  await expect(app.page.getByText(/The top note in bar 1 will not be on top/)).toBeVisible();
   await app.tap('Use First');
   await expect(app.text('This style has no Am7 with G5 on top.')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import type { Progression } from '../model/schema';
 import { applyEdit } from '../model/song/applyEdit';
 import type { Edit } from '../model/song/edit';
 import * as edits from '../model/song/edits';
+import { choicesLost, lossWords, type LossKind } from '../model/song/losses';
 import { isSameVoicing } from '../model/song/shapes';
 import { substituteIn, type ShownChord } from '../model/song/shownChord';
 import { pinsAgainstStyle } from '../model/song/solver';
@@ -10,7 +11,7 @@ import { stepsOf } from '../music';
 import { counted } from '../wording';
 import { currentTuning, openProgression, useData } from './data';
 import { createProgression } from './progressionActions';
-import { acceptSong, markSong, type Outcome } from './songEdits';
+import { acceptSong, markSong, undoEdit, type Outcome } from './songEdits';
 import { showToast } from './toast';
 
 type Edits = typeof edits;
@@ -32,6 +33,17 @@ const RUNS: Partial<Record<keyof Edits, 'song' | 'part'>> = {
   renameSection: 'part',
 };
 
+/** What the player means these edits to change, or is told of in another way. */
+const MEANT: Partial<Record<keyof Edits, LossKind[]>> = {
+  // A banner under the board says when a chosen shape hides the chord's top note.
+  chooseShape: ['pin', 'hidden'],
+  // Its warning stands beside the choice.
+  setScope: ['pin', 'fingers', 'hidden'],
+  unpin: ['pin'],
+  setFingers: ['fingers'],
+  setTop: ['top', 'hidden', 'octave'],
+};
+
 function act(name: keyof Edits, songId: string, given: unknown[]): Outcome {
   const data = useData.getState();
   const song = data.opened[songId];
@@ -39,7 +51,10 @@ function act(name: keyof Edits, songId: string, given: unknown[]): Outcome {
   const change = (edits[name] as (...given: unknown[]) => Edit)(...given);
   const run = RUNS[name] && (RUNS[name] === 'part' ? `${name} ${given[0]}` : name);
   const outcome = acceptSong(applyEdit(change, song, handOf(data)), run);
+  const lost = choicesLost(song, outcome.song!).filter(({ kind }) => !MEANT[name]?.includes(kind));
+  const taken = lossWords(lost, 'That took');
   if (outcome.refusal) showToast(outcome.refusal);
+  else if (taken) showToast(taken, { label: 'Undo that edit', act: () => undoEdit(songId) });
   return outcome;
 }
 
@@ -54,7 +69,8 @@ export const songActions = Object.fromEntries(
 export function optimizeSong(id: string): void {
   const data = useData.getState();
   const [before, { song: after }] = [data.opened[id], songActions.optimize(id)];
-  if (!before || !after) return;
+  // What it took has been said, and matters more.
+  if (!before || !after || choicesLost(before, after).length > 0) return;
   const was = stepsOf(before);
   const changed = stepsOf(after).filter(
     ({ voicing }, at) => !isSameVoicing(voicing, was[at].voicing),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Dialogs, type DialogState } from '../../components/layout/Dialogs';
 import type { Cursor } from '../../components/song/useSong';
+import { Text } from '../../components/text/Text';
 import { FingerForm } from '../../components/voicings/FingerForm';
 import type { Progression } from '../../lib/model/schema';
 import { labelOf } from '../../lib/model/song/chordNames';
@@ -93,7 +94,11 @@ export function EditorDialogs({
                 name={name}
                 voicing={step.voicing}
                 onChange={(voicing) => songActions.setFingers(song.id, step.id, voicing)}
-              />
+              >
+                <Text variant="caption" tone="muted">
+                  Setting a finger pins the shape. Your fingers last as long as the pin.
+                </Text>
+              </FingerForm>
             </>
           ),
         ],

@@ -4,6 +4,7 @@ import type { Progression } from '../schema';
 import { barWith, barWithout, spotOf, withBar, withLength, type Side } from './barEdits';
 import { identityOf } from './chordNames';
 import { atStep, type Edit } from './edit';
+import { topAs } from './tops';
 
 export const removeChord = (id: string): Edit =>
   atStep(id, (song, step) => {
@@ -40,7 +41,7 @@ export const replaceChord = (id: string, typed: Chord[][], givesLength = false):
     const isSame = identityOf(written.name) === identityOf(old.name) && !written.shape;
     const first = isSame
       ? { ...old, name: written.name, beats: written.beats }
-      : { ...written, id: old.id };
+      : { ...written, id: old.id, top: written.top ?? topAs(old, written.name) };
     const rest = [...others, ...later.flat()];
     const fillsItsPlace = beatsIn(typed.flat()) === old.beats;
     if (rest.length > 0 && bar.length === 1)

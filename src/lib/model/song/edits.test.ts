@@ -18,7 +18,8 @@ import { detachPass, duplicateChord, moveChord, removeChord, repeatPass, setBeat
 import { readTyped, textOf } from './entry';
 import { songKeys } from './keys';
 import { setBeatsPerBar } from './metre';
-import { chooseShape, pinsLost, setFingers, setScope, unpin } from './pins';
+import { choicesLost } from './losses';
+import { chooseShape, setFingers, setScope, unpin } from './pins';
 import { applySetup, revoice, setupOf, transpose, withCapoAt } from './setup';
 import { placeIn } from './shownChord';
 import { optimize, restyle } from './solver';
@@ -27,6 +28,8 @@ import { toChart } from './toChart';
 const described = ({ chordName, voicing, pinned }) =>
   `${chordName} ${voicing ? formatShape(voicing.frets) : 'none'}${pinned ? ' pinned' : ''}`;
 const summary = (song) => stepsOf(song).map(described);
+const pinsLost = (song, after) =>
+  choicesLost(song, after).filter(({ kind }) => kind === 'pin').length;
 const scoped = (position, scope) => at(position, (id) => setScope(id, scope));
 const moveCapo = (capo, keeps) => (song, hand) =>
   applySetup(withCapoAt(setupOf(song), capo, keeps))(song, hand);

@@ -20,7 +20,8 @@ import { toChart } from './toChart';
 
 /** What typed chords are for. */
 export type Purpose =
-  { kind: 'append' | 'rewrite' } | { kind: 'replace' | 'before' | 'after'; step: Step };
+  | { kind: 'append' | 'rewrite' }
+  | { kind: 'replace' | 'before' | 'after'; step: Step; isThroughout?: boolean };
 
 /** What the player says that lines are, by their numbers. */
 export type Overrules = Record<number, Overrule>;
@@ -110,9 +111,14 @@ export function readTyped(
 }
 
 /** The edit that text makes, once `readTyped` has read it for this song. */
-export function enterText(typed: Typed, { chart, untimed }: ReadSheet): Edit {
+export function enterText(typed: Typed, read: ReadSheet): Edit {
   const { purpose, text } = typed;
-  if ('step' in purpose) return insertText(purpose.step.id, purpose.kind, chart, /:\d/.test(text));
+  const { chart, untimed } = read;
+  if ('step' in purpose)
+    return insertText(purpose.step.id, purpose.kind, read, {
+      givesLength: /:\d/.test(text),
+      isThroughout: purpose.isThroughout,
+    });
   const isPasted = isPastedOver(typed);
   const edit =
     purpose.kind === 'append'

@@ -14,6 +14,7 @@ import {
   PATTERNS,
   stepsOf,
   STYLES,
+  topOf,
   voicingOf,
   withFingers,
   withoutLooseGaps,
@@ -28,6 +29,7 @@ import { spotOf } from './barEdits';
 import { chordOf, identityOf, isMisnamed } from './chordNames';
 import * as edits from './edits';
 import { textOf } from './entry';
+import { choicesLost } from './losses';
 import { loopAt, momentOf, routeOf } from './route';
 import { fingerprint } from './sameSong';
 import { setupOf } from './setup';
@@ -364,11 +366,14 @@ const USES = {
     ],
   setScope: ({ step, n }) => [
     edits.setScope(step.id, n % 2 ? 'here' : 'everywhere'),
-    { pin: (one) => isChord(step)(one) || (n % 2 === 0 && isLike(step)(one) && !one.onlyHere) },
+    {
+      pin: (one) => isChord(step)(one) || (n % 2 === 0 && isLike(step)(one) && !one.onlyHere),
+      joinsPins: n % 2 === 0,
+    },
   ],
   setTop: ({ step, n }) => [
     edits.setTop(step.id, n % 4 ? 60 + (n % 20) : undefined),
-    { name: isChord(step), shape: isChord(step) },
+    { name: isChord(step), shape: isChord(step), setsTop: true },
   ],
   unpin: ({ step }) => [
     edits.unpin(step.id),
@@ -451,6 +456,15 @@ function use(song, [name, first, second, n, kind]) {
   return USES[name]({ song, step, other, spot, place, pass: song.order[place], n, kind });
 }
 
+/** A top note that the chord has, near where its shape lies. */
+const withTop = (step, n) => (song, hand) =>
+  step.voicing
+    ? edits.setTop(
+        step.id,
+        topOf(pick(bestVoicings(4, chordOf(step.chordName), song.pitches), n), song.pitches),
+      )(song, hand)
+    : song;
+
 const number = fc.noBias(fc.nat(255));
 const anyUse = (...names) => fc.tuple(fc.constantFrom(...names), number, number, number, number);
 const anySong = fc
@@ -462,18 +476,23 @@ const anySong = fc
       maxLength: 8,
     }),
     fc.array(anyUse(...Object.keys(USES)), { maxLength: 3 }),
+    fc.array(fc.tuple(number, number), { maxLength: 4 }),
   )
-  .map(([style, parts, choices, others]) => ({
+  .map(([style, parts, choices, others, tops]) => ({
+    tops,
     style,
     text: parts.join('\n'),
     uses: [...choices, ...others],
   }));
 
-function build({ style, text, uses }) {
+function build({ style, text, tops, uses }) {
   // Ids are drawn from this, so a song that fails can be built again.
   let seed = 1;
   Math.random = () => (seed = (seed * 48271) % 2147483647) / 2147483647;
-  const start = applyEdit(typing(`| G | C G |\n${text}`), { ...blank(), style }, STARRED);
+  const start = tops.reduce(
+    (song, [at, n]) => applyEdit(withTop(pick(stepsOf(song), at), n), song, STARRED),
+    applyEdit(typing(`| G | C G |\n${text}`), { ...blank(), style }, STARRED),
+  );
   return uses.reduce((song, drawn) => {
     const [edit] = use(song, drawn) || [];
     return edit ? applyEdit(edit, song, STARRED) : song;
@@ -572,6 +591,58 @@ function expectOnlyAimChanged(before, after, aim, position) {
   }
 }
 
+/** The player's choices of each kind, counted from the stored chords and with no tracing of steps. */
+function tally(song) {
+  const chords = allChords(song);
+  const followed = chords.filter(({ name, shape: own }) => name && !own);
+  const pins = [
+    ...chords.map(({ shape: own }) => own),
+    ...new Map(followed.map(({ name }) => [identityOf(name), song.shapes[name]])).values(),
+  ].filter((one) => one?.pinned);
+  const tops = stepsOf(song).filter(({ top, isRepeat }) => top && !isRepeat);
+  return {
+    pin: pins.length,
+    fingers: pins.filter(({ ownFingers }) => ownFingers).length,
+    top: tops.length,
+    heard: tops.filter(({ top, voicing }) => voicing && topOf(voicing, song.pitches) === top)
+      .length,
+  };
+}
+
+function expectLossesTold(before, after, aim) {
+  const losses = choicesLost(before, after);
+  const told = (...kinds) => losses.filter(({ kind }) => kinds.includes(kind));
+  const [had, has] = [before, after].map(tally);
+  // Pinning everywhere joins a chord's own pin to a song's pin that is the same.
+  const joined = Number(!!aim.joinsPins);
+  expect(told('pin').length + joined).toBeGreaterThanOrEqual(had.pin - has.pin);
+  expect(told('fingers').length + joined).toBeGreaterThanOrEqual(had.fingers - has.fingers);
+  expect(told('top').length).toBeGreaterThanOrEqual(had.top - has.top);
+  expect(told('top', 'hidden').length).toBeGreaterThanOrEqual(had.heard - has.heard);
+
+  // Counts would miss one choice that goes as another comes, so each chord that stays is checked too.
+  const isTold = (was, ...kinds) =>
+    told(...kinds).some(
+      ({ step }) => isChord(was)(step) || (kinds[0] !== 'top' && isLike(was)(step)),
+    );
+  const distances = new Set();
+  for (const was of stepsOf(before)) {
+    const now = stepOf(after, was.id);
+    if (!now || now.sectionId !== was.sectionId) continue;
+    if (was.onlyHere && !isTold(was, 'pin')) expect(now.pinned).toBe(true);
+    if (was.onlyHere && was.ownFingers && !isTold(was, 'fingers'))
+      expect(now.ownFingers).toBe(true);
+    if (!was.top || isTold(was, 'top', 'hidden')) continue;
+    distances.add(now.top - was.top);
+    if (was.voicing && topOf(was.voicing, before.pitches) === was.top)
+      expect(topOf(now.voicing, after.pitches)).toBe(now.top);
+  }
+  // The melody moves as one, or not at all.
+  if (!aim.setsTop) expect(distances.size).toBeLessThanOrEqual(1);
+  // Nor is there a false alarm.
+  if (!['gone', 'name', 'pin', 'shape'].some((way) => aim[way])) expect(losses).toEqual([]);
+}
+
 /** Set EDIT_RUNS for a longer search. */
 const RUNS = Number(process.env.EDIT_RUNS ?? 30);
 
@@ -591,18 +662,19 @@ function checkUses(anyDrawn) {
       (drawn[0] !== 'appendShown' && strayShapes(before).length === 0);
     if (isClean) expect(strayShapes(after)).toEqual([]);
     expectOnlyAimChanged(before, after, aim, position);
+    expectLossesTold(before, after, aim);
   });
   fc.assert(property, { numRuns: RUNS, seed: 1 });
   expect(used).toBeGreaterThan(0);
 }
 
 test.each(Object.keys(edits).filter((name) => name !== 'enterText'))(
-  '%s changes only what it is aimed at',
+  '%s changes only what it is aimed at, and takes no choice untold',
   (name) => checkUses(anyUse(name)),
 );
 
 test.each(Object.keys(TEXT_EDITS).map((name, kind) => [name, kind]))(
-  'the text edit %s changes only what it is aimed at',
+  'the text edit %s changes only what it is aimed at, and takes no choice untold',
   (_, kind) => checkUses(anyUse('enterText').map((drawn) => drawn.with(4, kind))),
 );
 

@@ -1,10 +1,11 @@
-import { changeChords, chordsInstead, hasNote, stepsOf, type Reason, type Step } from '../../music';
+import { changeChords, chordsInstead, stepsOf, type Reason, type Step } from '../../music';
 import type { Hand } from '../hand';
 import type { Progression } from '../schema';
 import { applyEdit } from './applyEdit';
 import { chordOf, identityOf } from './chordNames';
 import { isChordOf } from './edit';
 import { keyOf } from './keys';
+import { topAs } from './tops';
 
 /** The steps before, at and after a position. The last leads back to the first, as it does in a loop. */
 export function stepsAround(song: Progression, position: number): (Step | undefined)[] {
@@ -34,16 +35,14 @@ export function songWith(
   isThroughout: boolean,
 ): Progression {
   const places = stepsOf(song).filter((other) => isTriedWith(step, other, isThroughout));
-  const changed = changeChords(song, (chord, section) => {
-    // The tune stays on top of a new chord that has its note.
-    const keepsTop = chord.top !== undefined && hasNote(chordOf(name)!, chord.top);
-    return (
+  const changed = changeChords(
+    song,
+    (chord, section) =>
       places.some((place) => isChordOf(place, chord, section)) && {
         name,
         shape: undefined,
-        top: keepsTop ? chord.top : undefined,
-      }
-    );
-  });
+        top: topAs(chord, name),
+      },
+  );
   return applyEdit(() => changed, song, hand);
 }

@@ -13,6 +13,7 @@ import type { Progression } from '../schema';
 import { identityOf } from './chordNames';
 import { withUniqueChords } from './edit';
 import { pairByKey, pairChords, pairEqual } from './pairing';
+import { topAs } from './tops';
 
 // Edit as text gives a whole new body. This finds the old sections, lines and chords in it, so that
 // they keep their ids, and with them their pins, the loop and the start.
@@ -139,7 +140,7 @@ export function mergeText(
         id: was.id,
         beats: untimed.has(chord.id) && !isLengthGone ? was.beats : chord.beats,
         shape: chord.shape ?? (isSame && !chart.shapes[chord.name!] ? was.shape : undefined),
-        top: chord.top ?? (isSame ? was.top : undefined),
+        top: chord.top ?? topAs(was, chord.name),
       };
     });
     if (merged.kind !== 'bars') return merged;

@@ -12,10 +12,9 @@ import type { Progression } from '../schema';
 import { identityOf, isMisnamed } from './chordNames';
 import { atStep, changeChord, isChordOf, type Edit } from './edit';
 import { firstVoicing, withSongShape } from './shapes';
-import { countPins, styled } from './solver';
-import { traceStep } from './timeline';
+import { styled } from './solver';
 
-// "Everywhere" pins the song's shape for a chord. "Only here" gives one chord a pinned shape of its own.
+// "Everywhere in this song" pins the song's shape for a chord. "Only here" gives one chord a pinned shape of its own.
 
 export type Scope = 'everywhere' | 'here';
 
@@ -104,25 +103,3 @@ export const unpin = (id: string): Edit =>
       identityOf(steps[position].chordName) === identityOf(chordName);
     return styled(freed, hand, followed);
   });
-
-/** Equal for a shape wherever it has slid to. */
-function gripOf({ voicing }: Step): string {
-  const frets = voicing?.frets ?? [];
-  const first = frets.find((fret) => fret !== null) ?? 0;
-  return frets.map((fret) => (fret === null ? 'x' : fret - first)).join();
-}
-
-/** How many choices an edit takes away. One for the whole song lasts while any chord follows it. */
-export function pinsLost(before: Progression, after: Progression): number {
-  const follows = ({ pinned, onlyHere }: Step): boolean => pinned && !onlyHere;
-  const choiceOf = (step: Step): string => `${identityOf(step.chordName)} ${step.voicing?.frets}`;
-  const kept = new Set(stepsOf(after).filter(follows).map(choiceOf));
-  const steps = stepsOf(before);
-  function lasts(step: Step): boolean {
-    if (follows(step) && kept.has(choiceOf(step))) return true;
-    const now = traceStep(after, steps, step);
-    return !!now?.pinned && gripOf(now) === gripOf(step);
-  }
-  const had = steps.filter((step) => step.pinned);
-  return countPins(had) - countPins(had.filter(lasts));
-}

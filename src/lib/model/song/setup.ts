@@ -6,7 +6,6 @@ import {
   moveKey,
   pitchClass,
   slid,
-  soundsSameIn,
   stepsOf,
   transposeNames,
   withFields,
@@ -25,7 +24,7 @@ import { setBeatsPerBar } from './metre';
 import { notesInKey } from './movedNotes';
 import { firstVoicing, isSameVoicing, withEveryShape } from './shapes';
 import { optimize, takesFirstVoicings } from './solver';
-import { withTopsMoved } from './tops';
+import { withLineMoved } from './tops';
 
 type Reshape = (name: string, shape: Shape) => { name: string; shape: Shape | undefined };
 
@@ -49,6 +48,26 @@ function reshaped(song: Progression, change: Reshape): Progression {
   return { ...renamed, shapes };
 }
 
+/** The same notes on another tuning's strings, if it has them. Strings come and go on the bass side. */
+function restrung(
+  voicing: Voicing,
+  from: readonly number[],
+  to: readonly number[],
+): Voicing | null {
+  const added = to.length - from.length;
+  const aligned = <Value>(strings: readonly Value[]): (Value | null)[] =>
+    to.map((_, string) => strings[string - added] ?? null);
+  const isHeld = (fret: number | null, string: number): boolean =>
+    fret === null || from[string] === to[string + added];
+  if (!voicing.frets.every(isHeld)) return null;
+  const barres = voicing.barres.map(({ fret, fromString, toString }) => ({
+    fret,
+    fromString: fromString + added,
+    toString: toString + added,
+  }));
+  return { ...voicing, frets: aligned(voicing.frets), fingers: aligned(voicing.fingers), barres };
+}
+
 /** New shapes for another tuning. A pin stays only if its frets still sound the same notes. */
 export const revoice =
   ({ id: tuningId, pitches }: Pick<Tuning, 'id' | 'pitches'>): Edit =>
@@ -57,8 +76,8 @@ export const revoice =
     const filters = filtersFor({ ...song, pitches }, hand);
     const moved = reshaped(song, (name, shape) => {
       const { pinned, voicing } = shape;
-      if (pinned && voicing && soundsSameIn(voicing.frets, song.pitches, pitches))
-        return { name, shape };
+      const kept = pinned && voicing && restrung(voicing, song.pitches, pitches);
+      if (kept) return { name, shape: { ...shape, voicing: kept } };
       // The solver leaves a misnamed shape alone, so it is voiced here as what it plays.
       const played = playedName({ chordName: name, voicing }, song.pitches);
       return {
@@ -66,13 +85,11 @@ export const revoice =
         shape: played === name ? undefined : { voicing: firstVoicing(played, pitches, filters) },
       };
     });
-    return optimize()(
-      withEveryShape(withTopsMoved({ ...moved, tuningId, pitches }, 0, hand), hand).song,
-      hand,
-    );
+    const retuned = withLineMoved(song, 0, () => ({ ...moved, tuningId, pitches }), hand);
+    return optimize()(withEveryShape(retuned, hand).song, hand);
   };
 
-/** Renames every chord. A pinned shape with no open string slides along, an octave away if it must. */
+/** Renames every chord. A pinned shape with no open string slides as far as the top notes, or an octave from there. */
 export const transpose =
   (semitones: number): Edit =>
   (song, hand) => {
@@ -82,22 +99,30 @@ export const transpose =
     const played = stepsOf(song).flatMap((step) => playedName(step, song.pitches) ?? []);
     const chosen = song.key ? keyOf(song) : null;
     const names = new Map(transposeNames(played, up, chosen).map((name, at) => [played[at], name]));
-    const ways = semitones > 0 ? [up, up - 12] : [up - 12, up];
-    const slide = (voicing: Voicing | null, maxFret: number): Voicing | null =>
-      voicing && (slid(voicing, ways[0], maxFret) ?? slid(voicing, ways[1], maxFret));
-    const moved = reshaped(song, (old, shape) => {
-      const from = playedName({ chordName: old, voicing: shape.voicing }, song.pitches)!;
-      const name = names.get(from) ?? transposeNames([from], up, chosen)[0];
-      const kept = shape.pinned && slide(shape.voicing, filters.maxFret);
-      if (kept) return { name, shape: { ...shape, voicing: kept } };
-      if (shape !== song.shapes[old]) return { name, shape: undefined };
-      const voicing =
-        firstVoicing(name, song.pitches, filters) ?? slide(shape.voicing, RANGES.maxFret.max);
-      return { name, shape: { voicing } };
-    });
+    const underTops = new Set(stepsOf(song).flatMap(({ top, voicing }) => (top ? [voicing] : [])));
+    function movedBy(distance: number): Progression {
+      function slide(voicing: Voicing | null, maxFret: number): Voicing | null {
+        if (!voicing) return null;
+        const ways = [distance, distance - 12 * Math.sign(distance)];
+        // Past fret 12 a shape starts again at the nut, as it would not come back from up there.
+        const wraps = voicing.baseFret <= 12 && voicing.baseFret + distance > 12;
+        if (wraps && !underTops.has(voicing)) ways.reverse();
+        return slid(voicing, ways[0], maxFret) ?? slid(voicing, ways[1], maxFret);
+      }
+      return reshaped(song, (old, shape) => {
+        const from = playedName({ chordName: old, voicing: shape.voicing }, song.pitches)!;
+        const name = names.get(from) ?? transposeNames([from], up, chosen)[0];
+        const kept = shape.pinned && slide(shape.voicing, filters.maxFret);
+        if (kept) return { name, shape: { ...shape, voicing: kept } };
+        if (shape !== song.shapes[old]) return { name, shape: undefined };
+        const voicing =
+          firstVoicing(name, song.pitches, filters) ?? slide(shape.voicing, RANGES.maxFret.max);
+        return { name, shape: { voicing } };
+      });
+    }
     const { song: whole } = withEveryShape(
       {
-        ...withTopsMoved(moved, ways[0], hand),
+        ...withLineMoved(song, semitones % 12, movedBy, hand),
         key: chosen ? keyName(moveKey(chosen, up)) : '',
       },
       hand,
@@ -140,7 +165,9 @@ export const nearestShift = (semitones: number): number => pitchClass(semitones 
 /** Says that the song sounds in `key`, once its chords are moved by `semitones`. */
 export function withKey(setup: Setup, key: Key, semitones: number): Setup {
   // The nearer way round, so that pinned shapes and top notes move least.
-  const shift = nearestShift(setup.shift + semitones);
+  const nearest = nearestShift(setup.shift + semitones);
+  // A tritone is as near either way. Half the keys are reached downward, so the way back undoes it.
+  const shift = nearest === 6 && key.tonic < 6 ? -6 : nearest;
   return { ...setup, shift, key: keyName(moveKey(key, -setup.capo - shift)) };
 }
 

@@ -17,6 +17,7 @@ import { chordOf, identityOf } from './chordNames';
 import { changeChord, type Edit } from './edit';
 import { keyOf } from './keys';
 import { spellingsOf, withSongShape } from './shapes';
+import { topAs } from './tops';
 
 export type Renaming = { from: Step; to: { name: string } };
 export type Simplification = { from: Step; to: { name: string; voicing: Voicing } };
@@ -42,7 +43,7 @@ export function renameChords(song: Progression, renamings: Renaming[]): Progress
   const names = new Map(renamings.map(({ from, to }) => [identityOf(from.chordName), to.name]));
   return changeChords(song, (chord) => {
     const name = names.get(identityOf(chord.name));
-    return !!name && { name, shape: undefined };
+    return !!name && { name, shape: undefined, top: topAs(chord, name) };
   });
 }
 
@@ -53,7 +54,7 @@ export function simplifications(song: Progression, hand: Hand, only?: Step): Sim
   const voicings = new Map<string, Voicing | null>();
   /** Tries the change. Two chords that become one get one shape. */
   function voicingAs(from: Step, name: string): Voicing | null {
-    const identity = identityOf(name);
+    const identity = `${identityOf(name)} ${from.top}`;
     if (!voicings.has(identity)) {
       const tried = applyEdit(() => renameChords(song, [{ from, to: { name } }]), song, hand);
       voicings.set(identity, stepsOf(tried)[from.position].voicing);
@@ -61,7 +62,13 @@ export function simplifications(song: Progression, hand: Hand, only?: Step): Sim
     return voicings.get(identity)!;
   }
 
-  return (only ? [only] : differentChords(stepsOf(song))).flatMap((from) => {
+  // A shape that was made for a top note is not the one that the chord has elsewhere.
+  const usual = (first: Step): Step =>
+    stepsOf(song).find(
+      ({ chordName, top }) =>
+        top === undefined && identityOf(chordName) === identityOf(first.chordName),
+    ) ?? first;
+  return (only ? [only] : differentChords(stepsOf(song)).map(usual)).flatMap((from) => {
     const chord = chordOf(from.chordName);
     const keepsBarre = song.style === 'barre' && !!from.voicing && hasWideBarre(from.voicing);
     const isBeyond = breaksPromise(song, from.chordName, from.voicing);

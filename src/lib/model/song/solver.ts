@@ -20,7 +20,7 @@ import { chordOf, identityOf, isMisnamed, namesOf } from './chordNames';
 import type { Edit } from './edit';
 import { isSameVoicing } from './shapes';
 
-const chordKeyOf = (sectionId: string, chordId: string): string => `${sectionId}/${chordId}`;
+export const chordKeyOf = (sectionId: string, chordId: string): string => `${sectionId}/${chordId}`;
 
 /** Stores what the solver found. A name's first voicing becomes the song's, unless a chord that stays follows that. */
 function withVoicings(song: Progression, found: Map<string, Voicing>): Progression {
@@ -172,12 +172,9 @@ export function pinsAgainstStyle(song: Progression, hand: Hand): number {
   );
 }
 
-/** A choice for the whole song counts once, however many chords follow it. */
+/** A choice for the whole song is one pin, however many chords follow it. */
+export const pinKeyOf = (step: Step): string =>
+  step.onlyHere ? chordKeyOf(step.sectionId, step.chordId) : identityOf(step.chordName);
+
 export const countPins = (steps: Step[]): number =>
-  new Set(
-    steps
-      .filter(({ pinned }) => pinned)
-      .map((step) =>
-        step.onlyHere ? chordKeyOf(step.sectionId, step.chordId) : identityOf(step.chordName),
-      ),
-  ).size;
+  new Set(steps.filter(({ pinned }) => pinned).map(pinKeyOf)).size;

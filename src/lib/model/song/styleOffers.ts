@@ -5,7 +5,7 @@ import { applyEdit } from './applyEdit';
 import { capoOffers } from './capoOffers';
 import { chordOf, identityOf } from './chordNames';
 import { keyOf } from './keys';
-import { pinsLost } from './pins';
+import { choicesLost } from './losses';
 import { applySetup, setupOf, withCapoAt } from './setup';
 import {
   breaksPromise,
@@ -78,9 +78,10 @@ function beginnerOffer(song: Progression, hand: Hand): StyleOffer | null {
     const move = applySetup(withCapoAt(setupOf(song), capo, 'sound'));
     return { kind: 'capo', names, song: applyEdit(move, song, hand) };
   });
-  const [best] = [plainer, ...capos.filter((offer) => pinsLost(song, offer.song) === 0)].sort(
-    (one, other) => left(one) - left(other),
-  );
+  const [best] = [
+    plainer,
+    ...capos.filter((offer) => choicesLost(song, offer.song).length === 0),
+  ].sort((one, other) => left(one) - left(other));
   return left(best) < beyond.length ? best : null;
 }
 

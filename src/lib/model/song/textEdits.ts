@@ -1,28 +1,39 @@
 import {
+  allChords,
   barsIn,
+  BEATS_RANGE,
   bodyOf,
   changeChords,
   mapSame,
   passesOf,
+  pitchClass,
   readSheet,
   shapeOf,
+  shareBeats,
+  stepsOf,
+  transposeNames,
   withFields,
   writeChart,
   type Body,
+  type Chord,
+  type ReadSheet,
   type Section,
   type WrittenSong,
 } from '../../music';
 import type { Hand } from '../hand';
+import { newPartId } from '../ids';
 import type { Progression } from '../schema';
 import { withLastLineJoined } from './append';
 import { changeLines, spotOf, type Side } from './barEdits';
 import { insertChords, removeChord, replaceChord } from './chordEdits';
+import { chordOf, identityOf } from './chordNames';
 import { atStep, type Edit } from './edit';
+import { isTriedWith } from './instead';
 import { mergeText } from './mergeText';
 import { setBeatsPerBar } from './metre';
 import { pairByKey } from './pairing';
 import { detachPass } from './sectionEdits';
-import { revoice } from './setup';
+import { nearestShift, revoice, transpose } from './setup';
 import { restyle } from './solver';
 import { tempoOf, withTempo } from './tempo';
 import { fitTitle, UNTITLED } from './titles';
@@ -67,23 +78,34 @@ export const appendText =
     return withNotes(joins ? withLastLineJoined(longer) : longer, chart.notes);
   };
 
+/** Chords that were typed with no lengths share the beats of the one that they replace, if they fit. */
+function sharing(bars: Chord[][], beats: number): Chord[][] {
+  const chords = bars.flat();
+  if (chords.length * BEATS_RANGE.min > beats) return bars;
+  return [shareBeats(beats, chords.length).map((share, at) => ({ ...chords[at], beats: share }))];
+}
+
+type Place = Side | 'replace';
+
 /** Bars go in at the chord. Anything more, such as words, goes in as whole lines beside its bar or sung line. */
-export const insertText = (
+const insertOnce = (
   id: string,
-  place: Side | 'replace',
-  chart: WrittenSong,
+  place: Place,
+  { chart, untimed }: ReadSheet,
   givesLength: boolean,
 ): Edit =>
-  atStep(id, (before, step, hand) => {
-    const song = withNotes(before, chart.notes);
+  atStep(id, (song, step, hand) => {
     // A defined shape goes to the new chords only.
-    const { lines } = changeChords(chart, (chord) => ({ shape: shapeOf(chord, chart) }))
-      .sections[0];
+    const { lines } = changeChords(chart, (chord) => ({
+      id: newPartId(),
+      shape: shapeOf(chord, chart),
+    })).sections[0];
     if (lines.every(({ kind }) => kind === 'bars' || kind === 'gap')) {
       const bars = barsIn(lines, song.beatsPerBar);
-      return (
-        place === 'replace' ? replaceChord(id, bars, givesLength) : insertChords(id, place, bars)
-      )(song, hand);
+      if (place !== 'replace') return insertChords(id, place, bars)(song, hand);
+      const isUntimed = allChords(chart).every((chord) => untimed.has(chord.id));
+      const timed = isUntimed ? sharing(bars, step.beats) : bars;
+      return replaceChord(id, timed, givesLength)(song, hand);
     }
     const { line: own, bar } = spotOf(song, step);
     const longer = changeLines(song, step.sectionId, (line) => {
@@ -98,6 +120,22 @@ export const insertText = (
     });
     return place === 'replace' ? removeChord(id)(longer, hand) : longer;
   });
+
+/** Puts text in at a chord, or with `isThroughout` at every chord of that name. */
+export const insertText = (
+  id: string,
+  place: Place,
+  read: ReadSheet,
+  { givesLength = false, isThroughout = false },
+): Edit =>
+  atStep(id, (song, step, hand) =>
+    stepsOf(song)
+      .filter((other) => !other.isRepeat && isTriedWith(step, other, isThroughout))
+      .reduce(
+        (edited, other) => insertOnce(other.id, place, read, givesLength)(edited, hand),
+        withNotes(song, read.chart.notes),
+      ),
+  );
 
 /** The sections as the song's text reads in a time, so that a line is still known when `{time}` changes. */
 function asWritten(song: Progression, beatsPerBar: number): Section[] {
@@ -118,6 +156,20 @@ function withRepeatsAsIn(song: Progression, chart: Body, hand: Hand): Progressio
     .reduce((edited, [, was]) => detachPass(was.id)(edited, hand), song);
 }
 
+/** A text with the song's chords in another key transposes it first, so that pins and top notes follow. */
+function withKeyAsIn(song: Progression, chart: Body, hand: Hand): Progression {
+  const [old, fresh] = [song, chart].map((body) =>
+    allChords(body).flatMap(({ name }) => (chordOf(name) ? name! : [])),
+  );
+  // One chord that becomes another is only renamed.
+  if (old.length !== fresh.length || new Set(old).size < 2) return song;
+  const up = pitchClass(chordOf(fresh[0])!.root - chordOf(old[0])!.root);
+  const isMoved =
+    up > 0 &&
+    transposeNames(old, up).every((name, at) => identityOf(name) === identityOf(fresh[at]));
+  return isMoved ? { ...transpose(nearestShift(up))(song, hand), key: song.key } : song;
+}
+
 /**
  * Makes the song what its text now says. `untimed` holds the chords that it gives no length.
  * A text that was pasted over the old one adds its notes to the song's.
@@ -125,7 +177,8 @@ function withRepeatsAsIn(song: Progression, chart: Body, hand: Hand): Progressio
 export const rewriteText =
   (chart: WrittenSong, untimed: ReadonlySet<string>, isPastedOver: boolean): Edit =>
   (before, hand) => {
-    const song = isPastedOver ? withRepeatsAsIn(before, chart, hand) : before;
+    const repeated = isPastedOver ? withRepeatsAsIn(before, chart, hand) : before;
+    const song = withKeyAsIn(repeated, chart, hand);
     const set = withDetails(song, chart, hand);
     const [had, given] = [set.notes, chart.notes ?? ''].map((notes) => notes.match(/.+/g) ?? []);
     const notes = (isPastedOver ? [...new Set([...had, ...given])] : given).join('\n');

@@ -1,17 +1,17 @@
 import {
   changeChords,
-  pitchClass,
+  hasNote,
   pitchNameIn,
-  shapeOf,
   stepsOf,
   topOf,
   transposeNames,
+  type Chord,
   type Step,
 } from '../../music';
 import { filtersFor, type Hand } from '../hand';
 import { RANGES } from '../ranges';
 import type { Progression } from '../schema';
-import { chordOf } from './chordNames';
+import { chordOf, identityOf } from './chordNames';
 import { atStep, changeChord, type Edit } from './edit';
 import { firstVoicing } from './shapes';
 import { styled } from './solver';
@@ -57,26 +57,46 @@ export const setTop = (id: string, top: number | undefined, name?: string): Edit
     );
   });
 
-/** Moves every top note. One that no shape can then have goes an octave away, as does one whose pin did. */
-export const withTopsMoved = (song: Progression, semitones: number, hand: Hand): Progression =>
-  changeChords(song, (chord) => {
-    if (chord.top === undefined) return false;
-    const top = chord.top + semitones;
-    const shape = shapeOf(chord, song);
-    const pinned = shape?.pinned && shape.voicing && topOf(shape.voicing, song.pitches);
-    if (semitones && pinned && pitchClass(pinned - top) === 0) return { top: pinned };
-    const octaves = [top, top - 12, top + 12];
-    return {
-      top:
-        octaves.find((pitch) => canHaveTop(song, hand, chord.name, pitch)) ??
-        octaves.find(
-          (pitch) =>
-            pitch >= Math.min(...song.pitches) &&
-            pitch <= Math.max(...song.pitches) + RANGES.maxFret.max,
-        ) ??
-        chord.top,
-    };
-  });
+/** A chord's top note under another name. It stays if the new chord has that note. */
+export function topAs({ name: old, top }: Chord, name: string | null): number | undefined {
+  const chord = chordOf(name);
+  const hasIt = top !== undefined && !!chord && hasNote(chord, top);
+  return hasIt || identityOf(old) === identityOf(name) ? top : undefined;
+}
+
+/**
+ * Moves the top notes as one line, by `semitones` or an octave from there, whichever lets most of
+ * them sound. `songAt` gives the song's chords and pins for each distance.
+ */
+export function withLineMoved(
+  before: Progression,
+  semitones: number,
+  songAt: (distance: number) => Progression,
+  hand: Hand,
+): Progression {
+  const old = stepsOf(before);
+  function faultOf(song: Progression, step: Step): number {
+    const { top, chordName, pinned, position } = step;
+    if (top === undefined) return 0;
+    const highest = Math.max(...song.pitches) + RANGES.maxFret.max;
+    // One note beyond the guitar outweighs all the others, so the line cannot drift away.
+    if (top < Math.min(...song.pitches) || top > highest) return old.length;
+    if (missesTop(old[position], before)) return 0;
+    return Number(pinned ? missesTop(step, song) : !canHaveTop(song, hand, chordName, top));
+  }
+  let best = { song: before, faults: Infinity };
+  for (const octave of semitones < 0 ? [0, 12, -12] : [0, -12, 12]) {
+    const distance = semitones + octave;
+    const song = changeChords(
+      songAt(distance),
+      ({ top }) => top !== undefined && { top: top + distance },
+    );
+    const faults = stepsOf(song).reduce((sum, step) => sum + faultOf(song, step), 0);
+    if (faults < best.faults) best = { song, faults };
+    if (faults === 0) break;
+  }
+  return best.song;
+}
 
 /** Voices again each chord that an edit has left without its top note. */
 export function withTopsHeld(before: Progression, song: Progression, hand: Hand): Progression {

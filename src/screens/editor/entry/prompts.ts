@@ -9,9 +9,9 @@ export function promptFor(purpose: Purpose, song: Progression): string {
   if (!('step' in purpose))
     return purpose.kind === 'append'
       ? 'Tap a chord, type a line, or paste a sheet'
-      : 'Unchanged chords keep their shapes and pins';
+      : 'Unchanged chords keep their shapes, pins and top notes';
   const verb = purpose.kind === 'replace' ? 'Replace' : `Insert ${purpose.kind}`;
-  return `${verb} ${labelOf(purpose.step)}`;
+  return `${verb} ${purpose.isThroughout ? 'every ' : ''}${labelOf(purpose.step)}`;
 }
 
 const VERBS = {

@@ -3,7 +3,7 @@ import type { Hand } from '../../../lib/model/hand';
 import type { Progression } from '../../../lib/model/schema';
 import { applyEdit } from '../../../lib/model/song/applyEdit';
 import { enterText, isPastedOver, type Typed } from '../../../lib/model/song/entry';
-import { pinsLost } from '../../../lib/model/song/pins';
+import { choicesLost, hasChoices, lossWords } from '../../../lib/model/song/losses';
 import { takesDetails } from '../../../lib/model/song/textEdits';
 import { spellTuning } from '../../../lib/model/tunings';
 import {
@@ -113,9 +113,7 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
   }
 
   const hasDetails = kind === 'rewrite' || (kind === 'append' && takesDetails(song, chart));
-  // Replacing one chord is aimed at its pin, and adding chords takes none.
-  const mayLosePins = hasDetails && stepsOf(song).some(({ pinned }) => pinned);
-  const pins = mayLosePins ? pinsLost(song, resultFor(song)) : 0;
+  const taken = hasChoices(song) && lossWords(choicesLost(song, resultFor(song)));
   const isPasted = isPastedOver(typed);
   // What the player deletes by hand, they see go.
   const mayLoseText = isPasted || (kind === 'rewrite' && !!typed.hasPaste);
@@ -132,7 +130,7 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
     shapes: [...pinnedShapes(chart)].filter((shape) => !pinned.has(shape)).length,
     takesDetails: hasDetails,
     warnings: [
-      ...(pins > 0 ? [`This takes the pins from ${counted(pins, 'chord')}.`] : []),
+      ...(taken ? [taken] : []),
       ...(lost.length > 0 ? [`This removes ${lost.join(', ')}.`] : []),
       ...(dropsKey ? ['This is in another key, which replaces the one that you chose.'] : []),
       ...(kind === 'rewrite' ? repeatsLost(song, chart) : []),

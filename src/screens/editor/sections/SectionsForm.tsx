@@ -6,6 +6,7 @@ import { DragList } from '../../../components/controls/DragList';
 import { Notice } from '../../../components/feedback/Notice';
 import { tidyName } from '../../../lib/model/names';
 import type { Progression } from '../../../lib/model/schema';
+import { choicesLost, lossWords } from '../../../lib/model/song/losses';
 import { titleFault } from '../../../lib/model/song/titles';
 import { isSung, passesOf, timesPlayed, type Step } from '../../../lib/music';
 import { songActions } from '../../../lib/state/songActions';
@@ -49,10 +50,13 @@ export function SectionsForm({ song, step }: Props): ReactElement {
       songActions.renameSection(id, passId, tidyName(text));
   }
   function remove(): void {
-    songActions.removePass(id, passId);
+    const { song: after = song } = songActions.removePass(id, passId);
+    const taken = lossWords(choicesLost(song, after), 'That took');
     const title = titleOf(section);
     showToast(
-      times > 1 ? `Took out one time through ${title}` : `Removed ${title}, with ${contents}`,
+      times > 1
+        ? `Took out one time through ${title}`
+        : `Removed ${title}, with ${contents}${taken && `. ${taken}`}`,
       {
         label: `Undo removing ${title}`,
         act: () => undoEdit(id),

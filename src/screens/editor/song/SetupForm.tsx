@@ -8,29 +8,29 @@ import { TuningList } from '../../../components/guitar/TuningList';
 import { useLatest } from '../../../components/hooks/useLatest';
 import { Text } from '../../../components/text/Text';
 import type { Progression } from '../../../lib/model/schema';
+import { hasChoices, lossWords, type Loss } from '../../../lib/model/song/losses';
 import { withCapoAt, withKey } from '../../../lib/model/song/setup';
 import { allTunings, tuningLabel, tuningWith } from '../../../lib/model/tunings';
-import { BAR_RANGE, stepsOf } from '../../../lib/music';
+import { BAR_RANGE } from '../../../lib/music';
 import { currentTuning, useData } from '../../../lib/state/data';
 import { layout, size } from '../../../lib/theme';
-import { counted } from '../../../lib/wording';
 import { CapoOffers } from './CapoOffers';
 import { SetupKey } from './SetupKey';
 import { useSetup } from './useSetup';
 
 type Props = { song: Progression; onDone: () => void };
 
-function PinWarning({ count }: { count: number }): ReactElement {
+function LossWarning({ losses }: { losses: Loss[] }): ReactElement {
   return (
     <LiveText role="alert" tone="danger" variant="caption">
-      {`This unpins ${counted(count, 'chord')}, whose frets would no longer fit. Nothing has changed yet.`}
+      {`${lossWords(losses)} Nothing has changed yet.`}
     </LiveText>
   );
 }
 
 /** A song's key, capo, tuning and time. */
 export function SetupForm({ song, onDone }: Props): ReactElement {
-  const { setup, result, dropping, change, agree } = useSetup(song);
+  const { setup, result, losses, change, agree } = useSetup(song);
   const { capo, beatsPerBar } = setup;
   const [keepsSound, setKeepsSound] = useState(true);
   const tunings = useData((data) => data.tunings);
@@ -82,16 +82,11 @@ export function SetupForm({ song, onDone }: Props): ReactElement {
         </View>
       </ScrollView>
       {/* Its room is kept, or a stepper would move from under the finger. */}
-      <View
-        style={[
-          layout.row,
-          stepsOf(song).some(({ pinned }) => pinned) && { minHeight: size.header },
-        ]}
-      >
-        {dropping > 0 && (
+      <View style={[layout.row, hasChoices(song) && { minHeight: size.header }]}>
+        {losses.length > 0 && (
           <>
             <View style={layout.fill}>
-              <PinWarning count={dropping} />
+              <LossWarning losses={losses} />
             </View>
             <Button label="Change it" variant="danger" onPress={agree} />
           </>
@@ -104,7 +99,7 @@ export function SetupForm({ song, onDone }: Props): ReactElement {
 /** Moves a song to the player's own tuning. */
 export function RevoiceForm({ song, onDone }: Props): ReactElement {
   const tuning = useData(currentTuning);
-  const { dropping, agree } = useSetup(song, (setup) => ({ ...setup, tuning }));
+  const { losses, agree } = useSetup(song, (setup) => ({ ...setup, tuning }));
   function accept(): void {
     agree();
     onDone();
@@ -112,7 +107,7 @@ export function RevoiceForm({ song, onDone }: Props): ReactElement {
   return (
     <>
       <Text tone="muted">{`Every chord gets a shape for ${tuning.name}.`}</Text>
-      {dropping > 0 && <PinWarning count={dropping} />}
+      {losses.length > 0 && <LossWarning losses={losses} />}
       <Button label="Re-voice" variant="filled" onPress={accept} />
     </>
   );

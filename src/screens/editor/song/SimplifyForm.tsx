@@ -1,19 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Icon } from '../../../components/controls/Icon';
 import { Row } from '../../../components/controls/Row';
 import { Touchable } from '../../../components/controls/Touchable';
+import { LiveText } from '../../../components/feedback/LiveText';
 import { Notice } from '../../../components/feedback/Notice';
 import { ChordBox } from '../../../components/fretboard/ChordBox';
-import { Text } from '../../../components/text/Text';
 import type { Progression } from '../../../lib/model/schema';
-import { identityOf, labelOf } from '../../../lib/model/song/chordNames';
-import { simplifications, type Simplification } from '../../../lib/model/song/simplify';
-import { countPins } from '../../../lib/model/song/solver';
+import { applyEdit } from '../../../lib/model/song/applyEdit';
+import { labelOf } from '../../../lib/model/song/chordNames';
+import { choicesLost, hasChoice, lossWords } from '../../../lib/model/song/losses';
+import { simplifications, simplify, type Simplification } from '../../../lib/model/song/simplify';
 import { formatShape, stepsOf } from '../../../lib/music';
 import { useHand } from '../../../lib/state/data';
-import { songActions } from '../../../lib/state/songActions';
+import { acceptSong } from '../../../lib/state/songEdits';
 import { space } from '../../../lib/theme';
 import { counted } from '../../../lib/wording';
 
@@ -23,13 +24,14 @@ type Props = { song: Progression; onDone: () => void };
 export function SimplifyForm({ song, onDone }: Props): ReactElement {
   const hand = useHand();
   const [offers] = useState(() => simplifications(song, hand));
-  // All are on, but for chords that the player has pinned.
+  // All are on, but for chords that the player has pinned or given a top note.
   const [chosen, setChosen] = useState(() =>
     offers.filter(
       ({ from }) =>
-        !stepsOf(song).some((other) => other.pinned && other.chordName === from.chordName),
+        !stepsOf(song).some((other) => hasChoice(other) && other.chordName === from.chordName),
     ),
   );
+  const preview = useMemo(() => applyEdit(simplify(chosen), song, hand), [chosen, song, hand]);
   if (offers.length === 0)
     return (
       <Notice title="Nothing simpler" detail="Another style or a capo may give easier shapes." />
@@ -39,10 +41,9 @@ export function SimplifyForm({ song, onDone }: Props): ReactElement {
     setChosen(
       chosen.includes(offer) ? chosen.filter((other) => other !== offer) : [...chosen, offer],
     );
-  const names = new Set(chosen.map(({ from }) => identityOf(from.chordName)));
-  const pins = countPins(stepsOf(song).filter(({ chordName }) => names.has(identityOf(chordName))));
+  const losses = lossWords(choicesLost(song, preview));
   function accept(): void {
-    songActions.simplify(song.id, chosen);
+    acceptSong(preview);
     onDone();
   }
 
@@ -52,12 +53,13 @@ export function SimplifyForm({ song, onDone }: Props): ReactElement {
         {offers.map((offer) => {
           const { from, to } = offer;
           const isOn = chosen.includes(offer);
+          const voicing = (isOn && stepsOf(preview)[from.position].voicing) || to.voicing;
           return (
             <Row key={from.id + to.name}>
               <Touchable
                 role="checkbox"
                 aria-checked={isOn}
-                aria-label={`${labelOf(from)} to ${to.name}, ${formatShape(to.voicing.frets)}`}
+                aria-label={`${labelOf(from)} to ${to.name}, ${formatShape(voicing.frets)}`}
                 repeats
                 onPress={() => toggle(offer)}
                 style={styles.offer}
@@ -69,15 +71,17 @@ export function SimplifyForm({ song, onDone }: Props): ReactElement {
                   blank="No voicing"
                 />
                 <Icon name="right" tone="muted" />
-                <ChordBox name={to.name} tone={isOn ? 'accent' : 'muted'} voicing={to.voicing} />
+                <ChordBox name={to.name} tone={isOn ? 'accent' : 'muted'} voicing={voicing} />
                 <Icon name={isOn ? 'check' : 'plus'} tone={isOn ? 'accent' : 'muted'} />
               </Touchable>
             </Row>
           );
         })}
       </ScrollView>
-      {pins > 0 && (
-        <Text variant="caption" tone="danger">{`This unpins ${counted(pins, 'chord')}.`}</Text>
+      {!!losses && (
+        <LiveText role="alert" variant="caption" tone="danger">
+          {losses}
+        </LiveText>
       )}
       <Button
         label={`Change ${counted(chosen.length, 'chord')} throughout`}

@@ -10,10 +10,10 @@ import { capoLabel } from '../../../lib/model/capo';
 import type { Progression } from '../../../lib/model/schema';
 import { applyEdit } from '../../../lib/model/song/applyEdit';
 import { labelOf } from '../../../lib/model/song/chordNames';
+import { choicesLost, lossWords } from '../../../lib/model/song/losses';
 import { differentShapes, shapeKey } from '../../../lib/model/song/shapes';
 import { countPins, pinsAgainstStyle, restyle } from '../../../lib/model/song/solver';
 import { beyondStyle, styleOffer, type StyleOffer } from '../../../lib/model/song/styleOffers';
-import { missesTop } from '../../../lib/model/song/tops';
 import { formatShape, stepsOf, STYLES, type Style } from '../../../lib/music';
 import { useHand } from '../../../lib/state/data';
 import { acceptSong } from '../../../lib/state/songEdits';
@@ -82,15 +82,6 @@ export function StyleForm({
   const pins = countPins(stepsOf(song));
   const isReady = !!preview && solved === style;
   const beyond = isReady ? beyondStyle(preview, hand).map(labelOf) : [];
-  const topless = isReady
-    ? [
-        ...new Set(
-          stepsOf(preview)
-            .filter((step) => missesTop(step, preview))
-            .map(labelOf),
-        ),
-      ]
-    : [];
   const [name, promise] = STYLE_WORDS[style];
 
   function choose(option: Style): void {
@@ -119,7 +110,7 @@ export function StyleForm({
           <LiveText variant="caption">
             {[
               beyond.length > 0 && `There is no such shape for ${listed(beyond)}.`,
-              topless.length > 0 && `The top note of ${listed(topless)} does not hold here.`,
+              isReady && lossWords(choicesLost(song, preview)),
             ]
               .filter(Boolean)
               .join(' ')}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { Progression } from '../../../lib/model/schema';
 import { applyEdit } from '../../../lib/model/song/applyEdit';
-import { pinsLost } from '../../../lib/model/song/pins';
+import { choicesLost, type Loss } from '../../../lib/model/song/losses';
 import { applySetup, setupOf, type Setup } from '../../../lib/model/song/setup';
-import { useHand } from '../../../lib/state/data';
+import { useData, useHand } from '../../../lib/state/data';
 import { tuningAccepted } from '../../../lib/state/songActions';
 import { acceptSong } from '../../../lib/state/songEdits';
 
@@ -11,44 +11,64 @@ export type SetupVisit = {
   setup: Setup;
   /** The song as the setup would make it. */
   result: Progression;
-  /** How many pins it drops, while the player has yet to agree. Until then the song is not changed. */
-  dropping: number;
+  /** What it takes, while the player has yet to agree. Until then the song is not changed. */
+  losses: Loss[];
   change: (setup: Setup) => boolean;
   agree: () => void;
 };
 
+/** `base` is the song that each change is made to, and `agreed` what the player has let go of it. */
+type Visit = { base: Progression; setup: Setup; result: Progression; agreed: Loss[] };
+
+/** The visit that made each stored song, so that it can go on until the song is edited again. */
+const visits = new WeakMap<Progression, Visit>();
+
+function unagreed({ base, result, agreed }: Visit): Loss[] {
+  const ids = new Set(agreed.map(({ id }) => id));
+  return choicesLost(base, result).filter(({ id }) => !ids.has(id));
+}
+
+function accept(visit: Visit): void {
+  const { base, result } = visit;
+  acceptSong(result, 'setup');
+  visits.set(useData.getState().opened[base.id]!, { ...visit, agreed: choicesLost(base, result) });
+}
+
 /**
  * One visit to a song's setup. Each change is made to the song as it was when the visit began, so
- * stepping there and back leaves it whole. `change` says whether it was made at once.
+ * going there and back leaves it whole. `change` says whether it was made at once.
  */
-export function useSetup(
-  song: Progression,
-  first: (setup: Setup) => Setup = (setup) => setup,
-): SetupVisit {
+export function useSetup(song: Progression, first?: (setup: Setup) => Setup): SetupVisit {
   const hand = useHand();
-  const [base] = useState(song);
-  const resultOf = (setup: Setup): Progression => {
-    const result = applyEdit(applySetup(setup), base, hand);
-    return result.pitches === base.pitches ? result : { ...result, ...tuningAccepted() };
-  };
+  function withSetup(visit: Visit, setup: Setup): Visit {
+    const result = applyEdit(applySetup(setup), visit.base, hand);
+    const isRetuned = result.pitches !== visit.base.pitches;
+    return { ...visit, setup, result: isRetuned ? { ...result, ...tuningAccepted() } : result };
+  }
   const [visit, setVisit] = useState(() => {
-    const setup = first(setupOf(base));
-    return { setup, result: resultOf(setup), agreed: 0 };
+    const begun = visits.get(song) ?? {
+      base: song,
+      setup: setupOf(song),
+      result: song,
+      agreed: [],
+    };
+    return first ? withSetup(begun, first(begun.setup)) : begun;
   });
-  const lost = pinsLost(base, visit.result);
+  const losses = unagreed(visit);
   return {
     ...visit,
-    dropping: lost > visit.agreed ? lost : 0,
+    losses,
     change(setup) {
-      const result = resultOf(setup);
-      const isFree = pinsLost(base, result) <= visit.agreed;
-      setVisit({ ...visit, setup, result });
-      if (isFree) acceptSong(result, 'setup');
+      const next = withSetup(visit, setup);
+      const isFree = unagreed(next).length === 0;
+      setVisit(next);
+      if (isFree) accept(next);
       return isFree;
     },
     agree() {
-      setVisit({ ...visit, agreed: lost });
-      acceptSong(visit.result, 'setup');
+      const next = { ...visit, agreed: [...visit.agreed, ...losses] };
+      setVisit(next);
+      accept(next);
     },
   };
 }

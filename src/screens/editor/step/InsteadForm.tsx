@@ -11,7 +11,7 @@ import type { Progression } from '../../../lib/model/schema';
 import { labelOf } from '../../../lib/model/song/chordNames';
 import type { Purpose } from '../../../lib/model/song/entry';
 import { isTriedWith, offersInstead, stepsAround } from '../../../lib/model/song/instead';
-import { pinsLost } from '../../../lib/model/song/pins';
+import { choicesLost, lossWords } from '../../../lib/model/song/losses';
 import { simplifications } from '../../../lib/model/song/simplify';
 import { formatShape, stepsOf, type Step } from '../../../lib/music';
 import { useHand } from '../../../lib/state/data';
@@ -19,7 +19,6 @@ import { useSession, willPlay } from '../../../lib/state/session';
 import { acceptSong } from '../../../lib/state/songEdits';
 import { showToast } from '../../../lib/state/toast';
 import { layout, size, space, themedStyles, TIGHT_TEXT_SCALE } from '../../../lib/theme';
-import { counted } from '../../../lib/wording';
 import { RepeatNote } from '../sections/RepeatNote';
 import { useTrial } from './useTrial';
 
@@ -57,17 +56,12 @@ export function InsteadForm({ song, step, onType, onDone }: Props): ReactElement
   const places = stepsOf(song).filter((other) => isTriedWith(step, other, isThroughout));
   const isAhead = useSession((session) => willPlay(song, session, places));
 
-  const pins = name ? pinsLost(song, tried) : 0;
-  const tops = alike.filter(({ top, position }) => top !== stepsOf(tried)[position].top).length;
-  const losses = [
-    pins > 0 && `This unpins ${counted(pins, 'chord')}.`,
-    tops > 0 && `${counted(tops, 'top note')} would go.`,
-  ].filter(Boolean);
+  const losses = lossWords(choicesLost(song, tried));
   const hint = isPlaying
     ? 'The song plays your choice in its place.'
     : 'Tap a chord to hear it here.';
-  const unheard = isPlaying && !isAhead ? ['The song will not come to this chord.'] : [];
-  const message = [...losses, ...unheard].join(' ') || hint;
+  const unheard = isPlaying && !isAhead ? 'The song will not come to this chord.' : '';
+  const message = `${losses} ${unheard}`.trim() || hint;
 
   function accept(): void {
     const { refusal } = acceptSong(tried);
@@ -128,7 +122,7 @@ export function InsteadForm({ song, step, onType, onDone }: Props): ReactElement
           </View>
           <Text
             variant="caption"
-            tone={losses.length > 0 ? 'danger' : 'muted'}
+            tone={losses ? 'danger' : 'muted'}
             aria-live="polite"
             maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             style={styles.centred}
@@ -149,7 +143,7 @@ export function InsteadForm({ song, step, onType, onDone }: Props): ReactElement
           label="Type"
           aria-label="Type another chord"
           icon="edit"
-          onPress={() => onType({ kind: 'replace', step })}
+          onPress={() => onType({ kind: 'replace', step, isThroughout })}
         />
         {alike.length > 1 && offers.size > 0 && (
           <Chip

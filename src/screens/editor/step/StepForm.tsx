@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { StepperRow } from '../../../components/controls/Row';
@@ -14,12 +14,14 @@ import type { Purpose } from '../../../lib/model/song/entry';
 import { sectionStartingAt } from '../../../lib/model/song/sectionEdits';
 import { titleFault } from '../../../lib/model/song/titles';
 import { BEATS_RANGE, type Step } from '../../../lib/music';
+import { useHand } from '../../../lib/state/data';
 import { playFrom } from '../../../lib/state/session';
 import { songActions } from '../../../lib/state/songActions';
 import { layout } from '../../../lib/theme';
 import type { EditorDialog } from '../parts';
 import { RepeatNote } from '../sections/RepeatNote';
 import { SectionNameField } from '../sections/SectionNameField';
+import { everywhereWarning } from './everywhereWarning';
 
 type Props = {
   song: Progression;
@@ -32,7 +34,8 @@ type Props = {
 };
 
 const PINS = ['none', 'here', 'everywhere'] as const;
-const PIN_WORDS = { none: 'No pin', here: 'Pin here', everywhere: 'Pin throughout' };
+// "Everywhere in this song" does not fit beside the other two on a small phone.
+const PIN_WORDS = { none: 'No pin', here: 'Only here', everywhere: 'Everywhere' };
 
 /** All that can be done to one step. */
 export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props): ReactElement {
@@ -40,6 +43,8 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
   const { chordName, voicing, pinned } = step;
   const isOverWords = spotOf(song, step).line.kind === 'sung';
   const [section, setSection] = useState(() => sectionStartingAt(song, step) ?? '');
+  const hand = useHand();
+  const warning = useMemo(() => everywhereWarning(song, step, hand), [song, step, hand]);
 
   function nameSection(text: string): void {
     setSection(text);
@@ -96,6 +101,11 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
                 : songActions.setScope(id, step.id, pin)
             }
           />
+          {!!warning && (
+            <Text variant="caption" tone="muted">
+              {warning}
+            </Text>
+          )}
         </>
       )}
       <SectionHeading>In the song</SectionHeading>

@@ -8,6 +8,7 @@ import { soundingName } from '../../../lib/model/song/tops';
 import { transposeNames, type Step } from '../../../lib/music';
 import { useHand } from '../../../lib/state/data';
 import { dotted } from '../../../lib/wording';
+import { everywhereWarning } from './everywhereWarning';
 import { topTrouble } from './topWords';
 import type { ShapeChoice } from './useShapeChoice';
 
@@ -41,6 +42,8 @@ export function StepPager({
   const { voicing, pinned, onlyHere } = step;
   const named = isMisnamed(step, pitches) ? null : chordOf(step.chordName);
   const trouble = troubleWith(step, pitches, !!list.first) ?? topTrouble(song, step, hand);
+  const warning = choice.question === 'scope' && everywhereWarning(song, step, hand);
+  const message = [trouble, warning].filter(Boolean).join(' ');
   const sound =
     named && capo !== 0 ? `sounds as ${transposeNames([named.display], capo)[0]}` : undefined;
   return (
@@ -58,7 +61,7 @@ export function StepPager({
           )}
         />
       )}
-      {trouble && <Banner message={trouble} />}
+      {!!message && <Banner message={message} />}
     </>
   );
 }

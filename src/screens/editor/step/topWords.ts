@@ -11,7 +11,7 @@ export function topTrouble(song: Progression, step: Step, hand: Hand): string | 
   const note = soundingName(name, step.top!, song.capo);
   return {
     chord: `No shape of ${name} has ${note} on top.`,
-    pin: `The pin keeps ${note} from the top of ${name}.`,
+    pin: `${name} is pinned, so ${note} is not on top.`,
     style: `This style has no ${name} with ${note} on top.`,
   }[obstacle];
 }
