@@ -5,7 +5,7 @@ import { applyEdit } from './applyEdit';
 import { capoOffers } from './capoOffers';
 import { chordOf, identityOf } from './chordNames';
 import { keyOf } from './keys';
-import { pinsLost } from './pins';
+import { choicesLost } from './losses';
 import { applySetup, setupOf, withCapoAt } from './setup';
 import {
   breaksPromise,
@@ -59,14 +59,14 @@ function ringingOffer(song: Progression, hand: Hand): StyleOffer | null {
   return topsHeld(ringing) > topsHeld(song) ? { kind: 'ringing', renamings, song: ringing } : null;
 }
 
-/** The song under each of its best capos that keeps its pins. */
+/** The song under each of its best capos that keeps the player's choices. */
 const underCapos = (song: Progression, hand: Hand): StyleOffer[] =>
   capoOffers(song, hand)
     .map(({ capo, names }): StyleOffer => {
       const move = applySetup(withCapoAt(setupOf(song), capo, 'sound'));
       return { kind: 'capo', names, song: applyEdit(move, song, hand) };
     })
-    .filter((offer) => pinsLost(song, offer.song) === 0);
+    .filter((offer) => choicesLost(song, offer.song).length === 0);
 
 const closedChords = (song: Progression): number =>
   differentChords(stepsOf(song)).filter(({ voicing }) => voicing && !voicing.frets.includes(0))

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StarButton } from '../../../components/controls/StarButton';
 import { Touchable } from '../../../components/controls/Touchable';
@@ -11,6 +11,7 @@ import type { Purpose } from '../../../lib/model/song/entry';
 import { sectionStartingAt } from '../../../lib/model/song/sectionEdits';
 import { titleFault } from '../../../lib/model/song/titles';
 import { BEATS_RANGE, type Step } from '../../../lib/music';
+import { useHand } from '../../../lib/state/data';
 import { playFrom } from '../../../lib/state/session';
 import { songActions } from '../../../lib/state/songActions';
 import { layout } from '../../../lib/theme';
@@ -18,6 +19,7 @@ import type { EditorDialog } from '../parts';
 import { RepeatNote } from '../sections/RepeatNote';
 import { SectionNameField } from '../sections/SectionNameField';
 import { SteadyButton, SteadySegmented, SteadyStepperRow } from '../steadyControls';
+import { everywhereWarning } from './everywhereWarning';
 
 type Props = {
   song: Progression;
@@ -30,7 +32,8 @@ type Props = {
 };
 
 const PINS = ['none', 'here', 'everywhere'] as const;
-const PIN_WORDS = { none: 'No pin', here: 'Pin here', everywhere: 'Pin throughout' };
+// "Everywhere in this song" does not fit beside the other two on a small phone.
+const PIN_WORDS = { none: 'No pin', here: 'Only here', everywhere: 'Everywhere' };
 const pinWords = (pin: keyof typeof PIN_WORDS): string => PIN_WORDS[pin];
 
 /** All that can be done to one step. */
@@ -39,6 +42,8 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
   const { chordName, voicing, pinned } = step;
   const isOverWords = spotOf(song, step).line.kind === 'sung';
   const [section, setSection] = useState(() => sectionStartingAt(song, step) ?? '');
+  const hand = useHand();
+  const warning = useMemo(() => everywhereWarning(song, step, hand), [song, step, hand]);
 
   function nameSection(text: string): void {
     setSection(text);
@@ -100,6 +105,11 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
                 : songActions.setScope(id, step.id, pin)
             }
           />
+          {!!warning && (
+            <Text variant="caption" tone="muted">
+              {warning}
+            </Text>
+          )}
         </>
       )}
       <SectionHeading>In the song</SectionHeading>
