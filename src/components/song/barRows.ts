@@ -10,6 +10,8 @@ const TYPE = { large: 18, small: 13 };
 
 export type ChartCell = Cell & { text: string; minWidth: number; fontSize: number };
 
+type BarMeasures = { beatsPerBar: number; width: number; scale: number; hasSlashes?: boolean };
+
 export const widthOf = (cells: ChartCell[]): number =>
   cells.reduce((sum, { minWidth }) => sum + minWidth, 0);
 
@@ -30,6 +32,22 @@ function sized(cell: Cell, share: number, scale: number, markEms: number): Chart
   };
 }
 
+/** Widens an uneven bar's cells towards their shares of it, so that 3 + 1 beats does not look like 2 + 2. */
+function inProportion(cells: ChartCell[], width: number): ChartCell[] {
+  if (cells.every(({ beats }) => beats === cells[0].beats)) return cells;
+  const beatWidth = Math.max(...cells.map(({ minWidth, beats }) => minWidth / beats));
+  const lacks = cells.map(({ minWidth, beats }) => beats * beatWidth - minWidth);
+  // The bar at most doubles, and stays on one row.
+  const spare = Math.min(widthOf(cells), width - widthOf(cells));
+  const share = Math.min(1, spare / lacks.reduce((sum, lack) => sum + lack));
+  return share > 0
+    ? cells.map((cell, at) => ({
+        ...cell,
+        minWidth: cell.minWidth + Math.floor(share * lacks[at]),
+      }))
+    : cells;
+}
+
 /** Halves a line of bars, and at last a bar, until each part fits. */
 function fitted(bars: ChartCell[][], width: number): ChartCell[][][] {
   const [first] = bars;
@@ -45,7 +63,7 @@ function fitted(bars: ChartCell[][], width: number): ChartCell[][][] {
 /** Four bars a row, or fewer where they are too crowded to read and tap. `markEms` is room after a chord's name. */
 export function barRows(
   runs: Chord[][],
-  { beatsPerBar, width, scale }: { beatsPerBar: number; width: number; scale: number },
+  { beatsPerBar, width, scale, hasSlashes }: BarMeasures,
   markEms: (chord: Chord) => number,
 ): ChartCell[][][] {
   const bars = runs
@@ -54,7 +72,8 @@ export function barRows(
       cells.map((cell) =>
         sized(cell, width / BARS_A_ROW / cells.length, scale, markEms(cell.chord)),
       ),
-    );
+    )
+    .map((cells) => (hasSlashes ? cells : inProportion(cells, width)));
   return bars.flatMap((_, at) =>
     at % BARS_A_ROW ? [] : fitted(bars.slice(at, at + BARS_A_ROW), width),
   );

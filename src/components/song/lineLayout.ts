@@ -38,6 +38,8 @@ export type Measures = {
   breadth?: number;
   /** What follows a chord's name on paper. */
   markOf?: (chord: Chord) => string;
+  /** Paper draws a slash for each beat. Without those, only its width shows a chord's length. */
+  hasSlashes?: boolean;
 };
 
 export const textRows = (kind: 'cue' | 'note', text: string, measures: Measures): Content[] =>

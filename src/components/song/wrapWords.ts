@@ -9,17 +9,24 @@ type Piece<Chord> = { chord?: Chord; text: string };
 /** Part of a word, under the chord that starts it if there is one. */
 type Unit<Chord> = Piece<Chord> & { ems: number; chordEms: number; canStartRow: boolean };
 
-/** Cuts a word that no row could hold. */
+/** Cuts a word that no row could hold into even parts, so that no letter is left alone. */
 function chunksOf(word: string, most: number): string[] {
   if (word.length < most / 1.3) return [word];
+  // A space after the word takes no room at the end of a row.
+  const letters = word.trimEnd();
+  const whole = wordEms(letters);
+  const even = whole / Math.ceil(whole / most);
   const chunks = [''];
-  let used = 0;
-  for (const character of word.match(/.(?:\p{M}|\u200d.){0,20}/gu) ?? []) {
+  let [used, passed] = [0, 0];
+  for (const character of letters.match(/.(?:\p{M}|\u200d.){0,20}/gu) ?? []) {
     const width = wordEms(character);
-    if (used + width > most) [chunks[chunks.length], used] = ['', 0];
+    if (used + width > most || passed + width / 2 > even * chunks.length)
+      [chunks[chunks.length], used] = ['', 0];
     chunks[chunks.length - 1] += character;
     used += width;
+    passed += width;
   }
+  chunks[chunks.length - 1] += word.slice(letters.length);
   return chunks;
 }
 

@@ -1,0 +1,36 @@
+import { songOf } from '../../../jest/songs';
+import { passRows } from './songRows';
+
+const contents = (text, width, scale) =>
+  passRows(songOf(text), { width, scale, showsWords: true }).map(({ content }) => content);
+
+test.each([288, 358])('a longer chord is wider than its neighbour, in %i pt', (width) => {
+  const bars = contents(
+    '| G:3 C:1 | G:1.5 D:2.5 | G:3 Cmaj7/E:1 | G:2 C:1 D:1 |',
+    width,
+    1.4,
+  ).flatMap((row) => row.bars);
+  expect(bars.map((cells) => cells.length)).toEqual([2, 2, 2, 3]);
+  for (const cells of bars) {
+    const [shortest, longest] = [...cells].sort((a, b) => a.beats - b.beats).slice(-2);
+    expect(longest.minWidth / shortest.minWidth).toBeGreaterThan(1.5);
+  }
+});
+
+test.each([288, 343, 358])('the largest type leaves no letter alone, in %i pt', (width) => {
+  const words = [
+    'fishermen',
+    'remembering',
+    'everlasting',
+    'tomorrow,',
+    'unforgettable',
+    'homeward',
+  ];
+  const rows = contents(
+    words.map((word) => `[G]the ${word} [C]${word}`).join('\n'),
+    width,
+    56 / 17,
+  );
+  const texts = rows.map(({ pieces }) => pieces.map(({ text }) => text).join(''));
+  expect(texts.filter((text) => !/[a-z]{2}/.test(text))).toEqual([]);
+});
