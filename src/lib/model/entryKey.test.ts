@@ -1,20 +1,25 @@
 import { HAND, songOf } from '../../../jest/songs';
 import { entrySong } from './entryKey';
+import { notesUnderKey, withoutTablature } from './song/movedNotes';
 
 const SONG = {
   ...songOf('| G | C | D | G |\n{sot}\ne|--3--|\nB|--0--|\n{eot}'),
   notes: 'Key: G\nKey change after the solo',
 };
-const notesAt = (shift, capo, song = SONG) =>
-  entrySong(song, { songId: song.id, shift, capo }, HAND).notes;
+const moved = (shift, capo, song = SONG) => entrySong(song, { songId: song.id, shift, capo }, HAND);
+const cues = ({ sections }) =>
+  sections.flatMap(({ lines }) =>
+    lines.filter(({ kind }) => kind === 'cue').map(({ text }) => text),
+  );
 
-test('a note of the written key is shown only with that key', () => {
-  expect(notesAt(0, null)).toBe(SONG.notes);
-  expect(notesAt(2, 2)).toBe('Key change after the solo');
+test('a note of the key is left out under a heading that gives the key', () => {
+  expect(notesUnderKey(moved(0, null))).toBe('Key change after the solo');
+  expect(notesUnderKey(moved(2, 2))).toBe('Key change after the solo');
 });
 
-test('tablature that no longer goes with the shapes says so', () => {
-  expect(notesAt(2, null)).toBe('Tablature is still in G\nKey change after the solo');
-  expect(notesAt(0, 5)).toContain('Tablature is still in G');
-  expect(notesAt(2, null, songOf('| G | C |'))).toBe('');
+test('tablature that no longer goes with the shapes says what it is for', () => {
+  expect(cues(moved(2, null))).toEqual(['Tablature for G shapes, no capo']);
+  expect(cues(moved(-2, 3, { ...SONG, capo: 2 }))).toEqual(['Tablature for G shapes, capo 2']);
+  expect(cues(moved(2, 2))).toEqual([]);
+  expect(cues(moved(2, null, withoutTablature(SONG)))).toEqual([]);
 });

@@ -62,5 +62,13 @@ test('a fitted song has the capo and open shapes, whatever was pinned', () => {
 test('a fitted song says that its tablature is for the old capo', () => {
   const song = songOf('| A | D | E | A |\n{sot}\ne|--5--|\nB|--2--|\n{eot}');
   const copy = fitted(song, findSongs([listingOf(song)], 'G C D').fits.get(song.id), HAND);
-  expect(copy.notes).toBe('Tablature is still in A');
+  expect(copy.sections[0].lines[1]).toEqual({
+    kind: 'cue',
+    text: 'Tablature for A shapes, no capo',
+  });
 });
+
+test.each(['G C D Em and Am', 'G, C, D, Em & Am', 'G + C + D + Em + Am'])(
+  '%s is a list of chords',
+  (search) => expect(findSongs(SONGS, search).fits).toEqual(findSongs(SONGS, 'G C D Em Am').fits),
+);

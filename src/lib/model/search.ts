@@ -7,6 +7,9 @@ const IGNORED = /[\u0300-\u036f]|[\u200b-\u200f'’\u00ad]|\ufe0e|\ufe0f/g;
 /** Unicode does not take these apart into a letter and an accent. */
 const PLAIN: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
 
+/** As in "G, C and D". */
+const JOINING_WORD = /^(and|&|\+)$/i;
+
 const searchKey = (text: string): string =>
   text
     .normalize('NFKD')
@@ -89,8 +92,9 @@ export function findSongs(listings: Listing[], search: string): Found {
     ...new Set(tests.flatMap((test) => listings.filter(test))),
   ];
 
-  if (words.length > 1 && terms.every(({ chord }) => chord)) {
-    const fitted = fitAll(listings, words);
+  const known = words.filter((word) => !JOINING_WORD.test(word));
+  if (known.length > 1 && known.every((word) => chordOf(word))) {
+    const fitted = fitAll(listings, known);
     // Most songs have a word that starts with each letter, so only the whole phrase counts.
     const phrase = new RegExp(`\\b${words.map(escaped).join('[\\s,]+')}`);
     const rows = inTurn(

@@ -3,7 +3,7 @@ import type { Hand } from '../hand';
 import type { Progression } from '../schema';
 import type { SongFit } from '../search';
 import { keyOf } from './keys';
-import { movedNotes } from './movedNotes';
+import { withoutKeyNote, withTablatureCues } from './movedNotes';
 import { withEveryShape } from './shapes';
 import { optimize } from './solver';
 
@@ -18,7 +18,10 @@ export function fitted(
     ({ name }) => !!name && { name: played[names.indexOf(name)], shape: undefined, top: undefined },
   );
   const key = song.key && keyName(moveKey(keyOf(song)!, song.capo - capo));
-  const notes = capo === song.capo ? song.notes : movedNotes(song);
-  const plain: Progression = { ...renamed, capo, key, notes, style: 'easy', shapes: {} };
+  const moved =
+    capo === song.capo
+      ? renamed
+      : { ...withTablatureCues(renamed, song), notes: withoutKeyNote(song.notes) };
+  const plain: Progression = { ...moved, capo, key, style: 'easy', shapes: {} };
   return optimize()(withEveryShape(plain, hand).song, hand);
 }

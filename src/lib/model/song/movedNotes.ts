@@ -1,4 +1,5 @@
-import { keyName, moveKey } from '../../music';
+import { keyName, moveKey, type Line } from '../../music';
+import { capoLabel } from '../capo';
 import type { Progression } from '../schema';
 import { chordOf } from './chordNames';
 import { keyOf, songKeys } from './keys';
@@ -7,6 +8,10 @@ import { keyOf, songKeys } from './keys';
 const KEY_NOTE = /^(key:? *)([a-g][#b♯♭]?)( *(m|min|minor|maj|major)? *$\n?)/gim;
 
 export const withoutKeyNote = (notes: string): string => notes.replace(KEY_NOTE, '');
+
+/** The notes for a page whose heading gives the key, which a note could only repeat or contradict. */
+export const notesUnderKey = (song: Progression): string =>
+  keyOf(song) ? withoutKeyNote(song.notes) : song.notes;
 
 /** The notes with their key moved. Under a capo, a sheet may name the key of the shapes or of the sound. */
 export const notesInKey = (song: Progression, shift: number, capo: number): string =>
@@ -22,10 +27,28 @@ export const notesInKey = (song: Progression, shift: number, capo: number): stri
 export const hasTablature = ({ sections }: Progression): boolean =>
   sections.some(({ lines }) => lines.some(({ kind }) => kind === 'tab'));
 
-/** The notes for a song whose shapes move to another key. Its tablature cannot follow them. */
-export function movedNotes(song: Progression): string {
-  const key = hasTablature(song) && songKeys(song)?.written;
-  return [key && `Tablature is still in ${key}`, withoutKeyNote(song.notes)]
-    .filter(Boolean)
-    .join('\n');
+/**
+ * `moved` is `song` in other shapes, which its tablature cannot follow. A cue above each section's
+ * tablature says so, since long notes are shown only after the song.
+ */
+export function withTablatureCues(moved: Progression, song: Progression): Progression {
+  const key = songKeys(song)?.written;
+  if (!key) return moved;
+  const text = `Tablature for ${key} shapes, ${capoLabel(song.capo)}`;
+  const sections = moved.sections.map((section) => {
+    const first = section.lines.find(({ kind }) => kind === 'tab');
+    const lines = section.lines.flatMap((line): Line[] =>
+      line === first ? [{ kind: 'cue', text }, line] : [line],
+    );
+    return first ? { ...section, lines } : section;
+  });
+  return { ...moved, sections };
 }
+
+export const withoutTablature = (song: Progression): Progression => ({
+  ...song,
+  sections: song.sections.map((section) => ({
+    ...section,
+    lines: section.lines.filter(({ kind }) => kind !== 'tab'),
+  })),
+});
