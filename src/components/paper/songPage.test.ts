@@ -10,10 +10,12 @@ const printed = (song, reader = 'guitar') =>
     .replace(/<[^>]*>/g, '')
     .replaceAll('&#38;', '&');
 
-test('a strum of your own is printed under its counts, while it is the pattern', () => {
+test('the pattern is printed under its counts, unless each chord is struck once', () => {
   const song = songOf('Strum: D DU UDU\n| G |');
   expect(printed(song)).toContain('Strum1↓&·2↓&↑3·&↑4↓&↑');
-  expect(printed(edited(song, setPattern('beat')))).not.toContain('Strum');
+  expect(printed(edited(song, setPattern('beat')))).toContain('Strum1↓&·2↓&·3↓&·4↓&·');
+  expect(printed(edited(song, setPattern('picking')))).toContain('Picking1B&3');
+  expect(printed(edited(song, setPattern('chord')))).not.toContain('Strum');
 });
 
 const SONG = {
@@ -52,8 +54,22 @@ test('a word that is split between rows has a hyphen', () => {
   expect(printed(songOf(`[G]${'la'.repeat(60)}`), 'singer')).toMatch(/[la]-[la]/);
 });
 
-test('the band is not given the key of the guitar shapes', () => {
+test('a note of the key gives way to the key under the title', () => {
   const song = { ...SONG, notes: 'Key: G\nCount in two bars' };
-  expect(printed(song)).toContain('Key: G');
+  expect(printed(song)).not.toContain('Key: G');
+  expect(printed({ ...songOf('{x_sung}\nla la'), notes: 'Key: G' })).toContain('Key: G');
   expect(printed(song, 'band')).toContain('4/4Count in two bars');
+});
+
+test('a bar with half beats still has a slash for each beat', () => {
+  expect(printed(songOf('| G:1.5 C:2.5 | D:3.5 G:0.5 |'), 'band')).toMatch(/G\/\/C\/\/D\/\/\/\/G$/);
+});
+
+test("the singer's headings are as large as the words", () => {
+  const sizes = html(SONG, 'singer').match(/(?<=<(h2|div class="sung")[^>]*font-size: )[\d.]+/g);
+  expect(sizes).toEqual(Array(6).fill('21.25'));
+});
+
+test('the singer is told that a song has no words', () => {
+  expect(printed(songOf('| G | C |'), 'singer')).toContain('No words');
 });

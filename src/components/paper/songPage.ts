@@ -3,12 +3,13 @@ import { capoLabel } from '../../lib/model/capo';
 import type { Progression, Tuning } from '../../lib/model/schema';
 import { labelOf } from '../../lib/model/song/chordNames';
 import { songKeys } from '../../lib/model/song/keys';
-import { withoutKeyNote } from '../../lib/model/song/movedNotes';
+import { notesUnderKey } from '../../lib/model/song/movedNotes';
 import { differentShapes, shapeKey } from '../../lib/model/song/shapes';
 import { tempoLabel } from '../../lib/model/song/tempo';
 import { spellTuning, tuningLabel } from '../../lib/model/tunings';
 import {
   countAt,
+  hasWords,
   numberShapes,
   shapeOf,
   stepsOf,
@@ -38,12 +39,23 @@ const TALLEST_KEPT = 260;
 
 type MarkOf = (chord: Chord) => string;
 
+/** A slash for each beat that starts in a cell, which itself starts `from` beats into its bar. */
+function slashesHtml(from: number, beats: number): string {
+  const end = from + beats;
+  let html = from % 1 ? '<i style="flex: 0.5"></i>' : '';
+  for (let beat = Math.ceil(from); beat < end; beat++)
+    html += end - beat < 1 ? '<i style="flex: 0.5">/</i>' : '<i>/</i>';
+  return html;
+}
+
 function barsHtml(bars: ChartCell[][], isLast: boolean, markOf: MarkOf): string {
   const drawn = bars.map((cells) => {
-    const cellsHtml = cells.map(
-      ({ chord, text, beats, offset, minWidth, fontSize }) =>
-        `<div style="flex-grow: ${beats}; min-width: ${minWidth}px"><b style="font-size: ${fontSize}px">${offset === 0 ? markedHtml(text, markOf(chord)) : ''}</b><span class="beats">${'<i>/</i>'.repeat(beats)}</span></div>`,
-    );
+    let used = 0;
+    const cellsHtml = cells.map(({ chord, text, beats, offset, minWidth, fontSize }) => {
+      const slashes = slashesHtml(used, beats);
+      used += beats;
+      return `<div style="flex-grow: ${beats}; min-width: ${minWidth}px"><b style="font-size: ${fontSize}px">${offset === 0 ? markedHtml(text, markOf(chord)) : ''}</b><span class="beats">${slashes}</span></div>`;
+    });
     return `<div class="bar" style="min-width: ${widthOf(cells)}px">${cellsHtml.join('')}</div>`;
   });
   return `<div class="row">${drawn.join('')}<div class="end" style="flex: ${isLast ? BARS_A_ROW - bars.length : 0} 1 0"></div></div>`;
@@ -85,21 +97,33 @@ function contentBlock(content: Content, markOf: MarkOf, scale: number): Block {
 /** Type size, line height and the room around, for the text that the printer wraps. */
 const TEXTS = { h1: [26, 32, 0], address: [16, 20, 0], p: [14, 18, 16], h2: [14, 18, 8] };
 
-function textBlock(tag: keyof typeof TEXTS, text: string, width = WIDTH): Block {
-  const [size, line, around] = TEXTS[tag];
+function textBlock(
+  tag: keyof typeof TEXTS,
+  text: string,
+  width = WIDTH,
+  size = TEXTS[tag][0],
+): Block {
+  const [usual, usualLine, around] = TEXTS[tag];
+  const line = Math.ceil((usualLine * size) / usual);
   // A tenth of each line is allowed for the word that does not fit on it.
   const lines = Math.ceil((ems(text) * size) / (0.9 * width));
-  return { html: `<${tag} dir="auto">${escaped(text)}</${tag}>`, height: lines * line + around };
+  const style = size === usual ? '' : ` style="font-size: ${size}px; line-height: ${line}px"`;
+  return {
+    html: `<${tag} dir="auto"${style}>${escaped(text)}</${tag}>`,
+    height: lines * line + around,
+  };
 }
 
 /** A block for each verse, or for each line of a tall one. A heading stays with its first line. */
 function rowBlocks(rows: PlacedRow[], markOf: MarkOf, width: number, scale: number): Block[] {
+  // In the singer's larger type, a heading is as large as the words.
+  const headingSize = scale > 1 ? WORD_SIZE * scale : undefined;
   const verses: Block[][] = [];
   for (const { content, heading, followsGap } of rows) {
     if (heading || followsGap || verses.length === 0) verses.push([]);
     const lines = verses.at(-1)!;
     const before: Block[] = [];
-    if (heading) before.push(textBlock('h2', heading, width));
+    if (heading) before.push(textBlock('h2', heading, width, headingSize));
     else if (followsGap) before.push({ html: '<div class="gap"></div>', height: 12 });
     else if (content.kind === 'sung' && content.isIndented) before.push(lines.pop()!);
     lines.push(joined([...before, contentBlock(content, markOf, scale)]));
@@ -110,7 +134,7 @@ function rowBlocks(rows: PlacedRow[], markOf: MarkOf, width: number, scale: numb
 }
 
 function factsOf(song: Progression, tunings: Tuning[], settings: PaperSettings): string {
-  if (settings.reader === 'singer') return '';
+  if (settings.reader === 'singer') return hasWords(song) ? '' : 'No words to sing';
   const { capo, pitches, beatsPerBar } = song;
   const keys = songKeys(song);
   const time = dotted(tempoLabel(song), timeLabel(beatsPerBar), song.swing && 'swing');
@@ -126,13 +150,14 @@ function factsOf(song: Progression, tunings: Tuning[], settings: PaperSettings):
   );
 }
 
-/** The player's own strum, under its counts. */
+/** The strum or picking pattern, under its counts. */
 function strumBlocks(song: Progression): Block[] {
-  if (song.pattern !== 'own') return [];
+  if (song.pattern === 'chord') return [];
   const strokes = strokeMarks(strokesOf(song)).map(
     (mark, pulse) => `<span>${escaped(countAt(pulse))}<b>${mark}</b></span>`,
   );
-  return [{ html: `<div class="strum"><h2>Strum</h2>${strokes.join('')}</div>`, height: 48 }];
+  const name = song.pattern === 'picking' ? 'Picking' : 'Strum';
+  return [{ html: `<div class="strum"><h2>${name}</h2>${strokes.join('')}</div>`, height: 48 }];
 }
 
 /** Rows of boxes, and each chord's mark. Its most used shape has none, and the next is [2]. */
@@ -170,9 +195,8 @@ export function songArticle(song: Progression, settings: PaperSettings, tunings:
   const scale = reader === 'singer' ? SINGER_SCALE : 1;
   const { boxes, markOf } =
     reader === 'guitar' ? shapesOf(song, settings) : { boxes: [], markOf: () => '' };
-  const shown = shownNotes(song);
-  const notes =
-    { guitar: shown, band: withoutKeyNote(shown), singer: '' }[reader].match(/.+/g) ?? [];
+  const shown = reader === 'singer' ? '' : shownNotes({ ...song, notes: notesUnderKey(song) });
+  const notes = shown.match(/.+/g) ?? [];
   const top = [
     textBlock('h1', name),
     ...(artist ? [textBlock('address', artist)] : []),
@@ -186,7 +210,7 @@ export function songArticle(song: Progression, settings: PaperSettings, tunings:
   const printed = forReader(song, reader);
   function pagesIn(columns: number, size: number): string[] {
     const width = WIDTH / columns - GUTTER;
-    const rows = passRows(printed, { width, scale: size, showsWords, markOf });
+    const rows = passRows(printed, { width, scale: size, showsWords, markOf, hasSlashes: true });
     return cutPages(name, top, rowBlocks(rows, markOf, width, size), columns, paper);
   }
   let fewest = pagesIn(1, scale);

@@ -47,7 +47,7 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
   const columns = Math.floor(((measured?.width ?? 0) - 2 * space.l) / CHORD_BOX.width);
 
   const articles = (settings: PaperSettings): string[] => [
-    `<h1>My shapes</h1><p>${escaped(`Tuning: ${spellTuning(tuning.pitches)}`)}</p>${shown.map(({ chordName, voicing }) => boxHtml(chordName, '', voicing, settings)).join('')}`,
+    `<h1>My shapes</h1><p>${escaped(dotted(`Tuning: ${spellTuning(tuning.pitches)}`, settings.leftHanded && 'left-handed'))}</p>${shown.map(({ chordName, voicing }) => boxHtml(chordName, '', voicing, settings)).join('')}`,
   ];
 
   return (
