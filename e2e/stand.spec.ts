@@ -1,4 +1,7 @@
+import { readFileSync } from 'node:fs';
+import initSqlJs from 'sql.js';
 import { expect, test } from './support/app';
+import { launchWith } from './support/seed';
 
 const HOLD_MS = 500;
 const SONGS = ['One', 'Two', 'Three', 'Four'].map(
@@ -19,6 +22,19 @@ async function openStand(app, sheet) {
   await app.pasteSong(sheet);
   await app.tap('Stand');
   await expect(app.button('Scroll')).toBeVisible();
+  await app.page.waitForTimeout(600);
+}
+
+/** Opens the stand on a set of these songs. */
+async function openSet(app, ...songs) {
+  const file = songs.map((song, at) => `{x_set: Gig}\n{x_entry: ${at + 1} 0}\n${song}`);
+  await app.tab('Progressions');
+  await app.upload('Open files', Buffer.from(file.join('\n{new_song}\n')));
+  await expect(app.text(`Added ${songs.length} songs`)).toBeVisible();
+  await app.closeSheet();
+  await app.option('Sets').tap();
+  await app.starting('Gig').tap();
+  await app.tap('Stand');
   await app.page.waitForTimeout(600);
 }
 
@@ -210,4 +226,73 @@ test('a key pressed as the stand opens turns one page, and skips no line', async
   const [top] = await shown(app);
   await page.keyboard.press('PageUp');
   await expect.poll(() => shown(app)).toEqual([...Array(top).keys()]);
+});
+
+test('a pedal pressed once too often goes back to the page that it left', async ({ app, page }) => {
+  await openSet(app, `{title: Long}\n${lines(40)}`, SONGS[1]);
+  let last;
+  while (await app.text('Long').isVisible()) {
+    last = await shown(app);
+    await page.keyboard.press('PageDown');
+    await page.waitForTimeout(200);
+  }
+  await page.keyboard.press('PageUp');
+  await expect.poll(() => shown(app)).toEqual(last);
+  await app.tap('Next song');
+  await app.tap('Previous song');
+  await topLine(app).toBe(0);
+});
+
+test('Next says to tune back up, and the buttons stay put through a set', async ({ app }) => {
+  await openSet(app, '{title: Low}\n{capo: -1}\n[G]la', SONGS[0], SONGS[1]);
+  const play = await app.button('Play').boundingBox();
+  for (const next of ['One, tune back up', 'Two, capo 1']) {
+    await app.tap(`Next: ${next}`);
+    expect(await app.button('Play').boundingBox()).toEqual(play);
+  }
+  await expect(app.button('Next song')).toBeDisabled();
+});
+
+test('the header has the whole title and the only key', async ({ app, page }) => {
+  const title = 'The Night They Drove the Old Harbour Lights Down to the Sea';
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openStand(app, `{title: ${title}}\n{key: G}\n{capo: 2}\n[G]la [C]la [D]la [G]la`);
+  await expect(page.getByText('In A ·')).toBeVisible();
+  await expect(app.part('stand')).not.toContainText('Key');
+  const heading = page.getByRole('heading', { name: title });
+  expect(await heading.evaluate((text) => text.scrollWidth <= text.clientWidth)).toBe(true);
+});
+
+test('a swipe sideways stays on the stand', async ({ app, page }) => {
+  await openStand(app, lines(40));
+  await app.drag(app.part('stand').getByTestId('chart-chord').first(), 280);
+  await page.waitForTimeout(1000);
+  await expect(app.button('Scroll')).toBeVisible();
+});
+
+test('a pedal passes a song that cannot be read', async ({ app, page }) => {
+  const fixture = Uint8Array.from(readFileSync('src/lib/storage/fixtures/format-4.db'));
+  const database = new (await initSqlJs()).Database(fixture);
+  const [{ values }] = database.exec('SELECT id FROM progressions WHERE deletedAt IS NULL');
+  const [[good], [bad]] = values;
+  const entries = [good, bad, good].map((songId) => ({ songId, shift: 0, capo: null }));
+  database.run("UPDATE progressions SET body = '{' WHERE id = ?", [bad]);
+  database.run("UPDATE sets SET name = 'Gig', entries = ?", [JSON.stringify(entries)]);
+  await launchWith(app, database.export());
+  await app.tab('Progressions');
+  await app.option('Sets').tap();
+  await app.starting('Gig').first().tap();
+  await app.tap('Stand');
+  await app.tap('Next song');
+  for (const [key, place] of [
+    ['PageDown', '3 of 3'],
+    ['PageUp', '2 of 3'],
+    ['PageUp', '1 of 3'],
+  ]) {
+    await page.keyboard.press(key);
+    await expect(page.getByText(place)).toBeVisible();
+    await expect(app.text('This song could not be read')).toBeVisible({
+      visible: place === '2 of 3',
+    });
+  }
 });

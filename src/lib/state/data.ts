@@ -130,7 +130,7 @@ export async function namesakePrints(songs: Progression[]): Promise<Map<string, 
 }
 
 /** Resolves to whether the progression is now in the store, with its body. */
-export async function openProgression(id: string): Promise<boolean> {
+export async function loadProgression(id: string): Promise<boolean> {
   const { opened, listings } = useData.getState();
   if (opened[id]) return true;
   const listing = listings.find((candidate) => candidate.id === id);
@@ -138,8 +138,14 @@ export async function openProgression(id: string): Promise<boolean> {
   const song = (await storage?.read([listing]).catch(() => null))?.[0];
   if (song)
     useData.setState((data) => ({ opened: { ...data.opened, [id]: data.opened[id] ?? song } }));
-  else showToast("Couldn't open the progression");
   return !!song;
+}
+
+/** The same, and says so if it fails. */
+export async function openProgression(id: string): Promise<boolean> {
+  const isOpen = await loadProgression(id);
+  if (!isOpen) showToast("Couldn't open the progression");
+  return isOpen;
 }
 
 export function currentTuning({ settings, tunings }: AppData): Tuning {

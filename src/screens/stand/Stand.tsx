@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, IconButton } from '../../components/controls/Button';
 import { StepperRow, SwitchRow } from '../../components/controls/Row';
+import { Notice } from '../../components/feedback/Notice';
 import { Toast } from '../../components/feedback/Toast';
+import { useLatest } from '../../components/hooks/useLatest';
 import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
 import { Header } from '../../components/layout/Header';
 import { usePartSign } from '../../components/song/guitarPart';
@@ -15,7 +17,7 @@ import { stopPlayback } from '../../lib/audio/player';
 import { usePedal } from '../../lib/device/pedal';
 import { capoLabel } from '../../lib/model/capo';
 import { RANGES } from '../../lib/model/ranges';
-import type { Listing, Progression } from '../../lib/model/schema';
+import type { Listing, Progression, Tuning } from '../../lib/model/schema';
 import { keyOf } from '../../lib/model/song/keys';
 import { soundingKey } from '../../lib/model/song/setup';
 import { tempoLabel } from '../../lib/model/song/tempo';
@@ -33,6 +35,7 @@ type Props = {
   listing: Listing;
   /** Missing until it has been read. */
   song: Progression | undefined;
+  isUnreadable: boolean;
   next: Listing | undefined;
   /** In its set: "2 of 4". */
   place?: string;
@@ -41,10 +44,21 @@ type Props = {
   onBack: () => void;
 };
 
+/** What must be done to the guitar between two songs. A capo below 0 is a guitar tuned down. */
+function changesFor(next: Listing, last: Listing, tunings: Tuning[]): string[] {
+  return [
+    last.capo < 0 && next.capo >= 0 ? 'tune back up' : '',
+    last.capo > 0 && next.capo <= 0 ? capoLabel(0) : '',
+    next.capo === 0 ? '' : capoLabel(next.capo),
+    isSameTuning(next.pitches, last.pitches) ? '' : tuningLabel(next, tunings),
+  ].filter(Boolean);
+}
+
 /** The song alone, to play from. Nothing here can change its chords, shapes or words. */
 export function Stand({
   listing,
   song,
+  isUnreadable,
   next,
   place,
   onNext,
@@ -66,22 +80,34 @@ export function Stand({
   usePedal(useIsFocused() && !dialog.isOpen, (direction) =>
     setPresses((waiting) => [...waiting, direction]),
   );
-  function leaveBy(go: () => void): void {
-    setPresses([]);
-    go();
+  const takePress = (): void => setPresses((waiting) => waiting.slice(1));
+  // Pedalling back into a song opens its last page, which undoes one press too many.
+  const [opensAtEnd, setOpensAtEnd] = useState(false);
+  function pedalOut(direction: number): void {
+    setOpensAtEnd(direction < 0);
+    if (direction < 0) onPrevious?.();
+    else if (next) onNext();
   }
+  function leaveBy(go?: () => void): void {
+    setPresses([]);
+    setOpensAtEnd(false);
+    go?.();
+  }
+  const passOver = useLatest((direction: number) => {
+    takePress();
+    pedalOut(direction);
+  });
+  useLayoutEffect(() => {
+    if (isUnreadable && presses.length > 0) passOver(presses[0]);
+  }, [isUnreadable, presses, passOver]);
 
   function play(): void {
     stopScrolling();
     playThrough();
   }
-  const change = next && [
-    next.capo !== 0 || listing.capo !== 0 ? capoLabel(next.capo) : '',
-    isSameTuning(next.pitches, listing.pitches) ? '' : tuningLabel(next, tunings),
-  ];
   const ending = next ? (
     <Button
-      label={[`Next: ${next.name}`, ...change!].filter(Boolean).join(', ')}
+      label={[`Next: ${next.name}`, ...changesFor(next, listing, tunings)].join(', ')}
       variant="active"
       onPress={() => leaveBy(onNext)}
     />
@@ -91,7 +117,7 @@ export function Stand({
     </Text>
   ) : null;
   const musicKey = song && keyOf(song) && `In ${keyName(soundingKey(song))}`;
-  const text = { numberOfLines: 1, maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
+  const text = { maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
 
   return (
     <View style={layout.fill}>
@@ -111,7 +137,7 @@ export function Stand({
             {listing.name}
           </Text>
           {song && (
-            <Text variant="caption" tone="muted" style={styles.pace} {...text}>
+            <Text variant="caption" tone="muted" {...text}>
               {dotted(musicKey || false, tempoLabel(song))}
             </Text>
           )}
@@ -124,13 +150,18 @@ export function Stand({
         {song ? (
           <StandPages
             key={key}
-            {...{ song, isScrolling, ending, presses }}
-            onPressTaken={() => setPresses((waiting) => waiting.slice(1))}
+            {...{ song, isScrolling, ending, presses, opensAtEnd }}
+            onPressTaken={takePress}
             onScrolledOut={stopScrolling}
-            onPast={(direction) => (direction > 0 ? next && onNext() : onPrevious?.())}
+            onPast={pedalOut}
           />
         ) : (
-          ending
+          <View style={styles.blank}>
+            {isUnreadable && (
+              <Notice title="This song could not be read" detail="A backup may still have it." />
+            )}
+            {ending}
+          </View>
         )}
       </View>
       <TypefaceGauge />
@@ -141,8 +172,14 @@ export function Stand({
         </Text>
       )}
       <View style={styles.controls}>
-        {onPrevious && !isPlaying && (
-          <IconButton label="Previous song" icon="left" onPress={() => leaveBy(onPrevious)} />
+        {/* The arrows stay at the ends of a set, so that no other button moves under a finger. */}
+        {!!place && !isPlaying && (
+          <IconButton
+            label="Previous song"
+            icon="left"
+            disabled={!onPrevious}
+            onPress={() => leaveBy(onPrevious)}
+          />
         )}
         {song && isPlaying ? (
           <PlayingLine song={song} />
@@ -159,12 +196,17 @@ export function Stand({
           label={isPlaying ? 'Stop' : 'Play'}
           icon={isPlaying ? 'stop' : 'play'}
           isTight={!isPlaying}
-          disabled={listing.stepCount === 0}
+          disabled={listing.stepCount === 0 || isUnreadable}
           style={styles.play}
           onPress={isPlaying ? stopPlayback : play}
         />
-        {next && !isPlaying && (
-          <IconButton label="Next song" icon="right" onPress={() => leaveBy(onNext)} />
+        {!!place && !isPlaying && (
+          <IconButton
+            label="Next song"
+            icon="right"
+            disabled={!next}
+            onPress={() => leaveBy(onNext)}
+          />
         )}
       </View>
       <Dialogs
@@ -208,10 +250,16 @@ function ViewForm({ song }: { song: Progression }): ReactElement {
 }
 
 const useStyles = themedStyles((color) => ({
-  title: { flexDirection: 'row', alignItems: 'baseline', gap: space.s },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.s,
+    paddingTop: space.xs,
+  },
   name: { flexShrink: 1 },
-  pace: { flexShrink: 0 },
   sign: { textAlign: 'right', paddingHorizontal: space.l, paddingVertical: space.xs },
+  blank: { flex: 1, padding: space.l },
   play: { minWidth: 96 },
   controls: {
     ...layout.row,

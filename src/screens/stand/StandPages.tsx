@@ -21,6 +21,7 @@ import { useTextScale } from '../../components/text/textWidth';
 import { useTypeface } from '../../components/text/useTypeface';
 import type { Progression } from '../../lib/model/schema';
 import { labelOf } from '../../lib/model/song/chordNames';
+import { notesUnderKey } from '../../lib/model/song/movedNotes';
 import { stepOf } from '../../lib/model/song/timeline';
 import { formatShape } from '../../lib/music';
 import { useSetting } from '../../lib/state/data';
@@ -46,6 +47,7 @@ type Props = {
   /** The directions of the pedal's presses that have yet to turn a page. */
   presses: number[];
   onPressTaken: () => void;
+  opensAtEnd: boolean;
   ending: ReactElement | null;
   onScrolledOut: () => void;
   /** The pedal was pressed with no page left that way. */
@@ -58,6 +60,7 @@ export function StandPages({
   isScrolling,
   presses,
   onPressTaken,
+  opensAtEnd,
   ending,
   onScrolledOut,
   onPast,
@@ -72,11 +75,14 @@ export function StandPages({
   const width = whole / columns - 2 * space.l;
   const endingHeight = useTextScale() * (ending ? ENDING_HEIGHT : 0);
   const pages = useMemo(() => {
-    const rows = songRows(song, { width, scale, breadth, showsWords });
+    const rows = songRows(
+      { ...song, notes: notesUnderKey(song) },
+      { width, scale, breadth, showsWords },
+    );
     return { rows: standRows(rows, room, endingHeight), room, columns };
   }, [song, width, scale, breadth, showsWords, room, columns, endingHeight]);
   const { rows } = pages;
-  const [start, moveTo] = useStandPlace(song, pages);
+  const [start, moveTo] = useStandPlace(song, pages, opensAtEnd);
   const edges = pageFrom(pages, start);
   const isLast = edges[columns] === rows.length;
 
@@ -216,7 +222,8 @@ export function StandPages({
 }
 
 const useStyles = themedStyles((color) => ({
-  page: { flex: 1, overflow: 'hidden' },
+  // Without `touchAction`, a browser takes a swipe to the right for Back.
+  page: { flex: 1, overflow: 'hidden', touchAction: 'pinch-zoom' },
   columns: { zIndex: 1, flexDirection: 'row', outlineWidth: 0 },
   lines: { paddingHorizontal: space.l },
   ending: { justifyContent: 'center' },

@@ -1,5 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useLayoutEffect, useMemo, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useSong } from '../../components/song/useSong';
 import { stopPlayback } from '../../lib/audio/player';
@@ -7,7 +14,7 @@ import { keepAwake } from '../../lib/device/keepAwake';
 import { entryListing, entrySong } from '../../lib/model/entryKey';
 import { entriesOf, plainEntry, type SetPlace } from '../../lib/model/sets';
 import { songKeys } from '../../lib/model/song/keys';
-import { openProgression, useData, useHand } from '../../lib/state/data';
+import { loadProgression, useData, useHand } from '../../lib/state/data';
 import { beginTrial } from '../../lib/state/session';
 import type { ProgressionScreen } from '../../navigation/routes';
 import { Stand } from './Stand';
@@ -44,10 +51,14 @@ export function StandScreen({
   // The next entry may be the same song, which would otherwise play on.
   useLayoutEffect(() => stopPlayback, [index]);
   useFocusEffect(useCallback(() => keepAwake(), []));
+  const [unreadableId, setUnreadableId] = useState('');
   useEffect(() => {
     if (!id) return navigation.popToTop();
     // The next song is read ahead, so that it shows at once.
-    void openProgression(id).then(() => (nextId ? openProgression(nextId) : undefined));
+    void loadProgression(id).then((isRead) => {
+      if (!isRead) setUnreadableId(id);
+      if (nextId) void loadProgression(nextId);
+    });
   }, [id, nextId, navigation]);
 
   if (!listing) return null;
@@ -55,6 +66,7 @@ export function StandScreen({
   return (
     <Stand
       {...{ listing, song }}
+      isUnreadable={!song && unreadableId === id}
       next={next && nextKey ? { ...next, name: `${next.name} in ${nextKey}` } : next}
       place={set && `${index + 1} of ${places.length}`}
       onNext={() => setIndex(index + 1)}

@@ -29,7 +29,7 @@ const anyPages = fc
 const heightOf = (rows) => rows.reduce((sum, { height }) => sum + height, 0);
 const shows = (pages, start, row) => start <= row && row < pageFrom(pages, start).at(-1);
 
-test('pages show every row once, and no line is cut that a column could hold', () => {
+test('pages show every row once, and a line is cut only to fill a column', () => {
   fc.assert(
     fc.property(anyPages, (pages) => {
       const { rows, room } = pages;
@@ -42,12 +42,14 @@ test('pages show every row once, and no line is cut that a column could hold', (
       }
       expect(columns.flat().map((row) => rows.indexOf(row))).toEqual([...rows.keys()]);
       expect(Math.max(...columns.map(heightOf))).toBeLessThanOrEqual(room);
-      const cut = rows.filter(
-        ({ line }) =>
-          heightOf(rows.filter((row) => row.line === line)) <= room &&
-          columns.filter((column) => column.some((row) => row.line === line)).length > 1,
-      );
-      expect(cut).toEqual([]);
+      columns.forEach((column, at) => {
+        const next = columns[at + 1]?.[0];
+        if (!next) return;
+        const others = column.filter(({ line }) => line !== next.line);
+        const fits = heightOf(rows.filter(({ line }) => line === next.line)) <= room;
+        if (fits && heightOf(others) >= 0.6 * room) expect(others).toEqual(column);
+        else expect(heightOf([...column, next])).toBeGreaterThan(room);
+      });
     }),
   );
 });

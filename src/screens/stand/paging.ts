@@ -40,15 +40,20 @@ export function rowAt(rows: Row[], place: LinePlace | null): number {
   return first + Math.floor(place.share * (end - first) + 1e-9);
 }
 
-/** A column ends between lines, unless the line is too tall for any column. */
+/** The least share of a column that is filled before a line is moved whole to the next. */
+const LEAST_FILL = 0.6;
+
+const heightOf = (rows: Row[]): number => rows.reduce((sum, { height }) => sum + height, 0);
+
+/** A column ends between lines, unless that leaves much of it blank, or no column could hold the line. */
 function columnEnd({ rows, room }: Pages, start: number): number {
   let end = start;
   for (let used = 0; end < rows.length && used + rows[end].height <= room; end++)
     used += rows[end].height;
   if (end === rows.length) return end;
   const [first, after] = wholeAround(rows, end);
-  const height = rows.slice(first, after).reduce((sum, row) => sum + row.height, 0);
-  return first > start && height <= room ? first : end;
+  const isFull = heightOf(rows.slice(start, first)) >= LEAST_FILL * room;
+  return isFull && heightOf(rows.slice(first, after)) <= room ? first : end;
 }
 
 /** The row at which each column of a page starts, and then the row after the page. */

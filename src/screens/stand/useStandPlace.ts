@@ -6,16 +6,17 @@ import type { Progression } from '../../lib/model/schema';
 import { stepOf } from '../../lib/model/song/timeline';
 import { stepsOf } from '../../lib/music';
 import { useSession } from '../../lib/state/session';
-import { followed, leadingRow, placeOf, rowAt, type LinePlace, type Pages } from './paging';
+import { followed, leadingRow, placeOf, rowAt, turned, type LinePlace, type Pages } from './paging';
 
 /** The row at the top of the page, and a way to move it. It follows the music during Play. */
 export function useStandPlace(
   song: Progression,
   pages: Pages & { rows: SongRow[] },
+  opensAtEnd: boolean,
 ): [start: number, moveTo: (row: number) => void] {
   const { rows } = pages;
-  const [place, setPlace] = useState<LinePlace | null>(null);
-  const start = rowAt(rows, place);
+  const [place, setPlace] = useState<LinePlace | 'end' | null>(opensAtEnd ? 'end' : null);
+  const start = place === 'end' ? turned(pages, rows.length, -1)! : rowAt(rows, place);
   const moveTo = useLatest((row: number) => row !== start && setPlace(placeOf(rows, row)));
 
   const [lead, to] = useSession(
