@@ -71,7 +71,7 @@ test('the count-in, the bar of a long chord and the strokes are shown', async ({
   await app.tap('Play');
   await expect(app.part('coming')).toHaveText(/^Count-in: \d/);
   await expect(app.part('coming')).toHaveText('G, then C · bar 2 of 2');
-  await expect(app.part('strokes')).toHaveText('↓ · ↓ ↑ · ↑ ↓ ↑');
+  await expect(app.part('strokes')).toHaveText('↓·↓↑·↑↓↑');
 });
 
 test("a strum's middle is on the click, and swung half beats fall at two thirds", async ({

@@ -12,7 +12,13 @@ test('a strum is typed, tapped, kept and shown as it plays', async ({ app, page 
   await page.waitForTimeout(500);
   await expect(app.button('Beat 3: up')).toBeVisible();
   await app.tap('Play from the top');
-  await expect(app.part('strokes')).toHaveText('↓ ↑ ↓ ↑ ↑ ↑ ↓ ↑');
+  await expect(app.part('strokes')).toHaveText('↓↑↓↑↑↑↓↑');
+  // The stroke that is playing is a filled block, so it does not rest on colour alone.
+  const filled = (strokes) =>
+    [...strokes.children].filter(
+      (stroke) => getComputedStyle(stroke).backgroundColor !== 'rgba(0, 0, 0, 0)',
+    ).length;
+  await expect.poll(() => app.part('strokes').evaluate(filled)).toBe(1);
 });
 
 for (const time of ['4/4', '7/4', '12/8'])

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { PULSE, strokeMarks } from '../../lib/audio/patterns';
 import type { Showing } from '../../lib/audio/schedule';
 import type { Progression } from '../../lib/model/schema';
@@ -7,9 +7,11 @@ import { labelOf } from '../../lib/model/song/chordNames';
 import { tempoLabel } from '../../lib/model/song/tempo';
 import { stepOf } from '../../lib/model/song/timeline';
 import { useSession } from '../../lib/state/session';
-import { layout, size } from '../../lib/theme';
+import { layout, size, themedStyles } from '../../lib/theme';
 import { dotted } from '../../lib/wording';
 import { Text } from '../text/Text';
+
+const STROKE_SIZES = { usual: 22, crowded: 14 };
 
 function describe(
   song: Progression,
@@ -29,11 +31,13 @@ function describe(
 
 /** What is sounding and what comes next, or the count-in, over the pattern with its stroke lit. */
 export function PlayingLine({ song }: { song: Progression }): ReactElement {
+  const styles = useStyles();
   const words = useSession(({ showing }) => (showing ? describe(song, showing) : ''));
   const pulse = useSession(({ showing }) =>
     showing && song.pattern !== 'chord' ? showing.beat / PULSE : -1,
   );
   const strokes = useSession(({ showing }) => showing?.strokes ?? '');
+  const fontSize = strokes.length > 12 ? STROKE_SIZES.crowded : STROKE_SIZES.usual;
   const text = { numberOfLines: 1, allowFontScaling: false, style: layout.centred };
   return (
     <View style={styles.line}>
@@ -41,24 +45,24 @@ export function PlayingLine({ song }: { song: Progression }): ReactElement {
         {words}
       </Text>
       {song.pattern !== 'chord' && (
-        <Text testID="strokes" aria-hidden variant="action" tone="muted" {...text}>
+        <View testID="strokes" aria-hidden style={styles.strokes}>
           {strokeMarks(strokes).map((mark, at) => (
             <Text
               key={at}
-              variant="action"
-              tone={at === pulse ? 'accent' : 'muted'}
+              tone={at === pulse ? 'background' : 'text'}
               allowFontScaling={false}
+              style={[styles.stroke, { fontSize }, at === pulse && styles.lit]}
             >
-              {song.beatsPerBar > 6 ? mark : ` ${mark} `}
+              {mark}
             </Text>
           ))}
-        </Text>
+        </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((color) => ({
   line: {
     flexGrow: 1,
     flexShrink: 1,
@@ -66,4 +70,15 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     justifyContent: 'center',
   },
-});
+  strokes: { flexDirection: 'row', justifyContent: 'center' },
+  stroke: {
+    width: 28,
+    flexShrink: 1,
+    minWidth: 0,
+    lineHeight: 26,
+    fontWeight: '900',
+    textAlign: 'center',
+    borderRadius: size.radius,
+  },
+  lit: { backgroundColor: color.accent },
+}));
