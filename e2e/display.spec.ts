@@ -130,3 +130,30 @@ test("turning keeps the selected chord's box in view", async ({ app, page }) => 
     await expect(app.part('chart-box').filter({ hasText: 'A7' })).toBeInViewport({ ratio: 0.9 });
   }
 });
+
+test('on its side, a tab has its whole name, even while it holds the editor', async ({
+  app,
+  page,
+}) => {
+  await app.pasteSong('Title: Two\n| G | C |');
+  await app.tab('Chords');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.waitForTimeout(500);
+  const label = page.getByRole('tab').getByText('Progressions');
+  expect(await label.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+});
+
+test('left-handed, the arrow keys move a slider the way that they point', async ({ app, page }) => {
+  await app.inSettings(() => app.toggle('Left-handed').tap());
+  await app.type('Bm');
+  const slider = (name) => page.getByRole('slider', { name });
+  await app.slide('Whole neck', -2);
+  await expect(slider('Whole neck')).toHaveAttribute('aria-valuenow', '7');
+  await app.starting('Filter').tap();
+  await app.slide('Lowest fret', -2);
+  await expect(slider('Lowest fret')).toHaveAttribute('aria-valuenow', '2');
+  const [low, high] = await Promise.all(
+    ['Lowest fret', 'Highest fret'].map((name) => slider(name).boundingBox()),
+  );
+  expect(low.x).toBeGreaterThan(high.x);
+});

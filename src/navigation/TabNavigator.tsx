@@ -55,11 +55,13 @@ export function TabNavigator(): ReactElement {
   function placeBar(route: RouteProp<TabRoutes>): BottomTabNavigationOptions {
     const sceneStyle = { paddingBottom: bottom };
     const screen = getFocusedRouteNameFromRoute(route);
-    if (screen === 'Stand' || (isShort && screen === 'ProgressionEditor'))
-      return { sceneStyle, tabBarStyle: { display: 'none' } };
-    return posture === 'sideways'
-      ? { sceneStyle, ...RAIL }
-      : { tabBarHideOnKeyboard: true, tabBarStyle: { height: BAR_HEIGHT + bottom } };
+    const bar =
+      posture === 'sideways'
+        ? { sceneStyle, ...RAIL }
+        : { tabBarHideOnKeyboard: true, tabBarStyle: { height: BAR_HEIGHT + bottom } };
+    const isHidden = screen === 'Stand' || (isShort && screen === 'ProgressionEditor');
+    // A tab that hides the bar keeps the rest, since its label shows while another tab is in front.
+    return isHidden ? { ...bar, sceneStyle, tabBarStyle: { display: 'none' } } : bar;
   }
 
   return (

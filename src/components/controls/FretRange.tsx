@@ -5,15 +5,7 @@ import { size, themedStyles } from '../../lib/theme';
 import { LeftHanded } from '../fretboard/orientation';
 import { Text } from '../text/Text';
 import { useSize } from '../hooks/useSize';
-
-const STEPS: Record<string, number> = {
-  increment: 1,
-  decrement: -1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-  ArrowLeft: -1,
-  ArrowDown: -1,
-};
+import { fretSlider } from './fretSlider';
 
 type Props = {
   lastFret: number;
@@ -54,22 +46,16 @@ export function FretRange({ lastFret, value, onChange }: Props): ReactElement {
 
   /** Each end is a slider to a screen reader or a keyboard. */
   function slider(end: 'min' | 'max', label: string, range: Range): ReactElement {
-    const step = (by = 0): void => onChange({ ...value, [end]: clamp(value[end] + by, range) });
-    const keys = { onKeyDown: ({ key }: { key: string }) => key in STEPS && step(STEPS[key]) };
+    const step = (by: number): void => onChange({ ...value, [end]: clamp(value[end] + by, range) });
     return (
       <View
-        accessible
-        role="slider"
-        tabIndex={0}
+        {...fretSlider(leftHanded, step)}
         aria-label={label}
         aria-valuemin={range.min}
         aria-valuemax={range.max}
         aria-valuenow={value[end]}
         aria-valuetext={`Fret ${value[end]}`}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) => step(STEPS[nativeEvent.actionName])}
-        style={[styles.end, end === 'max' && styles.highEnd]}
-        {...keys}
+        style={[styles.end, end === (leftHanded ? 'min' : 'max') && styles.rightEnd]}
       />
     );
   }
@@ -114,7 +100,7 @@ const useStyles = themedStyles((color) => ({
     pointerEvents: 'none',
   },
   end: { position: 'absolute', left: 0, width: '50%', height: '100%', pointerEvents: 'none' },
-  highEnd: { left: '50%' },
+  rightEnd: { left: '50%' },
   chosen: { backgroundColor: color.accentWash },
   number: { fontSize: 11 },
 }));

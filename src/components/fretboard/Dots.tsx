@@ -57,10 +57,17 @@ function Dot({ geometry, radius, mark }: Sized & { mark: Mark }): ReactElement {
       />
     );
   }
+  // Hides the ghost that an open string has by the nut.
+  const cover = (
+    <Rect x={geometry.x(0) - 18.5} y={y - 12} width={37} height={24} fill={color.background} />
+  );
   // A finger outside the window leaves its fret number by the nut.
   if (!geometry.shows(fret)) {
     return (
-      <BoardText x={geometry.x(0)} y={y} size={12} fill={color.muted}>{`fr ${fret}`}</BoardText>
+      <>
+        {cover}
+        <BoardText x={geometry.x(0)} y={y} size={12} fill={color.muted}>{`fr ${fret}`}</BoardText>
+      </>
     );
   }
   const x = geometry.x(fret);
@@ -68,8 +75,7 @@ function Dot({ geometry, radius, mark }: Sized & { mark: Mark }): ReactElement {
   const isOpen = fret === 0;
   return (
     <G testID={`dot-${string}`}>
-      {/* Hides the ghost that an open string has beside it. */}
-      {isOpen && <Rect x={x - 18.5} y={y - 12} width={37} height={24} fill={color.background} />}
+      {isOpen && cover}
       {isBass && (
         <Path
           d={tonePath(x, y, radius + 3, isRoot)}

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Rect } from 'react-native-svg';
 import type { Barre, ChordSpec } from '../../lib/music';
 import { space, useColors } from '../../lib/theme';
+import { fretSlider } from '../controls/fretSlider';
 import { SmallDots } from './Dots';
 import { neckGeometry, type Geometry } from './geometry';
 import { GhostMap } from './GhostMap';
@@ -13,7 +14,8 @@ import { FretNumbers, Neck } from './Neck';
 const STRING_GAP = 7;
 const MARGIN = 2;
 const NUMBERS_HEIGHT = 16;
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** A key moves the window this many frets. */
+const STEP = 3;
 
 export const stripHeight = (strings: number): number =>
   strings * STRING_GAP + MARGIN + NUMBERS_HEIGHT;
@@ -64,17 +66,12 @@ export function NeckStrip({
   return (
     <GestureDetector gesture={touch} touchAction="pan-y">
       <View
-        accessible
-        accessibilityRole="adjustable"
+        {...fretSlider(leftHanded, (by) => onCentre((firstFret + windowEnd) / 2 + STEP * by))}
         aria-label="Whole neck"
         aria-valuemin={1}
         aria-valuemax={lastFret - fretCount + 1}
         aria-valuenow={firstFret}
         aria-valuetext={`Frets ${firstFret} to ${windowEnd}`}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onCentre((firstFret + windowEnd) / 2 + (nativeEvent.actionName === 'increment' ? 3 : -3))
-        }
       >
         <Svg {...box} viewBox={`${-MARGIN} ${-MARGIN} ${box.width} ${box.height}`}>
           <Neck geometry={geometry} small />
