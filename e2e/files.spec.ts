@@ -134,7 +134,7 @@ test('back up, clear, restore and relaunch leave everything equal', async ({ app
   await app.upload('Choose a file', path);
   await expect(app.page.getByText(/^3 new: /)).toBeVisible();
   await app.doubleTap(app.button('Add to this app'));
-  await expect(app.text('Restored 3 progressions')).toBeVisible();
+  await expect(app.page.getByText(/^Restored 3 progressions, .*\d settings?$/)).toBeVisible();
   await app.tap('Restore');
   await app.upload('Choose a file', path);
   await expect(app.button('Nothing to add')).toBeDisabled();

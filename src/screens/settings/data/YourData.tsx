@@ -20,6 +20,20 @@ import { RestoreForm } from './RestoreForm';
 
 const TITLES = { backUp: 'Back up', restore: 'Restore a backup', clear: 'Clear all data?' };
 
+/** "2 progressions, 1 set, 1 setting" */
+function listOf({ songs, sets, stars, tunings, settings }: Additions): string {
+  const kinds = {
+    progression: songs,
+    set: sets,
+    'starred shape': stars,
+    tuning: tunings,
+    setting: Object.keys(settings),
+  };
+  return Object.entries(kinds)
+    .flatMap(([noun, { length }]) => (length > 0 ? counted(length, noun) : []))
+    .join(', ');
+}
+
 /**
  * Backing up, restoring and clearing. One dialog serves each from start to end: it keeps other edits
  * out meanwhile, and iOS cannot show its picker or share sheet while one of ours opens or closes.
@@ -45,7 +59,7 @@ export function YourData(): ReactElement {
 
   const add = (additions: Additions): void =>
     void restore(additions).then(
-      () => close(`Restored ${counted(additions.songs.length, 'progression')}`),
+      () => close(`Restored ${listOf(additions)}`),
       () => setFound("The backup couldn't be saved. The phone may be full."),
     );
 
