@@ -14,13 +14,21 @@ import {
   summary,
 } from '../../../jest/stored';
 import { isoDate } from '../model/copyNames';
+import { findSongs } from '../model/search';
 import { entriesOf, plainEntry } from '../model/sets';
 import { toShapedChart } from '../model/song/toChart';
 import { writeChordPro } from '../music';
+import { openProgression } from './data';
 import { openFiles } from './fileActions';
-import { createProgression, deleteProgression, undoDelete } from './progressionActions';
+import {
+  createProgression,
+  deleteProgression,
+  fittedCopyId,
+  undoDelete,
+} from './progressionActions';
 import { addToSet, createSet, moveInSet } from './setActions';
 import { clearAllData } from './resetActions';
+import { undoEdit } from './songEdits';
 import { useToast } from './toast';
 
 const askAlphabet = jest.fn();
@@ -185,4 +193,38 @@ describe('a set', () => {
     await restoreAll(text);
     expect([await launch(), names()]).toEqual([before, 'Three One Two One']);
   });
+});
+
+test('a copy for your chords is opened again only while its song is unchanged', async () => {
+  await open({ 'a.cho': '{title: High}\n| A | D | E |\n{new_song}\n{title: Other}\n| F#7 |' });
+  const id = idOf('High');
+  async function copy() {
+    await jest.advanceTimersByTimeAsync(1000);
+    const copying = fittedCopyId(id, findSongs(state().listings, 'G C D').fits.get(id));
+    await jest.advanceTimersByTimeAsync(1000);
+    return copying;
+  }
+  const chordsOf = (songId) => state().listings.find((song) => song.id === songId).chords;
+  const first = await copy();
+  await editSong(id, typing('| A |'));
+  undoEdit(id);
+  expect(await copy()).toBe(first);
+  await editSong(first, typing('| C |'));
+  expect(await copy()).toBe(first);
+
+  await editSong(id, typing('| E |'));
+  const second = await copy();
+  expect([chordsOf(first), chordsOf(second)]).toEqual(['G C D C', 'G C D D']);
+  expect(state().opened[second].name).toBe(`High (my chords) (${isoDate(Date.now())})`);
+  expect(useToast.getState()).toMatchObject({ message: expect.stringContaining('is kept') });
+  await editSong(second, typing('| G |'));
+  expect(await copy()).toBe(second);
+});
+
+test('a title that is too long shows its cut, and is whole in the notes', async () => {
+  const title = 'The Night They Drove the Old Harbour Lights Down (Wedding Version)';
+  await open({ 'a.cho': `{title: ${title}}\n| A |\n{new_song}\n{title: Other}\n| G |` });
+  const id = idOf(`${title.slice(0, 59)}…`);
+  await openProgression(id);
+  expect(state().opened[id].notes).toBe(`Full title: ${title}`);
 });

@@ -1,4 +1,5 @@
 import { withoutSongs } from '../model/appData';
+import { createNamer, stemOf, stemsOf } from '../model/copyNames';
 import { EXAMPLE_SHEET, EXAMPLE_TITLE } from '../model/example';
 import { handOf } from '../model/hand';
 import { newId } from '../model/ids';
@@ -9,8 +10,10 @@ import { newProgression } from '../model/song/newSong';
 import { fitTitle, UNTITLED } from '../model/song/titles';
 import { songFromFile } from '../model/songFile';
 import { currentTuning, edit, openProgression, useData } from './data';
+import { knownSongs } from './knownSongs';
 import { useLookup } from './lookup';
 import { acceptSong, storeSong } from './songEdits';
+import { showToast } from './toast';
 
 const UNDO_MS = 5000;
 
@@ -54,23 +57,36 @@ export async function duplicateProgression(id: string): Promise<boolean> {
   return !!song;
 }
 
-/** The id of a copy that is set up as `fit` says, made once. Null if the song cannot be opened. */
+/**
+ * The id of a copy of the song as it now is, set up as `fit` says. An earlier copy is never changed,
+ * since the player may have edited it. Null if the song cannot be opened.
+ */
 export async function fittedCopyId(id: string, fit: SongFit): Promise<string | null> {
   if (!(await openProgression(id))) return null;
   const data = useData.getState();
-  const song = data.opened[id]!;
+  const [song, here] = [data.opened[id]!, listed(data.listings)];
   const name = fitTitle(song.name, ' (my chords)');
-  // A copy keeps its song's `createdAt`, which tells it from the copy of a namesake.
-  const made = listed(data.listings).find(
+  // A copy is dated from its song's last edit, which tells it from the copy of an earlier version.
+  const [stems, createdAt] = [stemsOf(name), song.updatedAt];
+  const made = here.find(
     (other) =>
-      other.name === name &&
-      other.createdAt === song.createdAt &&
+      other.createdAt === createdAt &&
+      stems.includes(stemOf(other.name)) &&
       other.capo === fit.capo &&
       fit.played.every((chord) => differentChords(other).includes(chord)),
   );
   if (made) return made.id;
-  const copy = { ...fitted(song, fit, handOf(data)), id: newId(), name };
-  storeSong(copy);
+  const copy = { ...fitted(song, fit, handOf(data)), id: newId(), name, createdAt };
+  // An edit that was undone leaves the earlier copy good, so that one only takes the new date.
+  const sameId = await knownSongs().find(copy);
+  if (sameId && (await openProgression(sameId))) {
+    storeSong({ ...useData.getState().opened[sameId]!, createdAt });
+    return sameId;
+  }
+  const namer = createNamer(here);
+  const isSecond = namer.isTaken(name);
+  storeSong(isSecond ? { ...copy, name: namer.copy(name, Date.now()) } : copy);
+  if (isSecond) showToast('This is a new copy of the song as it is now. The earlier one is kept.');
   return copy.id;
 }
 

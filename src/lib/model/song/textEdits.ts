@@ -25,7 +25,7 @@ import { detachPass } from './sectionEdits';
 import { revoice } from './setup';
 import { restyle } from './solver';
 import { tempoOf, withTempo } from './tempo';
-import { fitTitle, UNTITLED } from './titles';
+import { fitTitle, nameFromTitle, titleFault, UNTITLED } from './titles';
 import { toChart } from './toChart';
 
 // What typed or pasted text does to a song, once it has been read.
@@ -35,7 +35,10 @@ function withDetails(song: Progression, chart: WrittenSong, hand: Hand): Progres
   const { title, tempo, pitches = song.pitches, beatsPerBar, style = song.style, ...rest } = chart;
   const { sections: _sections, order: _order, shapes: _shapes, notes: _notes, ...details } = rest;
   const timed = setBeatsPerBar(beatsPerBar)(revoice({ id: '', pitches })(song, hand), hand);
-  const named = withFields(timed, { ...details, name: fitTitle(title ?? '') || song.name });
+  const name = nameFromTitle(title ?? '') || song.name;
+  const isCut = !!title && name !== song.name && !!titleFault(title);
+  const noted = withNotes(timed, isCut ? `Full title: ${title}` : '');
+  const named = withFields(noted, { ...details, name });
   const styled = style === song.style ? named : restyle(style)(named, hand);
   return tempo === undefined || tempo === tempoOf(styled) ? styled : withTempo(styled, tempo);
 }

@@ -8,6 +8,10 @@ export function titleFault(name: string): string | null {
   return nameLengthFault(name, MAX_NAME_LENGTH);
 }
 
+/** A sheet's title as a song's name. It ends in "…" if it had to be cut. */
+export const nameFromTitle = (title: string): string =>
+  fitTitle(title, titleFault(title) ? '…' : '');
+
 /** Shortens a name that was not typed here, such as a sheet's title, to leave room for `ending`. */
 export function fitTitle(name: string, ending = '', limit = MAX_NAME_LENGTH): string {
   return (

@@ -5,7 +5,7 @@ import { LiveText } from '../../../../components/feedback/LiveText';
 import { Text } from '../../../../components/text/Text';
 import { capoLabel } from '../../../../lib/model/capo';
 import type { Progression, Tuning } from '../../../../lib/model/schema';
-import { fitTitle } from '../../../../lib/model/song/titles';
+import { nameFromTitle } from '../../../../lib/model/song/titles';
 import { tuningLabel } from '../../../../lib/model/tunings';
 import { NOTATIONS, timeLabel, writeStrum, type Notation } from '../../../../lib/music';
 import { useData } from '../../../../lib/state/data';
@@ -61,9 +61,9 @@ export function Summary(props: Props): ReactElement {
   return (
     <View testID="unread" style={styles.summary}>
       {/* The header may show the title already. */}
-      {takesDetails && !!chart.title && fitTitle(chart.title) !== props.name && (
+      {takesDetails && !!chart.title && nameFromTitle(chart.title) !== props.name && (
         <Text role="heading" variant="title" numberOfLines={2}>
-          {fitTitle(chart.title)}
+          {nameFromTitle(chart.title)}
         </Text>
       )}
       {takesDetails && !!chart.artist && <Text numberOfLines={1}>{chart.artist}</Text>}
