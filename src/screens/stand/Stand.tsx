@@ -257,7 +257,7 @@ const useStyles = themedStyles((color) => ({
     columnGap: space.s,
     paddingTop: space.xs,
   },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   sign: { textAlign: 'right', paddingHorizontal: space.l, paddingVertical: space.xs },
   blank: { flex: 1, padding: space.l },
   play: { minWidth: 96 },
