@@ -38,7 +38,7 @@ import { detachPass } from './sectionEdits';
 import { nearestShift, revoice, transpose } from './setup';
 import { restyle } from './solver';
 import { tempoOf, withTempo } from './tempo';
-import { fitTitle, titleFault, UNTITLED } from './titles';
+import { fitTitle, nameFromTitle, titleFault, UNTITLED } from './titles';
 import { toChart } from './toChart';
 
 // What typed or pasted text does to a song, once it has been read.
@@ -48,7 +48,7 @@ function withDetails(song: Progression, chart: WrittenSong, hand: Hand): Progres
   const { title, tempo, pitches = song.pitches, beatsPerBar, style = song.style, ...rest } = chart;
   const { sections: _sections, order: _order, shapes: _shapes, notes: _notes, ...details } = rest;
   const timed = setBeatsPerBar(beatsPerBar)(revoice({ id: '', pitches })(song, hand), hand);
-  const named = withFields(timed, { ...details, name: fitTitle(title ?? '') || song.name });
+  const named = withFields(timed, { ...details, name: nameFromTitle(title ?? '') || song.name });
   const styled = style === song.style ? named : restyle(style)(named, hand);
   return tempo === undefined || tempo === tempoOf(styled) ? styled : withTempo(styled, tempo);
 }

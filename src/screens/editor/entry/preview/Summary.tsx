@@ -6,7 +6,7 @@ import { Text } from '../../../../components/text/Text';
 import { capoLabel } from '../../../../lib/model/capo';
 import type { Progression, Tuning } from '../../../../lib/model/schema';
 import { showsTitle, takesTitle } from '../../../../lib/model/song/textEdits';
-import { fitTitle, titleFault, UNTITLED } from '../../../../lib/model/song/titles';
+import { nameFromTitle, titleFault, UNTITLED } from '../../../../lib/model/song/titles';
 import { tuningLabel } from '../../../../lib/model/tunings';
 import { NOTATIONS, timeLabel, writeStrum, type Notation } from '../../../../lib/music';
 import { useData } from '../../../../lib/state/data';
@@ -71,9 +71,9 @@ export const Summary = steady(function Summary(props: Props): ReactElement {
   return (
     <View testID="unread" style={styles.summary}>
       {/* The header may show the title already. */}
-      {isRenamed && !!title && fitTitle(title) !== props.name && (
+      {isRenamed && !!title && nameFromTitle(title) !== props.name && (
         <Text role="heading" variant="title" numberOfLines={2}>
-          {fitTitle(title)}
+          {nameFromTitle(title)}
         </Text>
       )}
       {takesDetails && !!chart.artist && <Text numberOfLines={1}>{chart.artist}</Text>}
