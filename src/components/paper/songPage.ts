@@ -18,7 +18,7 @@ import {
   type Piece,
 } from '../../lib/music';
 import { dotted } from '../../lib/wording';
-import { BARS_A_ROW, widthOf, type ChartCell } from '../song/barRows';
+import { widthOf, type BarsRow } from '../song/barRows';
 import { TEXT_SIZES, textRows, type Content } from '../song/lineLayout';
 import { passRows, shownNotes, type PlacedRow } from '../song/songRows';
 import { nameOf } from '../song/stepLooks';
@@ -48,7 +48,7 @@ function slashesHtml(from: number, beats: number): string {
   return html;
 }
 
-function barsHtml(bars: ChartCell[][], isLast: boolean, markOf: MarkOf): string {
+function barsHtml({ bars, blanks }: BarsRow, markOf: MarkOf): string {
   const drawn = bars.map((cells) => {
     let used = 0;
     const cellsHtml = cells.map(({ chord, text, beats, offset, minWidth, fontSize }) => {
@@ -58,7 +58,7 @@ function barsHtml(bars: ChartCell[][], isLast: boolean, markOf: MarkOf): string 
     });
     return `<div class="bar" style="min-width: ${widthOf(cells)}px">${cellsHtml.join('')}</div>`;
   });
-  return `<div class="row">${drawn.join('')}<div class="end" style="flex: ${isLast ? BARS_A_ROW - bars.length : 0} 1 0"></div></div>`;
+  return `<div class="row">${drawn.join('')}<div class="end" style="flex: ${blanks} 1 0"></div></div>`;
 }
 
 const pieceHtml = ({ chord, text }: Piece, markOf: MarkOf): string =>
@@ -67,7 +67,7 @@ const pieceHtml = ({ chord, text }: Piece, markOf: MarkOf): string =>
 function contentBlock(content: Content, markOf: MarkOf, scale: number): Block {
   switch (content.kind) {
     case 'bars':
-      return { html: barsHtml(content.bars, content.isLast, markOf), height: 44 };
+      return { html: barsHtml(content, markOf), height: 44 };
     case 'sung': {
       const height = Math.ceil((content.hasChords ? 40 : 21) * scale);
       const pieces = content.pieces.map((piece) => pieceHtml(piece, markOf));

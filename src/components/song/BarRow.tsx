@@ -2,7 +2,7 @@ import { Fragment, memo, type ReactElement } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import { stepIdOf } from '../../lib/music';
 import { size, space, themedStyles } from '../../lib/theme';
-import { BARS_A_ROW, widthOf, type ChartCell } from './barRows';
+import { widthOf, type BarsRow, type ChartCell } from './barRows';
 import { spokenChord, useLooks, type RowMarks, type StepLook } from './stepLooks';
 
 /** A cell's padding and borders. Every bar starts from this width, so that bar lines align. */
@@ -51,25 +51,22 @@ const BarLine = memo(function BarLine(): ReactElement {
   return <View style={useStyles().barLine} />;
 });
 
-type Props = RowMarks & {
-  passId: string;
-  bars: ChartCell[][];
-  /** Whether a short row leaves its empty bars blank, rather than spreading out. */
-  isLast: boolean;
-  height: number;
-};
+type Props = RowMarks &
+  BarsRow & {
+    passId: string;
+    height: number;
+  };
 
 export function BarRow({
   passId,
   bars,
-  isLast,
+  blanks,
   height,
   lookOf,
   chordsOnly,
   onSelect,
 }: Props): ReactElement {
   const styles = useStyles();
-  const blanks = isLast ? BARS_A_ROW - bars.length : 0;
   return (
     <View style={styles.row}>
       {bars.map((cells, bar) => {

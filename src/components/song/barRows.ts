@@ -3,32 +3,31 @@ import { size } from '../../lib/theme';
 import { ems } from '../text/textWidth';
 import { nameOf } from './stepLooks';
 
-export const BARS_A_ROW = 4;
+const BARS_A_ROW = 4;
 
 const CELL_PADDING = 7;
-const TYPE = { large: 18, small: 13 };
+const SMALLEST_TYPE = 13;
+const LARGER_TYPES = [18, 16, 14];
 
 export type ChartCell = Cell & { text: string; minWidth: number; fontSize: number };
+
+/** `blanks` is the room, in bars, that a short row leaves empty. */
+export type BarsRow = { bars: ChartCell[][]; blanks: number };
 
 type BarMeasures = { beatsPerBar: number; width: number; scale: number; hasSlashes?: boolean };
 
 export const widthOf = (cells: ChartCell[]): number =>
   cells.reduce((sum, { minWidth }) => sum + minWidth, 0);
 
-/** Type is as large as the cell's share of a plain bar allows. */
-function sized(cell: Cell, share: number, scale: number, markEms: number): ChartCell {
+function sized(cell: Cell, type: number, scale: number, markEms: number): ChartCell {
   const isStart = cell.offset === 0;
   const text = isStart ? nameOf(cell.chord) : '/';
   const across = (ems(text) + (isStart ? markEms : 0)) * scale;
-  const fontSize = Math.max(
-    TYPE.small,
-    Math.min(TYPE.large, Math.floor((share - CELL_PADDING) / across)),
-  );
   return {
     ...cell,
     text,
-    fontSize: fontSize * scale,
-    minWidth: Math.max(size.touch, Math.ceil(across * fontSize) + CELL_PADDING),
+    fontSize: type * scale,
+    minWidth: Math.max(size.touch, Math.ceil(across * type) + CELL_PADDING),
   };
 }
 
@@ -48,16 +47,24 @@ function inProportion(cells: ChartCell[], width: number): ChartCell[] {
     : cells;
 }
 
-/** Halves a line of bars, and at last a bar, until each part fits. */
-function fitted(bars: ChartCell[][], width: number): ChartCell[][][] {
+/** How many bars need more than their share of the row. */
+const unevenBars = ({ bars, blanks }: BarsRow, width: number): number =>
+  bars.filter((cells) => widthOf(cells) > width / (bars.length + blanks)).length;
+
+/** Halves a row with room for `slots` bars, and at last a bar, until each part fits. */
+function fitted(bars: ChartCell[][], slots: number, width: number): BarsRow[] {
   const [first] = bars;
-  if (widthOf(bars.flat()) <= width || (bars.length === 1 && first.length === 1)) return [bars];
-  const half = Math.ceil((bars.length > 1 ? bars.length : first.length) / 2);
+  const row = { bars, blanks: slots - bars.length };
+  // A short line spreads out sooner than leave its bars uneven.
+  const spreads = bars.length <= slots / 2 && unevenBars(row, width) > 0;
+  const isLone = slots === 1 && first.length === 1;
+  if (isLone || (!spreads && widthOf(bars.flat()) <= width)) return [row];
+  const half = Math.ceil((slots > 1 ? slots : first.length) / 2);
   const parts =
-    bars.length > 1
+    slots > 1
       ? [bars.slice(0, half), bars.slice(half)]
       : [[first.slice(0, half)], [first.slice(half)]];
-  return parts.flatMap((part) => fitted(part, width));
+  return parts.flatMap((part) => (part.length ? fitted(part, Math.ceil(slots / 2), width) : []));
 }
 
 /** Four bars a row, or fewer where they are too crowded to read and tap. `markEms` is room after a chord's name. */
@@ -65,16 +72,25 @@ export function barRows(
   runs: Chord[][],
   { beatsPerBar, width, scale, hasSlashes }: BarMeasures,
   markEms: (chord: Chord) => number,
-): ChartCell[][][] {
-  const bars = runs
-    .flatMap((run) => intoBars(run, beatsPerBar))
-    .map((cells) =>
-      cells.map((cell) =>
-        sized(cell, width / BARS_A_ROW / cells.length, scale, markEms(cell.chord)),
-      ),
-    )
-    .map((cells) => (hasSlashes ? cells : inProportion(cells, width)));
-  return bars.flatMap((_, at) =>
-    at % BARS_A_ROW ? [] : fitted(bars.slice(at, at + BARS_A_ROW), width),
-  );
+): BarsRow[] {
+  function inType(type: number, bars: Cell[][]): ChartCell[][] {
+    return bars
+      .map((cells) => cells.map((cell) => sized(cell, type, scale, markEms(cell.chord))))
+      .map((cells) => (hasSlashes ? cells : inProportion(cells, width)));
+  }
+
+  /** The four bars share the largest type that leaves them as even as the smallest does. */
+  function rowsOf(four: Cell[][]): BarsRow[] {
+    const smallest = fitted(inType(SMALLEST_TYPE, four), BARS_A_ROW, width);
+    for (const type of LARGER_TYPES) {
+      const rows = smallest.map((row) => ({ ...row, bars: inType(type, row.bars) }));
+      const fits = (row: BarsRow, at: number): boolean =>
+        widthOf(row.bars.flat()) < width - CELL_PADDING &&
+        unevenBars(row, width) === unevenBars(smallest[at], width);
+      if (rows.every(fits)) return rows;
+    }
+    return smallest;
+  }
+  const bars = runs.flatMap((run) => intoBars(run, beatsPerBar));
+  return bars.flatMap((_, at) => (at % BARS_A_ROW ? [] : rowsOf(bars.slice(at, at + BARS_A_ROW))));
 }

@@ -34,3 +34,14 @@ test.each([288, 343, 358])('the largest type leaves no letter alone, in %i pt', 
   const texts = rows.map(({ pieces }) => pieces.map(({ text }) => text).join(''));
   expect(texts.filter((text) => !/[a-z]{2}/.test(text))).toEqual([]);
 });
+
+test('a crowded line of bars splits into rows of one width and one type', () => {
+  const rows = contents('| Ebmaj7 | Gm7b5 C7b9 | Fm9 | Abm6 Db9 |', 358, 1.4);
+  expect(rows.map(({ bars, blanks }) => [bars.length, blanks])).toEqual([
+    [2, 0],
+    [2, 0],
+  ]);
+  const sizes = rows.flatMap(({ bars }) => bars.flat().map(({ fontSize }) => fontSize));
+  expect(new Set(sizes).size).toBe(1);
+  expect(contents('| G | C |', 358, 1)[0].blanks).toBe(2);
+});

@@ -1,6 +1,6 @@
 import { piecesOf, type Chord, type Line, type Piece } from '../../lib/music';
 import { ems, MONO_EMS } from '../text/textWidth';
-import { barRows, type ChartCell } from './barRows';
+import { barRows, type BarsRow } from './barRows';
 import { breakStaff } from './breakStaff';
 import { nameOf } from './stepLooks';
 import { isRightToLeft, splitsWord, WORD_SIZE, wrapWords } from './wrapWords';
@@ -25,7 +25,7 @@ export type SungContent = {
 /** What one row holds. An empty one carries the heading of a section with nothing to draw. */
 export type Content =
   | SungContent
-  | { kind: 'bars'; bars: ChartCell[][]; isLast: boolean }
+  | ({ kind: 'bars' } & BarsRow)
   | { kind: 'cue' | 'note'; text: string }
   | { kind: 'tab'; staff: string[] }
   | { kind: 'empty' };
@@ -73,10 +73,9 @@ function layOut(block: Line[], measures: Measures): Content[] {
         Math.floor(width / (MONO_EMS * TEXT_SIZES.tab * scale)),
       ).map((staff) => ({ kind: 'tab', staff }));
     case 'bars':
-      return barRows(line.bars, measures, (chord) => ems(markOf(chord))).map((bars, at, all) => ({
+      return barRows(line.bars, measures, (chord) => ems(markOf(chord))).map((row) => ({
         kind: 'bars',
-        bars,
-        isLast: at === all.length - 1,
+        ...row,
       }));
     case 'sung':
       return wrapWords(
