@@ -59,8 +59,8 @@ export function star(shape: Starrable, capo: number): void {
   const chord = chordOf(chordName);
   showToast(
     chord && fitsFilters(voicing, chord, pitches, { ...DEFAULT_FILTERS, ...limits })
-      ? 'In My shapes: it now leads for this chord'
-      : 'In My shapes. It does not lead, as it is beyond your neck length or stretch',
+      ? 'In My shapes: it now comes first for this chord'
+      : 'In My shapes. It does not come first, as it is beyond your neck length or stretch',
   );
 }
 

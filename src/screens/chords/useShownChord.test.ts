@@ -103,10 +103,10 @@ test('a slash chord sets "root in bass" aside', async () => {
 
 test('a star is said to lead only if it does', async () => {
   await after(typing('320033'), starring);
-  expect(toast().message).toContain('it now leads');
+  expect(toast().message).toContain('it now comes first');
   for (const beyond of ['x-x-17-16-15-15', '3-x-x-x-8-7']) {
     await after(typing(beyond), starring);
-    expect(toast().message).toContain('does not lead');
+    expect(toast().message).toContain('does not come first');
   }
 });
 

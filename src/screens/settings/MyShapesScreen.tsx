@@ -63,7 +63,7 @@ export function MyShapesScreen({ navigation }: RootScreen<'MyShapes'>): ReactEle
       {listed.length === 0 || columns < 1 ? (
         <Notice
           title="No shapes yet"
-          detail="Star one in Chords, in a song or in Identify, and it leads from then on."
+          detail="Star one in Chords, in a song or in Identify, and it comes first from then on."
         />
       ) : (
         <FlatList

@@ -15,6 +15,7 @@ import type { Progression } from '../schema';
 import { isTuning } from '../tuningRules';
 import type { Edit } from './edit';
 import { withKeyOfSheet } from './keys';
+import { withNotedKey } from './movedNotes';
 import { pairEqual } from './pairing';
 import { syllablesOf } from './syllables';
 import { appendText, insertText, rewriteText } from './textEdits';
@@ -145,6 +146,6 @@ export function enterText(typed: Typed, read: ReadSheet): Edit {
   return (song, hand) => {
     const bringsKey =
       !chart.key && (isPasted || (isSheetText(text) && allChords(song).length === 0));
-    return bringsKey ? withKeyOfSheet(song, edit(song, hand)) : edit(song, hand);
+    return bringsKey ? withNotedKey(withKeyOfSheet(song, edit(song, hand))) : edit(song, hand);
   };
 }

@@ -65,3 +65,12 @@ test.each([
   const song = { ...songOf('| G | C | D | G |'), capo, notes };
   expect(edited(song, applySetup({ ...setupOf(song), ...change })).notes).toBe(wanted);
 });
+
+test.each([
+  ['Key: Cm', 'Cm'],
+  ['Key: Dm\nCapo 2', 'Cm'],
+  ['Key: A', 'Eb'],
+])('a sheet in three flats that says %j is in %s', (top, key) => {
+  const song = edited(blank(), typing(`${top}\n| Ebmaj7 | Abmaj7 | Fm7 Bb7 | Ebmaj7 |`));
+  expect(songKeys(song).written).toBe(key);
+});

@@ -1,4 +1,4 @@
-import { keyName, moveKey, type Line } from '../../music';
+import { keyName, moveKey, scaleOf, type Key, type Line } from '../../music';
 import { capoLabel } from '../capo';
 import type { Progression } from '../schema';
 import { chordOf } from './chordNames';
@@ -13,15 +13,28 @@ export const withoutKeyNote = (notes: string): string => notes.replace(KEY_NOTE,
 export const notesUnderKey = (song: Progression): string =>
   keyOf(song) ? withoutKeyNote(song.notes) : song.notes;
 
+function notedKey(root: string, mode = ''): Key | null {
+  const chord = chordOf(root);
+  return chord && { tonic: chord.root, isMinor: /^m(?:$|i)/.test(mode) };
+}
+
+/** The chords alone cannot tell C minor from Eb major, so a sheet's "Key: Cm" settles it. */
+export function withNotedKey(song: Progression): Progression {
+  const [match] = song.notes.matchAll(KEY_NOTE);
+  const [noted, found] = [match && notedKey(match[2], match[4]), keyOf(song)];
+  if (song.key || !noted || !found || noted.isMinor === found.isMinor) return song;
+  const key = [noted, moveKey(noted, -song.capo)].find((one) => scaleOf(one) === scaleOf(found));
+  return key ? { ...song, key: keyName(key) } : song;
+}
+
 /** The notes with their key moved. Under a capo, a sheet may name the key of the shapes or of the sound. */
 export const notesInKey = (song: Progression, shift: number, capo: number): string =>
   song.notes.replace(KEY_NOTE, (whole, label: string, root: string, end: string, mode = '') => {
-    const tonic = chordOf(root)?.root;
-    const namesShapes = song.capo !== 0 && tonic === keyOf(song)?.tonic;
+    const key = notedKey(root, mode);
+    const namesShapes = song.capo !== 0 && key?.tonic === keyOf(song)?.tonic;
     const by = namesShapes ? shift : shift + capo - song.capo;
-    if (tonic === undefined || by % 12 === 0) return whole;
-    const isMinor = /^m(?:$|i)/.test(mode);
-    return label + keyName(moveKey({ tonic, isMinor }, by)).replace('m', '') + end;
+    if (!key || by % 12 === 0) return whole;
+    return label + keyName(moveKey(key, by)).replace('m', '') + end;
   });
 
 export const hasTablature = ({ sections }: Progression): boolean =>

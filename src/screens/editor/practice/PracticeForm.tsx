@@ -66,7 +66,7 @@ function TempoControls({ song }: { song: Progression }): ReactElement {
         <Text
           variant="caption"
           tone="muted"
-        >{`In ${timeLabel(song.beatsPerBar)} it counts dotted quarters.`}</Text>
+        >{`In ${timeLabel(song.beatsPerBar)} it counts groups of three eighths.`}</Text>
       )}
     </>
   );

@@ -8,8 +8,8 @@ import { useToast } from '../../../lib/state/toast';
 import { ScopeQuestion } from './ScopeQuestion';
 
 test.each([
-  [0, 'it now leads'],
-  [3, 'It does not lead'],
+  [0, 'it now comes first'],
+  [3, 'It does not come first'],
 ])('on 12 frets with capo %i, a star at fret 10 says "%s"', async (capo, words) => {
   jest.useFakeTimers();
   await disk.reset();

@@ -33,7 +33,7 @@ export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {
   const isEmpty = [songs, tunings, sets, stars, Object.keys(settings)].flat().length === 0;
   const refingered =
     plan.refingered > 0 &&
-    `${plan.refingered} with other fingers than yours: both are kept, and yours lead`;
+    `${plan.refingered} with other fingers than yours: both are kept, and yours come first`;
   const renamed = plan.renamedTunings.map(({ name, here }) => `${name} is here as ${here}`);
   const others = [
     ['set', backup.sets.length, sets],
