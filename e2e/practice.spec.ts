@@ -163,9 +163,9 @@ test('200 bars of a loop keep time to the millisecond, and hold few nodes', asyn
 }) => {
   const [tempo, seconds] = [197, 248];
   const beat = 60 / tempo;
+  await goFast(page, seconds);
   await app.pasteSong(`Tempo: ${tempo}\n| N.C. | G | C | N.C. |`);
   await app.practise('Loop song', 'Down-up', 'Click');
-  await goFast(page, seconds);
   await app.tap('Loop song');
   await expect.poll(() => page.evaluate(() => window.connected.size)).toBeGreaterThan(1);
   const { onsets, nodes } = await renderFast(page);
@@ -190,13 +190,13 @@ for (const pattern of ['Each beat', 'Down-up', 'Picking']) {
       await app.option('7 strings').tap();
       await app.tap('Increase Strum speed', 4);
     });
+    await goFast(page, 10);
     await app.pasteSong(`{define: Em/B frets 0 0 2 2 0 0 0}
       {define: Bm frets 0 2 2 4 4 3 2}
       {define: B frets 7 7 9 9 8 7 7}
       Tempo: 200
       | Em/B | Bm B |`);
     await app.practise('Loop song', pattern, 'Click');
-    await goFast(page, 10);
     await app.tap('Loop song');
     await expect.poll(() => page.evaluate(() => window.connected.size)).toBeGreaterThan(1);
     const { peak } = await renderFast(page);

@@ -35,7 +35,7 @@ async function loadInstrument(audio: AudioContext): Promise<Instrument> {
   return { strings, click: makeClick(audio) };
 }
 
-async function startOnContext(): Promise<Take> {
+function openContext(): AudioContext {
   if (!context) {
     // The ambient category obeys the iOS silent switch, and must be set before the context exists.
     AudioManager.setAudioSessionOptions({
@@ -45,7 +45,20 @@ async function startOnContext(): Promise<Take> {
     });
     context = new AudioContext();
   }
-  const audio = context;
+  return context;
+}
+
+/** Decodes the recordings ahead of the first Play. It makes no sound, and leaves any failure for Play to report. */
+export async function prepareAudio(): Promise<void> {
+  try {
+    await (instrument ??= loadInstrument(openContext()));
+  } catch {
+    // Play starts afresh on a new context.
+  }
+}
+
+async function startOnContext(): Promise<Take> {
+  const audio = openContext();
   try {
     const [loaded] = await Promise.all([(instrument ??= loadInstrument(audio)), audio.resume()]);
     return createTake(audio, loaded);
@@ -56,7 +69,7 @@ async function startOnContext(): Promise<Take> {
 }
 
 /**
- * Starts the audio and decodes the recordings on first use. A context whose Android stream has died
+ * Starts the audio, and decodes the recordings if need be. A context whose Android stream has died
  * can never resume, so a failure is tried once more on a new one.
  */
 export function startTake(): Promise<Take> {

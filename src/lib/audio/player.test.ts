@@ -1,7 +1,7 @@
 import Haptics from 'react-native-haptic-feedback';
 import { speaker } from '../../../jest/audio';
 import { useToast } from '../state/toast';
-import { discardAudio } from './guitar';
+import { discardAudio, prepareAudio } from './guitar';
 import { arpeggio, strum } from './phrases';
 import { audition, play, playPhrase, stopPlayback } from './player';
 
@@ -40,6 +40,26 @@ test("it sets iOS's ambient category before making its one context, and skips th
   await wait(0);
   expect(speaker.calls).toEqual(['ambient', 'context']);
   expect(speaker.sources).toMatchObject([{ offset: 0.003, playbackRate: { value: 1 } }]);
+});
+
+test('preparing is silent, and Play then needs no decoding', async () => {
+  await prepareAudio();
+  expect(speaker.sources).toEqual([]);
+  speaker.decodeFails = true;
+  playPhrase(strum([40, 47], 30));
+  await wait(0);
+  expect(onsets()).toEqual([0, 30]);
+  expect(speaker.calls).toEqual(['ambient', 'context']);
+});
+
+test('a failure to prepare shows nothing, and Play tries again', async () => {
+  speaker.decodeFails = true;
+  await prepareAudio();
+  speaker.decodeFails = false;
+  playPhrase(strum([40, 47], 30));
+  await wait(0);
+  expect(onsets()).toEqual([0, 30]);
+  expect(useToast.getState().message).toBeNull();
 });
 
 test.each(['silent', 'vibrate'])(

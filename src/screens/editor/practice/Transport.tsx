@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../components/controls/Button';
+import { useWhenSettled } from '../../../components/hooks/useWhenSettled';
 import { usePartSign } from '../../../components/song/guitarPart';
+import { prepareAudio } from '../../../lib/audio/guitar';
 import { stopPlayback } from '../../../lib/audio/player';
 import type { Progression } from '../../../lib/model/schema';
 import { barOf, routeOf, startOf, type Bookmark, type Loop } from '../../../lib/model/song/route';
@@ -35,6 +37,7 @@ export function Transport({ song, onDialog }: Props): ReactElement {
     ),
   );
   const isLooping = useSession((session) => routeOf(song, loopOf(session)).kind !== 'off');
+  useWhenSettled(prepareAudio);
   const partSign = usePartSign();
   const lines = [tempoLabel(song), partSign].filter(Boolean);
   return (
