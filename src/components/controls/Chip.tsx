@@ -1,6 +1,7 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../../lib/theme';
+import { useLatest } from '../hooks/useLatest';
 import { Text } from '../text/Text';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -95,6 +96,15 @@ type ChoiceProps<T> = {
   onChange: (option: T) => void;
 };
 
+/** A choice redraws only the two chips that it changes. */
+const Option = memo(function Option({
+  index,
+  onChoose,
+  ...chip
+}: Props & { index: number; onChoose: (index: number) => void }): ReactElement {
+  return <Chip role="radio" aria-checked={chip.isOn} onPress={() => onChoose(index)} {...chip} />;
+});
+
 /** Chips to choose one from. */
 export function ChipChoice<T>({
   label,
@@ -105,18 +115,16 @@ export function ChipChoice<T>({
   repeats = true,
   onChange,
 }: ChoiceProps<T>): ReactElement {
+  const onChoose = useLatest((index: number) => onChange(options[index]));
   return (
     <ChipWrap role="radiogroup" label={label}>
-      {options.map((option) => (
-        <Chip
+      {options.map((option, index) => (
+        <Option
           key={describe(option)}
-          role="radio"
           label={describe(option)}
           aria-label={speak?.(option)}
-          aria-checked={option === value}
           isOn={option === value}
-          repeats={repeats}
-          onPress={() => onChange(option)}
+          {...{ index, repeats, onChoose }}
         />
       ))}
     </ChipWrap>

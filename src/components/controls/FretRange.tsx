@@ -1,10 +1,9 @@
-import { useContext, useRef, type ReactElement } from 'react';
+import { memo, useContext, useRef, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { clamp, type Range } from '../../lib/model/ranges';
 import { size, themedStyles } from '../../lib/theme';
 import { LeftHanded } from '../fretboard/orientation';
 import { Text } from '../text/Text';
-import { useSize } from '../hooks/useSize';
 
 const STEPS: Record<string, number> = {
   increment: 1,
@@ -21,16 +20,27 @@ type Props = {
   onChange: (range: Range) => void;
 };
 
+const Fret = memo(function Fret({ label, isIn }: { label: string; isIn: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.fret, isIn && styles.chosen]}>
+      <Text tone={isIn ? 'accent' : 'muted'} allowFontScaling={false} style={styles.number}>
+        {label}
+      </Text>
+    </View>
+  );
+});
+
 /** The frets in a line. A drag across them sets both ends, and a tap moves the nearer one. */
 export function FretRange({ lastFret, value, onChange }: Props): ReactElement {
   const styles = useStyles();
   const leftHanded = useContext(LeftHanded);
-  const [measured, onLayout] = useSize();
+  const width = useRef(1);
   const start = useRef({ left: 0, fret: 0, isDrag: false });
   const frets = Array.from({ length: lastFret + 1 }, (_, fret) => fret);
 
   function fretAt(x: number): number {
-    const place = clamp(Math.floor((x / (measured?.width ?? 1)) * frets.length), {
+    const place = clamp(Math.floor((x / width.current) * frets.length), {
       min: 0,
       max: lastFret,
     });
@@ -77,7 +87,7 @@ export function FretRange({ lastFret, value, onChange }: Props): ReactElement {
   return (
     <View
       testID="fret-range"
-      onLayout={onLayout}
+      onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={({ nativeEvent: { pageX, locationX } }) => {
@@ -87,16 +97,13 @@ export function FretRange({ lastFret, value, onChange }: Props): ReactElement {
       onResponderRelease={release}
       style={[styles.line, leftHanded && styles.mirrored]}
     >
-      {frets.map((fret) => {
-        const isIn = fret >= value.min && fret <= value.max;
-        return (
-          <View key={fret} aria-hidden style={[styles.fret, isIn && styles.chosen]}>
-            <Text tone={isIn ? 'accent' : 'muted'} allowFontScaling={false} style={styles.number}>
-              {lastFret > 17 && fret % 2 ? '' : fret}
-            </Text>
-          </View>
-        );
-      })}
+      {frets.map((fret) => (
+        <Fret
+          key={fret}
+          isIn={fret >= value.min && fret <= value.max}
+          label={lastFret > 17 && fret % 2 ? '' : String(fret)}
+        />
+      ))}
       {slider('min', 'Lowest fret', { min: 0, max: value.max })}
       {slider('max', 'Highest fret', { min: value.min, max: lastFret })}
     </View>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { tapFeedback } from '../../lib/device/haptics';
@@ -92,14 +92,19 @@ export function SwipeToPage({
   paging: Paging;
   children: ReactNode;
 }): ReactElement {
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-12, 12])
-    .failOffsetY([-24, 24])
-    .onEnd(({ translationX }, isComplete) => {
-      if (isComplete && Math.abs(translationX) > SWIPE_DISTANCE)
-        turn(paging, -Math.sign(translationX));
-    });
+  const onTurn = useLatest((step: number) => turn(paging, step));
+  const swipe = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-12, 12])
+        .failOffsetY([-24, 24])
+        .onEnd(({ translationX }, isComplete) => {
+          if (isComplete && Math.abs(translationX) > SWIPE_DISTANCE)
+            onTurn(-Math.sign(translationX));
+        }),
+    [onTurn],
+  );
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false}>{children}</View>

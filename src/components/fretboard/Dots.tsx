@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 import { fingerName, type Barre } from '../../lib/music';
 import { useColors } from '../../lib/theme';
@@ -42,7 +42,7 @@ function Barres({ geometry, radius, barres = [] }: Sized & { barres?: Barre[] })
   );
 }
 
-function Dot({ geometry, radius, mark }: Sized & { mark: Mark }): ReactElement {
+const Dot = memo(function Dot({ geometry, radius, ...mark }: Sized & Mark): ReactElement {
   const color = useColors();
   const { string, fret, label, isRoot, isBass } = mark;
   const y = geometry.y(string);
@@ -95,7 +95,7 @@ function Dot({ geometry, radius, mark }: Sized & { mark: Mark }): ReactElement {
       </BoardText>
     </G>
   );
-}
+});
 
 type Props = Sized & { marks: Mark[]; barres?: Barre[] };
 
@@ -111,7 +111,7 @@ export function Dots({
       <Barres geometry={drawn.geometry} radius={drawn.radius - 2} barres={barres} />
       {children}
       {marks.map((mark) => (
-        <Dot key={mark.string} {...drawn} mark={mark} />
+        <Dot key={mark.string} {...drawn} {...mark} />
       ))}
     </>
   );

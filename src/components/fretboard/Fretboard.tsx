@@ -4,7 +4,6 @@ import type { LabelMode } from '../../lib/model/ranges';
 import { isSameShape, type ChordSpec, type Frets } from '../../lib/music';
 import { Frozen } from '../layout/Frozen';
 import { SwipeToPage, type Paging } from '../controls/Pager';
-import { useAfterPaint } from '../hooks/useAfterPaint';
 import { useLatest } from '../hooks/useLatest';
 import { Board, dotRadius } from './Board';
 import { BoardFrame, STRING_GAP, type BoardSize } from './BoardFrame';
@@ -24,7 +23,7 @@ const GHOST = { radius: 5, labelledRadius: 10, openShift: 8 };
 
 /** Where the player moved the window, with the shape and the number of frets that it then showed. */
 type Place = { frets: Frets; centre: number; minFrets: number };
-type PlaceState = [Place | undefined, (place: Place) => void];
+export type PlaceState = [Place | undefined, (place: Place) => void];
 
 export const useBoardPlace = (): PlaceState => useState<Place>();
 
@@ -106,55 +105,55 @@ function SizedFretboard(props: Props & BoardSize): ReactElement {
     tapFeedback();
     props.onHold?.();
   });
-  // The buttons are invisible and slow to set up, so the board is drawn first.
-  const [isEditor, canHold, shapeFrets] = [!!onEdit, !!props.onHold, shape?.frets];
-  const targets = useAfterPaint(
-    useMemo(
-      () =>
-        isEditor && {
-          geometry,
-          pitches,
-          only: tones,
-          frets: tones ? shapeFrets : undefined,
-          onHold: canHold ? hold : undefined,
-        },
-      [isEditor, geometry, pitches, tones, shapeFrets, canHold, hold],
-    ),
+  const marks = useMemo(
+    () => (shape ? markShape(shape, pitches, chord, labelMode) : []),
+    [shape, pitches, chord, labelMode],
   );
-  const marks = shape ? markShape(shape, pitches, chord, labelMode) : [];
   const ghostChord = ghosts ? tones : null;
   const isLabelled = ghosts === 'labelled';
-  const drawn = { marks, barres: shape?.barres };
+  const barres = shape?.barres;
+  const board = useMemo(
+    () => (
+      <Board
+        geometry={geometry}
+        description={`${chord?.display ?? 'Fretboard'}. ${describeMarks(marks)}`}
+      >
+        <Dots geometry={geometry} radius={dotRadius(geometry)} {...{ marks, barres }}>
+          {coming && <ComingDots geometry={geometry} radius={dotRadius(geometry)} shape={coming} />}
+          {ghostChord && (
+            <GhostMap
+              {...{ geometry, pitches }}
+              chord={ghostChord}
+              radius={isLabelled ? GHOST.labelledRadius : GHOST.radius}
+              openShift={GHOST.openShift}
+              label={isLabelled ? (labelMode === 'degrees' ? 'degree' : 'note') : undefined}
+            />
+          )}
+        </Dots>
+      </Board>
+    ),
+    [geometry, pitches, chord, marks, barres, coming, ghostChord, isLabelled, labelMode],
+  );
 
   return (
     <>
       <SwipeToPage paging={paging}>
-        <Board
-          geometry={geometry}
-          description={`${chord?.display ?? 'Fretboard'}. ${describeMarks(marks)}`}
-        >
-          <Dots geometry={geometry} radius={dotRadius(geometry)} {...drawn}>
-            {coming && (
-              <ComingDots geometry={geometry} radius={dotRadius(geometry)} shape={coming} />
-            )}
-            {ghostChord && (
-              <GhostMap
-                {...{ geometry, pitches }}
-                chord={ghostChord}
-                radius={isLabelled ? GHOST.labelledRadius : GHOST.radius}
-                openShift={GHOST.openShift}
-                label={isLabelled ? (labelMode === 'degrees' ? 'degree' : 'note') : undefined}
-              />
-            )}
-          </Dots>
-        </Board>
-        {targets && <TapGrid {...targets} onPress={press} />}
+        {board}
+        {onEdit && (
+          <TapGrid
+            {...{ geometry, pitches }}
+            only={tones}
+            frets={tones ? shape?.frets : undefined}
+            onPress={press}
+            onHold={props.onHold && hold}
+          />
+        )}
       </SwipeToPage>
       {props.extras > 0 && (
         <Frozen isFrozen={paging.count === null}>
           <NeckStrip
             window={geometry}
-            {...{ lastFret, pitches, ghostChord, ...drawn }}
+            {...{ lastFret, pitches, ghostChord, marks, barres }}
             onCentre={onCentre}
           />
         </Frozen>

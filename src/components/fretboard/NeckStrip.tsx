@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Rect } from 'react-native-svg';
@@ -30,7 +30,7 @@ type Props = {
 };
 
 /** The whole neck, with the window's outline. Touching it moves the window. */
-export function NeckStrip({
+export const NeckStrip = memo(function NeckStrip({
   window,
   lastFret,
   pitches,
@@ -57,8 +57,10 @@ export function NeckStrip({
     [width, strings, leftHanded, lastFret, capo],
   );
   const windowEnd = firstFret + fretCount - 1;
-  const follow = ({ x }: { x: number }): void => onCentre(geometry.fretAt(x - MARGIN));
-  const touch = Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).onBegin(follow).onUpdate(follow);
+  const touch = useMemo(() => {
+    const follow = ({ x }: { x: number }): void => onCentre(geometry.fretAt(x - MARGIN));
+    return Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).onBegin(follow).onUpdate(follow);
+  }, [geometry, onCentre]);
   const box = { width: width + 2 * MARGIN, height: stripHeight(strings) };
 
   return (
@@ -96,4 +98,4 @@ export function NeckStrip({
       </View>
     </GestureDetector>
   );
-}
+});

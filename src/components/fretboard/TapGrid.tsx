@@ -4,6 +4,7 @@ import { stringName } from '../../lib/model/tuningRules';
 import type { ChordSpec, Frets } from '../../lib/music';
 import { raiseShield } from '../../lib/state/shield';
 import { useColors } from '../../lib/theme';
+import { useAfterPaint } from '../hooks/useAfterPaint';
 import type { Geometry } from './geometry';
 import { hasTone } from './marks';
 
@@ -21,15 +22,15 @@ type Props = {
   onHold?: () => void;
 };
 
-/** A button over each string at the nut and at each fret, so that screen readers can tap too. */
-export const TapGrid = memo(function TapGrid({
+type PlaceProps = Pick<Props, 'geometry' | 'onPress' | 'onHold'> & { string: number; fret: number };
+
+const Place = memo(function Place({
   geometry,
-  pitches,
-  only,
-  frets,
+  string,
+  fret,
   onPress,
   onHold,
-}: Props): ReactElement {
+}: PlaceProps): ReactElement {
   const color = useColors();
   const isHolding = useRef(false);
   function startHold(): void {
@@ -42,40 +43,48 @@ export const TapGrid = memo(function TapGrid({
     isHolding.current = false;
   }
   const { strings, stringGap: height, x, y } = geometry;
-  const places = pitches.flatMap((open, string) =>
-    [0, ...geometry.frets]
-      .filter((fret) => !only || hasTone(only, open + fret) || fret === frets?.[string])
-      .map((fret) => ({ string, fret })),
-  );
+  const width = fret === 0 ? geometry.gutter : geometry.fretWidth;
   return (
-    <>
-      {places.map(({ string, fret }, slot) => {
-        const width = fret === 0 ? geometry.gutter : geometry.fretWidth;
-        const hold = fret > 0 && fret === frets?.[string] ? onHold : undefined;
-        return (
-          <RectButton
-            key={slot}
-            accessible
-            accessibilityRole="button"
-            accessibilityLabel={`${stringName(string, strings)}, ${fret === 0 ? 'nut' : `fret ${fret}`}`}
-            underlayColor={color.text}
-            rippleColor={color.outline}
-            onPress={() => onPress(string, fret)}
-            onLongPress={hold && startHold}
-            onActiveStateChange={endHold}
-            delayLongPress={HOLD_MS}
-            accessibilityActions={hold && ACTIONS}
-            onAccessibilityAction={hold}
-            style={{
-              position: 'absolute',
-              left: x(fret) - width / 2,
-              top: y(string) - height / 2,
-              width,
-              height,
-            }}
-          />
-        );
-      })}
-    </>
+    <RectButton
+      accessible
+      accessibilityRole="button"
+      accessibilityLabel={`${stringName(string, strings)}, ${fret === 0 ? 'nut' : `fret ${fret}`}`}
+      underlayColor={color.text}
+      rippleColor={color.outline}
+      onPress={() => onPress(string, fret)}
+      onLongPress={onHold && startHold}
+      onActiveStateChange={endHold}
+      delayLongPress={HOLD_MS}
+      accessibilityActions={onHold && ACTIONS}
+      onAccessibilityAction={onHold}
+      style={{
+        position: 'absolute',
+        left: x(fret) - width / 2,
+        top: y(string) - height / 2,
+        width,
+        height,
+      }}
+    />
+  );
+});
+
+/** A button over each string at the nut and at each fret, so that screen readers can tap too. */
+export const TapGrid = memo(function TapGrid(props: Props): ReactElement[] | null {
+  // The buttons are invisible and slow to set up, so the board is drawn first.
+  const painted = useAfterPaint(props);
+  if (!painted) return null;
+  const { geometry, pitches, only, frets, onPress, onHold } = painted;
+  return pitches.flatMap((open, string) =>
+    [0, ...geometry.frets].flatMap((fret, column) =>
+      !only || hasTone(only, open + fret) || fret === frets?.[string] ? (
+        <Place
+          key={`${string} ${column}`}
+          {...{ geometry, string, fret, onPress }}
+          onHold={fret > 0 && fret === frets?.[string] ? onHold : undefined}
+        />
+      ) : (
+        []
+      ),
+    ),
   );
 });

@@ -14,6 +14,9 @@ import { Toast } from '../feedback/Toast';
 
 const ROOMY_HEIGHT = 640;
 
+/** The room for a dialog's content in a window of this width. */
+export const dialogWidth = (window: number): number => Math.min(window, size.column) - 2 * space.l;
+
 type Props = {
   title: string;
   visible: boolean;

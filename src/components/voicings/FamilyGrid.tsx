@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { familiesOf, type Family, type Filters } from '../../lib/music';
 import { ChipChoice } from '../controls/Chip';
+import { dialogWidth } from '../layout/Dialog';
 import { VoicingGrid, type GridProps } from './VoicingGrid';
 
 export const FAMILY_NAMES: Record<Family, string> = {
@@ -23,7 +24,7 @@ type Props = GridProps & {
 /** The grid, under the families that have a member within the limits. */
 export function FamilyGrid({ limits, family, onFamily, ...grid }: Props): ReactElement {
   const { chord, pitches } = grid;
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const families = useMemo(() => familiesOf(chord, pitches, limits), [chord, pitches, limits]);
   return (
     <>
@@ -36,7 +37,7 @@ export function FamilyGrid({ limits, family, onFamily, ...grid }: Props): ReactE
       />
       {/* A fixed height keeps the chips still. */}
       <View style={{ height: 0.6 * height, flexShrink: 1 }}>
-        <VoicingGrid {...grid} />
+        <VoicingGrid {...grid} likelyWidth={dialogWidth(width)} />
       </View>
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import {
   bassOf,
@@ -14,6 +14,7 @@ import { CHORD_BOX, ChordBox } from '../fretboard/ChordBox';
 import { Touchable } from '../controls/Touchable';
 import { Notice } from '../feedback/Notice';
 import { useFollow } from '../hooks/useFollow';
+import { useLatest } from '../hooks/useLatest';
 import { useSize } from '../hooks/useSize';
 
 const ROW_HEIGHT = CHORD_BOX.height + space.m;
@@ -26,17 +27,56 @@ export type GridProps = {
   onChoose: (index: number) => void;
 };
 
+type BoxProps = Omit<GridProps, 'voicings'> & {
+  voicing: Voicing;
+  columns: number;
+  isChosen: boolean;
+};
+
+const GridBox = memo(function GridBox({
+  voicing,
+  chord,
+  pitches,
+  index,
+  columns,
+  isChosen,
+  onChoose,
+}: BoxProps): ReactElement {
+  const styles = useStyles();
+  const { kind, place, bass } = describeVoicing(voicing, chord, pitches);
+  const isUsualBass =
+    pitchClass(Math.min(...soundingPitches(voicing.frets, pitches))) === bassOf(chord);
+  return (
+    <Touchable
+      testID="grid-box"
+      aria-label={[formatShape(voicing.frets), kind, place, bass].filter(Boolean).join(', ')}
+      onPress={() => onChoose(index)}
+      style={[styles.box, { width: `${100 / columns}%` }, isChosen && styles.chosen]}
+    >
+      <ChordBox
+        name={(isUsualBass && (kind ?? place)) || bass}
+        tone="muted"
+        isNote
+        voicing={voicing}
+      />
+    </Touchable>
+  );
+});
+
 /** Every voicing as a chord box, under a word on what it is. It opens at the one that is chosen. */
 export function VoicingGrid({
   chord,
   voicings,
   pitches,
   index: chosen,
-  onChoose,
-}: GridProps): ReactElement {
-  const styles = useStyles();
+  likelyWidth = 0,
+  ...props
+}: GridProps & {
+  /** Lets the boxes be drawn before the grid is measured. */ likelyWidth?: number;
+}): ReactElement {
+  const onChoose = useLatest(props.onChoose);
   const [measured, onLayout] = useSize();
-  const columns = Math.floor((measured?.width ?? 0) / CHORD_BOX.width);
+  const columns = Math.floor((measured?.width ?? likelyWidth) / CHORD_BOX.width);
   const row = Math.floor(chosen / columns);
   const { list, onScroll } = useFollow<Voicing>(
     { start: voicings && columns > 0 ? row * ROW_HEIGHT : -1, length: ROW_HEIGHT },
@@ -51,30 +91,12 @@ export function VoicingGrid({
           ref={list}
           data={voicings}
           numColumns={columns}
-          renderItem={({ item, index }) => {
-            const { kind, place, bass } = describeVoicing(item, chord, pitches);
-            const isUsualBass =
-              pitchClass(Math.min(...soundingPitches(item.frets, pitches))) === bassOf(chord);
-            return (
-              <Touchable
-                testID="grid-box"
-                aria-label={[formatShape(item.frets), kind, place, bass].filter(Boolean).join(', ')}
-                onPress={() => onChoose(index)}
-                style={[
-                  styles.box,
-                  { width: `${100 / columns}%` },
-                  index === chosen && styles.chosen,
-                ]}
-              >
-                <ChordBox
-                  name={(isUsualBass && (kind ?? place)) || bass}
-                  tone="muted"
-                  isNote
-                  voicing={item}
-                />
-              </Touchable>
-            );
-          }}
+          renderItem={({ item: voicing, index }) => (
+            <GridBox
+              {...{ voicing, chord, pitches, index, columns, onChoose }}
+              isChosen={index === chosen}
+            />
+          )}
           ListEmptyComponent={
             voicings && (
               <Notice title="No voicings" detail="Try another family, or looser filters." />
@@ -86,7 +108,9 @@ export function VoicingGrid({
           }}
           onScroll={onScroll}
           scrollEventThrottle={16}
-          initialNumToRender={3}
+          // A dialog shows its top row first. The other rows in view follow while it slides.
+          initialNumToRender={measured ? Math.ceil(measured.height / ROW_HEIGHT) : 1}
+          maxToRenderPerBatch={2}
           windowSize={3}
         />
       )}

@@ -40,15 +40,18 @@ export function useVoicingList(
     [chord, pitches, filters, all],
   );
   const voicings = useAfterPaint(all) === all ? all() : null;
-  return {
-    voicings,
-    first,
-    pagingFor: (shown, onChoose) => ({
-      index: (voicings ?? (first ? [first] : [])).findIndex(({ frets }) =>
-        isSameShape(frets, shown?.frets),
-      ),
-      count: voicings && voicings.length,
-      onChange: (page) => all()[page] && onChoose(all()[page]),
+  return useMemo(
+    () => ({
+      voicings,
+      first,
+      pagingFor: (shown, onChoose) => ({
+        index: (voicings ?? (first ? [first] : [])).findIndex(({ frets }) =>
+          isSameShape(frets, shown?.frets),
+        ),
+        count: voicings && voicings.length,
+        onChange: (page) => all()[page] && onChoose(all()[page]),
+      }),
     }),
-  };
+    [voicings, first, all],
+  );
 }
