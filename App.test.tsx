@@ -63,6 +63,7 @@ test.each([
   Dimensions.set({ window: { ...PHONE, width, height } });
   await launch();
   fireEvent.changeText(screen.getByLabelText('Chord name'), 'C');
+  await wait();
   await press('Star this shape');
   expectNoStrayText();
   await press(/^Identify/);
@@ -135,6 +136,7 @@ test('the board reads out its shape, and paging taps the hand unless haptics are
   expect(screen.getByTestId('board')).toHaveAccessibleName(
     /^Bb\. String 6 muted\. String 5 fret 1, B flat\. /,
   );
+  await wait();
   await press('Next voicing');
   expect(Haptics.trigger.mock.calls).toEqual([['impactLight']]);
 

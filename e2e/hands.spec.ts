@@ -1,4 +1,5 @@
 import { expect, test } from './support/app';
+import { fixedControls } from './support/inspect';
 
 async function setFingers(app, fingers) {
   for (const [string, finger] of Object.entries(fingers))
@@ -130,4 +131,15 @@ test('unstarring leaves the shape on the board, and can be undone', async ({ app
   await app.tap('Undo unstarring G');
   for (const name of ['C', 'G']) await app.type(name);
   expect(await app.frets()).toEqual([3, 5, 5, 4, 3, 3]);
+});
+
+test('the star gives way to Undo, and comes back for the next shape', async ({ app, page }) => {
+  await app.type('G');
+  await app.tap('Star this shape');
+  await app.tap('Unstar this shape');
+  await expect(app.button('Undo unstarring G')).toBeVisible();
+  expect(await fixedControls(page)).toHaveLength(16);
+  await app.tap('Next voicing');
+  await expect(app.button('Star this shape')).toBeVisible({ timeout: 2000 });
+  expect(await fixedControls(page)).toHaveLength(16);
 });

@@ -58,8 +58,7 @@ export type Narrowing = Pick<
   strings: readonly [number, number] | null;
 };
 
-/** Reads a name, or frets such as x54030. Only frets give a `choice`. */
-export function readTyped(
+function readAfresh(
   text: string,
   openStrings: readonly number[],
   hand: Pick<Hand, 'thumb'>,
@@ -86,6 +85,18 @@ export function readTyped(
     choice: { voicing: voicingOf(frets, hand), openStrings, isOwn: true },
   };
 }
+
+let lastRead: { key: string; read: ReturnType<typeof readAfresh> } | undefined;
+
+/**
+ * Reads a name, or frets such as x54030. Only frets give a `choice`. The last reading is kept, since
+ * the store and the screen both ask for it at each key.
+ */
+export const readTyped: typeof readAfresh = (text, openStrings, hand) => {
+  const key = `${openStrings} ${hand.thumb} ${text}`;
+  if (lastRead?.key !== key) lastRead = { key, read: readAfresh(text, openStrings, hand) };
+  return lastRead.read;
+};
 
 export type CheckedRequest = Request & { fault: Fault | null };
 

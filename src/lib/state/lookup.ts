@@ -11,9 +11,19 @@ import {
   type Request,
 } from '../model/lookup';
 import { RANGES, type LabelMode } from '../model/ranges';
+import { chordOf } from '../model/song/chordNames';
 import type { ShownChord } from '../model/song/shownChord';
-import { parseShape, voicingOf, type ChordSpec, type Frets, type Voicing } from '../music';
+import {
+  bestVoicings,
+  familiesOf,
+  parseShape,
+  voicingOf,
+  type ChordSpec,
+  type Frets,
+  type Voicing,
+} from '../music';
 import { currentTuning, useData } from './data';
+import { hideToast, useToast } from './toast';
 
 /** The Chords tab, which lasts until the app closes. */
 type Lookup = {
@@ -54,9 +64,11 @@ const openStrings = (): number[] =>
 const currentRequest = (): CheckedRequest =>
   checkRequest(useLookup.getState().request, openStrings(), hand());
 
-function setRequest(request: Request): void {
+function setRequest(request: Request, before = currentRequest().chord): void {
+  // Undo stands in for the star, which the next shape needs back.
+  if (useToast.getState().undo) hideToast();
   // "E in the bass" was chosen for C, so it is dropped when the root changes.
-  const keepsBass = request.chord?.root === currentRequest().chord?.root;
+  const keepsBass = request.chord?.root === before?.root;
   useLookup.setState(({ narrowing }) => ({
     request,
     narrowing: keepsBass || narrowing.bass === null ? narrowing : { ...narrowing, bass: null },
@@ -71,7 +83,14 @@ export function lookUp(typed: string): void {
   const keepsBoard =
     'message' in read ||
     (fault && !read.choice && !choice?.isOwn && read.chord?.display === chord?.display);
-  setRequest(keepsBoard ? { typed, chord, choice } : { typed, ...read });
+  setRequest(keepsBoard ? { typed, chord, choice } : { typed, ...read }, chord);
+}
+
+/** Searches build tables that later ones share. These are thrown away, and spare the first key that wait. */
+export function prepareSearch(): void {
+  const [chord, pitches, limits] = [chordOf('F#m7')!, openStrings(), { thumb: hand().thumb }];
+  bestVoicings(1, chord, pitches, limits);
+  familiesOf(chord, pitches, limits);
 }
 
 function choose(shape: Omit<Choice, 'openStrings'>, chord = currentRequest().chord): void {

@@ -79,9 +79,9 @@ const Buttons = memo(function Buttons({
 });
 
 export function ChordActions({ notes, ...rest }: Props): ReactElement {
-  const { strumMs, arpMs } = useData((data) => data.settings);
-  const onPlay = useLatest(
-    (isStrum: boolean) => void playPhrase(isStrum ? strum(notes, strumMs) : arpeggio(notes, arpMs)),
-  );
+  const onPlay = useLatest((isStrum: boolean) => {
+    const { strumMs, arpMs } = useData.getState().settings;
+    void playPhrase(isStrum ? strum(notes, strumMs) : arpeggio(notes, arpMs));
+  });
   return <Buttons {...rest} canPlay={notes.length > 0} onPlay={onPlay} />;
 }

@@ -1,51 +1,36 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { Button } from '../../components/controls/Button';
-import { Fretboard, useBoardPlace } from '../../components/fretboard/Fretboard';
-import { Frozen } from '../../components/layout/Frozen';
 import { AddToProgression } from '../../components/guitar/AddToProgression';
-import { GuitarChip } from '../../components/guitar/GuitarChip';
-import { Header } from '../../components/layout/Header';
-import { Layout } from '../../components/layout/Layout';
-import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
-import { StarButton } from '../../components/controls/StarButton';
+import { useAfterPaint } from '../../components/hooks/useAfterPaint';
 import { useLatest } from '../../components/hooks/useLatest';
+import { useWhenSettled } from '../../components/hooks/useWhenSettled';
+import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
+import { Frozen } from '../../components/layout/Frozen';
 import { FamilyGrid } from '../../components/voicings/FamilyGrid';
-import { VoicingGrid } from '../../components/voicings/VoicingGrid';
-import { VoicingPager } from '../../components/voicings/VoicingPager';
-import { shapeUnderCapo } from '../../lib/model/capo';
-import { soundingPitches, voicingOf, type Family } from '../../lib/music';
-import { useData } from '../../lib/state/data';
-import { keepOnBoard, narrow, showFrets, useGuitar, useLookup } from '../../lib/state/lookup';
+import type { Family } from '../../lib/music';
+import { narrow, prepareSearch, useGuitar } from '../../lib/state/lookup';
 import { rememberChord } from '../../lib/state/settingsActions';
-import { starrableOf } from '../../lib/state/stars';
-import { layout, space } from '../../lib/theme';
 import type { TabScreen } from '../../navigation/routes';
-import { ChordActions, LabelControls } from './ChordActions';
 import { ChordPicker } from './ChordPicker';
+import { BoardContext, ChordsPage, type ChordDialog } from './ChordsPage';
 import { FilterForm } from './FilterForm';
 import { KeptFingerForm } from './KeptFingerForm';
-import { NameField } from './NameField';
-import { NoVoicing } from './NoVoicing';
 import { useShownChord } from './useShownChord';
 
 /** A chord that stays this long was looked up, and not just passed while typing. */
 const DWELL_MS = 2000;
 
-export type ChordDialog = 'pick' | 'filter' | 'grid' | 'fingers' | 'add';
-
 const onFamily = (family: Family | null): void => narrow({ family });
 
 export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement {
-  const { showGhosts, labelGhosts, labelMode: chosenLabels } = useLookup();
-  const labelMode = useData((data) => chosenLabels ?? data.settings.labelMode);
-  const { capo, openStrings: pitches } = useGuitar();
+  const { openStrings: pitches } = useGuitar();
   const board = useShownChord();
   const { chord, filters, list, voicing, named, paging, shown } = board;
-  const allOpen = useMemo(() => voicingOf(pitches.map(() => 0)), [pitches]);
-  const drawn = chord ? (voicing ?? null) : allOpen;
-  const place = useBoardPlace();
   const dialog = useDialogs<ChordDialog>();
+  // The first shape is drawn alone, and the tools for it follow with the list.
+  const hasTools = useAfterPaint(!!chord) ?? !!chord;
+  useWhenSettled(prepareSearch);
 
   const name = chord?.display;
   useEffect(() => {
@@ -53,103 +38,45 @@ export function ChordsScreen({ navigation }: TabScreen<'Chords'>): ReactElement 
     return () => clearTimeout(timer);
   }, [name]);
 
-  const openMyShapes = useLatest(() => {
+  const onSettings = useLatest(() => navigation.navigate('Settings'));
+  const onMyShapes = useLatest(() => {
     dialog.close();
     navigation.navigate('MyShapes');
   });
-  const header = useMemo(
-    () => (
-      <Header
-        title="Chords"
-        actions={<GuitarChip />}
-        onSettings={() => navigation.navigate('Settings')}
-      />
-    ),
-    [navigation],
-  );
-  const grid = chord && {
-    ...{ chord, pitches, voicings: list.voicings, index: paging.index },
-    onChoose(page: number) {
-      paging.onChange(page);
-      dialog.close();
-    },
-  };
+  function choose(page: number): void {
+    paging.onChange(page);
+    dialog.close();
+  }
 
   return (
     <>
-      <Layout
-        header={header}
-        lead={<NameField {...{ board, drawn }} onOpen={dialog.open} />}
-        stage={
-          <Fretboard
-            {...{ pitches, capo, paging, place }}
-            maxFret={board.neckLength}
-            shape={drawn}
-            chord={named ?? chord}
-            tones={chord}
-            labelMode={chord ? labelMode : 'notes'}
-            ghosts={showGhosts ? (labelGhosts ? 'labelled' : 'plain') : undefined}
-            hasLegend={!!chord}
-            onEdit={chord ? showFrets : undefined}
-            onHold={() => dialog.open('fingers')}
-          />
-        }
-        details={
-          chord ? (
-            // The first shape is drawn alone, and these follow with the list.
-            <Frozen isFrozen={!list.voicings}>
-              {voicing && paging.count !== 0 ? (
-                <VoicingPager
-                  {...{ voicing, named, pitches, paging }}
-                  underCapo={named ? { shape: shapeUnderCapo(named.display, capo) } : undefined}
-                  onOpen={() => dialog.open('grid')}
-                />
-              ) : (
-                <NoVoicing chord={chord} filters={filters} />
-              )}
-              <View style={[layout.row, { flexWrap: 'wrap', gap: 2, marginRight: -space.m }]}>
-                <LabelControls labelMode={labelMode} />
-                <StarButton
-                  shape={shown && starrableOf(shown)}
-                  capo={capo}
-                  onUnstar={() => shown && keepOnBoard(shown)}
-                />
-              </View>
-            </Frozen>
-          ) : (
-            <ChordPicker onMyShapes={openMyShapes} />
-          )
-        }
-        actions={
-          chord && (
-            <ChordActions
-              notes={voicing ? soundingPitches(voicing.frets, pitches) : []}
-              canAdd={!!shown}
-              onOpen={dialog.open}
-            />
-          )
-        }
-        aside={grid && <VoicingGrid {...grid} />}
-      />
+      {/* Behind a dialog, the page waits for the list and is then drawn once. */}
+      <Frozen isFrozen={dialog.isOpen && !list.voicings}>
+        <BoardContext value={board}>
+          <ChordsPage {...{ hasTools, onSettings, onMyShapes }} onOpen={dialog.open} />
+        </BoardContext>
+      </Frozen>
       <Dialogs
         state={dialog}
         dialogs={{
           pick: [
             'Pick a chord',
             <ScrollView>
-              <ChordPicker onPicked={dialog.close} onMyShapes={openMyShapes} />
+              <ChordPicker onPicked={dialog.close} onMyShapes={onMyShapes} />
             </ScrollView>,
           ],
-          filter: ['Filter', <FilterForm board={board} />],
+          filter: ['Filter', <FilterForm asked={board.asked} />],
           grid: [
             name ?? '',
-            grid && (
+            chord && (
               <>
                 <FamilyGrid
-                  {...grid}
+                  {...{ chord, pitches, onFamily }}
+                  voicings={list.voicings}
+                  index={paging.index}
+                  onChoose={choose}
                   limits={filters}
                   family={filters.family}
-                  onFamily={onFamily}
                 />
                 {voicing && (
                   <Button label="Set the fingers" onPress={() => dialog.open('fingers')} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ChipChoice } from '../../components/controls/Chip';
@@ -9,7 +9,7 @@ import { TopNotes } from '../../components/voicings/TopNotes';
 import type { Narrowing } from '../../lib/model/lookup';
 import { RANGES, type Range } from '../../lib/model/ranges';
 import { toneAt, topOf } from '../../lib/music';
-import { useData } from '../../lib/state/data';
+import { useSetting } from '../../lib/state/data';
 import {
   labelGhosts,
   lookUp,
@@ -19,7 +19,7 @@ import {
   useLookup,
 } from '../../lib/state/lookup';
 import { changeSettings } from '../../lib/state/settingsActions';
-import type { OnBoard } from './useShownChord';
+import type { Asked } from './useShownChord';
 
 /** Every run of three or four adjacent strings, from the top. */
 function stringSets(count: number): Narrowing['strings'][] {
@@ -36,11 +36,34 @@ function setTop(top: number | null, name?: string): void {
   narrow({ top });
 }
 
-export function FilterForm({ board }: { board: OnBoard }): ReactElement {
-  const settings = useData((data) => data.settings);
-  const { chord, filters, neckLength, voicing } = board;
+/** The rows that Reset leaves alone. */
+const Preferences = memo(function Preferences(): ReactElement {
+  const hasLabels = useLookup((lookup) => lookup.labelGhosts);
+  const maxStretch = useSetting('maxStretch');
+  const maxFret = useSetting('maxFret');
+  return (
+    <>
+      <SwitchRow label="Label the ghosts" value={hasLabels} onChange={labelGhosts} />
+      <SectionHeading>Saved, and used by progressions</SectionHeading>
+      <StepperRow
+        label="Maximum stretch"
+        value={maxStretch}
+        range={RANGES.maxStretch}
+        onChange={(frets) => changeSettings({ maxStretch: frets })}
+      />
+      <StepperRow
+        label="Neck length"
+        value={maxFret}
+        range={RANGES.maxFret}
+        onChange={(frets) => changeSettings({ maxFret: frets })}
+      />
+    </>
+  );
+});
+
+export const FilterForm = memo(function FilterForm({ asked }: { asked: Asked }): ReactElement {
+  const { chord, narrowing, filters, neckLength, voicing } = asked;
   const { openStrings: pitches } = useGuitar();
-  const { narrowing, labelGhosts: hasLabels } = useLookup();
   const { minFret, maxFret, maxStretch, rootInBass, strings, bass } = filters;
   const sets = stringSets(pitches.length);
   // A range that reaches the end of the neck grows with it.
@@ -98,20 +121,7 @@ export function FilterForm({ board }: { board: OnBoard }): ReactElement {
           speak={(set) => (set ? `Strings ${set.join(' to ')}` : 'All strings')}
           onChange={(set) => narrow({ strings: set })}
         />
-        <SwitchRow label="Label the ghosts" value={hasLabels} onChange={labelGhosts} />
-        <SectionHeading>Saved, and used by progressions</SectionHeading>
-        <StepperRow
-          label="Maximum stretch"
-          value={maxStretch}
-          range={RANGES.maxStretch}
-          onChange={(frets) => changeSettings({ maxStretch: frets })}
-        />
-        <StepperRow
-          label="Neck length"
-          value={settings.maxFret}
-          range={RANGES.maxFret}
-          onChange={(frets) => changeSettings({ maxFret: frets })}
-        />
+        <Preferences />
       </ScrollView>
       <Button
         label="Reset"
@@ -120,4 +130,4 @@ export function FilterForm({ board }: { board: OnBoard }): ReactElement {
       />
     </>
   );
-}
+});

@@ -7,10 +7,10 @@ import { BOX } from '../../components/fretboard/boxDrawing';
 import { ChordBox } from '../../components/fretboard/ChordBox';
 import { FAMILY_NAMES } from '../../components/voicings/FamilyGrid';
 import { pitchNameIn, toneAt, type ChordSpec, type Voicing } from '../../lib/music';
-import { lookUp, useLookup } from '../../lib/state/lookup';
+import { lookUp } from '../../lib/state/lookup';
 import { layout, space } from '../../lib/theme';
 import { dotted } from '../../lib/wording';
-import type { OnBoard } from './useShownChord';
+import type { Asked } from './useShownChord';
 
 /** "C E G B", then any slash bass. */
 function spellOut({ tones, bassTone }: ChordSpec): string {
@@ -18,9 +18,8 @@ function spellOut({ tones, bassTone }: ChordSpec): string {
 }
 
 /** Each thing that narrows the list, in a word or two. */
-function useNarrowings({ chord, filters, neckLength }: OnBoard): string[] {
+function narrowingsOf({ chord, narrowing, filters, neckLength }: Asked): string[] {
   const { minFret, maxFret, rootInBass, family, strings, bass } = filters;
-  const narrowing = useLookup((lookup) => lookup.narrowing);
   const chosen = narrowing.family;
   return [
     chosen && (family ? FAMILY_NAMES[family] : `${FAMILY_NAMES[chosen]}: none here`),
@@ -60,13 +59,22 @@ const FieldButtons = memo(function FieldButtons({
   );
 });
 
-type Props = Opens & { board: OnBoard; /** The shape on the board. */ drawn: Voicing | null };
+type Props = Opens & {
+  asked: Asked;
+  /** The shape on the board. */ drawn: Voicing | null;
+  canPick: boolean;
+};
 
 /** The chord's box and name, over its notes and filters, or what is wrong with it. */
-export function NameField({ board, drawn, onOpen }: Props): ReactElement {
-  const { text, fault, chord, named } = board;
+export const NameField = memo(function NameField({
+  asked,
+  drawn,
+  canPick,
+  onOpen,
+}: Props): ReactElement {
+  const { text, fault, chord, named } = asked;
   const readings = fault?.readings ?? [];
-  const narrowings = useNarrowings(board);
+  const narrowings = narrowingsOf(asked);
   const notes = named ? spellOut(named) : chord ? 'No named chord' : 'Type a chord, e.g. Cmaj7';
   return (
     <View style={styles.row}>
@@ -101,13 +109,13 @@ export function NameField({ board, drawn, onOpen }: Props): ReactElement {
             />
           ))}
           {readings.length === 0 && (
-            <FieldButtons canPick={!!chord} isNarrowed={narrowings.length > 0} onOpen={onOpen} />
+            <FieldButtons canPick={canPick} isNarrowed={narrowings.length > 0} onOpen={onOpen} />
           )}
         </Field>
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: BOX.height },
