@@ -4,6 +4,7 @@ import { Button } from '../../components/controls/Button';
 import { Chip } from '../../components/controls/Chip';
 import { Segmented } from '../../components/controls/Segmented';
 import { useLatest } from '../../components/hooks/useLatest';
+import { Frozen } from '../../components/layout/Frozen';
 import { arpeggio, strum } from '../../lib/audio/phrases';
 import { playPhrase } from '../../lib/audio/player';
 import { LABEL_MODES, type LabelMode } from '../../lib/model/ranges';
@@ -78,10 +79,19 @@ const Buttons = memo(function Buttons({
   );
 });
 
-export function ChordActions({ notes, ...rest }: Props): ReactElement {
+/** `isFrozen` holds back how the buttons look. They always play the latest notes. */
+export function ChordActions({
+  notes,
+  isFrozen,
+  ...rest
+}: Props & { isFrozen: boolean }): ReactElement {
   const onPlay = useLatest((isStrum: boolean) => {
     const { strumMs, arpMs } = useData.getState().settings;
     void playPhrase(isStrum ? strum(notes, strumMs) : arpeggio(notes, arpMs));
   });
-  return <Buttons {...rest} canPlay={notes.length > 0} onPlay={onPlay} />;
+  return (
+    <Frozen isFrozen={isFrozen}>
+      <Buttons {...rest} canPlay={notes.length > 0} onPlay={onPlay} />
+    </Frozen>
+  );
 }

@@ -100,10 +100,10 @@ function Details({ onOpen, onMyShapes }: Opens & { onMyShapes: () => void }): Re
 }
 
 function Actions({ onOpen }: Opens): ReactElement {
-  const { voicing, shown } = use(BoardContext);
+  const { voicing, shown, list } = use(BoardContext);
   const { openStrings } = useGuitar();
   const notes = voicing ? soundingPitches(voicing.frets, openStrings) : [];
-  return <ChordActions {...{ notes, onOpen }} canAdd={!!shown} />;
+  return <ChordActions {...{ notes, onOpen }} canAdd={!!shown} isFrozen={!list.voicings} />;
 }
 
 function Aside(): ReactElement | null {
