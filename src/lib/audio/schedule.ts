@@ -40,15 +40,18 @@ export function createSchedule(
   let sounding: Booking | undefined;
   let editedAt = -Infinity;
 
+  function soundNext(): void {
+    sounding = booked.shift()!;
+    onCue?.(sounding.cue);
+  }
+
   return () => {
     const now = take.now();
     while (
       booked.length > 0 &&
       booked[0].start - headStartOf(booked[0].cue.phrase) <= now + LEAD_SECONDS
-    ) {
-      sounding = booked.shift()!;
-      onCue?.(sounding.cue);
-    }
+    )
+      soundNext();
     const horizon = (): number =>
       now + (now - editedAt < AFTER_EDIT.lastsSeconds ? AFTER_EDIT.lookahead : LOOKAHEAD_SECONDS);
     for (let slot = 0, last = sounding; !last || endOf(last) < horizon(); slot++) {
@@ -65,6 +68,8 @@ export function createSchedule(
       if (!cue) break;
       last = Object.assign(booked[slot], { cue });
     }
+    // The first phrase is booked to start at once, so it is shown without waiting for the next tick.
+    if (!sounding && booked.length > 0) soundNext();
     return booked.length > 0 || (!!sounding && now < endOf(sounding));
   };
 }
