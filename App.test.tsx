@@ -354,3 +354,23 @@ test('a screen that fails to draw offers a way back, and the data is left alone'
   expect(screen.getByLabelText('Chord name')).toBeOnTheScreen();
   expect(disk.dump()).toEqual(stored);
 });
+
+test('until the songs are listed, no screen says that there are none', async () => {
+  await launch();
+  await createProgression('C');
+  const { listings } = useData.getState();
+  screen.unmount();
+  await launch();
+  act(() => useData.setState({ isListing: true, listings: [] }));
+  fireEvent.changeText(screen.getByLabelText('Chord name'), 'C');
+  await wait();
+  await press('Add to progression');
+  expect(screen.getByText('Reading your songs')).toBeTruthy();
+  expect(screen.queryByText('New progression')).toBeNull();
+  await press('Close');
+  await press(/^Progressions/);
+  expect(screen.getByText('Reading your songs')).toBeTruthy();
+  expect(screen.queryByText('No progressions yet')).toBeNull();
+  act(() => useData.setState({ isListing: false, listings }));
+  expect(screen.getByText('Untitled')).toBeTruthy();
+});

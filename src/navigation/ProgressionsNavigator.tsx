@@ -1,5 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { ReadingSongs } from '../components/song/ReadingSongs';
+import { useData } from '../lib/state/data';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ProgressionsScreen } from '../screens/progressions/ProgressionsScreen';
 import { SetScreen } from '../screens/sets/SetScreen';
@@ -10,6 +12,8 @@ import { stackOptions } from './stackOptions';
 const Stack = createStackNavigator<ProgressionRoutes>();
 
 export function ProgressionsNavigator(): ReactElement {
+  const isListing = useData((data) => data.isListing);
+  if (isListing) return <ReadingSongs />;
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="ProgressionList" component={ProgressionsScreen} />

@@ -12,6 +12,7 @@ import { Field } from '../controls/Field';
 import { Row } from '../controls/Row';
 import { Touchable } from '../controls/Touchable';
 import { ProgressionLabel } from '../song/ProgressionLabel';
+import { ReadingSongs } from '../song/ReadingSongs';
 
 /** Asks which progression, and says beforehand what one gets if that is not the shape on screen. */
 export function AddToProgression({
@@ -21,7 +22,7 @@ export function AddToProgression({
   shown: ShownChord;
   onDone: () => void;
 }): ReactElement {
-  const { listings, tunings } = useData();
+  const { listings, tunings, isListing } = useData();
   const hand = useHand();
   const rows = useMemo(() => listed(listings), [listings]);
   const [newName, setNewName] = useState<string | null>(null);
@@ -31,6 +32,7 @@ export function AddToProgression({
     void addShownChord(shown, song);
   }
 
+  if (isListing) return <ReadingSongs />;
   if (newName !== null) {
     const fault = titleFault(newName);
     const create = (): unknown => fault ?? add({ name: tidyName(newName) || UNTITLED });

@@ -11,7 +11,7 @@ import { planRestore, type Plan } from '../model/backup/plan';
 import { isoDate } from '../model/copyNames';
 import type { Listing } from '../model/schema';
 import { counted, someOf } from '../wording';
-import { addAll, addingFault, mapSongs, namesakePrints, useData } from './data';
+import { addAll, addingFault, mapSongs, namesakePrints, untilListed, useData } from './data';
 import { walk, withProgress } from './progress';
 
 /** `lacks` says what had to be left out, which the player is to see before they take the file. */
@@ -30,6 +30,7 @@ function describeGaps(leftOut: Listing[]): string | null {
 
 /** A file that is sure to read back, or why there is none. */
 export async function makeBackup(): Promise<BackupFile | string> {
+  await untilListed();
   const { status, settings, tunings, stars, sets, listings } = useData.getState();
   const live = listings.filter(({ deletedAt }) => deletedAt === null);
   if (status !== 'stored' && live.length + tunings.length + stars.length === 0)
@@ -59,6 +60,7 @@ export async function pickBackup(): Promise<PickedBackup | string | null> {
     readBackup(await file.read(), walk),
   );
   if (typeof backup === 'string') return backup;
+  await untilListed();
   const prints = await withProgress('Comparing', () => namesakePrints(backup.songs));
   return { backup, plan: planRestore(backup, useData.getState(), prints) };
 }

@@ -26,6 +26,8 @@ const RETRY_MS = 2000;
 
 type DataState = AppData & {
   status: 'closed' | 'opening' | 'stored' | StorageFault;
+  /** True just after launch, while `listings` still lacks the stored songs. */
+  isListing: boolean;
   /** Whether the screen holds an edit that the database refused. */
   isUnsaved: boolean;
   /** How many stored tunings, stars and sets could not be read. */
@@ -35,21 +37,44 @@ type DataState = AppData & {
 export const useData = create<DataState>(() => ({
   ...EMPTY_DATA,
   status: 'closed',
+  isListing: false,
   isUnsaved: false,
   hidden: 0,
 }));
 
 let storage: Storage | null = null;
+let listed = Promise.resolve();
 let retry: ReturnType<typeof setTimeout> | undefined;
 
+function addListings(stored: Listing[]): void {
+  // A song is still marked as deleted if its Undo window was open when the app closed.
+  const isGone = ({ deletedAt }: Listing): boolean => deletedAt !== null;
+  void edit((data) => ({
+    ...withoutSongs({ ...data, listings: [...stored, ...data.listings] }, isGone),
+    isListing: false,
+  }));
+}
+
+function giveUp(): void {
+  storage = null;
+  useData.setState({ ...EMPTY_DATA, status: 'unreadable', isListing: false });
+}
+
+/** Resolves once `listings` has every stored song, or the data has proved unreadable. */
+export const untilListed = (): Promise<void> => listed;
+
+/** The app is drawn before the songs are listed, so that their number does not slow launch. */
 async function connect(): Promise<boolean> {
   const opened = await openStorage(reportProgress);
-  storage = typeof opened === 'string' ? null : opened;
-  useData.setState(
-    typeof opened === 'string'
-      ? { status: opened }
-      : { ...opened.data, hidden: opened.hidden, status: 'stored' },
-  );
+  if (typeof opened === 'string') {
+    storage = null;
+    useData.setState({ status: opened });
+    return false;
+  }
+  storage = opened;
+  listed = opened.list(addListings).catch(giveUp);
+  useData.setState({ ...opened.data, hidden: opened.hidden, status: 'stored', isListing: true });
+  await listed;
   return !!storage;
 }
 
@@ -58,8 +83,7 @@ export async function openData(): Promise<void> {
   if (useData.getState().status !== 'closed') return;
   useData.setState({ status: 'opening' });
   await connect();
-  // Deletes whose Undo window was open when the app closed.
-  await edit((data) => withoutSongs(data, ({ deletedAt }) => deletedAt !== null));
+  await save();
 }
 
 /** Replaces a database that could not be opened with an empty one. Resolves to whether it did. */

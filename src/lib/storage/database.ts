@@ -7,6 +7,7 @@ export type Database = Pick<
 >;
 
 const FILE = 'guitar-chord-finder.db';
+const CACHE_KB = 16_000;
 
 let connection: SQLiteDatabase | undefined;
 
@@ -18,6 +19,8 @@ export async function openDatabase(): Promise<Database | 'newer'> {
     'PRAGMA user_version',
   );
   if (format > MIGRATIONS.length) return 'newer';
+  // Room for the first page of some 4,000 songs, so that a search finds their words in memory.
+  await database.execAsync(`PRAGMA cache_size = -${CACHE_KB}`);
   if (format < MIGRATIONS.length) {
     await database.withTransactionAsync(async () => {
       for (const statement of MIGRATIONS.slice(format).flat()) await database.execAsync(statement);

@@ -2,17 +2,19 @@ import { claimData, isDataClaimed } from '../device/browser';
 import { withAdditions, type Additions, type AppData } from '../model/appData';
 import type { Listing, Progression } from '../model/schema';
 import { openDatabase } from './database';
-import { readData, readSongs, readTexts } from './read';
+import { readData, readListings, readSongs, readTexts } from './read';
 import { writeChanges } from './write';
 
 export { inBatches } from './batches';
 export { deleteDatabase } from './database';
 
 export type Storage = {
-  /** What was stored at launch. */
+  /** What was stored at launch, without the listings. */
   data: AppData;
   /** How many tunings, stars and sets could not be read. */
   hidden: number;
+  /** Reads the listings, once, while saves go on. `onRead` must put them on screen, before any later save. */
+  list: (onRead: (listings: Listing[]) => void) => Promise<void>;
   /** Writes all that differs from the last save that succeeded, so each call retries any failure. */
   save: (data: AppData) => Promise<void>;
   /** Writes what is not yet on screen. `onStored` must put it there, before any later save. */
@@ -47,6 +49,20 @@ export async function openStorage(
     return {
       data,
       hidden,
+      async list(onRead) {
+        const rows = await readListings(
+          (sql) => enqueue(() => database.getAllAsync(sql)),
+          data.tunings,
+        );
+        return enqueue(async () => {
+          // Meanwhile a song may have been added, or all of them cleared.
+          const added = new Set(saved.listings.map(({ id }) => id));
+          const isCleared = latest.clearings !== data.clearings;
+          const listings = isCleared ? [] : rows.filter(({ id }) => !added.has(id));
+          saved = { ...saved, listings: [...listings, ...saved.listings] };
+          onRead(listings);
+        });
+      },
       save(wanted) {
         latest = wanted;
         return enqueue(async () => {

@@ -1,11 +1,14 @@
 import { EMPTY_DATA, type AppData } from '../model/appData';
-import { ListingSchema, type Listing, type Progression } from '../model/schema';
+import { ListingSchema, type Listing, type Progression, type Tuning } from '../model/schema';
 import { soundBody } from '../model/soundBody';
 import { slots } from './batches';
 import type { Database } from './database';
 import { json, toListing, toSet, toSettings, toStar, toTuning, type TableRow } from './rows';
 
-/** `hidden` counts the tunings, stars and sets that could not be read, and are left as they are. */
+/** Few enough that a tap or a save does not wait long behind them. */
+const LISTINGS_AT_ONCE = 100;
+
+/** All but the songs. `hidden` counts the tunings, stars and sets that could not be read, and are left as they are. */
 export async function readData(database: Database): Promise<{ data: AppData; hidden: number }> {
   let hidden = 0;
   async function readAll<Item>(
@@ -24,11 +27,24 @@ export async function readData(database: Database): Promise<{ data: AppData; hid
     await database.getAllAsync<TableRow>('SELECT * FROM settings'),
     tunings,
   );
-  const listingRows = await database.getAllAsync<TableRow>(
-    `SELECT ${Object.keys(ListingSchema.entries).join(', ')} FROM progressions`,
-  );
-  const listings = listingRows.map((row) => toListing(row, tunings));
-  return { data: { ...EMPTY_DATA, settings, tunings, stars, sets, listings }, hidden };
+  return { data: { ...EMPTY_DATA, settings, tunings, stars, sets }, hidden };
+}
+
+/** Every listing, in several calls of `select`. */
+export async function readListings(
+  select: (sql: string) => Promise<TableRow[]>,
+  tunings: Tuning[],
+): Promise<Listing[]> {
+  const listings: Listing[] = [];
+  let rows: TableRow[] = [];
+  do {
+    rows = await select(
+      `SELECT rowid, ${Object.keys(ListingSchema.entries).join(', ')} FROM progressions
+       WHERE rowid > ${rows.at(-1)?.rowid ?? 0} ORDER BY rowid LIMIT ${LISTINGS_AT_ONCE}`,
+    );
+    listings.push(...rows.map((row) => toListing(row, tunings)));
+  } while (rows.length === LISTINGS_AT_ONCE);
+  return listings;
 }
 
 function toSong(row: TableRow | undefined, listing: Listing): Progression | null {
