@@ -105,6 +105,8 @@ export function readDetailLine(line: string): LineContent | null {
   if (/^\W?(?:drop|open|dadgad|half|whole)/i.test(line) && onlyStates(line) && readTuning(line))
     return { kind: 'detail', details: [['tuning', line]] };
 
+  // Few lines have one, and `matchAll` is slow to start.
+  if (line.search(KEYWORD) < 0) return null;
   const found = [...line.matchAll(KEYWORD)];
   const between = (from: number, to?: number): string =>
     line.slice(from, to).replace(/^[\s,;|*([]+|[\s,;|*)\]]+$/g, '');

@@ -121,6 +121,7 @@ export function readDirective(line: string, context: Context): LineContent | nul
 
 /** Some files put several directives, or a sung line between two, on one line. */
 export function splitAtDirectives(line: string): string[] {
+  if (!line.includes('{')) return [line];
   const parts: string[] = [];
   let rest = line.trimStart();
   while (parts.length < 4 && OPENING.test(rest)) {

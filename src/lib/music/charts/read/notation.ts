@@ -1,4 +1,5 @@
 import { parseChord } from '../../names/parseChord';
+import { remembering } from './remembering';
 import { SECTION_WORDS_WITH_H } from './vocabulary';
 
 export const NOTATIONS = ['letters', 'german', 'solfege'] as const;
@@ -71,6 +72,9 @@ export function inLetters(name: string, notation: Notation): string | null {
   return root.note + quality + (hasBass ? `/${bass.note}` : '');
 }
 
+/** Sheets share most of their chords, and many of their words. */
+export const parseName = remembering(parseChord);
+
 /** DO, Do or do. A sheet keeps to one, which tells its chords from a sung "la". */
 export const caseOf = (name: string): string =>
   name
@@ -93,24 +97,24 @@ function candidatesOf(line: string): string[] {
   return [...new Set(text.match(/[^\s|,[\]():]+/g))].filter((word) => /^(?!x\d)\p{L}/u.test(word));
 }
 
+const chordTest = (notation: Notation): ((word: string) => boolean) =>
+  remembering((word) => parseName(inLetters(word, notation) ?? '').ok);
+const IS_CHORD = {
+  letters: chordTest('letters'),
+  german: chordTest('german'),
+  solfege: chordTest('solfege'),
+};
+
 /** The one notation that a whole sheet is in. */
 export function guessNotation(lines: string[]): Guess {
-  const known = new Map<string, boolean>();
-  function isChord(word: string, notation: Notation): boolean {
-    const key = `${notation} ${word}`;
-    if (!known.has(key)) known.set(key, parseChord(inLetters(word, notation) ?? '').ok);
-    return known.get(key)!;
-  }
   const [letters, german] = [new Set<string>(), new Set<string>()];
   const solfege: Record<string, Set<string>> = {};
-  for (const line of lines) {
+  for (const line of new Set(lines)) {
     if (/^\s*[{#]/.test(line)) continue;
     const isBracketed = line.includes(']');
     const words = candidatesOf(line);
     const chordsIn = (notation: Notation): string[] =>
-      isBracketed || words.every((word) => isChord(word, notation))
-        ? words.filter((word) => isChord(word, notation))
-        : [];
+      isBracketed || words.every(IS_CHORD[notation]) ? words.filter(IS_CHORD[notation]) : [];
     const syllables = chordsIn('solfege');
     if (new Set(syllables.map(caseOf)).size === 1)
       syllables.forEach((word) => (solfege[caseOf(word)] ??= new Set()).add(word));

@@ -6,6 +6,7 @@ import { splitAtDirectives } from './directives';
 import { weighLines } from './evidence';
 import { readAs } from './readAs';
 import { readLine } from './readLine';
+import { remembering } from './remembering';
 import {
   hasChords,
   isOnlyWords,
@@ -100,11 +101,12 @@ export function sortLines(
   tokenize: Tokenizer,
   { solfegeCase, memory, overrules = {} }: Sorting,
 ): SheetLine[] {
+  const read = remembering((text) => readLine(squeezed(text).trim(), tokenize));
   const lines = texts.flatMap((whole, at) =>
     splitAtDirectives(whole).map((text) => ({
       number: at + 1,
       text,
-      ...(memory?.get(text) ?? readLine(squeezed(text).trim(), tokenize)),
+      ...(memory?.get(text) ?? read(text)),
     })),
   );
   function overruled(line: SheetLine): SheetLine {

@@ -16,6 +16,8 @@ const REPEATS = /(:\|+:?(?: ?\(?[x×]\d+\)?)?|\|{1,2}:)/i;
 /** One character as a reader sees it, with its accents and joined emoji. */
 const CHARACTER = /.(?:\p{M}|\u200d.)*/gu;
 
+/** Latin letters, none of which is wide or an accent on another. */
+const ONE_COLUMN_EACH = /^[ -\u02ff]*$/;
 /** Chinese, Japanese and Korean characters, which take two columns. */
 const WIDE =
   /^[\u1100-\u115f\u2e80-\ua4cf\uac00-\ud7a3\uf900-\ufaff\uff01-\uff60\u{20000}-\u{3fffd}]/u;
@@ -91,11 +93,18 @@ export function readVerbatim(line: string, beats: number[], tokenize: Tokenizer)
   return { kind: 'words', tokens };
 }
 
-/** Gives each chord of a bare line the words under it, up to the next chord's column. */
-export function placeOver(chords: SheetLine, sung: string): ChartToken[] {
-  const columns = (sung.match(CHARACTER) ?? []).flatMap((one) =>
+/** Gives the text between two columns. */
+function columnsOf(line: string): (from: number, to?: number) => string {
+  if (ONE_COLUMN_EACH.test(line)) return (from, to) => line.slice(from, to);
+  const columns = (line.match(CHARACTER) ?? []).flatMap((one) =>
     WIDE.test(one) ? ['', one] : one,
   );
+  return (from, to) => columns.slice(from, to).join('');
+}
+
+/** Gives each chord of a bare line the words under it, up to the next chord's column. */
+export function placeOver(chords: SheetLine, sung: string): ChartToken[] {
+  const between = columnsOf(sung);
   const tokens: ChartToken[] = [];
   let [searched, taken] = [0, 0];
   for (const token of chords.tokens!) {
@@ -103,13 +112,13 @@ export function placeOver(chords: SheetLine, sung: string): ChartToken[] {
     if (column >= 0) {
       // Before any bar line that leads up to the chord, so that a repeat keeps its own words.
       const at = tokens.findLastIndex(isMeantAsChord) + 1 || tokens.length;
-      tokens.splice(at, 0, ...words(columns.slice(taken, column).join('')));
+      tokens.splice(at, 0, ...words(between(taken, column)));
       [searched, taken] = [column + token.text.length, column];
     }
     tokens.push(token);
   }
   const last = tokens.findLastIndex(isMeantAsChord) + 1;
-  tokens.splice(last, 0, ...words(columns.slice(taken).join('')));
+  tokens.splice(last, 0, ...words(between(taken)));
   return tokens;
 }
 

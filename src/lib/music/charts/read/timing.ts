@@ -14,6 +14,7 @@ export const withEndingMark = (line: string): string =>
 
 /** The length of each token of a bar. Those that state none share what is left. */
 function lengthsIn(bar: ChartToken[], beatsPerBar: number): number[] {
+  if (bar.length === 1) return [bar[0].beats ?? beatsPerBar];
   const stated = bar.reduce((sum, { beats = 0 }) => sum + beats, 0);
   const cells: ChartToken[][] = [];
   for (const token of bar.filter(({ beats }) => !beats)) {

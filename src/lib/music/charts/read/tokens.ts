@@ -1,7 +1,8 @@
-import { parseChord, type ParseResult } from '../../names/parseChord';
+import type { ParseResult } from '../../names/parseChord';
 import type { Shape } from '../../song/body';
 import { BEATS_RANGE } from '../../song/limits';
-import { inLetters, type Notation } from './notation';
+import { inLetters, parseName, type Notation } from './notation';
+import { remembering } from './remembering';
 
 /**
  * One piece of a line. `beats` is a length written out, as in `G:3`, and `variant` is the mark of
@@ -61,14 +62,9 @@ function unwrapped(word: string): string {
   return isClosing ? bare.replace(/\)$/, '').replace(/\*{1,9}$/, '') : bare;
 }
 
-function remembering(read: Tokenizer): Tokenizer {
-  const known = new Map<string, ChartToken[]>();
-  return (text) => known.get(text) ?? known.set(text, read(text)).get(text)!;
-}
-
 /** Splits chord lines. It remembers each word and line that it has read, as a song has few. */
 export function createTokenizer(notation: Notation = 'letters'): Tokenizer {
-  const wordTokens = remembering(readWord);
+  const wordTokens: Tokenizer = remembering(readWord);
   const pieceTokens = remembering((piece) =>
     piece.includes('|') ? barTokens(piece) : piece.split(DASH_BEFORE_ROOT).flatMap(wordTokens),
   );
@@ -77,7 +73,7 @@ export function createTokenizer(notation: Notation = 'letters'): Tokenizer {
     // Some sheets put the fifth's sign after it: `E5+` and `Am5-`.
     const signed = name.replace(/^([A-H][#b]?)5\+$/, '$1+').replace(/(?<=[m7])5-$/, '(b5)');
     const lettered = inLetters(signed, notation);
-    return lettered === null ? { ok: false, error: `'${name}' has no root` } : parseChord(lettered);
+    return lettered === null ? { ok: false, error: `'${name}' has no root` } : parseName(lettered);
   }
 
   const isChord = (name: string): boolean => parse(name).ok;

@@ -21,8 +21,9 @@ const REPEAT_MARKS: ChartToken['kind'][] = ['open', 'close', 'ending', 'times'];
 
 /** ChordPro files write repeat marks as annotations: `[*|:]`. */
 function asRepeatMark(token: ChartToken): ChartToken {
+  if (token.kind !== 'remark') return token;
   const kind = /^\|+:$/.test(token.text) ? 'open' : /^:\|+$/.test(token.text) ? 'close' : null;
-  return kind && token.kind === 'remark' ? { kind, text: token.text } : token;
+  return kind ? { kind, text: token.text } : token;
 }
 
 /** Repeat marks cut a line of bars into parts. These join again while a line has room. */
