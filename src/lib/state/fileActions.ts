@@ -9,6 +9,7 @@ import type { Progression, SongSet } from '../model/schema';
 import { readSetFile } from '../model/setFile';
 import { newProgression } from '../model/song/newSong';
 import { MAX_FILE_BYTES, songFileFault, songFromFile, type SongFile } from '../model/songFile';
+import { inBatches } from '../storage';
 import { counted, dotted } from '../wording';
 import { addAll, addingFault, currentTuning, useData } from './data';
 import { knownSongs } from './knownSongs';
@@ -17,6 +18,8 @@ import { showToast } from './toast';
 
 /** Songs are stored once this many wait, or this many characters of them, so memory stays flat. */
 const BATCH = { songs: 200, length: 2_000_000 };
+/** Most of reading a small file is waiting for it. */
+const FILES_AT_ONCE = 10;
 const SAMPLE = { files: 3, lines: 3, letters: 80 };
 /** OpenSong's files often have none, so "St.Louis" and "Psalm 23.1" stay whole. */
 const EXTENSION = /\.([a-z][a-z\d]{1,7}|[A-Z]{3})$/;
@@ -74,12 +77,15 @@ async function readFiles(
 ): Promise<Contents | null> {
   const texts = new Map<PickedText, string>();
   const older: PickedText[] = [];
-  await walk(picked, async (file) => {
-    const text = await file.read().catch(() => undefined);
+  async function take(file: PickedText, text?: string | null): Promise<void> {
     const fault = text === undefined ? "Couldn't read the file" : songFileFault(text);
     if (fault) return void doubts.push({ name: file.name, doubts: fault });
     texts.set(file, text!);
     if (text!.includes('\ufffd') && !(await file.isUnicode())) older.push(file);
+  }
+  await walk(inBatches(picked, FILES_AT_ONCE), async (batch) => {
+    const read = await Promise.all(batch.map((file) => file.read().catch(() => undefined)));
+    for (const [at, text] of read.entries()) await take(batch[at], text);
   });
   if (older.length > 0) {
     const samples = await Promise.all(ALPHABETS.map((alphabet) => sampleOf(older, alphabet)));
@@ -105,7 +111,7 @@ function readSong(file: SongFile): ReturnType<typeof songFromFile> {
 async function openOne(file: SongFile): Promise<Opened | string> {
   const { song } = readSong(file);
   if (!song) return { file };
-  if (await knownSongs().find(song)) return `${song.name} is here already`;
+  if ((await knownSongs().meet(song)).twin) return `${song.name} is here already`;
   const names = createNamer(listed(useData.getState().listings));
   return {
     file,
@@ -180,7 +186,7 @@ async function addMany(
     if (!read.song) return void doubts.push({ name: file.title, doubts: read.doubts });
     const { song, leftOut } = read;
     if (read.doubts || leftOut > 0) summary.isAllRead = false;
-    const twin = await known.find(song);
+    const { twin, length } = await known.meet(song);
     songHere.set(`${at}`, twin ?? song.id);
     if (twin) return void summary.known++;
 
@@ -193,7 +199,7 @@ async function addMany(
       batch.doubts.push({ id: song.id, name, doubts: remarks, file: { ...file, added } });
     batch.songs.push({ ...song, name });
     batch.leftOut += leftOut;
-    batch.length += known.add(song);
+    batch.length += length;
     if (batch.songs.length >= BATCH.songs || batch.length >= BATCH.length) await store();
   });
   await store();

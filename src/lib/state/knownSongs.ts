@@ -16,12 +16,10 @@ function digestOf(print: string): string {
 }
 
 type KnownSongs = {
-  /** The id of the song here that is the same, if one is. */
-  find: (song: Progression) => Promise<string | undefined>;
+  /** `twin` is the id of the song here that is the same. With none, this one is known from now on. */
+  meet: (song: Progression) => Promise<{ twin?: string; length: number }>;
   /** One id for songs here that are the same, once they have been read. */
   sameAs: (id: string) => string;
-  /** Gives the song's size in characters. */
-  add: (song: Progression) => number;
 };
 
 /** The songs that are here, to tell a repeat by. One is read only when a namesake comes, and is not held. */
@@ -34,20 +32,20 @@ export function knownSongs(): KnownSongs {
     if (!unread.has(family)) unread.set(family, []);
     unread.get(family)!.push(listing);
   }
-  function add(song: Progression): number {
-    const print = fingerprint(song);
-    const digest = digestOf(print);
+  function add(song: Progression): void {
+    const digest = digestOf(fingerprint(song));
     if (ids.has(digest)) twins.set(song.id, ids.get(digest)!);
     else ids.set(digest, song.id);
-    return print.length;
   }
-  async function find(song: Progression): Promise<string | undefined> {
+  async function meet(song: Progression): ReturnType<KnownSongs['meet']> {
     const family = familyOf(song.name);
     await mapSongs(unread.get(family) ?? [], (here) => here && add(here));
     unread.delete(family);
-    return fingerprints(song)
-      .map((print) => ids.get(digestOf(print)))
-      .find(Boolean);
+    const prints = fingerprints(song);
+    const digests = prints.map(digestOf);
+    const twin = digests.map((digest) => ids.get(digest)).find(Boolean);
+    if (!twin) ids.set(digests[0], song.id);
+    return { twin, length: prints[0].length };
   }
-  return { find, add, sameAs: (id) => twins.get(id) ?? id };
+  return { meet, sameAs: (id) => twins.get(id) ?? id };
 }

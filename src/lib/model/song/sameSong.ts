@@ -14,17 +14,20 @@ const UNSEEN = new Set([
 ]);
 
 /** In one order, so that equal values give equal text. */
-function seen(_key: string, value: unknown): unknown {
-  if (!value || typeof value !== 'object' || Array.isArray(value)) return value;
-  const fields = Object.entries(value).filter(([key]) => !UNSEEN.has(key));
-  return Object.fromEntries(fields.sort(([one], [other]) => (one < other ? -1 : 1)));
+function seen(value: unknown): unknown {
+  if (!value || typeof value !== 'object') return value;
+  if (Array.isArray(value)) return value.map(seen);
+  const fields: Record<string, unknown> = {};
+  for (const key of Object.keys(value).sort())
+    if (!UNSEEN.has(key)) fields[key] = seen(value[key as keyof object]);
+  return fields;
 }
 
 /** Equal for songs that a player could not tell apart, but for the date in a copy's name. */
 export function fingerprint(song: Progression): string {
   const places = new Map(song.sections.map(({ id }, at) => [id, at]));
   const order = song.order.map(({ sectionId }) => places.get(sectionId));
-  return JSON.stringify({ ...song, name: stemOf(song.name), order }, seen);
+  return JSON.stringify(seen({ ...song, name: stemOf(song.name), order }));
 }
 
 /** A song's fingerprint, and those of its copies whose names were cut to fit. */
