@@ -136,8 +136,9 @@ export function gatherDetails(
   usualBeats: number,
   refuse: (line: SheetLine, error: string) => void,
 ): Details {
+  const stating = lines.filter(({ details }) => details);
   const given = (wanted: DetailName): [SheetLine, string][] =>
-    lines.flatMap((line) =>
+    stating.flatMap((line) =>
       (line.details ?? []).flatMap(([name, value]): [SheetLine, string][] =>
         name === wanted && value ? [[line, value]] : [],
       ),

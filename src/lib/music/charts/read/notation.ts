@@ -161,10 +161,9 @@ export function foreignFault(lines: string[], chordLines: number): string | null
   if (lines.some((line) => /irealb(?:ook)?:\/\//i.test(line)))
     return "This is iReal Pro's own text, which cannot be read. Type or paste the chords by name";
   const numbered = lines.filter((line) => {
+    if (!/(?<![b#])\d/.test(line)) return false;
     const words = line.match(/(?<=\[)[^[\]]{1,9}(?=\])/g) ?? line.match(/[^\s|,]+/g) ?? [];
-    return (
-      words.length > 1 && words.every((word) => NUMBERED.test(word)) && /(?<![b#])\d/.test(line)
-    );
+    return words.length > 1 && words.every((word) => NUMBERED.test(word));
   });
   return numbered.length > 0 && numbered.length >= chordLines
     ? 'These are Nashville numbers, which cannot be read. Write the chords by name, as in G C D'

@@ -1,6 +1,7 @@
 import { transposeNames } from '../../key/transpose';
 import { pitchClass } from '../../notes';
 import type { Body, Shape } from '../../song/body';
+import { withFields } from '../../song/lines';
 import { hasSmallRoot } from './chordLine';
 import type { Definitions } from './definitions';
 import { sectionKey } from './headings';
@@ -20,6 +21,7 @@ function shiftsOf(lines: SheetLine[]): number[] {
 
 /** Puts a chord in place of each `[^]`: the one that the first section of its kind has there. */
 function withRecalls(lines: SheetLine[]): SheetLine[] {
+  if (!lines.some(({ tokens }) => tokens?.some(({ kind }) => kind === 'recall'))) return lines;
   const memories = new Map<string, ChartToken[]>();
   let [memory, place, isFirst] = [[] as ChartToken[], 0, true];
   memories.set('verse', memory);
@@ -105,7 +107,7 @@ export function resolveChords(
       const movedName = moved.get(shifts[at])?.get(token.name);
       const name = movedName ?? token.name;
       const shape = ownShape(movedName ?? token.text, token.variant, name);
-      return [{ ...token, name, shape, top: top || undefined }];
+      return [withFields(token, { name, shape, top: top || undefined })];
     });
     return tokens ? { ...line, tokens } : line;
   });
