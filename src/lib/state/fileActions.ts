@@ -9,6 +9,7 @@ import type { Progression, SongSet } from '../model/schema';
 import { readSetFile } from '../model/setFile';
 import { newProgression } from '../model/song/newSong';
 import { MAX_FILE_BYTES, songFileFault, songFromFile, type SongFile } from '../model/songFile';
+import { allChords } from '../music';
 import { inBatches } from '../storage';
 import { counted, dotted } from '../wording';
 import { addAll, addingFault, currentTuning, useData } from './data';
@@ -18,6 +19,8 @@ import { showToast } from './toast';
 
 /** Songs are stored once this many wait, or this many characters of them, so memory stays flat. */
 const BATCH = { songs: 200, length: 2_000_000 };
+/** About how many characters a stored chord takes. Repeats make many chords of little text. */
+const CHORD_LENGTH = 40;
 /** Most of reading a small file is waiting for it. */
 const FILES_AT_ONCE = 10;
 const SAMPLE = { files: 3, lines: 3, letters: 80 };
@@ -111,7 +114,7 @@ function readSong(file: SongFile): ReturnType<typeof songFromFile> {
 async function openOne(file: SongFile): Promise<Opened | string> {
   const { song } = readSong(file);
   if (!song) return { file };
-  if ((await knownSongs().meet(song)).twin) return `${song.name} is here already`;
+  if (await knownSongs().meet(song)) return `${song.name} is here already`;
   const names = createNamer(listed(useData.getState().listings));
   return {
     file,
@@ -176,6 +179,7 @@ async function addMany(
     } catch {
       summary.unsaved = songs.length;
     }
+    known.release();
     batch = emptyBatch();
   }
 
@@ -186,7 +190,7 @@ async function addMany(
     if (!read.song) return void doubts.push({ name: file.title, doubts: read.doubts });
     const { song, leftOut } = read;
     if (read.doubts || leftOut > 0) summary.isAllRead = false;
-    const { twin, length } = await known.meet(song);
+    const twin = await known.meet(song);
     songHere.set(`${at}`, twin ?? song.id);
     if (twin) return void summary.known++;
 
@@ -199,7 +203,7 @@ async function addMany(
       batch.doubts.push({ id: song.id, name, doubts: remarks, file: { ...file, added } });
     batch.songs.push({ ...song, name });
     batch.leftOut += leftOut;
-    batch.length += length;
+    batch.length += file.text.length + CHORD_LENGTH * allChords(song).length;
     if (batch.songs.length >= BATCH.songs || batch.length >= BATCH.length) await store();
   });
   await store();

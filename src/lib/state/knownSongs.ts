@@ -1,5 +1,5 @@
 import { familyOf } from '../model/copyNames';
-import { listed } from '../model/listings';
+import { listed, listingOf } from '../model/listings';
 import type { Listing, Progression } from '../model/schema';
 import { fingerprint, fingerprints } from '../model/song/sameSong';
 import { mapSongs, useData } from './data';
@@ -16,36 +16,48 @@ function digestOf(print: string): string {
 }
 
 type KnownSongs = {
-  /** `twin` is the id of the song here that is the same. With none, this one is known from now on. */
-  meet: (song: Progression) => Promise<{ twin?: string; length: number }>;
+  /** The id of the song here that is the same. If there is none, this one is known from now on. */
+  meet: (song: Progression) => Promise<string | undefined>;
   /** One id for songs here that are the same, once they have been read. */
   sameAs: (id: string) => string;
+  /** Lets go of the songs that were met, once they are stored. */
+  release: () => void;
 };
 
-/** The songs that are here, to tell a repeat by. One is read only when a namesake comes, and is not held. */
+/** The songs that are here, to tell a repeat by. One is looked at only when a namesake comes. */
 export function knownSongs(): KnownSongs {
   const ids = new Map<string, string>();
   const twins = new Map<string, string>();
+  /** By family. An empty list is a family whose songs are all in `ids`. */
   const unread = new Map<string, Listing[]>();
+  /** The first of a family, while it has no namesake and is not yet stored. */
+  const held = new Map<string, Progression>();
   for (const listing of listed(useData.getState().listings)) {
     const family = familyOf(listing.name);
     if (!unread.has(family)) unread.set(family, []);
     unread.get(family)!.push(listing);
   }
-  function add(song: Progression): void {
+  function add(song?: Progression | null): void {
+    if (!song) return;
     const digest = digestOf(fingerprint(song));
     if (ids.has(digest)) twins.set(song.id, ids.get(digest)!);
     else ids.set(digest, song.id);
   }
-  async function meet(song: Progression): ReturnType<KnownSongs['meet']> {
+  async function meet(song: Progression): Promise<string | undefined> {
     const family = familyOf(song.name);
-    await mapSongs(unread.get(family) ?? [], (here) => here && add(here));
-    unread.delete(family);
-    const prints = fingerprints(song);
-    const digests = prints.map(digestOf);
+    if (!unread.has(family) && !held.has(family)) return void held.set(family, song);
+    await mapSongs(unread.get(family) ?? [], add);
+    unread.set(family, []);
+    add(held.get(family));
+    held.delete(family);
+    const digests = fingerprints(song).map(digestOf);
     const twin = digests.map((digest) => ids.get(digest)).find(Boolean);
     if (!twin) ids.set(digests[0], song.id);
-    return { twin, length: prints[0].length };
+    return twin;
   }
-  return { meet, sameAs: (id) => twins.get(id) ?? id };
+  function release(): void {
+    for (const [family, song] of held) unread.set(family, [listingOf(song)]);
+    held.clear();
+  }
+  return { meet, release, sameAs: (id) => twins.get(id) ?? id };
 }

@@ -144,6 +144,12 @@ test('songs are stored in batches, and a batch that fails leaves those before it
   expect((await launch()).songs).toHaveLength(450);
 });
 
+test('a song that comes twice is added once, whether or not the first is stored by then', async () => {
+  const titles = [0, 0, ...Array(210).keys(), 1, 209, 209];
+  const book = titles.map((title) => `{title: S${title}}\n[C]la`).join('\n{new_song}\n');
+  expect((await open({ book })).summary).toMatchObject({ added: 210, known: 5 });
+});
+
 test('a song is the same as its own ChordPro', async () => {
   for (const { id, name } of (await launch(fixture(4))).songs) {
     const opened = await open({ 'a.cho': writeChordPro(toShapedChart(state().opened[id])) });
