@@ -16,10 +16,13 @@ import { isTuning } from './tuningRules';
 
 // All that is stored. The types come from here, and whatever is read back is checked here.
 
+// A backup has a million numbers and names, and one test of each is far quicker than a pipe of several.
 const within = ({ min, max }: Range, unit = 1): v.GenericSchema<number> =>
-  v.pipe(v.number(), v.multipleOf(unit), v.minValue(min), v.maxValue(max));
+  v.custom(
+    (value) => typeof value === 'number' && value % unit === 0 && value >= min && value <= max,
+  );
+const text = v.custom<string>((value) => typeof value === 'string' && value !== '');
 
-const text = v.pipe(v.string(), v.nonEmpty());
 const time = within({ min: 0, max: 8e15 });
 const fret = within({ min: 0, max: RANGES.maxFret.max });
 const string = within({ min: 0, max: 6 });
