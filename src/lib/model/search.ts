@@ -15,25 +15,27 @@ const searchKey = (text: string): string =>
     .replace(/[øłđıßæœ]/g, (letter) => PLAIN[letter]);
 
 /** `text` is the title, with the words and notes once they are read. */
-type Entry = { title: string; text?: string; chords: Reduced[] };
+type Entry = { title: string; text?: string; chords?: Reduced[] };
 
 // An edit makes a new listing, so what is kept for one cannot go stale.
 const entries = new WeakMap<Listing, Entry>();
 
 function entryOf(listing: Listing): Entry {
   if (!entries.has(listing))
-    entries.set(listing, {
-      title: searchKey(`${listing.name}\n${listing.artist}`),
-      chords: reduceChords(listing.chords ? listing.chords.split(' ') : []),
-    });
+    entries.set(listing, { title: searchKey(`${listing.name}\n${listing.artist}`) });
   return entries.get(listing)!;
 }
+
+const chordsOf = (listing: Listing): Reduced[] =>
+  (entryOf(listing).chords ??= reduceChords(listing.chords ? listing.chords.split(' ') : []));
 
 export const lacksText = (listing: Listing): boolean => entries.get(listing)?.text === undefined;
 
 export function keepText(listing: Listing, wordsAndNotes: string): void {
   const entry = entryOf(listing);
   entry.text = `${entry.title}\n${searchKey(wordsAndNotes)}`;
+  // Now, so that the first key of a search need not wait for it.
+  chordsOf(listing);
 }
 
 const escaped = (word: string): string => searchKey(word).replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
@@ -54,7 +56,7 @@ function fitAll(listings: Listing[], known: string[]): Omit<Found, 'rows'> {
   const fits = new Map<string, SongFit>();
   const opens = new Map<string, number>();
   for (const listing of listings) {
-    const { chords } = entryOf(listing);
+    const chords = chordsOf(listing);
     const ways = chords.length > 0 ? fitter(chords, listing.capo) : [];
     const [best] = ways;
     if (best?.lacks.length === 0) {
@@ -101,10 +103,11 @@ export function findSongs(listings: Listing[], search: string): Found {
     return { ...fitted, rows };
   }
   const rows = inTurn(isInTitle, (listing) => {
-    const { title, text = title, chords } = entryOf(listing);
+    const { title, text = title } = entryOf(listing);
     return terms.every(
       ({ chord, pattern }) =>
-        (chord && chords.some(({ name }) => identityOf(name) === chord)) || pattern.test(text),
+        (chord && chordsOf(listing).some(({ name }) => identityOf(name) === chord)) ||
+        pattern.test(text),
     );
   });
   return { rows };

@@ -135,7 +135,7 @@ export async function mapSongs<Result>(
   return batches.flat();
 }
 
-/** The words and notes of one of `inBatches`. A song that is open may be newer than its row. */
+/** The words and notes of a batch of songs. A song that is open may be newer than its row. */
 export async function readTexts(batch: Listing[]): Promise<string[]> {
   const stored = await storage?.readTexts(batch);
   const { opened } = useData.getState();

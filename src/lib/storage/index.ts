@@ -21,7 +21,7 @@ export type Storage = {
   add: (additions: Additions, onStored: () => void) => Promise<void>;
   /** Takes one of `inBatches` at most. Null is a song that cannot be read. */
   read: (listings: Listing[]) => Promise<(Progression | null)[]>;
-  /** The same, for words and notes alone. */
+  /** The same, for words and notes alone, of which a batch may be larger. */
   readTexts: (listings: Listing[]) => Promise<string[]>;
 };
 

@@ -8,7 +8,10 @@ import { json, toListing, toSet, toSettings, toStar, toTuning, type TableRow } f
 /** Few enough that a tap or a save does not wait long behind them. */
 const LISTINGS_AT_ONCE = 100;
 
-/** All but the songs. `hidden` counts the tunings, stars and sets that could not be read, and are left as they are. */
+/**
+ * All but the songs. `hidden` counts the tunings, stars and sets that could not be read, and are
+ * left as they are.
+ */
 export async function readData(database: Database): Promise<{ data: AppData; hidden: number }> {
   let hidden = 0;
   async function readAll<Item>(

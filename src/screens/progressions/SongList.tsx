@@ -64,8 +64,7 @@ export function SongList({
   const tunings = useData((data) => data.tunings);
   const search = useSearch(({ text }) => text);
   const isByName = useSearch((state) => state.isByName);
-  const [hadFocus, setHadFocus] = useState(false);
-  const { rows, fits, next, isReading } = useFound(listings, search, hadFocus);
+  const { rows, fits, next, isReading } = useFound(listings, search);
   const open = useCallback(
     async (id: string) => {
       const fit = fits?.get(id);
@@ -94,7 +93,6 @@ export function SongList({
             returnKeyType="search"
             value={search}
             onChangeText={searchFor}
-            onFocus={() => setHadFocus(true)}
             error={null}
           >
             {search === '' ? (
