@@ -8,11 +8,20 @@ export const plainEntry = (songId: string): SetEntry => ({ songId, shift: 0, cap
 /** One place in a set. `id` tells the same song's places apart, and `slot` is its index in `entries`. */
 export type SetPlace = { id: string; slot: number; entry: SetEntry; listing: Listing };
 
+// Each set in the list asks for these, and there may be thousands of songs.
+const remembered = new WeakMap<Listing[], Map<string, Listing>>();
+
+function liveSongs(listings: Listing[]): Map<string, Listing> {
+  if (!remembered.has(listings)) {
+    const live = listings.filter(({ deletedAt }) => deletedAt === null);
+    remembered.set(listings, new Map(live.map((listing) => [listing.id, listing])));
+  }
+  return remembered.get(listings)!;
+}
+
 /** A song whose deletion can still be undone keeps its places, unseen. */
 export function entriesOf({ entries }: Pick<SongSet, 'entries'>, listings: Listing[]): SetPlace[] {
-  const live = new Map(
-    listings.flatMap((listing) => (listing.deletedAt === null ? [[listing.id, listing]] : [])),
-  );
+  const live = liveSongs(listings);
   const seen = new Map<string, number>();
   return entries.flatMap((entry, slot) => {
     const { songId } = entry;

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/controls/Button';
 import { Chip } from '../../components/controls/Chip';
@@ -6,7 +6,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Text } from '../../components/text/Text';
 import { capoLabel } from '../../lib/model/capo';
 import { entryListing, isAsWritten } from '../../lib/model/entryKey';
-import type { SetPlace } from '../../lib/model/sets';
+import type { Listing, SetEntry } from '../../lib/model/schema';
 import { songKeys } from '../../lib/model/song/keys';
 import { tuningLabel } from '../../lib/model/tunings';
 import { useData } from '../../lib/state/data';
@@ -21,17 +21,19 @@ const ACTIONS = [
 ];
 
 type Props = {
-  place: SetPlace;
+  listing: Listing;
+  entry: SetEntry;
   index: number;
   isDragged: boolean;
-  onOpen: () => void;
-  onKey: () => void;
-  onMove: (to: number) => void;
-  onRemove: () => void;
+  onOpen: (index: number) => void;
+  onKey: (index: number) => void;
+  onMove: (from: number, to: number) => void;
+  onRemove: (index: number) => void;
 };
 
-export function SetRow({
-  place: { listing, entry },
+export const SetRow = memo(function SetRow({
+  listing,
+  entry,
   index,
   isDragged,
   onOpen,
@@ -55,9 +57,9 @@ export function SetRow({
         testID={isDragged ? undefined : 'set-song'}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          onMove(index + (nativeEvent.actionName === 'later' ? 1 : -1))
+          onMove(index, index + (nativeEvent.actionName === 'later' ? 1 : -1))
         }
-        onPress={onOpen}
+        onPress={() => onOpen(index)}
         style={layout.fill}
       >
         <View style={layout.fill}>
@@ -75,17 +77,17 @@ export function SetRow({
         label={keyLabel}
         aria-label={`${keyLabel} for ${index + 1}. ${name}`}
         isOn={!isAsWritten(listing, entry)}
-        onPress={onKey}
+        onPress={() => onKey(index)}
       />
       <IconButton
         label={`Take ${name} out of the set`}
         icon="close"
         tone="muted"
-        onPress={onRemove}
+        onPress={() => onRemove(index)}
       />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((color) => ({
   row: {

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/controls/Button';
 import { ConfirmDialog } from '../../components/layout/ConfirmDialog';
@@ -10,6 +10,7 @@ import { Dialogs, useDialogs } from '../../components/layout/Dialogs';
 import { TitleField } from '../../components/controls/TitleField';
 import { Toast } from '../../components/feedback/Toast';
 import { UndoBar } from '../../components/feedback/UndoBar';
+import { useLatest } from '../../components/hooks/useLatest';
 import { entriesOf, type SetPlace } from '../../lib/model/sets';
 import { useData } from '../../lib/state/data';
 import {
@@ -38,27 +39,27 @@ export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): Reac
   useEffect(() => {
     if (isGone) navigation.popToTop();
   }, [isGone, navigation]);
-  if (!set) return null;
 
-  const entries = entriesOf(set, listings);
-  const play = (index: number): void => navigation.navigate('Stand', { setId: id, index });
-  function move(from: number, to: number): void {
+  const entries = useMemo(() => (set ? entriesOf(set, listings) : []), [set, listings]);
+  const onOpen = useLatest((index: number) => navigation.navigate('Stand', { setId: id, index }));
+  const onMove = useLatest((from: number, to: number) => {
     if (from === to || !entries[to]) return;
     moveInSet(id, entries[from].slot, entries[to].slot);
     setRemoved(null);
-  }
-  function remove(entry: SetPlace): void {
-    removeFromSet(id, entry.slot);
-    setRemoved(entry);
-  }
+  });
+  const onRemove = useLatest((index: number) => {
+    removeFromSet(id, entries[index].slot);
+    setRemoved(entries[index]);
+  });
+  const onKey = useLatest((index: number) => {
+    setKeyed(index);
+    dialog.open('key');
+  });
   function putBack({ entry, slot }: SetPlace): void {
     addToSet(id, entry, slot);
     setRemoved(null);
   }
-  function chooseKey(index: number): void {
-    setKeyed(index);
-    dialog.open('key');
-  }
+  if (!set) return null;
 
   return (
     <View style={layout.column}>
@@ -91,16 +92,9 @@ export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): Reac
           items={entries}
           itemSize={SET_ROW_HEIGHT}
           focusIndex={-1}
-          onMove={move}
-          renderItem={(entry, index, isDragged) => (
-            <SetRow
-              place={entry}
-              {...{ index, isDragged }}
-              onOpen={() => play(index)}
-              onKey={() => chooseKey(index)}
-              onMove={(to) => move(index, to)}
-              onRemove={() => remove(entry)}
-            />
+          onMove={onMove}
+          renderItem={({ listing, entry }, index, isDragged) => (
+            <SetRow {...{ listing, entry, index, isDragged, onOpen, onKey, onMove, onRemove }} />
           )}
         />
       )}
@@ -124,7 +118,7 @@ export function SetScreen({ navigation, route }: ProgressionScreen<'Set'>): Reac
           icon="stand"
           variant="filled"
           disabled={entries.length === 0}
-          onPress={() => play(0)}
+          onPress={() => onOpen(0)}
           style={layout.fill}
         />
       </Footer>
