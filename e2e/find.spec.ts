@@ -1,4 +1,6 @@
+import initSqlJs from 'sql.js';
 import { expect, test } from './support/app';
+import { launchWith, songbook } from './support/seed';
 
 test('search finds words after a relaunch and an edit, and the list sorts by name', async ({
   app,
@@ -38,4 +40,14 @@ test('known chords open one copy with a capo, and leave the song alone', async (
   }
   await app.tap('Add Am for 1 more');
   await expect(app.row(/./)).toHaveText([/^High \(my.*Key A · capo 2/, /^Five/, /^HighA\s+D\/F#/]);
+});
+
+test('a search leaves no other row behind, though the songs share a key', async ({ app }) => {
+  const database = new (await initSqlJs()).Database(await songbook(Array(40).fill(4)));
+  database.exec("UPDATE progressions SET key = 'G' WHERE id <> '39'");
+  await launchWith(app, database.export());
+  await app.tab('Progressions');
+  await expect(app.row('Song 12')).toBeAttached();
+  await app.field('Search').fill('Song 39');
+  await expect(app.part('song-label')).toHaveText([/^Song 39/]);
 });

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { listed } from '../../lib/model/listings';
+import { listed, listingId } from '../../lib/model/listings';
 import { tidyName } from '../../lib/model/names';
 import { substituteIn, type ShownChord } from '../../lib/model/song/shownChord';
 import { titleFault, UNTITLED } from '../../lib/model/song/titles';
@@ -56,6 +56,7 @@ export function AddToProgression({
     <>
       <FlatList
         data={rows}
+        keyExtractor={listingId}
         renderItem={({ item }) => {
           const substitute = substituteIn(item, shown, hand);
           return (

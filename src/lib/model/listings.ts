@@ -14,6 +14,9 @@ export const wordsOf = ({ sections }: Progression): string =>
     .flatMap(({ lines }) => lines.flatMap((line) => (line.kind === 'sung' ? line.words : [])))
     .join('\n');
 
+/** A FlatList would otherwise tell its rows apart by `key`, which in a song is the musical one. */
+export const listingId = ({ id }: Listing): string => id;
+
 export const differentChords = ({ chords }: Listing): string[] => [...new Set(chords.split(' '))];
 
 /** Those not being deleted, last edited first. */

@@ -12,6 +12,7 @@ import { UndoBar } from '../../components/feedback/UndoBar';
 import { Chip } from '../../components/controls/Chip';
 import { useFound } from '../../components/song/useFound';
 import { capoLabel } from '../../lib/model/capo';
+import { listingId } from '../../lib/model/listings';
 import type { SongFit } from '../../lib/model/search';
 import { raiseShield } from '../../lib/state/shield';
 import { counted } from '../../lib/wording';
@@ -146,6 +147,7 @@ export function SongList({
       ) : (
         <FlatList
           data={rows}
+          keyExtractor={listingId}
           extraData={canSwipe}
           renderItem={({ item }) => (
             <ProgressionRow

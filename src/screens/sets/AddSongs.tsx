@@ -5,6 +5,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { ActionRow } from '../../components/controls/Row';
 import { ReadingSongs } from '../../components/song/ReadingSongs';
 import { useFound } from '../../components/song/useFound';
+import { listingId } from '../../lib/model/listings';
 import type { SongSet } from '../../lib/model/schema';
 import { plainEntry } from '../../lib/model/sets';
 import { useData } from '../../lib/state/data';
@@ -42,6 +43,7 @@ export function AddSongs({ set }: { set: SongSet }): ReactElement {
       />
       <FlatList
         data={rows}
+        keyExtractor={listingId}
         extraData={set}
         renderItem={({ item: { id, name } }) => (
           <SongRow
