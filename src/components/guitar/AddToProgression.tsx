@@ -13,6 +13,7 @@ import { Row } from '../controls/Row';
 import { Touchable } from '../controls/Touchable';
 import { byId } from '../layout/listKeys';
 import { ProgressionLabel } from '../song/ProgressionLabel';
+import { ReadingSongs } from '../song/ReadingSongs';
 
 /** Asks which progression, and says beforehand what one gets if that is not the shape on screen. */
 export function AddToProgression({
@@ -22,7 +23,7 @@ export function AddToProgression({
   shown: ShownChord;
   onDone: () => void;
 }): ReactElement {
-  const { listings, tunings } = useData();
+  const { listings, tunings, isListing } = useData();
   const hand = useHand();
   const rows = useMemo(() => listed(listings), [listings]);
   const [newName, setNewName] = useState<string | null>(null);
@@ -32,6 +33,7 @@ export function AddToProgression({
     void addShownChord(shown, song);
   }
 
+  if (isListing) return <ReadingSongs />;
   if (newName !== null) {
     const fault = titleFault(newName);
     const create = (): unknown => fault ?? add({ name: tidyName(newName) || UNTITLED });

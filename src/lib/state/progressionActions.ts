@@ -78,7 +78,7 @@ export async function fittedCopyId(id: string, fit: SongFit): Promise<string | n
   if (made) return made.id;
   const copy = { ...fitted(song, fit, handOf(data)), id: newId(), name, createdAt };
   // An edit that was undone leaves the earlier copy good, so that one only takes the new date.
-  const sameId = await knownSongs().find(copy);
+  const sameId = await knownSongs().meet(copy);
   if (sameId && (await openProgression(sameId))) {
     storeSong({ ...useData.getState().opened[sameId]!, createdAt });
     return sameId;

@@ -105,6 +105,8 @@ export function readDetailLine(line: string): LineContent | null {
   if (/^\W?(?:drop|open|dadgad|half|whole)/i.test(line) && onlyStates(line) && readTuning(line))
     return { kind: 'detail', details: [['tuning', line]] };
 
+  // Few lines have one, and `matchAll` is slow to start.
+  if (line.search(KEYWORD) < 0) return null;
   const found = [...line.matchAll(KEYWORD)];
   const between = (from: number, to?: number): string =>
     line.slice(from, to).replace(/^[\s,;|*([]+|[\s,;|*)\]]+$/g, '');
@@ -139,8 +141,9 @@ export function gatherDetails(
   usualBeats: number,
   refuse: (line: SheetLine, error: string) => void,
 ): Details {
+  const stating = lines.filter(({ details }) => details);
   const given = (wanted: DetailName): [SheetLine, string][] =>
-    lines.flatMap((line) =>
+    stating.flatMap((line) =>
       (line.details ?? []).flatMap(([name, value]): [SheetLine, string][] =>
         name === wanted && value ? [[line, value]] : [],
       ),
