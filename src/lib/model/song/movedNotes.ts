@@ -21,8 +21,9 @@ function notedKey(root: string, mode = ''): Key | null {
 /** The chords alone cannot tell C minor from Eb major, so a sheet's "Key: Cm" settles it. */
 export function withNotedKey(song: Progression): Progression {
   const [match] = song.notes.matchAll(KEY_NOTE);
-  const [noted, found] = [match && notedKey(match[2], match[4]), keyOf(song)];
-  if (song.key || !noted || !found || noted.isMinor === found.isMinor) return song;
+  const noted = match && !song.key && notedKey(match[2], match[4]);
+  const found = noted && keyOf(song);
+  if (!noted || !found || noted.isMinor === found.isMinor) return song;
   const key = [noted, moveKey(noted, -song.capo)].find((one) => scaleOf(one) === scaleOf(found));
   return key ? { ...song, key: keyName(key) } : song;
 }
