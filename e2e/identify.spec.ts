@@ -38,10 +38,10 @@ test('a cluster lists its notes, and Clear empties the board', async ({ app }) =
 test('fret 24 is in reach and 44 pt wide on the smallest phone', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await expect(app.board().getByTestId('fret-number')).toHaveCount(6);
-  const { x, y } = await centreOf(page.getByRole('slider'));
-  await page.touchscreen.tap(x + 135, y);
+  for (let swipe = 0; swipe < 5; swipe++) await app.drag(app.board(), -120);
   await app.tapShape('x-x-x-24-24-24');
   await expect(app.part('match').first()).toHaveText('Em/G');
+  await expect(app.part('match').first()).toBeInViewport({ ratio: 0.9 });
   const { width, height } = await app.button('String 1, fret 24').boundingBox();
   expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
 });

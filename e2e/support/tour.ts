@@ -216,7 +216,7 @@ export async function tour(app, isDemanding, visit) {
   await app.tap('Back');
   await visit('sets', 'New set');
 
-  await app.inSettings(() => app.option(/^Drop/).first().tap());
+  await app.inSettings(() => app.option(isDemanding ? '6 strings' : /^Drop D/).tap());
   await app.option('Songs').tap();
   await app.row('One').tap();
   await visit('other tuning', 'Play', 'Re-voice for current tuning');

@@ -168,7 +168,7 @@ export function Fretboard(props: Props): ReactElement {
   const strings = props.pitches.length;
   const strip = {
     height: stripHeight(strings),
-    gap: props.stripYields ? STRING_GAP.thumb : STRING_GAP.min,
+    gap: props.stripYields || !props.paging ? STRING_GAP.thumb : STRING_GAP.min,
   };
   return (
     <BoardFrame
