@@ -51,3 +51,19 @@ test('a search leaves no other row behind, though the songs share a key', async 
   await app.field('Search').fill('Song 39');
   await expect(app.part('song-label')).toHaveText([/^Song 39/]);
 });
+
+test('a song that has changed gets a new copy, and the editor says so', async ({ app, page }) => {
+  await app.pasteSong('Title: High\nA D E F#m');
+  await app.tap('Back');
+  await app.field('Search').fill('G C D Em');
+  await app.row(/Opens a copy/).tap();
+  await app.tap('Back');
+  await app.tap('Clear search');
+  await app.row(/^High A/).tap();
+  await app.editAsText((text) => `${text}\n| A |`);
+  await app.tap('Back');
+  await app.field('Search').fill('G C D Em');
+  await app.row(/Opens a copy/).tap();
+  await expect(app.field('Progression name')).toBeVisible();
+  await expect(page.getByText(/^This is a new copy/).filter({ visible: true })).toBeVisible();
+});

@@ -143,3 +143,18 @@ test('the star gives way to Undo, and comes back for the next shape', async ({ a
   await expect(app.button('Star this shape')).toBeVisible({ timeout: 2000 });
   expect(await fixedControls(page)).toHaveLength(16);
 });
+
+test("a later star does not reach a saved song through its key's dialog", async ({ app }) => {
+  await app.pasteSong('Title: Flats\nBb F Gm Eb');
+  await app.starting('Key, capo').tap();
+  await app.starting('Capo 3').tap();
+  await app.tab('Chords');
+  await app.type('355433');
+  await app.tap('Star this shape');
+  await app.tab('Progressions');
+  await app.starting('Key, capo').tap();
+  await app.tap('Decrease Beats a bar');
+  await app.closeSheet();
+  await app.option('Voicing').tap();
+  await expect.poll(async () => (await app.cards())[0]).toBe('1. G, 320003');
+});

@@ -6,7 +6,7 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState, type ReactElement } from 'react';
 import { keepPlace, takePlaceBeforeReload } from '../lib/device/history';
-import { hideToast } from '../lib/state/toast';
+import { renewToast } from '../lib/state/toast';
 import { DARK, useColors } from '../lib/theme';
 import { MyShapesScreen } from '../screens/settings/MyShapesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -42,7 +42,7 @@ export function RootNavigator(): ReactElement {
       initialState={initialState}
       onReady={tellBrowser}
       onStateChange={() => {
-        hideToast();
+        renewToast();
         tellBrowser();
       }}
     >

@@ -14,7 +14,8 @@ export function fretSlider(leftHanded: boolean, step: (by: number) => void): Vie
   const keys = { onKeyDown: ({ key }: { key: string }) => key in steps && step(steps[key]) };
   return {
     accessible: true,
-    role: 'slider',
+    // iOS does not know the role "slider".
+    accessibilityRole: 'adjustable',
     tabIndex: 0,
     accessibilityActions: ACTIONS,
     onAccessibilityAction: ({ nativeEvent }) =>

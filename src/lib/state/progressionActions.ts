@@ -13,7 +13,7 @@ import { currentTuning, edit, openProgression, useData } from './data';
 import { knownSongs } from './knownSongs';
 import { useLookup } from './lookup';
 import { acceptSong, storeSong } from './songEdits';
-import { showToast } from './toast';
+import { showToastOnArrival } from './toast';
 
 const UNDO_MS = 5000;
 
@@ -86,7 +86,8 @@ export async function fittedCopyId(id: string, fit: SongFit): Promise<string | n
   const namer = createNamer(here);
   const isSecond = namer.isTaken(name);
   storeSong(isSecond ? { ...copy, name: namer.copy(name, Date.now()) } : copy);
-  if (isSecond) showToast('This is a new copy of the song as it is now. The earlier one is kept.');
+  if (isSecond)
+    showToastOnArrival('This is a new copy of the song as it is now. The earlier one is kept.');
   return copy.id;
 }
 

@@ -20,3 +20,17 @@ export function showToast(message: string, undo?: Undo): void {
   const least = undo ? SHOWN_MS.withUndo : SHOWN_MS.least;
   timer = setTimeout(hideToast, Math.max(least, SHOWN_MS.aCharacter * message.length));
 }
+
+let waiting: string | undefined;
+
+/** For a message about the screen that is about to open. */
+export function showToastOnArrival(message: string): void {
+  waiting = message;
+}
+
+/** When the screen changes, its message goes, and any that waited for the new screen shows. */
+export function renewToast(): void {
+  if (waiting) showToast(waiting);
+  else hideToast();
+  waiting = undefined;
+}

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
+import type { Hand } from '../../../lib/model/hand';
 import type { Progression } from '../../../lib/model/schema';
 import { applyEdit } from '../../../lib/model/song/applyEdit';
 import { choicesLost, type Loss } from '../../../lib/model/song/losses';
@@ -18,7 +20,7 @@ export type SetupVisit = {
 };
 
 /** `base` is the song that each change is made to, and `agreed` what the player has let go of it. */
-type Visit = { base: Progression; setup: Setup; result: Progression; agreed: Loss[] };
+type Visit = { base: Progression; setup: Setup; result: Progression; agreed: Loss[]; hand: Hand };
 
 /** The visit that made each stored song, so that it can go on until the song is edited again. */
 const visits = new WeakMap<Progression, Visit>();
@@ -46,12 +48,12 @@ export function useSetup(song: Progression, first?: (setup: Setup) => Setup): Se
     return { ...visit, setup, result: isRetuned ? { ...result, ...tuningAccepted() } : result };
   }
   const [visit, setVisit] = useState(() => {
-    const begun = visits.get(song) ?? {
-      base: song,
-      setup: setupOf(song),
-      result: song,
-      agreed: [],
-    };
+    const earlier = visits.get(song);
+    // With other stars or limits, redoing its changes would give the song other shapes.
+    const begun =
+      earlier && shallow(earlier.hand, hand)
+        ? earlier
+        : { base: song, setup: setupOf(song), result: song, agreed: [], hand };
     return first ? withSetup(begun, first(begun.setup)) : begun;
   });
   const losses = unagreed(visit);
