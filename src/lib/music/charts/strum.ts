@@ -17,16 +17,22 @@ export const countAt = (pulse: number): string => (pulse % 2 ? '&' : `${1 + puls
 export const writeStrum = (strum: string, beatsPerBar: number): string =>
   `Strum: ${fitStrum(strum, beatsPerBar).replaceAll('.', '-')}`;
 
-/** The bar in "Strum: D DU UDU". Null if the line says anything more, or does not fill one bar. */
-export function readStrum(line: string, beatsPerBar: number): string | null {
-  if (!STRUM_LABEL.test(line)) return null;
-  const marks = line
-    .replace(STRUM_LABEL, '')
+const marksIn = (text: string): string =>
+  text
     .toUpperCase()
     .replace(/DOWN|[↓⬇]/g, 'D')
     .replace(/UP|[↑⬆]/g, 'U')
     .replace(/[-–—_·]/g, '.')
     .replace(/^[\s|]+|[\s|]+$|[\s,]|\ufe0f/g, '');
+
+/** Whether a line is only strokes. X is a muted one, and one or two Ds are more likely chords. */
+export const isStrokes = (text: string): boolean =>
+  /^[DUX]{3,}$/.test(marksIn(text).replace(/[.|]/g, ''));
+
+/** The bar in "Strum: D DU UDU". Null if the line says anything more, or does not fill one bar. */
+export function readStrum(line: string, beatsPerBar: number): string | null {
+  if (!STRUM_LABEL.test(line)) return null;
+  const marks = marksIn(line.replace(STRUM_LABEL, ''));
   if (!/^[DU.]+$/.test(marks) || !/[DU]/.test(marks)) return null;
   const pulses = 2 * beatsPerBar;
   // A mark for every half beat. With no rest, an up on a beat shows that the rests were left out.

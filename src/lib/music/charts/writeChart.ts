@@ -10,7 +10,7 @@ import { writeAgain, writeText, type Dialect } from './writeText';
 function plainHeading(name: string, { read }: LineStyle): string | null {
   const text = `[${name}]`;
   const { kind, heading } = read(splitLines(text)[0]);
-  return kind === 'heading' && heading?.name === name && !heading.times && !/^Repeat /.test(name)
+  return kind === 'heading' && heading?.name === name && !heading.times && !heading.isAgain
     ? text
     : null;
 }

@@ -32,6 +32,8 @@ type Sheet = {
   solfegeCase?: string;
   /** The headings so far, as they are written. */
   headings: Set<string>;
+  /** One of them is "Rit." or "Strofa". */
+  isItalian?: boolean;
 };
 
 /** `before` is already decided. `next` is the first line below that is not blank. */
@@ -88,13 +90,7 @@ const SUPPORT: Clue[] = [
     (place) => isLetter(place) && !place.sheet.isBracketed && isBareChords(place.next),
   ],
   ['heading', 4, (place) => isLetter(place) && place.sheet.headings.has(place.text)],
-  [
-    'heading',
-    4,
-    ({ text, sheet: { solfegeCase, headings } }) =>
-      RIT.test(text) &&
-      (solfegeCase || [...headings].some((one) => /^\W?(?:rit|strofa)/i.test(one))),
-  ],
+  ['heading', 4, ({ text, sheet }) => RIT.test(text) && (sheet.solfegeCase || sheet.isItalian)],
   ['words', 4, isEcho],
   ['note', 6, ({ sheet }) => sheet.hasCapitals && !sheet.isBracketed && sheet.headings.size === 0],
   ['cue', 4, (place) => isUnderBars(place) && /^\(.*\)$/.test(place.text)],
@@ -162,7 +158,10 @@ export function weighLines(
       kind === line.kind
         ? line
         : reread(line, kind === 'cue' ? asNote(text) : readAs(kind as Overrule, line, tokenize));
-    if (kind === 'heading') sheet.headings.add(text);
+    if (kind === 'heading') {
+      sheet.headings.add(text);
+      sheet.isItalian ||= /^\W?(?:rit|strofa)/i.test(text);
+    }
     const doubt = second && best - second[1] <= CLOSE && OVERRULES.find((one) => one === second[0]);
     return doubt ? { ...decided, doubt } : decided;
   }

@@ -24,6 +24,7 @@ const AGAIN = new RegExp(
   `^[([]?(?:(?:${REPEAT_WORDS}|back to|to) (?:(?:the|il|el|le|o|het) )?${RECALLED}|${RECALLED} wiederholen)[)\\]:]?$`,
   'iu',
 );
+const REPEAT = /^\[repeat ([^[\]]+)\]/i;
 /** Where a remark starts, as in "Repeat Chorus and fade". */
 const REMARK = /(?:,| (?:and|&|then|to|until|till|with)) /i;
 const TIMES = /\s\(?(?:[x×] ?(\d+)|(\d+)(?:[x×]| times)|twice)\)?$/i;
@@ -41,11 +42,16 @@ export function headingOf(label: string): Heading {
   return times ? { name, times: Number(times[1] ?? times[2] ?? 2) } : { name };
 }
 
-function readRecall(text: string): LineContent {
+const recallOf = (label: string): Heading => ({
+  ...headingOf(label[0].toUpperCase() + label.slice(1)),
+  isAgain: true,
+});
+
+function readRecall(text: string, asksFor?: string): LineContent {
   const [name, ...others] = text.split(REMARK);
   return {
     kind: 'heading',
-    heading: { ...headingOf(name[0].toUpperCase() + name.slice(1)), isAgain: true },
+    heading: { ...recallOf(name), asksFor },
     note: text.slice(name.length).replace(/^,? /, '') || undefined,
     error: others.some(isSectionName)
       ? 'Only the first of these sections is played again. Give each a line of its own'
@@ -55,13 +61,13 @@ function readRecall(text: string): LineContent {
 
 /** `[Repeat My bit]` may name any section that has a heading above it. */
 export function withRepeatsOfAny(lines: SheetLine[]): SheetLine[] {
-  const names = new Set<string>();
+  const names = new Map<string | undefined, string>();
   return lines.map((line) => {
     const { heading } = line;
     if (!heading) return line;
-    const name = !heading.isNew && /^\[Repeat (.+)\]$/.exec(line.text)?.[1];
-    if (name && names.has(name)) return { ...line, heading: { name, isAgain: true } };
-    names.add(heading.name);
+    const name = names.get(heading.asksFor?.toLowerCase());
+    if (name) return { ...line, heading: { ...heading, name } };
+    names.set(heading.name.toLowerCase(), heading.name);
     return line;
   });
 }
@@ -86,9 +92,14 @@ export function readHeading(
   tokenize: Tokenizer,
   readRest: (text: string) => LineContent,
 ): LineContent | null {
+  const repeated = REPEAT.exec(line)?.[1].trim();
+  const asksFor = repeated && headingOf(repeated).name;
   const again = AGAIN.exec(line)?.slice(1).find(Boolean);
   if (again && isSectionName(again))
-    return { ...readRecall(again), evidence: /^\p{L}/u.test(line) ? MAY_BE_SUNG : undefined };
+    return {
+      ...readRecall(again, asksFor),
+      evidence: /^\p{L}/u.test(line) ? MAY_BE_SUNG : undefined,
+    };
   const plain = line.replace(/^\(([^()]{1,30})\)$/, (whole, name) =>
     isSectionName(name) ? name : whole,
   );
@@ -96,13 +107,16 @@ export function readHeading(
   const label = (bracketed ?? beforeColon ?? whole).trim();
   // The colon of "(Key: G)" or of a smiley ends no label.
   if (!label || /\([^)]*$/.test(beforeColon ?? '') || /^[^:]* :[DP]$/.test(plain)) return null;
-  const isKnown = isSectionName(label);
+  const isKnown = isSectionName(repeated || label);
   const isChords = tokenize(label).every(
     (token) => token.kind !== 'unread' || isMeantAsChord(token),
   );
   if (!isKnown && (isChords || /^[*^]/.test(label))) return null;
 
-  const heading = headingOf(label);
+  // `[Repeat last line]` keeps its whole name, unless a section is called "last line".
+  const heading = repeated
+    ? { ...recallOf(isKnown ? repeated : label), asksFor }
+    : headingOf(label);
   const after = plain.slice(whole.length).trim();
   if (RIT.test(line)) return { kind: 'heading', heading, evidence: { heading: 3, cue: 4 } };
   if (!after) {
@@ -131,7 +145,8 @@ export function readHeading(
   }
   // Words that merely begin like a heading: "Break my heart", "He said: [G]go".
   const isRemark = /^\(.*\)$/.test(after);
-  if (!isKnown || (!bracketed && !beforeColon && !isRemark)) return null;
+  const isHeading = isKnown ? bracketed || beforeColon || isRemark : repeated && isRemark;
+  if (!isHeading) return null;
   const isSung = rest.kind === 'words' && !isRemark && (!bracketed || hasChords(rest));
   return isSung
     ? { ...rest, heading, evidence: undefined }

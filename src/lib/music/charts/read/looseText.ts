@@ -6,6 +6,13 @@ import { PAGE_WORDS } from './vocabulary';
 export const CREDIT = /\bccli\b|©|^\(c\)|^copyright\b|https?:|\bwww\.|\w@\w+\./i;
 export const PAGE_TALK = new RegExp(`\\b(?:${PAGE_WORDS})\\b`, 'i');
 
+/** A line that is only a web page's word, such as "Print". */
+export const isMenu = (text = ''): boolean => PAGE_TALK.exec(text)?.[0] === text;
+
+/** The line that opens our own ChordPro. */
+export const isOurMark = ({ text }: SheetLine): boolean =>
+  text.startsWith('{x_guitar_chord_finder');
+
 /** Words with no chords, which neither the player nor a directive has said are sung. */
 export const isLoose = (lines: SheetLine[], at: number): boolean =>
   !!lines[at]?.tokens && isOnlyWords(lines[at]) && !lines[at].overrule && !lines[at - 1]?.sungBeats;

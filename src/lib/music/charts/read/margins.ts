@@ -1,5 +1,5 @@
 import { detailOf } from './details';
-import { CREDIT, isLoose, isOfSong, PAGE_TALK } from './looseText';
+import { CREDIT, isLoose, isMenu, isOfSong, isOurMark, PAGE_TALK } from './looseText';
 import { markOpening, withOneTitle } from './opening';
 import { asAside, isOnlyWords, plain, reread, type SheetLine } from './sheetLine';
 
@@ -15,9 +15,14 @@ const isSignOff = (text: string): boolean =>
 /** Whether words would be taken for a note, if they stood below the song. */
 export const mayBeUnsung = (text: string): boolean => isSignOff(text) || PAGE_TALK.test(text);
 
-/** Words alone are all sung, and stay so when the player says that one line of them is. */
+/**
+ * A text with no chords, headings or tablature has no title or notes: every line is sung. Marking
+ * one of its lines as words does not change that.
+ */
 const hasMargins = (lines: SheetLine[]): boolean =>
   lines.some((line, at) => isOfSong(line, at, lines) && !(line.overrule && isOnlyWords(line)));
+
+const isBreak = ({ kind }: SheetLine): boolean => kind === 'blank' || kind === 'leftOut';
 
 /** A footer's names may look like chords, as "A. Writer | B. Writer" does. */
 function markLicence(lines: SheetLine[]): SheetLine[] {
@@ -37,11 +42,20 @@ function markLicence(lines: SheetLine[]): SheetLine[] {
   );
 }
 
-/** Whether over a third of the lines, from here to the next blank one, are a web page's own. */
+/**
+ * Whether over a third of the lines, from here to the next blank one or rule, are a web page's own.
+ * A lyric may say "print" or "sign up" once, so it takes two such words, or a line with nothing else.
+ */
 function isFooter(lines: SheetLine[], start: number): boolean {
-  let [end, count] = [start, 0];
-  while (lines[end]?.text) count += Number(PAGE_TALK.test(lines[end++].text));
-  return 3 * count > end - start;
+  let end = start;
+  while (lines[end] && !isBreak(lines[end])) end++;
+  const talk = lines
+    .slice(start, end)
+    .map(plain)
+    .filter((text) => PAGE_TALK.test(text));
+  const isSure =
+    talk.length > 1 || talk.some((text) => isMenu(text) || text.split(PAGE_TALK).length > 2);
+  return isSure && 3 * talk.length > end - start;
 }
 
 /** Text that stands apart from a last, repeated heading may not be its words. */
@@ -60,13 +74,17 @@ function markClosing(lines: SheetLine[]): SheetLine[] {
   const last = lines.findLastIndex(isOfSong);
   const isText = (at: number): boolean =>
     isLoose(lines, at) || (lines[at].kind === 'note' && !/^\s*[{#]/.test(lines[at].text));
+  const isOurs = lines.some(isOurMark);
   const start = lines.findIndex((line, at) => {
     if (at <= last || !isText(at)) return false;
-    const isApart = lines[at - 1].kind === 'blank' || lines[at - 1].kind === 'leftOut';
+    const isApart = isBreak(lines[at - 1]);
     const isListed = line.kind === 'note' && /[:=]|[\dx]{6}/.test(line.text);
     const text = plain(line);
     if (line.overrule) return isApart;
-    return CREDIT.test(text) || (isApart && (isListed || isSignOff(text) || isFooter(lines, at)));
+    return (
+      CREDIT.test(text) ||
+      (isApart && (isListed || isSignOff(text) || (!isOurs && isFooter(lines, at))))
+    );
   });
   if (start < 0) return withStrayInDoubt(lines, last);
   // A verse may mention chords or a tab too.

@@ -1,5 +1,5 @@
 import { detailOf } from './details';
-import { CREDIT, isLoose, isOfSong, PAGE_TALK } from './looseText';
+import { CREDIT, isLoose, isMenu, isOfSong, PAGE_TALK } from './looseText';
 import {
   asAside,
   asNote,
@@ -64,7 +64,6 @@ function topOf(lines: SheetLine[], first: number): number {
   const above = lines.slice(0, first).map(plain);
   const named = above.findIndex((text) => PAGE_TITLE.test(text));
   if (named > 0 && above.slice(0, named).some((text) => PAGE_TALK.test(text))) return named;
-  const isMenu = (text = ''): boolean => PAGE_TALK.exec(text)?.[0] === text;
   return lines.findIndex(
     ({ kind, text }, at) =>
       kind !== 'blank' && kind !== 'leftOut' && !text.startsWith('#') && !isMenu(above[at]),

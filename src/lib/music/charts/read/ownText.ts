@@ -61,33 +61,41 @@ function readTypedLine(line: SheetLine, tokenize: Tokenizer): SheetLine {
   return isBracketed || text.startsWith('|') || (isPlain && !note && !evidence) ? line : doubted;
 }
 
+function tally(counts: Map<string, number>, key: string, more: number): void {
+  counts.set(key, (counts.get(key) ?? 0) + more);
+}
+
 /** No heading borrows from an earlier one. Only a repeat, or a new heading over nothing, plays one again. */
 function withOwnHeadings(lines: SheetLine[], old: string[]): SheetLine[] {
-  const names: string[] = [];
-  const texts = lines.map(({ text }) => text);
-  const count = (all: string[], text: string): number => all.filter((one) => one === text).length;
+  const added = new Map<string, number>();
+  for (const { text } of lines) tally(added, text, 1);
+  for (const text of old) tally(added, text, -1);
+  // The sections so far: how many have each name, and the latest of each name and kind.
+  const counts = new Map<string, number>();
+  const [byName, byKind] = [new Map<string, string>(), new Map<string, string>()];
   function nameAbove(name: string, isTyped: boolean): string | undefined {
-    const same = names.findLast((other) => other.toLowerCase() === name.toLowerCase());
+    const same = byName.get(name.toLowerCase());
     // A typed "Chorus" will do for "Chorus 1".
-    if (same || !isTyped || /\d/.test(name)) return same;
-    return names.findLast((other) => sectionKey(other) === sectionKey(name));
+    return same || !isTyped || /\d/.test(name) ? same : byKind.get(sectionKey(name));
+  }
+  function isBare(at: number): boolean {
+    for (let next = at; lines[next] && (next === at || !lines[next].heading); next++)
+      if (lines[next].kind === 'tab' || lines[next].tokens?.length) return false;
+    return true;
   }
 
   return lines.map((line, at) => {
     const { heading, text } = line;
     if (!heading?.name || heading.isUnwritten) return line;
-    if (heading.again && count(names, heading.name) >= heading.again) return line;
-    const isAsked =
-      heading.again || heading.isAgain || heading.isRecall || text.startsWith('[Repeat ');
-    const next = lines.find(
-      (one, place) => place > at && (one.heading || one.kind === 'tab' || one.tokens?.length),
-    );
-    const isBare = !line.tokens?.length && (!next || !!next.heading);
-    const isAdded = count(texts, text) > count(old, text);
+    if (heading.again && (counts.get(heading.name) ?? 0) >= heading.again) return line;
+    const isAsked = heading.again || heading.isAgain || heading.isRecall;
+    const isAdded = added.get(text)! > 0;
     const name =
-      (isAsked || (isBare && isAdded && !heading.isNew)) && nameAbove(heading.name, isAdded);
+      (isAsked || (isAdded && !heading.isNew && isBare(at))) && nameAbove(heading.name, isAdded);
     if (name) return { ...line, heading: { ...heading, name, again: -1 } };
-    names.push(heading.name);
+    tally(counts, heading.name, 1);
+    byName.set(heading.name.toLowerCase(), heading.name);
+    byKind.set(sectionKey(heading.name), heading.name);
     const error = isAsked ? 'No section above has this name, so it is not played again' : undefined;
     return { ...line, heading: { ...heading, isNew: true }, error: line.error ?? error };
   });
@@ -141,7 +149,8 @@ export function markOwnText(
   const titled = markMargins(sorted, false, false);
   const lines = sorted.map((written, at): SheetLine => {
     const line = detailOf(written, 'title') ? titled[at] : written;
-    // Only ChordPro says a repeat's name again, in a comment. Any other comment there is a cue.
+    // Our ChordPro puts `{comment: Chorus}` under `{x_again: 1 Chorus}`, so the reader skips a
+    // comment there. One that says something else was typed by the player, and is kept as a cue.
     const repeat = sorted[at - 1]?.heading;
     const comment = repeat?.again && /^\{comment: (.*)\}$/.exec(line.text)?.[1];
     if (comment && comment !== repeat.name) return reread(line, asNote(comment));

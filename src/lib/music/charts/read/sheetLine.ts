@@ -45,6 +45,8 @@ export type Heading = {
   again?: number;
   /** It asks for the section again in words, as `Repeat Chorus` does. */
   isAgain?: boolean;
+  /** The X of `[Repeat X]`, which may be the name of any section above. */
+  asksFor?: string;
 };
 
 /** What a line holds. One line may hold several things, as `Intro: G D (softly)` does. */

@@ -1,5 +1,5 @@
 import { parseChord } from '../../names/parseChord';
-import { STRUM_LABEL } from '../strum';
+import { isStrokes, STRUM_LABEL } from '../strum';
 import { readBlocks } from './blocks';
 import { hasSmallRoot, isMeantAsChord, isSureChord, isWord } from './chordLine';
 import { splitAtDirectives } from './directives';
@@ -16,7 +16,7 @@ import {
   type Overrule,
   type SheetLine,
 } from './sheetLine';
-import { placeOver } from './sungLine';
+import { placeOver, readWords } from './sungLine';
 import { squeezed } from './text';
 import type { ChartToken, Tokenizer } from './tokens';
 
@@ -93,6 +93,16 @@ function joinChordsToWords(lines: SheetLine[]): SheetLine[] {
   });
 }
 
+/** "Strum" is a label only above strokes, and otherwise a lyric. */
+const withSungStrums = (lines: SheetLine[], tokenize: Tokenizer): SheetLine[] =>
+  lines.map((line, at) =>
+    line.kind === 'note' &&
+    /^strum(?:ming)?$/i.test(plain(line)) &&
+    !isStrokes(lines[at + 1]?.text ?? '')
+      ? reread(line, readWords(plain(line), tokenize))
+      : line,
+  );
+
 export type Sorting = {
   /** The case of the sheet's chords, if it is in solfège. */
   solfegeCase?: string;
@@ -107,13 +117,14 @@ export function sortLines(
   { solfegeCase, memory, overrules = {} }: Sorting,
 ): SheetLine[] {
   const read = remembering((text) => readLine(squeezed(text).trim(), tokenize));
-  const lines = texts.flatMap((whole, at) =>
+  const written = texts.flatMap((whole, at) =>
     splitAtDirectives(whole).map((text) => ({
       number: at + 1,
       text,
       ...(memory?.get(text) ?? read(text)),
     })),
   );
+  const lines = withSungStrums(written, tokenize);
   function overruled(line: SheetLine): SheetLine {
     const overrule = line.kind !== 'blank' && overrules[line.number];
     return overrule

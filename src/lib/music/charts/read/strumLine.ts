@@ -1,5 +1,6 @@
 import { readStrum, STRUM_LABEL, writeStrum } from '../strum';
 import type { Details } from './details';
+import { isOurMark } from './looseText';
 import { plain, reread, type SheetLine } from './sheetLine';
 
 const isDirective = ({ text }: SheetLine): boolean => /^\s*\{/.test(text);
@@ -24,7 +25,7 @@ export function takeStrum(
     );
 
   // Our own ChordPro repeats its strum in a comment for other programs. Its other comments are notes.
-  const mark = lines.findIndex(({ text }) => text.startsWith('{x_guitar_chord_finder'));
+  const mark = lines.findIndex(isOurMark);
   const isOurs = mark >= 0;
   const echo = isOurs && pattern === 'own' && stated && writeStrum(stated, beatsPerBar);
   const echoes = lines.filter((line, at) => at > mark && line.note === echo).slice(0, 1);
