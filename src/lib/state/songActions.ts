@@ -55,7 +55,7 @@ function act(name: keyof Edits, songId: string, given: unknown[]): Outcome {
   const taken = lossWords(lost, 'That took');
   if (outcome.refusal) showToast(outcome.refusal);
   else if (taken) showToast(taken, { label: 'Undo that edit', act: () => undoEdit(songId) });
-  return outcome;
+  return { ...outcome, hasLoss: lost.length > 0 };
 }
 
 /** Each edit as an action on an open song: `songActions.removeChord(songId, stepId)`. */
@@ -68,9 +68,9 @@ export const songActions = Object.fromEntries(
 
 export function optimizeSong(id: string): void {
   const data = useData.getState();
-  const [before, { song: after }] = [data.opened[id], songActions.optimize(id)];
-  // What it took has been said, and matters more.
-  if (!before || !after || choicesLost(before, after).length > 0) return;
+  const [before, { song: after, hasLoss }] = [data.opened[id], songActions.optimize(id)];
+  // A toast already says which pins or top notes were lost, and another would replace it.
+  if (!before || !after || hasLoss) return;
   const was = stepsOf(before);
   const changed = stepsOf(after).filter(
     ({ voicing }, at) => !isSameVoicing(voicing, was[at].voicing),

@@ -39,7 +39,12 @@ export function markSong(id: string, mark: Pick<Progression, 'acceptedUnder'>): 
 }
 
 /** The song after an edit, and why it is unchanged if the edit was refused. */
-export type Outcome = { song?: Progression; refusal?: string };
+export type Outcome = {
+  song?: Progression;
+  refusal?: string;
+  /** It cost a choice of the player's, such as a pin. */
+  hasLoss?: boolean;
+};
 
 /**
  * Makes an open progression a value that an edit gave, which the player may have previewed. `kind`
