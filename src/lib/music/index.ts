@@ -60,6 +60,7 @@ export {
   keyName,
   moveKey,
   scaleOf,
+  tonicName,
   type Key,
 } from './key/findKey';
 export { chordsInstead, type Reason } from './key/instead';

@@ -1,4 +1,12 @@
-import { beatsIn, changeChords, chordsIn, stepsOf, type Chord, type Step } from '../../music';
+import {
+  beatsIn,
+  changeChords,
+  chordsIn,
+  stepsOf,
+  withFields,
+  type Chord,
+  type Step,
+} from '../../music';
 import { newPartId } from '../ids';
 import type { Progression } from '../schema';
 import { barWith, barWithout, spotOf, withBar, withLength, type Side } from './barEdits';
@@ -31,17 +39,19 @@ export const duplicateChord = (id: string): Edit =>
     inserted(song, step, 'after', [[{ ...spotOf(song, step).chord, id: newPartId() }]]),
   );
 
+/** What changes in a chord when another is typed over it. The same chord again keeps its shape. */
+export const typedOver = (old: Chord, { name, shape, top }: Chord): Partial<Chord> =>
+  identityOf(name) === identityOf(old.name) && !shape
+    ? { name }
+    : { name, shape, top: top ?? topAs(old, name) };
+
 /** The first new chord takes the place of the old, and its length too if it is alone and gives none. */
 export const replaceChord = (id: string, typed: Chord[][], givesLength = false): Edit =>
   atStep(id, (song, step) => {
     const spot = spotOf(song, step);
     const { chord: old, bar } = spot;
     const [[written, ...others], ...later] = typed;
-    // Typing the same chord again, as for a new length, is no reason to lose its shape.
-    const isSame = identityOf(written.name) === identityOf(old.name) && !written.shape;
-    const first = isSame
-      ? { ...old, name: written.name, beats: written.beats }
-      : { ...written, id: old.id, top: written.top ?? topAs(old, written.name) };
+    const first = withFields(old, { ...typedOver(old, written), beats: written.beats });
     const rest = [...others, ...later.flat()];
     const fillsItsPlace = beatsIn(typed.flat()) === old.beats;
     if (rest.length > 0 && bar.length === 1)

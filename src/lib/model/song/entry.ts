@@ -61,12 +61,31 @@ export function isPaste(before: string, after: string): boolean {
   return come.trim().length > 1 && /\n/.test(gone + come.trim());
 }
 
+const linesOf = (text: string): string[] => text.match(/.+/g) ?? [];
+
+/** A heading leaves nothing, and a line of bars leaves its bar lines. */
+const withoutChords = (line: string): string =>
+  line.replace(line.startsWith('|') ? /[^|]/g : /\[[^[\]]*\]/g, '');
+
+/** Whether half of the lines below the details remain, with their chords or with others. */
+function keepsBody(start: string, text: string): boolean {
+  const old = start.split('\n\n').slice(1).flatMap(linesOf).filter(withoutChords);
+  const now = linesOf(text);
+  // A much longer sheet is likely to have a line with as many bars by chance.
+  const isLong = now.length > 2 * linesOf(start).length;
+  const compared = (line: string): string =>
+    isLong && line.startsWith('|') ? line : withoutChords(line);
+  const has = new Set(now.map(compared));
+  return old.length > 0 && old.filter((line) => has.has(compared(line))).length >= old.length / 2;
+}
+
 /** Whether the song's text was replaced, and not edited: its tempo and time are gone, or most of its lines. */
-export function isPastedOver({ purpose, text, start = '' }: Typed): boolean {
+export function isPastedOver({ purpose, text, start = '', hasPaste }: Typed): boolean {
   if (purpose.kind !== 'rewrite') return false;
-  const [old, now] = [start, text].map((whole) => new Set(whole.match(/.+/g)));
-  const kept = [...old].filter((line) => now.has(line));
-  return kept.length < old.size / 2 || !/^\{(?:time|tempo): /m.test(text);
+  if (!/^\{(?:time|tempo): /m.test(text)) return true;
+  if (hasPaste) return !keepsBody(start, text);
+  const [old, now] = [start, text].map((whole) => new Set(linesOf(whole)));
+  return [...old].filter((line) => now.has(line)).length < old.size / 2;
 }
 
 /** The overrules of the lines that an edit of the text left as they were, under their new numbers. */
@@ -132,7 +151,7 @@ export function readTyped(song: Progression, typed: Typed): SheetResult {
 /** The edit that text makes, once `readTyped` has read it for this song. */
 export function enterText(typed: Typed, read: ReadSheet): Edit {
   const { purpose, text } = typed;
-  const { chart, untimed } = read;
+  const { chart } = read;
   if ('step' in purpose)
     return insertText(purpose.step.id, purpose.kind, read, {
       givesLength: /:\d/.test(text),
@@ -142,10 +161,14 @@ export function enterText(typed: Typed, read: ReadSheet): Edit {
   const edit =
     purpose.kind === 'append'
       ? appendText(chart, !isSheetText(text))
-      : rewriteText(chart, untimed, isPasted);
+      : rewriteText(read, {
+          isPastedOver: isPasted,
+          saysTranspose: /\{\s*transpose\b/i.test(text),
+        });
   return (song, hand) => {
     const bringsKey =
       !chart.key && (isPasted || (isSheetText(text) && allChords(song).length === 0));
-    return bringsKey ? withNotedKey(withKeyOfSheet(song, edit(song, hand))) : edit(song, hand);
+    const edited = edit(song, hand);
+    return bringsKey ? withNotedKey(song, withKeyOfSheet(song, edited), chart.notes) : edited;
   };
 }

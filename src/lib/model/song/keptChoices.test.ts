@@ -93,3 +93,33 @@ test('typed chords can replace a chord throughout', () => {
   expect(namesOf(after).join(' ')).toBe('Dm7 G7 C Dm7 G7 Dm7 G7');
   expect(new Set(stepsOf(after).map(({ id }) => id)).size).toBe(7);
 });
+
+test.each([
+  ['| C | G |', '| F | C |'],
+  ['| C | F# |', '| F# | C |'],
+  ['| C | E | Ab |', '| E | Ab | C |'],
+])('%s changed to %s is not transposed', (old, now) => {
+  const song = songOf(
+    old,
+    pin(0, 'x35553'),
+    rewriting((text) => text.replace(old, now)),
+  );
+  expect(pins(song).filter((frets) => frets !== 'x35553')).toEqual([]);
+});
+
+test.each(['| C |', '| C | G |'])('{transpose} slides a pin in %s', (text) => {
+  const song = songOf(
+    text,
+    pin(0, 'x35553'),
+    rewriting((own) => `{transpose: 2}\n${own}`),
+  );
+  expect(pins(song)).toEqual(['x57775']);
+});
+
+test.each(['Em', 'Gmaj', 'N.C.'])('%s throughout is the same as at each place', (text) => {
+  const song = songOf('{x_top: G4 - D5}\n| G | C G |\n[G:3]Lamps [D]lit', pin(0, '355433'));
+  const purpose = { kind: 'replace', step: stepsOf(song)[0], isThroughout: true };
+  const each = (before, hand) =>
+    [0, 2, 3].reduce((now, place) => typing(text, 'replace', place)(now, hand), before);
+  expect(edited(song, entering({ purpose, text }))).toEqual(edited(song, each));
+});

@@ -59,7 +59,9 @@ test.each([
   [0, { shift: 2 }, 'Key: G', 'Key: A'],
   [0, { shift: -2, capo: 2 }, 'Key: G', 'Key: G'],
   [0, { capo: 3 }, 'Gently\nkey Em', 'Gently\nkey Gm'],
-  [2, { shift: 2, capo: 0 }, 'Key: G', 'Key: A'],
+  [2, { shift: 2, capo: 0 }, 'Key: G', 'Key: G'],
+  [2, { shift: 2 }, 'Key: G', 'Key: A'],
+  [0, { shift: 4 }, 'Key: A Minor', 'Key: C# Minor'],
   [2, { shift: 2, capo: 0 }, 'Key: A', 'Key: A'],
 ])('at capo %s, after %j, the note %j is %j', (capo, change, notes, wanted) => {
   const song = { ...songOf('| G | C | D | G |'), capo, notes };
@@ -68,9 +70,35 @@ test.each([
 
 test.each([
   ['Key: Cm', 'Cm'],
+  ['Key: C Minor', 'Cm'],
   ['Key: Dm\nCapo 2', 'Cm'],
   ['Key: A', 'Eb'],
 ])('a sheet in three flats that says %j is in %s', (top, key) => {
   const song = edited(blank(), typing(`${top}\n| Ebmaj7 | Abmaj7 | Fm7 Bb7 | Ebmaj7 |`));
   expect(songKeys(song).written).toBe(key);
+});
+
+test.each([
+  ['[Am]a [Dm]b [E7]c [Am]d', 'Key: C\n', 'Key: C'],
+  ['[C]e [F]f [G]g [Am]h [C]i', 'Key: C\n', 'Key: C'],
+  ['[Am]a [Dm]b [E7]c [Am]d', '', 'Key: Am'],
+])('over "Key: Am" and %s, a sheet in C that says %j is in C', (old, top, notes) => {
+  const sheet = () => `${top}[C]a [F]b [G]c [C]d`;
+  const song = edited(blank(), typing(`Key: Am\n${old}`), rewriting(sheet));
+  expect([songKeys(song).written, song.notes]).toEqual(['C', notes]);
+});
+
+describe('a song that is transposed in its text', () => {
+  const song = { ...songOf('| G | C | D |'), key: 'G', notes: 'Gently\nKey: G' };
+  const inA = (text) => text.replace('G | C | D', 'A | D | E');
+
+  test.each([
+    ['its chords', inA, 'A', 'A'],
+    ['{transpose}', (text) => `{transpose: 2}\n${text}`, 'A', 'A'],
+    ['its chords and key', (text) => inA(text).replace('x_key: G', 'x_key: E'), 'E', 'A'],
+    ['its chords and note', (text) => inA(text).replace('Key: G', 'Key: E'), 'A', 'E'],
+    ['a sheet', () => 'A D E', 'A', 'A'],
+  ])('by %s takes along what the text left alone', (_, change, key, noted) => {
+    expect(edited(song, rewriting(change))).toMatchObject({ key, notes: `Gently\nKey: ${noted}` });
+  });
 });

@@ -1,4 +1,4 @@
-import { keyName, moveKey, scaleOf, type Key, type Line } from '../../music';
+import { keyName, moveKey, scaleOf, tonicName, type Key, type Line } from '../../music';
 import { capoLabel } from '../capo';
 import type { Progression } from '../schema';
 import { chordOf } from './chordNames';
@@ -15,27 +15,36 @@ export const notesUnderKey = (song: Progression): string =>
 
 function notedKey(root: string, mode = ''): Key | null {
   const chord = chordOf(root);
-  return chord && { tonic: chord.root, isMinor: /^m(?:$|i)/.test(mode) };
+  return chord && { tonic: chord.root, isMinor: mode === 'm' || /^mi/i.test(mode) };
 }
 
-/** The chords alone cannot tell C minor from Eb major, so a sheet's "Key: Cm" settles it. */
-export function withNotedKey(song: Progression): Progression {
-  const [match] = song.notes.matchAll(KEY_NOTE);
-  const noted = match && !song.key && notedKey(match[2], match[4]);
-  const found = noted && keyOf(song);
+/** The key that some notes state first, by name. */
+export function keyInNotes(notes = ''): string {
+  const [match] = notes.matchAll(KEY_NOTE);
+  const key = match && notedKey(match[2], match[4]);
+  return key ? keyName(key) : '';
+}
+
+/** The chords alone cannot tell C minor from Eb major, so "Key: Cm" in a sheet's `notes` settles it. */
+export function withNotedKey(before: Progression, song: Progression, notes?: string): Progression {
+  // A key that came from an earlier sheet's note gives way to this one's.
+  if (song.key && song.key !== keyInNotes(before.notes)) return song;
+  const key = keyInNotes(notes);
+  const [noted, found] = [key && keyOf({ ...song, key }), keyOf(song)];
   if (!noted || !found || noted.isMinor === found.isMinor) return song;
-  const key = [noted, moveKey(noted, -song.capo)].find((one) => scaleOf(one) === scaleOf(found));
-  return key ? { ...song, key: keyName(key) } : song;
+  const fit = [noted, moveKey(noted, -song.capo)].find((one) => scaleOf(one) === scaleOf(found));
+  return fit ? { ...song, key: keyName(fit) } : song;
 }
 
-/** The notes with their key moved. Under a capo, a sheet may name the key of the shapes or of the sound. */
+/** The notes with their key moved, if the sound moves. Under a capo, a sheet may name the key of the shapes or of the sound. */
 export const notesInKey = (song: Progression, shift: number, capo: number): string =>
   song.notes.replace(KEY_NOTE, (whole, label: string, root: string, end: string, mode = '') => {
     const key = notedKey(root, mode);
     const namesShapes = song.capo !== 0 && key?.tonic === keyOf(song)?.tonic;
-    const by = namesShapes ? shift : shift + capo - song.capo;
-    if (!key || by % 12 === 0) return whole;
-    return label + keyName(moveKey(key, by)).replace('m', '') + end;
+    const heard = shift + capo - song.capo;
+    const by = namesShapes ? shift : heard;
+    if (!key || heard % 12 === 0 || by % 12 === 0) return whole;
+    return label + tonicName(moveKey(key, by)) + end;
   });
 
 export const hasTablature = ({ sections }: Progression): boolean =>

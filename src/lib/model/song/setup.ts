@@ -104,7 +104,8 @@ export const transpose =
       function slide(voicing: Voicing | null, maxFret: number): Voicing | null {
         if (!voicing) return null;
         const ways = [distance, distance - 12 * Math.sign(distance)];
-        // Past fret 12 a shape starts again at the nut, as it would not come back from up there.
+        // A shape that would pass fret 12 drops an octave. So one that went down a semitone from
+        // fret 1, and jumped to fret 12, is back at fret 1 after a semitone up.
         const wraps = voicing.baseFret <= 12 && voicing.baseFret + distance > 12;
         if (wraps && !underTops.has(voicing)) ways.reverse();
         return slid(voicing, ways[0], maxFret) ?? slid(voicing, ways[1], maxFret);
@@ -166,7 +167,7 @@ export const nearestShift = (semitones: number): number => pitchClass(semitones 
 export function withKey(setup: Setup, key: Key, semitones: number): Setup {
   // The nearer way round, so that pinned shapes and top notes move least.
   const nearest = nearestShift(setup.shift + semitones);
-  // A tritone is as near either way. Half the keys are reached downward, so the way back undoes it.
+  // Six up is as near as six down. C to F# goes up and F# to C goes down, so the two cancel out.
   const shift = nearest === 6 && key.tonic < 6 ? -6 : nearest;
   return { ...setup, shift, key: keyName(moveKey(key, -setup.capo - shift)) };
 }

@@ -27,12 +27,13 @@ import { tidyName } from '../names';
 import type { Progression } from '../schema';
 import { withLastLineJoined } from './append';
 import { changeLines, spotOf, type Side } from './barEdits';
-import { insertChords, removeChord, replaceChord } from './chordEdits';
+import { insertChords, removeChord, replaceChord, typedOver } from './chordEdits';
 import { chordOf, identityOf } from './chordNames';
 import { atStep, type Edit } from './edit';
 import { isTriedWith } from './instead';
 import { mergeText } from './mergeText';
 import { setBeatsPerBar } from './metre';
+import { keyInNotes, notesInKey, withoutKeyNote } from './movedNotes';
 import { pairByKey } from './pairing';
 import { detachPass } from './sectionEdits';
 import { nearestShift, revoice, transpose } from './setup';
@@ -153,14 +154,27 @@ export const insertText = (
   read: ReadSheet,
   { givesLength = false, isThroughout = false },
 ): Edit =>
-  atStep(id, (song, step, hand) =>
-    stepsOf(song)
+  atStep(id, (song, step, hand) => {
+    const { chart, untimed } = read;
+    const noted = withNotes(withNamesKept(song, chart), chart.notes);
+    const [[line, ...more], [chord, ...others]] = [chart.sections[0].lines, allChords(chart)];
+    const isOneName =
+      line?.kind === 'bars' && more.length + others.length === 0 && untimed.has(chord.id);
+    // No bar changes its beats, so one pass over the song will do.
+    if (isThroughout && place === 'replace' && isOneName) {
+      const written = { ...chord, shape: shapeOf(chord, chart) };
+      return changeChords(
+        noted,
+        (old) => identityOf(old.name) === identityOf(step.chordName) && typedOver(old, written),
+      );
+    }
+    return stepsOf(song)
       .filter((other) => !other.isRepeat && isTriedWith(step, other, isThroughout))
       .reduce(
         (edited, other) => insertOnce(other.id, place, read, givesLength)(edited, hand),
-        withNotes(withNamesKept(song, read.chart), read.chart.notes),
-      ),
-  );
+        noted,
+      );
+  });
 
 /** The sections as the song's text reads in a time, so that a line is still known when `{time}` changes. */
 function asWritten(song: Progression, beatsPerBar: number): Section[] {
@@ -181,32 +195,62 @@ function withRepeatsAsIn(song: Progression, chart: Body, hand: Hand): Progressio
     .reduce((edited, [, was]) => detachPass(was.id)(edited, hand), song);
 }
 
-/** A text with the song's chords in another key transposes it first, so that pins and top notes follow. */
-function withKeyAsIn(song: Progression, chart: Body, hand: Hand): Progression {
+/** How far a text moves all of the song's chords, or 0 if it changes them in some other way. */
+function shiftIn(song: Progression, chart: Body, saysTranspose: boolean): number {
   const [old, fresh] = [song, chart].map((body) =>
     allChords(body).flatMap(({ name }) => (chordOf(name) ? name! : [])),
   );
-  // One chord that becomes another is only renamed.
-  if (old.length !== fresh.length || new Set(old).size < 2) return song;
+  const had = new Set(old.map(identityOf));
+  // `G C` to `C F`, or `C E Ab` to `E Ab C`, is more likely an edit than a new key.
+  const isLikely = had.size >= 3 && fresh.some((name) => !had.has(identityOf(name)));
+  if (had.size === 0 || old.length !== fresh.length || !(saysTranspose || isLikely)) return 0;
   const up = pitchClass(chordOf(fresh[0])!.root - chordOf(old[0])!.root);
-  const isMoved =
-    up > 0 &&
-    transposeNames(old, up).every((name, at) => identityOf(name) === identityOf(fresh[at]));
-  return isMoved ? { ...transpose(nearestShift(up))(song, hand), key: song.key } : song;
+  const isMoved = transposeNames(old, up).every(
+    (name, at) => identityOf(name) === identityOf(fresh[at]),
+  );
+  return isMoved ? nearestShift(up) : 0;
+}
+
+/** The song and its new text, with the key and the "Key: G" note moved unless the text changed them. */
+function transposed(
+  song: Progression,
+  chart: WrittenSong,
+  shift: number,
+  hand: Hand,
+): [Progression, WrittenSong] {
+  if (shift === 0) return [song, chart];
+  const { key = song.key, capo = song.capo, notes = '' } = chart;
+  const moved = transpose(shift)(song, hand);
+  const hasOldNote = keyInNotes(notes) === keyInNotes(song.notes);
+  return [
+    { ...moved, notes: notesInKey(song, shift, capo) },
+    {
+      ...chart,
+      key: key === song.key ? moved.key : key,
+      notes: hasOldNote ? notesInKey({ ...song, notes }, shift, capo) : notes,
+    },
+  ];
 }
 
 /**
- * Makes the song what its text now says. `untimed` holds the chords that it gives no length.
- * A text that was pasted over the old one adds its notes to the song's.
+ * Makes the song what its text now says. A text that was pasted over the old one adds its notes to
+ * the song's, and its "Key: G" replaces theirs.
  */
 export const rewriteText =
-  (chart: WrittenSong, untimed: ReadonlySet<string>, isPastedOver: boolean): Edit =>
+  ({ chart: written, untimed }: ReadSheet, { isPastedOver = false, saysTranspose = false }): Edit =>
   (before, hand) => {
-    const repeated = isPastedOver ? withRepeatsAsIn(before, chart, hand) : before;
-    const song = withKeyAsIn(repeated, chart, hand);
+    const repeated = isPastedOver ? withRepeatsAsIn(before, written, hand) : before;
+    // Transposing comes first, so that pins and top notes follow.
+    const shift = shiftIn(repeated, written, saysTranspose);
+    const [song, chart] = transposed(repeated, written, shift, hand);
     const set = withDetails(song, chart, hand);
-    const [had, given] = [set.notes, chart.notes ?? ''].map((notes) => notes.match(/.+/g) ?? []);
-    const notes = (isPastedOver ? [...new Set([...had, ...given])] : given).join('\n');
+    const [had, given] = [set.notes, chart.notes ?? ''].map(
+      (notes): string[] => notes.match(/.+/g) ?? [],
+    );
+    const kept = keyInNotes(chart.notes)
+      ? had.filter((line) => withoutKeyNote(line) || given.includes(line))
+      : had;
+    const notes = (isPastedOver ? [...new Set([...kept, ...given])] : given).join('\n');
     const fitted = { ...chart, sections: withFittedNames(chart.sections) };
     const body = mergeText(set, asWritten(song, chart.beatsPerBar), fitted, untimed);
     const hasShapes = Object.keys(chart.shapes).length > 0;

@@ -68,8 +68,11 @@ function signatureOf({ tonic, isMinor }: Key): number {
 }
 
 /** `'Eb'`, `'F#m'` */
+export const tonicName = (key: Key): string =>
+  noteAtFifths(signatureOf(key) + (key.isMinor ? 3 : 0));
+
 export function keyName(key: Key): string {
-  return key.isMinor ? `${noteAtFifths(signatureOf(key) + 3)}m` : noteAtFifths(signatureOf(key));
+  return tonicName(key) + (key.isMinor ? 'm' : '');
 }
 
 export function moveKey(key: Key, semitones: number): Key {

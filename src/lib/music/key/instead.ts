@@ -2,7 +2,7 @@ import { parseChord } from '../names/parseChord';
 import { chordKey, printName } from '../names/print';
 import { everydayNote, pitchClass, pitchMask, spellDegree } from '../notes';
 import type { ChordSpec } from '../types';
-import { keyName, scaleOf, type Key } from './findKey';
+import { scaleOf, tonicName, type Key } from './findKey';
 import { notesOf, standIns, triadUnder } from './simplify';
 
 type Place = { chord: ChordSpec; next: ChordSpec | null; key: Key };
@@ -86,7 +86,7 @@ const RULES = {
     if (!loan || !isInKey(notesOf(chord), key)) return [];
     const [degree, triad, seventh] = loan;
     const quality = has(chord, '7') || has(chord, 'b7') ? seventh : triad;
-    return built(noteAbove(keyName(key).replace('m', ''), degree), [quality]);
+    return built(noteAbove(tonicName(key), degree), [quality]);
   },
 
   // The tonic's dominant is the key's own, and a diminished chord is no place to arrive.

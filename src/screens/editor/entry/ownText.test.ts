@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { edited, HAND, songOf } from '../../../../jest/songs';
 import { detachPass } from '../../../lib/model/song/edits';
-import { offerAt, readTyped, textOf } from '../../../lib/model/song/entry';
+import { isPastedOver, offerAt, readTyped, textOf } from '../../../lib/model/song/entry';
 import { hasDoubt, passesOf, piecesOf, stepsOf } from '../../../lib/music';
 import { reviewOf } from './review';
 
@@ -33,7 +33,7 @@ function applied(song, change, more = {}) {
   const typed = { purpose: { kind: 'rewrite' }, start, memory, text: change(start), ...more };
   const review = reviewOf(song, typed, readTyped(song, typed), HAND);
   const warns = hasDoubt(review) || review.warnings.length > 0;
-  return { ...review, warns, after: review.resultFor(song) };
+  return { ...review, warns, isPasted: isPastedOver(typed), after: review.resultFor(song) };
 }
 const result = (text, change, more) => played(applied(songOf(text), change, more).after);
 
@@ -101,6 +101,50 @@ describe('sections', () => {
   test('a sheet that is pasted over the text is still read as a sheet', () => {
     const sheet = () => '[Verse 1]\n[G]one\n[Verse 2]\ntwo';
     expect(result(BASE, sheet, { hasPaste: true })[1]).toBe('Verse 2: [G]two');
+  });
+});
+
+describe('after a paste', () => {
+  test('the same song in another key is still its own text', () => {
+    const song = (g, c) =>
+      `[Verse 1]\n[${g}]one\n[${c}]two\n[${g}]three\n[${c}]four\n[${g}]five\n[${c}]six\n[${g}]seven\n[${c}]eight\n` +
+      `{x_section: Verse 2}\nnot yet set\n[Outro]\n| ${g} | ${c} |\n{x_sung}\nspoken here`;
+    const inA = () => textOf(songOf(song('A', 'D'))).text;
+    expect(result(song('G', 'C'), inA, { hasPaste: true })).toEqual(played(songOf(song('A', 'D'))));
+  });
+
+  test.each([
+    ['G C', ''],
+    ['G C', '| D | G |\n'],
+    ['[Verse]\n[G]one', ''],
+    ['{tempo: 90}', ''],
+  ])('a sheet under the details of %j, with the bars %j, is a sheet', (old, bars) => {
+    const sheet = `Lamps\nby Kim\n\n[Verse]\n${bars}G     C\nLamps are lit\n\nTabbed by Kim`;
+    const change = (text) => `${text.split('\n\n')[0]}\n\n${sheet}`;
+    const { after, isPasted } = applied(songOf(old), change, { hasPaste: true });
+    const words = after.sections.flatMap(({ lines }) => lines.flatMap((line) => line.words ?? []));
+    expect([words, isPasted]).toEqual([['Lamps are lit'], true]);
+  });
+});
+
+describe.each([
+  ['Edit as text', (text, line) => result(text, (own) => own + line)],
+  ['a sheet', (text, line) => played(songOf(`${text}\n${line}`))],
+])('a repeat in %s', (_, withLine) => {
+  const [chorus, bit] = ['Chorus: [C]two', 'My bit: [D]three'];
+  test.each([
+    ['[Repeat Chorus] (softly)', [chorus, ': <(softly)>']],
+    ['[Repeat Chorus] x2', [chorus, chorus]],
+    ['[repeat chorus] x2', [chorus, chorus]],
+    ['[Repeat My bit x2]', [bit, bit]],
+    ['[Repeat My bit] x2', [bit, bit]],
+    ['[Repeat My bit] (softly)', [bit, ': <(softly)>']],
+    ['[Repeat my bit]', [bit]],
+    ['[REPEAT MY BIT]', [bit]],
+    ['[Repeat last line]', ['Repeat last line: ']],
+  ])('%s adds %j', (line, added) => {
+    const song = '[Chorus]\n[C]two\n[My bit]\n[D]three\n[Verse]\n[G]one';
+    expect(withLine(song, line).slice(3)).toEqual(added);
   });
 });
 
