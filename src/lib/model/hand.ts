@@ -12,9 +12,10 @@ import type { Listing, Settings, Star } from './schema';
 import { chordOf, identityOf } from './song/chordNames';
 
 /** What the player's hand can do, and the shapes that it prefers. */
-export type Hand = Pick<Settings, 'maxFret' | 'maxStretch' | 'thumb'> & { stars: Star[] };
+export type Hand = Pick<Settings, 'maxFret' | 'maxStretch' | 'thumb'> &
+  Pick<Filters, 'searches'> & { stars: Star[] };
 
-export type HandFilters = Pick<Filters, 'maxFret' | 'maxStretch' | 'thumb' | 'mine'>;
+export type HandFilters = Pick<Filters, 'maxFret' | 'maxStretch' | 'thumb' | 'mine' | 'searches'>;
 
 export const handOf = ({
   settings: { maxFret, maxStretch, thumb },
@@ -56,7 +57,8 @@ export function filtersFor(
   { pitches, capo }: Pick<Listing, 'pitches' | 'capo'>,
   hand: Hand,
 ): HandFilters {
-  return { ...aboveCapo(hand, capo), thumb: hand.thumb, mine: myShapes(hand.stars, pitches) };
+  const { thumb, stars, searches } = hand;
+  return { ...aboveCapo(hand, capo), thumb, mine: myShapes(stars, pitches), searches };
 }
 
 /** The same on every phone, so that a restore knows a star that is here. */

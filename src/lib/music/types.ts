@@ -60,6 +60,8 @@ export type Filters = {
   thumb: boolean;
   /** The player's starred shapes for this tuning, latest first. */
   mine: readonly MyShape[];
+  /** What earlier searches found, for a caller that voices many songs. It changes no result. */
+  searches?: Map<string, Voicing[]>;
 };
 
 export type MyShape = { chord: ChordSpec; voicing: Voicing };

@@ -3,7 +3,7 @@ import { ALPHABETS, type Alphabet, type PickedText } from '../device/files/share
 import { NO_ADDITIONS } from '../model/appData';
 import { newSets } from '../model/backup/plan';
 import { createNamer } from '../model/copyNames';
-import { handOf } from '../model/hand';
+import { handOf, type Hand } from '../model/hand';
 import { listed } from '../model/listings';
 import type { Progression, SongSet } from '../model/schema';
 import { readSetFile } from '../model/setFile';
@@ -106,9 +106,10 @@ async function readFiles(
   return { files, sets };
 }
 
-function readSong(file: SongFile): ReturnType<typeof songFromFile> {
+function readSong(file: SongFile, searches?: Hand['searches']): ReturnType<typeof songFromFile> {
   const data = useData.getState();
-  return songFromFile(newProgression(currentTuning(data), 0, Date.now()), file, handOf(data));
+  const empty = newProgression(currentTuning(data), 0, Date.now());
+  return songFromFile(empty, file, { ...handOf(data), searches });
 }
 
 async function openOne(file: SongFile): Promise<Opened | string> {
@@ -159,6 +160,8 @@ async function addMany(
   };
   const songHere = new Map<string, string>();
   const known = knownSongs();
+  // The songs of a songbook share their chords, so each is searched for once.
+  const searches: Hand['searches'] = new Map();
   const names = createNamer(listed(useData.getState().listings));
   const emptyBatch = (): {
     songs: Progression[];
@@ -186,7 +189,7 @@ async function addMany(
   await walk([...files.entries()], async ([at, file]) => {
     if (summary.unsaved > 0) return void summary.unsaved++;
     onProgress(at / files.length);
-    const read = readSong(file);
+    const read = readSong(file, searches);
     if (!read.song) return void doubts.push({ name: file.title, doubts: read.doubts });
     const { song, leftOut } = read;
     if (read.doubts || leftOut > 0) summary.isAllRead = false;

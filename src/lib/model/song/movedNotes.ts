@@ -30,7 +30,8 @@ export function withNotedKey(before: Progression, song: Progression, notes?: str
   // A key that came from an earlier sheet's note gives way to this one's.
   if (song.key && song.key !== keyInNotes(before.notes)) return song;
   const key = keyInNotes(notes);
-  const [noted, found] = [key && keyOf({ ...song, key }), keyOf(song)];
+  if (!key) return song;
+  const [noted, found] = [keyOf({ ...song, key }), keyOf(song)];
   if (!noted || !found || noted.isMinor === found.isMinor) return song;
   const fit = [noted, moveKey(noted, -song.capo)].find((one) => scaleOf(one) === scaleOf(found));
   return fit ? { ...song, key: keyName(fit) } : song;

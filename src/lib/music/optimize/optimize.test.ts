@@ -126,6 +126,18 @@ test.each(STYLES)('the filters bind %s', (style) => {
   expect([Math.min(...frets) >= 5, Math.max(...frets) <= 10]).toEqual([true, true]);
 });
 
+test('searches that songs share change no result', () => {
+  const searches = new Map();
+  const steps = ['G', 'Bm7', 'D/F#', 'A5', 'G'].map((name) => ({ chord: chord(name) }));
+  for (const style of STYLES)
+    for (const pitches of [STANDARD, SEVEN_STRING])
+      for (const filters of [{}, { minFret: 5 }])
+        expect(optimizeVoicings(steps, pitches, { ...filters, searches }, style)).toEqual(
+          optimizeVoicings(steps, pitches, filters, style),
+        );
+  expect(searches.size).toBeGreaterThan(0);
+});
+
 test('the hardest change comes first, and each is listed once', () => {
   expect(hardestChanges(solve('C C Am C Am Bm'))).toEqual([4, 1, 2]);
 });

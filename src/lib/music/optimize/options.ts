@@ -6,7 +6,7 @@ import { bestVoicings } from '../voicings/findVoicings';
 import { myVoicings, starredFor } from '../voicings/mine';
 import { requiredMask } from '../voicings/position';
 import type { Query } from '../voicings/query';
-import { searchAll } from '../voicings/search';
+import { searchAll, searchOnce } from '../voicings/search';
 import { isPower, type Idiom, type SongFacts, type Variant } from './idioms';
 import { isKind, profileOf, type Profile } from './profiles';
 import { STYLE_RULES, type StyleRules } from './styles';
@@ -50,9 +50,13 @@ function find(
       asked.family === query.family ||
       isInFamily(asked.family, voicing, chord, pitches)) &&
     (tests.length === 0 || isAllowed(profileOf(voicing, chord, pitches)));
-  return searchAll(count, chord, pitches, query, passes).map((voicing) =>
-    profileOf(voicing, chord, pitches),
-  );
+  const search = (): Voicing[] => searchAll(count, chord, pitches, query, passes);
+  // A variant's test cannot be written into a key, so such a search is not remembered.
+  const found =
+    tests.length > 0
+      ? search()
+      : searchOnce(query, ['style', count, chord, pitches, asked.family], search);
+  return found.map((voicing) => profileOf(voicing, chord, pitches));
 }
 
 /** Shapes on adjacent strings: as many voices as a pin has, or else four if any chord has four tones. */

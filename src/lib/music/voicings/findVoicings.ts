@@ -4,7 +4,7 @@ import type { ChordSpec, Family, Filters, Voicing } from '../types';
 import { FAMILIES } from './families';
 import { myVoicings } from './mine';
 import { queryOf, type Query } from './query';
-import { searchAll, searchIdeas } from './search';
+import { searchAll, searchIdeas, searchOnce } from './search';
 import { MAX_VOICINGS } from './shortlist';
 
 const FIRST_FRETS = 3;
@@ -19,7 +19,9 @@ export function bestVoicings(
   const query = queryOf(filters);
   const mine = myVoicings(chord, pitches, query);
   if (mine.length >= count) return mine.slice(0, count);
-  const found = (query.family ? searchAll : searchIdeas)(count, chord, pitches, query);
+  const found = searchOnce(query, ['best', count, chord, pitches], () =>
+    (query.family ? searchAll : searchIdeas)(count, chord, pitches, query),
+  );
   if (mine.length === 0) return found;
   const isNew = ({ frets }: Voicing): boolean =>
     !mine.some((starred) => isSameShape(starred.frets, frets));

@@ -6,6 +6,18 @@ import { createFinisher } from './finish';
 import type { Query } from './query';
 import { listAll, listIdeas } from './shortlist';
 
+const MAX_REMEMBERED = 2000;
+
+/** Runs a search, unless the query remembers it. `asked` is all else that its result depends on. */
+export function searchOnce(query: Query, asked: unknown[], search: () => Voicing[]): Voicing[] {
+  if (!query.searches) return search();
+  const { searches, mine: _mine, ...limits } = query;
+  const key = JSON.stringify([limits, asked]);
+  if (searches.size >= MAX_REMEMBERED) searches.clear();
+  if (!searches.has(key)) searches.set(key, search());
+  return [...searches.get(key)!];
+}
+
 /** The best different ideas, whatever their family. */
 export function searchIdeas(
   count: number,
