@@ -10,6 +10,7 @@ import {
   STRUM,
   STYLES,
   type Body,
+  type Voicing,
 } from '../music';
 import { GUITAR_PARTS, LABEL_MODES, PAPERS, RANGES, THEMES, type Range } from './ranges';
 import { isTuning } from './tuningRules';
@@ -17,14 +18,20 @@ import { isTuning } from './tuningRules';
 // All that is stored. The types come from here, and whatever is read back is checked here.
 
 // A backup has a million numbers and names, and one test of each is far quicker than a pipe of several.
-const within = ({ min, max }: Range, unit = 1): v.GenericSchema<number> =>
+const isWithin = (value: unknown, { min, max }: Range, unit = 1): boolean =>
+  typeof value === 'number' && value % unit === 0 && value >= min && value <= max;
+const within = (range: Range, unit = 1): v.GenericSchema<number> =>
+  v.custom((value) => isWithin(value, range, unit));
+/** A number or a null for each string. */
+const perString = <List>(range: Range): v.GenericSchema<List> =>
   v.custom(
-    (value) => typeof value === 'number' && value % unit === 0 && value >= min && value <= max,
+    (list) => Array.isArray(list) && list.every((one) => one === null || isWithin(one, range)),
   );
 const text = v.custom<string>((value) => typeof value === 'string' && value !== '');
 
 const time = within({ min: 0, max: 8e15 });
-const fret = within({ min: 0, max: RANGES.maxFret.max });
+const FRETS = { min: 0, max: RANGES.maxFret.max };
+const fret = within(FRETS);
 const string = within({ min: 0, max: 6 });
 
 const pitches = v.pipe(
@@ -62,8 +69,8 @@ export const SettingsSchema = v.object({
 export const TuningSchema = v.object({ id: text, name: text, pitches });
 
 export const VoicingSchema = v.object({
-  frets: v.pipe(v.array(v.nullable(fret)), v.readonly()),
-  fingers: v.array(v.nullable(v.picklist([0, 1, 2, 3, 4, 5]))),
+  frets: perString<Voicing['frets']>(FRETS),
+  fingers: perString<Voicing['fingers']>({ min: 0, max: 5 }),
   barres: v.array(v.object({ fret, fromString: string, toString: string })),
   baseFret: fret,
   score: v.optional(v.number(), 0),

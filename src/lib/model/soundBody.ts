@@ -16,14 +16,18 @@ import { withUniqueChords } from './song/edit';
 import { firstVoicing } from './song/shapes';
 import { itemsOf, soundFields, soundVoicing, type Unchecked } from './soundFields';
 
-type Details = Pick<Listing, 'pitches' | 'beatsPerBar'>;
+type Details = Pick<Listing, 'pitches' | 'beatsPerBar'> & {
+  /** The whole body has passed its schema, so no chord or voicing need be checked again. */
+  isChecked?: boolean;
+};
 
 const LOST_NAME = '?';
 
 const idOf = (id: unknown): string => (typeof id === 'string' && id ? id : newPartId());
 
 /** A shape without its frets becomes voicing 1, which nobody chose. */
-function toShape(stored: Unchecked, name: string | null, { pitches }: Details): Shape {
+function toShape(stored: Unchecked, name: string | null, { pitches, isChecked }: Details): Shape {
+  if (isChecked && 'voicing' in stored) return stored as Shape;
   const voicing = stored.voicing === null ? null : soundVoicing(stored.voicing, pitches);
   if (voicing === undefined) return { voicing: firstVoicing(name, pitches) };
   return {
@@ -40,7 +44,9 @@ function toOldStep(stored: Unchecked, song: Details): OldStep {
   return { beats: song.beatsPerBar, pinned: false, ...fields, ...shape, id: idOf(fields.id) };
 }
 
-function toChord({ shape, ...stored }: Unchecked, song: Details): Chord {
+function toChord(whole: Unchecked, song: Details): Chord {
+  if (song.isChecked) return whole as Chord;
+  const { shape, ...stored } = whole;
   const fields = { name: LOST_NAME, beats: song.beatsPerBar, ...soundFields(ChordSchema, stored) };
   const chord = { ...fields, id: idOf(fields.id) };
   return shape ? { ...chord, shape: toShape(Object(shape), chord.name, song) } : chord;

@@ -314,6 +314,8 @@ test.each([
 test.each([
   [2, 1, (_, song) => (song.steps[0][3] = 99)],
   [2, 1, (_, song) => song.shapes[0].frets.pop()],
+  [2, 1, (_, song) => (song.shapes[0].frets[1] = 1.5)],
+  [2, 1, (_, song) => (song.shapes[0].fingers[1] = 6)],
   [4, 0, (backup, song) => backup.progressions.push({ ...song, name: 'Same id' })],
 ])('a damaged backup gives %d songs, and says that it lacks %d', async (songs, damaged, change) => {
   await emptyPhone();

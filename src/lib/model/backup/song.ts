@@ -64,5 +64,5 @@ export function wholeSong(stored: unknown): Progression | null {
 /** What the schema cannot see, such as an id that comes twice, is mended. */
 export function readSong(stored: unknown): Progression | null {
   const song = wholeSong(stored);
-  return song && { ...song, ...soundBody(song, song) };
+  return song && { ...song, ...soundBody(song, { ...song, isChecked: true }) };
 }
