@@ -172,6 +172,8 @@ function shapesOf(song: Progression, settings: PaperSettings): { boxes: Block[];
   const marks = new Map(
     byUse.map((step, at) => [shapeKey(step), numbers[at] > 1 ? `[${numbers[at]}]` : '']),
   );
+  // Each layout that is tried asks for every chord's mark, and most names have none.
+  const markedNames = new Set(byUse.flatMap((step, at) => (numbers[at] > 1 ? step.chordName : [])));
   const drawn = shapes.map((step) =>
     boxHtml(labelOf(step), marks.get(shapeKey(step))!, step.voicing, settings),
   );
@@ -181,10 +183,11 @@ function shapesOf(song: Progression, settings: PaperSettings): { boxes: Block[];
     boxes: drawn.flatMap((_, at) =>
       at % across ? [] : { html: `<div>${drawn.slice(at, at + across).join('')}</div>`, height },
     ),
-    markOf: (chord) =>
-      marks.get(
-        shapeKey({ chordName: chord.name, voicing: shapeOf(chord, song)?.voicing ?? null }),
-      ) ?? '',
+    markOf(chord) {
+      if (!markedNames.has(chord.name)) return '';
+      const voicing = shapeOf(chord, song)?.voicing ?? null;
+      return marks.get(shapeKey({ chordName: chord.name, voicing })) ?? '';
+    },
   };
 }
 

@@ -61,11 +61,10 @@ export function wrapWords<Chord>(
   const rows: Unit<Chord>[][] = [[]];
   let isAfterSpace = true;
   for (const { chord, text } of pieces) {
-    const parts = text
-      .match(/\S*\s*/g)!
-      .filter(Boolean)
-      .flatMap((word) => chunksOf(word, most));
-    (parts.length > 0 ? parts : ['']).forEach((part, at) => {
+    const parts: string[] = [];
+    for (const word of text.match(/\S+\s*|\s+/g) ?? [''])
+      for (const chunk of chunksOf(word, most)) parts.push(chunk);
+    parts.forEach((part, at) => {
       const opens = at === 0 ? chord : undefined;
       const chordEms = opens ? ems(nameOf(opens)) + CHORD_GAP_EMS : 0;
       const row = rows[rows.length - 1];
