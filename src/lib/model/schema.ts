@@ -104,7 +104,7 @@ const LineSchema = v.variant('kind', [
 ]);
 
 /** The music module has the type, since its reader gives the same value. */
-export const BodySchema = v.object({
+const BodySchema = v.object({
   sections: v.array(v.object({ id: text, name: v.string(), lines: v.array(LineSchema) })),
   order: v.array(v.object({ id: text, sectionId: text })),
   shapes: v.record(v.string(), ShapeSchema),

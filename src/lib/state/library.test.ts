@@ -29,7 +29,7 @@ import {
 import { addToSet, createSet, moveInSet } from './setActions';
 import { clearAllData } from './resetActions';
 import { undoEdit } from './songEdits';
-import { useToast } from './toast';
+import { renewToast, useToast } from './toast';
 
 const askAlphabet = jest.fn();
 
@@ -222,6 +222,7 @@ test('a copy for your chords is opened again only while its song is unchanged', 
   const second = await copy();
   expect([chordsOf(first), chordsOf(second)]).toEqual(['G C D C', 'G C D D']);
   expect(state().opened[second].name).toBe(`High (my chords) (${isoDate(Date.now())})`);
+  renewToast();
   expect(useToast.getState()).toMatchObject({ message: expect.stringContaining('is kept') });
   await editSong(second, typing('| G |'));
   expect(await copy()).toBe(second);

@@ -89,7 +89,7 @@ export function enterSong(songId: string): void {
 export const loopOf = ({ detour, loop }: Session): Loop => detour ?? loop;
 
 /** The step that the music is at, or is counting in to. */
-export const playingIdOf = ({ showing }: Pick<Session, 'showing'>): string | null =>
+const playingIdOf = ({ showing }: Pick<Session, 'showing'>): string | null =>
   showing && (showing.soundingId ?? showing.comingId);
 
 /** Whether the music will play any of these steps before it ends. */

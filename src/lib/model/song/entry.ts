@@ -18,7 +18,8 @@ import { withKeyOfSheet } from './keys';
 import { withNotedKey } from './movedNotes';
 import { pairEqual } from './pairing';
 import { syllablesOf } from './syllables';
-import { appendText, insertText, rewriteText } from './textEdits';
+import { rewriteText } from './rewriteText';
+import { appendText, insertText } from './textEdits';
 import { toChart } from './toChart';
 
 /** What typed chords are for. */

@@ -91,7 +91,7 @@ export const optimize = (): Edit => (song, hand) =>
   );
 
 /** The same shapes, with no pin. */
-export function withoutPins(song: Progression): Progression {
+function withoutPins(song: Progression): Progression {
   const free = (shape: Shape): Shape => (shape.pinned ? { voicing: shape.voicing } : shape);
   return {
     ...changeChords(song, ({ shape }) => !!shape && { shape: free(shape) }),

@@ -4,7 +4,7 @@ import type { Progression } from '../../../lib/model/schema';
 import { applyEdit } from '../../../lib/model/song/applyEdit';
 import { enterText, isPastedOver, type Typed } from '../../../lib/model/song/entry';
 import { choicesLost, hasChoices, lossWords } from '../../../lib/model/song/losses';
-import { takesDetails } from '../../../lib/model/song/textEdits';
+import { takesDetails } from '../../../lib/model/song/textDetails';
 import { spellTuning } from '../../../lib/model/tunings';
 import {
   allChords,

@@ -5,7 +5,7 @@ import { steady } from '../../../../components/layout/steady';
 import { Text } from '../../../../components/text/Text';
 import { capoLabel } from '../../../../lib/model/capo';
 import type { Progression, Tuning } from '../../../../lib/model/schema';
-import { showsTitle, takesTitle } from '../../../../lib/model/song/textEdits';
+import { showsTitle, takesTitle } from '../../../../lib/model/song/textDetails';
 import { nameFromTitle, titleFault, UNTITLED } from '../../../../lib/model/song/titles';
 import { tuningLabel } from '../../../../lib/model/tunings';
 import { NOTATIONS, timeLabel, writeStrum, type Notation } from '../../../../lib/music';
