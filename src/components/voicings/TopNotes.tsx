@@ -4,6 +4,7 @@ import {
   bestVoicings,
   chordWithNote,
   hasNote,
+  richerChords,
   type ChordSpec,
   type HandLimits,
 } from '../../lib/music';
@@ -51,10 +52,11 @@ function otherTopsOf(
   pitches: readonly number[],
   limits: HandLimits,
 ): { name: string; tops: number[] }[] {
+  const richer = richerChords(chord);
   return (
     Array.from({ length: 12 }, (_, above) => chord.root + above)
       .flatMap((note) => {
-        const named = !hasNote(chord, note) && chordWithNote(chord, note);
+        const named = !hasNote(chord, note) && chordWithNote(chord, note, richer);
         const tops = named ? topsOf(named, pitches, limits, note) : [];
         return named && tops.length > 0 ? { name: named.display, tops } : [];
       })

@@ -67,7 +67,7 @@ export { chordsInstead, type Reason } from './key/instead';
 export { fitterFor, fitToKnown, reduceChords, type Fit, type Reduced } from './key/fitToKnown';
 export { transposeNames } from './key/transpose';
 export { fitsFilters, starredVoicing } from './voicings/mine';
-export { chordWithNote, hasNote, pitchNameIn, topOf } from './voicings/topNotes';
+export { chordWithNote, hasNote, pitchNameIn, richerChords, topOf } from './voicings/topNotes';
 export { describeVoicing } from './voicings/describe';
 export { familyFor, isInFamily } from './voicings/families';
 export { fitsStyle, leadsVoices, startsFromFirst } from './optimize/styles';

@@ -16,10 +16,9 @@ export function pitchNameIn(chord: ChordSpec, pitch: number): string {
   return everydayNote(toneAt(withPlainNotes(chord), pitch).note) + octaveOf(pitch);
 }
 
-/** The chord with one more note, where that has a name: B over D7 is D13. */
-export function chordWithNote(chord: ChordSpec, pitch: number): ChordSpec | null {
-  const { quality, intervals, tones, bassTone } = chord;
-  const added = pitchClass(pitch - chord.root);
+/** The chords that one more note might make of this one, in the order that they are tried. */
+export function richerChords(chord: ChordSpec): ChordSpec[] {
+  const { quality, tones, bassTone } = chord;
   const has = (degree: string): boolean => tones.some((tone) => tone.degree === degree);
   const isAltered = has('b9') || has('#9');
   const isOddTriad = tones.length === 3 && (has('b5') || has('#5'));
@@ -35,20 +34,24 @@ export function chordWithNote(chord: ChordSpec, pitch: number): ChordSpec | null
     ...['7', '6', 'maj7'].map((next) => quality.replace(/^\D*?(?=sus|add|$)/, `$&${next}`)),
     ...extras.map((tone) => quality + (has('7') || has('b7') ? tone.replace('add#', '#') : tone)),
   ];
-  for (const richer of qualities) {
+  return [...new Set(qualities)].flatMap((richer) => {
     const parsed = parseChord(
       printName({ root: tones[0].note, quality: richer, bass: bassTone?.note }),
     );
-    if (
-      parsed.ok &&
-      parsed.chord.root === chord.root &&
-      parsed.chord.required.includes(added) &&
-      parsed.chord.required.every((tone) => tone === added || intervals.includes(tone)) &&
-      intervals.every(
-        (tone) => parsed.chord.intervals.includes(tone) || chord.implied.includes(tone),
-      )
-    )
-      return parsed.chord;
-  }
-  return null;
+    return parsed.ok && parsed.chord.root === chord.root ? parsed.chord : [];
+  });
+}
+
+/** The chord with one more note, where that has a name: B over D7 is D13. Pass `richer` to share it between notes. */
+export function chordWithNote(
+  chord: ChordSpec,
+  pitch: number,
+  richer = richerChords(chord),
+): ChordSpec | null {
+  const added = pitchClass(pitch - chord.root);
+  const addsOnlyThat = ({ required, intervals }: ChordSpec): boolean =>
+    required.includes(added) &&
+    required.every((tone) => tone === added || chord.intervals.includes(tone)) &&
+    chord.intervals.every((tone) => intervals.includes(tone) || chord.implied.includes(tone));
+  return richer.find(addsOnlyThat) ?? null;
 }
