@@ -64,6 +64,7 @@ test("the README's picture shows a chord, a song, a change and the stand", async
   await app.part('chart-chord').nth(3).tap();
   await shoot();
   await app.option('Transition').tap();
+  while (!(await page.getByText(/^Hold finger/).isVisible())) await app.tap('Next change');
   await shoot();
   await app.option('Chart').tap();
   await page.emulateMedia({ colorScheme: 'light' });
