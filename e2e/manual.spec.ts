@@ -63,8 +63,9 @@ test("the README's picture shows a chord, a song, a change and the stand", async
   await app.tap('Try an example song');
   await app.part('chart-chord').nth(3).tap();
   await shoot();
+  await app.part('chart-chord').nth(13).tap();
   await app.option('Transition').tap();
-  while (!(await page.getByText(/^Hold finger/).isVisible())) await app.tap('Next change');
+  await expect(page.getByText(/^Hold finger/)).toBeVisible();
   await shoot();
   await app.option('Chart').tap();
   await page.emulateMedia({ colorScheme: 'light' });
