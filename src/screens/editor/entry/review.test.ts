@@ -78,3 +78,10 @@ test.each([
 ])('%j becoming %j is a paste: %s', (before, after, wanted) => {
   expect(isPaste(before, after)).toBe(wanted);
 });
+
+test("a pasted sheet's key note says that it replaces the chosen key", () => {
+  const song = songOf('Key: Am\n| C | F | G | C |');
+  const { warnings, after } = rewritten(song, () => 'Key: C\n| C | F | G | C |');
+  expect([song.key, after.key]).toEqual(['Am', 'C']);
+  expect(warnings).toContain('This is in another key, which replaces the one that you chose.');
+});

@@ -105,7 +105,8 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
   const lost = mayLoseText
     ? [...chordsLost(song, chart), ...textLost(song, chart), ...notesLost(song, resultFor(song))]
     : [];
-  const dropsKey = !!song.key && (isPasted || allChords(song).length === 0) && !resultFor(song).key;
+  const replacesKey =
+    !!song.key && (isPasted || allChords(song).length === 0) && resultFor(song).key !== song.key;
   const base = kind === 'append' ? song : { ...EMPTY_BODY, beatsPerBar: song.beatsPerBar };
   const pinned = pinnedShapes(base);
   return {
@@ -117,7 +118,7 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
     warnings: [
       ...(taken ? [taken] : []),
       ...(lost.length > 0 ? [`This removes ${lost.join(', ')}.`] : []),
-      ...(dropsKey ? ['This is in another key, which replaces the one that you chose.'] : []),
+      ...(replacesKey ? ['This is in another key, which replaces the one that you chose.'] : []),
       ...(mayLoseText && song.order.length > 0 ? guitarChanges(song, chart) : []),
     ],
     resultFor,
