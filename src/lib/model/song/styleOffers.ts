@@ -74,8 +74,9 @@ const closedChords = (song: Progression): number =>
 
 /** A beginner would sooner play G D Em C with a capo than small grips of Bb F Gm Eb. */
 function openOffer(song: Progression, hand: Hand): StyleOffer | null {
+  if (song.style !== 'first' && song.style !== 'easy') return null;
   const closed = closedChords(song);
-  if ((song.style !== 'first' && song.style !== 'easy') || closed < 2) return null;
+  if (closed < 2) return null;
   const helps = (offer: StyleOffer): boolean =>
     2 * closedChords(offer.song) <= closed && beyondStyle(offer.song, hand).length === 0;
   return underCapos(song, hand).find(helps) ?? null;
