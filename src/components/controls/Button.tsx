@@ -10,6 +10,7 @@ import {
   useColors,
   type Role,
 } from '../../lib/theme';
+import { steady } from '../layout/steady';
 import { Icon, type IconName } from './Icon';
 import { Text } from '../text/Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -31,7 +32,7 @@ type Props = TouchableProps & {
   isTight?: boolean;
 };
 
-export function Button({
+export const Button = steady(function Button({
   label,
   icon,
   variant = 'outlined',
@@ -65,17 +66,22 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 type IconProps = TouchableProps & { label: string; icon: IconName; tone?: Role };
 
-export function IconButton({ label, icon, tone, ...rest }: IconProps): ReactElement {
+export const IconButton = steady(function IconButton({
+  label,
+  icon,
+  tone,
+  ...rest
+}: IconProps): ReactElement {
   return (
     <Touchable aria-label={label} {...rest}>
       <Icon name={icon} tone={tone} />
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((color) => ({
   button: { gap: 6, paddingHorizontal: space.s - 2, borderWidth: 1, borderRadius: size.radius },

@@ -1,7 +1,7 @@
-import { memo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { MAX_CONTROL_TEXT_SCALE, space, themedStyles } from '../../lib/theme';
-import { useLatest } from '../hooks/useLatest';
+import { steady } from '../layout/steady';
 import { Text } from '../text/Text';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -17,7 +17,7 @@ type Props = TouchableProps & {
 };
 
 /** A small control, drawn lighter than the thumb-sized target that it is. */
-export function Chip({
+export const Chip = steady(function Chip({
   label,
   ending,
   isOn,
@@ -48,7 +48,7 @@ export function Chip({
       </View>
     </Touchable>
   );
-}
+});
 
 /** Chips in one line, which scrolls if they do not fit. */
 export function ChipRow({
@@ -96,17 +96,8 @@ type ChoiceProps<T> = {
   onChange: (option: T) => void;
 };
 
-/** A choice redraws only the two chips that it changes. */
-const Option = memo(function Option({
-  index,
-  onChoose,
-  ...chip
-}: Props & { index: number; onChoose: (index: number) => void }): ReactElement {
-  return <Chip role="radio" aria-checked={chip.isOn} onPress={() => onChoose(index)} {...chip} />;
-});
-
 /** Chips to choose one from. */
-export function ChipChoice<T>({
+export const ChipChoice = steady(function ChipChoice<T>({
   label,
   options,
   value,
@@ -115,21 +106,23 @@ export function ChipChoice<T>({
   repeats = true,
   onChange,
 }: ChoiceProps<T>): ReactElement {
-  const onChoose = useLatest((index: number) => onChange(options[index]));
   return (
     <ChipWrap role="radiogroup" label={label}>
-      {options.map((option, index) => (
-        <Option
+      {options.map((option) => (
+        <Chip
           key={describe(option)}
           label={describe(option)}
           aria-label={speak?.(option)}
+          role="radio"
+          aria-checked={option === value}
           isOn={option === value}
-          {...{ index, repeats, onChoose }}
+          repeats={repeats}
+          onPress={() => onChange(option)}
         />
       ))}
     </ChipWrap>
   );
-}
+});
 
 const useStyles = themedStyles((color) => ({
   target: { flexShrink: 1 },

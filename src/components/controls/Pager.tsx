@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { tapFeedback } from '../../lib/device/haptics';
@@ -29,36 +29,22 @@ type Props = {
   onOpen: () => void;
 };
 
-const Arrow = memo(function Arrow({
-  step,
-  noun,
-  disabled,
-  onTurn,
-}: {
-  step: number;
-  noun: string;
-  disabled: boolean;
-  onTurn: (step: number) => void;
-}): ReactElement {
-  return (
+export function Pager({ paging, noun, caption, onOpen }: Props): ReactElement {
+  const { index, count } = paging;
+  const place = `${index < 0 ? '–' : index + 1} / ${count ?? '…'}`;
+  const arrow = (step: number, disabled: boolean): ReactElement => (
     <IconButton
       label={`${step < 0 ? 'Previous' : 'Next'} ${noun}`}
       icon={step < 0 ? 'left' : 'right'}
       repeats
       disabled={disabled}
-      onPress={() => onTurn(step)}
+      onPress={() => turn(paging, step)}
     />
   );
-});
-
-export function Pager({ paging, noun, caption, onOpen }: Props): ReactElement {
-  const { index, count } = paging;
-  const place = `${index < 0 ? '–' : index + 1} / ${count ?? '…'}`;
-  const onTurn = useLatest((step: number) => turn(paging, step));
   const text = { maxFontSizeMultiplier: TIGHT_TEXT_SCALE, style: styles.count };
   return (
     <View style={styles.pager}>
-      <Arrow step={-1} {...{ noun, onTurn }} disabled={index <= 0} />
+      {arrow(-1, index <= 0)}
       <Touchable
         aria-label={`Show all ${noun}s. ${place}, ${caption}`}
         onPress={onOpen}
@@ -79,7 +65,7 @@ export function Pager({ paging, noun, caption, onOpen }: Props): ReactElement {
           {caption}
         </LiveText>
       </Touchable>
-      <Arrow step={1} {...{ noun, onTurn }} disabled={index >= (count ?? Infinity) - 1} />
+      {arrow(1, index >= (count ?? Infinity) - 1)}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { space, themedStyles } from '../../lib/theme';
+import { steady } from '../layout/steady';
 import { Icon, type IconName } from './Icon';
 import { Stepper } from './Stepper';
 import { Text } from '../text/Text';
@@ -31,16 +32,21 @@ export function Row({ children }: { children: ReactNode }): ReactElement {
 type ActionProps = LabelProps & TouchableProps & { icon?: IconName };
 
 /** A row that does something when it is tapped. */
-export function ActionRow({ label, detail, icon, ...touchable }: ActionProps): ReactElement {
+export const ActionRow = steady(function ActionRow({
+  label,
+  detail,
+  icon,
+  ...touchable
+}: ActionProps): ReactElement {
   return (
     <Touchable {...touchable} style={useStyles().row}>
       <RowLabel {...{ label, detail }} />
       {icon && <Icon name={icon} tone="muted" />}
     </Touchable>
   );
-}
+});
 
-export function StepperRow({
+export const StepperRow = steady(function StepperRow({
   detail,
   ...stepper
 }: LabelProps & ComponentProps<typeof Stepper>): ReactElement {
@@ -50,12 +56,16 @@ export function StepperRow({
       <Stepper {...stepper} />
     </Row>
   );
-}
+});
 
 type SwitchProps = LabelProps & { value: boolean; onChange: (value: boolean) => void };
 
 /** The whole row is the switch, since a switch alone is too small a target. */
-export function SwitchRow({ value, onChange, ...label }: SwitchProps): ReactElement {
+export const SwitchRow = steady(function SwitchRow({
+  value,
+  onChange,
+  ...label
+}: SwitchProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -71,7 +81,7 @@ export function SwitchRow({ value, onChange, ...label }: SwitchProps): ReactElem
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((color) => ({
   row: {

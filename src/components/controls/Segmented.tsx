@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { themedStyles, TIGHT_TEXT_SCALE } from '../../lib/theme';
 import { capitalised } from '../../lib/wording';
+import { steady } from '../layout/steady';
 import { Text } from '../text/Text';
 import { Touchable } from './Touchable';
 
@@ -13,7 +14,7 @@ type Props<T> = {
   describe?: (value: T) => string;
 };
 
-export function Segmented<T>({
+export const Segmented = steady(function Segmented<T>({
   label,
   options,
   value,
@@ -43,7 +44,7 @@ export function Segmented<T>({
       ))}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((color) => ({
   group: { flexDirection: 'row', flexShrink: 0, minWidth: 0 },

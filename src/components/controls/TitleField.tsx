@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { tidyName } from '../../lib/model/names';
 import { titleFault, UNTITLED } from '../../lib/model/song/titles';
+import { steady } from '../layout/steady';
 import { Field } from './Field';
 
 const nameFrom = (typed: string): string => tidyName(typed) || UNTITLED;
@@ -9,7 +10,11 @@ const textFor = (name: string): string => (name === UNTITLED ? '' : name);
 type Props = { label: string; name: string; onRename: (name: string) => void };
 
 /** Saves as it is typed. A name that is too long stays in the field, and the last good one is kept. */
-export function TitleField({ label, name, onRename }: Props): ReactElement {
+export const TitleField = steady(function TitleField({
+  label,
+  name,
+  onRename,
+}: Props): ReactElement {
   const [typed, setTyped] = useState({ text: textFor(name), name });
   // Undo, or a pasted sheet, can change the name.
   if (typed.name !== name) setTyped({ text: textFor(name), name });
@@ -30,4 +35,4 @@ export function TitleField({ label, name, onRename }: Props): ReactElement {
       error={titleFault(typed.text)}
     />
   );
-}
+});

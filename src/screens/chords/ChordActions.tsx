@@ -41,57 +41,47 @@ export const LabelControls = memo(function LabelControls({
   );
 });
 
-type Props = { notes: number[]; canAdd: boolean; onOpen: (dialog: 'add') => void };
-
-const Buttons = memo(function Buttons({
-  canPlay,
-  canAdd,
-  onPlay,
-  onOpen,
-}: Omit<Props, 'notes'> & { canPlay: boolean; onPlay: (isStrum: boolean) => void }): ReactElement {
-  const playing = { disabled: !canPlay, repeats: true, isTight: true };
-  return (
-    <View style={[layout.row, { gap: 6 }]}>
-      <Button
-        label="Strum"
-        aria-label="Play Strum"
-        icon="play"
-        variant="filled"
-        onPress={() => onPlay(true)}
-        {...playing}
-      />
-      <Button
-        label="Arpeggio"
-        aria-label="Play Arpeggio"
-        icon="arpeggio"
-        onPress={() => onPlay(false)}
-        {...playing}
-      />
-      <Button
-        label="Add"
-        aria-label="Add to progression"
-        icon="plus"
-        isTight
-        disabled={!canAdd}
-        onPress={() => onOpen('add')}
-      />
-    </View>
-  );
-});
+type Props = {
+  notes: number[];
+  canAdd: boolean;
+  isFrozen: boolean;
+  onOpen: (dialog: 'add') => void;
+};
 
 /** `isFrozen` holds back how the buttons look. They always play the latest notes. */
-export function ChordActions({
-  notes,
-  isFrozen,
-  ...rest
-}: Props & { isFrozen: boolean }): ReactElement {
+export function ChordActions({ notes, canAdd, isFrozen, onOpen }: Props): ReactElement {
   const onPlay = useLatest((isStrum: boolean) => {
     const { strumMs, arpMs } = useData.getState().settings;
     void playPhrase(isStrum ? strum(notes, strumMs) : arpeggio(notes, arpMs));
   });
+  const playing = { disabled: notes.length === 0, repeats: true, isTight: true };
   return (
     <Frozen isFrozen={isFrozen}>
-      <Buttons {...rest} canPlay={notes.length > 0} onPlay={onPlay} />
+      <View style={[layout.row, { gap: 6 }]}>
+        <Button
+          label="Strum"
+          aria-label="Play Strum"
+          icon="play"
+          variant="filled"
+          onPress={() => onPlay(true)}
+          {...playing}
+        />
+        <Button
+          label="Arpeggio"
+          aria-label="Play Arpeggio"
+          icon="arpeggio"
+          onPress={() => onPlay(false)}
+          {...playing}
+        />
+        <Button
+          label="Add"
+          aria-label="Add to progression"
+          icon="plus"
+          isTight
+          disabled={!canAdd}
+          onPress={() => onOpen('add')}
+        />
+      </View>
     </Frozen>
   );
 }

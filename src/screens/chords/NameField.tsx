@@ -33,36 +33,11 @@ function narrowingsOf({ chord, narrowing, filters, neckLength }: Asked): string[
   ].filter((part) => typeof part === 'string');
 }
 
-type Opens = { onOpen: (dialog: 'pick' | 'filter') => void };
-
-const FieldButtons = memo(function FieldButtons({
-  canPick,
-  isNarrowed,
-  onOpen,
-}: Opens & { canPick: boolean; isNarrowed: boolean }): ReactElement {
-  return (
-    <>
-      {canPick && (
-        <Button
-          label="Pick"
-          aria-label="Pick a chord"
-          variant="plain"
-          onPress={() => onOpen('pick')}
-        />
-      )}
-      <Button
-        label={isNarrowed ? 'Filter on' : 'Filter'}
-        variant={isNarrowed ? 'active' : 'plain'}
-        onPress={() => onOpen('filter')}
-      />
-    </>
-  );
-});
-
-type Props = Opens & {
+type Props = {
   asked: Asked;
   /** The shape on the board. */ drawn: Voicing | null;
   canPick: boolean;
+  onOpen: (dialog: 'pick' | 'filter') => void;
 };
 
 /** The chord's box and name, over its notes and filters, or what is wrong with it. */
@@ -108,8 +83,20 @@ export const NameField = memo(function NameField({
               style={{ marginLeft: space.xs }}
             />
           ))}
+          {readings.length === 0 && canPick && (
+            <Button
+              label="Pick"
+              aria-label="Pick a chord"
+              variant="plain"
+              onPress={() => onOpen('pick')}
+            />
+          )}
           {readings.length === 0 && (
-            <FieldButtons canPick={canPick} isNarrowed={narrowings.length > 0} onOpen={onOpen} />
+            <Button
+              label={narrowings.length > 0 ? 'Filter on' : 'Filter'}
+              variant={narrowings.length > 0 ? 'active' : 'plain'}
+              onPress={() => onOpen('filter')}
+            />
           )}
         </Field>
       </View>

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Segmented } from '../../components/controls/Segmented';
 import { useDialogs } from '../../components/layout/Dialogs';
 import { Layout, usePosture } from '../../components/layout/Layout';
-import { steady } from '../../components/layout/steady';
 import { useCursor } from '../../components/song/useSong';
 import type { Progression } from '../../lib/model/schema';
 import type { Purpose } from '../../lib/model/song/entry';
@@ -22,7 +22,6 @@ import { Transport } from './practice/Transport';
 import { RepeatNote } from './sections/RepeatNote';
 import { EmptySong } from './song/EmptySong';
 import { RevoiceBanner } from './song/RevoiceBanner';
-import { SteadySegmented } from './steadyControls';
 import { StepBoard } from './step/StepBoard';
 import { StepPager } from './step/StepPager';
 import { useShapeChoice } from './step/useShapeChoice';
@@ -35,7 +34,6 @@ type Props = { song: Progression; file?: SongFile; exits: Exits };
 const BOARD_VIEWS: readonly EditorView[] = VIEWS.slice(1);
 /** These show their own edits, and hide most of the chart. */
 const COVER_CHART: (EditorDialog | null)[] = ['sections', 'practice', 'top'];
-const SteadyTransport = steady(Transport);
 
 /** The view, the open dialog and typed text all live here, so that turning the phone keeps them. */
 export function Editor({ song, file, exits }: Props): ReactElement {
@@ -120,7 +118,7 @@ export function Editor({ song, file, exits }: Props): ReactElement {
           lead={
             step &&
             showsControls && (
-              <SteadySegmented label="View" options={views} value={view} onChange={setView} />
+              <Segmented label="View" options={views} value={view} onChange={setView} />
             )
           }
           {...(boards?.[view] ?? (song.order.length === 0 ? emptyPane : chartPane))}
@@ -137,7 +135,7 @@ export function Editor({ song, file, exits }: Props): ReactElement {
                   onMore={openForStep}
                   onDialog={dialog.open}
                 />
-                {step && <SteadyTransport song={song} onDialog={dialog.open} />}
+                {step && <Transport song={song} onDialog={dialog.open} />}
               </>
             )
           }

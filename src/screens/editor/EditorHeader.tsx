@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
+import { Button, IconButton } from '../../components/controls/Button';
+import { TitleField } from '../../components/controls/TitleField';
 import { Header } from '../../components/layout/Header';
 import type { Purpose } from '../../lib/model/song/entry';
 import { songActions } from '../../lib/state/songActions';
 import { undoEdit, useHistory } from '../../lib/state/songEdits';
-import { SteadyButton, SteadyIconButton, SteadyTitleField } from './steadyControls';
 
 type Props = {
   id: string;
@@ -32,7 +33,7 @@ export const EditorHeader = memo(function EditorHeader({
       onBack={onBack}
       actions={
         <>
-          <SteadyIconButton
+          <IconButton
             label="Undo"
             icon="undo"
             repeats
@@ -40,7 +41,7 @@ export const EditorHeader = memo(function EditorHeader({
             onPress={() => undoEdit(id)}
           />
           {!purpose && (
-            <SteadyButton
+            <Button
               label="Song"
               aria-label="Song menu"
               icon="down"
@@ -51,7 +52,7 @@ export const EditorHeader = memo(function EditorHeader({
         </>
       }
     >
-      <SteadyTitleField
+      <TitleField
         label="Progression name"
         name={name}
         onRename={(typed) => songActions.rename(id, typed)}

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../components/controls/Button';
 import { useTask } from '../../components/hooks/useTask';
 import { PlayingLine } from '../../components/song/PlayingLine';
 import type { Cursor } from '../../components/song/useSong';
@@ -15,7 +16,6 @@ import { layout, space } from '../../lib/theme';
 import type { EditorView } from './parts';
 import { isRepeated, OnlyThisTime } from './sections/RepeatNote';
 import { STYLE_WORDS } from './song/StyleForm';
-import { SteadyButton, SteadyIconButton } from './steadyControls';
 import { ScopeQuestion } from './step/ScopeQuestion';
 import type { ShapeChoice } from './step/useShapeChoice';
 
@@ -32,13 +32,13 @@ type Props = {
 
 function OptimizeButton({ id }: { id: string }): ReactElement {
   const press = useTask(() => optimizeSong(id), "Couldn't optimize");
-  return <SteadyButton label="Optimize" aria-label="Optimize voicings" isTight {...press} />;
+  return <Button label="Optimize" aria-label="Optimize voicings" isTight {...press} />;
 }
 
 function toolsFor(props: Props): ReactNode {
   const { song, view, step, cursor, choice, onType, onMore, onDialog } = props;
   const add = (
-    <SteadyButton
+    <Button
       label={step ? 'Add' : 'Add chords'}
       aria-label="Add chords"
       icon={step ? undefined : 'plus'}
@@ -58,7 +58,7 @@ function toolsFor(props: Props): ReactNode {
   const repeats = isRepeated(song, step);
   const optimize = <OptimizeButton id={song.id} />;
   const more = (
-    <SteadyIconButton
+    <IconButton
       label={`More for ${name}`}
       icon="more"
       onPress={() => onMore('step')}
@@ -69,13 +69,13 @@ function toolsFor(props: Props): ReactNode {
     return (
       <>
         {!cursor.isPlaying && !repeats && optimize}
-        <SteadyButton
+        <Button
           label="Instead"
           aria-label={`Instead of ${name}`}
           isTight
           onPress={() => onMore('instead')}
         />
-        <SteadyButton
+        <Button
           label="From here"
           aria-label="Play from here"
           isTight
@@ -98,7 +98,7 @@ function toolsFor(props: Props): ReactNode {
         <>
           {view !== 'Transition' && add}
           {optimize}
-          <SteadyButton
+          <Button
             label={styleName}
             aria-label={`Style: ${styleName}`}
             icon="down"
@@ -109,7 +109,7 @@ function toolsFor(props: Props): ReactNode {
       )}
       {view === 'Voicing' && more}
       {view === 'Transition' && (
-        <SteadyButton
+        <Button
           label="Coach"
           aria-label="Coach this change"
           icon="loop"

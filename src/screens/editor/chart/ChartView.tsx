@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../../components/controls/Button';
 import { Banner } from '../../../components/feedback/Banner';
 import { useFollow } from '../../../components/hooks/useFollow';
 import { useLatest } from '../../../components/hooks/useLatest';
@@ -26,7 +27,6 @@ import { selectStep, showStep } from '../../../lib/state/session';
 import { changeSettings } from '../../../lib/state/settingsActions';
 import { layout, space } from '../../../lib/theme';
 import { SetupChip } from '../song/SetupChip';
-import { SteadyButton } from '../steadyControls';
 import { openWords, WordsDialog } from '../words/WordsDialog';
 import { ShapeBoxes } from './ShapeBoxes';
 
@@ -98,14 +98,14 @@ export const ChartView = steady(function ChartView({
           <SetupChip {...{ song, onDialog }} />
           <View style={layout.grow} />
           {hasBarsView(song) && (
-            <SteadyButton
+            <Button
               label={showsWords ? 'Bars' : 'Words'}
               aria-label={showsWords ? 'Show bars' : 'Show words'}
               variant="plain"
               onPress={() => changeSettings({ showsWords: !showsWords })}
             />
           )}
-          <SteadyButton label="Stand" icon="stand" variant="plain" onPress={onStand} />
+          <Button label="Stand" icon="stand" variant="plain" onPress={onStand} />
         </View>
       )}
       {steps.length === 0 && hasWords(song) && (

@@ -6,11 +6,11 @@ import {
   View,
   type TextInputKeyPressEvent,
 } from 'react-native';
+import { Button, IconButton } from '../../../components/controls/Button';
 import { Field } from '../../../components/controls/Field';
 import { apart, offerAt } from '../../../lib/model/song/entry';
 import type { Offer } from '../../../lib/model/song/keys';
 import { layout, space } from '../../../lib/theme';
-import { SteadyButton, SteadyIconButton } from '../steadyControls';
 import { KeyRow } from './KeyRow';
 import { Offers } from './Offers';
 import { actionFor } from './prompts';
@@ -62,7 +62,7 @@ export function EntryField({
   }
 
   const action = (
-    <SteadyButton
+    <Button
       label={actionFor(purpose)}
       variant={isPage ? 'filled' : 'plain'}
       disabled={!text.trim()}
@@ -101,9 +101,7 @@ export function EntryField({
         hint={hasRoom ? prompt : undefined}
       >
         {!isPage && action}
-        {!isPage && (
-          <SteadyIconButton label="Stop typing" icon="close" tone="muted" onPress={onClose} />
-        )}
+        {!isPage && <IconButton label="Stop typing" icon="close" tone="muted" onPress={onClose} />}
       </Field>
       <View style={styles.keys}>
         <Offers
@@ -118,7 +116,7 @@ export function EntryField({
         )}
         {isPage && (
           <View style={[layout.row, styles.buttons]}>
-            <SteadyButton label="Cancel" onPress={onClose} style={layout.fill} />
+            <Button label="Cancel" onPress={onClose} style={layout.fill} />
             {action}
           </View>
         )}

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { Button } from '../../../components/controls/Button';
 import { useLeaveGuard } from '../../../components/hooks/useLeaveGuard';
 import { ConfirmDialog } from '../../../components/layout/ConfirmDialog';
 import { Footer } from '../../../components/layout/Screen';
@@ -10,7 +11,6 @@ import { stepOf } from '../../../lib/model/song/timeline';
 import { stepsOf } from '../../../lib/music';
 import { layout } from '../../../lib/theme';
 import { RepeatNote } from '../sections/RepeatNote';
-import { SteadyButton } from '../steadyControls';
 import { EntryField } from './EntryField';
 import { Preview } from './preview/Preview';
 import { actionFor, promptFor } from './prompts';
@@ -44,8 +44,8 @@ export function EntryPanel({ song, entry, canFocus }: Props): ReactElement {
         <>
           <Preview {...{ song, review, entry }} />
           <Footer>
-            <SteadyButton label="Edit text" onPress={entry.revise} style={layout.grow} />
-            <SteadyButton
+            <Button label="Edit text" onPress={entry.revise} style={layout.grow} />
+            <Button
               label={redo ? 'Use this reading' : actionFor(purpose, review.chords)}
               variant="filled"
               onPress={entry.submit}

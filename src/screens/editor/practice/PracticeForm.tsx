@@ -1,7 +1,9 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { Row } from '../../../components/controls/Row';
+import { Button } from '../../../components/controls/Button';
+import { ChipChoice } from '../../../components/controls/Chip';
+import { Row, SwitchRow } from '../../../components/controls/Row';
 import { Stepper } from '../../../components/controls/Stepper';
 import { PART_NAMES } from '../../../components/song/guitarPart';
 import { SectionHeading, Text } from '../../../components/text/Text';
@@ -22,7 +24,6 @@ import { loopOf, playFromTop, setLoop, useSession } from '../../../lib/state/ses
 import { changeSettings } from '../../../lib/state/settingsActions';
 import { songActions } from '../../../lib/state/songActions';
 import { capitalised } from '../../../lib/wording';
-import { SteadyButton, SteadyChipChoice, SteadySwitchRow } from '../steadyControls';
 import { StrumBar } from './StrumBar';
 
 const PATTERN_NAMES: Record<Pattern, string> = {
@@ -60,7 +61,7 @@ function TempoControls({ song }: { song: Progression }): ReactElement {
           range={range}
           onChange={(tempo) => songActions.setTempo(song.id, tempo)}
         />
-        <SteadyButton label="Tap tempo" isTight repeats onPress={tap} />
+        <Button label="Tap tempo" isTight repeats onPress={tap} />
       </Row>
       {beatsPerCount(song.beatsPerBar) > 1 && (
         <Text
@@ -85,7 +86,7 @@ function LoopChoice({ song, position }: { song: Progression; position: number })
   return (
     <>
       <SectionHeading>{kind === 'off' ? 'Loop' : `Looping ${label}`}</SectionHeading>
-      <SteadyChipChoice
+      <ChipChoice
         label="Loop"
         options={LOOP_KINDS}
         value={kind}
@@ -130,7 +131,7 @@ export function PracticeForm({ song, position, onDone }: Props): ReactElement {
         <TempoControls song={song} />
         <LoopChoice {...{ song, position }} />
         <SectionHeading>Pattern</SectionHeading>
-        <SteadyChipChoice
+        <ChipChoice
           label="Pattern"
           options={PATTERNS}
           value={pattern}
@@ -143,7 +144,7 @@ export function PracticeForm({ song, position, onDone }: Props): ReactElement {
           {PATTERN_HINTS[pattern] ?? `Each bar: ${strokeMarks(strokesOf(song)).join(' ')}`}
         </Text>
         <SectionHeading>Hear</SectionHeading>
-        <SteadyChipChoice
+        <ChipChoice
           label="Hear"
           options={GUITAR_PARTS}
           value={guitarPart}
@@ -151,26 +152,26 @@ export function PracticeForm({ song, position, onDone }: Props): ReactElement {
           onChange={(part) => changeSettings({ guitarPart: part })}
         />
         {beatsPerCount(beatsPerBar) === 1 && (
-          <SteadySwitchRow
+          <SwitchRow
             label="Swing"
             value={swing}
             onChange={(isOn) => songActions.setSwing(id, isOn)}
           />
         )}
-        <SteadySwitchRow
+        <SwitchRow
           label="Count-in"
           value={countIn}
           onChange={(isOn) => changeSettings({ countIn: isOn })}
         />
         {guitarPart === 'all' && (
-          <SteadySwitchRow
+          <SwitchRow
             label="Click"
             value={click}
             onChange={(isOn) => changeSettings({ click: isOn })}
           />
         )}
       </ScrollView>
-      <SteadyButton
+      <Button
         label={isPart ? 'Play the loop' : 'Play from the top'}
         icon="play"
         variant="filled"

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../components/controls/Button';
 import { useWhenSettled } from '../../../components/hooks/useWhenSettled';
+import { steady } from '../../../components/layout/steady';
 import { usePartSign } from '../../../components/song/guitarPart';
 import { prepareAudio } from '../../../lib/audio/guitar';
 import { stopPlayback } from '../../../lib/audio/player';
@@ -29,7 +30,7 @@ function playLabels(
 }
 
 /** Play or Stop, and the tempo, which opens the ways to practise. */
-export function Transport({ song, onDialog }: Props): ReactElement {
+export const Transport = steady(function Transport({ song, onDialog }: Props): ReactElement {
   const isPlaying = useSession(({ showing }) => !!showing);
   const { label, spoken = label } = useSession(
     useShallow(({ showing, loop, start }) =>
@@ -60,4 +61,4 @@ export function Transport({ song, onDialog }: Props): ReactElement {
       />
     </View>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Button, IconButton } from '../../../components/controls/Button';
 import { DragList } from '../../../components/controls/DragList';
 import { Notice } from '../../../components/feedback/Notice';
 import { tidyName } from '../../../lib/model/names';
@@ -12,7 +13,6 @@ import { songActions } from '../../../lib/state/songActions';
 import { undoEdit } from '../../../lib/state/songEdits';
 import { showToast } from '../../../lib/state/toast';
 import { layout } from '../../../lib/theme';
-import { SteadyButton, SteadyIconButton } from '../steadyControls';
 import { PASS_HEIGHT, PassRow, titleOf } from './PassRow';
 import { OnlyThisTime, repeatWarning } from './RepeatNote';
 import { SectionNameField } from './SectionNameField';
@@ -95,14 +95,14 @@ export function SectionsForm({ song, step }: Props): ReactElement {
         onChangeText={rename}
         hint={times > 1 ? repeatWarning(times) : `Played once. Removing it takes ${contents}.`}
       >
-        <SteadyIconButton
+        <IconButton
           label="Move earlier"
           icon="up"
           repeats
           disabled={index === 0}
           onPress={() => move(index, index - 1)}
         />
-        <SteadyIconButton
+        <IconButton
           label="Move later"
           icon="down"
           repeats
@@ -111,9 +111,9 @@ export function SectionsForm({ song, step }: Props): ReactElement {
         />
       </SectionNameField>
       <View style={layout.row}>
-        <SteadyButton label="Repeat" isTight onPress={() => songActions.repeatPass(id, passId)} />
+        <Button label="Repeat" isTight onPress={() => songActions.repeatPass(id, passId)} />
         <OnlyThisTime songId={id} passId={passId} disabled={times === 1} />
-        <SteadyButton label="Remove" variant="danger" isTight onPress={remove} />
+        <Button label="Remove" variant="danger" isTight onPress={remove} />
       </View>
     </>
   );

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Button } from '../../../components/controls/Button';
 import { steady } from '../../../components/layout/steady';
 import { SectionHeading } from '../../../components/text/Text';
 import { capoLabel } from '../../../lib/model/capo';
@@ -6,7 +7,6 @@ import type { Progression } from '../../../lib/model/schema';
 import { capoOffers } from '../../../lib/model/song/capoOffers';
 import { useHand } from '../../../lib/state/data';
 import { capitalised, counted, dotted } from '../../../lib/wording';
-import { SteadyButton } from '../steadyControls';
 
 const PAUSE_MS = 300;
 const NAMES_SHOWN = 5;
@@ -28,7 +28,7 @@ export const CapoOffers = steady(function CapoOffers({ song, onAccept }: Props):
     <>
       {offers.length > 0 && <SectionHeading>The same sound, in these shapes</SectionHeading>}
       {offers.map(({ capo, names, barres }) => (
-        <SteadyButton
+        <Button
           key={capo}
           label={dotted(
             `${capitalised(capoLabel(capo))}: ${names.slice(0, NAMES_SHOWN).join(' ')}`,

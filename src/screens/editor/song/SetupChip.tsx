@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
+import { Chip } from '../../../components/controls/Chip';
 import { briefCapo, capoLabel } from '../../../lib/model/capo';
 import type { Progression } from '../../../lib/model/schema';
 import { songKeys } from '../../../lib/model/song/keys';
@@ -6,7 +7,6 @@ import { tuningLabel } from '../../../lib/model/tunings';
 import { isSameTuning } from '../../../lib/music';
 import { currentTuning, useData } from '../../../lib/state/data';
 import { capitalised, dotted } from '../../../lib/wording';
-import { SteadyChip } from '../steadyControls';
 
 type Props = { song: Progression; onDialog: (dialog: 'setup') => void };
 
@@ -22,7 +22,7 @@ export function SetupChip({ song, onDialog }: Props): ReactElement {
   // In the order that is shown, so that voice control finds the chip by its words.
   const guitar = capo === 0 ? [tuning, capoLabel(capo)] : [capoLabel(capo), tuning];
   return (
-    <SteadyChip
+    <Chip
       label={capitalised(
         dotted(
           keys ? (capo === 0 && !tuning ? key : keys.sounding) : 'Choose a key',

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
+import { ActionRow, StepperRow, SwitchRow } from '../../../components/controls/Row';
 import { LiveText } from '../../../components/feedback/LiveText';
 import { CapoStepper } from '../../../components/guitar/CapoStepper';
 import { TuningList } from '../../../components/guitar/TuningList';
-import { steady } from '../../../components/layout/steady';
 import { Text } from '../../../components/text/Text';
 import type { Progression } from '../../../lib/model/schema';
 import { hasChoices, lossWords, type Loss } from '../../../lib/model/song/losses';
@@ -13,14 +13,11 @@ import { allTunings, tuningLabel, tuningWith } from '../../../lib/model/tunings'
 import { BAR_RANGE } from '../../../lib/music';
 import { currentTuning, useData } from '../../../lib/state/data';
 import { layout, size } from '../../../lib/theme';
-import { SteadyActionRow, SteadyStepperRow, SteadySwitchRow } from '../steadyControls';
 import { CapoOffers } from './CapoOffers';
 import { SetupKey } from './SetupKey';
 import { useSetup } from './useSetup';
 
 type Props = { song: Progression; onDone: () => void };
-
-const SteadyCapoStepper = steady(CapoStepper);
 
 function LossWarning({ losses }: { losses: Loss[] }): ReactElement {
   return (
@@ -48,11 +45,11 @@ export function SetupForm({ song, onDone }: Props): ReactElement {
           onAccept={(fret) => change(withCapoAt(setup, fret, 'sound')) && onDone()}
         />
         <View>
-          <SteadyCapoStepper
+          <CapoStepper
             capo={capo}
             onChange={(fret) => change(withCapoAt(setup, fret, keepsSound ? 'sound' : 'shapes'))}
           />
-          <SteadySwitchRow
+          <SwitchRow
             label="Keep the sound"
             detail={
               keepsSound ? 'Moving the capo changes the shapes' : 'Moving the capo changes the key'
@@ -60,7 +57,7 @@ export function SetupForm({ song, onDone }: Props): ReactElement {
             value={keepsSound}
             onChange={setKeepsSound}
           />
-          <SteadyActionRow
+          <ActionRow
             label={`Tuning: ${tuningLabel(result, tunings)}`}
             detail="Another one re-voices the song"
             icon="down"
@@ -75,7 +72,7 @@ export function SetupForm({ song, onDone }: Props): ReactElement {
               onChoose={(tuning) => change({ ...setup, tuning })}
             />
           )}
-          <SteadyStepperRow
+          <StepperRow
             label="Beats a bar"
             value={beatsPerBar}
             range={BAR_RANGE}

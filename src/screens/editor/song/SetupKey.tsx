@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { RowLabel } from '../../../components/controls/Row';
+import { ChipChoice } from '../../../components/controls/Chip';
+import { RowLabel, SwitchRow } from '../../../components/controls/Row';
 import { KeyChips } from '../../../components/guitar/KeyChips';
 import type { Progression } from '../../../lib/model/schema';
 import { namesOf } from '../../../lib/model/song/chordNames';
@@ -9,7 +10,6 @@ import { hasTablature } from '../../../lib/model/song/movedNotes';
 import { soundingKey } from '../../../lib/model/song/setup';
 import { moveKey, type Key } from '../../../lib/music';
 import { layout } from '../../../lib/theme';
-import { SteadyChipChoice, SteadySwitchRow } from '../steadyControls';
 
 const MODES = [false, true];
 const modeName = (isMinor: boolean): string => (isMinor ? 'Minor' : 'Major');
@@ -37,7 +37,7 @@ export function SetupKey({ song, onChoose }: Props): ReactElement {
           label="Key"
           detail={keys && song.capo !== 0 ? `Shapes in ${keys.written}` : undefined}
         />
-        <SteadyChipChoice
+        <ChipChoice
           label="Major or minor"
           options={MODES}
           describe={modeName}
@@ -51,7 +51,7 @@ export function SetupKey({ song, onChoose }: Props): ReactElement {
         onChoose={(to) => onChoose(to, moves ? to.tonic - key.tonic : 0)}
       />
       {hasChords && (
-        <SteadySwitchRow
+        <SwitchRow
           label="Transpose"
           detail={
             transposes

@@ -1,5 +1,7 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { ChipChoice } from '../../../components/controls/Chip';
 import { SwitchRow } from '../../../components/controls/Row';
 import { LiveText } from '../../../components/feedback/LiveText';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
@@ -18,7 +20,6 @@ import { useHand } from '../../../lib/state/data';
 import { acceptSong } from '../../../lib/state/songEdits';
 import { layout, space, useColors } from '../../../lib/theme';
 import { counted } from '../../../lib/wording';
-import { SteadyButton, SteadyChipChoice } from '../steadyControls';
 
 export const STYLE_WORDS: Record<Style, [name: string, promise: string]> = {
   familiar: ['Familiar', 'The shapes that players use, of the same kind as any that you pin.'],
@@ -103,7 +104,7 @@ export function StyleForm({
   return (
     <>
       <ScrollView contentContainerStyle={layout.stack}>
-        <SteadyChipChoice
+        <ChipChoice
           label="Style"
           options={STYLES}
           value={style}
@@ -168,7 +169,7 @@ export function StyleForm({
           />
         )}
       </ScrollView>
-      <SteadyButton label={`Use ${name}`} variant="filled" disabled={!isReady} onPress={accept} />
+      <Button label={`Use ${name}`} variant="filled" disabled={!isReady} onPress={accept} />
     </>
   );
 }

@@ -1,5 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { Chip } from '../../../components/controls/Chip';
 import { Touchable } from '../../../components/controls/Touchable';
 import { CHORD_BOX, ChordBox } from '../../../components/fretboard/ChordBox';
 import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
@@ -19,7 +21,6 @@ import { acceptSong } from '../../../lib/state/songEdits';
 import { showToast } from '../../../lib/state/toast';
 import { layout, size, space, themedStyles, TIGHT_TEXT_SCALE } from '../../../lib/theme';
 import { RepeatNote } from '../sections/RepeatNote';
-import { SteadyButton, SteadyChip } from '../steadyControls';
 import { useTrial } from './useTrial';
 
 type Props = {
@@ -154,14 +155,14 @@ export function InsteadForm({ song, step, onType, onDone }: Props): ReactElement
         </ScrollView>
       </View>
       <View style={layout.row}>
-        <SteadyButton
+        <Button
           label="Type"
           aria-label="Type another chord"
           icon="edit"
           onPress={() => onType({ kind: 'replace', step, isThroughout })}
         />
         {alike.length > 1 && offers.size > 0 && (
-          <SteadyChip
+          <Chip
             label={`All ${alike.length}`}
             role="switch"
             aria-label={`All ${alike.length} of ${own}`}
@@ -171,7 +172,7 @@ export function InsteadForm({ song, step, onType, onDone }: Props): ReactElement
             onPress={() => choose({ isThroughout: !isThroughout })}
           />
         )}
-        <SteadyButton
+        <Button
           label={name ? `Use ${name}` : 'Use'}
           variant="filled"
           isTight

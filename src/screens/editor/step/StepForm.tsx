@@ -1,5 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { StepperRow } from '../../../components/controls/Row';
+import { Segmented } from '../../../components/controls/Segmented';
 import { StarButton } from '../../../components/controls/StarButton';
 import { Touchable } from '../../../components/controls/Touchable';
 import { SectionHeading, Text } from '../../../components/text/Text';
@@ -18,7 +21,6 @@ import { layout } from '../../../lib/theme';
 import type { EditorDialog } from '../parts';
 import { RepeatNote } from '../sections/RepeatNote';
 import { SectionNameField } from '../sections/SectionNameField';
-import { SteadyButton, SteadySegmented, SteadyStepperRow } from '../steadyControls';
 import { everywhereWarning } from './everywhereWarning';
 
 type Props = {
@@ -59,13 +61,8 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.stack}>
       <RepeatNote {...{ song, step }} />
       <View style={layout.row}>
-        <SteadyButton
-          label="Instead"
-          variant="filled"
-          isTight
-          onPress={() => onDialog('instead')}
-        />
-        <SteadyButton
+        <Button label="Instead" variant="filled" isTight onPress={() => onDialog('instead')} />
+        <Button
           label="Play from here"
           icon="play"
           isTight
@@ -76,13 +73,13 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
         <>
           <SectionHeading>Shape</SectionHeading>
           <View style={layout.row}>
-            <SteadyButton
+            <Button
               label="Top note"
               isTight
               disabled={!chordOf(chordName)}
               onPress={() => onDialog('top')}
             />
-            <SteadyButton
+            <Button
               label="Fingers"
               isTight
               disabled={!voicing.frets.some(Boolean)}
@@ -94,7 +91,7 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
               shape={isMisnamed(step, pitches) ? null : { chordName, voicing, pitches }}
             />
           </View>
-          <SteadySegmented<keyof typeof PIN_WORDS>
+          <Segmented<keyof typeof PIN_WORDS>
             label="Pin"
             options={PINS}
             value={!pinned ? 'none' : step.onlyHere ? 'here' : 'everywhere'}
@@ -114,27 +111,19 @@ export function StepForm({ song, step, beat, onDialog, onType, onDone }: Props):
       )}
       <SectionHeading>In the song</SectionHeading>
       <View style={layout.row}>
-        <SteadyButton
-          label="Insert before"
-          isTight
-          onPress={() => onType({ kind: 'before', step })}
-        />
-        <SteadyButton
-          label="Insert after"
-          isTight
-          onPress={() => onType({ kind: 'after', step })}
-        />
+        <Button label="Insert before" isTight onPress={() => onType({ kind: 'before', step })} />
+        <Button label="Insert after" isTight onPress={() => onType({ kind: 'after', step })} />
       </View>
       <View style={layout.row}>
-        <SteadyButton
+        <Button
           label="Duplicate"
           icon="copy"
           isTight
           onPress={closing(() => songActions.duplicateChord(id, step.id))}
         />
-        {isOverWords && <SteadyButton label="Move" isTight onPress={() => onDialog('move')} />}
+        {isOverWords && <Button label="Move" isTight onPress={() => onDialog('move')} />}
       </View>
-      <SteadyStepperRow
+      <StepperRow
         label="Beats"
         value={step.beats}
         range={BEATS_RANGE}

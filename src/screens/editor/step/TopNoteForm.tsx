@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/controls/Button';
 import { LiveText } from '../../../components/feedback/LiveText';
 import { ChordBox } from '../../../components/fretboard/ChordBox';
 import { SectionHeading, Text } from '../../../components/text/Text';
@@ -15,7 +16,6 @@ import { songActions } from '../../../lib/state/songActions';
 import type { Outcome } from '../../../lib/state/songEdits';
 import { soundShape } from '../../../lib/state/soundShape';
 import { layout, space } from '../../../lib/theme';
-import { SteadyButton } from '../steadyControls';
 import { topTrouble } from './topWords';
 
 type Props = { song: Progression; step: Step; onDone: () => void };
@@ -65,7 +65,7 @@ export function TopNoteForm({ song, step, onDone }: Props): ReactElement {
               (hint || 'A top note stays through Optimize, and moves with the key.')}
           </LiveText>
           {step.pinned && missesTop(step, song) && (
-            <SteadyButton
+            <Button
               label="Unpin"
               variant="active"
               onPress={() => sound(songActions.unpin(id, step.id))}
@@ -87,7 +87,7 @@ export function TopNoteForm({ song, step, onDone }: Props): ReactElement {
           </>
         )}
       </ScrollView>
-      <SteadyButton label="Done" variant="filled" onPress={onDone} />
+      <Button label="Done" variant="filled" onPress={onDone} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button, IconButton } from '../../../components/controls/Button';
 import { LiveText } from '../../../components/feedback/LiveText';
 import type { Progression } from '../../../lib/model/schema';
 import { labelOf } from '../../../lib/model/song/chordNames';
@@ -14,7 +15,6 @@ import { undoEdit } from '../../../lib/state/songEdits';
 import { soundShape } from '../../../lib/state/soundShape';
 import { layout, MAX_CONTROL_TEXT_SCALE } from '../../../lib/theme';
 import { Offers } from '../entry/Offers';
-import { SteadyButton, SteadyIconButton } from '../steadyControls';
 import { ChordField } from './ChordField';
 import { movePrompt } from './MoveChordForm';
 import { SyllablePicker } from './SyllablePicker';
@@ -83,7 +83,7 @@ export function PlaceChordsForm({ song, place, onPlace, canUndo }: Props): React
           {moving ? movePrompt(moving) : `${step ? labelOf(step) : 'Put a chord'} ${where}`}
         </LiveText>
         {step && (
-          <SteadyButton
+          <Button
             label={moving ? 'Cancel' : 'Move'}
             aria-label={moving ? 'Cancel the move' : `Move ${labelOf(step)}`}
             variant="plain"
@@ -91,21 +91,21 @@ export function PlaceChordsForm({ song, place, onPlace, canUndo }: Props): React
           />
         )}
         {step && !moving && (
-          <SteadyIconButton
+          <IconButton
             label={`Remove ${labelOf(step)}`}
             icon="trash"
             onPress={() => songActions.removeChord(song.id, step.id)}
           />
         )}
         {!moving && !isTyping && (
-          <SteadyButton
+          <Button
             label="Other"
             aria-label="Other chord"
             variant="plain"
             onPress={() => setIsTyping(true)}
           />
         )}
-        <SteadyIconButton
+        <IconButton
           label="Undo"
           icon="undo"
           repeats

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { IconButton } from '../../../components/controls/Button';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Banner } from '../../../components/feedback/Banner';
 import { LiveText } from '../../../components/feedback/LiveText';
@@ -13,7 +14,6 @@ import { passesOf, timesPlayed, type Section, type SungLine } from '../../../lib
 import { layout, size, space, themedStyles } from '../../../lib/theme';
 import { dotted } from '../../../lib/wording';
 import { OnlyThisTime, repeatWarning } from '../sections/RepeatNote';
-import { SteadyIconButton } from '../steadyControls';
 
 const LINES_A_PAGE = 4;
 
@@ -116,12 +116,7 @@ export function SyllablePicker({ song, place, onPick, onTurn }: Props): ReactEle
     onTurn?.({ passId: pages[next].passId, line: pages[next].lines[0], at: 0 });
   }
   const turner = (label: string, icon: 'left' | 'right', next: number): ReactElement => (
-    <SteadyIconButton
-      {...{ label, icon }}
-      repeats
-      disabled={!pages[next]}
-      onPress={() => turnTo(next)}
-    />
+    <IconButton {...{ label, icon }} repeats disabled={!pages[next]} onPress={() => turnTo(next)} />
   );
 
   return (

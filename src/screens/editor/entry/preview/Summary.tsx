@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ChipChoice } from '../../../../components/controls/Chip';
 import { LiveText } from '../../../../components/feedback/LiveText';
 import { steady } from '../../../../components/layout/steady';
 import { Text } from '../../../../components/text/Text';
@@ -12,7 +13,6 @@ import { NOTATIONS, timeLabel, writeStrum, type Notation } from '../../../../lib
 import { useData } from '../../../../lib/state/data';
 import { space, themedStyles } from '../../../../lib/theme';
 import { counted, dotted } from '../../../../lib/wording';
-import { SteadyChipChoice } from '../../steadyControls';
 import type { Review } from '../review';
 
 /** The rest are at their lines. */
@@ -97,7 +97,7 @@ export const Summary = steady(function Summary(props: Props): ReactElement {
           {warning}
         </Text>
       ))}
-      <SteadyChipChoice
+      <ChipChoice
         label="Note names"
         options={NOTATIONS}
         value={notation}
