@@ -1,7 +1,7 @@
 import { ChordProParser } from 'chordsheetjs';
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
-import { at, blank, edited, HAND, songOf, typing } from '../../../../jest/songs';
+import { at, blank, edited, HAND, pin, songOf, typing } from '../../../../jest/songs';
 import { chord, SEVEN_STRING, shape, STANDARD } from '../../../../scripts/accuracy/cases';
 import {
   cutAtBarLines,
@@ -19,7 +19,7 @@ import { songFileFault } from '../songFile';
 import { duplicateChord, moveChord, nameSectionAt, removeChord, setBeats } from './edits';
 import { readTyped } from './entry';
 import { setBeatsPerBar } from './metre';
-import { chooseShape, setFingers } from './pins';
+import { chooseShape, setFingers, setScope } from './pins';
 import { fingerprint } from './sameSong';
 import { transpose } from './setup';
 import { restyle } from './solver';
@@ -238,6 +238,21 @@ test('a name that other programs refuse goes out in another spelling of the chor
     'C7(b9)(13)',
     'C7(b9#11)',
   ]);
+});
+
+test('a name that went out in another spelling comes back as it was typed', () => {
+  const names = '| C°7 | C°7 | C^7 C7(b9,13) |\n[B°/D]la [C7(b9,#11)]la';
+  const song = edited(
+    open(names),
+    pin(1, 'x3424x'),
+    at(1, (id) => setScope(id, 'here')),
+  );
+  const back = open(written(song));
+  expect([kept(back), back.unread]).toEqual([kept(song), []]);
+});
+
+test('a chord that a song has in both spellings comes back in the plain one', () => {
+  expect(summary(open(written(open('C°7 Cdim7'))))).toBe('Cdim7 Cdim7');
 });
 
 test('fingers that were chosen across the song come back, and so does a misnamed shape', () => {

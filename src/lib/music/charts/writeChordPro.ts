@@ -1,27 +1,12 @@
-import { parseChord } from '../names/parseChord';
-import { chordKey } from '../names/print';
 import { spellTogether } from '../notes';
 import type { Section } from '../song/body';
 import { hasChord } from '../song/lines';
 import { withStandIns } from './brackets';
 import { CHORDPRO_VERSION, type WrittenSong } from './chart';
+import { namesToList, portable } from './spellings';
 import { writeStrum } from './strum';
 import { writeDirective } from './writeLines';
 import { writeAgain, writeText, type Dialect } from './writeText';
-
-/** The same chord without the signs that other programs refuse in a name, if it can be. */
-function portable(name: string): string {
-  const keyOf = (text: string): string | false => {
-    const parsed = parseChord(text);
-    return parsed.ok && chordKey(parsed.chord);
-  };
-  const plain = name
-    .replace('°', 'dim')
-    .replace('^', 'Δ')
-    .replace(/,([#b])/g, '$1')
-    .replace(/,/g, ')(');
-  return plain === name || keyOf(plain) === keyOf(name) ? plain : name;
-}
 
 function writeSection({ name, lines: own }: Section, lines: string[]): string[] {
   const mark = writeDirective('x_section', name);
@@ -56,5 +41,7 @@ export function writeChordPro(song: WrittenSong): string {
       ...(section.name ? [writeDirective('comment', section.name)] : []),
     ],
   };
-  return withStandIns(writeText(song, dialect));
+  const text = writeText(song, dialect);
+  const typed = namesToList(names).join(' ');
+  return withStandIns(typed ? `${text}${writeDirective('x_typed', typed)}\n` : text);
 }

@@ -62,6 +62,8 @@ export function readOwnDirective(name: string, value: string): LineContent | nul
       return { kind: 'detail', freeShapes: words };
     case 'x_free_fingers':
       return { kind: 'detail', freeFingers: words };
+    case 'x_typed':
+      return { kind: 'detail', typedNames: words };
     case 'x_note':
       return { kind: 'note', note: value, isAside: true };
     case 'x_cue':

@@ -2,6 +2,7 @@ import { transposeNames } from '../../key/transpose';
 import { pitchClass } from '../../notes';
 import type { Body, Shape } from '../../song/body';
 import { withFields } from '../../song/lines';
+import { portable } from '../spellings';
 import { hasSmallRoot } from './chordLine';
 import type { Definitions } from './definitions';
 import { sectionKey } from './headings';
@@ -77,6 +78,9 @@ export function resolveChords(
       return [shift, new Map(transposeNames(names, shift).map((name, at) => [names[at], name]))];
     }),
   );
+  const typed = new Map(
+    lines.flatMap(({ typedNames = [] }) => typedNames).map((name) => [portable(name), name]),
+  );
   const mixesCase =
     notation === 'letters' && lines.some((line) => !chordsOf(line).every(hasSmallRoot));
 
@@ -105,7 +109,7 @@ export function resolveChords(
       const top = token.kind === 'chord' || token.kind === 'silence' ? tops.pop() : undefined;
       if (token.kind !== 'chord') return [token];
       const movedName = moved.get(shifts[at])?.get(token.name);
-      const name = movedName ?? token.name;
+      const name = movedName ?? typed.get(token.name) ?? token.name;
       const shape = ownShape(movedName ?? token.text, token.variant, name);
       return [withFields(token, { name, shape, top: top || undefined })];
     });

@@ -77,6 +77,8 @@ export type LineContent = {
   /** The labels of definitions that are not pinned, and of those whose fingers may change. */
   freeShapes?: string[];
   freeFingers?: string[];
+  /** Names as they were typed, which the file spells in another way. */
+  typedNames?: string[];
 };
 
 /** What lines were read as, by their text. */
