@@ -10,6 +10,10 @@ function offered(place) {
 // A chord, the next one and the key.
 const CASES = [
   ['Cmaj9 F C', 'plainer', 'C Cmaj7'],
+  ['G7#5 C C', 'plainer', 'G G7'],
+  ['G7b5 C C', 'plainer', 'G G7'],
+  ['Cmaj7#5 F C', 'plainer', 'C Cmaj7'],
+  ['Gaug C C', 'plainer', 'G'],
   ['D/F# G G', 'plainer', 'D'],
   ['G C C', 'richer', 'G7 Gadd9 G6'],
   ['Em F C', 'richer', 'Em7'],

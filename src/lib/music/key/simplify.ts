@@ -35,7 +35,7 @@ export function triadUnder({ root, tones }: ChordSpec, key: Key): string {
 }
 
 /**
- * Chords that can replace this one: plainer ones (Cadd9 as C, D/F# as D), and those that add a seventh
+ * Chords that can replace this one: plainer ones (Cadd9 as C, D/F# as D, G7#5 as G7), and those that add a seventh
  * of the key (F as Fmaj7).
  */
 export function standIns(chord: ChordSpec, key: Key): { name: string; isPlainer: boolean }[] {
@@ -45,7 +45,7 @@ export function standIns(chord: ChordSpec, key: Key): { name: string; isPlainer:
   return onRootOf(chord, [triad, ...sevenths, chord.quality]).flatMap((other) => {
     const added = notesOf(other) & ~notesOf(chord);
     const seventh = added & ~pitchMask(other.intervals.slice(0, 3), chord.root);
-    const isPlainer = other.intervals.length === 3 || added === 0;
+    const isPlainer = seventh === 0;
     return chordKey(other) !== chordKey(chord) && (isPlainer || !(seventh & ~scaleOf(key)))
       ? { name: other.display, isPlainer }
       : [];
