@@ -180,6 +180,26 @@ test('Reload returns to the song, the set and its place on the stand', async ({ 
   await expect(app.field('Set name')).toHaveValue('Friday');
 });
 
+test('a second Reload, while the songs are being read, returns to the song too', async ({
+  app,
+  page,
+}) => {
+  await app.pasteSong('Title: Mine\nG C');
+  // The songs never arrive on the first of the two, so it cannot be too late.
+  await page.addInitScript(() => {
+    if (sessionStorage.wasHeld) return;
+    sessionStorage.wasHeld = true;
+    const send = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (...message) {
+      if (!document.body.textContent.includes('Reading your songs')) send.apply(this, message);
+    };
+  });
+  await reload(page);
+  await expect(app.text('Reading your songs')).toBeVisible();
+  await reload(page);
+  await expect(app.field('Progression name')).toHaveValue('Mine');
+});
+
 test('Reload gives the list if the song is gone', async ({ app, page }) => {
   await app.tab('Progressions');
   await app.tap('Create');

@@ -21,9 +21,9 @@ export function RootNavigator(): ReactElement {
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [initialState] = useState(takePlaceBeforeReload);
   useEffect(() => () => keepPlace(null), []);
-  function tellBrowser(): void {
-    const { canGoBack, getRootState, goBack } = navigation;
-    keepPlace(canGoBack() ? { state: getRootState()!, goBack } : null);
+  function tellBrowser(state = navigation.getRootState()!): void {
+    const { canGoBack, goBack } = navigation;
+    keepPlace(canGoBack() ? { state, goBack } : null);
   }
 
   const color = useColors();
@@ -40,7 +40,8 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
       ref={navigation}
       initialState={initialState}
-      onReady={tellBrowser}
+      // The navigator knows only the screens that it has drawn, and a song's waits until the songs are read.
+      onReady={() => tellBrowser(initialState)}
       onStateChange={() => {
         renewToast();
         tellBrowser();
