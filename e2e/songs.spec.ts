@@ -142,6 +142,28 @@ test('Eb Bb Cm Ab offers capo 3 in one tap, and can be transposed', async ({ app
   await expect(setup(app)).toHaveAccessibleName(/Sounds in Db · half step down/);
 });
 
+test('stepping through other Beats a bar and back leaves an uneven bar as it was', async ({
+  app,
+}) => {
+  await app.pasteSong('| C G |\n| Am / / F |');
+  for (const way of ['Decrease', 'Increase']) {
+    await setup(app).tap();
+    await app.tap(`${way} Beats a bar`, 2);
+    await app.closeSheet();
+  }
+  await app.inMenu('Edit as text');
+  await expect(app.field('Chart as text')).toHaveValue(/\| C G \|\n\| Am \/ \/ F \|/);
+});
+
+test('a song in Gb has that key chosen among the twelve', async ({ app }) => {
+  await app.pasteSong('Gb Ebm\nCb Db');
+  await setup(app).tap();
+  await expect(app.option(/^Key of Gb$/)).toBeChecked();
+  await app.option(/^Key of G$/).tap();
+  await app.option(/^Key of F#$/).tap();
+  await expect(app.option(/^Key of Gb$/)).toBeChecked();
+});
+
 test('a 32-bar tune fits a screen, and a long one draws only what is near and is followed', async ({
   app,
 }) => {

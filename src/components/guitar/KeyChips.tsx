@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { chordOf } from '../../lib/model/song/chordNames';
 import { keyName, type Key } from '../../lib/music';
 import { Chip } from '../controls/Chip';
 import { steady } from '../layout/steady';
@@ -9,12 +10,13 @@ const KeyChip = steady(Chip);
 
 type Props = { isMinor: boolean; chosen: string | undefined; onChoose: (key: Key) => void };
 
-/** The twelve major or minor keys. */
+/** The twelve major or minor keys. The chosen one keeps its spelling, such as Gb. */
 export function KeyChips({ isMinor, chosen, onChoose }: Props): ReactElement {
   return (
     <View role="radiogroup" aria-label="Key" style={styles.keys}>
       {TONICS.map((tonic) => {
-        const name = keyName({ tonic, isMinor });
+        const name =
+          chosen && chordOf(chosen)?.root === tonic ? chosen : keyName({ tonic, isMinor });
         return (
           <KeyChip
             key={tonic}

@@ -1,5 +1,7 @@
 import { HAND, songOf } from '../../../jest/songs';
-import { entrySong } from './entryKey';
+import { entryListing, entrySong } from './entryKey';
+import { listingOf } from './listings';
+import { songKeys } from './song/keys';
 import { notesUnderKey, withoutTablature } from './song/movedNotes';
 
 const SONG = {
@@ -23,3 +25,18 @@ test('tablature that no longer goes with the shapes says what it is for', () => 
   expect(cues(moved(2, 2))).toEqual([]);
   expect(cues(moved(2, null, withoutTablature(SONG)))).toEqual([]);
 });
+
+test.each([
+  ['Db Gb Ab Db', 5, null, 'F#'],
+  ['Gb Cb Db Gb', 2, 2, 'Gb'],
+])(
+  '%s, up %d at capo %s, has shapes in %s in the set and on the stand',
+  (chords, shift, capo, key) => {
+    const song = songOf(chords);
+    const listing = entryListing(listingOf(song), { songId: song.id, shift, capo });
+    expect([listing, moved(shift, capo, song)].map((one) => songKeys(one).written)).toEqual([
+      key,
+      key,
+    ]);
+  },
+);

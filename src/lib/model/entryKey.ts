@@ -1,4 +1,4 @@
-import { keyName, moveKey } from '../music';
+import { keyName, moveKey, transposeNames } from '../music';
 import type { Hand } from './hand';
 import type { Listing, Progression, SetEntry } from './schema';
 import { applyEdit } from './song/applyEdit';
@@ -14,14 +14,15 @@ export const isAsWritten = ({ capo }: Listing | Progression, entry: SetEntry): b
 const shapeShift = ({ capo }: Listing | Progression, entry: SetEntry): number =>
   nearestShift(entry.shift + capo - (entry.capo ?? capo));
 
-/** A listing with the entry's key and capo. Its `chords` stay as they are written. */
+/** A listing with the entry's key, capo and chords. */
 export function entryListing(listing: Listing, entry: SetEntry): Listing {
   if (isAsWritten(listing, entry)) return listing;
-  const key = keyOf(listing);
+  const [key, shift] = [keyOf(listing), shapeShift(listing, entry)];
   return {
     ...listing,
     capo: entry.capo ?? listing.capo,
-    key: key ? keyName(moveKey(key, shapeShift(listing, entry))) : '',
+    key: key ? keyName(moveKey(key, shift)) : '',
+    chords: transposeNames(listing.chords.split(' '), shift, key).join(' '),
   };
 }
 

@@ -50,7 +50,7 @@ const FLAT_NAMES = ['C', 'Db', 'D', 'Eb', 'E', 'F', 'Gb', 'G', 'Ab', 'A', 'Bb', 
 const SHARP_NAMES = ['C', 'C#', 'D', 'D#', 'E', 'F', 'F#', 'G', 'G#', 'A', 'A#', 'B'];
 
 /** Steps from C round the circle of fifths: `'D'` is 2 and `'Bb'` is -2. */
-function fifthsFromC(note: string): number {
+export function fifthsFromC(note: string): number {
   return 'FCGDAEB'.indexOf(note[0]) - 1 + 7 * shiftOf(note.slice(1));
 }
 

@@ -1,7 +1,9 @@
+import { Note, Scale } from 'tonal';
 import { blank, edited, rewriting, songOf, typing } from '../../../../jest/songs';
+import { everydayNote } from '../../music/notes';
 import { listingOf } from '../listings';
 import { keyOf, offersAfter, songKeys } from './keys';
-import { namesOf } from './chordNames';
+import { chordOf, namesOf } from './chordNames';
 import { applySetup, setupOf, transpose, withKey } from './setup';
 
 test('the chosen key overrules the found one, in the list and in spelling', () => {
@@ -10,6 +12,50 @@ test('the chosen key overrules the found one, in the list and in spelling', () =
   expect(songKeys(listingOf(chosen)).sounding).toBe('B');
   expect(namesOf(edited(found, transpose(2)))).toEqual(['F#', 'B', 'C#', 'F#']);
   expect(namesOf(edited(chosen, transpose(2)))).toEqual(['Gb', 'B', 'Db', 'Gb']);
+});
+
+test.each([
+  ['Gb Ebm Cb Db', 'Gb'],
+  ['F# D#m B C#', 'F#'],
+  ['D#m G#m A#7 D#m', 'D#m'],
+  ['C# F# G# C#', 'C#'],
+  ['Abm Dbm Eb7 Abm', 'Abm'],
+  // No key has nine sharps.
+  ['D# G# A# D#', 'Eb'],
+])('%s is in %s, found or chosen', (chords, key) => {
+  const song = songOf(chords);
+  const { tonic, isMinor } = keyOf(song);
+  const chosen = edited(song, applySetup(withKey(setupOf(song), { tonic, isMinor }, 0)));
+  for (const one of [song, chosen, listingOf(chosen)])
+    expect(songKeys(one)).toEqual({ written: key, sounding: key });
+});
+
+test('a song in Gb is offered flats', () => {
+  const song = songOf('Gb Db Gb');
+  const names = offersAfter(song, namesOf(song)).map(({ name }) => name);
+  expect(names).toEqual(expect.arrayContaining(['Ebm', 'Bbm', 'Abm']));
+});
+
+test("in every key, an offer's name is the note that its numeral counts to", () => {
+  const numerals = 'I II III IV V VI VII'.split(' ');
+  const wrong = [...'CDEFGAB']
+    .flatMap((letter) => ['', 'm', '#', '#m', 'b', 'bm'].map((rest) => letter + rest))
+    .flatMap((key) => {
+      const empty = { ...blank(), key };
+      const [, tonic, minor] = /^(.[#b]?)(m?)$/.exec(songKeys(empty).written);
+      const scale = Scale.get(`${tonic} ${minor ? 'minor' : 'major'}`).notes;
+      const first = offersAfter(empty, []);
+      const later = first.flatMap(({ name }) => offersAfter(empty, [name]));
+      return [...first, ...later].flatMap(({ name, numeral }) => {
+        const [, sign, roman] = /^([#b]?)(\w+)/.exec(numeral);
+        const by = { '': '1P', '#': '1A', b: '-1A' }[sign];
+        const note = Note.transpose(scale[numerals.indexOf(roman.toUpperCase())], by);
+        // Charts write B for Cb.
+        const root = chordOf(name).tones[0].note;
+        return root === everydayNote(note) ? [] : `${key}: ${name} as ${numeral}`;
+      });
+    });
+  expect([...new Set(wrong)]).toEqual([]);
 });
 
 test('under a capo, the key that is chosen is the one that sounds', () => {

@@ -1,8 +1,10 @@
 import {
   borrowedChords,
+  cellOf,
   chordsOfKey,
   findKey,
   FIRST_KEY,
+  keyAsWritten,
   keyName,
   moveKey,
   numeralOf,
@@ -16,13 +18,17 @@ import { chordOf, identityOf, namesOf } from './chordNames';
 const LIKELY = 6;
 const MAX_OFFERS = 24;
 
-/** The key of a song's shapes: the chosen one, or else the one found. Null with no key and no chord. */
+/** The key of a song's shapes: the chosen one, or else the one found, spelled as its chords are. Null with no key and no chord. */
 export function keyOf(song: Progression | Listing): Key | null {
   const chosen = chordOf(song.key || null);
-  if (chosen) return { tonic: chosen.root, isMinor: song.key.endsWith('m') };
   const names = 'sections' in song ? namesOf(song) : song.chords.split(' ');
   const chords = names.flatMap((name) => chordOf(name) ?? []);
-  return chords.length > 0 ? findKey(chords) : null;
+  if (chosen)
+    return keyAsWritten({ tonic: chosen.root, isMinor: song.key.endsWith('m') }, [
+      ...chords,
+      chosen,
+    ]);
+  return chords.length > 0 ? keyAsWritten(findKey(chords), chords) : null;
 }
 
 /** The key that the shapes are named in, and the one that they sound in. */
@@ -37,11 +43,11 @@ export function songKeys(
 export function withKeyOfSheet(before: Progression, song: Progression): Progression {
   if (!song.key) return song;
   const [chosen, unkeyed] = [keyOf(song)!, { ...song, key: '' }];
-  const known = new Set(
-    [...chordsOfKey(chosen), ...namesOf(before)].map((name) => numeralOf(name, chosen)),
-  );
+  const triadsIn = (names: string[]): number[] =>
+    names.flatMap((name) => chordOf(name) ?? []).map((chord) => cellOf(chord, chosen));
+  const known = new Set(triadsIn([...chordsOfKey(chosen), ...namesOf(before)]));
   const fits =
-    namesOf(song).every((name) => !chordOf(name) || known.has(numeralOf(name, chosen))) ||
+    triadsIn(namesOf(song)).every((triad) => known.has(triad)) ||
     scaleOf(keyOf(unkeyed)!) === scaleOf(chosen);
   return fits ? song : unkeyed;
 }

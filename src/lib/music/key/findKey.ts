@@ -1,7 +1,8 @@
-import { everydayNote, noteAtFifths, pitchClass, pitchMask } from '../notes';
+import { everydayNote, fifthsFromC, noteAtFifths, pitchClass, pitchMask } from '../notes';
 import type { ChordSpec } from '../types';
 
-export type Key = { tonic: number; isMinor: boolean };
+/** `written` is the tonic as a song spells it, which tells Gb major from F# major. */
+export type Key = { tonic: number; isMinor: boolean; written?: string };
 
 export const TRIADS = ['major', 'minor', 'dim'] as const;
 type Triad = (typeof TRIADS)[number];
@@ -23,6 +24,8 @@ const TONIC_POINTS = { share: 0.4, first: 0.15, last: 0.15 };
 
 /** The flattest spelling of a root, in fifths from the key signature. So the key of C has Gb, but F#m. */
 const FLATTEST_ROOT: Record<Triad, number> = { major: -6, minor: -3, dim: -2 };
+
+const MAX_ACCIDENTALS = 7;
 
 export function triadOf({ intervals }: ChordSpec): Triad {
   if (!intervals.includes(3) || intervals.includes(4)) return 'major';
@@ -62,8 +65,18 @@ export function findKey(chords: ChordSpec[]): Key {
 /** A pitch class as fifths above C, and no fewer than `lowest`. So pitch 6 is F# (6) from -5, but Gb (-6) from -6. */
 const fifthsOf = (pitch: number, lowest: number): number => lowest + pitchClass(7 * pitch - lowest);
 
-/** The key signature: 2 is two sharps, and -1 is one flat. Players write F# major and Eb minor, not Gb and D#m. */
-function signatureOf({ tonic, isMinor }: Key): number {
+/** The key, spelled as the first of these chords that is its own. */
+export function keyAsWritten(key: Key, chords: ChordSpec[]): Key {
+  const mode = key.isMinor ? 'minor' : 'major';
+  const own = chords.find((chord) => chord.root === key.tonic && triadOf(chord) === mode);
+  const spelled = { ...key, written: own?.tones[0].note };
+  return signatureOf(spelled) === signatureOf(key) ? key : spelled;
+}
+
+/** The key signature: 2 is two sharps, and -1 is one flat. Most players write F# major and Eb minor, not Gb and D#m. */
+export function signatureOf({ tonic, isMinor, written }: Key): number {
+  const own = written ? fifthsFromC(written) - (isMinor ? 3 : 0) : Infinity;
+  if (Math.abs(own) <= MAX_ACCIDENTALS) return own;
   return isMinor ? fifthsOf(tonic + 3, -6) : fifthsOf(tonic, -5);
 }
 
@@ -76,22 +89,26 @@ export function keyName(key: Key): string {
 }
 
 export function moveKey(key: Key, semitones: number): Key {
-  return { ...key, tonic: pitchClass(key.tonic + semitones) };
+  const tonic = pitchClass(key.tonic + semitones);
+  return tonic === key.tonic ? key : { tonic, isMinor: key.isMinor };
 }
 
-function spellRoot(root: number, triad: Triad, key: Key): string {
-  return everydayNote(noteAtFifths(fifthsOf(root, signatureOf(key) + FLATTEST_ROOT[triad])));
-}
+const rootFifths = (root: number, triad: Triad, key: Key): number =>
+  fifthsOf(root, signatureOf(key) + FLATTEST_ROOT[triad]);
 
 /** How a key spells `root` as the root of a chord of this kind. */
 export const rootInKey = (root: number, chord: ChordSpec, key: Key): string =>
-  spellRoot(root, triadOf(chord), key);
+  everydayNote(noteAtFifths(rootFifths(root, triadOf(chord), key)));
+
+/** An offered triad's root, in fifths from C. No numeral is flatter than bV, so E minor has C#, not Db. */
+export const offeredRoot = (root: number, triad: Triad, key: Key): number =>
+  rootFifths(root, key.isMinor && triad === 'major' ? 'minor' : triad, key);
 
 const QUALITIES: Record<Triad, string> = { major: '', minor: 'm', dim: 'dim' };
 
 /** The name that a key gives a triad. */
 export const triadInKey = (root: number, triad: Triad, key: Key): string =>
-  spellRoot(root, triad, key) + QUALITIES[triad];
+  everydayNote(noteAtFifths(offeredRoot(root, triad, key))) + QUALITIES[triad];
 
 /** Triads as semitones above the tonic, with an m for a minor one. */
 const triadsAt = (places: string, key: Key): string[] =>

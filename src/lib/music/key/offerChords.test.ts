@@ -27,3 +27,9 @@ test('numerals count from the tonic', () => {
   expect(numerals('C Am7 Bb Fm Bdim F#m7b5 D/F#', major(0))).toBe('I vi bVII iv vii° #iv° II');
   expect(numerals('Am C E7 G', { tonic: 9, isMinor: true })).toBe('i III V VII');
 });
+
+test('a chord from outside the key has the numeral of its own spelling', () => {
+  const numerals = ['D#', 'Eb', 'F#', 'Dbm', 'Ebdim7'].map((name) => numeralOf(name, major(0)));
+  expect(numerals).toEqual(['#II', 'bIII', '#IV', 'bii', 'biii°']);
+  expect(numeralOf('A#', major(5))).toBe('IV');
+});

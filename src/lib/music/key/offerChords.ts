@@ -1,7 +1,16 @@
 import { parseChord } from '../names/parseChord';
-import { pitchClass } from '../notes';
+import { everydayNote, fifthsFromC, noteAtFifths, pitchClass, pitchMask } from '../notes';
 import type { ChordSpec } from '../types';
-import { findKey, triadInKey, triadOf, TRIADS, type Key } from './findKey';
+import {
+  findKey,
+  offeredRoot,
+  scaleOf,
+  signatureOf,
+  triadInKey,
+  triadOf,
+  TRIADS,
+  type Key,
+} from './findKey';
 import OFFER_TABLE from './offerTable.json';
 
 /** What a song with no chords and no key is offered. */
@@ -65,20 +74,20 @@ export function offerChords(before: readonly string[], chosen?: Key | null): str
     );
 }
 
-const NUMERALS = {
-  major: 'I bII II bIII III IV bV V bVI VI bVII VII'.split(' '),
-  minor: 'I bII II III #III IV bV V VI #VI VII #VII'.split(' '),
-};
+const NUMERALS = 'I II III IV V VI VII'.split(' ');
 
-/** In C, Am7 is `'vi'` and Bb is `'bVII'`. Empty for a name that cannot be read. */
+/** In C, Am7 is `'vi'`, Eb is `'bIII'` and D# is `'#II'`. Empty for a name that cannot be read. */
 export function numeralOf(name: string, key: Key): string {
   const parsed = parseChord(name);
   if (!parsed.ok) return '';
+  const { root, tones } = parsed.chord;
   const triad = triadOf(parsed.chord);
-  const above = pitchClass(parsed.chord.root - key.tonic);
-  const numeral = NUMERALS[key.isMinor ? 'minor' : 'major'][above];
-  if (triad === 'major') return numeral;
-  // As the key spells them: C has Gb, but F#m.
-  const sharpened = { bII: '#I', bV: '#IV' }[numeral] ?? numeral;
-  return sharpened.toLowerCase() + (triad === 'dim' ? '°' : '');
+  const usual = offeredRoot(root, triad, key);
+  // A# in F is still IV, and so is the B that charts write for Cb in Gb.
+  const isUsual =
+    scaleOf(key) & pitchMask([root]) || everydayNote(noteAtFifths(usual)) === tones[0].note;
+  // The root as it would be in C major or A minor, where its sign is the numeral's.
+  const note = noteAtFifths((isUsual ? usual : fifthsFromC(tones[0].note)) - signatureOf(key));
+  const numeral = note.slice(1) + NUMERALS[(key.isMinor ? 'ABCDEFG' : 'CDEFGAB').indexOf(note[0])];
+  return triad === 'major' ? numeral : numeral.toLowerCase() + (triad === 'dim' ? '°' : '');
 }
