@@ -48,15 +48,17 @@ export { splitSongs, unescaped } from './charts/read/text';
 export { writeDirective } from './charts/writeLines';
 export { BUILT_IN_TUNINGS, isSameTuning, soundsSameIn } from './tunings';
 export { countAt, fitStrum, writeStrum } from './charts/strum';
+export { asCopied } from './charts/copiedText';
 export { writeChart } from './charts/writeChart';
 export { writeChordPro } from './charts/writeChordPro';
 export { CAPO_RANGE, suggestCapos } from './key/capo';
 export { HARDNESS, hardnessOf, ringingName, standIns } from './key/simplify';
-export { FIRST_KEY, numeralOf, offerChords } from './key/offerChords';
+export { cellOf, FIRST_KEY, numeralOf, offerChords } from './key/offerChords';
 export {
   borrowedChords,
   chordsOfKey,
   findKey,
+  keyAsWritten,
   keyName,
   moveKey,
   scaleOf,

@@ -1,5 +1,6 @@
 import {
   allChords,
+  asCopied,
   needsBrackets,
   readSheet,
   writeChart,
@@ -127,9 +128,11 @@ export function readTyped(song: Progression, typed: Typed): SheetResult {
   const isEmpty = song.order.length === 0;
   const { beatsPerBar, pitches } = song;
   const before = purpose.kind === 'append' ? song : undefined;
+  const isWhole = purpose.kind === 'rewrite' || (!!before && isEmpty);
   const read = readSheet(text, {
     ...{ beatsPerBar, pitches, notation, overrules, memory, before },
     own: isOwn ? { start, hasPaste, syllablesIn } : undefined,
+    ...(isWhole && !isOwn && !notation && asCopied(text, syllablesIn)),
     newId: newPartId,
     isInserted: 'step' in purpose,
     keepsTime: 'step' in purpose || (!isEmpty && !!before && isSheetText(text)),

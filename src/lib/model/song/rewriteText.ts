@@ -99,7 +99,8 @@ export const rewriteText =
     const kept = keyInNotes(chart.notes)
       ? had.filter((line) => withoutKeyNote(line) || given.includes(line))
       : had;
-    const notes = (isPastedOver ? [...new Set([...kept, ...given])] : given).join('\n');
+    const added = given.filter((line) => !kept.includes(line));
+    const notes = (isPastedOver ? [...kept, ...added] : given).join('\n');
     const fitted = { ...chart, sections: withFittedNames(chart.sections) };
     const body = mergeText(set, asWritten(song, chart.beatsPerBar), fitted, untimed);
     const hasShapes = Object.keys(chart.shapes).length > 0;
