@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { chordOf } from '../../lib/model/song/chordNames';
 import { keyName, type Key } from '../../lib/music';
 import { Chip } from '../controls/Chip';
-import { steady } from '../layout/steady';
 
 const TONICS = [...Array(12).keys()];
-const KeyChip = steady(Chip);
 
 type Props = { isMinor: boolean; chosen: string | undefined; onChoose: (key: Key) => void };
 
@@ -18,7 +16,7 @@ export function KeyChips({ isMinor, chosen, onChoose }: Props): ReactElement {
         const name =
           chosen && chordOf(chosen)?.root === tonic ? chosen : keyName({ tonic, isMinor });
         return (
-          <KeyChip
+          <Chip
             key={tonic}
             role="radio"
             label={name}
