@@ -1,5 +1,6 @@
 import type { Progression } from '../../lib/model/schema';
 import { keyOf } from '../../lib/model/song/keys';
+import { isOfTablature } from '../../lib/model/song/tablature';
 import {
   allChords,
   changeChords,
@@ -18,11 +19,11 @@ function atConcertPitch(song: Progression): Progression {
 
 const LINES: Record<Reader, (line: Line) => Line | []> = {
   guitar: (line) => line,
-  band: (line) => (line.kind === 'tab' ? [] : line),
+  band: (line) => (isOfTablature(line) ? [] : line),
   singer: (line) =>
     line.kind === 'sung'
       ? { ...line, chords: [] }
-      : line.kind === 'tab' || line.kind === 'bars'
+      : isOfTablature(line) || line.kind === 'bars'
         ? []
         : line,
 };

@@ -1,8 +1,9 @@
-import { HAND, songOf } from '../../../jest/songs';
+import { edited, HAND, rewriting, songOf } from '../../../jest/songs';
 import { entryListing, entrySong } from './entryKey';
 import { listingOf } from './listings';
 import { songKeys } from './song/keys';
-import { notesUnderKey, withoutTablature } from './song/movedNotes';
+import { notesUnderKey } from './song/movedNotes';
+import { applySetup, setupOf } from './song/setup';
 
 const SONG = {
   ...songOf('| G | C | D | G |\n{sot}\ne|--3--|\nB|--0--|\n{eot}'),
@@ -23,7 +24,19 @@ test('tablature that no longer goes with the shapes says what it is for', () => 
   expect(cues(moved(2, null))).toEqual(['Tablature for G shapes, no capo']);
   expect(cues(moved(-2, 3, { ...SONG, capo: 2 }))).toEqual(['Tablature for G shapes, capo 2']);
   expect(cues(moved(2, 2))).toEqual([]);
-  expect(cues(moved(2, null, withoutTablature(SONG)))).toEqual([]);
+  expect(cues(moved(2, null, songOf('| G | C |')))).toEqual([]);
+});
+
+test('a song that is transposed says once what its tablature is for', () => {
+  const up = (song) => edited(song, applySetup({ ...setupOf(song), shift: 2 }));
+  const inText = rewriting((text) => `{transpose: 2}\n${text}`);
+  for (const song of [up(SONG), up(up(SONG)), moved(3, 1, up(SONG)), edited(SONG, inText)])
+    expect(cues(song)).toEqual(['Tablature for G shapes, no capo']);
+});
+
+test('a pasted sheet in another key has tablature of its own, which needs no cue', () => {
+  const sheet = () => '| A | D | E | A |\n{sot}\ne|--5--|\nB|--2--|\n{eot}';
+  expect(cues(edited(SONG, rewriting(sheet)))).toEqual([]);
 });
 
 test.each([

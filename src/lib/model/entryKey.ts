@@ -3,7 +3,6 @@ import type { Hand } from './hand';
 import type { Listing, Progression, SetEntry } from './schema';
 import { applyEdit } from './song/applyEdit';
 import { keyOf } from './song/keys';
-import { withTablatureCues } from './song/movedNotes';
 import { applySetup, nearestShift, setupOf } from './song/setup';
 
 // An entry's shift moves the sound. Its capo keeps that sound, and so moves only the shapes.
@@ -36,6 +35,5 @@ export function entrySong(song: Progression, entry: SetEntry, hand: Hand): Progr
     shift: shapeShift(song, entry),
     key: key ? keyName(key) : '',
   };
-  const moved = applyEdit(applySetup(setup), song, hand);
-  return setup.shift === 0 ? moved : withTablatureCues(moved, song);
+  return applyEdit(applySetup(setup), song, hand);
 }

@@ -10,7 +10,6 @@ import { fileName } from '../../lib/model/names';
 import type { Tuning } from '../../lib/model/schema';
 import { writeSetFile, writeSetSong } from '../../lib/model/setFile';
 import type { SetPlace } from '../../lib/model/sets';
-import { withoutTablature } from '../../lib/model/song/movedNotes';
 import { mapSongs, useHand } from '../../lib/state/data';
 
 export function SetShare({ name, places }: { name: string; places: SetPlace[] }): ReactElement {
@@ -24,9 +23,7 @@ export function SetShare({ name, places }: { name: string; places: SetPlace[] })
     return mapSongs(listings, (song, listing) => {
       const entry = waiting.shift()!;
       if (!song) return `<h1>${escaped(listing.name)}</h1>This song could not be read.`;
-      // Only the guitar gets tablature, and so the cue about it.
-      const part = settings.reader === 'guitar' ? song : withoutTablature(song);
-      return songArticle(entrySong(part, entry, hand), settings, tunings);
+      return songArticle(entrySong(song, entry, hand), settings, tunings);
     });
   }
   const chordPro = useTask(async () => {

@@ -16,7 +16,7 @@ import type { Progression } from '../schema';
 import { isTuning } from '../tuningRules';
 import type { Edit } from './edit';
 import { withKeyOfSheet } from './keys';
-import { withNotedKey } from './movedNotes';
+import { keyInNotes, withNotedKey, withoutUntrueKeyNote } from './movedNotes';
 import { pairEqual } from './pairing';
 import { syllablesOf } from './syllables';
 import { rewriteText } from './rewriteText';
@@ -165,14 +165,13 @@ export function enterText(typed: Typed, read: ReadSheet): Edit {
   const edit =
     purpose.kind === 'append'
       ? appendText(chart, !isSheetText(text))
-      : rewriteText(read, {
-          isPastedOver: isPasted,
-          saysTranspose: /\{\s*transpose\b/i.test(text),
-        });
+      : rewriteText(read, { text, isPastedOver: isPasted });
   return (song, hand) => {
     const bringsKey =
       !chart.key && (isPasted || (isSheetText(text) && allChords(song).length === 0));
     const edited = edit(song, hand);
-    return bringsKey ? withNotedKey(song, withKeyOfSheet(song, edited), chart.notes) : edited;
+    if (!bringsKey) return edited;
+    const keyed = withNotedKey(song, withKeyOfSheet(song, edited), chart.notes);
+    return isPasted && !keyInNotes(chart.notes) ? withoutUntrueKeyNote(song, keyed) : keyed;
   };
 }

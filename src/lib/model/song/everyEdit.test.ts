@@ -81,6 +81,7 @@ const inSectionOf =
 /** A chord that goes from a copy into its original cannot keep the id that they share. */
 const hasIdIn = (song, { sectionId }, { chordId }) =>
   stepsOf(song).some((twin) => twin.chordId === chordId && twin.sectionId === sectionId);
+const ADDED_TEXT = /^(more words|Tablature for)/;
 const textsOf = (song) =>
   passesOf(song).flatMap(({ section }) =>
     section.lines.flatMap((line) => line.words ?? line.text ?? []),
@@ -409,7 +410,10 @@ const USES = {
     const [setup, aim] = pick(
       [
         [{ capo: n % 5 }, { details: ['capo'] }],
-        [{ shift: (n % 23) - 11 }, { name: all, pin: ({ pinned }) => pinned, shape: all }],
+        [
+          { shift: (n % 23) - 11 },
+          { name: all, pin: ({ pinned }) => pinned, shape: all, addsText: true },
+        ],
         [
           { tuning },
           {
@@ -563,9 +567,9 @@ function expectOnlyAimChanged(before, after, aim, position) {
   const positions = spared.map((step) => now(step).position);
   if (!aim.moves) expect(positions).toEqual(positions.toSorted((one, other) => one - other));
 
-  const texts = textsOf(after).filter((text) => !aim.addsText || !/^more words/.test(text));
+  const texts = textsOf(after).filter((text) => !aim.addsText || !ADDED_TEXT.test(text));
   expect(texts).toEqual(
-    (aim.texts ?? textsOf(before)).filter((text) => !aim.addsText || !/^more words/.test(text)),
+    (aim.texts ?? textsOf(before)).filter((text) => !aim.addsText || !ADDED_TEXT.test(text)),
   );
   if (aim.text) expect(textOf(after).text).toBe(aim.text);
   const changed = Object.keys(before).filter((field) => before[field] !== after[field]);

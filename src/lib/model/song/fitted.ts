@@ -3,9 +3,10 @@ import type { Hand } from '../hand';
 import type { Progression } from '../schema';
 import type { SongFit } from '../search';
 import { keyOf } from './keys';
-import { withoutKeyNote, withTablatureCues } from './movedNotes';
+import { withoutKeyNote } from './movedNotes';
 import { withEveryShape } from './shapes';
 import { optimize } from './solver';
+import { withTablatureCues } from './tablature';
 
 /** The song with a fit's capo and chords. Pins and top notes go, as they would ask for other shapes. */
 export function fitted(

@@ -141,6 +141,13 @@ describe('a song that is transposed in its text', () => {
   test.each([
     ['its chords', inA, 'A', 'A'],
     ['{transpose}', (text) => `{transpose: 2}\n${text}`, 'A', 'A'],
+    [
+      '{transpose} and an edit',
+      (text) => `{transpose: 2}\n${text.replace('| G', '| G7')}`,
+      'A',
+      'A',
+    ],
+    ['its chords and one more', (text) => inA(text).replace('| A', '| F#m | A'), 'A', 'A'],
     ['its chords and key', (text) => inA(text).replace('x_key: G', 'x_key: E'), 'E', 'A'],
     ['its chords and note', (text) => inA(text).replace('Key: G', 'Key: E'), 'A', 'E'],
     ['a sheet', () => 'A D E', 'A', 'A'],

@@ -1,8 +1,7 @@
-import { keyName, moveKey, scaleOf, tonicName, type Key, type Line } from '../../music';
-import { capoLabel } from '../capo';
+import { keyName, moveKey, scaleOf, tonicName, type Key } from '../../music';
 import type { Progression } from '../schema';
 import { chordOf } from './chordNames';
-import { keyOf, songKeys } from './keys';
+import { keyOf } from './keys';
 
 /** A sheet's "Key: G" is kept as a note, which is untrue beside chords in another key. */
 const KEY_NOTE = /^(key:? *)([a-g][#b♯♭]?)( *(m|min|minor|maj|major)? *$\n?)/gim;
@@ -37,6 +36,20 @@ export function withNotedKey(before: Progression, song: Progression, notes?: str
   return fit ? { ...song, key: keyName(fit) } : song;
 }
 
+/** A sheet in another key, with no "Key: G" of its own, takes away the one that it makes untrue. */
+export function withoutUntrueKeyNote(before: Progression, song: Progression): Progression {
+  const key = keyInNotes(song.notes);
+  if (!key) return song;
+  const scale = scaleOf(keyOf({ ...song, key })!);
+  function isTrueOf(one: Progression): boolean {
+    const own = keyOf(one);
+    return !own || [0, one.capo].some((by) => scaleOf(moveKey(own, by)) === scale);
+  }
+  return isTrueOf(before) && !isTrueOf(song)
+    ? { ...song, notes: withoutKeyNote(song.notes).trim() }
+    : song;
+}
+
 /** The notes with their key moved, if the sound moves. Under a capo, a sheet may name the key of the shapes or of the sound. */
 export const notesInKey = (song: Progression, shift: number, capo: number): string =>
   song.notes.replace(KEY_NOTE, (whole, label: string, root: string, end: string, mode = '') => {
@@ -47,32 +60,3 @@ export const notesInKey = (song: Progression, shift: number, capo: number): stri
     if (!key || heard % 12 === 0 || by % 12 === 0) return whole;
     return label + tonicName(moveKey(key, by)) + end;
   });
-
-export const hasTablature = ({ sections }: Progression): boolean =>
-  sections.some(({ lines }) => lines.some(({ kind }) => kind === 'tab'));
-
-/**
- * `moved` is `song` in other shapes, which its tablature cannot follow. A cue above each section's
- * tablature says so, since long notes are shown only after the song.
- */
-export function withTablatureCues(moved: Progression, song: Progression): Progression {
-  const key = songKeys(song)?.written;
-  if (!key) return moved;
-  const text = `Tablature for ${key} shapes, ${capoLabel(song.capo)}`;
-  const sections = moved.sections.map((section) => {
-    const first = section.lines.find(({ kind }) => kind === 'tab');
-    const lines = section.lines.flatMap((line): Line[] =>
-      line === first ? [{ kind: 'cue', text }, line] : [line],
-    );
-    return first ? { ...section, lines } : section;
-  });
-  return { ...moved, sections };
-}
-
-export const withoutTablature = (song: Progression): Progression => ({
-  ...song,
-  sections: song.sections.map((section) => ({
-    ...section,
-    lines: section.lines.filter(({ kind }) => kind !== 'tab'),
-  })),
-});

@@ -60,20 +60,26 @@ export function pairEqual<Item>(
 /** Past this, comparing is slow, and the song is so changed that order says little. */
 const MAX_DIFFERENCES = 300;
 
-/** Pairs chords that kept their order, then those that moved, and then each that was renamed in its place. */
-export function pairChords(old: Chord[], fresh: Chord[], pairs: Map<Chord, Chord>): void {
-  const keyOf = ({ name }: Chord): string => identityOf(name);
-  const [before, after] = [old.map(keyOf), fresh.map(keyOf)];
-  let inOrder: [number, number][] = [];
+/** The places, before and after, of the most names that kept their order. */
+export function keptInOrder(before: string[], after: string[]): [number, number][] {
+  const places: [number, number][] = [];
   let [from, to] = [0, 0];
   for (const { count, added, removed } of diffArrays(before, after, {
     maxEditLength: MAX_DIFFERENCES,
   }) ?? []) {
     for (let step = 0; step < count && !added && !removed; step++)
-      inOrder.push([from + step, to + step]);
+      places.push([from + step, to + step]);
     if (!added) from += count;
     if (!removed) to += count;
   }
+  return places;
+}
+
+/** Pairs chords that kept their order, then those that moved, and then each that was renamed in its place. */
+export function pairChords(old: Chord[], fresh: Chord[], pairs: Map<Chord, Chord>): void {
+  const keyOf = ({ name }: Chord): string => identityOf(name);
+  const [before, after] = [old.map(keyOf), fresh.map(keyOf)];
+  let inOrder = keptInOrder(before, after);
   // In `C C C` to `C C7 C`, the last C is still the last.
   const inPlace = [...after.keys()].filter((at) => before[at] === after[at]);
   if (old.length === fresh.length && inPlace.length >= inOrder.length)

@@ -1,9 +1,6 @@
 import {
-  allChords,
   passesOf,
-  pitchClass,
   readSheet,
-  transposeNames,
   withFields,
   writeChart,
   type Body,
@@ -13,14 +10,15 @@ import {
 } from '../../music';
 import type { Hand } from '../hand';
 import type { Progression } from '../schema';
-import { chordOf, identityOf } from './chordNames';
 import type { Edit } from './edit';
 import { mergeText } from './mergeText';
 import { keyInNotes, notesInKey, withoutKeyNote } from './movedNotes';
 import { pairByKey } from './pairing';
 import { detachPass } from './sectionEdits';
-import { nearestShift, transpose } from './setup';
+import { transpose } from './setup';
+import { withTablatureCues } from './tablature';
 import { withDetails, withFittedNames, withNamesKept } from './textDetails';
+import { textShift } from './textShift';
 import { toChart } from './toChart';
 
 // What Edit as text does to a song, once the text has been read.
@@ -44,22 +42,6 @@ function withRepeatsAsIn(song: Progression, chart: Body, hand: Hand): Progressio
     .reduce((edited, [, was]) => detachPass(was.id)(edited, hand), song);
 }
 
-/** How far a text moves all of the song's chords, or 0 if it changes them in some other way. */
-function shiftIn(song: Progression, chart: Body, saysTranspose: boolean): number {
-  const [old, fresh] = [song, chart].map((body) =>
-    allChords(body).flatMap(({ name }) => (chordOf(name) ? name! : [])),
-  );
-  const had = new Set(old.map(identityOf));
-  // `G C` to `C F`, or `C E Ab` to `E Ab C`, is more likely an edit than a new key.
-  const isLikely = had.size >= 3 && fresh.some((name) => !had.has(identityOf(name)));
-  if (had.size === 0 || old.length !== fresh.length || !(saysTranspose || isLikely)) return 0;
-  const up = pitchClass(chordOf(fresh[0])!.root - chordOf(old[0])!.root);
-  const isMoved = transposeNames(old, up).every(
-    (name, at) => identityOf(name) === identityOf(fresh[at]),
-  );
-  return isMoved ? nearestShift(up) : 0;
-}
-
 /** The song and its new text, with the key and the "Key: G" note moved unless the text changed them. */
 function transposed(
   song: Progression,
@@ -70,7 +52,9 @@ function transposed(
   if (shift === 0) return [song, chart];
   const { key = song.key, capo = song.capo, notes = '' } = chart;
   const moved = transpose(shift)(song, hand);
-  const hasOldNote = keyInNotes(notes) === keyInNotes(song.notes);
+  // The song's own text states its capo, so a text that does not has a note of its own.
+  const hasOldNote =
+    keyInNotes(notes) === keyInNotes(song.notes) && (song.capo === 0 || chart.capo !== undefined);
   return [
     { ...moved, notes: notesInKey(song, shift, capo) },
     {
@@ -81,16 +65,28 @@ function transposed(
   ];
 }
 
+type Rewrite = { text: string; isPastedOver: boolean };
+
+/** The song that a text is merged into, and how far the text transposes it. */
+export function beforeRewrite(
+  song: Progression,
+  chart: Body,
+  { text, isPastedOver }: Rewrite,
+  hand: Hand,
+): { repeated: Progression; shift: number } {
+  const repeated = isPastedOver ? withRepeatsAsIn(song, chart, hand) : song;
+  return { repeated, shift: textShift(repeated, chart, text) };
+}
+
 /**
  * Makes the song what its text now says. A text that was pasted over the old one adds its notes to
  * the song's, and its "Key: G" replaces theirs.
  */
 export const rewriteText =
-  ({ chart: written, untimed }: ReadSheet, { isPastedOver = false, saysTranspose = false }): Edit =>
+  ({ chart: written, untimed }: ReadSheet, rewrite: Rewrite): Edit =>
   (before, hand) => {
-    const repeated = isPastedOver ? withRepeatsAsIn(before, written, hand) : before;
+    const { repeated, shift } = beforeRewrite(before, written, rewrite, hand);
     // Transposing comes first, so that pins and top notes follow.
-    const shift = shiftIn(repeated, written, saysTranspose);
     const [song, chart] = transposed(repeated, written, shift, hand);
     const set = withDetails(song, chart, hand);
     const [had, given] = [set.notes, chart.notes ?? ''].map(
@@ -100,7 +96,7 @@ export const rewriteText =
       ? had.filter((line) => withoutKeyNote(line) || given.includes(line))
       : had;
     const added = given.filter((line) => !kept.includes(line));
-    const notes = (isPastedOver ? [...kept, ...added] : given).join('\n');
+    const notes = (rewrite.isPastedOver ? [...kept, ...added] : given).join('\n');
     const fitted = { ...chart, sections: withFittedNames(chart.sections) };
     const body = mergeText(set, asWritten(song, chart.beatsPerBar), fitted, untimed);
     const hasShapes = Object.keys(chart.shapes).length > 0;
@@ -109,5 +105,5 @@ export const rewriteText =
       notes: notes === had.join('\n') ? set.notes : notes,
       shapes: hasShapes ? { ...set.shapes, ...chart.shapes } : set.shapes,
     });
-    return withNamesKept(rewritten, chart);
+    return withNamesKept(shift === 0 ? rewritten : withTablatureCues(rewritten, before), chart);
   };

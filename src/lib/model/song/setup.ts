@@ -24,6 +24,7 @@ import { setBeatsPerBar } from './metre';
 import { notesInKey } from './movedNotes';
 import { firstVoicing, isSameVoicing, withEveryShape } from './shapes';
 import { optimize, takesFirstVoicings } from './solver';
+import { withTablatureCues } from './tablature';
 import { withLineMoved } from './tops';
 
 type Reshape = (name: string, shape: Shape) => { name: string; shape: Shape | undefined };
@@ -175,11 +176,13 @@ export function withKey(setup: Setup, key: Key, semitones: number): Setup {
 /** All in one step from the song as it was, so that going there and back loses nothing. */
 export const applySetup =
   ({ tuning, capo, shift, key, beatsPerBar }: Setup): Edit =>
-  (song, hand) =>
-    [transpose(shift), revoice(tuning), setBeatsPerBar(beatsPerBar)].reduce(
+  (song, hand) => {
+    const set = [transpose(shift), revoice(tuning), setBeatsPerBar(beatsPerBar)].reduce(
       (edited, edit) => edit(edited, hand),
       withFields(song, { capo, key, notes: notesInKey(song, shift, capo) }),
     );
+    return pitchClass(shift) === 0 ? set : withTablatureCues(set, song);
+  };
 
 /** Whether the player has changed their tuning, to one that is not this song's, since they last accepted it. */
 export const isOutOfTune = (

@@ -27,7 +27,7 @@ test('a pasted sheet with a tempo and time of its own says what it takes, and ke
   const sheet = '{title: New}\n{tempo: 90}\n{time: 4/4}\n{capo: 0}\n[Verse]\n[C]Lamps [G]are';
   const { warnings, after } = rewritten(songOf(SONG), () => sheet);
   expect(warnings).toEqual([
-    'This removes 1 line of words, 1 cue.',
+    'This removes 3 chords, 2 sections, 1 line of words, 1 cue.',
     'This changes capo 2 to no capo.',
   ]);
   expect(after.notes).toBe('Gently');
@@ -64,7 +64,7 @@ test('a paste says what it removes, even if it shares most of its lines with the
   const text = start.replace('{comment: Gently}\n', '').replace(/.*Old.*\n/, '');
   const typed = { purpose: { kind: 'rewrite' }, start, memory, text, hasPaste: true };
   expect(reviewed(song, typed).warnings).toEqual([
-    'This removes 1 line of words, 1 line of notes.',
+    'This removes 2 chords, 1 line of words, 1 line of notes.',
   ]);
 });
 
@@ -84,4 +84,29 @@ test("a pasted sheet's key note says that it replaces the chosen key", () => {
   const { warnings, after } = rewritten(song, () => 'Key: C\n| C | F | G | C |');
   expect([song.key, after.key]).toEqual(['Am', 'C']);
   expect(warnings).toContain('This is in another key, which replaces the one that you chose.');
+});
+
+test('a paste counts the chords and sections that it drops', () => {
+  const song = songOf('[Intro]\n| Em | D |\n[Verse]\n[G]Lamps are [C]lit\n[Repeat Intro]');
+  const { warnings } = rewritten(song, () => '[Verse]\n[G]Lamps are [C]lit');
+  expect(warnings).toEqual(['This removes 4 chords, 2 sections.']);
+});
+
+test('a paste in another key says that it transposes, and not that it removes anything', () => {
+  const song = songOf('Key: G\n| G | C | D | G |');
+  const { warnings, after } = rewritten(song, () => '| A | D | E | A |');
+  expect([warnings, after.notes]).toEqual([['This transposes the song from G to A.'], 'Key: A']);
+});
+
+test('a sheet in the key that a capo gave says that the capo stays, and keeps its own note', () => {
+  const song = songOf('Key: A\nCapo 2\n| G | C | D | G |');
+  const { warnings, after } = rewritten(song, () => 'Key: A\n| A | D | E | A |');
+  expect(warnings).toEqual(['This transposes the song from A to B, still at capo 2.']);
+  expect(after.notes).toBe('Key: A');
+});
+
+test('a key note goes, and is counted, if the pasted sheet makes it untrue', () => {
+  const song = songOf('Key: G\n| G | C | D | G |');
+  const { warnings, after } = rewritten(song, () => '| F | Dm | Gm | C | Bb | F |');
+  expect([warnings, after.notes]).toEqual([['This removes 3 chords, 1 line of notes.'], '']);
 });

@@ -2,8 +2,12 @@ import { capoLabel } from '../../../lib/model/capo';
 import type { Hand } from '../../../lib/model/hand';
 import type { Progression } from '../../../lib/model/schema';
 import { applyEdit } from '../../../lib/model/song/applyEdit';
+import { identityOf, namesOf } from '../../../lib/model/song/chordNames';
 import { enterText, isPastedOver, type Typed } from '../../../lib/model/song/entry';
+import { songKeys } from '../../../lib/model/song/keys';
 import { choicesLost, hasChoices, lossWords } from '../../../lib/model/song/losses';
+import { keyInNotes, withoutKeyNote } from '../../../lib/model/song/movedNotes';
+import { beforeRewrite } from '../../../lib/model/song/rewriteText';
 import { takesDetails } from '../../../lib/model/song/textDetails';
 import { spellTuning } from '../../../lib/model/tunings';
 import {
@@ -13,9 +17,11 @@ import {
   passesOf,
   shapeOf,
   stepsOf,
+  transposeNames,
   type Body,
   type Line,
   type ReadSheet,
+  type Timed,
 } from '../../../lib/music';
 import { counted } from '../../../lib/wording';
 
@@ -52,9 +58,11 @@ function textLost(before: Body, after: Body): string[] {
   });
 }
 
+/** A "Key: G" that names another key now is not lost. */
 function notesLost(before: Progression, after: Progression): string[] {
   const kept = new Set(after.notes.split('\n'));
-  const { length } = before.notes.split('\n').filter((line) => line && !kept.has(line));
+  const had = keyInNotes(after.notes) ? withoutKeyNote(before.notes) : before.notes;
+  const { length } = had.split('\n').filter((line) => line && !kept.has(line));
   return length > 0 ? [`${counted(length, 'line')} of notes`] : [];
 }
 
@@ -70,10 +78,31 @@ function guitarChanges(song: Progression, { capo, pitches }: ReadSheet['chart'])
   ].flatMap((change) => change || []);
 }
 
-/** A sheet of words alone takes every chord with it. */
-function chordsLost(before: Body, after: Body): string[] {
-  const { length } = allChords(before);
-  return length > 0 && allChords(after).length === 0 ? [counted(length, 'chord')] : [];
+/** The chords that are played less often, once the song is moved by `shift`, and the sections that go. */
+function musicLost(before: Timed, after: Timed, shift: number): string[] {
+  const left = new Map<string, number>();
+  const count = (name: string, by: number): void =>
+    void left.set(identityOf(name), (left.get(identityOf(name)) ?? 0) + by);
+  for (const name of transposeNames(namesOf(before), shift)) count(name, 1);
+  for (const name of namesOf(after)) count(name, -1);
+  const chords = [...left.values()].reduce((sum, times) => sum + Math.max(times, 0), 0);
+  const sections = namedPasses(before) - namedPasses(after);
+  return [
+    ...(chords > 0 ? [counted(chords, 'chord')] : []),
+    ...(sections > 0 ? [counted(sections, 'section')] : []),
+  ];
+}
+
+/** A sheet that names no capo keeps the song's, so it may not sound in the key that it is written in. */
+function transposition(
+  before: Progression,
+  after: Progression,
+  chart: ReadSheet['chart'],
+): string[] {
+  const [from, to] = [before, after].map((song) => songKeys(song)?.sounding);
+  const still =
+    after.capo !== 0 && chart.capo === undefined ? `, still at ${capoLabel(after.capo)}` : '';
+  return from === to ? [] : [`This transposes the song from ${from} to ${to}${still}.`];
 }
 
 function pinnedShapes(body: Body): Set<string> {
@@ -102,11 +131,21 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
   const isPasted = isPastedOver(typed);
   // What the player deletes by hand, they see go.
   const mayLoseText = isPasted || (kind === 'rewrite' && !!typed.hasPaste);
+  const { shift } = mayLoseText
+    ? beforeRewrite(song, chart, { text: typed.text, isPastedOver: isPasted }, hand)
+    : { shift: 0 };
   const lost = mayLoseText
-    ? [...chordsLost(song, chart), ...textLost(song, chart), ...notesLost(song, resultFor(song))]
+    ? [
+        ...musicLost(song, chart, shift),
+        ...textLost(song, chart),
+        ...notesLost(song, resultFor(song)),
+      ]
     : [];
   const replacesKey =
-    !!song.key && (isPasted || allChords(song).length === 0) && resultFor(song).key !== song.key;
+    !!song.key &&
+    shift === 0 &&
+    (isPasted || allChords(song).length === 0) &&
+    resultFor(song).key !== song.key;
   const base = kind === 'append' ? song : { ...EMPTY_BODY, beatsPerBar: song.beatsPerBar };
   const pinned = pinnedShapes(base);
   return {
@@ -118,6 +157,7 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
     warnings: [
       ...(taken ? [taken] : []),
       ...(lost.length > 0 ? [`This removes ${lost.join(', ')}.`] : []),
+      ...(shift === 0 ? [] : transposition(song, resultFor(song), chart)),
       ...(replacesKey ? ['This is in another key, which replaces the one that you chose.'] : []),
       ...(mayLoseText && song.order.length > 0 ? guitarChanges(song, chart) : []),
     ],

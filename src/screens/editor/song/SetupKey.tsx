@@ -6,7 +6,7 @@ import { KeyChips } from '../../../components/guitar/KeyChips';
 import type { Progression } from '../../../lib/model/schema';
 import { namesOf } from '../../../lib/model/song/chordNames';
 import { songKeys } from '../../../lib/model/song/keys';
-import { hasTablature } from '../../../lib/model/song/movedNotes';
+import { hasTablature } from '../../../lib/model/song/tablature';
 import { soundingKey } from '../../../lib/model/song/setup';
 import { moveKey, type Key } from '../../../lib/music';
 import { layout } from '../../../lib/theme';
