@@ -1,6 +1,7 @@
 import { edited, songOf } from '../../../jest/songs';
 import { DEFAULT_SETTINGS } from '../../lib/model/appData';
 import { setPattern } from '../../lib/model/song/edits';
+import { applySetup, setupOf } from '../../lib/model/song/setup';
 import { songArticle } from './songPage';
 
 const html = (song, reader = 'guitar') =>
@@ -72,4 +73,10 @@ test("the singer's headings are as large as the words", () => {
 
 test('the singer is told that a song has no words', () => {
   expect(printed(songOf('| G | C |'), 'singer')).toContain('No words');
+});
+
+test('only the guitar gets the cue about tablature in another key', () => {
+  const moved = edited(SONG, applySetup({ ...setupOf(SONG), shift: 2 }));
+  const hasCue = (reader) => printed(moved, reader).includes('Tablature for');
+  expect(['guitar', 'band', 'singer'].map(hasCue)).toEqual([true, false, false]);
 });
