@@ -29,6 +29,11 @@ test('a bar that is too wide is cut between its numbers', () => {
   ]);
 });
 
+test('the empty end of a bar gets no staff of its own, but an empty bar does', () => {
+  expect(breakStaff(['e|--3-----|', 'B|--0-----|'], 10)).toEqual([['e|--3----', 'B|--0----']]);
+  expect(breakStaff(['e|--3--|----|'], 10)).toEqual([['e|--3--|'], ['e|----|']]);
+});
+
 test('strings need no labels, and a double bar line is not parted', () => {
   expect(breakStaff(['|-1-|-2-||-3-|'], 9)).toEqual([['|-1-|'], ['|-2-||'], ['|-3-|']]);
 });
@@ -42,7 +47,7 @@ const LABELS = ['e', 'B', 'G', 'D', 'A', 'E'];
 const beat = fc.array(fc.option(fc.nat(24)), { minLength: 6, maxLength: 6 });
 const anyBars = fc.array(fc.array(beat, { minLength: 1, maxLength: 12 }), { minLength: 1 });
 
-test('every column of every string appears once, in order, and no number is split', () => {
+test('every column but an empty end appears once, in order, and no number is split', () => {
   const lengths = fc.array(fc.integer({ min: 7, max: 600 }), { minLength: 6, maxLength: 6 });
   const above = fc.constantFrom('', '    Am7      let ring          D/F#');
   fc.assert(
@@ -63,7 +68,9 @@ test('every column of every string appears once, in order, and no number is spli
         [names, ...strings].forEach((whole, at) => {
           const parts = staves.map((staff) => staff[at]);
           const bodies = parts.map((part, place) => part.slice(place === 0 ? 0 : 2));
-          expect(bodies.join('')).toBe(whole);
+          const { length } = bodies.join('');
+          expect(bodies.join('')).toBe(whole.slice(0, length));
+          expect(whole.slice(length)).toMatch(/^-*\|?$/);
           expect(bodies.flatMap((body) => body.match(/\d+/g) ?? [])).toEqual(
             whole.match(/\d+/g) ?? [],
           );

@@ -44,6 +44,11 @@ export function breakStaff(staff: string[], most: number): string[][] {
     return limit;
   }
 
+  /** Whether all that is left is the end of a bar, with nothing to play in it. */
+  const isEmptyEnd = (start: number): boolean =>
+    (!endsBar(start) || length - start <= 2) &&
+    rows.every((row) => /^[-–— ]*\|*$/.test(row.slice(start).join('')));
+
   const staves: string[][] = [];
   for (let start = 0; start < length;) {
     const edge = endsBar(start) ? '|' : ' ';
@@ -51,6 +56,7 @@ export function breakStaff(staff: string[], most: number): string[][] {
       start === 0 ? '' : (label ?? '').padEnd(labelWidth) + (label === null ? ' ' : edge),
     );
     const end = cutWithin(start, start + Math.max(FEWEST_COLUMNS, most - leads[0].length));
+    if (start > 0 && end === length && isEmptyEnd(start)) break;
     staves.push(rows.map((row, at) => leads[at] + row.slice(start, end).join('')));
     start = end;
   }
