@@ -48,3 +48,46 @@ test('a recall that stands under chords may be their words', () => {
 test('a list of shapes is not played, though its label is in round brackets', () => {
   expect(played('(Chords used)\nA (x0)\nE (0)\n\nG  C\nLamps are lit')).toBe('G C');
 });
+
+test.each([
+  ['[Chorus] x2 (softly)\n[C]Boats', 'C C'],
+  ['[Chorus] (last line x2)\n[C]Boats', 'C'],
+  ['Chorus: Twice, [C]boats', 'C'],
+])('the count in %j plays %s', (text, chords) => {
+  expect(played(text)).toBe(chords);
+});
+
+test.each([
+  ['[G]Lamps\n{comment: rit.}\n[C]Boats', { kind: 'cue', doubt: 'heading' }],
+  ['[G]Lamps\n{c: (rit.)}\n[C]Boats', { kind: 'cue' }],
+  ['[G]Lamps\n{comment: Rit.}\n[C]Boats', { kind: 'heading' }],
+  ['[Sol]Luci\n{comment: rit.}\n[Do]Barche', { kind: 'heading' }],
+])('the comment in %j is %j', (text, line) => {
+  expect(readSheet(text).lines[1]).toMatchObject(line);
+});
+
+test.each([
+  '1st ending: Am :|\n2nd ending: F |',
+  '1st ending: Am :|\n2nd ending: F',
+  '1. Am :|\n2. F |',
+  '1. Am :|\n2. F',
+  '1) [Am] :|\n2) [F] |',
+  '1. | Am :|\n2. | F |',
+])('%j are two endings', (endings) => {
+  const text = `|: C | G |\n${endings}`;
+  expect([played(text), hasDoubt(readSheet(text))]).toEqual(['C G Am C G F', false]);
+});
+
+test('a numbered verse is not an ending', () => {
+  expect(played('1. [C]Lamps are [G]lit :|')).toBe('C G C G');
+});
+
+test.each([
+  ['Tune down a half step\nCapo 2', 1, { lowered: 1, capo: 2 }],
+  ['Tune down a whole step\nCapo 2', 0, { lowered: 2, capo: 2 }],
+  ['Tune down a half step', -1, undefined],
+  ['Capo 2', 2, undefined],
+])('%j is capo %i, and says so if it joined two things', (head, capo, loweredCapo) => {
+  const read = readSheet(`${head}\n[G]Lamps`);
+  expect([read.chart.capo, read.loweredCapo]).toEqual([capo, loweredCapo]);
+});

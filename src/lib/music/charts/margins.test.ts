@@ -43,7 +43,8 @@ test('the line that the player calls the title takes over, and the other is a no
 test('a line that is typed into a song is no title', () => {
   const { chart } = read(SONG);
   const memory = new Map();
-  const edited = read(`Play it softly\n\n${writeChart(chart, memory)}`, { memory }).chart;
+  const own = { start: writeChart(chart, memory), syllablesIn: () => [] };
+  const edited = read(`Play it softly\n\n${own.start}`, { memory, own }).chart;
   expect([edited.title, edited.notes]).toEqual([undefined, 'Play it softly']);
   expect(read(`Softly now\n\n${SONG}`, { before: chart }).chart.title).toBeUndefined();
 });

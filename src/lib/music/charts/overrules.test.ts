@@ -125,3 +125,13 @@ test('every letter is in the song or on a line that is listed as left out, howev
     seed: 28,
   });
 });
+
+test.each([
+  ['{tempo: 240}', 'Tempo: 240'],
+  ['{composer: Kim}', 'Composer: Kim'],
+  ['{comment: Capo 2}', 'Capo 2'],
+  ['{title: Lamps}', 'Lamps'],
+  ['{start_of_verse: Slowly}', 'Slowly'],
+])('%j as a note is %j', (line, notes) => {
+  expect(read(`${line}\n[G]Lamps`, { 1: 'note' }).chart.notes).toBe(notes);
+});

@@ -105,6 +105,16 @@ describe('sections', () => {
 });
 
 describe('after a paste', () => {
+  const LAMPS = 'Lamps by Kim\n\n[Verse 1]\n[G]one';
+
+  test.each([
+    [LAMPS, 'Lamps'],
+    ['Lamps at Night\n\n[Verse 1]\n[A]two', 'Lamps at Night'],
+  ])('the first line of %j is the title, though the song has that heading', (sheet, name) => {
+    const { after } = applied(songOf(LAMPS), () => sheet, { hasPaste: true });
+    expect([after.name, after.notes]).toEqual([name, '']);
+  });
+
   test('the same song in another key is still its own text', () => {
     const song = (g, c) =>
       `[Verse 1]\n[${g}]one\n[${c}]two\n[${g}]three\n[${c}]four\n[${g}]five\n[${c}]six\n[${g}]seven\n[${c}]eight\n` +
@@ -131,14 +141,29 @@ describe.each([
   ['Edit as text', (text, line) => result(text, (own) => own + line)],
   ['a sheet', (text, line) => played(songOf(`${text}\n${line}`))],
 ])('a repeat in %s', (_, withLine) => {
-  const [chorus, bit] = ['Chorus: [C]two', 'My bit: [D]three'];
+  const [chorus, soft, bit] = ['Chorus: [C]two', 'Chorus (softly): [C]two', 'My bit: [D]three'];
   test.each([
-    ['[Repeat Chorus] (softly)', [chorus, ': <(softly)>']],
+    ['[Repeat Chorus] (softly)', [soft]],
+    ['[Repeat Chorus] (softly)\n[Repeat Chorus]', [soft, chorus]],
+    ['[Repeat Chorus] (softly)\n(hold)', [soft, ': <(hold)>']],
+    ['[Repeat Chorus] x2 (softly)', [soft, soft]],
+    ['[Repeat Chorus] (softly) x2', [soft, soft]],
+    ['Repeat Chorus x2 (softly)', [soft, soft]],
+    ['Repeat Chorus (softly) (x2)', [soft, soft]],
+    ['Repeat Chorus (x2)', [chorus, chorus]],
+    ['Repeat Chorus x2, fade', [chorus, chorus, ': <fade>']],
+    ['[Repeat Chorus] x2, fade', [chorus, chorus, ': <fade>']],
+    ['Repeat chorus twice', [chorus, chorus]],
+    ['Repeat chorus twice.', [chorus, chorus]],
+    ['Repeat chorus, twice', [chorus, chorus]],
+    ['[Repeat chorus] twice', [chorus, chorus]],
+    ['[Repeat My bit] twice', [bit, bit]],
+    ['Repeat Chorus, last line twice', [chorus, ': <last line twice>']],
     ['[Repeat Chorus] x2', [chorus, chorus]],
     ['[repeat chorus] x2', [chorus, chorus]],
     ['[Repeat My bit x2]', [bit, bit]],
     ['[Repeat My bit] x2', [bit, bit]],
-    ['[Repeat My bit] (softly)', [bit, ': <(softly)>']],
+    ['[Repeat My bit] (softly)', ['My bit (softly): [D]three']],
     ['[Repeat my bit]', [bit]],
     ['[REPEAT MY BIT]', [bit]],
     ['[Repeat last line]', ['Repeat last line: ']],
@@ -174,6 +199,24 @@ describe('a line typed inside a section', () => {
       expect([kind, doubt]).toContain('words');
     },
   );
+
+  test.each(['Break', 'Chorus', 'rit.', 'Capo 2'])(
+    'the comment %j is a cue, and stays so',
+    (text) => {
+      const { after, warns } = applied(songOf(BASE), inChorus(`{comment: ${text}}`));
+      expect([after.sections[1].lines[1], after.capo, warns]).toEqual([
+        { kind: 'cue', text },
+        0,
+        false,
+      ]);
+      expect(applied(after, (own) => own).after).toBe(after);
+    },
+  );
+
+  test('a comment that was pasted may be a heading', () => {
+    const { lines } = applied(songOf(BASE), inChorus('{c: Bridge}'), { hasPaste: true });
+    expect(lines.filter(({ doubt }) => doubt)).toMatchObject([{ kind: 'cue', doubt: 'heading' }]);
+  });
 
   test.each(['| G | C |', 'Gm7 C7', '[Bridge]', 'Verse 3', '(softly)', '{comment: hush}'])(
     '%j is what it looks like',

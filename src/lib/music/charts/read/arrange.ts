@@ -102,14 +102,21 @@ export function arrange(
     play(section, times);
   }
 
+  /** A pass holds no text, so one with a remark is a copy, which has the remark in its name. */
+  function playAgain(section: Section, { remark, times }: Heading, lines: Line[]): void {
+    if (remark) {
+      const name = `${section.name} ${remark}`;
+      sections.push({ id: maker.newId(), name, lines: section.lines.map(maker.copy) });
+    }
+    play(remark ? sections.at(-1)! : section, times);
+    add('', lines.slice(remark ? 1 : 0));
+  }
+
   function addPart(heading: Heading, lines: Line[]): void {
-    const { name, again, isNew, isUnwritten, times } = heading;
+    const { name, again, isNew, isUnwritten } = heading;
     const repeated =
       again && sections.filter((section) => section.name === name).at(again - Number(again > 0));
-    if (repeated) {
-      play(repeated, times);
-      return add('', lines);
-    }
+    if (repeated) return playAgain(repeated, heading, lines);
     if (isUnwritten && !isSung(lines) && !hasChord(lines)) return add('', lines);
     const model =
       name && !isNew && needsModel(lines)
@@ -126,9 +133,9 @@ export function arrange(
       (!!model.name &&
         !/\d/.test(name) &&
         (name === 'Chorus' || kindOf(model) === sectionKey(name)));
-    if (!isSame) return add(name, [...copies(), ...lines], heading);
-    play(model, times);
-    add('', lines);
+    if (isSame) return playAgain(model, heading, lines);
+    const lead = heading.remark ? 1 : 0;
+    add(name, [...lines.slice(0, lead), ...copies(), ...lines.slice(lead)], heading);
   }
 
   const [opening, ...parts] = partsOf(items);

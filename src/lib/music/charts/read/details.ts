@@ -133,7 +133,10 @@ export function readDetailLine(line: string): LineContent | null {
 export const detailOf = ({ details }: LineContent, wanted: DetailName): string | undefined =>
   details?.find(([name]) => name === wanted)?.[1];
 
-export type Details = Partial<Omit<WrittenSong, keyof Body>>;
+/** A sheet's capo, on a guitar that is `lowered` by semitones. A song holds only what they add up to. */
+export type LoweredCapo = { lowered: number; capo: number };
+
+export type Details = Partial<Omit<WrittenSong, keyof Body>> & { loweredCapo?: LoweredCapo };
 
 /** The song's details, from its first line that gives each. `refuse` is told of any that will not do. */
 export function gatherDetails(
@@ -190,6 +193,7 @@ export function gatherDetails(
         .map(([, name]) => name)
         .join(', ') || undefined,
     capo: tuning?.lowered ? Math.max(CAPO_RANGE.min, (capo ?? 0) - tuning.lowered) : capo,
+    loweredCapo: tuning?.lowered && capo ? { lowered: tuning.lowered, capo } : undefined,
     tempo: tempo && (countsBeats ? tempo / count : tempo),
     pitches: tuning?.pitches,
     beatsPerBar,

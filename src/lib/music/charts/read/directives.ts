@@ -21,6 +21,7 @@ const LONG_NAMES = new Map([
 ]);
 const DETAILS = /^(?:title|artist|key|capo|tempo|time|tuning|notation|flow)$/;
 const COMMENTS = /^(?:c|ci|cb|gc|comment\w*|guitar_comment|highlight)$/;
+const TEXTS = /^(?:title|st|subtitle|meta|chorus|start_of_\w+|x_(?:note|cue|section))$/;
 /** Blocks that are for another program to draw. */
 const FOREIGN_BLOCKS = /^(?:abc|ly|svg|grille|strum)$/;
 const LAYOUT =
@@ -106,17 +107,37 @@ export const UNWRITTEN_VERSE: Heading = { name: 'Verse', isUnwritten: true };
 
 /** Null if the line is not a directive. */
 export function readDirective(line: string, context: Context): LineContent | null {
-  const [opening, written, selector, negation, colon] =
-    (line.endsWith('}') && OPENING.exec(line)) || [];
-  if (!opening) return null;
-  const name = LONG_NAMES.get(written.toLowerCase()) ?? written.toLowerCase();
-  const value = unescaped(line.slice(opening.length, -1).trim());
+  const parts = partsOf(line);
+  if (!parts) return null;
+  const [name, value] = parts;
+  const [, , selector, negation, colon] = OPENING.exec(line)!;
   // A selector keeps a directive for one instrument, or with "!" for all the others.
   if (selector && (selector.toLowerCase() === 'guitar') === !!negation)
     return { kind: 'leftOut', block: name.startsWith('start_of_') ? 'leftOut' : undefined };
   const known = readOwnDirective(name, value) ?? read(name, value, context);
   if (known || !colon) return known;
   return value ? asAside(`${capitalised(name)}: ${value}`) : { kind: 'leftOut' };
+}
+
+/** The name and value of a line that is a directive. */
+function partsOf(line: string): [name: string, value: string] | undefined {
+  const [opening, written] = (line.endsWith('}') && OPENING.exec(line)) || [];
+  if (!opening) return undefined;
+  const name = LONG_NAMES.get(written.toLowerCase()) ?? written.toLowerCase();
+  return [name, unescaped(line.slice(opening.length, -1).trim())];
+}
+
+/** What a line says, if it is a comment. */
+export function commentIn(line: string): string | undefined {
+  const [name = '', value] = partsOf(line) ?? [];
+  return COMMENTS.test(name) ? value : undefined;
+}
+
+/** A directive as plain text. One that is not text already needs its name: "Tempo: 240". */
+export function spelledOut(line: string): string {
+  const [name = '', value] = partsOf(line) ?? [];
+  if (!value) return line;
+  return COMMENTS.test(name) || TEXTS.test(name) ? value : `${capitalised(name)}: ${value}`;
 }
 
 /** Some files put several directives, or a sung line between two, on one line. */

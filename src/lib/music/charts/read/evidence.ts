@@ -1,4 +1,5 @@
 import { hasSmallRoot, isSureChord } from './chordLine';
+import { commentIn } from './directives';
 import { RIT, SECTION_LETTER } from './headings';
 import { caseOf } from './notation';
 import { readAs } from './readAs';
@@ -148,10 +149,14 @@ export function weighLines(
   let before: SheetLine | undefined;
 
   function decide(line: SheetLine, at: number): SheetLine {
-    if (line.kind === 'blank' || line.isSettled || /^\s*[{#]/.test(line.text)) return line;
+    if (line.kind === 'blank' || line.isSettled) return line;
+    // A directive says what it is, but for `{comment: rit.}`.
+    const isMarked = /^\s*[{#]/.test(line.text);
+    if (isMarked && !line.evidence) return line;
+    const text = isMarked ? (commentIn(plain(line)) ?? '') : plain(line);
+    if (isMarked && !RIT.test(text)) return line;
     const after = lines[at + 1];
     const next = after?.kind === 'blank' ? lines[at + 2] : after;
-    const text = plain(line);
     const [[kind, best], second] = ranked({ line, text, before, after, next, sheet });
     // A cue is read as a note, since its place above or inside the song is not known yet.
     const decided =

@@ -19,15 +19,22 @@ const SECTION = new RegExp(
 const NUMBER = new RegExp(` (?:${ROMAN})$|[\\d\\s.:#-]`, 'gi');
 const LABEL = /^(?:\[([^[\]]{1,60})\]|([^\s:|[][^:|[]{0,29}):(?![|\d/]))/;
 const RECALLED = '([^()[\\]:]{1,30})';
-/** "Repeat the chorus", or "Refrain wiederholen". */
+/** "Repeat the chorus", or "Refrain wiederholen", and then anything in round brackets. */
 const AGAIN = new RegExp(
-  `^[([]?(?:(?:${REPEAT_WORDS}|back to|to) (?:(?:the|il|el|le|o|het) )?${RECALLED}|${RECALLED} wiederholen)[)\\]:]?$`,
+  `^[([]?(?:(?:${REPEAT_WORDS}|back to|to) (?:(?:the|il|el|le|o|het) )?${RECALLED}|${RECALLED} wiederholen)(?:[)\\]:]?| (\\(.*))$`,
   'iu',
 );
 const REPEAT = /^\[repeat ([^[\]]+)\]/i;
 /** Where a remark starts, as in "Repeat Chorus and fade". */
 const REMARK = /(?:,| (?:and|&|then|to|until|till|with)) /i;
-const TIMES = /\s\(?(?:[x×] ?(\d+)|(\d+)(?:[x×]| times)|twice)\)?$/i;
+const COUNT = '(?:[x×] ?\\d+|\\d+(?:[x×]| times)|twice)';
+const TIMES = new RegExp(`\\s\\(?${COUNT}\\)?$`, 'i');
+/** A count before a remark, or after one in brackets. That of "last line x2" is not the section's. */
+const COUNT_BY_REMARK = new RegExp(
+  `(?:^|(?<=\\)) )(?:${COUNT}|\\(${COUNT}\\))(?:\\.?$|, | (?=\\(|and |then ))`,
+  'i',
+);
+const BRACKETED_REMARK = /^\(.*\)$/;
 /** Lead sheets letter their sections, and OpenSong does. */
 export const SECTION_LETTER = /^(?:\[([A-Z]\d?'?)\]|([A-F]):(?!\S))/;
 
@@ -36,10 +43,12 @@ export const isSectionName = (text: string): boolean => SECTION.test(text);
 /** Equal for "Verse 1" and "VERSE 2". */
 export const sectionKey = (name: string): string => name.toLowerCase().replace(NUMBER, '') || name;
 
+const timesIn = (count: string): number => Number(/\d+/.exec(count) ?? 2);
+
 export function headingOf(label: string): Heading {
   const times = TIMES.exec(label);
   const name = label.slice(0, times?.index).replace(/:$/, '');
-  return times ? { name, times: Number(times[1] ?? times[2] ?? 2) } : { name };
+  return times ? { name, times: timesIn(times[0]) } : { name };
 }
 
 const recallOf = (label: string): Heading => ({
@@ -47,12 +56,23 @@ const recallOf = (label: string): Heading => ({
   isAgain: true,
 });
 
-function readRecall(text: string, asksFor?: string): LineContent {
-  const [name, ...others] = text.split(REMARK);
+/** A heading with the count and the remark that follow it, in either order. */
+function withRemark(heading: Heading, after: string): LineContent {
+  const count = COUNT_BY_REMARK.exec(after);
+  const note = after.replace(COUNT_BY_REMARK, ' ').trim() || undefined;
+  const remark = heading.isAgain && note && BRACKETED_REMARK.test(note) ? note : undefined;
   return {
     kind: 'heading',
-    heading: { ...recallOf(name), asksFor },
-    note: text.slice(name.length).replace(/^,? /, '') || undefined,
+    heading: { ...heading, ...(count && { times: timesIn(count[0]) }), ...(remark && { remark }) },
+    note,
+  };
+}
+
+function readRecall(text: string, bracketed: string, asksFor?: string): LineContent {
+  const [name, ...others] = text.replace(/\.$/, '').split(REMARK);
+  const after = `${text.slice(name.length).replace(/^,? |^\.$/, '')} ${bracketed}`.trim();
+  return {
+    ...withRemark({ ...recallOf(name), asksFor }, after),
     error: others.some(isSectionName)
       ? 'Only the first of these sections is played again. Give each a line of its own'
       : undefined,
@@ -94,10 +114,11 @@ export function readHeading(
 ): LineContent | null {
   const repeated = REPEAT.exec(line)?.[1].trim();
   const asksFor = repeated && headingOf(repeated).name;
-  const again = AGAIN.exec(line)?.slice(1).find(Boolean);
+  const [, nameLast, nameFirst, bracketedRemark = ''] = AGAIN.exec(line) ?? [];
+  const again = nameLast ?? nameFirst;
   if (again && isSectionName(again))
     return {
-      ...readRecall(again, asksFor),
+      ...readRecall(again, bracketedRemark, asksFor),
       evidence: /^\p{L}/u.test(line) ? MAY_BE_SUNG : undefined,
     };
   const plain = line.replace(/^\(([^()]{1,30})\)$/, (whole, name) =>
@@ -144,11 +165,10 @@ export function readHeading(
     return { ...rest, heading, isBare: false, evidence: isStated ? STATEMENT : undefined };
   }
   // Words that merely begin like a heading: "Break my heart", "He said: [G]go".
-  const isRemark = /^\(.*\)$/.test(after);
+  const remarked = withRemark(heading, after);
+  const isRemark = remarked.note ? BRACKETED_REMARK.test(remarked.note) : !!bracketed;
   const isHeading = isKnown ? bracketed || beforeColon || isRemark : repeated && isRemark;
   if (!isHeading) return null;
   const isSung = rest.kind === 'words' && !isRemark && (!bracketed || hasChords(rest));
-  return isSung
-    ? { ...rest, heading, evidence: undefined }
-    : { kind: 'heading', heading, note: after };
+  return isSung ? { ...rest, heading, evidence: undefined } : remarked;
 }

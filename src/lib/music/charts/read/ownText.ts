@@ -1,5 +1,6 @@
 import { STRUM_LABEL } from '../strum';
 import { detailOf } from './details';
+import { commentIn } from './directives';
 import { isSectionName, sectionKey } from './headings';
 import { markMargins } from './margins';
 import {
@@ -157,6 +158,12 @@ export function markOwnText(
     // A mark whose own line was deleted says nothing about the next.
     const known = sorted[at - 1]?.sungBeats && memory.get(line.text);
     if (known && !own.start.includes(`{x_sung}\n${line.text}\n`)) return reread(line, known);
+    // Inside the song a comment is a cue, though other sheets use one for a heading or a detail.
+    const cue = at >= start && !line.isSettled && !hasChords(line) && commentIn(plain(line));
+    if (cue) {
+      const mayBeHeading = own.hasPaste && line.heading;
+      return { ...reread(line, asNote(cue)), doubt: mayBeHeading ? 'heading' : undefined };
+    }
     if (line.isSettled || memory.has(line.text) || /^\s*\{.*\}$/.test(line.text)) return line;
     if (at >= start) return readTypedLine(line, tokenize);
     return isOnlyWords(line) ? { ...reread(line, asNote(plain(line))), doubt: 'words' } : line;

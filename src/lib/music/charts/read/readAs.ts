@@ -1,3 +1,4 @@
+import { spelledOut } from './directives';
 import { headingOf } from './headings';
 import { plain, type LineContent, type Overrule, type SheetLine } from './sheetLine';
 import { readBracketed, readWords } from './sungLine';
@@ -20,9 +21,9 @@ export function readAs(kind: Overrule, line: SheetLine, tokenize: Tokenizer): Li
         ? line
         : { kind, heading: headingOf(text.replace(/^[[(]([^[(]+)[\])]$/, '$1')) };
     case 'cue':
-      return { kind, note: text };
+      return { kind, note: spelledOut(plain(line)) };
     case 'note':
-      return { kind, note: text, isAside: true };
+      return { kind, note: spelledOut(plain(line)), isAside: true };
     case 'tab':
       return { kind };
     case 'title':

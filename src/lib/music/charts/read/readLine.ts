@@ -8,13 +8,13 @@ import {
 } from './chordLine';
 import { readDetailLine } from './details';
 import { readDirective } from './directives';
+import { withEndingMark } from './endings';
 import { readHeading, SECTION_LETTER } from './headings';
 import { asAside, asNote, type Evidence, type LineContent } from './sheetLine';
 import { readBracketed, readWords, withoutBrackets } from './sungLine';
 import { isRule, isTablature } from './tablature';
 import { JUMP, type Tokenizer } from './tokens';
 import { CUE_WORDS, DIRECTION_FILLERS, DIRECTION_WORDS } from './vocabulary';
-import { withEndingMark } from './timing';
 
 const LABELLED_NOTE =
   /^(?:\w+ )?(?:key|artist|author|album|book|flow|notes?|strum\w*|pattern|picking|difficulty|ccli|copyright)\b[^:]{0,12}:|^strum(?:ming)?(?: pattern)?$/i;
@@ -88,5 +88,5 @@ export function readLine(line: string, tokenize: Tokenizer): LineContent {
   if (line.startsWith('#')) return asAside(line);
   if (line === '[]') return { kind: 'heading', heading: { name: '' } };
   const context = { tokenize, readText: (text: string) => readText(text, tokenize) };
-  return readDirective(line, context) ?? readText(withEndingMark(line), tokenize);
+  return readDirective(line, context) ?? readText(withEndingMark(line, tokenize), tokenize);
 }

@@ -9,7 +9,7 @@ import { chartSteps, renumbered } from '../chartSteps';
 import { arrange } from './arrange';
 import { createChordMaker, type ChordMaker } from './chordMaker';
 import { createDefinitions, definesSixStrings } from './definitions';
-import { gatherDetails } from './details';
+import { gatherDetails, type LoweredCapo } from './details';
 import { withRepeatsOfAny } from './headings';
 import { listLines, type ListedLine } from './listLines';
 import { markMargins, withoutNotes } from './margins';
@@ -55,6 +55,7 @@ export type ReadSheet = Pick<Guess, 'notation' | 'isUnsure'> &
     unread: Unread[];
     /** Every line that is not blank, with what it was taken for. */
     lines: ListedLine[];
+    loweredCapo?: LoweredCapo;
   };
 
 type Refusal = { ok: false; error: string };
@@ -100,8 +101,7 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
   const [song, ...otherSongs] = splitSongs(source.sheet);
   const texts = splitLines(withoutStandIns(song));
   const { notation, isUnsure, sorted } = sortInNotation(texts, options);
-  const isNewSong =
-    before.order.length === 0 && !options.isInserted && !texts.some((line) => memory?.has(line));
+  const isNewSong = before.order.length === 0 && !options.isInserted;
   const headed = withRepeatsOfAny(withImplied(sorted, source.implied));
   const lines =
     own && memory
@@ -134,6 +134,7 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
   const {
     pitches: written,
     beatsPerBar: writtenBeats,
+    loweredCapo,
     ...details
   } = gatherDetails(lines, usualBeats, refuse);
   const beatsPerBar = (!options.keepsTime && writtenBeats) || usualBeats;
@@ -193,6 +194,7 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
     lines: listLines(placed, refused),
     notation,
     isUnsure,
+    loweredCapo,
     implied: maker.implied,
     untimed: maker.untimed,
   };

@@ -47,6 +47,8 @@ export type Heading = {
   isAgain?: boolean;
   /** The X of `[Repeat X]`, which may be the name of any section above. */
   asksFor?: string;
+  /** How it is played this time: the "(softly)" of `[Repeat X] (softly)`, which is also its first cue. */
+  remark?: string;
 };
 
 /** What a line holds. One line may hold several things, as `Intro: G D (softly)` does. */

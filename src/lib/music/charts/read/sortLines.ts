@@ -3,6 +3,7 @@ import { isStrokes, STRUM_LABEL } from '../strum';
 import { readBlocks } from './blocks';
 import { hasSmallRoot, isMeantAsChord, isSureChord, isWord } from './chordLine';
 import { splitAtDirectives } from './directives';
+import { withLastEndings } from './endings';
 import { weighLines } from './evidence';
 import { readAs } from './readAs';
 import { readLine } from './readLine';
@@ -124,7 +125,7 @@ export function sortLines(
       ...(memory?.get(text) ?? read(text)),
     })),
   );
-  const lines = withSungStrums(written, tokenize);
+  const lines = withLastEndings(withSungStrums(written, tokenize), tokenize);
   function overruled(line: SheetLine): SheetLine {
     const overrule = line.kind !== 'blank' && overrules[line.number];
     return overrule

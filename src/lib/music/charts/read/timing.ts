@@ -8,10 +8,6 @@ import type { ChartToken } from './tokens';
 export const takesTime = ({ kind }: ChartToken): boolean =>
   kind === 'chord' || kind === 'silence' || kind === 'hold' || kind === 'sameBars';
 
-/** "1. | G :|" and "2nd ending: | C |" open with an ending, which is usually written "|1. G :|". */
-export const withEndingMark = (line: string): string =>
-  line.replace(/^\[?([1-4])(?:[.)]|(?:st|nd|rd|th) (?:ending|time):?)\]? ?\|(?![:|-])/i, '|$1. ');
-
 /** The length of each token of a bar. Those that state none share what is left. */
 function lengthsIn(bar: ChartToken[], beatsPerBar: number): number[] {
   if (bar.length === 1) return [bar[0].beats ?? beatsPerBar];

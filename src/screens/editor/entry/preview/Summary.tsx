@@ -53,6 +53,13 @@ function factsOf({ song, review }: Props, tunings: Tuning[]): string {
   );
 }
 
+function loweredCapoWords({ loweredCapo, chart: { capo = 0 } }: Review): string | undefined {
+  if (!loweredCapo) return undefined;
+  const written = `The sheet is tuned a ${capoLabel(-loweredCapo.lowered)}, with ${capoLabel(loweredCapo.capo)}.`;
+  const same = capo < 0 ? `a ${capoLabel(capo)} with no capo` : `${capoLabel(capo)} in Standard`;
+  return `${written} The song gets ${same}, which sounds the same.`;
+}
+
 /** What the song will be, and anything that would be lost. */
 export const Summary = steady(function Summary(props: Props): ReactElement {
   const styles = useStyles();
@@ -65,6 +72,7 @@ export const Summary = steady(function Summary(props: Props): ReactElement {
   const question = isUnsure ? ['Is its B a B, as in Letters, or a Bb, as in German?'] : [];
   const { title = '' } = chart;
   const isRenamed = takesDetails && (props.isRewrite || takesTitle(props.song, chart));
+  const capoWords = loweredCapoWords(props.review);
   const isTooLong = !!titleFault(title);
   const isNoted =
     isTooLong || (!isRenamed && !!title && title !== UNTITLED && !showsTitle(props.name, title));
@@ -85,6 +93,7 @@ export const Summary = steady(function Summary(props: Props): ReactElement {
           This song keeps its own name, tuning, capo, tempo and time.
         </Text>
       )}
+      {takesDetails && capoWords && <Text variant="caption">{capoWords}</Text>}
       {isNoted && (
         <Text variant="caption" tone="muted">
           {isRenamed
