@@ -115,3 +115,21 @@ test('a # comment is kept, but neither shown nor printed', async ({ app }) => {
   await app.inMenu('Edit as text');
   await expect(app.field('Chart as text')).toHaveValue(/secret/);
 });
+
+test('a capo on a guitar that is tuned down is explained', async ({ app }) => {
+  await paste(app, 'Tune down a half step\nCapo 2\n\n[G]Lamps are [C]lit');
+  await expect(app.part('unread')).toContainText(
+    'The sheet is tuned a half step down, with capo 2. The song gets capo 1 in Standard',
+  );
+});
+
+test('the reason for a refusal outlasts a new line, but not a change', async ({ app }) => {
+  await paste(app, '| 1 | 4 |\n| 5 | 1 |');
+  const reason = app.page.getByText(/Nashville numbers/);
+  await expect(reason).toBeVisible();
+  await app.field('Chords to add').press('Enter');
+  await expect(app.field('Chords to add')).toHaveValue(/\n$/);
+  await expect(reason).toBeVisible();
+  await app.field('Chords to add').press('G');
+  await expect(reason).toHaveCount(0);
+});

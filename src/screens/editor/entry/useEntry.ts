@@ -69,6 +69,7 @@ function needsPreview(draft: Draft, review: Review): boolean {
   return (
     hasDoubt(review) ||
     warnings.length > 0 ||
+    !!review.loweredCapo ||
     lines.some(({ kind }) => kind === 'leftOut') ||
     notation !== 'letters' ||
     !!draft.error ||
@@ -152,7 +153,9 @@ export function useEntry(song: Progression, file?: SongFile): Entry {
   function type(text: string): void {
     if (!draft) return;
     const hasPaste = draft.hasPaste || isPaste(draft.text, text);
-    const typed = { ...draft, text, hasPaste, error: null, review: null };
+    // A new line at either end mends nothing, so the reason for a refusal stays.
+    const error = text.trim() === draft.text.trim() ? draft.error : null;
+    const typed = { ...draft, text, hasPaste, error, review: null };
     const isNewSheet =
       draft.purpose.kind !== 'rewrite' && !isSheetText(draft.text) && isSheetText(text);
     setDraft(isNewSheet ? read(typed) : typed);
