@@ -120,10 +120,12 @@ export const moveChord =
       chordsIn(line).some(({ id }) => id === step.chordId),
     );
     const isAlone = spot.bar.length === 1;
+    // Words have no bar lines, so a short bar there would shift every later chord.
+    const fits = landing.line.kind === 'bars' || spot.chord.beats % song.beatsPerBar === 0;
     const chord = {
       ...spot.chord,
       id: isTaken ? newPartId() : spot.chord.id,
-      beats: isAlone ? spot.chord.beats : song.beatsPerBar,
+      beats: isAlone && fits ? spot.chord.beats : song.beatsPerBar,
     };
     const side = to < from ? 'before' : 'after';
     // A chord that had its own bar keeps it, if it is dropped on a bar line.

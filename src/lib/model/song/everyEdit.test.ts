@@ -37,6 +37,7 @@ import { simplifications } from './simplify';
 import { sectionAt, syllablesOf } from './syllables';
 import { stepOf, traceStep } from './timeline';
 import { toChart, toShapedChart } from './toChart';
+import { placeOf } from './wordEdits';
 
 const STARS = { G: '3x0003', Bm: 'xx4432', F: '1x321x' };
 const STARRED = {
@@ -313,13 +314,24 @@ const USES = {
     if (!goal) return false;
     const target = { sectionId: sectionAt(song, goal).id };
     const leaves = target.sectionId !== step.sectionId;
+    const others = stepsOf(song).filter((one) => one.passId === goal.passId && !isChord(step)(one));
+    const distance = (one) => {
+      const { line, at } = placeOf(song, one);
+      return line - goal.line || at - goal.at;
+    };
+    const beside = [
+      others.findLast((one) => distance(one) < 0),
+      ...others.filter((one) => distance(one) === 0),
+      others.find((one) => distance(one) > 0),
+    ].filter(Boolean);
     return [
       edits.moveToSyllable(step.id, goal),
       {
         moves: true,
         travels: leaves && isChord(step),
         syllable: isChord(step),
-        beat: inSectionOf(step, target),
+        timing: inBarOf(song, step, ...beside),
+        beat: shiftedBy(song, step, target),
         gone: (one) => leaves && isChord(step)(one) && (one.isRepeat || hasIdIn(song, target, one)),
       },
     ];

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { at, edited, pin, songOf } from '../../../../jest/songs';
 import { stepsOf } from '../../music';
+import { moveChord } from './chordEdits';
 import { repeatPass } from './sectionEdits';
 import { syllablesOf } from './syllables';
 import { setTop } from './tops';
@@ -108,4 +109,35 @@ test('a chord that moves onto another keeps both, in their order', () => {
     moveToSyllable(second.id, placeIn(song, 0, 0)),
   ])
     expect(timing(edited(song, move))).toEqual(['C:4', 'G:4']);
+});
+
+describe('a chord that moves to a syllable leaves the other bars as they were', () => {
+  const song = songOf(
+    'Oh [C:2]down by the [G:2]water\n[F]Under the moon\nAnd [Am]over the [D:2]hill [E:2]top\nla la\n[Em]Home',
+  );
+  test.each([
+    ['along its own words', 1, 0, 8, 'C:2 G:2 F:4 Am:4 D:2 E:2 Em:4'],
+    ['inside its bar', 1, 0, 0, 'G:2 C:2 F:4 Am:4 D:2 E:2 Em:4'],
+    ['after a chord that has a bar', 1, 1, 10, 'C:4 F:2 G:2 Am:4 D:2 E:2 Em:4'],
+    ['to the start of a line', 1, 2, 0, 'C:4 F:4 G:2 Am:2 D:2 E:2 Em:4'],
+    ['back', 4, 1, 10, 'C:2 G:2 F:2 D:2 Am:4 E:4 Em:4'],
+    ['into a shared bar', 1, 2, 15, 'C:4 F:4 Am:4 D:1 G:1 E:2 Em:4'],
+    ['to a line with no chords', 1, 3, 0, 'C:4 F:4 Am:4 D:2 E:2 G:4 Em:4'],
+    ['with its whole bar', 2, 2, 9, 'C:2 G:2 Am:4 F:4 D:2 E:2 Em:4'],
+    ['from a whole bar into a shared one', 2, 0, 8, 'C:1 F:1 G:2 Am:4 D:2 E:2 Em:4'],
+  ])('%s', (_, position, line, index, expected) => {
+    const move = at(position, (id) => moveToSyllable(id, placeIn(song, line, index)));
+    expect(timing(edited(song, move)).join(' ')).toBe(expected);
+  });
+
+  test('in both sections', () => {
+    const two = songOf('[Verse]\n[C:2]Down [G:2]by [D]me\n[Chorus]\n[F]Under the [Am]moon');
+    const move = at(1, (id) => moveToSyllable(id, placeIn(two, 0, 6, 1)));
+    expect(timing(edited(two, move)).join(' ')).toBe('C:4 D:4 F:2 G:2 Am:4');
+  });
+});
+
+test('a short bar that is dragged over words fills a bar there', () => {
+  const song = songOf('[Intro]\n| C | G:2 |\n[Verse]\n[F]Under the [Am]moon', moveChord(1, 2));
+  expect(timing(song).join(' ')).toBe('C:4 F:4 G:4 Am:4');
 });
