@@ -1,22 +1,16 @@
 import { hasWideBarre, stepsOf, suggestCapos, transposeNames } from '../../music';
-import { filtersFor, myShapes, type Hand } from '../hand';
+import { myShapes, type Hand } from '../hand';
 import type { Progression } from '../schema';
+import { applyEdit } from './applyEdit';
 import { chordOf, namesOf } from './chordNames';
 import { keyOf } from './keys';
-import { differentShapes, firstVoicing } from './shapes';
+import { applySetup, withCapoAt, type Setup } from './setup';
+import { differentShapes } from './shapes';
 
 const OFFERS = 3;
 
-/** A capo, with the different shapes that give the song's sound under it, and how many are barres. */
-export type CapoOffer = {
-  capo: number;
-  names: string[];
-  /** Null where the song's style would choose other shapes than the usual ones. */
-  barres: number | null;
-};
-
-const barresIn = (song: Progression): number =>
-  differentShapes(stepsOf(song)).filter(({ voicing }) => voicing && hasWideBarre(voicing)).length;
+/** A capo, with the different shapes that give the song's sound under it. */
+export type CapoOffer = { capo: number; names: string[] };
 
 /** The best few capos for a song, which may include its own. */
 export function capoOffers(song: Progression, hand: Hand): CapoOffer[] {
@@ -25,13 +19,28 @@ export function capoOffers(song: Progression, hand: Hand): CapoOffer[] {
   if (sounding.length === 0) return [];
   return suggestCapos(sounding, song.pitches, myShapes(hand.stars, song.pitches))
     .slice(0, OFFERS)
-    .map((capo) => {
-      const shapes = [...new Set(transposeNames(names, song.capo - capo, keyOf(song)))];
-      if (capo === song.capo) return { capo, names: shapes, barres: barresIn(song) };
-      if (song.style !== 'familiar') return { capo, names: shapes, barres: null };
-      const voicings = shapes.flatMap(
-        (name) => firstVoicing(name, song.pitches, filtersFor({ ...song, capo }, hand)) ?? [],
-      );
-      return { capo, names: shapes, barres: voicings.filter(hasWideBarre).length };
-    });
+    .map((capo) => ({
+      capo,
+      names: [...new Set(transposeNames(names, song.capo - capo, keyOf(song)))],
+    }));
+}
+
+/** `result` is what `setup` makes of `base`. */
+export type SetUpSong = { base: Progression; setup: Setup; result: Progression };
+
+const barresIn = (song: Progression): number =>
+  differentShapes(stepsOf(song)).filter(({ voicing }) => voicing && hasWideBarre(voicing)).length;
+
+/**
+ * The barres of the very song that taking an offer gives, as one pin can change all its shapes.
+ * Null where each offer would need a long search: in the other styles, and under top notes.
+ */
+export function barresUnder(
+  capo: number,
+  { base, setup, result }: SetUpSong,
+  hand: Hand,
+): number | null {
+  if (capo === setup.capo) return barresIn(result);
+  if (base.style !== 'familiar' || stepsOf(base).some(({ top }) => top !== undefined)) return null;
+  return barresIn(applyEdit(applySetup(withCapoAt(setup, capo, 'sound')), base, hand));
 }

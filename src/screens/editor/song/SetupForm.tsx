@@ -29,7 +29,7 @@ function LossWarning({ losses }: { losses: Loss[] }): ReactElement {
 
 /** A song's key, capo, tuning and time. */
 export function SetupForm({ song, onDone }: Props): ReactElement {
-  const { setup, result, losses, change, agree } = useSetup(song);
+  const { base, setup, result, losses, change, agree } = useSetup(song);
   const { capo, beatsPerBar } = setup;
   const [keepsSound, setKeepsSound] = useState(true);
   const tunings = useData((data) => data.tunings);
@@ -41,7 +41,7 @@ export function SetupForm({ song, onDone }: Props): ReactElement {
       <ScrollView contentContainerStyle={layout.stack}>
         <SetupKey song={result} onChoose={(key, by) => change(withKey(setup, key, by))} />
         <CapoOffers
-          song={result}
+          {...{ base, setup, result }}
           onAccept={(fret) => change(withCapoAt(setup, fret, 'sound')) && onDone()}
         />
         <View>

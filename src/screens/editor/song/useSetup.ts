@@ -10,6 +10,7 @@ import { tuningAccepted } from '../../../lib/state/songActions';
 import { acceptSong } from '../../../lib/state/songEdits';
 
 export type SetupVisit = {
+  base: Progression;
   setup: Setup;
   /** The song as the setup would make it. */
   result: Progression;
