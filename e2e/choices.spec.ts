@@ -18,6 +18,16 @@ test('Type follows All, and first says which top notes go', async ({ app }) => {
   await expect.poll(app.chart).toEqual(['Dm7', 'G7', 'C6', 'C6']);
 });
 
+test('Only this time is not offered while All is on', async ({ app }) => {
+  await app.pasteSong('[Verse]\n| D7 | G | D7 |\n[Chorus]\n| C |\n[Verse]');
+  await app.part('chart-chord').first().tap();
+  await app.tap('Instead of D7');
+  const offer = app.page.getByRole('dialog').getByRole('button', { name: 'Only this time' });
+  await expect(offer).toBeVisible();
+  await app.toggle('All 2 of D7').tap();
+  await expect(offer).toHaveCount(0);
+});
+
 test('a pin for the whole song says whose top note it hides', async ({ app }) => {
   await app.pasteSong(TWO_TOPS);
   await app.part('chart-chord').nth(3).tap();

@@ -147,7 +147,8 @@ export function InsteadForm({ song, step, onType, onDone }: Props): ReactElement
           </Text>
         </View>
         <ScrollView style={isSideways && layout.fill} contentContainerStyle={layout.stack}>
-          <RepeatNote {...{ song, step }} />
+          {/* All reaches a copy of the section too, so Only this time would limit nothing. */}
+          {!isThroughout && <RepeatNote {...{ song, step }} />}
           <View role="radiogroup" aria-label="Chords to try" style={styles.offers}>
             {tile(undefined, 'as it is')}
             {[...offers].map(([offer, reason]) => tile(offer, reason))}
