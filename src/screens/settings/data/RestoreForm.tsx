@@ -31,6 +31,10 @@ export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {
   const sets = addsVersions ? plan.sets : plan.setsWithoutVersions;
   const settings = addsSettings ? plan.settings : {};
   const isEmpty = [songs, tunings, sets, stars, Object.keys(settings)].flat().length === 0;
+  const replaced =
+    Object.keys(settings).length > 0
+      ? 'Of what is here, only settings are replaced.'
+      : 'Nothing here is replaced.';
   const refingered =
     plan.refingered > 0 &&
     `${plan.refingered} with other fingers than yours: both are kept, and yours come first`;
@@ -48,7 +52,7 @@ export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {
   return (
     <>
       <ScrollView>
-        <Text tone="muted">{`Made ${TIME_FORMAT.format(backup.createdAt)}. Nothing here is replaced.`}</Text>
+        <Text tone="muted">{`Made ${TIME_FORMAT.format(backup.createdAt)}. ${replaced}`}</Text>
         {backup.damaged > 0 && (
           <Text tone="danger">{`This backup is damaged, in ${counted(backup.damaged, 'progression')}. The rest can be added.`}</Text>
         )}
@@ -61,7 +65,7 @@ export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {
         {versions.length > 0 && (
           <SwitchRow
             label={`Keep both versions of ${versions.length}`}
-            detail={`Changed here or there. Adds ${someOf(versions)}`}
+            detail={`Changed here or there. ${addsVersions ? `Adds ${someOf(versions)}` : 'Only yours is kept'}`}
             value={addsVersions}
             onChange={setAddsVersions}
           />
@@ -80,7 +84,7 @@ export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {
         {Object.keys(plan.settings).length > 0 && (
           <SwitchRow
             label="Settings"
-            detail="Only those that you have not changed here"
+            detail="Only those at their default here, even if you chose it"
             value={addsSettings}
             onChange={setAddsSettings}
           />
