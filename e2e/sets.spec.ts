@@ -128,3 +128,14 @@ test('a set of one song opens beside a namesake, and prints and sounds in its ke
   const chord = (await heardNotes(page)).slice(0, 5).map(({ pitch }) => Math.round(pitch) % 12);
   expect(new Set(chord)).toEqual(new Set([9, 1, 4]));
 });
+
+test('deleting a song names its sets, and can be undone from Sets', async ({ app, page }) => {
+  const file = Buffer.from(`{x_set: Solo}\n{x_entry: 1 0}\n${song('Tune')}`);
+  await openFile(app, file, 'Added the set Solo');
+  await app.drag(app.row('Tune'), -180);
+  await expect(page.getByText('Taken out of 1 set: Solo')).toBeVisible();
+  await app.option('Sets').tap();
+  await expect(app.starting('Solo')).toContainText('0 songs');
+  await app.tap('Undo deleting Tune');
+  await expect(app.starting('Solo')).toContainText('1 song');
+});

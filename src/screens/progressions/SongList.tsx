@@ -7,7 +7,6 @@ import { Field } from '../../components/controls/Field';
 import { KeepWarning } from '../../components/feedback/KeepWarning';
 import { Notice } from '../../components/feedback/Notice';
 import { Toast } from '../../components/feedback/Toast';
-import { UndoBar } from '../../components/feedback/UndoBar';
 import { byId } from '../../components/layout/listKeys';
 import { Footer, Page } from '../../components/layout/Screen';
 import { useFound } from '../../components/song/useFound';
@@ -23,13 +22,13 @@ import {
   duplicateProgression,
   exampleSongId,
   fittedCopyId,
-  undoDelete,
 } from '../../lib/state/progressionActions';
 import { searchFor, useSearch } from '../../lib/state/search';
 import { raiseShield } from '../../lib/state/shield';
 import { showToast } from '../../lib/state/toast';
 import { layout, space } from '../../lib/theme';
 import { counted } from '../../lib/wording';
+import { DeletedSongs } from './DeletedSongs';
 import { OpenFiles } from './OpenFiles';
 import { ProgressionRow } from './ProgressionRow';
 
@@ -76,7 +75,6 @@ export function SongList({
     },
     [fits, onOpen],
   );
-  const undoable = listings.filter(({ deletedAt }) => deletedAt !== null);
   // Setting up each row's gestures takes longer than drawing it, so the list is drawn first.
   const canSwipe = useDeferredValue(true, false);
   const example = (
@@ -173,14 +171,7 @@ export function SongList({
         />
       )}
       <Toast />
-      {undoable.map(({ id, name }) => (
-        <UndoBar
-          key={id}
-          message={`Deleted ${name}`}
-          undoLabel={`Undo deleting ${name}`}
-          onUndo={() => undoDelete(id)}
-        />
-      ))}
+      <DeletedSongs listings={listings} />
       <Footer>
         <OpenFiles onOpen={onOpen} />
         <Button

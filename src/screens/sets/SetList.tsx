@@ -13,6 +13,7 @@ import { useData } from '../../lib/state/data';
 import { createSet } from '../../lib/state/setActions';
 import { layout, space } from '../../lib/theme';
 import { counted, dotted, someOf } from '../../lib/wording';
+import { DeletedSongs } from '../progressions/DeletedSongs';
 
 export function SetList({ onOpen }: { onOpen: (id: string) => void }): ReactElement {
   const { sets, listings } = useData(useShallow(({ sets, listings }) => ({ sets, listings })));
@@ -44,6 +45,7 @@ export function SetList({ onOpen }: { onOpen: (id: string) => void }): ReactElem
         />
       )}
       <Toast />
+      <DeletedSongs listings={listings} />
       <Footer>
         <Button
           label="New set"
