@@ -39,7 +39,9 @@ export function EntryPanel({ song, entry, canFocus }: Props): ReactElement {
 
   return (
     <>
-      {'step' in purpose && <RepeatNote song={song} step={stepOf(song, purpose.step.id)} />}
+      {'step' in purpose && !purpose.isThroughout && (
+        <RepeatNote song={song} step={stepOf(song, purpose.step.id)} />
+      )}
       {review ? (
         <>
           <Preview {...{ song, review, entry }} />

@@ -84,7 +84,7 @@ export function RestoreForm({ backup, plan, onRestore }: Props): ReactElement {
         {Object.keys(plan.settings).length > 0 && (
           <SwitchRow
             label="Settings"
-            detail="Only those at their default here, even if you chose it"
+            detail="Replaces those that are at their default here"
             value={addsSettings}
             onChange={setAddsSettings}
           />

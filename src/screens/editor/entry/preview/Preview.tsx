@@ -45,6 +45,7 @@ export function Preview({ song, review, entry }: Props): ReactElement {
         name={song.name}
         review={review}
         isRewrite={purpose.kind === 'rewrite'}
+        replaced={'step' in purpose && purpose.isThroughout ? purpose.step : undefined}
         onNotation={entry.readAs}
       />
       <View style={[layout.row, styles.hint]}>

@@ -6,10 +6,19 @@ import { steady } from '../../../../components/layout/steady';
 import { Text } from '../../../../components/text/Text';
 import { capoLabel } from '../../../../lib/model/capo';
 import type { Progression, Tuning } from '../../../../lib/model/schema';
+import { labelOf } from '../../../../lib/model/song/chordNames';
+import { isTriedWith } from '../../../../lib/model/song/instead';
 import { showsTitle, takesTitle } from '../../../../lib/model/song/textDetails';
 import { nameFromTitle, titleFault, UNTITLED } from '../../../../lib/model/song/titles';
 import { tuningLabel } from '../../../../lib/model/tunings';
-import { NOTATIONS, timeLabel, writeStrum, type Notation } from '../../../../lib/music';
+import {
+  NOTATIONS,
+  stepsOf,
+  timeLabel,
+  writeStrum,
+  type Notation,
+  type Step,
+} from '../../../../lib/music';
 import { useData } from '../../../../lib/state/data';
 import { space, themedStyles } from '../../../../lib/theme';
 import { counted, dotted } from '../../../../lib/wording';
@@ -31,10 +40,16 @@ type Props = {
   name: string;
   review: Review;
   isRewrite: boolean;
+  /** Set when every chord of this step's name is replaced. */
+  replaced?: Step;
   onNotation: (notation: Notation) => void;
 };
 
-function factsOf({ song, review }: Props, tunings: Tuning[]): string {
+function factsOf({ song, review, replaced }: Props, tunings: Tuning[]): string {
+  if (replaced) {
+    const alike = stepsOf(song).filter((one) => !one.isRepeat && isTriedWith(replaced, one, true));
+    return `Replaces all ${alike.length} of ${labelOf(replaced)}`;
+  }
   const { chart, chords, sections, shapes, takesDetails } = review;
   const { tempo, beatsPerBar } = chart;
   const { capo = song.capo, pitches = song.pitches } = takesDetails ? chart : song;
@@ -88,7 +103,7 @@ export const Summary = steady(function Summary(props: Props): ReactElement {
       <LiveText role="alert" variant="caption" tone="muted">
         {factsOf(props, tunings)}
       </LiveText>
-      {!takesDetails && (
+      {!takesDetails && !props.replaced && (
         <Text variant="caption" tone="muted">
           This song keeps its own name, tuning, capo, tempo and time.
         </Text>
