@@ -1,11 +1,11 @@
 import { Fragment, memo, type ReactElement } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import { stepIdOf } from '../../lib/music';
-import { size, space, themedStyles } from '../../lib/theme';
+import { space, themedStyles } from '../../lib/theme';
 import { widthOf, type BarsRow, type ChartCell } from './barRows';
 import { spokenChord, useLooks, type RowMarks, type StepLook } from './stepLooks';
 
-/** A cell's padding and borders. Every bar starts from this width, so that bar lines align. */
+/** A cell's padding. Every bar starts from this width, so that bar lines align. */
 const CELL_EDGES = space.xs + 2;
 
 type CellProps = Omit<ChartCell, 'chord'> & {
@@ -104,15 +104,22 @@ export function BarRow({
 const useStyles = themedStyles((color) => ({
   row: { flexDirection: 'row' },
   bar: { flexDirection: 'row', flexGrow: 1, flexBasis: CELL_EDGES },
-  barLine: { width: 1, marginHorizontal: -0.5, marginVertical: 9, backgroundColor: color.outline },
+  barLine: {
+    zIndex: 1,
+    width: 1,
+    marginHorizontal: -0.5,
+    marginVertical: 9,
+    backgroundColor: color.outline,
+  },
   cell: {
     flexBasis: CELL_EDGES,
-    paddingLeft: space.xs,
+    paddingLeft: CELL_EDGES - 1,
+    paddingRight: 1,
     textAlign: 'left',
     fontWeight: '700',
     color: color.text,
-    borderWidth: 1,
-    borderRadius: size.radius,
+    // The selected chord is underlined, since an outline would lie on its bar lines.
+    borderBottomWidth: 2,
     borderColor: 'transparent',
   },
   held: { color: color.muted },
