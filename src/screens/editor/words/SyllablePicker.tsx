@@ -70,22 +70,22 @@ const SyllableLine = steady(function SyllableLine(props: LineProps): ReactElemen
   const styles = useStyles();
   const syllables = syllablesOf(line);
   const current = syllables.findLast(({ at }) => at <= chosen);
+  const direction = isRightToLeft(line.words) && styles.reversed;
+  const keys = syllables.map(({ at, text, chords }, slot) => (
+    <SyllableKey
+      key={slot}
+      text={text}
+      names={chords.map(nameOf).join(' ')}
+      goesOn={/[a-z]$/i.test(text) && !!syllables[slot + 1].text}
+      isChosen={at === current?.at}
+      onPress={() => onPick(index, at)}
+    />
+  ));
   return (
-    <View
-      role="radiogroup"
-      aria-label={line.words}
-      style={[styles.line, isRightToLeft(line.words) && styles.reversed]}
-    >
-      {syllables.map(({ at, text, chords }, slot) => (
-        <SyllableKey
-          key={slot}
-          text={text}
-          names={chords.map(nameOf).join(' ')}
-          goesOn={/[a-z]$/i.test(text) && !!syllables[slot + 1].text}
-          isChosen={at === current?.at}
-          onPress={() => onPick(index, at)}
-        />
-      ))}
+    <View role="radiogroup" aria-label={line.words} style={[styles.line, direction]}>
+      {keys.slice(0, -2)}
+      {/* The line's end wraps with its last syllable, so that it is never alone on a row. */}
+      <View style={[styles.ending, direction]}>{keys.slice(-2)}</View>
     </View>
   );
 });
@@ -167,9 +167,11 @@ const useStyles = themedStyles((color) => ({
     borderBottomWidth: 1,
     borderColor: color.divider,
   },
+  ending: { flexDirection: 'row', maxWidth: '100%' },
   reversed: { flexDirection: 'row-reverse' },
   syllable: {
     flexDirection: 'column',
+    flexShrink: 1,
     maxWidth: '100%',
     paddingHorizontal: space.xs,
     borderWidth: 1,
