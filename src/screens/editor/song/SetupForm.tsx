@@ -12,10 +12,12 @@ import { withCapoAt, withKey } from '../../../lib/model/song/setup';
 import { allTunings, tuningLabel, tuningWith } from '../../../lib/model/tunings';
 import { BAR_RANGE } from '../../../lib/music';
 import { currentTuning, useData } from '../../../lib/state/data';
-import { layout, size } from '../../../lib/theme';
+import { layout, space, themedStyles } from '../../../lib/theme';
 import { CapoOffers } from './CapoOffers';
 import { SetupKey } from './SetupKey';
 import { useSetup } from './useSetup';
+
+const FOOTER_HEIGHT = 52;
 
 type Props = { song: Progression; onDone: () => void };
 
@@ -35,10 +37,14 @@ export function SetupForm({ song, onDone }: Props): ReactElement {
   const tunings = useData((data) => data.tunings);
   // Null while the list of tunings is folded away.
   const [stringCount, setStringCount] = useState<number | null>(null);
+  const styles = useStyles();
+  const isAsking = losses.length > 0;
 
   return (
-    <>
-      <ScrollView contentContainerStyle={layout.stack}>
+    <View style={styles.form}>
+      <ScrollView
+        contentContainerStyle={[layout.stack, !isAsking && hasChoices(song) && styles.footerRoom]}
+      >
         <SetupKey song={result} onChoose={(key, by) => change(withKey(setup, key, by))} />
         <CapoOffers
           {...{ base, setup, result }}
@@ -80,18 +86,15 @@ export function SetupForm({ song, onDone }: Props): ReactElement {
           />
         </View>
       </ScrollView>
-      {/* Its room is kept, or a stepper would move from under the finger. */}
-      <View style={[layout.row, hasChoices(song) && { minHeight: size.header }]}>
-        {losses.length > 0 && (
-          <>
-            <View style={layout.fill}>
-              <LossWarning losses={losses} />
-            </View>
-            <Button label="Change it" variant="danger" onPress={agree} />
-          </>
-        )}
-      </View>
-    </>
+      {isAsking && (
+        <View style={styles.footer}>
+          <View style={layout.fill}>
+            <LossWarning losses={losses} />
+          </View>
+          <Button label="Change it" variant="danger" style={styles.agree} onPress={agree} />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -111,3 +114,20 @@ export function RevoiceForm({ song, onDone }: Props): ReactElement {
     </>
   );
 }
+
+const useStyles = themedStyles((color) => ({
+  form: { flexShrink: 1 },
+  // Kept below the last row, or the dialog would grow and move a stepper from under the finger.
+  footerRoom: { paddingBottom: FOOTER_HEIGHT },
+  footer: {
+    // It may cover a stepper, so its button is on the other side, where one tap too many misses it.
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: FOOTER_HEIGHT,
+    paddingTop: space.xs,
+    borderTopWidth: 1,
+    borderColor: color.outline,
+  },
+  agree: { paddingHorizontal: space.l },
+}));
