@@ -296,3 +296,14 @@ test('a pedal passes a song that cannot be read', async ({ app, page }) => {
     });
   }
 });
+
+test('a second shape of a chord is marked as on paper, and a parted word has a hyphen', async ({
+  app,
+}) => {
+  await openStand(app, '{define: G* frets 3 5 5 4 3 3}\n[Cmaj7]ev[G*]ery [G]day\n| G | G* | G |');
+  const chords = app.part('stand').getByTestId('chart-chord');
+  await expect(chords).toHaveText(['Cmaj7', 'G[2]', 'G', 'G', 'G[2]', 'G']);
+  await expect(app.part('stand')).toContainText('ev-');
+  await chords.nth(1).tap();
+  await expect(app.part('stand-box')).toHaveAccessibleName(/^G\[2\], 355433/);
+});

@@ -7,19 +7,11 @@ import { notesUnderKey } from '../../lib/model/song/movedNotes';
 import { differentShapes, shapeKey } from '../../lib/model/song/shapes';
 import { tempoLabel } from '../../lib/model/song/tempo';
 import { spellTuning, tuningLabel } from '../../lib/model/tunings';
-import {
-  countAt,
-  hasWords,
-  numberShapes,
-  shapeOf,
-  stepsOf,
-  timeLabel,
-  type Chord,
-  type Piece,
-} from '../../lib/music';
+import { countAt, hasWords, stepsOf, timeLabel } from '../../lib/music';
 import { dotted } from '../../lib/wording';
 import { widthOf, type BarsRow } from '../song/barRows';
-import { TEXT_SIZES, textRows, type Content } from '../song/lineLayout';
+import { TEXT_SIZES, textRows, type Content, type SungPiece } from '../song/lineLayout';
+import { markerOf, shapeMarks } from '../song/shapeMarks';
 import { passRows, shownNotes, type PlacedRow } from '../song/songRows';
 import { nameOf } from '../song/stepLooks';
 import { WORD_SIZE } from '../song/wrapWords';
@@ -37,8 +29,6 @@ const SMALLER = 0.85;
 /** A verse up to this height is kept in one column. */
 const TALLEST_KEPT = 260;
 
-type MarkOf = (chord: Chord) => string;
-
 /** A slash for each beat that starts in a cell, which itself starts `from` beats into its bar. */
 function slashesHtml(from: number, beats: number): string {
   const end = from + beats;
@@ -48,31 +38,31 @@ function slashesHtml(from: number, beats: number): string {
   return html;
 }
 
-function barsHtml({ bars, blanks }: BarsRow, markOf: MarkOf): string {
+function barsHtml({ bars, blanks }: BarsRow): string {
   const drawn = bars.map((cells) => {
     let used = 0;
-    const cellsHtml = cells.map(({ chord, text, beats, offset, minWidth, fontSize }) => {
+    const cellsHtml = cells.map(({ text, mark, beats, offset, minWidth, fontSize }) => {
       const slashes = slashesHtml(used, beats);
       used += beats;
-      return `<div style="flex-grow: ${beats}; min-width: ${minWidth}px"><b style="font-size: ${fontSize}px">${offset === 0 ? markedHtml(text, markOf(chord)) : ''}</b><span class="beats">${slashes}</span></div>`;
+      return `<div style="flex-grow: ${beats}; min-width: ${minWidth}px"><b style="font-size: ${fontSize}px">${offset === 0 ? markedHtml(text, mark) : ''}</b><span class="beats">${slashes}</span></div>`;
     });
     return `<div class="bar" style="min-width: ${widthOf(cells)}px">${cellsHtml.join('')}</div>`;
   });
   return `<div class="row">${drawn.join('')}<div class="end" style="flex: ${blanks} 1 0"></div></div>`;
 }
 
-const pieceHtml = ({ chord, text }: Piece, markOf: MarkOf): string =>
-  `<span>${chord ? `<b>${markedHtml(nameOf(chord), markOf(chord))}</b>` : ''}${escaped(text || ' ')}</span>`;
+const pieceHtml = ({ chord, text, mark, hyphen }: SungPiece): string =>
+  `<span>${chord ? `<b>${markedHtml(nameOf(chord), mark)}</b>` : ''}${escaped(text + hyphen || ' ')}</span>`;
 
-function contentBlock(content: Content, markOf: MarkOf, scale: number): Block {
+function contentBlock(content: Content, scale: number): Block {
   switch (content.kind) {
     case 'bars':
-      return { html: barsHtml(content, markOf), height: 44 };
+      return { html: barsHtml(content), height: 44 };
     case 'sung': {
       const height = Math.ceil((content.hasChords ? 40 : 21) * scale);
-      const pieces = content.pieces.map((piece) => pieceHtml(piece, markOf));
+      const pieces = content.pieces.map(pieceHtml);
       return {
-        html: `<div class="sung${content.isIndented ? ' indented' : ''}" dir="${content.isRightToLeft ? 'rtl' : 'ltr'}" style="height: ${height}px; font-size: ${WORD_SIZE * scale}px">${pieces.join('')}${content.isSplit ? '-' : ''}</div>`,
+        html: `<div class="sung${content.isIndented ? ' indented' : ''}" dir="${content.isRightToLeft ? 'rtl' : 'ltr'}" style="height: ${height}px; font-size: ${WORD_SIZE * scale}px">${pieces.join('')}</div>`,
         height,
       };
     }
@@ -115,7 +105,7 @@ function textBlock(
 }
 
 /** A block for each verse, or for each line of a tall one. A heading stays with its first line. */
-function rowBlocks(rows: PlacedRow[], markOf: MarkOf, width: number, scale: number): Block[] {
+function rowBlocks(rows: PlacedRow[], width: number, scale: number): Block[] {
   // In the singer's larger type, a heading is as large as the words.
   const headingSize = scale > 1 ? WORD_SIZE * scale : undefined;
   const verses: Block[][] = [];
@@ -126,7 +116,7 @@ function rowBlocks(rows: PlacedRow[], markOf: MarkOf, width: number, scale: numb
     if (heading) before.push(textBlock('h2', heading, width, headingSize));
     else if (followsGap) before.push({ html: '<div class="gap"></div>', height: 12 });
     else if (content.kind === 'sung' && content.isIndented) before.push(lines.pop()!);
-    lines.push(joined([...before, contentBlock(content, markOf, scale)]));
+    lines.push(joined([...before, contentBlock(content, scale)]));
   }
   return verses
     .flatMap((lines) => (joined(lines).height > TALLEST_KEPT ? lines : joined(lines)))
@@ -160,35 +150,20 @@ function strumBlocks(song: Progression): Block[] {
   return [{ html: `<div class="strum"><h2>${name}</h2>${strokes.join('')}</div>`, height: 48 }];
 }
 
-/** Rows of boxes, and each chord's mark. Its most used shape has none, and the next is [2]. */
-function shapesOf(song: Progression, settings: PaperSettings): { boxes: Block[]; markOf: MarkOf } {
-  const steps = stepsOf(song);
-  const uses = new Map<string, number>();
-  for (const key of steps.map(shapeKey)) uses.set(key, (uses.get(key) ?? 0) + 1);
-  const shapes = differentShapes(steps);
-  const byUse = [...shapes].sort((a, b) => uses.get(shapeKey(b))! - uses.get(shapeKey(a))!);
-  const numbers = numberShapes(byUse, (step) => [step.chordName, shapeKey(step)]);
-  // In brackets, or it would read as part of the chord's name.
-  const marks = new Map(
-    byUse.map((step, at) => [shapeKey(step), numbers[at] > 1 ? `[${numbers[at]}]` : '']),
-  );
-  // Each layout that is tried asks for every chord's mark, and most names have none.
-  const markedNames = new Set(byUse.flatMap((step, at) => (numbers[at] > 1 ? step.chordName : [])));
-  const drawn = shapes.map((step) =>
-    boxHtml(labelOf(step), marks.get(shapeKey(step))!, step.voicing, settings),
+/** Rows of boxes, one for each different shape. */
+function boxBlocks(
+  song: Progression,
+  marks: Map<string, string>,
+  settings: PaperSettings,
+): Block[] {
+  const drawn = differentShapes(stepsOf(song)).map((step) =>
+    boxHtml(labelOf(step), marks.get(shapeKey(step)) ?? '', step.voicing, settings),
   );
   const { width, height } = boxRoom(settings);
   const across = Math.floor(WIDTH / width);
-  return {
-    boxes: drawn.flatMap((_, at) =>
-      at % across ? [] : { html: `<div>${drawn.slice(at, at + across).join('')}</div>`, height },
-    ),
-    markOf(chord) {
-      if (!markedNames.has(chord.name)) return '';
-      const voicing = shapeOf(chord, song)?.voicing ?? null;
-      return marks.get(shapeKey({ chordName: chord.name, voicing })) ?? '';
-    },
-  };
+  return drawn.flatMap((_, at) =>
+    at % across ? [] : { html: `<div>${drawn.slice(at, at + across).join('')}</div>`, height },
+  );
 }
 
 /** The song's pages for one reader. They have two columns, or smaller type, where that saves a page. */
@@ -196,8 +171,8 @@ export function songArticle(song: Progression, settings: PaperSettings, tunings:
   const { name, artist, beatsPerBar } = song;
   const { reader, paper, showsWords } = settings;
   const scale = reader === 'singer' ? SINGER_SCALE : 1;
-  const { boxes, markOf } =
-    reader === 'guitar' ? shapesOf(song, settings) : { boxes: [], markOf: () => '' };
+  const marks = shapeMarks(song);
+  const markOf = reader === 'guitar' ? markerOf(song, marks) : undefined;
   const shown = reader === 'singer' ? '' : shownNotes({ ...song, notes: notesUnderKey(song) });
   const notes = shown.match(/.+/g) ?? [];
   const top = [
@@ -207,14 +182,14 @@ export function songArticle(song: Progression, settings: PaperSettings, tunings:
     ...(reader === 'guitar' ? strumBlocks(song) : []),
     ...notes
       .flatMap((line) => textRows('note', line, { width: WIDTH - GUTTER, scale, beatsPerBar }))
-      .map((content) => contentBlock(content, markOf, scale)),
-    ...boxes,
+      .map((content) => contentBlock(content, scale)),
+    ...(reader === 'guitar' ? boxBlocks(song, marks, settings) : []),
   ];
   const printed = forReader(song, reader);
   function pagesIn(columns: number, size: number): string[] {
     const width = WIDTH / columns - GUTTER;
     const rows = passRows(printed, { width, scale: size, showsWords, markOf, hasSlashes: true });
-    return cutPages(name, top, rowBlocks(rows, markOf, width, size), columns, paper);
+    return cutPages(name, top, rowBlocks(rows, width, size), columns, paper);
   }
   let fewest = pagesIn(1, scale);
   for (const [columns, size] of [

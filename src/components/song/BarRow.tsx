@@ -42,7 +42,7 @@ const ChordCell = memo(function ChordCell(props: CellProps): ReactElement {
         { flexGrow: share, minWidth, fontSize, height, lineHeight: height - 2 },
       ]}
     >
-      {chordsOnly && isStart ? <NativeText {...button}>{text}</NativeText> : text}
+      {chordsOnly && isStart ? <NativeText {...button}>{text + props.mark}</NativeText> : text}
     </NativeText>
   );
 });
@@ -79,7 +79,7 @@ export function BarRow({
               {...cell}
               {...{ id, look, height, chordsOnly, onSelect }}
               share={cells.length === 1 ? 1 : cell.beats}
-              spoken={spokenChord(chord, look, cell.offset === 0)}
+              spoken={spokenChord(chord, cell.mark, look, cell.offset === 0)}
             />
           );
         });

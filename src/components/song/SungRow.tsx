@@ -51,7 +51,7 @@ export function SungRow({
   onWord,
 }: Props): ReactElement {
   const [styles, looks] = [useStyles(), useLooks()];
-  const { pieces, hasChords, isIndented, isSplit, isRightToLeft } = content;
+  const { pieces, hasChords, isIndented, isRightToLeft } = content;
   const fontSize = WORD_SIZE * scale;
   const type = {
     fontSize,
@@ -70,7 +70,7 @@ export function SungRow({
         [isRightToLeft ? 'paddingRight' : 'paddingLeft']: isIndented ? INDENT * fontSize : 0,
       }}
     >
-      {pieces.map(({ chord, text }, slot) => {
+      {pieces.map(({ chord, text, mark, hyphen }, slot) => {
         const look = chord && lookOf(stepIdOf(passId, chord));
         // The word is found from where the tap lands, since a text for each word would slow every edit.
         function press({ nativeEvent, currentTarget }: GestureResponderEvent): void {
@@ -88,12 +88,12 @@ export function SungRow({
         }
         const button = chord && {
           role: 'button',
-          'aria-label': spokenChord(chord, look, true, text.trim()),
+          'aria-label': spokenChord(chord, mark, look, true, text.trim()),
           onPress: press,
         };
         const name = chord && (
           <NativeText testID="chart-chord" style={[styles.chord, look && looks[look]]}>
-            {nameOf(chord)}
+            {nameOf(chord) + mark}
           </NativeText>
         );
         return (
@@ -112,9 +112,7 @@ export function SungRow({
             ) : (
               name
             )}
-            {(hasChords ? `${chord && chordsOnly ? '' : GAP}\n` : '') +
-              hard(text || ' ') +
-              (isSplit && slot === pieces.length - 1 ? '-' : '')}
+            {(hasChords ? `${chord && chordsOnly ? '' : GAP}\n` : '') + hard(text + hyphen || ' ')}
           </NativeText>
         );
       })}

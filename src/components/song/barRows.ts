@@ -1,6 +1,7 @@
 import { intoBars, type Cell, type Chord } from '../../lib/music';
 import { size } from '../../lib/theme';
 import { ems } from '../text/textWidth';
+import type { MarkOf } from './shapeMarks';
 import { nameOf } from './stepLooks';
 
 const BARS_A_ROW = 4;
@@ -9,7 +10,7 @@ const CELL_PADDING = 7;
 const SMALLEST_TYPE = 13;
 const LARGER_TYPES = [18, 16, 14];
 
-export type ChartCell = Cell & { text: string; minWidth: number; fontSize: number };
+export type ChartCell = Cell & { text: string; mark: string; minWidth: number; fontSize: number };
 
 /** `blanks` is the room, in bars, that a short row leaves empty. */
 export type BarsRow = { bars: ChartCell[][]; blanks: number };
@@ -19,13 +20,15 @@ type BarMeasures = { beatsPerBar: number; width: number; scale: number; hasSlash
 export const widthOf = (cells: ChartCell[]): number =>
   cells.reduce((sum, { minWidth }) => sum + minWidth, 0);
 
-function sized(cell: Cell, type: number, scale: number, markEms: number): ChartCell {
+function sized(cell: Cell, type: number, scale: number, markOf: MarkOf): ChartCell {
   const isStart = cell.offset === 0;
   const text = isStart ? nameOf(cell.chord) : '/';
-  const across = (ems(text) + (isStart ? markEms : 0)) * scale;
+  const mark = isStart ? markOf(cell.chord) : '';
+  const across = ems(text + mark) * scale;
   return {
     ...cell,
     text,
+    mark,
     fontSize: type * scale,
     minWidth: Math.max(size.touch, Math.ceil(across * type) + CELL_PADDING),
   };
@@ -67,15 +70,15 @@ function fitted(bars: ChartCell[][], slots: number, width: number): BarsRow[] {
   return parts.flatMap((part) => (part.length ? fitted(part, Math.ceil(slots / 2), width) : []));
 }
 
-/** Four bars a row, or fewer where they are too crowded to read and tap. `markEms` is room after a chord's name. */
+/** Four bars a row, or fewer where they are too crowded to read and tap. */
 export function barRows(
   runs: Chord[][],
   { beatsPerBar, width, scale, hasSlashes }: BarMeasures,
-  markEms: (chord: Chord) => number,
+  markOf: MarkOf,
 ): BarsRow[] {
   function inType(type: number, bars: Cell[][]): ChartCell[][] {
     return bars
-      .map((cells) => cells.map((cell) => sized(cell, type, scale, markEms(cell.chord))))
+      .map((cells) => cells.map((cell) => sized(cell, type, scale, markOf)))
       .map((cells) => (hasSlashes ? cells : inProportion(cells, width)));
   }
 

@@ -45,3 +45,16 @@ test('a crowded line of bars splits into rows of one width and one type', () => 
   expect(new Set(sizes).size).toBe(1);
   expect(contents('| G | C |', 358, 1)[0].blanks).toBe(2);
 });
+
+test.each([
+  ['[Cmaj7#11]ev[Dm7b5]ery day', 'ev-ery day'],
+  ['[G]to[C]morrow', 'to-morrow'],
+  ['ev[C][D]ery', 'ev-ery'],
+  ['[G]morn[C]ing', 'morning'],
+  ['[Cmaj7#11]I [Dm7b5]go[G]', 'I go'],
+  ['[Cmaj7#11]ev-[Dm7b5]ery', 'ev-ery'],
+  ['[Cmaj7#11]你[Dm7b5]好', '你好'],
+])('only a word that its chords pull apart takes a hyphen: %s', (line, drawn) => {
+  const [{ pieces }] = contents(line, 358, 1);
+  expect(pieces.map(({ text, hyphen }) => text + hyphen).join('')).toBe(drawn);
+});

@@ -1,9 +1,10 @@
-import { piecesOf, type Chord, type Line, type Piece } from '../../lib/music';
-import { ems, MONO_EMS } from '../text/textWidth';
+import { piecesOf, type Line, type Piece } from '../../lib/music';
+import { MONO_EMS } from '../text/textWidth';
 import { barRows, type BarsRow } from './barRows';
 import { breakStaff } from './breakStaff';
+import type { MarkOf } from './shapeMarks';
 import { nameOf } from './stepLooks';
-import { isRightToLeft, splitsWord, WORD_SIZE, wrapWords } from './wrapWords';
+import { isRightToLeft, overhangs, splitsWord, WORD_SIZE, wrapWords } from './wrapWords';
 
 /** Type sizes at a scale of 1. */
 export const TEXT_SIZES = { note: 13, cue: 15, tab: 13 };
@@ -12,13 +13,14 @@ export const INDENT = 0.8;
 /** More rows of tablature than this start a new staff, so that a staff always fits a page. */
 const TALLEST_STAFF = 24;
 
+/** `mark` follows its chord's name, and `hyphen` its words. Either may be empty. */
+export type SungPiece = Piece & { mark: string; hyphen: string };
+
 export type SungContent = {
   kind: 'sung';
-  pieces: Piece[];
+  pieces: SungPiece[];
   hasChords: boolean;
   isIndented: boolean;
-  /** Its last word goes on in the next row, and so takes a hyphen. */
-  isSplit: boolean;
   isRightToLeft: boolean;
 };
 
@@ -36,8 +38,8 @@ export type Measures = {
   beatsPerBar: number;
   /** How wide the typeface runs against the estimate, where that has been measured. */
   breadth?: number;
-  /** What follows a chord's name on paper. */
-  markOf?: (chord: Chord) => string;
+  /** What follows a chord's name on the stand and on paper. */
+  markOf?: MarkOf;
   /** Paper draws a slash for each beat. Without those, only its width shows a chord's length. */
   hasSlashes?: boolean;
 };
@@ -59,6 +61,17 @@ export function blocksOf(lines: Line[]): { at: number; block: Line[] }[] {
   return blocks;
 }
 
+/** A word takes a hyphen where the row's end, or a chord's name, parts it. */
+const sungPieces = (row: Piece[], next: Piece[], markOf: MarkOf): SungPiece[] =>
+  row.map(({ chord, text }, at) => {
+    const mark = chord ? markOf(chord) : '';
+    const isParted =
+      !text.endsWith(' ') &&
+      (at === row.length - 1 || (chord && overhangs(nameOf(chord) + mark, text))) &&
+      splitsWord(row.slice(0, at + 1), [...row.slice(at + 1), ...next]);
+    return { chord, text, mark, hyphen: isParted ? '-' : '' };
+  });
+
 function layOut(block: Line[], measures: Measures): Content[] {
   const { width, scale, breadth = 1, markOf = () => '' } = measures;
   const [line] = block;
@@ -73,7 +86,7 @@ function layOut(block: Line[], measures: Measures): Content[] {
         Math.floor(width / (MONO_EMS * TEXT_SIZES.tab * scale)),
       ).map((staff) => ({ kind: 'tab', staff }));
     case 'bars':
-      return barRows(line.bars, measures, (chord) => ems(markOf(chord))).map((row) => ({
+      return barRows(line.bars, measures, markOf).map((row) => ({
         kind: 'bars',
         ...row,
       }));
@@ -85,10 +98,9 @@ function layOut(block: Line[], measures: Measures): Content[] {
         INDENT,
       ).map((pieces, at, all) => ({
         kind: 'sung',
-        pieces,
+        pieces: sungPieces(pieces, all[at + 1] ?? [], markOf),
         hasChords: pieces.some(({ chord }) => chord),
         isIndented: at > 0,
-        isSplit: splitsWord(pieces, all[at + 1] ?? []),
         isRightToLeft: isRightToLeft(line.words),
       }));
   }

@@ -17,10 +17,16 @@ export type OnWord = (rowKey: string, at: number, stepId?: string) => void;
 
 export const nameOf = ({ name }: Chord): string => labelOf({ chordName: name });
 
-export function spokenChord(chord: Chord, look: StepLook, isStart = true, words = ''): string {
+export function spokenChord(
+  chord: Chord,
+  mark: string,
+  look: StepLook,
+  isStart = true,
+  words = '',
+): string {
   const state = { sounding: 'playing', selected: 'selected', faulty: 'needs a look' };
   return [
-    nameOf(chord),
+    nameOf(chord) + mark,
     words,
     isStart ? counted(chord.beats, 'beat') : 'held',
     look && state[look],

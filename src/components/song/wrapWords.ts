@@ -3,6 +3,7 @@ import { ems, wordEms } from '../text/textWidth';
 export const WORD_SIZE = 17;
 /** After a chord's name, so that the next cannot touch it. */
 const CHORD_GAP_EMS = 0.6;
+const HYPHEN_EMS = wordEms('-');
 
 type Piece<Chord> = { chord?: Chord; text: string };
 
@@ -32,7 +33,8 @@ function chunksOf(word: string, most: number): string[] {
 
 function widthOfRow(units: Unit<unknown>[]): number {
   let [words, chords] = [0, 0];
-  for (const { chord, ems, chordEms } of units) {
+  for (const { chord, ems, chordEms, canStartRow } of units) {
+    if (chord && !canStartRow && chords > words) words += HYPHEN_EMS;
     if (chord) [words, chords] = [Math.max(words, chords), Math.max(words, chords) + chordEms];
     words += ems;
   }
@@ -89,9 +91,13 @@ export function wrapWords<Chord>(
   return rows.map(joinUnits);
 }
 
-/** Whether a word runs from one row into the next, in an alphabet that uses hyphens. */
-export function splitsWord(row: Piece<unknown>[], next: Piece<unknown>[]): boolean {
-  const [before, after] = [row, next].map((pieces) => pieces.map(({ text }) => text).join(''));
+/** Whether a chord's name is wider than its words, and so leaves a gap after them. */
+export const overhangs = (name: string, text: string): boolean =>
+  ems(name) + CHORD_GAP_EMS > wordEms(text);
+
+/** Whether a word runs from some pieces into the next, in an alphabet that uses hyphens. */
+export function splitsWord(first: Piece<unknown>[], next: Piece<unknown>[]): boolean {
+  const [before, after] = [first, next].map((pieces) => pieces.map(({ text }) => text).join(''));
   return /^[a-z\u00c0-\u052f]{2}$/i.test(before.slice(-1) + after.slice(0, 1));
 }
 

@@ -13,6 +13,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { ChordBox } from '../../components/fretboard/ChordBox';
 import { useLatest } from '../../components/hooks/useLatest';
 import { useSize } from '../../components/hooks/useSize';
+import { markerOf, shapeMarks } from '../../components/song/shapeMarks';
 import { SongLine } from '../../components/song/SongLines';
 import { songRows } from '../../components/song/songRows';
 import type { StepLook } from '../../components/song/stepLooks';
@@ -22,6 +23,7 @@ import { useTypeface } from '../../components/text/useTypeface';
 import type { Progression } from '../../lib/model/schema';
 import { labelOf } from '../../lib/model/song/chordNames';
 import { notesUnderKey } from '../../lib/model/song/movedNotes';
+import { shapeKey } from '../../lib/model/song/shapes';
 import { stepOf } from '../../lib/model/song/timeline';
 import { formatShape } from '../../lib/music';
 import { useSetting } from '../../lib/state/data';
@@ -74,13 +76,19 @@ export function StandPages({
   const { breadth } = useTypeface();
   const width = whole / columns - 2 * space.l;
   const endingHeight = useTextScale() * (ending ? ENDING_HEIGHT : 0);
-  const pages = useMemo(() => {
-    const rows = songRows(
-      { ...song, notes: notesUnderKey(song) },
-      { width, scale, breadth, showsWords },
-    );
-    return { rows: standRows(rows, room, endingHeight), room, columns };
-  }, [song, width, scale, breadth, showsWords, room, columns, endingHeight]);
+  const marks = useMemo(() => shapeMarks(song), [song]);
+  const laidOut = useMemo(
+    () =>
+      songRows(
+        { ...song, notes: notesUnderKey(song) },
+        { width, scale, breadth, showsWords, markOf: markerOf(song, marks) },
+      ),
+    [song, marks, width, scale, breadth, showsWords],
+  );
+  const pages = useMemo(
+    () => ({ rows: standRows(laidOut, room, endingHeight), room, columns }),
+    [laidOut, room, columns, endingHeight],
+  );
   const { rows } = pages;
   const [start, moveTo] = useStandPlace(song, pages, opensAtEnd);
   const edges = pageFrom(pages, start);
@@ -109,6 +117,7 @@ export function StandPages({
   const soundingId = useSession(({ showing }) => showing?.soundingId);
   const [boxedId, setBoxedId] = useState<string | null>(null);
   const boxed = stepOf(song, boxedId);
+  const boxName = boxed && labelOf(boxed) + (marks.get(shapeKey(boxed)) ?? '');
   const onSelect = useLatest((id: string) => setBoxedId(id === boxedId ? null : id));
   const lookOf = (id: string): StepLook =>
     id === soundingId ? 'sounding' : id === boxedId ? 'selected' : undefined;
@@ -210,11 +219,11 @@ export function StandPages({
       {boxed && (
         <Touchable
           testID="stand-box"
-          aria-label={`${labelOf(boxed)}, ${formatShape(boxed.voicing?.frets ?? [])}. Close`}
+          aria-label={`${boxName}, ${formatShape(boxed.voicing?.frets ?? [])}. Close`}
           onPress={() => setBoxedId(null)}
           style={styles.box}
         >
-          <ChordBox name={labelOf(boxed)} voicing={boxed.voicing} blank="No voicing" scale={2} />
+          <ChordBox name={boxName} voicing={boxed.voicing} blank="No voicing" scale={2} />
         </Touchable>
       )}
     </View>
