@@ -29,6 +29,7 @@ import { changeSettings } from '../../lib/state/settingsActions';
 import { songActions } from '../../lib/state/songActions';
 import { layout, space, themedStyles, TIGHT_TEXT_SCALE } from '../../lib/theme';
 import { capitalised, dotted } from '../../lib/wording';
+import { NextButton } from './NextButton';
 import { StandPages } from './StandPages';
 
 type Props = {
@@ -106,9 +107,9 @@ export function Stand({
     playThrough();
   }
   const ending = next ? (
-    <Button
-      label={[`Next: ${next.name}`, ...changesFor(next, listing, tunings)].join(', ')}
-      variant="active"
+    <NextButton
+      name={next.name}
+      changes={changesFor(next, listing, tunings)}
       onPress={() => leaveBy(onNext)}
     />
   ) : place ? (

@@ -41,7 +41,8 @@ const BACK_SHARE = 0.25;
 const SWIPE = 30;
 /** At speed 5, a line of words with its chords passes in about five seconds, whatever the text size. */
 const POINTS_A_SECOND = 1.8;
-const ENDING_HEIGHT = 72;
+/** Holds the Next button at its tallest, which is four lines. */
+const ENDING_HEIGHT = 96;
 
 type Props = {
   song: Progression;
