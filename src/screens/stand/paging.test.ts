@@ -86,3 +86,15 @@ test('during Play each row with chords is in view before it is due, and no row i
     }),
   );
 });
+
+test('during Play the next line is in view from the first chord of this one, even past a cue', () => {
+  const rows = ['sung', 'sung', 'sung', 'cue', 'sung', 'sung'].map((kind, line) => ({
+    content: { kind },
+    passId: 'verse',
+    line,
+    height: 50,
+  }));
+  const pages = { rows, room: 200, columns: 1 } as never;
+  expect(followed(pages, 0, 1, 1)).toBe(0);
+  expect(shows(pages, followed(pages, 0, 2, 2), 4)).toBe(true);
+});

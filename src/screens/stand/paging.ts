@@ -90,7 +90,12 @@ export function leadingRow(pages: Pages, from: number, to: number, progress: num
 export function followed(pages: Pages, start: number, lead: number, to: number): number {
   const { rows } = pages;
   const [first, after] = wholeAround(rows, lead);
-  const wanted = Math.max(to + 1, after < rows.length ? wholeAround(rows, after)[1] : after);
+  // A cue or tablature may stand before the next line that is played.
+  const played = rows.findIndex(
+    ({ content: { kind } }, at) => at >= after && (kind === 'sung' || kind === 'bars'),
+  );
+  const next = Math.max(played, after);
+  const wanted = Math.max(to + 1, next < rows.length ? wholeAround(rows, next)[1] : next);
   const shows = (top: number): boolean => top <= lead && pageEnd(pages, top) >= wanted;
   return [start, first].find(shows) ?? lead;
 }
