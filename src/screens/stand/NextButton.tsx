@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Touchable } from '../../components/controls/Touchable';
 import { Text } from '../../components/text/Text';
 import { layout, MAX_CONTROL_TEXT_SCALE, size, space, themedStyles } from '../../lib/theme';
-import { capitalised } from '../../lib/wording';
 
 type Props = { name: string; changes: string[]; onPress: () => void };
 
@@ -19,11 +18,12 @@ export function NextButton({ name, changes, onPress }: Props): ReactElement {
   return (
     <Touchable aria-label={[title, ...changes].join(', ')} onPress={onPress} style={styles.button}>
       <Text tone="accent" {...text}>
-        {title}
+        {/* Without the space, the two lines' words would be read as one. */}
+        {`${title} `}
       </Text>
       {changes.length > 0 && (
         <Text tone="capo" {...text}>
-          {capitalised(changes.join(', '))}
+          {changes.join(', ')}
         </Text>
       )}
     </Touchable>
