@@ -67,7 +67,7 @@ const sungPieces = (row: Piece[], next: Piece[], markOf: MarkOf): SungPiece[] =>
     const mark = chord ? markOf(chord) : '';
     const isParted =
       !text.endsWith(' ') &&
-      (at === row.length - 1 || (chord && overhangs(nameOf(chord) + mark, text))) &&
+      (at === row.length - 1 ? next.length > 0 : chord && overhangs(nameOf(chord) + mark, text)) &&
       splitsWord(row.slice(0, at + 1), [...row.slice(at + 1), ...next]);
     return { chord, text, mark, hyphen: isParted ? '-' : '' };
   });

@@ -32,10 +32,13 @@ function chunksOf(word: string, most: number): string[] {
 }
 
 function widthOfRow(units: Unit<unknown>[]): number {
-  let [words, chords] = [0, 0];
+  let words = 0;
+  let chords = 0;
   for (const { chord, ems, chordEms, canStartRow } of units) {
-    if (chord && !canStartRow && chords > words) words += HYPHEN_EMS;
-    if (chord) [words, chords] = [Math.max(words, chords), Math.max(words, chords) + chordEms];
+    if (chord) {
+      if (chords > words) words = Math.max(chords, words + (canStartRow ? 0 : HYPHEN_EMS));
+      chords = words + chordEms;
+    }
     words += ems;
   }
   return Math.max(words - (units.at(-1)?.text.endsWith(' ') ? wordEms(' ') : 0), chords);
