@@ -14,6 +14,7 @@ test('Type follows All, and first says which top notes go', async ({ app }) => {
   await says(app, 'Replace every Cmaj7');
   await app.addChords(['C6']);
   await says(app, 'This takes 1 top note.');
+  await says(app, 'Replaces all 2 of Cmaj7');
   await app.tap('Replace');
   await expect.poll(app.chart).toEqual(['Dm7', 'G7', 'C6', 'C6']);
 });
@@ -26,6 +27,9 @@ test('Only this time is not offered while All is on', async ({ app }) => {
   await expect(offer).toBeVisible();
   await app.toggle('All 2 of D7').tap();
   await expect(offer).toHaveCount(0);
+  await app.tap('Type another chord');
+  await says(app, 'Replace every D7');
+  await expect(app.button('Only this time')).toHaveCount(0);
 });
 
 test('a pin for the whole song says whose top note it hides', async ({ app }) => {
