@@ -53,3 +53,13 @@ test.each([
     ]);
   },
 );
+
+test('the cue goes when the song comes back to the shapes of its tablature', () => {
+  const by = (shift) => (song, hand) => applySetup({ ...setupOf(song), shift })(song, hand);
+  expect(cues(edited(SONG, by(2), by(-2)))).toEqual([]);
+});
+
+test("a player's own cue about tablature is not taken for ours", () => {
+  const song = songOf('| G |\n{x_cue: Tablature for the intro}\n{sot}\ne|--3--|\nB|--0--|\n{eot}');
+  expect(cues(moved(2, null, song))).toHaveLength(2);
+});

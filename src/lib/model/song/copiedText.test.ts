@@ -49,3 +49,8 @@ test.each(['G C\nLamps are lit', 'G\nLamps are [C]lit', 'Capo 2\n| G | C |', 'In
     expect(ours).toBe(other);
   },
 );
+
+test('a direction in a sheet that only starts as our text does is still a cue', () => {
+  const song = songOf('{tempo: 80}\n{time: 4/4}\n\n[Verse]\n[G]Lamps are\n(softly)\n[C]lit');
+  expect(song.sections[0].lines.map(({ kind }) => kind)).toEqual(['sung', 'cue', 'sung']);
+});

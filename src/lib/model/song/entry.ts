@@ -163,9 +163,7 @@ export function enterText(typed: Typed, read: ReadSheet): Edit {
     });
   const isPasted = isPastedOver(typed);
   const edit =
-    purpose.kind === 'append'
-      ? appendText(chart, !isSheetText(text))
-      : rewriteText(read, { text, isPastedOver: isPasted });
+    purpose.kind === 'append' ? appendText(chart, !isSheetText(text)) : rewriteText(read, isPasted);
   return (song, hand) => {
     const bringsKey =
       !chart.key && (isPasted || (isSheetText(text) && allChords(song).length === 0));

@@ -123,3 +123,35 @@ test.each(['Em', 'Gmaj', 'N.C.'])('%s throughout is the same as at each place', 
     [0, 2, 3].reduce((now, place) => typing(text, 'replace', place)(now, hand), before);
   expect(edited(song, entering({ purpose, text }))).toEqual(edited(song, each));
 });
+
+test.each([
+  ['{transpose}', (text) => text.replace('[Verse]', '{transpose: 2}\n[Verse]')],
+  ['hand', (text) => text.replace('G | C | D | Em | C | D', 'A | D | E | F#m | D | E')],
+])('a key change by %s after the intro leaves the intro alone', (_, change) => {
+  const text = 'Key: G\n[Intro]\n{x_top: G4 -}\n| G | C |\n[Verse]\n| G | C | D | Em | C | D |';
+  const song = songOf(text, pin(1, 'x32010'));
+  const after = edited(song, rewriting(change));
+  expect([namesOf(after).at(-1), after.notes]).toEqual(['E', 'Key: G']);
+  expect(stepsOf(after).slice(0, 2)).toMatchObject([{ top: 67 }, { pinned: true }]);
+});
+
+test('{transpose} right above the first chord transposes the song', () => {
+  const change = (text) => text.replace('| Am', '{transpose: 2}\n| Am');
+  const song = songOf('Key: Am\n| Am | G |', pin(0, '577555'), rewriting(change));
+  expect([pins(song), song.notes]).toEqual([['799777'], 'Key: Bm']);
+});
+
+test('a repeat with a remark has the pins and top notes of its section', () => {
+  const song = songOf(
+    '[Chorus]\n{x_top: - C5}\n[G]Lamps are [C]lit\n[Verse]\n[Em]Morning\n[Repeat Chorus]',
+    rewriting((text) => text.replace('[Repeat Chorus]', '$& (softly)')),
+  );
+  const [, first, , , again] = stepsOf(song);
+  expect([again.top, again.voicing]).toEqual([72, first.voicing]);
+});
+
+test("a sheet whose {transpose} brings it to the song's key moves nothing", () => {
+  const sheet = () => '{transpose: 7}\n| C | F | G | C | F | G |';
+  const song = songOf('Key: G\n| G | C | D | G | C | D |', pin(0, '320033'), rewriting(sheet));
+  expect([pins(song)[0], song.notes]).toEqual(['320033', 'Key: G']);
+});

@@ -155,3 +155,8 @@ describe('a song that is transposed in its text', () => {
     expect(edited(song, rewriting(change))).toMatchObject({ key, notes: `Gently\nKey: ${noted}` });
   });
 });
+
+test('a key note moves though the line of the capo is deleted', () => {
+  const change = (text) => text.replace('{capo: 2}', '{transpose: 2}');
+  expect(songOf('Key: G\nCapo 2\n| G | C | D | G |', rewriting(change)).notes).toBe('Key: A');
+});

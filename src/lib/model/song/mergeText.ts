@@ -104,6 +104,23 @@ function pairChanged(
   return pairs;
 }
 
+/** `[Repeat Chorus] (softly)` is read as a copy of the chorus's text, which has no pins or top notes. */
+function withChoicesOfOriginal(copy: Section, others: Section[]): Section {
+  const original =
+    copy.name.endsWith(')') && others.findLast(({ name }) => copy.name.startsWith(`${name} (`));
+  if (!original) return copy;
+  const [own, theirs] = [copy, original].map(({ lines }) => lines.flatMap(chordsIn));
+  const models = new Map(own.map((chord, at) => [chord, theirs[at]]));
+  if (own.some((chord) => chord.name !== models.get(chord)?.name)) return copy;
+  const lines = copy.lines.map((line) =>
+    changeLineChords(line, (chord) => {
+      const { shape, top } = models.get(chord)!;
+      return { shape: chord.shape ?? shape, top: chord.top ?? top };
+    }),
+  );
+  return { ...copy, lines };
+}
+
 /**
  * The song's sections and order as `chart` has them. `written` holds the sections as the old text had
  * them, and `untimed` the chords that the new text gives no length.
@@ -161,7 +178,7 @@ export function mergeText(
     if (origin) claimed.add(sections.set(part, origin).get(part)!);
   }
 
-  const merged = fresh.map((part) => {
+  const paired = fresh.map((part) => {
     const { section, slots } = part;
     const was = sections.get(part)?.section ?? section;
     const now = withUniqueChords(
@@ -170,6 +187,9 @@ export function mergeText(
     );
     return withFields(was, { name: section.name, lines: keptIfSame(was.lines, now) });
   });
+  const merged = paired.map((section, at) =>
+    sections.has(fresh[at]) ? section : withChoicesOfOriginal(section, paired),
+  );
   const ids = new Map(fresh.map(({ section }, at) => [section.id, merged[at].id]));
   const order = chart.order.map((pass) => ({ ...pass, sectionId: ids.get(pass.sectionId)! }));
   const passes = new Map<Pass, Pass>();

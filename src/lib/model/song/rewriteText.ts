@@ -46,15 +46,15 @@ function withRepeatsAsIn(song: Progression, chart: Body, hand: Hand): Progressio
 function transposed(
   song: Progression,
   chart: WrittenSong,
-  shift: number,
+  { shift, isPastedOver }: { shift: number; isPastedOver: boolean },
   hand: Hand,
 ): [Progression, WrittenSong] {
   if (shift === 0) return [song, chart];
   const { key = song.key, capo = song.capo, notes = '' } = chart;
   const moved = transpose(shift)(song, hand);
-  // The song's own text states its capo, so a text that does not has a note of its own.
-  const hasOldNote =
-    keyInNotes(notes) === keyInNotes(song.notes) && (song.capo === 0 || chart.capo !== undefined);
+  // A sheet without the song's capo is another's, so its note is about its own chords.
+  const isOtherSheet = isPastedOver && song.capo !== 0 && chart.capo === undefined;
+  const hasOldNote = !isOtherSheet && keyInNotes(notes) === keyInNotes(song.notes);
   return [
     { ...moved, notes: notesInKey(song, shift, capo) },
     {
@@ -65,17 +65,15 @@ function transposed(
   ];
 }
 
-type Rewrite = { text: string; isPastedOver: boolean };
-
 /** The song that a text is merged into, and how far the text transposes it. */
 export function beforeRewrite(
   song: Progression,
-  chart: Body,
-  { text, isPastedOver }: Rewrite,
+  read: ReadSheet,
+  isPastedOver: boolean,
   hand: Hand,
 ): { repeated: Progression; shift: number } {
-  const repeated = isPastedOver ? withRepeatsAsIn(song, chart, hand) : song;
-  return { repeated, shift: textShift(repeated, chart, text) };
+  const repeated = isPastedOver ? withRepeatsAsIn(song, read.chart, hand) : song;
+  return { repeated, shift: textShift(repeated, read) };
 }
 
 /**
@@ -83,11 +81,11 @@ export function beforeRewrite(
  * the song's, and its "Key: G" replaces theirs.
  */
 export const rewriteText =
-  ({ chart: written, untimed }: ReadSheet, rewrite: Rewrite): Edit =>
+  (read: ReadSheet, isPastedOver: boolean): Edit =>
   (before, hand) => {
-    const { repeated, shift } = beforeRewrite(before, written, rewrite, hand);
+    const { repeated, shift } = beforeRewrite(before, read, isPastedOver, hand);
     // Transposing comes first, so that pins and top notes follow.
-    const [song, chart] = transposed(repeated, written, shift, hand);
+    const [song, chart] = transposed(repeated, read.chart, { shift, isPastedOver }, hand);
     const set = withDetails(song, chart, hand);
     const [had, given] = [set.notes, chart.notes ?? ''].map(
       (notes): string[] => notes.match(/.+/g) ?? [],
@@ -96,9 +94,9 @@ export const rewriteText =
       ? had.filter((line) => withoutKeyNote(line) || given.includes(line))
       : had;
     const added = given.filter((line) => !kept.includes(line));
-    const notes = (rewrite.isPastedOver ? [...kept, ...added] : given).join('\n');
+    const notes = (isPastedOver ? [...kept, ...added] : given).join('\n');
     const fitted = { ...chart, sections: withFittedNames(chart.sections) };
-    const body = mergeText(set, asWritten(song, chart.beatsPerBar), fitted, untimed);
+    const body = mergeText(set, asWritten(song, chart.beatsPerBar), fitted, read.untimed);
     const hasShapes = Object.keys(chart.shapes).length > 0;
     const rewritten = withFields(set, {
       ...body,

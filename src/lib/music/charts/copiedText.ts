@@ -13,9 +13,11 @@ const DETAILS = /^\{tempo: .*\n\{time: .*\n(?!\{meta)/m;
 /** Tablature, and a line that is marked as sung, need no memory. */
 const MARKED = /^\{start_of_tab\}$[^]*?^\{end_of_tab\}$|(?<=^\{x_sung\}\n).*/gm;
 
-/** Someone who wrote `G C` or `Solo` by hand did not mean words, and the text cannot say who wrote it. */
-const looksUnsung = (line: string, { kind, heading, evidence }: LineContent): boolean =>
-  !!heading || (!line.includes('[') && (kind !== 'words' || !!evidence?.chords));
+/** Someone who wrote `G C`, `Solo` or `(softly)` by hand did not mean words, and the text cannot say who wrote it. */
+const looksUnsung = (line: string, { kind, heading, evidence = {} }: LineContent): boolean =>
+  !!heading ||
+  (!line.includes('[') &&
+    (kind !== 'words' || !!evidence.chords || (evidence.cue ?? 0) > (evidence.words ?? 0)));
 
 /**
  * Edit as text leaves out the marks that its memory makes needless. This gives that memory for a text

@@ -2,7 +2,6 @@ import { capoLabel } from '../../../lib/model/capo';
 import type { Hand } from '../../../lib/model/hand';
 import type { Progression } from '../../../lib/model/schema';
 import { applyEdit } from '../../../lib/model/song/applyEdit';
-import { identityOf, namesOf } from '../../../lib/model/song/chordNames';
 import { enterText, isPastedOver, type Typed } from '../../../lib/model/song/entry';
 import { songKeys } from '../../../lib/model/song/keys';
 import { choicesLost, hasChoices, lossWords } from '../../../lib/model/song/losses';
@@ -17,7 +16,6 @@ import {
   passesOf,
   shapeOf,
   stepsOf,
-  transposeNames,
   type Body,
   type Line,
   type ReadSheet,
@@ -78,14 +76,9 @@ function guitarChanges(song: Progression, { capo, pitches }: ReadSheet['chart'])
   ].flatMap((change) => change || []);
 }
 
-/** The chords that are played less often, once the song is moved by `shift`, and the sections that go. */
-function musicLost(before: Timed, after: Timed, shift: number): string[] {
-  const left = new Map<string, number>();
-  const count = (name: string, by: number): void =>
-    void left.set(identityOf(name), (left.get(identityOf(name)) ?? 0) + by);
-  for (const name of transposeNames(namesOf(before), shift)) count(name, 1);
-  for (const name of namesOf(after)) count(name, -1);
-  const chords = [...left.values()].reduce((sum, times) => sum + Math.max(times, 0), 0);
+/** How many fewer chords and sections are played. */
+function musicLost(before: Timed, after: Timed): string[] {
+  const chords = stepsOf(before).length - stepsOf(after).length;
   const sections = namedPasses(before) - namedPasses(after);
   return [
     ...(chords > 0 ? [counted(chords, 'chord')] : []),
@@ -131,15 +124,9 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
   const isPasted = isPastedOver(typed);
   // What the player deletes by hand, they see go.
   const mayLoseText = isPasted || (kind === 'rewrite' && !!typed.hasPaste);
-  const { shift } = mayLoseText
-    ? beforeRewrite(song, chart, { text: typed.text, isPastedOver: isPasted }, hand)
-    : { shift: 0 };
+  const shift = mayLoseText ? beforeRewrite(song, read, isPasted, hand).shift : 0;
   const lost = mayLoseText
-    ? [
-        ...musicLost(song, chart, shift),
-        ...textLost(song, chart),
-        ...notesLost(song, resultFor(song)),
-      ]
+    ? [...musicLost(song, chart), ...textLost(song, chart), ...notesLost(song, resultFor(song))]
     : [];
   const replacesKey =
     !!song.key &&

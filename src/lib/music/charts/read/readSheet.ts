@@ -56,6 +56,8 @@ export type ReadSheet = Pick<Guess, 'notation' | 'isUnsure'> &
     /** Every line that is not blank, with what it was taken for. */
     lines: ListedLine[];
     loweredCapo?: LoweredCapo;
+    /** The different distances that `{transpose}` moved chords up by, with 0 for those that it left. */
+    shifts: number[];
   };
 
 type Refusal = { ok: false; error: string };
@@ -195,6 +197,7 @@ export function readSheet(text: string, options: SheetOptions = {}): SheetResult
     notation,
     isUnsure,
     loweredCapo,
+    shifts: resolved.shifts,
     implied: maker.implied,
     untimed: maker.untimed,
   };

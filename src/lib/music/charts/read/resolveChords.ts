@@ -7,7 +7,7 @@ import { hasSmallRoot } from './chordLine';
 import type { Definitions } from './definitions';
 import { sectionKey } from './headings';
 import type { Notation } from './notation';
-import type { SheetLine } from './sheetLine';
+import { hasChords, type SheetLine } from './sheetLine';
 import type { ChartToken } from './tokens';
 
 /** For each line, how far `{transpose}` moves it. Each adds to the last, and an empty one takes that back. */
@@ -64,7 +64,7 @@ export function resolveChords(
   definitions: Definitions,
   known: Body['shapes'],
   refuse: (line: SheetLine, error: string, token: string) => void,
-): { lines: SheetLine[]; shapes: Body['shapes'] } {
+): { lines: SheetLine[]; shapes: Body['shapes']; shifts: number[] } {
   const shapes = { ...known };
   const lines = withRecalls(written);
   const shifts = shiftsOf(lines);
@@ -115,5 +115,6 @@ export function resolveChords(
     });
     return tokens ? { ...line, tokens } : line;
   });
-  return { lines: resolved, shapes };
+  const used = shifts.filter((_, at) => hasChords(lines[at]));
+  return { lines: resolved, shapes, shifts: [...new Set(used)] };
 }
