@@ -1,4 +1,4 @@
-import { songOf } from '../../../jest/songs';
+import { edited, songOf, typing } from '../../../jest/songs';
 import { DEFAULT_SETTINGS } from '../model/appData';
 import { moveChord, removeChord } from '../model/song/edits';
 import { loopAt, routeOf } from '../model/song/route';
@@ -147,6 +147,17 @@ test('playback keeps its place when steps move or go', () => {
 
 test('a change is looped between different shapes', () => {
   expect(practise('G G G Am', { loop: 'change' }).names(9)).toBe('GGGGAmAmAmAmG');
+});
+
+test.each([
+  ['its first chord moves', moveChord(1, 3), 'DDDDCCCCD'],
+  ['its second chord moves', moveChord(2, 3), 'DDDDFFFFD'],
+  ['a chord comes between', typing('E', 'after', 1), 'DDDDEEEED'],
+  ['its first chord comes twice', typing('D', 'after', 1), 'DDDDAAAAD'],
+])('a looped change is one that the song has after %s', (_, edit, names) => {
+  const run = practise('| G | D | A | F | C |', { loop: 'change', chosen: 1 });
+  run.song = edited(run.song, edit);
+  expect(run.names(9)).toBe(names);
 });
 
 test("a strum's middle is on its beat, and it quickens with the tempo", () => {

@@ -35,7 +35,7 @@ import { fingerprint } from './sameSong';
 import { setupOf } from './setup';
 import { simplifications } from './simplify';
 import { sectionAt, syllablesOf } from './syllables';
-import { stepOf, traceStep } from './timeline';
+import { changesOf, stepOf, traceStep } from './timeline';
 import { toChart, toShapedChart } from './toChart';
 import { placeOf } from './wordEdits';
 
@@ -599,6 +599,12 @@ function expectOnlyAimChanged(before, after, aim, position) {
     const [was, is] = [before, after].map((song) => routeOf(song, loop));
     const looped = among.filter((step) => was.has(step.position));
     if (!looped.every(isSpared) || (kind === 'section' && looped.some(travels))) continue;
+    if (loop.kind === 'change') {
+      const [from, to] = [loop.from, loop.to].map((step) => now(step).position);
+      expect([is.kind, is.first]).toEqual(['change', from]);
+      // If the edit parted the two, the loop keeps only the first.
+      if (!changesOf(after).some((change) => change.from === from && change.to === to)) continue;
+    }
     const stay = spared.filter((step) => kind === 'change' || !travels(step));
     expect([is.kind, stay.filter((step) => is.has(now(step).position))]).toEqual([
       was.kind,

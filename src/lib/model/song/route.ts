@@ -54,8 +54,11 @@ export const sectionNameOf = ({ sections }: Progression, { sectionId }: Step): s
 
 export function routeOf(song: Progression, loop: Loop): Route {
   if (loop.kind === 'change') {
-    const [from, to] = [loop.from, loop.to].map((step) => traceStep(song, loop.among, step));
-    if (!from || !to) return routeOf(song, NO_LOOP);
+    const [from, second] = [loop.from, loop.to].map((step) => traceStep(song, loop.among, step));
+    if (!from || !second) return routeOf(song, NO_LOOP);
+    // An edit may have parted the two, and the change to practise is the one that the song has now.
+    const change = from.voicing && changesOf(song).at(changeAt(song, from.position));
+    const to = change ? stepsOf(song)[change.to] : second;
     return {
       kind: 'change',
       label: `${labelOf(from)} to ${labelOf(to)}`,
