@@ -50,13 +50,12 @@ export function withoutUntrueKeyNote(before: Progression, song: Progression): Pr
     : song;
 }
 
-/** The notes with their key moved, if the sound moves. Under a capo, a sheet may name the key of the shapes or of the sound. */
+/** The notes with their key moved. Under a capo, a sheet may name the key of the shapes or of the sound, and the note follows that one. */
 export const notesInKey = (song: Progression, shift: number, capo: number): string =>
   song.notes.replace(KEY_NOTE, (whole, label: string, root: string, end: string, mode = '') => {
     const key = notedKey(root, mode);
     const namesShapes = song.capo !== 0 && key?.tonic === keyOf(song)?.tonic;
-    const heard = shift + capo - song.capo;
-    const by = namesShapes ? shift : heard;
-    if (!key || heard % 12 === 0 || by % 12 === 0) return whole;
+    const by = namesShapes ? shift : shift + capo - song.capo;
+    if (!key || by % 12 === 0) return whole;
     return label + tonicName(moveKey(key, by)) + end;
   });
