@@ -125,6 +125,14 @@ test('steps are edited one by one or as text, and Undo and Redo retrace it all',
   ]);
 });
 
+test('a capo offer marks the shapes that it leaves out, and keeps its count whole', async ({
+  app,
+}) => {
+  await app.pasteSong('Bb F Gm\nEb Cm Dm');
+  await setup(app).tap();
+  await expect(app.starting('Capo 3')).toHaveText(/^Capo 3: G D Em C Am… · 1\u00a0barre$/);
+});
+
 test('Eb Bb Cm Ab offers capo 3 in one tap, and can be transposed', async ({ app }) => {
   await app.pasteSong('Eb Bb\nCm Ab');
   await setup(app).tap();

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../../components/controls/Button';
 import { useAfterPaint } from '../../../components/hooks/useAfterPaint';
 import { steady } from '../../../components/layout/steady';
+import { hard } from '../../../components/song/wrapWords';
 import { SectionHeading } from '../../../components/text/Text';
 import { capoLabel } from '../../../lib/model/capo';
 import { barresUnder, capoOffers, type SetUpSong } from '../../../lib/model/song/capoOffers';
@@ -42,8 +43,8 @@ export const CapoOffers = steady(function CapoOffers({
         <Button
           key={capo}
           label={dotted(
-            `${capitalised(capoLabel(capo))}: ${names.slice(0, NAMES_SHOWN).join(' ')}`,
-            counts[at] !== null && (counts[at] > 0 ? counted(counts[at], 'barre') : 'no barre'),
+            `${capitalised(capoLabel(capo))}: ${names.slice(0, NAMES_SHOWN).join(' ')}${names.length > NAMES_SHOWN ? '…' : ''}`,
+            counts[at] !== null && hard(counts[at] > 0 ? counted(counts[at], 'barre') : 'no barre'),
           )}
           variant={capo === result.capo ? 'active' : 'outlined'}
           onPress={() => onAccept(capo)}
