@@ -1,4 +1,5 @@
-import { hasDoubt, readChart, readSheet } from '..';
+import { hasDoubt, passesOf, readChart, readSheet, writeChart, writeChordPro } from '..';
+import { STANDARD_TUNING } from '../notes';
 
 const played = (text) =>
   readChart(text)
@@ -90,4 +91,80 @@ test.each([
 ])('%j is capo %i, and says so if it joined two things', (head, capo, loweredCapo) => {
   const read = readSheet(`${head}\n[G]Lamps`);
   expect([read.chart.capo, read.loweredCapo]).toEqual([capo, loweredCapo]);
+});
+
+const CHORUS = '[Chorus]\n[C]Boats\n[Verse]\n[G]Lamps\n';
+/** Each pass after those two, with its cues. */
+function passesAfter(text) {
+  const passes = passesOf(readSheet(CHORUS + text).chart).slice(2);
+  return passes.map(({ section: { name, lines } }) =>
+    [name, ...lines.flatMap((line) => (line.kind === 'cue' ? line.text : []))].join(' / '),
+  );
+}
+
+test.each([
+  ['[Repeat Chorus (x2)]', 2, 'Chorus'],
+  ['(Repeat Chorus (x2))', 2, 'Chorus'],
+  ['Repeat Chorus (x2):', 2, 'Chorus'],
+  ['[Repeat Chorus (softly)]', 1, 'Chorus (softly)'],
+  ['Repeat Chorus (2x, last time slower)', 2, 'Chorus (last time slower)'],
+  ['[Repeat Chorus (x2, softly)]', 2, 'Chorus (softly)'],
+  ['[Repeat Chorus (softly)] x2', 2, 'Chorus (softly)'],
+  ['[Chorus x3 - a cappella]', 3, 'Chorus (a cappella)'],
+  ['Bridge (x2, softly)\n[Am]Nets', 2, 'Bridge / (softly)'],
+  ['[Bridge (x2, softly)]\n[Am]Nets', 2, 'Bridge / (softly)'],
+  ['Bridge (twice)\n[Am]Nets', 2, 'Bridge'],
+])('%j is %i of %j', (text, times, pass) => {
+  expect(passesAfter(text)).toEqual(Array(times).fill(pass));
+});
+
+test('brackets in the name of a repeated section are no remark', () => {
+  const text = '[Chorus (final)]\n[D]Home\n[Repeat Chorus (final)]';
+  expect(passesAfter(text)).toEqual(['Chorus (final)', 'Chorus (final)']);
+  expect(writeChart(readSheet(CHORUS + text).chart)).toContain('[Repeat Chorus (final)]');
+});
+
+test('a lyric that goes to the bridge keeps its words', () => {
+  const { lines } = readSheet('G   C\nTake me down\nTo the bridge (oh yeah)');
+  expect(lines.map(({ kind }) => kind)).toEqual(['chords', 'words', 'words']);
+});
+
+test.each(['1.2.3.', '1.-3.', '1-3.', '1.–3.'])('the ending %s is played three times', (label) => {
+  expect(played(`|: C |${label} Am :|4. F |`)).toBe('C Am C Am C Am C F');
+});
+
+test.each([
+  ['| C | G | (x3, last time slow)', 'C G C G C G'],
+  ['|: C | G :| (play 3 times)', 'C G C G C G'],
+  ['|: C |\n1.-2. Am :|\n3. F', 'C Am C Am C F'],
+  ['| C | G | (last bar x3)', 'C G'],
+  ['|: [C]Walk me [G]home |1. [Am]now :|2. [F]please |', 'C G Am C G F'],
+  ['1. | [C]Walk me | [G]home :|', 'C G C G'],
+])('%j plays %s', (text, chords) => {
+  expect(played(text)).toBe(chords);
+});
+
+test.each(['[Repeat Chorus]', '{chorus}', '[Chorus]', '[Bridge]\n[Am]Nets\n{chorus}'])(
+  'a transposition above %j says that it leaves the repeat alone',
+  (text) => {
+    expect(readSheet(`${CHORUS}{transpose: 2}\n${text}`).unread).toMatchObject([
+      { error: expect.stringContaining('stays in its key') },
+    ]);
+    expect(readSheet(`{transpose: 2}\n${CHORUS}${text}`).unread).toEqual([]);
+  },
+);
+
+test.each(['Flat', 'Halt'])('the word %j is a title, and no B chord', (word) => {
+  const text = `${word}\nKey: G\n\n[Verse]\nG C D`;
+  expect([readSheet(text).chart.title, played(text)]).toEqual([word, 'G C D']);
+});
+
+test('ChordPro of our own that is pasted over the text keeps its tuning out of the notes', () => {
+  const song = {
+    ...readSheet('Tempo: 90\n[Verse]\n[G]one [C]two').chart,
+    pitches: STANDARD_TUNING,
+  };
+  const memory = new Map();
+  const own = { start: writeChart(song, memory), hasPaste: true, syllablesIn: () => [0] };
+  expect(readSheet(writeChordPro(song), { memory, own }).chart.notes).toBeUndefined();
 });

@@ -6,12 +6,14 @@ import { detailOf } from './details';
 import { followFlow, type Played } from './flow';
 import { sectionKey } from './headings';
 import { withOtherWords } from './otherWords';
+import { shiftsOf } from './resolveChords';
 import type { Heading, SheetLine } from './sheetLine';
 import type { Item } from './writeOut';
 
 // Cuts a song's lines into sections at its headings, and finds the order in which they are played.
 
-type Part = { heading?: Heading; lines: Line[] };
+/** `from` is the line of its last chords, or else of its heading. */
+type Part = { heading?: Heading; lines: Line[]; from?: SheetLine };
 
 /** What is sung before any heading is the first verse. */
 const kindOf = ({ name, lines }: Section): string =>
@@ -47,9 +49,10 @@ function partsOf(items: Item[]): Part[] {
   const parts: Part[] = [{ lines: [] }];
   for (const item of items) {
     const last = parts[parts.length - 1];
+    if (item.line && hasChord([item.line])) last.from = item.from;
     if (item.line) last.lines.push(item.line);
     else if (isEchoed(last, item.heading)) last.heading = { ...last.heading, ...item.heading };
-    else parts.push({ heading: item.heading, lines: [] });
+    else parts.push({ heading: item.heading, lines: [], from: item.from });
   }
   return parts;
 }
@@ -90,6 +93,11 @@ export function arrange(
       ]);
   }
 
+  const shifts = new Map(shiftsOf(flow.lines).map((shift, at) => [flow.lines[at].number, shift]));
+  /** How far `{transpose}` had moved each section's chords, by its id. */
+  const moved = new Map<string, number>();
+  const shiftAt = (from?: SheetLine): number => shifts.get(from?.number ?? 0) ?? 0;
+
   function play({ id: sectionId }: Pick<Section, 'id'>, times = 1): void {
     for (let pass = 0; pass < Math.max(1, times) && order.length <= MAX_PASSES; pass++)
       order.push({ id: maker.newId(), sectionId });
@@ -112,11 +120,15 @@ export function arrange(
     add('', lines.slice(remark ? 1 : 0));
   }
 
-  function addPart(heading: Heading, lines: Line[]): void {
+  /** Gives the earlier section that it takes its chords from, if it does. */
+  function addPart(heading: Heading, lines: Line[]): Section | void {
     const { name, again, isNew, isUnwritten } = heading;
     const repeated =
       again && sections.filter((section) => section.name === name).at(again - Number(again > 0));
-    if (repeated) return playAgain(repeated, heading, lines);
+    if (repeated) {
+      playAgain(repeated, heading, lines);
+      return repeated;
+    }
     if (isUnwritten && !isSung(lines) && !hasChord(lines)) return add('', lines);
     const model =
       name && !isNew && needsModel(lines)
@@ -126,16 +138,17 @@ export function arrange(
         : undefined;
     if (!model) return add(name, lines, heading);
     const copies = (): Line[] => model.lines.map(maker.copy);
-    if (isSung(lines)) return add(name, withOtherWords(copies(), lines, beatsPerBar), heading);
     // "Chorus" plays "Chorus 1" again, but "Chorus 2" keeps its own name, and so is a copy.
     const isSame =
       exactKey(name) === exactKey(model.name) ||
       (!!model.name &&
         !/\d/.test(name) &&
         (name === 'Chorus' || kindOf(model) === sectionKey(name)));
-    if (isSame) return playAgain(model, heading, lines);
     const lead = heading.remark ? 1 : 0;
-    add(name, [...lines.slice(0, lead), ...copies(), ...lines.slice(lead)], heading);
+    if (isSung(lines)) add(name, withOtherWords(copies(), lines, beatsPerBar), heading);
+    else if (isSame) playAgain(model, heading, lines);
+    else add(name, [...lines.slice(0, lead), ...copies(), ...lines.slice(lead)], heading);
+    return model;
   }
 
   const [opening, ...parts] = partsOf(items);
@@ -156,9 +169,18 @@ export function arrange(
       opening.lines.filter((line) => fresh.has(line)),
     );
   const start = order.length;
-  const written = parts.map(({ heading, lines }): Played => {
-    const from = order.length;
-    if (from <= MAX_PASSES) addPart(heading!, lines);
+  for (const { id } of sections.slice(before.sections.length)) moved.set(id, shiftAt(opening.from));
+  const written = parts.map(({ heading, lines, from: line }): Played => {
+    const [from, had] = [order.length, sections.length];
+    const model = from <= MAX_PASSES && addPart(heading!, lines);
+    const shift = model ? (moved.get(model.id) ?? 0) : shiftAt(line);
+    for (const { id } of sections.slice(had)) moved.set(id, shift);
+    if (model && shift !== shiftAt(line) && hasChord(model.lines))
+      flow.refuse(
+        line!,
+        'A repeat stays in its key. Write the section out to transpose it',
+        heading!.name,
+      );
     return { name: heading!.name, sectionIds: order.slice(from).map(({ sectionId }) => sectionId) };
   });
   const flowLine = flow.lines.find((line) => detailOf(line, 'flow'));

@@ -3,7 +3,8 @@ import type { Tokenizer } from './tokens';
 
 // Endings that start a line of their own.
 
-const LABEL = /^\[?([1-4])(?:[.)]|(?:st|nd|rd|th) (?:ending|time):?)\]? ?/i;
+const LABEL =
+  /^\[?((?:[1-4][.,–-]{1,2}){0,3}[1-4])(?:[.)]|(?:st|nd|rd|th) (?:ending|time):?)\]? ?/i;
 
 function isOnlyChords(text: string, tokenize: Tokenizer): boolean {
   const tokens = tokenize(text);
@@ -15,8 +16,9 @@ export function withEndingMark(line: string, tokenize: Tokenizer): string {
   const [label, number] = LABEL.exec(line) ?? [];
   if (!label) return line;
   const rest = line.slice(label.length);
-  if (rest.startsWith('|')) return /^.[:|-]/.test(rest) ? line : `|${number}. ${rest.slice(1)}`;
   // Verses are numbered too, so it takes a bar line and no words.
+  if (rest.includes('[') && !isOnlyChords(rest, tokenize)) return line;
+  if (rest.startsWith('|')) return /^.[:|-]/.test(rest) ? line : `|${number}. ${rest.slice(1)}`;
   return rest.includes('|') && isOnlyChords(rest, tokenize) ? `|${number}. ${rest}` : line;
 }
 

@@ -19,14 +19,18 @@ const SECTION = new RegExp(
 const NUMBER = new RegExp(` (?:${ROMAN})$|[\\d\\s.:#-]`, 'gi');
 const LABEL = /^(?:\[([^[\]]{1,60})\]|([^\s:|[][^:|[]{0,29}):(?![|\d/]))/;
 const RECALLED = '([^()[\\]:]{1,30})';
+/** Up to three remarks in round brackets, without the `)`, `]` or `:` that closes their line. */
+const REMARKS = '((?: \\([^()]*(?:\\([^()]*\\)[^()]*)?(?:\\)[^()[\\]:]*|$)){0,3})';
 /** "Repeat the chorus", or "Refrain wiederholen", and then anything in round brackets. */
 const AGAIN = new RegExp(
-  `^[([]?(?:(?:${REPEAT_WORDS}|back to|to) (?:(?:the|il|el|le|o|het) )?${RECALLED}|${RECALLED} wiederholen)(?:[)\\]:]?| (\\(.*))$`,
+  `^[([]?(?:(?:${REPEAT_WORDS}|back to|to) (?:(?:the|il|el|le|o|het) )?${RECALLED}|${RECALLED} wiederholen)${REMARKS}[)\\]:]?$`,
   'iu',
 );
+/** With more in brackets, as in "To the bridge (oh yeah)", this is a lyric. */
+const SUNG_TO = /^\(?(?:back )?to [^(]*\(/i;
 const REPEAT = /^\[repeat ([^[\]]+)\]/i;
-/** Where a remark starts, as in "Repeat Chorus and fade". */
-const REMARK = /(?:,| (?:and|&|then|to|until|till|with)) /i;
+/** Where a remark starts, as in "Repeat Chorus and fade" and "Repeat Chorus x2 - softly". */
+const REMARK = /(?:,|(?<=[x×]\d|\d[x×]) -| (?:and|&|then|to|until|till|with)) /i;
 const COUNT = '(?:[x×] ?\\d+|\\d+(?:[x×]| times)|twice)';
 const TIMES = new RegExp(`\\s\\(?${COUNT}\\)?$`, 'i');
 /** A count before a remark, or after one in brackets. That of "last line x2" is not the section's. */
@@ -34,6 +38,12 @@ const COUNT_BY_REMARK = new RegExp(
   `(?:^|(?<=\\)) )(?:${COUNT}|\\(${COUNT}\\))(?:\\.?$|, | (?=\\(|and |then ))`,
   'i',
 );
+/** A count that shares its brackets: "(x2, softly)" and "(play 3 times)". */
+const COUNT_IN_REMARK = new RegExp(`^\\((?:play )?(${COUNT})(?:\\)$|(?:,| [-–]) )`, 'i');
+/** "Chorus x3 - a cappella" and "Chorus (x2, softly)", as a label. */
+const COUNT_IN_LABEL = new RegExp(`^([^(]+) \\(?(${COUNT})(?:,| [-–]) ([^()]+)\\)?$`, 'i');
+/** "[Repeat Chorus (softly)] x2", which is read with its count inside. */
+const COUNT_OUTSIDE = new RegExp(`^(\\[repeat [^[\\]]+\\))\\]( \\(?${COUNT}\\)?)$`, 'i');
 const BRACKETED_REMARK = /^\(.*\)$/;
 /** Lead sheets letter their sections, and OpenSong does. */
 export const SECTION_LETTER = /^(?:\[([A-Z]\d?'?)\]|([A-F]):(?!\S))/;
@@ -57,7 +67,10 @@ const recallOf = (label: string): Heading => ({
 });
 
 /** A heading with the count and the remark that follow it, in either order. */
-function withRemark(heading: Heading, after: string): LineContent {
+function withRemark(heading: Heading, written: string): LineContent {
+  const after = written.replace(COUNT_IN_REMARK, (whole, times) =>
+    whole.endsWith(')') ? times : `${times} (`,
+  );
   const count = COUNT_BY_REMARK.exec(after);
   const note = after.replace(COUNT_BY_REMARK, ' ').trim() || undefined;
   const remark = heading.isAgain && note && BRACKETED_REMARK.test(note) ? note : undefined;
@@ -70,9 +83,12 @@ function withRemark(heading: Heading, after: string): LineContent {
 
 function readRecall(text: string, bracketed: string, asksFor?: string): LineContent {
   const [name, ...others] = text.replace(/\.$/, '').split(REMARK);
-  const after = `${text.slice(name.length).replace(/^,? |^\.$/, '')} ${bracketed}`.trim();
+  const after = `${text.slice(name.length).replace(/^(?:,| -)? |^\.$/, '')}${bracketed}`.trim();
+  const recall = withRemark({ ...recallOf(name), asksFor }, after);
   return {
-    ...withRemark({ ...recallOf(name), asksFor }, after),
+    ...recall,
+    // The brackets of `[Repeat Chorus (final)]` may be part of a name, so their cue has to wait.
+    note: asksFor && recall.heading!.remark ? undefined : recall.note,
     error: others.some(isSectionName)
       ? 'Only the first of these sections is played again. Give each a line of its own'
       : undefined,
@@ -86,9 +102,10 @@ export function withRepeatsOfAny(lines: SheetLine[]): SheetLine[] {
     const { heading } = line;
     if (!heading) return line;
     const name = names.get(heading.asksFor?.toLowerCase());
-    if (name) return { ...line, heading: { ...heading, name } };
+    if (name)
+      return { ...line, heading: { ...heading, name, remark: line.note && heading.remark } };
     names.set(heading.name.toLowerCase(), heading.name);
-    return line;
+    return heading.remark ? { ...line, note: heading.remark } : line;
   });
 }
 
@@ -114,9 +131,10 @@ export function readHeading(
 ): LineContent | null {
   const repeated = REPEAT.exec(line)?.[1].trim();
   const asksFor = repeated && headingOf(repeated).name;
-  const [, nameLast, nameFirst, bracketedRemark = ''] = AGAIN.exec(line) ?? [];
+  const [, nameLast, nameFirst, bracketedRemark = ''] =
+    AGAIN.exec(line.replace(COUNT_OUTSIDE, '$1$2]')) ?? [];
   const again = nameLast ?? nameFirst;
-  if (again && isSectionName(again))
+  if (again && isSectionName(again) && !SUNG_TO.test(line))
     return {
       ...readRecall(again, bracketedRemark, asksFor),
       evidence: /^\p{L}/u.test(line) ? MAY_BE_SUNG : undefined,
@@ -140,6 +158,12 @@ export function readHeading(
     : headingOf(label);
   const after = plain.slice(whole.length).trim();
   if (RIT.test(line)) return { kind: 'heading', heading, evidence: { heading: 3, cue: 4 } };
+  const counted = !after && isKnown && !repeated && COUNT_IN_LABEL.exec(label);
+  if (counted && !isSectionName(counted[3])) {
+    const [, name, count, said] = counted;
+    const note = `(${said})`;
+    return { kind: 'heading', heading: { name, times: timesIn(count), remark: note }, note };
+  }
   if (!after) {
     const evidence = isKnown
       ? /^\p{L}+$/u.test(line)
@@ -166,7 +190,9 @@ export function readHeading(
   }
   // Words that merely begin like a heading: "Break my heart", "He said: [G]go".
   const remarked = withRemark(heading, after);
-  const isRemark = remarked.note ? BRACKETED_REMARK.test(remarked.note) : !!bracketed;
+  const isRemark = remarked.note
+    ? BRACKETED_REMARK.test(remarked.note)
+    : !!bracketed || after[0] === '(';
   const isHeading = isKnown ? bracketed || beforeColon || isRemark : repeated && isRemark;
   if (!isHeading) return null;
   const isSung = rest.kind === 'words' && !isRemark && (!bracketed || hasChords(rest));

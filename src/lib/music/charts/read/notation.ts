@@ -1,4 +1,4 @@
-import { parseChord } from '../../names/parseChord';
+import { parseChord, type ParseResult } from '../../names/parseChord';
 import { remembering } from './remembering';
 import { SECTION_WORDS_WITH_H } from './vocabulary';
 
@@ -19,7 +19,7 @@ const SOLFEGE_NOTES: Record<string, string> = {
 /** Asus is A and sus, where Assus is As and sus. */
 const GERMAN = /^([ae](?=s(?!us))|[a-h])(is|es|s(?!us)|[#b♭♯])?/i;
 const GERMAN_ONLY = /^(?:[Hh]|[ACDFG]is|[CDG]es|[AE]s(?!us))|\/H/;
-const ALSO_WORDS = /^(?:As|Es|Des|Dis|Ho|Hm|A|Am|[a-z].*)$/;
+const ALSO_WORDS = /^(?:As|Es|Des|Dis|Ho|Hm|Halt|A|Am|[a-z].*)$/;
 
 const HEADING_WITH_H = new RegExp(
   `^[\\W\\d]{0,4}(?:c\\w*: ?)?(?:${SECTION_WORDS_WITH_H})[\\W\\d]*$`,
@@ -73,7 +73,10 @@ export function inLetters(name: string, notation: Notation): string | null {
 }
 
 /** Sheets share most of their chords, and many of their words. */
-export const parseName = remembering(parseChord);
+export const parseName = remembering((name): ParseResult =>
+  // "Flat" is read as the sign, which would then pass for the root b.
+  /^-?(?:flat|♭)/i.test(name) ? { ok: false, error: `'${name}' has no root` } : parseChord(name),
+);
 
 /** DO, Do or do. A sheet keeps to one, which tells its chords from a sung "la". */
 export const caseOf = (name: string): string =>

@@ -2,6 +2,7 @@ import { STRUM_LABEL } from '../strum';
 import { detailOf } from './details';
 import { commentIn } from './directives';
 import { isSectionName, sectionKey } from './headings';
+import { isOurMark } from './looseText';
 import { markMargins } from './margins';
 import {
   asNote,
@@ -147,6 +148,8 @@ export function markOwnText(
 ): SheetLine[] {
   const old = splitLines(own.start);
   const start = songStart(sorted, memory);
+  // Our ChordPro gives the tuning and the strum in comments, and marks any cue that could be misread.
+  const isChordPro = sorted.some(isOurMark);
   const titled = markMargins(sorted, false, false);
   const lines = sorted.map((written, at): SheetLine => {
     const line = detailOf(written, 'title') ? titled[at] : written;
@@ -159,7 +162,8 @@ export function markOwnText(
     const known = sorted[at - 1]?.sungBeats && memory.get(line.text);
     if (known && !own.start.includes(`{x_sung}\n${line.text}\n`)) return reread(line, known);
     // Inside the song a comment is a cue, though other sheets use one for a heading or a detail.
-    const cue = at >= start && !line.isSettled && !hasChords(line) && commentIn(plain(line));
+    const cue =
+      at >= start && !isChordPro && !line.isSettled && !hasChords(line) && commentIn(plain(line));
     if (cue) {
       const mayBeHeading = own.hasPaste && line.heading;
       return { ...reread(line, asNote(cue)), doubt: mayBeHeading ? 'heading' : undefined };

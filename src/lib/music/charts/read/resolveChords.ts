@@ -11,7 +11,7 @@ import { hasChords, type SheetLine } from './sheetLine';
 import type { ChartToken } from './tokens';
 
 /** For each line, how far `{transpose}` moves it. Each adds to the last, and an empty one takes that back. */
-function shiftsOf(lines: SheetLine[]): number[] {
+export function shiftsOf(lines: SheetLine[]): number[] {
   const shifts = [0];
   return lines.map(({ transpose }) => {
     if (transpose === null && shifts.length > 1) shifts.pop();

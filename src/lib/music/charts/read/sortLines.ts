@@ -1,10 +1,10 @@
-import { parseChord } from '../../names/parseChord';
 import { isStrokes, STRUM_LABEL } from '../strum';
 import { readBlocks } from './blocks';
 import { hasSmallRoot, isMeantAsChord, isSureChord, isWord } from './chordLine';
 import { splitAtDirectives } from './directives';
 import { withLastEndings } from './endings';
 import { weighLines } from './evidence';
+import { parseName } from './notation';
 import { readAs } from './readAs';
 import { readLine } from './readLine';
 import { remembering } from './remembering';
@@ -51,7 +51,7 @@ function readAlone(line: SheetLine, tokenize: Tokenizer): SheetLine {
   if (isSaid || STRUM_LABEL.test(text) || line.kind === 'blank') return line;
   const tokens = line.isBare ? line.tokens! : tokenize(text);
   const whole =
-    tokens.some((token) => token.kind === 'unread' || hasSmallRoot(token)) && parseChord(text);
+    tokens.some((token) => token.kind === 'unread' || hasSmallRoot(token)) && parseName(text);
   if (whole && whole.ok)
     return reread(line, {
       kind: 'chords',

@@ -8,9 +8,11 @@ import type { ChartToken, Tokenizer } from './tokens';
 
 /** An escaped character, or something in brackets with any length of ours after it: `[G]:1.5`. */
 const BRACKETED = /\\.|\[([^[\]\\]*)\](:\d{1,2}(?:\.5)?(?![^ |]))?/g;
-const BARS = /(:?\|+:?(?: ?\(?[x×]\d+\)?)?)/i;
+/** A bar line, with the number of any ending or a count. */
+const BAR = ':?\\|+(?:(?:[1-4][.,–-]{1,2}){0,3}[1-4]\\.(?![^ ])|:?(?: ?\\(?[x×]\\d+\\)?)?)';
+const BARS = new RegExp(`(${BAR})`, 'i');
 /** Only the end of a line can say how often it is sung. */
-const BARS_OR_TIMES = /(:?\|+:?(?: ?\(?[x×]\d+\)?)?| \(?(?:[x×] ?\d{1,2}|\d{1,2}[x×])\)?$)/i;
+const BARS_OR_TIMES = new RegExp(`(${BAR}| \\(?(?:[x×] ?\\d{1,2}|\\d{1,2}[x×])\\)?$)`, 'i');
 const MARKS: ChartToken['kind'][] = ['bar', 'open', 'close', 'ending', 'times', 'hold', 'sameBars'];
 const REPEATS = /(:\|+:?(?: ?\(?[x×]\d+\)?)?|\|{1,2}:)/i;
 /** One character as a reader sees it, with its accents and joined emoji. */

@@ -34,11 +34,13 @@ const PARTED_NAME =
 const FILLER = /^[-–—~_*>→=;:!^↓↑()[\]\\\u200e\u200f]*$/;
 /** A bar line with the number of any ending, or a word, which may hold commas between its own brackets. */
 const PIECE =
-  /:?\|+(?::|\.$|(?: ?\[)?[1-4](?:[.,-]{1,2}[1-4])*[.>\]]{0,2}(?![^ ])| [1-4]\.(?![^ ]))?|(?:[^\s|,(:]|:(?!\|))(?:\([^\s()|]{1,24}\)|[^\s|,:]|:(?!\|)){0,200}/g;
+  /:?\|+(?::|\.$|(?: ?\[)?[1-4](?:[.,–-]{1,2}[1-4])*[.>\]]{0,2}(?![^ ])| [1-4]\.(?![^ ]))?|(?:[^\s|,(:]|:(?!\|))(?:\([^\s()|]{1,24}\)|[^\s|,:]|:(?!\|)){0,200}/g;
 const DASH_BEFORE_ROOT = /[-–—−]>?(?=\(?[A-H])|[-–—]{2,}|[>→]/;
 /** Ways in which chords are run together: `am-f-c`, `G...C`, `C~G` and `G///D///`. */
 const JOINED_PARTS = [/[^-–—−]+/g, /[^.]+\.*/g, /~?[^~]+/g, /(?:[^/]|\/(?!\/))+\/*/g];
 const IN_BRACKETS = /(?:^| )(\([^()]*\)|\*\w[^*]{0,40}\*)(?![^ |])/;
+/** The count of `(x4, last time slow)` or `(play x3)`, and any remark after it. */
+const COUNTED = /^\((?:play )?([x×]\d{1,2}|\d{1,2}[x×])(?:(?:,| [-–]) (.+))?\)$/i;
 const LENGTH = /^(.+):(\d+(?:\.5)?)$/;
 const VARIANT = /^([A-Za-z][^*]*)(\*{1,9}|\(v\d{1,4}\))$/;
 
@@ -130,10 +132,15 @@ export function createTokenizer(notation: Notation = 'letters'): Tokenizer {
   }
 
   /** "(C G)" is two chords, but "(hold the G)" is a remark, with no chord to play. */
-  function bracketTokens(text: string): ChartToken[] {
+  function bracketTokens(text: string, opensLine: boolean): ChartToken[] {
     const tokens = plainTokens(text);
-    const isRemark = tokens.some(({ kind }) => kind === 'unread');
-    return isRemark ? [{ kind: 'remark', text }] : tokens;
+    if (tokens.every(({ kind }) => kind !== 'unread')) return tokens;
+    // On a line of its own, it is not clear what is counted.
+    const [, count, remark] = (!opensLine && COUNTED.exec(text)) || [];
+    if (!count) return [{ kind: 'remark', text }];
+    return remark
+      ? [...wordTokens(count), { kind: 'remark', text: `(${remark})` }]
+      : wordTokens(count);
   }
 
   return remembering((line) =>
@@ -146,6 +153,8 @@ export function createTokenizer(notation: Notation = 'letters'): Tokenizer {
         isChord(name) && !isChord(whole) ? `${name} ${rest}` : whole,
       )
       .split(IN_BRACKETS)
-      .flatMap((text, at) => (at % 2 === 1 ? bracketTokens(text) : plainTokens(text))),
+      .flatMap((text, at, [first]) =>
+        at % 2 === 1 ? bracketTokens(text, !first) : plainTokens(text),
+      ),
   );
 }

@@ -26,6 +26,13 @@ function asRepeatMark(token: ChartToken): ChartToken {
   return kind ? { kind, text: token.text } : token;
 }
 
+/** How many passes an ending is for: "1.2.3." and "1.-3." are both three. */
+const passesIn = (label: string): number =>
+  [...label.matchAll(/(\d)(?:\.?[-–](\d))?/g)].reduce(
+    (sum, [, first, last = first]) => sum + Math.abs(Number(last) - Number(first)) + 1,
+    0,
+  );
+
 /** Repeat marks cut a line of bars into parts. These join again while a line has room. */
 function withPartsJoined(items: Item[]): Item[] {
   const joined: Item[] = [];
@@ -118,7 +125,7 @@ export function writeOut(
     } else if (token.kind === 'ending') {
       repeat.body ??= itemsFrom(repeat.start);
       // An ending marked "1, 2" is played twice, and then the next.
-      repeat.times = token.text.match(/\d/g)!.length + 1;
+      repeat.times = passesIn(token.text) + 1;
     } else if (token.kind === 'times' && previous?.kind !== 'close') {
       const last = items.at(-1);
       if (last && !last.line) last.heading = { ...last.heading, times: token.count };
