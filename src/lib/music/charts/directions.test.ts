@@ -168,3 +168,10 @@ test('ChordPro of our own that is pasted over the text keeps its tuning out of t
   const own = { start: writeChart(song, memory), hasPaste: true, syllablesIn: () => [0] };
   expect(readSheet(writeChordPro(song), { memory, own }).chart.notes).toBeUndefined();
 });
+
+test('a count in the name of a repeated section is not played when it is read back', () => {
+  const { chart } = readSheet(
+    '{x_section: Chorus x2 (final)}\n[D]Home\n{x_again: 1 Chorus x2 (final)}',
+  );
+  expect(played(writeChart(chart))).toBe('D D');
+});

@@ -88,7 +88,7 @@ function readRecall(text: string, bracketed: string, asksFor?: string): LineCont
   return {
     ...recall,
     // The brackets of `[Repeat Chorus (final)]` may be part of a name, so their cue has to wait.
-    note: asksFor && recall.heading!.remark ? undefined : recall.note,
+    note: asksFor === `${headingOf(name).name} ${recall.heading!.remark}` ? undefined : recall.note,
     error: others.some(isSectionName)
       ? 'Only the first of these sections is played again. Give each a line of its own'
       : undefined,
