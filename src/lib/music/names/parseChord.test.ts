@@ -97,6 +97,7 @@ test.each([
 
 test.each([
   ['Xm7', "Unknown root 'X'"],
+  ['flat', "Unknown root '♭'"],
   ['Hm7', 'as in Bm7. For a German B type Bb'],
   ['G/H', 'as in G/B'],
   ['E9+', 'E9#5 or E7#9'],

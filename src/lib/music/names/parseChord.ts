@@ -54,7 +54,8 @@ function parseWord(word: string): ParseResult {
   const name = word.replace(/♭/g, 'b');
   const german = germanFault(name);
   if (german) return german;
-  const root = ROOT.exec(name)?.[0];
+  // A flat sign is not the root b.
+  const root = word[0] !== '♭' && ROOT.exec(name)?.[0];
   if (!root) return fail(`Unknown root '${[...word][0]}': use A to G`);
   const bass = BASS.exec(name);
   const typedQuality = name.slice(root.length, bass?.index);

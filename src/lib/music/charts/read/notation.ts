@@ -1,4 +1,4 @@
-import { parseChord, type ParseResult } from '../../names/parseChord';
+import { parseChord } from '../../names/parseChord';
 import { remembering } from './remembering';
 import { SECTION_WORDS_WITH_H } from './vocabulary';
 
@@ -73,10 +73,7 @@ export function inLetters(name: string, notation: Notation): string | null {
 }
 
 /** Sheets share most of their chords, and many of their words. */
-export const parseName = remembering((name): ParseResult =>
-  // "Flat" is read as the sign, which would then pass for the root b.
-  /^-?(?:flat|♭)/i.test(name) ? { ok: false, error: `'${name}' has no root` } : parseChord(name),
-);
+export const parseName = remembering(parseChord);
 
 /** DO, Do or do. A sheet keeps to one, which tells its chords from a sung "la". */
 export const caseOf = (name: string): string =>
