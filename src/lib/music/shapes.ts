@@ -34,7 +34,8 @@ export function formatShape(frets: Frets): string {
 }
 
 export function isSameShape(one: Frets | undefined, other: Frets | undefined): boolean {
-  return one?.join() === other?.join();
+  if (one === other) return true;
+  return !!one && one.length === other?.length && one.every((fret, at) => fret === other[at]);
 }
 
 /** The lowest fret that is pressed, or 0 if none is. */

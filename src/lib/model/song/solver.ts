@@ -143,12 +143,14 @@ export function withNewChordsStyled(
       lines.flatMap(chordsIn).flatMap((chord) => (chord.shape ? chordKeyOf(id, chord.id) : [])),
     ),
   );
+  const isOwn = (sectionId: string, chordId: string): boolean =>
+    own.size > 0 && own.has(chordKeyOf(sectionId, chordId));
   const isFree = ({ sectionId, chordId, chordName, pinned }: Step): boolean =>
     chordName !== null &&
     !pinned &&
     (added.has(chordName) ||
       (leads && chordName in before.shapes && !old.has(`${chordId} ${chordName}`))) &&
-    !own.has(chordKeyOf(sectionId, chordId));
+    !isOwn(sectionId, chordId);
   if (!stepsOf(song).some(isFree)) return song;
   // A shape that a file defines does not lead: its author meant the other chords to be as usual.
   const apart = changeChords(song, (chord) => {
@@ -157,8 +159,7 @@ export function withNewChordsStyled(
   });
   return changeChords(
     styled(apart, hand, isFree),
-    ({ id, shape }, section) =>
-      !!shape?.pinned && !own.has(chordKeyOf(section.id, id)) && { shape: undefined },
+    ({ id, shape }, section) => !!shape?.pinned && !isOwn(section.id, id) && { shape: undefined },
   );
 }
 

@@ -1,3 +1,4 @@
+import { remembering } from '../remembering';
 import { isSameShape } from '../shapes';
 import type { ChordSpec, Filters, Voicing } from '../types';
 import { myVoicings } from '../voicings/mine';
@@ -22,6 +23,11 @@ function fingertipsHeld(from: Voicing, to: Voicing): number {
   }
   return held;
 }
+
+/** Songs share most of their shapes, and each edit asks again. */
+const fingeringsOf = remembering((asked) =>
+  acceptedFingerings(...(JSON.parse(asked) as Parameters<typeof acceptedFingerings>)),
+);
 
 type Played = { chord: ChordSpec; voicing: Voicing; ownFingers?: boolean; onlyHere?: boolean };
 
@@ -54,7 +60,10 @@ export function refinger(
       : (given.get(keys.get(voicing)!) ?? myVoicings(chord, pitches, filters).find(isSame));
     const accepted = fixed
       ? []
-      : acceptedFingerings(voicing.frets, filters.thumb).slice(0, keepsUsual ? 1 : undefined);
+      : fingeringsOf(JSON.stringify([voicing.frets, filters.thumb])).slice(
+          0,
+          keepsUsual ? 1 : undefined,
+        );
     if (accepted.length === 0) return [{ voicing: fixed ?? voicing, effort: 0 }];
     return accepted.map(({ fingers, barres, effort }) => ({
       voicing: { ...voicing, fingers, barres },

@@ -1,7 +1,13 @@
 import type { Body, Chord, Line, Section, SungChord, SungLine } from './body';
 
-export const chordsIn = (line: Line): Chord[] =>
-  line.kind === 'sung' ? line.chords : line.kind === 'bars' ? line.bars.flat() : [];
+export function chordsIn(line: Line): Chord[] {
+  if (line.kind === 'sung') return line.chords;
+  const chords: Chord[] = [];
+  // Here and in `allChords`, loops are several times quicker than `flat` and `flatMap`.
+  if (line.kind === 'bars')
+    for (const bar of line.bars) for (const chord of bar) chords.push(chord);
+  return chords;
+}
 
 export const hasChord = (lines: Line[]): boolean => lines.some((line) => chordsIn(line).length > 0);
 
@@ -16,14 +22,20 @@ export const hasMusic = (lines: Line[]): boolean =>
 
 /** The same list if `change` changes no item, so that what is unchanged need not be drawn again. */
 export function mapSame<Item>(items: Item[], change: (item: Item, at: number) => Item): Item[] {
-  const changed = items.map(change);
-  return changed.every((item, at) => item === items[at]) ? items : changed;
+  let changed = items;
+  for (let at = 0; at < items.length; at++) {
+    const item = change(items[at], at);
+    if (item === items[at]) continue;
+    if (changed === items) changed = [...items];
+    changed[at] = item;
+  }
+  return changed;
 }
 
 /** The same value if it has these fields already. */
 export function withFields<Value extends object>(value: Value, fields: Partial<Value>): Value {
-  const keys = Object.keys(fields) as (keyof Value)[];
-  return keys.every((key) => fields[key] === value[key]) ? value : { ...value, ...fields };
+  for (const key in fields) if (fields[key] !== value[key]) return { ...value, ...fields };
+  return value;
 }
 
 /** A line with the fields that `change` gives for each of its chords. */
@@ -31,8 +43,10 @@ export function changeLineChords(
   line: Line,
   change: (chord: Chord) => Partial<Chord> | false,
 ): Line {
-  const changed = <Kind extends Chord>(chord: Kind): Kind =>
-    withFields<Chord>(chord, change(chord) || {}) as Kind;
+  function changed<Kind extends Chord>(chord: Kind): Kind {
+    const fields = change(chord);
+    return fields ? (withFields<Chord>(chord, fields) as Kind) : chord;
+  }
   if (line.kind === 'sung') return withFields(line, { chords: mapSame(line.chords, changed) });
   if (line.kind !== 'bars') return line;
   return withFields(line, { bars: mapSame(line.bars, (bar) => mapSame(bar, changed)) });
@@ -52,8 +66,12 @@ export function changeChords<Song extends Body>(
   return sections === song.sections ? song : { ...song, sections };
 }
 
-export const allChords = ({ sections }: Body): Chord[] =>
-  sections.flatMap(({ lines }) => lines.flatMap(chordsIn));
+export function allChords({ sections }: Body): Chord[] {
+  const chords: Chord[] = [];
+  for (const { lines } of sections)
+    for (const line of lines) for (const chord of chordsIn(line)) chords.push(chord);
+  return chords;
+}
 
 /** A gap stands only between two other lines. */
 export function withoutLooseGaps(lines: Line[]): Line[] {
@@ -85,6 +103,7 @@ export function sungLineOf(pieces: Piece[]): SungLine {
   let isAfterSpace = true;
   for (const { chord, text } of pieces) {
     if (chord) chords.push({ ...chord, at: words.length });
+    if (!text) continue;
     const part: string = (isAfterSpace ? text.trimStart() : text).replace(/ {2,}/g, ' ');
     if (part) isAfterSpace = part.endsWith(' ');
     words += part;

@@ -15,7 +15,8 @@ export const isMeantAsChord = ({ kind, text }: ChartToken): boolean =>
   kind === 'chord' ||
   kind === 'silence' ||
   kind === 'recall' ||
-  (kind === 'unread' && CHORDLIKE.test(text));
+  // Every sung word comes here several times, and few start with a root.
+  (kind === 'unread' && text[0] <= 'H' && CHORDLIKE.test(text));
 
 export const isSureChord = (token: ChartToken): boolean =>
   isMeantAsChord(token) && !WORDLIKE.test(token.text);

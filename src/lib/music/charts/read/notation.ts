@@ -1,5 +1,5 @@
 import { parseChord } from '../../names/parseChord';
-import { remembering } from './remembering';
+import { remembering } from '../../remembering';
 import { SECTION_WORDS_WITH_H } from './vocabulary';
 
 export const NOTATIONS = ['letters', 'german', 'solfege'] as const;

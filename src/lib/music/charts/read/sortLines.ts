@@ -7,7 +7,7 @@ import { weighLines } from './evidence';
 import { parseName } from './notation';
 import { readAs } from './readAs';
 import { readLine } from './readLine';
-import { remembering } from './remembering';
+import { remembering } from '../../remembering';
 import {
   hasChords,
   isOnlyWords,

@@ -85,7 +85,7 @@ export function createLineTimer(beatsPerBar: number, before: Line[], maker: Chor
     }
 
     // The tokenizer gives one object for each time that a word comes.
-    const own = tokens.map((token) => ({ ...token }));
+    const own = tokens.map((token) => (takesTime(token) ? { ...token } : token));
     let bar: ChartToken[] = [];
     for (const token of own) {
       if (takesTime(token) && hasBars) bar.push(token);

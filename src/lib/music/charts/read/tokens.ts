@@ -2,7 +2,7 @@ import type { ParseResult } from '../../names/parseChord';
 import type { Shape } from '../../song/body';
 import { BEATS_RANGE } from '../../song/limits';
 import { inLetters, parseName, type Notation } from './notation';
-import { remembering } from './remembering';
+import { remembering } from '../../remembering';
 
 /**
  * One piece of a line. `beats` is a length written out, as in `G:3`, and `variant` is the mark of
@@ -64,8 +64,8 @@ function unwrapped(word: string): string {
   return isClosing ? bare.replace(/\)$/, '').replace(/\*{1,9}$/, '') : bare;
 }
 
-/** Splits chord lines. It remembers each word and line that it has read, as a song has few. */
-export function createTokenizer(notation: Notation = 'letters'): Tokenizer {
+/** Splits chord lines. It remembers each word that it has read. */
+function tokenizerOf(notation: Notation): Tokenizer {
   const wordTokens: Tokenizer = remembering(readWord);
   const pieceTokens = remembering((piece) =>
     piece.includes('|') ? barTokens(piece) : piece.split(DASH_BEFORE_ROOT).flatMap(wordTokens),
@@ -143,7 +143,7 @@ export function createTokenizer(notation: Notation = 'letters'): Tokenizer {
       : wordTokens(count);
   }
 
-  return remembering((line) =>
+  return (line) =>
     line
       .replace(/\((\/+)\)/g, '$1 ')
       .replace(/\b[x×] (?=\d)|\b(\d{1,9}) ?times\b/gi, 'x$1')
@@ -155,6 +155,12 @@ export function createTokenizer(notation: Notation = 'letters'): Tokenizer {
       .split(IN_BRACKETS)
       .flatMap((text, at, [first]) =>
         at % 2 === 1 ? bracketTokens(text, !first) : plainTokens(text),
-      ),
-  );
+      );
 }
+
+/** Sheets share most of their words. */
+const tokenizers: Partial<Record<Notation, Tokenizer>> = {};
+
+/** For one sheet, whose lines it also remembers. */
+export const createTokenizer = (notation: Notation = 'letters'): Tokenizer =>
+  remembering((tokenizers[notation] ??= tokenizerOf(notation)));
