@@ -110,3 +110,9 @@ test('a key note goes, and is counted, if the pasted sheet makes it untrue', () 
   const { warnings, after } = rewritten(song, () => '| F | Dm | Gm | C | Bb | F |');
   expect([warnings, after.notes]).toEqual([['This removes 1 line of notes.'], '']);
 });
+
+test("a key note that another sheet's replaces is counted", () => {
+  const song = songOf('Key: G\n| G | C | D | G |');
+  const { warnings, after } = rewritten(song, () => 'Key: F\n| F | Dm | Gm | C | Bb | F |');
+  expect([warnings, after.notes]).toEqual([['This removes 1 line of notes.'], 'Key: F']);
+});

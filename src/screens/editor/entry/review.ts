@@ -56,10 +56,10 @@ function textLost(before: Body, after: Body): string[] {
   });
 }
 
-/** A "Key: G" that names another key now is not lost. */
-function notesLost(before: Progression, after: Progression): string[] {
+/** A "Key: G" that moves with the chords is not lost. */
+function notesLost(before: Progression, after: Progression, shift: number): string[] {
   const kept = new Set(after.notes.split('\n'));
-  const had = keyInNotes(after.notes) ? withoutKeyNote(before.notes) : before.notes;
+  const had = shift !== 0 && keyInNotes(after.notes) ? withoutKeyNote(before.notes) : before.notes;
   const { length } = had.split('\n').filter((line) => line && !kept.has(line));
   return length > 0 ? [`${counted(length, 'line')} of notes`] : [];
 }
@@ -126,7 +126,11 @@ export function reviewOf(song: Progression, typed: Typed, read: ReadSheet, hand:
   const mayLoseText = isPasted || (kind === 'rewrite' && !!typed.hasPaste);
   const shift = mayLoseText ? beforeRewrite(song, read, isPasted, hand).shift : 0;
   const lost = mayLoseText
-    ? [...musicLost(song, chart), ...textLost(song, chart), ...notesLost(song, resultFor(song))]
+    ? [
+        ...musicLost(song, chart),
+        ...textLost(song, chart),
+        ...notesLost(song, resultFor(song), shift),
+      ]
     : [];
   const replacesKey =
     !!song.key &&
