@@ -109,8 +109,7 @@ export const UNWRITTEN_VERSE: Heading = { name: 'Verse', isUnwritten: true };
 export function readDirective(line: string, context: Context): LineContent | null {
   const parts = partsOf(line);
   if (!parts) return null;
-  const [name, value] = parts;
-  const [, , selector, negation, colon] = OPENING.exec(line)!;
+  const { name, value, selector, negation, colon } = parts;
   // A selector keeps a directive for one instrument, or with "!" for all the others.
   if (selector && (selector.toLowerCase() === 'guitar') === !!negation)
     return { kind: 'leftOut', block: name.startsWith('start_of_') ? 'leftOut' : undefined };
@@ -119,23 +118,28 @@ export function readDirective(line: string, context: Context): LineContent | nul
   return value ? asAside(`${capitalised(name)}: ${value}`) : { kind: 'leftOut' };
 }
 
-/** The name and value of a line that is a directive. */
-function partsOf(line: string): [name: string, value: string] | undefined {
-  const [opening, written] = (line.endsWith('}') && OPENING.exec(line)) || [];
+type Parts = Record<'name' | 'value', string> &
+  Partial<Record<'selector' | 'negation' | 'colon', string>>;
+
+/** The parts of a line that is a directive. */
+function partsOf(line: string): Parts | undefined {
+  const [opening, written, selector, negation, colon] =
+    (line.endsWith('}') && OPENING.exec(line)) || [];
   if (!opening) return undefined;
   const name = LONG_NAMES.get(written.toLowerCase()) ?? written.toLowerCase();
-  return [name, unescaped(line.slice(opening.length, -1).trim())];
+  const value = unescaped(line.slice(opening.length, -1).trim());
+  return { name, value, selector, negation, colon };
 }
 
 /** What a line says, if it is a comment. */
 export function commentIn(line: string): string | undefined {
-  const [name = '', value] = partsOf(line) ?? [];
+  const { name = '', value } = partsOf(line) ?? {};
   return COMMENTS.test(name) ? value : undefined;
 }
 
 /** A directive as plain text. One that is not text already needs its name: "Tempo: 240". */
 export function spelledOut(line: string): string {
-  const [name = '', value] = partsOf(line) ?? [];
+  const { name = '', value } = partsOf(line) ?? {};
   if (!value) return line;
   return COMMENTS.test(name) || TEXTS.test(name) ? value : `${capitalised(name)}: ${value}`;
 }
